@@ -1,0 +1,22 @@
+import { accountRoutes } from './account-routes.ts';
+import { assessmentRoutes } from './assessment-routes.ts';
+import { contentRoutes } from './content-routes.ts';
+import { inviteRoutes } from './invite-routes.ts';
+import { organisationRoutes } from './organisation-routes.ts';
+import { peopleRoutes } from './people-routes.ts';
+import { reportRoutes } from './report-routes.ts';
+import { wellbeingRoutes } from './wellbeing-routes.ts';
+
+/** The server registers these routes and the app calls them, so both sides share one set of types. */
+export const apiRoutes = {
+    ...accountRoutes,
+    ...organisationRoutes,
+    ...inviteRoutes,
+    ...peopleRoutes,
+    ...contentRoutes,
+    ...assessmentRoutes,
+    ...wellbeingRoutes,
+    ...reportRoutes,
+};
+
+export type RouteName = keyof typeof apiRoutes;

@@ -1,0 +1,76 @@
+import * as z from 'zod';
+import { createPageSchema, idParamsSchema } from '../schemas/common.ts';
+import {
+    inviteAcceptanceSchema,
+    inviteDeliverySchema,
+    inviteImportResultSchema,
+    inviteInputSchema,
+    inviteSchema,
+} from '../schemas/invite.ts';
+import { membershipSchema, peopleQuerySchema } from '../schemas/user.ts';
+import type { RouteTable } from './route-definition.ts';
+
+export const inviteRoutes = {
+    listInvites: {
+        method: 'GET',
+        path: '/invites',
+        summary: 'List unused invites by address',
+        requiredRole: 'admin',
+        query: peopleQuerySchema.omit({ filter: true }),
+        status: 200,
+        response: createPageSchema(inviteSchema),
+    },
+    createInvite: {
+        method: 'POST',
+        path: '/invites',
+        summary: 'Invite an address, replacing its unused invite',
+        requiredRole: 'admin',
+        body: inviteInputSchema,
+        status: 201,
+        response: inviteSchema,
+    },
+    resendInvite: {
+        method: 'POST',
+        path: '/invites/:id/resend',
+        summary: 'Renew an invite and e-mail it again',
+        requiredRole: 'admin',
+        params: idParamsSchema,
+        status: 200,
+        response: inviteSchema,
+    },
+    revokeInvite: {
+        method: 'DELETE',
+        path: '/invites/:id',
+        summary: 'Revoke an unused invite',
+        requiredRole: 'admin',
+        params: idParamsSchema,
+        status: 204,
+    },
+    acceptInvite: {
+        method: 'POST',
+        path: '/invites/accept',
+        summary: 'Join an organisation',
+        requiredRole: 'verified',
+        body: inviteAcceptanceSchema,
+        status: 200,
+        response: membershipSchema,
+    },
+    importInvites: {
+        method: 'POST',
+        path: '/invites/import',
+        summary: 'Invite the addresses of a CSV file or pasted list; dryRun previews',
+        requiredRole: 'admin',
+        query: z.object({ dryRun: z.stringbool().default(false) }),
+        bodyType: 'text/csv',
+        status: 200,
+        response: inviteImportResultSchema,
+    },
+    getInviteDelivery: {
+        method: 'GET',
+        path: '/invites/delivery',
+        summary: 'Count unused invites by the state of their e-mail',
+        requiredRole: 'admin',
+        status: 200,
+        response: inviteDeliverySchema,
+    },
+} as const satisfies RouteTable;

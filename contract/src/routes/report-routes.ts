@@ -1,0 +1,70 @@
+import { auditEventSchema } from '../schemas/audit.ts';
+import { createPageSchema, pageQuerySchema, riskColourSchema } from '../schemas/common.ts';
+import { sectionSchema } from '../schemas/question.ts';
+import { dashboardSchema, insightsSchema } from '../schemas/report.ts';
+import { openRiskSchema } from '../schemas/risk.ts';
+import type { RouteTable } from './route-definition.ts';
+
+export const reportRoutes = {
+    getDashboard: {
+        method: 'GET',
+        path: '/dashboard',
+        summary: 'Get the dashboard figures',
+        requiredRole: 'admin',
+        status: 200,
+        response: dashboardSchema,
+    },
+    listOpenRisks: {
+        method: 'GET',
+        path: '/open-risks',
+        summary: "List the organisation's open risk items, most serious first",
+        requiredRole: 'admin',
+        query: pageQuerySchema.extend({
+            colour: riskColourSchema.exclude(['green']).optional(),
+            section: sectionSchema.optional(),
+        }),
+        status: 200,
+        response: createPageSchema(openRiskSchema),
+    },
+    getInsights: {
+        method: 'GET',
+        path: '/insights',
+        summary: 'Get the most common risks and weekly trends',
+        requiredRole: 'admin',
+        status: 200,
+        response: insightsSchema,
+    },
+    listAuditEvents: {
+        method: 'GET',
+        path: '/audit-events',
+        summary: 'List the audit log, newest first',
+        requiredRole: 'admin',
+        query: pageQuerySchema,
+        status: 200,
+        response: createPageSchema(auditEventSchema),
+    },
+    exportPeople: {
+        method: 'GET',
+        path: '/exports/people.csv',
+        summary: 'Export people and their assessment status',
+        requiredRole: 'admin',
+        status: 200,
+        fileType: 'text/csv',
+    },
+    exportRisks: {
+        method: 'GET',
+        path: '/exports/risks.csv',
+        summary: 'Export current risk items',
+        requiredRole: 'admin',
+        status: 200,
+        fileType: 'text/csv',
+    },
+    exportTraining: {
+        method: 'GET',
+        path: '/exports/training.csv',
+        summary: 'Export training completions',
+        requiredRole: 'admin',
+        status: 200,
+        fileType: 'text/csv',
+    },
+} as const satisfies RouteTable;

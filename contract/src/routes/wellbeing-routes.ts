@@ -1,0 +1,103 @@
+import * as z from 'zod';
+import { checkInDaySchema, checkInInputSchema, checkInSchema, reviewedCheckInSchema } from '../schemas/check-in.ts';
+import {
+    calendarDateSchema,
+    createPageSchema,
+    idParamsSchema,
+    pageQuerySchema,
+    personReferenceSchema,
+} from '../schemas/common.ts';
+import {
+    supportQuerySchema,
+    supportRequestInputSchema,
+    supportRequestSchema,
+    supportUpdateSchema,
+} from '../schemas/support.ts';
+import type { RouteTable } from './route-definition.ts';
+
+export const wellbeingRoutes = {
+    createCheckIn: {
+        method: 'POST',
+        path: '/checkins',
+        summary: 'Check in, once per localId',
+        requiredRole: 'employee',
+        body: checkInInputSchema,
+        status: 201,
+        response: checkInSchema,
+    },
+    listCheckIns: {
+        method: 'GET',
+        path: '/checkins',
+        summary: "List the caller's check-ins, newest first",
+        requiredRole: 'employee',
+        query: pageQuerySchema,
+        status: 200,
+        response: createPageSchema(checkInSchema),
+    },
+    getCheckInDay: {
+        method: 'GET',
+        path: '/checkin-days/:date',
+        summary: 'Count the check-ins of one day',
+        requiredRole: 'admin',
+        params: z.object({ date: calendarDateSchema }),
+        status: 200,
+        response: checkInDaySchema,
+    },
+    listDayCheckIns: {
+        method: 'GET',
+        path: '/checkin-days/:date/checkins',
+        summary: 'List the check-ins of one day, flagged first',
+        requiredRole: 'admin',
+        params: z.object({ date: calendarDateSchema }),
+        query: pageQuerySchema,
+        status: 200,
+        response: createPageSchema(reviewedCheckInSchema),
+    },
+    listDayAbsences: {
+        method: 'GET',
+        path: '/checkin-days/:date/absences',
+        summary: 'List the employees with no check-in on one day, by name',
+        requiredRole: 'admin',
+        params: z.object({ date: calendarDateSchema }),
+        query: pageQuerySchema,
+        status: 200,
+        response: createPageSchema(personReferenceSchema),
+    },
+    createSupportRequest: {
+        method: 'POST',
+        path: '/support',
+        summary: 'Ask for support and alert the administrators, once per localId',
+        requiredRole: 'employee',
+        body: supportRequestInputSchema,
+        status: 201,
+        response: supportRequestSchema,
+    },
+    listSupportRequests: {
+        method: 'GET',
+        path: '/support',
+        summary: "List the caller's requests, newest first, or for an administrator other people's, urgent first",
+        requiredRole: 'employee',
+        query: supportQuerySchema,
+        status: 200,
+        response: createPageSchema(supportRequestSchema),
+    },
+    getSupportRequest: {
+        method: 'GET',
+        path: '/support/:id',
+        summary: 'Get a support request',
+        requiredRole: 'employee',
+        params: idParamsSchema,
+        status: 200,
+        response: supportRequestSchema,
+    },
+    updateSupportRequest: {
+        method: 'PATCH',
+        path: '/support/:id',
+        summary: 'Acknowledge or close a request, or add a private note',
+        requiredRole: 'admin',
+        params: idParamsSchema,
+        body: supportUpdateSchema,
+        status: 200,
+        response: supportRequestSchema,
+    },
+} as const satisfies RouteTable;

@@ -1,0 +1,24 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+export function getAssessmentExpiry(submittedAt: string, assessmentValidityDays: number): Date {
+    return new Date(Date.parse(submittedAt) + assessmentValidityDays * millisecondsInDay);
+}
+
+/** An assessment submitted before this instant has expired at `now`. */
+export function getAssessmentCutoff(assessmentValidityDays: number, now: Date): Date {
+    return new Date(now.getTime() - assessmentValidityDays * millisecondsInDay);
+}
+
+type AssessmentStatus = {
+    submittedAt: string | null;
+    assessmentValidityDays: number;
+    isReassessmentRequested: boolean;
+};
+
+export function isAssessmentDue(status: AssessmentStatus, now: Date): boolean {
+    return (
+        status.submittedAt === null ||
+        status.isReassessmentRequested ||
+        getAssessmentExpiry(status.submittedAt, status.assessmentValidityDays) < now
+    );
+}

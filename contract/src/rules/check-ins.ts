@@ -1,0 +1,47 @@
+import type { CheckInSchedule } from '../schemas/organisation.ts';
+import { addCalendarDays, getCalendarDate, getIsoWeekday, getZonedInstant } from './calendar.ts';
+
+/** iOS keeps 64 pending notifications. */
+export const MAX_SCHEDULED_PROMPTS = 60;
+
+export const MAX_FLAGGED_MOOD = 2;
+
+export function isCheckInFlagged(checkIn: { mood: number; workingSafely?: boolean | null }): boolean {
+    return checkIn.mood <= MAX_FLAGGED_MOOD || checkIn.workingSafely === false;
+}
+
+/** `date` is the calendar date in the schedule's time zone. */
+export type Prompt = { date: string; promptAt: Date };
+
+function getUnansweredPrompt(schedule: CheckInSchedule, date: string, answeredDate: string | null): Prompt | null {
+    if (!schedule.enabled || date === answeredDate || !schedule.weekdays.includes(getIsoWeekday(date))) {
+        return null;
+    }
+    return { date, promptAt: getZonedInstant(date, schedule.time, schedule.timezone) };
+}
+
+/** The prompts after `now`, earliest first. A check-in answers the prompt of its own day. */
+export function getPromptTimes(
+    schedule: CheckInSchedule,
+    now: Date,
+    lastCheckInAt: string | null,
+    promptCount = MAX_SCHEDULED_PROMPTS
+): Prompt[] {
+    const today = getCalendarDate(now, schedule.timezone);
+    const answeredDate = lastCheckInAt && getCalendarDate(lastCheckInAt, schedule.timezone);
+    const prompts: Prompt[] = [];
+    for (let dayIndex = 0; dayIndex <= promptCount * 7 && prompts.length < promptCount; dayIndex += 1) {
+        const prompt = getUnansweredPrompt(schedule, addCalendarDays(today, dayIndex), answeredDate);
+        if (prompt && prompt.promptAt > now) {
+            prompts.push(prompt);
+        }
+    }
+    return prompts;
+}
+
+/** Today's prompt, when its time has passed and no check-in has answered it. */
+export function getDuePrompt(schedule: CheckInSchedule, now: Date, lastCheckInAt: string | null): Prompt | null {
+    const answeredDate = lastCheckInAt && getCalendarDate(lastCheckInAt, schedule.timezone);
+    const prompt = getUnansweredPrompt(schedule, getCalendarDate(now, schedule.timezone), answeredDate);
+    return prompt && prompt.promptAt <= now ? prompt : null;
+}

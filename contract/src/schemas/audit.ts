@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { timestampSchema } from './common.ts';
+
+const auditEventTypeSchema = z.enum([
+    'role_changed',
+    'ownership_transferred',
+    'person_removed',
+    'person_data_deleted',
+    'invites_imported',
+    'question_created',
+    'question_edited',
+    'question_retired',
+    'question_restored',
+    'questions_reordered',
+    'starter_set_imported',
+    'assessment_signed_off',
+    'reassessment_requested',
+    'settings_changed',
+    'schedule_changed',
+    'assessment_exported',
+    'people_exported',
+    'risks_exported',
+    'training_exported',
+]);
+export type AuditEventType = z.infer<typeof auditEventTypeSchema>;
+
+export const auditEventSchema = z.object({
+    id: z.string(),
+    type: auditEventTypeSchema,
+    /** Null when that person has deleted their account. */
+    actorName: z.string().nullable(),
+    subjectName: z.string().nullable(),
+    /** The new role, the question's text or the number of invites; never personal content. */
+    detail: z.string().nullable(),
+    createdAt: timestampSchema,
+});
+export type AuditEvent = z.infer<typeof auditEventSchema>;
+
+/** One administrator's access to the caller's records. */
+export const accessEventSchema = z.object({
+    id: z.string(),
+    administratorName: z.string().nullable(),
+    recordType: z.enum(['assessment', 'check_ins', 'support_request', 'people_list', 'risks', 'training']),
+    accessType: z.enum(['opened', 'exported']),
+    createdAt: timestampSchema,
+});
+export type AccessEvent = z.infer<typeof accessEventSchema>;

@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, TEXT_LIMITS } from '../limits.ts';
+import { allowBlank, createLineSchema, createParagraphSchema, normalisePastedText } from './text.ts';
+
+const EARLIEST_YEAR = '1900';
+
+export const idSchema = z.guid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const localIdSchema = z.string().regex(/^[\w.:-]{1,100}$/, 'localId must be 1 to 100 letters, digits or _.:-');
+
+/** An ISO 8601 instant in a response. */
+export const timestampSchema = z.string().meta({ format: 'date-time' });
+
+export const timestampInputSchema = z.iso
+    .datetime({ offset: true })
+    .refine(timestamp => timestamp >= EARLIEST_YEAR, `timestamp must not be before ${EARLIEST_YEAR}`);
+
+/** A calendar day, `yyyy-MM-dd`, in the organisation's time zone. */
+export const calendarDateSchema = z.iso
+    .date()
+    .refine(date => date >= EARLIEST_YEAR && date < '3000', `date must be between ${EARLIEST_YEAR} and 2999`);
+
+/** Accepts the forms that mail clients copy: `Name <address>` and `mailto:address`. */
+function normaliseEmail(text: string): string {
+    const pastedText = normalisePastedText(text);
+    const address = /<([^<>]*)>$/.exec(pastedText)?.[1] ?? pastedText;
+    return address
+        .trim()
+        .toLowerCase()
+        .replace(/^mailto:/, '')
+        .replace(/[.,;]$/, '')
+        .replaceAll('\u2019', "'");
+}
+
+export const emailSchema = z.string().overwrite(normaliseEmail).pipe(z.email().max(TEXT_LIMITS.email));
+
+export const nameSchema = createLineSchema(TEXT_LIMITS.name).min(1);
+export const titleSchema = createLineSchema(TEXT_LIMITS.title).min(1);
+export const markdownSchema = createParagraphSchema(TEXT_LIMITS.markdown).min(1);
+export const optionalNoteSchema = allowBlank(createParagraphSchema(TEXT_LIMITS.note));
+
+export const LANGUAGES = ['en', 'de', 'es'] as const;
+export const languageSchema = z.enum(LANGUAGES);
+export type Language = z.infer<typeof languageSchema>;
+
+export const RISK_COLOURS = ['red', 'amber', 'green'] as const;
+export const riskColourSchema = z.enum(RISK_COLOURS);
+export type RiskColour = z.infer<typeof riskColourSchema>;
+
+export const personReferenceSchema = z.object({ id: z.string(), displayName: z.string() });
+export type PersonReference = z.infer<typeof personReferenceSchema>;
+
+export const pageQuerySchema = z.object({
+    cursor: z.string().max(2000).optional(),
+    limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+
+/** `nextCursor` is null on the last page, and always for a list that `COUNT_LIMITS` bounds. */
+export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
+    return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+export type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+/** Every id of a reorderable list, in the new order. */
+export function createOrderSchema(maximumCount: number) {
+    return z.object({ ids: z.array(idSchema).max(maximumCount) });
+}

@@ -1,0 +1,13 @@
+import * as z from 'zod';
+import { markdownSchema, titleSchema } from './common.ts';
+
+export const infoPageSchema = z.object({
+    id: z.string(),
+    orgId: z.string(),
+    title: z.string(),
+    markdown: z.string(),
+    position: z.int(),
+});
+export type InfoPage = z.infer<typeof infoPageSchema>;
+
+export const infoPageInputSchema = z.object({ title: titleSchema, markdown: markdownSchema });

@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import { MAX_ASSESSMENT_VALIDITY_DAYS, TEXT_LIMITS } from '../limits.ts';
+import { languageSchema, nameSchema, timestampSchema } from './common.ts';
+import { allowBlank, createLineSchema } from './text.ts';
+
+/** Rejects UTC offsets such as `+01:00`, whose sign PostgreSQL reads inverted. */
+function isTimeZoneName(timezone: string): boolean {
+    try {
+        new Intl.DateTimeFormat('en', { timeZone: timezone }).format();
+        return /^[A-Za-z]/.test(timezone);
+    } catch {
+        return false;
+    }
+}
+
+const timezoneSchema = z.string().trim().max(64).refine(isTimeZoneName, 'timezone must be an IANA time zone name');
+
+const checkInScheduleSchema = z.object({
+    enabled: z.boolean(),
+    time: z.string(),
+    /** ISO 8601: 1 is Monday, 7 is Sunday. */
+    weekdays: z.array(z.int()),
+    timezone: z.string(),
+});
+export type CheckInSchedule = z.infer<typeof checkInScheduleSchema>;
+
+export const checkInScheduleInputSchema = z
+    .object({
+        enabled: z.boolean(),
+        time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time must be HH:mm'),
+        weekdays: z
+            .array(z.int().min(1).max(7))
+            .max(7)
+            .overwrite(weekdays => [...new Set(weekdays)].sort()),
+        timezone: timezoneSchema,
+    })
+    .refine(schedule => !schedule.enabled || schedule.weekdays.length > 0, {
+        path: ['weekdays'],
+        message: 'weekdays must not be empty when enabled is true',
+    });
+
+export const organisationSchema = z.object({
+    id: z.string(),
+    name: z.string(),
+    createdAt: timestampSchema,
+    checkInSchedule: checkInScheduleSchema,
+    assessmentValidityDays: z.int(),
+    supportContactName: z.string().nullable(),
+    supportContactPhone: z.string().nullable(),
+    supportResponseHours: z.string().nullable(),
+    isStarterSetImported: z.boolean(),
+    /** How many times a person's data has been deleted. */
+    dataDeletionCount: z.int(),
+});
+export type Organisation = z.infer<typeof organisationSchema>;
+
+export const organisationInputSchema = z.object({
+    name: nameSchema,
+    timezone: timezoneSchema,
+    displayName: nameSchema,
+    language: languageSchema.optional(),
+});
+
+export const organisationSettingsSchema = z.object({
+    name: nameSchema,
+    assessmentValidityDays: z.int().min(1).max(MAX_ASSESSMENT_VALIDITY_DAYS),
+    supportContactName: allowBlank(createLineSchema(TEXT_LIMITS.contact)),
+    supportContactPhone: allowBlank(
+        createLineSchema(40).regex(/^(\+?[\d ()./-]*\d[\d ()./-]*)?$/, 'supportContactPhone must be a phone number')
+    ),
+    supportResponseHours: allowBlank(createLineSchema(TEXT_LIMITS.contact)),
+});

@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import { riskColourSchema } from './common.ts';
+
+export const dashboardSchema = z.object({
+    /** Active users with the employee role: the denominator of the next two counts. */
+    employeeCount: z.int(),
+    checkedInTodayCount: z.int(),
+    currentAssessmentCount: z.int(),
+    openRedCount: z.int(),
+    /** Sections that have an open risk, most red items first. */
+    openRisksBySection: z.array(z.object({ section: z.string(), redCount: z.int(), amberCount: z.int() })),
+    /** Unacknowledged requests, without the caller's own. */
+    openRequestCount: z.int(),
+    openUrgentRequestCount: z.int(),
+    pendingReviewCount: z.int(),
+    overdueActionCount: z.int(),
+    setup: z.object({
+        hasQuestions: z.boolean(),
+        hasInvitedPeople: z.boolean(),
+        hasSecondAdministrator: z.boolean(),
+        hasSchedule: z.boolean(),
+        hasSupportContact: z.boolean(),
+    }),
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;
+
+export const TREND_WEEK_COUNT = 12;
+
+const trendWeekSchema = z.object({
+    /** The Monday, `yyyy-MM-dd`. */
+    weekStart: z.string(),
+    /** Risk items that were open at the end of the week. */
+    openRiskCount: z.int(),
+    /** The share of employees, 0 to 1, who checked in at least once in the week. */
+    checkInRate: z.number(),
+    /** Null when fewer than `MIN_PEOPLE_PER_AVERAGE` people checked in. */
+    averageMood: z.number().nullable(),
+});
+export type TrendWeek = z.infer<typeof trendWeekSchema>;
+
+export const insightsSchema = z.object({
+    commonRisks: z.array(
+        z.object({ title: z.string(), section: z.string(), colour: riskColourSchema, personCount: z.int() })
+    ),
+    /** `TREND_WEEK_COUNT` weeks up to the current one, oldest first. */
+    weeks: z.array(trendWeekSchema),
+    /** The `TREND_WEEK_COUNT` weeks before `weeks`. */
+    previousWeeks: z.array(trendWeekSchema),
+});
+export type Insights = z.infer<typeof insightsSchema>;

@@ -1,0 +1,52 @@
+import * as z from 'zod';
+
+export function countCodePoints(text: string): number {
+    return Array.from(text).length;
+}
+
+/** PostgreSQL stores neither NUL nor unpaired surrogates; with the `u` flag the range matches only unpaired ones. */
+function normaliseMultilineText(text: string): string {
+    return text
+        .replaceAll('\u0000', '')
+        .replace(/[\uD800-\uDFFF]/gu, '\uFFFD')
+        .replace(/\r\n?/g, '\n')
+        .trim();
+}
+
+function normaliseSingleLineText(text: string): string {
+    return normaliseMultilineText(text).replace(/\s+/g, ' ');
+}
+
+/** Converts full-width characters, and removes the invisible ones that pasted text carries. */
+export function normalisePastedText(text: string): string {
+    return text
+        .normalize('NFKC')
+        .replace(/[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
+        .trim();
+}
+
+function createTextSchema(normaliseText: (text: string) => string, maximum: number) {
+    return z
+        .string()
+        .overwrite(normaliseText)
+        .check(({ value, issues }) => {
+            // A string has at most as many code points as UTF-16 units, so most values need no count.
+            if (value.length > maximum && countCodePoints(value) > maximum) {
+                issues.push({ code: 'too_big', origin: 'string', maximum, inclusive: true, input: value });
+            }
+        })
+        .meta({ maxLength: maximum });
+}
+
+export function createLineSchema(maximum: number) {
+    return createTextSchema(normaliseSingleLineText, maximum);
+}
+
+export function createParagraphSchema(maximum: number) {
+    return createTextSchema(normaliseMultilineText, maximum);
+}
+
+/** Parses an omitted, null or blank value as null. */
+export function allowBlank(textSchema: z.ZodString) {
+    return textSchema.nullish().transform(text => text || null);
+}

@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { MAX_TRAINING_DURATION_MIN, TEXT_LIMITS } from '../limits.ts';
+import { markdownSchema, timestampSchema, titleSchema } from './common.ts';
+import { createLineSchema } from './text.ts';
+
+export const trainingItemSchema = z.object({
+    id: z.string(),
+    orgId: z.string(),
+    type: z.enum(['video', 'guide']),
+    title: z.string(),
+    videoUrl: z.string().nullable(),
+    markdown: z.string().nullable(),
+    durationMin: z.int().nullable(),
+});
+export type TrainingItem = z.infer<typeof trainingItemSchema>;
+
+/** One row of the library, with one user's completion. */
+export const trainingSummarySchema = trainingItemSchema
+    .omit({ markdown: true })
+    .extend({ completedAt: timestampSchema.nullable() });
+export type TrainingSummary = z.infer<typeof trainingSummarySchema>;
+
+export const videoUrlSchema = createLineSchema(TEXT_LIMITS.url)
+    .overwrite(url => url.replace(/^https:/i, 'https:').replaceAll(' ', '%20'))
+    .regex(/^https:\/\/[^/?#%]+([/?#].*)?$/, 'videoUrl must be an https URL');
+
+const trainingFields = {
+    title: titleSchema,
+    durationMin: z.int().min(1).max(MAX_TRAINING_DURATION_MIN).nullable().default(null),
+};
+
+export const trainingInputSchema = z.discriminatedUnion('type', [
+    z.object({ type: z.literal('video'), ...trainingFields, videoUrl: videoUrlSchema }),
+    z.object({ type: z.literal('guide'), ...trainingFields, markdown: markdownSchema }),
+]);
+export type TrainingInput = z.input<typeof trainingInputSchema>;
+
+export const trainingCompletionSchema = z.object({
+    userId: z.string(),
+    trainingId: z.string(),
+    completedAt: timestampSchema.nullable(),
+});

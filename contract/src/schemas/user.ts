@@ -1,0 +1,83 @@
+import * as z from 'zod';
+import { TEXT_LIMITS } from '../limits.ts';
+import {
+    emailSchema,
+    languageSchema,
+    nameSchema,
+    pageQuerySchema,
+    riskColourSchema,
+    timestampSchema,
+} from './common.ts';
+import { inviteCodeSchema } from './invite.ts';
+import { organisationSchema } from './organisation.ts';
+import { createLineSchema, normalisePastedText } from './text.ts';
+
+const roleSchema = z.enum(['employee', 'admin', 'owner']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const userSchema = z.object({
+    id: z.string(),
+    orgId: z.string(),
+    email: z.string(),
+    displayName: z.string(),
+    role: roleSchema,
+    /** The language of the user's e-mails. */
+    language: languageSchema,
+    muteReminder: z.boolean(),
+    createdAt: timestampSchema,
+    removedAt: timestampSchema.nullable(),
+    /** A check-in, request or draft with an earlier `createdAt` is refused with `data_deleted`. */
+    dataDeletedAt: timestampSchema.nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const membershipSchema = z.object({ organisation: organisationSchema, user: userSchema });
+export type Membership = z.infer<typeof membershipSchema>;
+
+/** Both fields are null for a verified person who has no organisation. */
+export const meSchema = z.object({ organisation: organisationSchema.nullable(), user: userSchema.nullable() });
+export type Me = z.infer<typeof meSchema>;
+
+export const profileUpdateSchema = z
+    .object({ displayName: nameSchema, language: languageSchema, muteReminder: z.boolean() })
+    .partial();
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+export const signInCodeSchema = z
+    .string()
+    .overwrite(code => normalisePastedText(code).replace(/[\s.\u2010-\u2015-]/g, ''))
+    .regex(/^\d{6}$/, `code must be ${SIGN_IN_CODE_LENGTH} digits`);
+
+export const codeRequestSchema = z.object({ email: emailSchema, language: languageSchema.optional() });
+
+export const codeVerificationSchema = z.object({
+    email: emailSchema,
+    code: signInCodeSchema,
+    inviteCode: inviteCodeSchema.optional(),
+    displayName: nameSchema.optional(),
+    language: languageSchema.optional(),
+});
+
+/** One row of the People list. */
+export const personSchema = userSchema
+    .pick({ id: true, orgId: true, email: true, displayName: true, role: true, createdAt: true, removedAt: true })
+    .extend({
+        lastAssessmentAt: timestampSchema.nullable(),
+        overallLevel: riskColourSchema.nullable(),
+        isAssessmentDue: z.boolean(),
+        lastCheckInAt: timestampSchema.nullable(),
+    });
+export type Person = z.infer<typeof personSchema>;
+
+const peopleFilterSchema = z.enum(['all', 'high_risk', 'due', 'administrators', 'removed']);
+export type PeopleFilter = z.infer<typeof peopleFilterSchema>;
+
+export const peopleQuerySchema = pageQuerySchema.extend({
+    /** Matches part of the name or e-mail address, whatever the case or accents. */
+    search: createLineSchema(TEXT_LIMITS.search).optional(),
+    filter: peopleFilterSchema.default('all'),
+});
+
+export const peopleCountsSchema = z.record(z.enum([...peopleFilterSchema.options, 'invited']), z.int());
+export type PeopleCounts = z.infer<typeof peopleCountsSchema>;
