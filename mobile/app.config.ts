@@ -1,0 +1,91 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'com.nookwell.app';
+const LIGHT_BACKGROUND = '#FFFFFF';
+const DARK_BACKGROUND = '#000000';
+const ICON_BACKGROUND = '#1F2021';
+
+const ANDROID_PERMISSIONS = [
+    'android.permission.INTERNET',
+    'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.VIBRATE',
+    'android.permission.POST_NOTIFICATIONS',
+    // The daily prompt fires at the scheduled minute and is rescheduled after a reboot.
+    'android.permission.SCHEDULE_EXACT_ALARM',
+    'android.permission.RECEIVE_BOOT_COMPLETED',
+];
+
+// The project template and library manifests merge these in; the app uses none of them.
+const BLOCKED_ANDROID_PERMISSIONS = [
+    'android.permission.READ_EXTERNAL_STORAGE',
+    'android.permission.WRITE_EXTERNAL_STORAGE',
+    'android.permission.SYSTEM_ALERT_WINDOW',
+    'android.permission.ACCESS_WIFI_STATE',
+    'android.permission.USE_BIOMETRIC',
+    'android.permission.USE_FINGERPRINT',
+    'com.google.android.c2dm.permission.RECEIVE',
+];
+
+/** `assetDirectory` is the path of `mobile/assets`, relative to the root of the Expo project. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+    return {
+        name: 'Nookwell',
+        slug: 'nookwell',
+        scheme: 'nookwell',
+        version: '1.0.0',
+        platforms: ['ios', 'android'],
+        orientation: 'portrait',
+        userInterfaceStyle: 'automatic',
+        icon: `${assetDirectory}/icon.png`,
+        updates: { enabled: false },
+        ios: {
+            bundleIdentifier: APPLICATION_ID,
+            buildNumber: '1',
+            icon: {
+                light: `${assetDirectory}/icon.png`,
+                dark: `${assetDirectory}/icon-dark.png`,
+                tinted: `${assetDirectory}/icon-tinted.png`,
+            },
+            // TLS and the AES of expo-crypto are both provided by the operating system.
+            config: { usesNonExemptEncryption: false },
+            infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+        },
+        android: {
+            package: APPLICATION_ID,
+            versionCode: 1,
+            allowBackup: false,
+            adaptiveIcon: {
+                foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+                monochromeImage: `${assetDirectory}/adaptive-icon-monochrome.png`,
+                backgroundColor: ICON_BACKGROUND,
+            },
+            permissions: ANDROID_PERMISSIONS,
+            blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+        },
+        plugins: [
+            [
+                'expo-splash-screen',
+                {
+                    image: `${assetDirectory}/splash-light.png`,
+                    imageWidth: 160,
+                    backgroundColor: LIGHT_BACKGROUND,
+                    dark: { image: `${assetDirectory}/splash-dark.png`, backgroundColor: DARK_BACKGROUND },
+                },
+            ],
+            [
+                'expo-notifications',
+                {
+                    icon: `${assetDirectory}/notification-icon.png`,
+                    color: ICON_BACKGROUND,
+                    enableRemoteNotifications: false,
+                },
+            ],
+            ['expo-secure-store', { faceIDPermission: false }],
+            ['expo-localization', { supportedLocales: ['en', 'de', 'es'] }],
+            ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
+            '@react-native-community/datetimepicker',
+        ],
+    };
+}
+
+export default createAppConfig('./assets');
