@@ -1,0 +1,2 @@
+export { getSectionIllustration, Illustration, type IllustrationName } from './illustration';
+export { LogoMark } from './logo-mark';

@@ -1,0 +1,214 @@
+import { Circle, Path, Rect } from 'react-native-svg';
+
+import { Cat, FloorPlant, Mug, PottedPlant } from './drawing-parts';
+import type { DrawingProps } from './drawing-props';
+
+export function DeskDrawing({ colours }: DrawingProps) {
+    return (
+        <>
+            {/* Monitor */}
+            <Path d="M145 82l-2 18h14l-2-18" fill={colours.muted} />
+            <Rect x={112} y={32} width={76} height={50} rx={5} fill={colours.background} />
+            <Path d="M112 73h76v4a5 5 0 0 1-5 5h-66a5 5 0 0 1-5-5z" fill={colours.foreground} />
+            <Path d="M123 45h28M123 53h42M123 61h20" />
+            <Mug x={88} y={100} colours={colours} />
+            <PottedPlant x={224} y={100} colours={colours} />
+            {/* Desk and drawers */}
+            <Rect x={196} y={107} width={44} height={48} rx={2} fill={colours.muted} />
+            <Path d="M196 123h44M196 139h44M214 115h8M214 131h8M214 147h8M201 155v7M235 155v7" />
+            <Path d="M70 107l-6 55" />
+            <Rect x={56} y={100} width={190} height={7} rx={3} fill={colours.background} />
+            {/* Legroom */}
+            <Path d="M94 136h76" stroke={colours.accent} strokeDasharray="2 7" />
+            <Path d="M92 130l-6 6 6 6M174 130l6 6-6 6" stroke={colours.accent} />
+        </>
+    );
+}
+
+export function ChairDrawing({ colours }: DrawingProps) {
+    return (
+        <>
+            <FloorPlant x={52} y={162} colours={colours} />
+            {/* Base */}
+            <Path d="M146 112v34" strokeWidth={4} />
+            <Rect x={142} y={128} width={8} height={18} rx={2} fill={colours.muted} />
+            <Path d="M114 153l32-7 32 7M146 146v7" strokeWidth={3} />
+            <Circle cx={114} cy={158} r={4} fill={colours.background} />
+            <Circle cx={146} cy={158} r={4} fill={colours.background} />
+            <Circle cx={178} cy={158} r={4} fill={colours.background} />
+            <Path d="M156 114l12 6h8" />
+            {/* Backrest, seat and armrest */}
+            <Path d="M111 68l-6 3c-2 24 0 43 18 43h26" strokeWidth={3} />
+            <Path
+                d="M104 26c6-3 12 0 13 6 1 14 11 27 10 42 0 7-3 13-8 15-5 1-9-2-9-8 0-16-10-32-10-47 0-4 1-7 4-8z"
+                fill={colours.muted}
+            />
+            <Path d="M120 104c0-5 4-7 9-7h52c6 0 9 3 9 7s-3 7-9 7h-54c-4 0-7-3-7-7z" fill={colours.foreground} />
+            <Path d="M150 97l4-21" />
+            <Path d="M142 75h30" strokeWidth={5} />
+            {/* Footrest and height adjustment */}
+            <Path d="M212 162l36-14v14z" fill={colours.muted} />
+            <Path d="M214 76v46" stroke={colours.accent} strokeDasharray="2 7" />
+            <Path d="M208 74l6-6 6 6M208 122l6 6 6-6" stroke={colours.accent} />
+        </>
+    );
+}
+
+export function ScreenDrawing({ colours }: DrawingProps) {
+    return (
+        <>
+            {/* Desk and raised laptop */}
+            <Path d="M132 106h132M148 106l-4 56M250 106l4 56" />
+            <Rect x={186} y={97} width={42} height={9} rx={2} fill={colours.muted} />
+            <Rect x={190} y={88} width={36} height={9} rx={2} fill={colours.background} />
+            <Rect x={187} y={79} width={40} height={9} rx={2} fill={colours.muted} />
+            <Path d="M186 76h36l7-38" strokeWidth={4} />
+            <Path d="M148 102h24" strokeWidth={4} />
+            <Mug x={246} y={106} colours={colours} />
+            {/* Chair */}
+            <Path d="M61 68c-2 14 3 22 3 38" strokeWidth={6} />
+            <Path d="M62 100c-1 16 0 25 12 25M88 126v25M68 156l20-5 20 5" />
+            <Path d="M70 124h42" strokeWidth={6} />
+            <Circle cx={68} cy={159} r={2.5} />
+            <Circle cx={108} cy={159} r={2.5} />
+            {/* Person */}
+            <Path d="M72 106h46c7 0 11 4 11 11l-1 39h-9l-3-36H82c-6 0-10-5-10-14z" fill={colours.background} />
+            <Path d="M119 155h9l10 4v3h-19z" fill={colours.foreground} />
+            <Path d="M84 48v8" />
+            <Path d="M82 54c-9 1-12 20-11 53h25c1-26 0-53-14-53z" fill={colours.muted} />
+            <Path d="M84 67l8 26 44 4" />
+            <Circle cx={71} cy={27} r={5} fill={colours.foreground} />
+            <Circle cx={85} cy={37} r={12} fill={colours.background} />
+            <Path d="M74 42c-5-12 4-19 13-18 5 0 9 4 10 9-6 0-11-1-14-4 0 6-3 11-9 13z" fill={colours.foreground} />
+            <Path d="M105 38h114" stroke={colours.accent} strokeDasharray="2 7" />
+        </>
+    );
+}
+
+export function LightingDrawing({ colours }: DrawingProps) {
+    return (
+        <>
+            {/* Window with a blind */}
+            <Rect x={52} y={24} width={70} height={76} rx={3} fill={colours.background} />
+            <Path d="M87 54v46M52 78h70" />
+            <Path d="M52 26h70v28H52z" fill={colours.muted} />
+            <Path d="M52 35h70M52 44h70M128 26v34" />
+            <Path d="M48 24h78M47 101h80" strokeWidth={4} />
+            <Circle cx={128} cy={63} r={2.5} fill={colours.foreground} />
+            {/* Task lamp */}
+            <Path d="M232 114l14-42-40-34" strokeWidth={3} />
+            <Circle cx={246} cy={72} r={4} fill={colours.background} />
+            <Circle cx={177} cy={63} r={7} fill={colours.background} />
+            <Path d="M158 50c10-16 26-21 38-13s14 23 3 38z" fill={colours.foreground} transform="translate(2 -4)" />
+            <Path d="M218 120c0-9 28-9 28 0z" fill={colours.muted} />
+            <Path d="M160 68l-20 34M172 78l-8 26M186 80l2 24" stroke={colours.accent} strokeDasharray="2 7" />
+            {/* Desk and notebook */}
+            <Path d="M112 121h150M126 121l-4 41M248 121l4 41" />
+            <Path d="M144 120v-5c8-3 15-3 22 1 7-4 14-4 22-1v5z" fill={colours.background} />
+        </>
+    );
+}
+
+export function ElectricalDrawing({ colours }: DrawingProps) {
+    return (
+        <>
+            {/* Wall socket */}
+            <Rect x={92} y={34} width={62} height={62} rx={12} fill={colours.background} />
+            <Circle cx={123} cy={65} r={20} fill={colours.muted} />
+            <Path d="M115 65h.1M131 65h.1" strokeWidth={6} />
+            <Path d="M123 45v5M123 80v5" />
+            {/* Plug and cable */}
+            <Path d="M204 108c0 22 42 4 46 26 3 16-22 22-30 12-7-10 8-18 14-8 6 12-16 17-54 17" strokeWidth={3} />
+            <Path d="M196 64V50M212 64V50" strokeWidth={4} />
+            <Rect x={200} y={98} width={8} height={11} rx={2} fill={colours.foreground} />
+            <Path d="M188 69h32v12c0 11-7 18-16 18s-16-7-16-18z" fill={colours.foreground} />
+            <Rect x={184} y={63} width={40} height={7} rx={3} fill={colours.background} />
+            <Path d="M172 26l-8 14h11l-8 14" stroke={colours.accent} />
+            {/* Extension lead */}
+            <Rect x={70} y={144} width={112} height={18} rx={7} fill={colours.background} />
+            <Circle cx={108} cy={153} r={5} fill={colours.muted} />
+            <Circle cx={128} cy={153} r={5} fill={colours.muted} />
+            <Circle cx={148} cy={153} r={5} fill={colours.muted} />
+            <Circle cx={168} cy={153} r={5} fill={colours.muted} />
+            <Rect x={80} y={150} width={12} height={6} rx={3} fill={colours.foreground} />
+        </>
+    );
+}
+
+export function FireDrawing({ colours }: DrawingProps) {
+    return (
+        <>
+            {/* Smoke alarm */}
+            <Path d="M104 16h92" />
+            <Path d="M132 28h36l-4 10h-28z" fill={colours.muted} />
+            <Path d="M122 16h56v6a6 6 0 0 1-6 6h-44a6 6 0 0 1-6-6z" fill={colours.background} />
+            <Path d="M144 32v2M150 32v2M156 32v2" />
+            <Path d="M139 47c7 5 15 5 22 0M133 55c10 8 24 8 34 0" stroke={colours.accent} />
+            {/* Exit */}
+            <Rect x={60} y={58} width={54} height={104} rx={2} fill={colours.background} />
+            <Rect x={69} y={68} width={36} height={38} rx={2} fill={colours.muted} />
+            <Rect x={69} y={124} width={36} height={28} rx={2} />
+            <Path d="M96 87H79M85 81l-6 6 6 6" />
+            <Circle cx={106} cy={115} r={2} fill={colours.foreground} />
+            {/* Extinguisher */}
+            <Path d="M196 80c-20 0-24 14-24 40" strokeWidth={3} />
+            <Path d="M169 120h6l4 18h-14z" fill={colours.muted} />
+            <Rect x={195} y={76} width={10} height={14} rx={2} fill={colours.background} />
+            <Path d="M196 76l24-10M204 79h17" strokeWidth={3} />
+            <Path d="M184 104c0-20 32-20 32 0v54a4 4 0 0 1-4 4h-24a4 4 0 0 1-4-4z" fill={colours.foreground} />
+            <Rect x={189} y={110} width={22} height={32} rx={3} fill={colours.background} />
+            <Path d="M200 116c1 6 6 8 6 14a6 6 0 0 1-12 0c0-3 2-4 3-6 2-1 3-4 3-8z" strokeWidth={1.5} />
+            <PottedPlant x={246} y={162} colours={colours} />
+        </>
+    );
+}
+
+export function WellbeingDrawing({ colours }: DrawingProps) {
+    return (
+        <>
+            <FloorPlant x={60} y={162} colours={colours} />
+            {/* Person sitting cross-legged */}
+            <Rect x={98} y={156} width={104} height={6} rx={3} fill={colours.foreground} />
+            <Path d="M150 56v12" strokeWidth={7} />
+            <Path d="M135 72c-9 8-10 26-14 36l-13 18M165 72c9 8 10 26 14 36l13 18" />
+            <Path d="M150 66c-12 0-19 4-19 14l4 46h30l4-46c0-10-7-14-19-14z" fill={colours.muted} />
+            <Path
+                d="M135 124c-14 3-33 8-31 19 2 12 30 11 46 11s44 1 46-11c2-11-17-16-31-19z"
+                fill={colours.background}
+            />
+            <Path d="M124 139c14 1 30 7 42 15M176 139c-8 1-17 3-26 7" />
+            <Circle cx={106} cy={128} r={3.5} fill={colours.background} />
+            <Circle cx={194} cy={128} r={3.5} fill={colours.background} />
+            <Circle cx={150} cy={25} r={6} fill={colours.foreground} />
+            <Circle cx={150} cy={45} r={15} fill={colours.background} />
+            <Path d="M135 44c-1-19 31-19 30 0-7-1-12-4-15-8-3 4-8 7-15 8z" fill={colours.foreground} />
+            <Path d="M142 48q2 2 4 0M154 48q2 2 4 0M147 54q3 2 6 0" strokeWidth={1.5} />
+            <Path d="M200 62c-16-10-14-22-6-22 3 0 5 2 6 5 1-3 3-5 6-5 8 0 10 12-6 22z" stroke={colours.accent} />
+            <Mug x={232} y={162} colours={colours} />
+            <Path d="M229 140c-4-5 4-7 0-12M235 140c-4-5 4-7 0-12" strokeWidth={1.5} />
+        </>
+    );
+}
+
+export function GenericSectionDrawing({ colours }: DrawingProps) {
+    return (
+        <>
+            {/* Shelving */}
+            <Rect x={98} y={30} width={104} height={122} rx={4} fill={colours.background} />
+            <Path d="M98 72h104M98 112h104M108 152v10M192 152v10" />
+            <Rect x={108} y={44} width={9} height={28} rx={1} fill={colours.muted} />
+            <Rect x={117} y={48} width={8} height={24} rx={1} fill={colours.foreground} />
+            <Path d="M128 49l8-2 7 23-8 2z" fill={colours.background} />
+            <Circle cx={176} cy={58} r={11} fill={colours.background} />
+            <Path d="M176 52v6l4 3" stroke={colours.accent} />
+            <Path d="M169 68l-2 4M183 68l2 4" />
+            <Rect x={108} y={90} width={36} height={22} rx={2} fill={colours.muted} />
+            <Path d="M121 98h10" />
+            <Mug x={176} y={112} colours={colours} />
+            <Path d="M98 112h104v36a4 4 0 0 1-4 4h-96a4 4 0 0 1-4-4z" fill={colours.muted} />
+            <Path d="M150 112v40M143 128v8M157 128v8" />
+            <FloorPlant x={238} y={162} colours={colours} />
+            <Cat x={62} y={162} colours={colours} />
+        </>
+    );
+}
