@@ -1,0 +1,26 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ADDITIONAL_TRANSFORMED_MODULES = 'nativewind|@miblanchard|uuid';
+
+function createProject(platform) {
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        resolver: 'react-native-reanimated/jest/resolver',
+        setupFiles: ['react-native-gesture-handler/jestSetup'],
+        setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+        transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
+            pattern.replace('(?!(', `(?!(${ADDITIONAL_TRANSFORMED_MODULES}|`)
+        ),
+        moduleNameMapper: {
+            // The Node build of axios, so that tests can reach a loopback server.
+            '^axios$': require.resolve('axios'),
+            '\\.css$': '<rootDir>/test/empty-stylesheet.js',
+        },
+    };
+}
+
+module.exports = {
+    projects: [createProject('ios'), createProject('android')],
+    testTimeout: 60_000,
+};

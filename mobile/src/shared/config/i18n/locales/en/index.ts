@@ -1,0 +1,41 @@
+import assessment from './assessment.json';
+import auth from './auth.json';
+import checkIn from './checkIn.json';
+import common from './common.json';
+import compliance from './compliance.json';
+import dashboard from './dashboard.json';
+import editors from './editors.json';
+import errors from './errors.json';
+import home from './home.json';
+import info from './info.json';
+import manage from './manage.json';
+import people from './people.json';
+import privacy from './privacy.json';
+import prompts from './prompts.json';
+import reports from './reports.json';
+import settings from './settings.json';
+import support from './support.json';
+import supportQueue from './supportQueue.json';
+import training from './training.json';
+
+export const en = {
+    assessment,
+    auth,
+    checkIn,
+    common,
+    compliance,
+    dashboard,
+    editors,
+    errors,
+    home,
+    info,
+    manage,
+    people,
+    privacy,
+    prompts,
+    reports,
+    settings,
+    support,
+    supportQueue,
+    training,
+};

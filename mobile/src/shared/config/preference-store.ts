@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as z from 'zod';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const preferencesSchema = z.object({
+    theme: z.enum(['system', 'light', 'dark']).catch('system'),
+    language: z.enum(['system', 'en', 'de', 'es']).catch('system'),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+/** Preferences of the device. They hold no personal data and outlive a sign-out. */
+export const usePreferenceStore = create<Preferences>()(
+    persist((): Preferences => ({ theme: 'system', language: 'system' }), {
+        name: 'nookwell.preferences',
+        version: 1,
+        storage: createJSONStorage(() => AsyncStorage),
+        merge: (storedState, currentState) => preferencesSchema.catch(currentState).parse(storedState),
+    })
+);
+
+export function updatePreferences(changes: Partial<Preferences>): void {
+    usePreferenceStore.setState(changes);
+}

@@ -1,0 +1,23 @@
+import { ApiError, NetworkError } from '@shared/api/http-client';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+const MAX_RETRY_MINUTES = 90;
+
+/** Returns a function that words any thrown value for the user. The API's own message is never shown. */
+export function useErrorMessage(): (error: unknown) => string {
+    const { t } = useTranslation('errors');
+    return useCallback(
+        error => {
+            if (error instanceof NetworkError) return t('network');
+            if (!(error instanceof ApiError)) return t('unknown');
+            if (error.code !== 'rate_limited' || !error.retryAfterSeconds) return t(`codes.${error.code}`);
+
+            const minuteCount = Math.ceil(error.retryAfterSeconds / 60);
+            return minuteCount <= MAX_RETRY_MINUTES
+                ? t('retryInMinutes', { count: minuteCount })
+                : t('retryInHours', { count: Math.ceil(minuteCount / 60) });
+        },
+        [t]
+    );
+}

@@ -1,0 +1,32 @@
+import { toNestErrors } from '@hookform/resolvers';
+import { getIssueMessage } from '@shared/lib/get-issue-message';
+import { useForm, type DefaultValues, type FieldError, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
+
+/**
+ * A react-hook-form form that validates with a contract schema and words its issues for the user.
+ * `formatMessages` holds the text for a failed pattern or refinement, by the last segment of the field's path.
+ */
+export function useSchemaForm<Input extends FieldValues, Output>(
+    schema: z.ZodType<Output, Input>,
+    defaultValues: NoInfer<DefaultValues<Input>>,
+    formatMessages: Record<string, string> = {}
+) {
+    const { t } = useTranslation();
+    return useForm<Input, unknown, Output>({
+        defaultValues,
+        // zodResolver keeps a schema's own messages, which are technical English.
+        resolver(values, _context, options) {
+            const result = schema.safeParse(values, { reportInput: true });
+            if (result.success) return { values: result.data, errors: {} };
+
+            const errorsByPath: Record<string, FieldError> = {};
+            for (const issue of result.error.issues) {
+                const message = getIssueMessage(issue, t, formatMessages[String(issue.path.at(-1))]);
+                errorsByPath[issue.path.join('.')] ??= { type: issue.code, message };
+            }
+            return { values: {}, errors: toNestErrors(errorsByPath, options) };
+        },
+    });
+}

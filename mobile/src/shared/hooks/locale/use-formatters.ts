@@ -1,0 +1,29 @@
+import { i18n } from '@shared/config/i18n';
+import type { Language } from '@shared/config/i18n/resources';
+import { createFormatters } from '@shared/lib/create-formatters';
+import { useLocales } from 'expo-localization';
+import { useLanguage } from './use-language';
+
+type Formatters = ReturnType<typeof createFormatters>;
+
+const DEFAULT_LANGUAGE_TAGS = { en: 'en-GB', de: 'de-DE', es: 'es-ES' };
+
+// Constructing Intl formats is slow on Hermes, so list rows share one set per language tag.
+const formattersByLanguageTag = new Map<string, Formatters>();
+
+function getFormatters(language: Language, languageTag: string): Formatters {
+    const formatters =
+        formattersByLanguageTag.get(languageTag) ?? createFormatters(language, languageTag, i18n.getFixedT(language));
+    formattersByLanguageTag.set(languageTag, formatters);
+    return formatters;
+}
+
+/** Date and number formatters for the app's language, in the phone's regional variant of it if there is one. */
+export function useFormatters(): Formatters {
+    const language = useLanguage();
+    const deviceLocale = useLocales().find(locale => locale.languageCode === language && locale.regionCode);
+    return getFormatters(
+        language,
+        deviceLocale ? `${language}-${deviceLocale.regionCode}` : DEFAULT_LANGUAGE_TAGS[language]
+    );
+}

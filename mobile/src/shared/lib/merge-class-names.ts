@@ -1,0 +1,32 @@
+import { clsx, type ClassValue } from 'clsx';
+import { extendTailwindMerge } from 'tailwind-merge';
+
+// Unless the custom font sizes are declared, tailwind-merge takes `text-body` for a colour.
+const mergeTailwindClasses = extendTailwindMerge({
+    extend: {
+        theme: { borderRadius: ['card', 'input'] },
+        classGroups: {
+            'font-size': [
+                {
+                    text: [
+                        'figure',
+                        'heading',
+                        'subheading',
+                        'header',
+                        'title',
+                        'body',
+                        'label',
+                        'caption',
+                        'footnote',
+                        'micro',
+                    ],
+                },
+            ],
+        },
+    },
+});
+
+/** Joins conditional class names; of two that set the same property, the later one wins. */
+export function mergeClassNames(...classNames: ClassValue[]): string {
+    return mergeTailwindClasses(clsx(classNames));
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Illustration, type IllustrationName } from './illustrations';
+import { Text } from './text';
+
+export interface StateLayoutProps {
+    title: string;
+    message?: string;
+    /** The actions under the text. */
+    children?: ReactNode;
+}
+
+export function StateLayout({ picture, title, message, children }: StateLayoutProps & { picture: ReactNode }) {
+    return (
+        <View className="grow justify-center gap-6 px-4 pb-12 pt-4">
+            {picture}
+            <View className="gap-2">
+                <Text variant="subheading" className="text-center">
+                    {title}
+                </Text>
+                {message ? (
+                    <Text tone="muted" className="text-center">
+                        {message}
+                    </Text>
+                ) : null}
+            </View>
+            {children ? <View className="gap-3">{children}</View> : null}
+        </View>
+    );
+}
+
+export function EmptyState({ illustration, ...props }: StateLayoutProps & { illustration: IllustrationName }) {
+    return <StateLayout picture={<Illustration name={illustration} />} {...props} />;
+}

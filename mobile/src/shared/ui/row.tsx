@@ -1,0 +1,113 @@
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
+import { triggerSelectionHaptic } from '@shared/lib/haptics';
+import { mergeClassNames } from '@shared/lib/merge-class-names';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { SectionHeading } from './section-heading';
+import { Text } from './text';
+
+export const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 px-4.5 py-3.5';
+
+interface RowContentProps {
+    title: string;
+    subtitle?: string;
+    /** The current value of a setting, shown at the end of the row. */
+    value?: string;
+    icon?: IconName;
+    leading?: ReactNode;
+    trailing?: ReactNode;
+    tone?: 'default' | 'danger';
+}
+
+interface RowProps extends RowContentProps {
+    onPress?: () => void;
+    hasChevron?: boolean;
+    /** The accessible name. It defaults to the text of the row. */
+    label?: string;
+    disabled?: boolean;
+}
+
+export function RowContent({ title, subtitle, value, icon, leading, trailing, tone }: RowContentProps) {
+    const isLargeText = useIsLargeText();
+    return (
+        <>
+            {icon ? <Icon name={icon} tone={tone} /> : leading}
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+                <View className={mergeClassNames('shrink grow', isLargeText ? 'basis-full' : 'basis-[6.5rem]')}>
+                    <Text variant="strong" tone={tone}>
+                        {title}
+                    </Text>
+                    {subtitle ? (
+                        <Text variant="caption" tone="muted">
+                            {subtitle}
+                        </Text>
+                    ) : null}
+                </View>
+                {value ? (
+                    <Text tone="muted" className="shrink text-label">
+                        {value}
+                    </Text>
+                ) : null}
+                {trailing ? <View className="max-w-full">{trailing}</View> : null}
+            </View>
+        </>
+    );
+}
+
+export function Row({ onPress, hasChevron = true, label, disabled, ...content }: RowProps) {
+    if (!onPress) {
+        return (
+            <View className={ROW_CLASS_NAME}>
+                <RowContent {...content} />
+            </View>
+        );
+    }
+    return (
+        <Pressable
+            role="button"
+            aria-label={label}
+            disabled={disabled}
+            className={mergeClassNames(ROW_CLASS_NAME, 'active:opacity-60', disabled && 'opacity-50')}
+            onPress={() => {
+                triggerSelectionHaptic();
+                onPress();
+            }}
+        >
+            <RowContent {...content} />
+            {hasChevron && <Icon name="chevron-right" tone="muted" />}
+        </Pressable>
+    );
+}
+
+export function RowSeparator() {
+    return <View className="mx-4.5 h-px bg-muted" />;
+}
+
+interface RowGroupProps {
+    title?: string;
+    footer?: string;
+    children: ReactNode;
+}
+
+export function RowGroup({ title, footer, children }: RowGroupProps) {
+    const rows = Children.toArray(children).filter(isValidElement);
+    return (
+        <View className="gap-2.5">
+            {title ? <SectionHeading title={title} /> : null}
+            <View className="rounded-card bg-card py-0.5">
+                {rows.map((row, index) => (
+                    <Fragment key={row.key}>
+                        {index > 0 && <RowSeparator />}
+                        {row}
+                    </Fragment>
+                ))}
+            </View>
+            {footer ? (
+                <Text variant="footnote" tone="muted" className="px-4.5">
+                    {footer}
+                </Text>
+            ) : null}
+        </View>
+    );
+}

@@ -1,0 +1,32 @@
+import { useTheme } from '@shared/hooks/theme/use-theme';
+import { useIsOnline } from '@shared/hooks/network';
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+
+/** Returns a pull-to-refresh control that spins for a pull only, not for a background refetch. */
+export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
+    const { colours } = useTheme();
+    const isOnline = useIsOnline();
+    const [isRefreshing, setIsRefreshing] = useState(false);
+    if (!onRefresh) return undefined;
+
+    async function handleRefresh() {
+        setIsRefreshing(true);
+        try {
+            await onRefresh?.();
+        } finally {
+            setIsRefreshing(false);
+        }
+    }
+
+    // An offline refetch is paused and does not settle until the connection returns.
+    return (
+        <RefreshControl
+            refreshing={isRefreshing && isOnline}
+            onRefresh={handleRefresh}
+            tintColor={colours.mutedForeground}
+            colors={[colours.foreground]}
+            progressBackgroundColor={colours.card}
+        />
+    );
+}

@@ -1,0 +1,44 @@
+import '@shared/config/i18n';
+import { format } from 'node:util';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+    jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('@react-native-community/netinfo', () =>
+    jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock(
+    'react-native-safe-area-context',
+    () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+// The app loads its fonts before the first screen; otherwise each icon loads them and updates outside `act`.
+jest.mock('expo-font', () => ({
+    ...jest.requireActual('expo-font'),
+    isLoaded: () => true,
+    useFonts: () => [true, null],
+}));
+jest.mock('expo-localization', () => {
+    const locales = [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }];
+    const calendars = [{ timeZone: 'Europe/London', uses24hourClock: true }];
+    return {
+        getLocales: jest.fn(() => locales),
+        useLocales: jest.fn(() => locales),
+        getCalendars: jest.fn(() => calendars),
+        useCalendars: jest.fn(() => calendars),
+    };
+});
+
+// A console warning or error fails the test. A test that expects one replaces the implementation with its own spy.
+const consoleMessages: string[] = [];
+
+beforeEach(() => {
+    for (const method of ['warn', 'error'] as const) {
+        jest.spyOn(console, method).mockImplementation((...values) => consoleMessages.push(format(...values)));
+    }
+});
+
+afterEach(() => {
+    const messages = consoleMessages.splice(0);
+    if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n\n')}`);
+});
