@@ -1,0 +1,116 @@
+import type {
+    ActionKind,
+    Assessment,
+    Option,
+    RecordedAnswer,
+    RiskColour,
+    RiskItem,
+    TrainingItem,
+} from '@nookwell/contract';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+
+interface QuestionsTable {
+    id: Generated<string>;
+    orgId: string;
+    section: string;
+    text: string;
+    order: number;
+    required: boolean;
+    retired: Generated<boolean>;
+    options: JSONColumnType<Option[]>;
+}
+
+interface TrainingItemsTable {
+    id: Generated<string>;
+    orgId: string;
+    type: TrainingItem['type'];
+    title: string;
+    videoUrl: string | null;
+    markdown: string | null;
+    durationMin: number | null;
+}
+
+interface TrainingCompletionsTable {
+    userId: string;
+    trainingId: string;
+    completedAt: string;
+}
+
+interface InfoPagesTable {
+    id: Generated<string>;
+    orgId: string;
+    title: string;
+    markdown: string;
+    position: number;
+}
+
+interface AssessmentsTable {
+    id: Generated<string>;
+    orgId: string;
+    userId: string;
+    localId: string;
+    status: Assessment['status'];
+    answers: JSONColumnType<RecordedAnswer[]>;
+    overallLevel: RiskColour | null;
+    score: Generated<number>;
+    redCount: Generated<number>;
+    amberCount: Generated<number>;
+    startedAt: string;
+    /** When the person last answered; it orders the drafts of two devices. */
+    answeredAt: string;
+    submittedAt: string | null;
+    supersededAt: string | null;
+    signedOffAt: string | null;
+    signedOffBy: string | null;
+    signOffComment: string | null;
+    expiryReminderSentAt: string | null;
+    overdueReminderSentAt: string | null;
+    isUserRemoved: GeneratedAlways<boolean>;
+}
+
+interface RiskItemsTable {
+    id: Generated<string>;
+    orgId: string;
+    userId: string;
+    assessmentId: string;
+    questionId: string;
+    section: string;
+    title: string;
+    colour: RiskColour;
+    severity: number;
+    advice: string;
+    trainingIds: string[];
+    status: Generated<RiskItem['status']>;
+    resolvedNote: string | null;
+    createdAt: string;
+    resolvedAt: string | null;
+    /** When the assessment was superseded or the user removed. Null for a current item. */
+    droppedAt: GeneratedAlways<string | null>;
+}
+
+interface ActionsTable {
+    id: Generated<string>;
+    orgId: string;
+    userId: string;
+    riskItemId: string;
+    kind: ActionKind;
+    note: string | null;
+    assigneeId: string | null;
+    dueDate: string | null;
+    /** `dueDate`, or 9999-12-31 for none. */
+    dueSortDate: GeneratedAlways<string>;
+    completionNote: string | null;
+    createdAt: string;
+    completedAt: string | null;
+    isUserRemoved: GeneratedAlways<boolean>;
+}
+
+export interface AssessmentTables {
+    questions: QuestionsTable;
+    trainingItems: TrainingItemsTable;
+    trainingCompletions: TrainingCompletionsTable;
+    infoPages: InfoPagesTable;
+    assessments: AssessmentsTable;
+    riskItems: RiskItemsTable;
+    actions: ActionsTable;
+}

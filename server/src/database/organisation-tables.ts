@@ -1,0 +1,119 @@
+import type {
+    AccessEvent,
+    AuditEventType,
+    GrantableRole,
+    Invite,
+    Language,
+    Reassessment,
+    RiskColour,
+    Role,
+} from '@nookwell/contract';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+interface OrganisationsTable {
+    id: Generated<string>;
+    name: string;
+    timezone: string;
+    scheduleEnabled: Generated<boolean>;
+    /** `HH:mm`. */
+    scheduleTime: Generated<string>;
+    scheduleWeekdays: Generated<number[]>;
+    assessmentValidityDays: Generated<number>;
+    supportContactName: string | null;
+    supportContactPhone: string | null;
+    supportResponseHours: string | null;
+    isStarterSetImported: Generated<boolean>;
+    dataDeletionCount: Generated<number>;
+    createdAt: string;
+}
+
+interface UsersTable {
+    id: Generated<string>;
+    orgId: string;
+    email: string;
+    displayName: string;
+    /** The name and address without case or accents. */
+    searchText: GeneratedAlways<string>;
+    role: Role;
+    language: Generated<Language>;
+    muteReminder: Generated<boolean>;
+    /** Set and cleared together with `reassessmentRequestedAt`. */
+    reassessmentReason: Reassessment['reason'] | null;
+    reassessmentRequestedAt: string | null;
+    createdAt: string;
+    /** Final: a person who joins again gets a new row. */
+    removedAt: string | null;
+    dataDeletedAt: string | null;
+    lastAssessmentAt: GeneratedAlways<string | null>;
+    overallLevel: GeneratedAlways<RiskColour | null>;
+    lastCheckInAt: GeneratedAlways<string | null>;
+    lastCheckInDate: GeneratedAlways<string | null>;
+}
+
+interface InvitesTable {
+    id: Generated<string>;
+    orgId: string;
+    code: string;
+    email: string;
+    role: GrantableRole;
+    language: Generated<Language>;
+    mailStatus: Generated<Invite['mailStatus']>;
+    invitedBy: string | null;
+    createdAt: string;
+    expiresAt: string;
+    usedBy: string | null;
+    usedAt: string | null;
+    revokedAt: string | null;
+}
+
+interface AuditEventsTable {
+    id: GeneratedAlways<number>;
+    orgId: string;
+    type: AuditEventType;
+    actorId: string | null;
+    subjectId: string | null;
+    detail: string | null;
+    createdAt: string;
+}
+
+interface AccessEventsTable {
+    id: GeneratedAlways<number>;
+    subjectId: string;
+    administratorId: string | null;
+    recordType: AccessEvent['recordType'];
+    accessType: AccessEvent['accessType'];
+    createdAt: string;
+}
+
+/** What a metric counts, and what its `key` holds. Removed users and their records are never counted. */
+export type CounterMetric =
+    /** Users with the employee role; the key is empty. */
+    | 'employees'
+    /** Employees, by `lastCheckInDate`. */
+    | 'last_check_ins'
+    /** Employees with no pending reassessment, by the UTC date of `lastAssessmentAt`. */
+    | 'last_assessments'
+    /** Submitted assessments with no sign-off; the key is empty. */
+    | 'pending_reviews'
+    /** Open items of submitted assessments, by section. */
+    | 'open_red_risks'
+    | 'open_amber_risks'
+    /** Actions that are not completed, by due date. */
+    | 'open_actions';
+
+/** A count is the sum of `value` over the rows of one organisation, metric and key. */
+interface CountersTable {
+    orgId: GeneratedAlways<string>;
+    metric: GeneratedAlways<CounterMetric>;
+    key: GeneratedAlways<string>;
+    value: GeneratedAlways<number>;
+}
+
+export interface OrganisationTables {
+    organisations: OrganisationsTable;
+    users: UsersTable;
+    invites: InvitesTable;
+    auditEvents: AuditEventsTable;
+    accessEvents: AccessEventsTable;
+    counters: CountersTable;
+}

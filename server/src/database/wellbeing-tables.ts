@@ -1,0 +1,70 @@
+import type { CheckInSource, SupportCategory, SupportStatus, Urgency } from '@nookwell/contract';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+/** Rows are inserted and deleted, never updated. */
+interface CheckInsTable {
+    id: Generated<string>;
+    orgId: string;
+    userId: string;
+    localId: string;
+    mood: number;
+    workingSafely: boolean | null;
+    isFlagged: boolean;
+    note: string | null;
+    source: CheckInSource;
+    createdAt: string;
+    receivedAt: string;
+    /** The date of `createdAt` in the time zone that the organisation had on receipt. */
+    calendarDate: string;
+}
+
+/** One row per user and week with a check-in. */
+interface CheckInWeeksTable {
+    orgId: GeneratedAlways<string>;
+    userId: GeneratedAlways<string>;
+    weekStart: GeneratedAlways<string>;
+    checkInCount: GeneratedAlways<number>;
+    moodSum: GeneratedAlways<number>;
+}
+
+interface SupportRequestsTable {
+    id: Generated<string>;
+    orgId: string;
+    userId: string;
+    localId: string;
+    category: SupportCategory;
+    urgency: Urgency;
+    message: string | null;
+    status: Generated<SupportStatus>;
+    createdAt: string;
+    receivedAt: string;
+    acknowledgedBy: string | null;
+    acknowledgedAt: string | null;
+    closedAt: string | null;
+    /** 0 and 1 are open, 2 and 3 acknowledged, urgent before normal; 4 is closed. */
+    queueRank: GeneratedAlways<number>;
+    /** `createdAt` in epoch milliseconds, negated once closed. */
+    queuePosition: GeneratedAlways<number>;
+}
+
+interface AdminNotesTable {
+    id: GeneratedAlways<number>;
+    requestId: string;
+    authorId: string | null;
+    text: string;
+    createdAt: string;
+}
+
+/** A row exists from a failed alert e-mail until the next one that reaches that administrator. */
+interface UndeliveredAlertsTable {
+    requestId: string;
+    recipientId: string;
+}
+
+export interface WellbeingTables {
+    checkIns: CheckInsTable;
+    checkInWeeks: CheckInWeeksTable;
+    supportRequests: SupportRequestsTable;
+    adminNotes: AdminNotesTable;
+    undeliveredAlerts: UndeliveredAlertsTable;
+}
