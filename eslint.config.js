@@ -57,7 +57,7 @@ export default defineConfig(
         },
     },
     {
-        files: ['**/*.{ts,tsx,js,cjs}'],
+        files: ['**/*.{ts,tsx,js,cjs,mjs}'],
         extends: [typescriptEslint.configs.recommended],
         rules: {
             eqeqeq: 'error',

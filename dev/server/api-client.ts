@@ -1,0 +1,67 @@
+import {
+    apiRoutes,
+    type GrantableRole,
+    type RouteDefinition,
+    type RouteRequest,
+    type RouteResponse,
+    type User,
+} from '@nookwell/contract';
+import type { DevServer } from './dev-server.ts';
+
+export type CallApi = <Route extends RouteDefinition>(
+    route: Route,
+    request?: Partial<RouteRequest<Route>>
+) => Promise<RouteResponse<Route>>;
+
+export type Member = { email: string; token: string; user: User; callApi: CallApi };
+
+type RequestParts = { params?: Record<string, string>; query?: Record<string, string>; body?: unknown };
+
+/** Calls the JSON routes of a dev server over HTTP, and throws for an error status. */
+function createApiCaller(server: DevServer, token?: string): CallApi {
+    return async (route, request) => {
+        const { params, query, body } = (request ?? {}) as RequestParts;
+        const path = route.path.replace(/:(\w+)/g, (_match, name: string) => String(params?.[name]));
+        const response = await fetch(`${server.url}${path}?${new URLSearchParams(query)}`, {
+            method: route.method,
+            headers: {
+                ...(token && { authorization: `Bearer ${token}` }),
+                ...(body !== undefined && { 'content-type': 'application/json' }),
+            },
+            body: JSON.stringify(body),
+        });
+        if (!response.ok) {
+            throw new Error(`${route.method} ${path} returned ${response.status}: ${await response.text()}`);
+        }
+        return (response.status === 204 ? undefined : await response.json()) as never;
+    };
+}
+
+/** Signs in with the code from the captured mail. */
+export async function signIn(server: DevServer, email: string) {
+    const callAnonymously = createApiCaller(server);
+    await callAnonymously(apiRoutes.requestCode, { body: { email } });
+    const code = String(server.mailer.getLatestSignInCode(email));
+    const { token } = await callAnonymously(apiRoutes.verifyCode, { body: { email, code } });
+    return { email, token, callApi: createApiCaller(server, token) };
+}
+
+/** Returns the owner. */
+export async function createOrganisation(server: DevServer, email: string, displayName: string): Promise<Member> {
+    const session = await signIn(server, email);
+    const { user } = await session.callApi(apiRoutes.createOrganisation, {
+        body: { name: 'Example Ltd', timezone: 'Europe/London', displayName },
+    });
+    return { ...session, user };
+}
+
+export async function addMember(
+    server: DevServer,
+    administrator: Member,
+    { email, role, displayName }: { email: string; role: GrantableRole; displayName: string }
+): Promise<Member> {
+    const invite = await administrator.callApi(apiRoutes.createInvite, { body: { email, role } });
+    const session = await signIn(server, email);
+    const { user } = await session.callApi(apiRoutes.acceptInvite, { body: { inviteCode: invite.code, displayName } });
+    return { ...session, user };
+}

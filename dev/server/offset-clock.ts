@@ -1,0 +1,21 @@
+import { milliseconds, type Duration } from 'date-fns';
+import type { Clock } from '../../server/src/clock.ts';
+
+/** Runs with the system clock, except while history is being written. */
+export class OffsetClock implements Clock {
+    #offsetMs = 0;
+
+    now(): Date {
+        return new Date(Date.now() + this.#offsetMs);
+    }
+
+    /** Runs `action` with the clock set back by `duration`. */
+    async runInPast<Result>(duration: Duration, action: () => Promise<Result>): Promise<Result> {
+        this.#offsetMs = -milliseconds(duration);
+        try {
+            return await action();
+        } finally {
+            this.#offsetMs = 0;
+        }
+    }
+}

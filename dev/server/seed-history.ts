@@ -1,0 +1,136 @@
+import { hash, randomUUID } from 'node:crypto';
+import { addCalendarDays, apiRoutes, type Question, type SupportRequestInput } from '@nookwell/contract';
+import { isWeekend, subDays } from 'date-fns';
+import type { Member } from './api-client.ts';
+import type { OffsetClock } from './offset-clock.ts';
+import type { SeededOrganisation } from './seed.ts';
+
+/** Shorter than the 90 days after which an unused session expires. */
+export const HISTORY_DAY_COUNT = 84;
+
+/** The last employees have joined and done nothing yet. */
+const NEW_EMPLOYEE_COUNT = 3;
+const RECENT_DAY_COUNT = 14;
+const MOODS = [2, 3, 3, 3, 4, 4, 4, 4, 4, 5, 5, 5];
+const CHECK_IN_NOTES = ['Busy day, but going well.', 'My back is sore again.', 'The new lamp helps a lot.'];
+
+/** A number from 0 to 1 that is the same on every run for the same `keys`. */
+function getSeededFraction(...keys: (string | number)[]): number {
+    return hash('sha256', keys.join(), 'buffer').readUInt32BE() / 2 ** 32;
+}
+
+function selectSeededItem<Item>(items: readonly Item[], ...keys: (string | number)[]): Item {
+    return items[Math.floor(getSeededFraction(...keys) * items.length)]!;
+}
+
+async function submitAssessment(employee: Member, questions: Question[], riskShare: number) {
+    const name = employee.user.displayName;
+    const answers = questions.map(({ id, text, options }) => {
+        const hasRisk = getSeededFraction(name, text) < riskShare;
+        const candidates = options.filter(option => (option.riskColour !== 'green') === hasRisk);
+        return { questionId: id, optionId: selectSeededItem(candidates, 'option', name, text).id };
+    });
+    return employee.callApi(apiRoutes.submitAssessment, { body: { localId: randomUUID(), answers } });
+}
+
+async function seedAssessment(employee: Member, index: number, administrator: Member, questions: Question[]) {
+    const riskShare = [0.2, 0.08, 0, 0.12, 0.05][index % 5]!;
+    const { id, riskItems, submittedAt } = await submitAssessment(employee, questions, riskShare);
+    const [firstRisk, secondRisk] = riskItems.filter(riskItem => riskItem.colour === 'amber');
+    if (firstRisk) {
+        await employee.callApi(apiRoutes.updateRiskItem, {
+            params: { id: firstRisk.id },
+            body: { status: 'resolved', resolvedNote: 'Followed the guide.' },
+        });
+        for (const trainingId of firstRisk.trainingIds) {
+            await employee.callApi(apiRoutes.setTrainingCompletion, {
+                params: { id: trainingId },
+                body: { isCompleted: true },
+            });
+        }
+    }
+    if (secondRisk) {
+        const action = await employee.callApi(apiRoutes.requestAction, {
+            params: { id: secondRisk.id },
+            body: { kind: 'equipment', note: 'I cannot fix this with what I have at home.' },
+        });
+        await administrator.callApi(apiRoutes.updateAction, {
+            params: { id: action.id },
+            body: {
+                assigneeId: administrator.user.id,
+                dueDate: addCalendarDays(submittedAt!.slice(0, 10), 21),
+                isCompleted: index % 2 === 1,
+            },
+        });
+    }
+    if (index % 4 !== 3) {
+        await administrator.callApi(apiRoutes.signOffAssessment, {
+            params: { id },
+            body: { comment: 'Thank you. Tell us if you need anything.' },
+        });
+    }
+}
+
+async function seedCheckIns(employee: Member): Promise<void> {
+    const name = employee.user.displayName;
+    for (let dayIndex = HISTORY_DAY_COUNT; dayIndex >= 0; dayIndex -= 1) {
+        const createdAt = subDays(new Date(), dayIndex);
+        const attendance = dayIndex < RECENT_DAY_COUNT ? 0.8 : 0.25;
+        if ((dayIndex > 0 && isWeekend(createdAt)) || getSeededFraction(name, dayIndex) > attendance) continue;
+        const hasNote = getSeededFraction('note', name, dayIndex) < 0.15;
+        await employee.callApi(apiRoutes.createCheckIn, {
+            body: {
+                localId: randomUUID(),
+                source: 'scheduled',
+                mood: selectSeededItem(MOODS, 'mood', name, dayIndex),
+                workingSafely: getSeededFraction('safety', name, dayIndex) > 0.03,
+                note: hasNote ? selectSeededItem(CHECK_IN_NOTES, 'text', name, dayIndex) : null,
+                createdAt: createdAt.toISOString(),
+            },
+        });
+    }
+}
+
+type SeededRequest = Omit<SupportRequestInput, 'localId'> & { minutes: number; status?: 'acknowledged' | 'closed' };
+
+const SUPPORT_REQUESTS: SeededRequest[] = [
+    {
+        minutes: 1500,
+        category: 'workload',
+        urgency: 'normal',
+        message: 'Could we talk this week?',
+        status: 'acknowledged',
+    },
+    { minutes: 4, category: 'mental_health', urgency: 'urgent', message: 'I am not coping and need to talk today.' },
+    { minutes: 130, category: 'workload', urgency: 'normal', message: 'I have worked late every day this month.' },
+    { minutes: 9000, category: 'physical_safety', urgency: 'urgent', message: 'My charger sparked.', status: 'closed' },
+];
+
+async function seedSupportRequest(employee: Member, administrator: Member, request: SeededRequest): Promise<void> {
+    const { category, urgency, message, status } = request;
+    const { id } = await employee.callApi(apiRoutes.createSupportRequest, {
+        body: { localId: randomUUID(), category, urgency, message },
+    });
+    if (status) {
+        await administrator.callApi(apiRoutes.updateSupportRequest, {
+            params: { id },
+            body: { status, adminNote: 'Called, and agreed the next step.' },
+        });
+    }
+}
+
+export async function seedHistory({ administrator, employees }: SeededOrganisation, clock: OffsetClock) {
+    const { items: questions } = await administrator.callApi(apiRoutes.listQuestions);
+    const activeEmployees = employees.slice(0, -NEW_EMPLOYEE_COUNT);
+
+    await clock.runInPast({ days: HISTORY_DAY_COUNT }, () => submitAssessment(employees[0]!, questions, 0.35));
+    for (const [index, employee] of activeEmployees.entries()) {
+        await clock.runInPast({ days: 2 + index * 3 }, () => seedAssessment(employee, index, administrator, questions));
+    }
+    for (const [index, request] of SUPPORT_REQUESTS.entries()) {
+        await clock.runInPast({ minutes: request.minutes }, () =>
+            seedSupportRequest(employees[index]!, administrator, request)
+        );
+    }
+    await Promise.all(activeEmployees.map(seedCheckIns));
+}

@@ -1,0 +1,87 @@
+import { apiRoutes } from '@nookwell/contract';
+import { addMember, createOrganisation, type Member } from './api-client.ts';
+import { startDevServer, type DevServer } from './dev-server.ts';
+import { OffsetClock } from './offset-clock.ts';
+import { HISTORY_DAY_COUNT, seedHistory } from './seed-history.ts';
+import { TEST_EMAIL_DOMAIN } from './test-logins.ts';
+
+const EMPLOYEE_COUNT = 30;
+
+const INFO_PAGES = [
+    {
+        title: 'Working from home',
+        markdown:
+            'Set up a place where you can sit well, and keep to your usual hours.\n\n## What we ask of you\n\n- Complete the self-assessment once a year, and when your workspace changes.\n- Check in on working days.\n- Tell us early when something hurts or worries you.',
+    },
+    {
+        title: 'Equipment and eye tests',
+        markdown:
+            'We provide a chair, screen, keyboard and mouse where you need them, and we pay for eye tests.\n\nOpen the risk on **My Workplace** and choose **I need help with this**.',
+    },
+    {
+        title: 'Reporting an accident',
+        markdown:
+            '1. Make yourself safe, and call emergency services if you need them.\n2. Tell your manager the same day.\n3. Write to [safety@example.com](mailto:safety@example.com) with what happened and when.',
+    },
+];
+
+async function seedContent(owner: Member): Promise<void> {
+    await owner.callApi(apiRoutes.importStarterSet);
+    await owner.callApi(apiRoutes.updateSchedule, {
+        body: { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: 'Europe/London' },
+    });
+    await owner.callApi(apiRoutes.updateOrganisation, {
+        body: {
+            name: 'Example Ltd',
+            assessmentValidityDays: 365,
+            supportContactName: 'People team',
+            supportContactPhone: '020 7946 0000',
+            supportResponseHours: 'Weekdays, 09:00 to 17:00',
+        },
+    });
+    for (const body of INFO_PAGES) await owner.callApi(apiRoutes.createInfoPage, { body });
+}
+
+async function seedMembers(server: DevServer, emailDomain: string) {
+    const owner = await createOrganisation(server, `owner@${emailDomain}`, 'Owner');
+    const administrator = await addMember(server, owner, {
+        email: `admin@${emailDomain}`,
+        role: 'admin',
+        displayName: 'Administrator',
+    });
+    const employees = await Promise.all(
+        Array.from({ length: EMPLOYEE_COUNT }, (_value, index) =>
+            addMember(server, owner, {
+                email: `employee${index + 1}@${emailDomain}`,
+                role: 'employee',
+                displayName: `Employee ${index + 1}`,
+            })
+        )
+    );
+    await seedContent(owner);
+    return { owner, administrator, employees };
+}
+
+export type SeededOrganisation = Awaited<ReturnType<typeof seedMembers>>;
+
+/** Writes through the API's routes, so the data obeys every rule. `clock` must be the clock of `server`. */
+export async function seedOrganisation(server: DevServer, clock: OffsetClock, emailDomain: string) {
+    const organisation = await clock.runInPast({ days: HISTORY_DAY_COUNT + 1 }, () => seedMembers(server, emailDomain));
+    await seedHistory(organisation, clock);
+    for (const name of ['invited1', 'invited2', 'invited3']) {
+        await organisation.owner.callApi(apiRoutes.createInvite, {
+            body: { email: `${name}@${emailDomain}`, role: 'employee' },
+        });
+    }
+    return organisation;
+}
+
+export async function seedDevData(databaseName: string): Promise<void> {
+    const clock = new OffsetClock();
+    const server = await startDevServer({ databaseName, host: '127.0.0.1', port: 0, clock, isPersistent: true });
+    try {
+        await seedOrganisation(server, clock, TEST_EMAIL_DOMAIN);
+    } finally {
+        await server.stop();
+    }
+}
