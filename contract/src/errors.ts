@@ -4,6 +4,7 @@ import * as z from 'zod';
 export const ERROR_STATUSES = {
     invalid_request: 400,
     invalid_code: 400,
+    email_rejected: 400,
     invalid_answer: 400,
     answers_incomplete: 400,
     invalid_training_link: 400,

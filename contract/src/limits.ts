@@ -27,6 +27,7 @@ export const COUNT_LIMITS = {
     infoPages: 100,
     notesPerSupportRequest: 200,
     rowsPerInviteImport: 10_000,
+    unusedInvites: 30_000,
 } as const;
 
 export const MAX_INVITE_IMPORT_BYTES = 5 * 1024 * 1024;

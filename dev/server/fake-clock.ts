@@ -1,0 +1,23 @@
+import { milliseconds, type Duration } from 'date-fns';
+import type { Clock } from '../../server/src/clock.ts';
+
+/** Stands still until it is set or advanced. pg-boss keeps its own, real time. */
+export class FakeClock implements Clock {
+    #time: Date;
+
+    constructor(time: Date | string) {
+        this.#time = new Date(time);
+    }
+
+    now(): Date {
+        return new Date(this.#time);
+    }
+
+    setTime(time: Date | string): void {
+        this.#time = new Date(time);
+    }
+
+    advance(duration: Duration): void {
+        this.#time = new Date(this.#time.getTime() + milliseconds(duration));
+    }
+}

@@ -1,0 +1,27 @@
+import type { Mail, Mailer } from '../../server/src/mail/mailer.ts';
+
+/** Returns the sign-in or invite code, which `renderMail` puts on a line of its own. */
+export function getMailCode(mail: Mail): string | undefined {
+    return /^(\d{6}|[A-Z\d]{8})$/m.exec(mail.text)?.[1];
+}
+
+export class FakeMailer implements Mailer {
+    readonly mails: Mail[] = [];
+    /** Runs before a message is captured; throw in it to simulate an SMTP failure. */
+    onSend?: (mail: Mail) => void | Promise<void>;
+
+    async send(mail: Mail): Promise<void> {
+        await this.onSend?.(mail);
+        this.mails.push(mail);
+    }
+
+    getMailsTo(email: string): Mail[] {
+        return this.mails.filter(mail => mail.to === email);
+    }
+
+    getLatestSignInCode(email: string): string | undefined {
+        return this.getMailsTo(email)
+            .map(getMailCode)
+            .findLast(code => code?.length === 6);
+    }
+}

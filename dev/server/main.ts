@@ -1,0 +1,72 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { parseArgs, styleText } from 'node:util';
+import type { Mail } from '../../server/src/mail/mailer.ts';
+import { dropDatabase, hasDatabase, renameDatabase } from './databases.ts';
+import { startDevServer } from './dev-server.ts';
+import { getMailCode } from './fake-mailer.ts';
+import { seedDevData } from './seed.ts';
+import { TEST_LOGINS } from './test-logins.ts';
+
+const DATABASE_NAME = 'nookwell_dev';
+const API_PORT = 3000;
+const EXPO_PORT = 8081;
+
+async function prepareDatabase(shouldReset: boolean): Promise<void> {
+    if (shouldReset) await dropDatabase(DATABASE_NAME);
+    if (await hasDatabase(DATABASE_NAME)) return;
+
+    console.log(`Creating and seeding database ${DATABASE_NAME}…`);
+    const seedDatabaseName = `${DATABASE_NAME}_seed`;
+    // Seeding under another name keeps an interrupted seed from passing as the developer's data.
+    await dropDatabase(seedDatabaseName);
+    await seedDevData(seedDatabaseName);
+    await renameDatabase(seedDatabaseName, DATABASE_NAME);
+}
+
+function printMail(mail: Mail): void {
+    const code = getMailCode(mail);
+    console.log(`Mail to ${mail.to}: ${mail.subject}${code ? `  ${styleText('bold', code)}` : ''}`);
+}
+
+function printInstructions(): void {
+    console.log(`\nAPI      http://localhost:${API_PORT} (OpenAPI at /openapi.json)`);
+    console.log(`Preview  http://localhost:${EXPO_PORT}`);
+    console.log('\nTest logins (each sign-in code is printed here):');
+    for (const { role, email } of TEST_LOGINS) console.log(`  ${role.padEnd(14)} ${email}`);
+    console.log('\nData is kept between runs; `npm run dev -- --reset` seeds it afresh.\n');
+}
+
+/** Resolves to Expo's exit code. Expo owns the terminal, and prints the QR code. */
+async function runExpo(): Promise<number> {
+    const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+    const expo = spawn(process.execPath, [expoCliPath, 'start', '--port', String(EXPO_PORT)], {
+        cwd: path.dirname(import.meta.dirname),
+        stdio: 'inherit',
+    });
+    for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
+    const [exitCode] = await once(expo, 'exit');
+    return exitCode ?? 0;
+}
+
+try {
+    const { values } = parseArgs({ options: { reset: { type: 'boolean', default: false } } });
+    await prepareDatabase(values.reset);
+    // A phone reaches the API over the local network.
+    const server = await startDevServer({
+        databaseName: DATABASE_NAME,
+        host: '0.0.0.0',
+        port: API_PORT,
+        isPersistent: true,
+    });
+    server.mailer.onSend = printMail;
+    printInstructions();
+    const exitCode = await runExpo();
+    await server.stop();
+    process.exit(exitCode);
+} catch (error) {
+    console.error(error instanceof Error ? error.message : error);
+    process.exit(1);
+}

@@ -1,0 +1,53 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DatabaseSchema } from './schema.ts';
+
+/** A connection pool or a transaction. */
+export type Database = Kysely<DatabaseSchema>;
+
+export const CONNECT_TIMEOUT_MS = 5_000;
+const STATEMENT_TIMEOUT_MS = 30_000;
+const POOL_SIZE = 10;
+
+/** Converts PostgreSQL's UTC output, such as `2027-01-10 16:04:34.5+00`, to the format of `Date.toISOString`. */
+function parseTimestamp(text: string): string {
+    const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+    return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
+typeParsers.setTypeParser(pg.types.builtins.DATE, String);
+typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
+typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** Rows have camelCase keys, timestamps as ISO strings, dates as `YYYY-MM-DD` and counts as numbers. */
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+    const pool = new pg.Pool({
+        connectionString: databaseUrl,
+        max: POOL_SIZE,
+        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        // The client-side timeout covers a network that drops packets without closing the connection.
+        query_timeout: STATEMENT_TIMEOUT_MS + CONNECT_TIMEOUT_MS,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+        types: typeParsers,
+        // JIT compilation takes longer than any of the API's queries.
+        onConnect: client =>
+            client.query(`
+                set timezone = 'UTC';
+                set datestyle = 'ISO';
+                set jit = off;
+                set statement_timeout = ${STATEMENT_TIMEOUT_MS};
+                set idle_in_transaction_session_timeout = ${STATEMENT_TIMEOUT_MS}`),
+    });
+
+    // An 'error' event without a listener ends the process. The pool listens to idle clients only.
+    const logConnectionError = (error: Error) => logger.warn({ error }, 'Database connection lost');
+    pool.on('error', logConnectionError);
+    pool.on('acquire', client => client.on('error', logConnectionError));
+    pool.on('release', (_error, client) => client.off('error', logConnectionError));
+
+    return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}

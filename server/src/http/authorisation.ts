@@ -1,0 +1,43 @@
+import { hasRole, type RequiredRole } from '@nookwell/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ServerDependencies } from '../dependencies.ts';
+import { createSessionLookup } from '../modules/auth/session-lookup.ts';
+import type { VerifiedCaller } from './caller.ts';
+import { ApiError } from './errors.ts';
+
+declare module 'fastify' {
+    interface FastifyContextConfig {
+        requiredRole?: RequiredRole;
+        bodyType?: string;
+    }
+    interface FastifyRequest {
+        caller: VerifiedCaller | null;
+    }
+}
+
+function getBearerToken(request: FastifyRequest): string {
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) throw new ApiError('session_expired', 'the Authorization header must be "Bearer <token>"');
+    return token;
+}
+
+/** Enforces `config.requiredRole` on every route registered afterwards, before its body is read. */
+export function registerAuthorisation(app: FastifyInstance, dependencies: ServerDependencies): void {
+    const getCaller = createSessionLookup(dependencies);
+    app.decorateRequest('caller', null);
+
+    app.addHook('onRoute', route => {
+        const requiredRole = route.config?.requiredRole;
+        if (!requiredRole) throw new Error(`route ${route.method} ${route.url} declares no requiredRole`);
+        if (requiredRole === 'anonymous') return;
+
+        const authoriseRequest = async (request: FastifyRequest) => {
+            const caller = await getCaller(getBearerToken(request));
+            if (requiredRole !== 'verified' && !(caller.role && hasRole(caller.role, requiredRole))) {
+                throw new ApiError('forbidden', `the route requires role ${requiredRole}`);
+            }
+            request.caller = caller;
+        };
+        route.onRequest = [authoriseRequest, ...[route.onRequest ?? []].flat()];
+    });
+}

@@ -1,0 +1,24 @@
+import type { RequiredRole, Role } from '@nookwell/contract';
+
+/** A session whose address is verified. `userId` is null until it creates or joins an organisation. */
+export interface VerifiedCaller {
+    sessionId: string;
+    email: string;
+    userId: string | null;
+}
+
+export interface MemberCaller extends VerifiedCaller {
+    userId: string;
+    orgId: string;
+    role: Role;
+    /** The organisation's IANA time zone. */
+    timezone: string;
+    assessmentValidityDays: number;
+    dataDeletedAt: string | null;
+}
+
+export type Caller<Required extends RequiredRole> = Required extends 'anonymous'
+    ? null
+    : Required extends 'verified'
+      ? VerifiedCaller
+      : MemberCaller;

@@ -1,0 +1,26 @@
+import { isRoleWord, splitFields, type RawEntry } from './entries.ts';
+
+const LIST_MARKER = /^\s*([-*•]|\d+[.)])\s/;
+
+/** A mistyped address without an `@`, such as `name.example.com`, is reported, whereas a person's name is not. */
+function resemblesAddress(field: string): boolean {
+    return field.includes('@') || (!field.includes(' ') && /\w\.[a-z]{2}/i.test(field));
+}
+
+/**
+ * Reads lines that have no header: any number of addresses each, with or without display names.
+ * A line with one address may end in its role.
+ */
+export function* readList(lines: string[], firstRowIndex: number): Generator<RawEntry> {
+    for (const [rowIndex, line] of lines.entries()) {
+        const fields = rowIndex < firstRowIndex ? [] : splitFields(line.replace(LIST_MARKER, ''));
+        const lastField = fields.at(-1);
+        if (lastField === undefined) continue;
+
+        const rowNumber = rowIndex + 1;
+        const addresses = fields.filter(resemblesAddress);
+        const role = addresses.length === 1 && isRoleWord(lastField) ? lastField : '';
+        if (addresses.length === 0) yield { rowNumber, address: lastField, role: '' };
+        for (const address of addresses) yield { rowNumber, address, role };
+    }
+}

@@ -1,0 +1,75 @@
+import type { Invite, Page, ReceivedInvite, RouteResponse, apiRoutes } from '@nookwell/contract';
+import { sql, type ExpressionBuilder } from 'kysely';
+import * as z from 'zod';
+import type { Database } from '../../database/connection.ts';
+import type { DatabaseSchema } from '../../database/schema.ts';
+import { createPage, decodeCursor } from '../../http/pagination.ts';
+
+const MAX_RECEIVED_INVITE_COUNT = 100;
+
+export const INVITE_COLUMNS = [
+    'id',
+    'code',
+    'orgId',
+    'role',
+    'email',
+    'createdAt',
+    'expiresAt',
+    'usedBy',
+    'mailStatus',
+] as const;
+
+const sortKeySchema = z.tuple([z.string()]);
+
+/** An unused invite may have expired; it can then be resent, but not accepted. */
+export function isUnused(builder: ExpressionBuilder<DatabaseSchema, 'invites'>) {
+    return builder.and([builder('usedAt', 'is', null), builder('revokedAt', 'is', null)]);
+}
+
+export async function listInvites(
+    database: Database,
+    orgId: string,
+    { cursor, limit, search }: { cursor?: string; limit: number; search?: string }
+): Promise<Page<Invite>> {
+    const [afterEmail = ''] = decodeCursor(cursor, sortKeySchema) ?? [];
+    const invites = await database
+        .selectFrom('invites')
+        .select(INVITE_COLUMNS)
+        .where('orgId', '=', orgId)
+        .where(isUnused)
+        .where('email', '>', afterEmail)
+        .$if(Boolean(search), query => query.where(sql`strpos(email, fold_text(${search}) collate "default")`, '>', 0))
+        .orderBy('email')
+        .limit(limit + 1)
+        .execute();
+    return createPage(invites, limit, invite => [invite.email]);
+}
+
+export function listReceivedInvites(database: Database, email: string, now: Date): Promise<ReceivedInvite[]> {
+    return database
+        .selectFrom('invites')
+        .where('email', '=', email)
+        .where(isUnused)
+        .where('expiresAt', '>', now.toISOString())
+        .innerJoin('organisations', 'organisations.id', 'invites.orgId')
+        .select(['code', 'role', 'expiresAt', 'organisations.name as organisationName'])
+        .orderBy('expiresAt', 'desc')
+        .limit(MAX_RECEIVED_INVITE_COUNT)
+        .execute();
+}
+
+export function countInvitesByMailStatus(
+    database: Database,
+    orgId: string
+): Promise<RouteResponse<typeof apiRoutes.getInviteDelivery>> {
+    return database
+        .selectFrom('invites')
+        .select(({ fn }) => [
+            fn.countAll<number>().filterWhere('mailStatus', '=', 'pending').as('pendingCount'),
+            fn.countAll<number>().filterWhere('mailStatus', '=', 'sent').as('sentCount'),
+            fn.countAll<number>().filterWhere('mailStatus', '=', 'failed').as('failedCount'),
+        ])
+        .where('orgId', '=', orgId)
+        .where(isUnused)
+        .executeTakeFirstOrThrow();
+}

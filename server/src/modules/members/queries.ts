@@ -1,0 +1,49 @@
+import type { User } from '@nookwell/contract';
+import type { Database } from '../../database/connection.ts';
+import type { MemberCaller } from '../../http/caller.ts';
+import { ApiError } from '../../http/errors.ts';
+
+export const USER_COLUMNS = [
+    'id',
+    'orgId',
+    'email',
+    'displayName',
+    'role',
+    'language',
+    'muteReminder',
+    'createdAt',
+    'removedAt',
+    'dataDeletedAt',
+] as const;
+
+export function findActiveUser(database: Database, email: string): Promise<User | undefined> {
+    return database
+        .selectFrom('users')
+        .select(USER_COLUMNS)
+        .where('email', '=', email)
+        .where('removedAt', 'is', null)
+        .executeTakeFirst();
+}
+
+/** Returns an active or removed user of the caller's organisation. */
+export function getUser(database: Database, caller: MemberCaller, userId: string): Promise<User> {
+    return database
+        .selectFrom('users')
+        .select(USER_COLUMNS)
+        .where('id', '=', userId)
+        .where('orgId', '=', caller.orgId)
+        .executeTakeFirstOrThrow(() => new ApiError('not_found', `user ${userId} does not exist`));
+}
+
+export function updateUser(
+    database: Database,
+    userId: string,
+    changes: Partial<Pick<User, 'displayName' | 'language' | 'muteReminder' | 'role' | 'removedAt'>>
+): Promise<User> {
+    return database
+        .updateTable('users')
+        .set(changes)
+        .where('id', '=', userId)
+        .returning(USER_COLUMNS)
+        .executeTakeFirstOrThrow(() => new ApiError('not_found', `user ${userId} does not exist`));
+}

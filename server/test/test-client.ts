@@ -1,0 +1,63 @@
+import type { RouteDefinition, RouteRequest, RouteResponse } from '@nookwell/contract';
+
+export interface TestResponse<Body = unknown> {
+    status: number;
+    headers: Headers;
+    /** Parsed JSON; for a refusal, `{ code, message }`. */
+    body: Body;
+    text: string;
+    bytes: Buffer;
+}
+
+type TestRequest<Route extends RouteDefinition> = Partial<RouteRequest<Route>> & {
+    /** The body of a route that takes a file. */
+    bytes?: string | Buffer;
+    headers?: Record<string, string>;
+};
+
+function createPath(route: RouteDefinition, params = {}, query = {}) {
+    const path = route.path.replace(/:(\w+)/g, (_match, name) => encodeURIComponent(params[name]));
+    const search = new URLSearchParams(Object.entries<string>(query).filter(([, value]) => value !== undefined));
+    return search.size > 0 ? `${path}?${search}` : path;
+}
+
+/** Calls a running server over HTTP, as one session or as nobody. */
+export function createTestClient(serverUrl: string, token?: string) {
+    async function send(method: string, path: string, init: { body?: BodyInit; headers?: object } = {}) {
+        const headers = { ...(token && { authorization: `Bearer ${token}` }), ...init.headers };
+        const response = await fetch(serverUrl + path, { method, headers, body: init.body });
+        const bytes = Buffer.from(await response.arrayBuffer());
+        const text = bytes.toString();
+        const isJson = response.headers.get('content-type')?.startsWith('application/json') && text !== '';
+        const body = isJson ? JSON.parse(text) : undefined;
+        return { status: response.status, headers: response.headers, body, text, bytes };
+    }
+
+    function request<Route extends RouteDefinition>(
+        route: Route,
+        { params, query, body, bytes, headers }: TestRequest<Route> = {}
+    ): Promise<TestResponse<RouteResponse<Route>>> {
+        const payload = bytes ?? JSON.stringify(body);
+        const contentType = payload !== undefined && { 'content-type': route.bodyType ?? 'application/json' };
+        return send(route.method, createPath(route, params, query), {
+            body: payload,
+            headers: { ...contentType, ...headers },
+        });
+    }
+
+    async function call<Route extends RouteDefinition>(route: Route, testRequest?: TestRequest<Route>) {
+        const { status, body, text } = await request(route, testRequest);
+        if (status >= 300) throw new Error(`${route.method} ${route.path} returned ${status}: ${text}`);
+        return body;
+    }
+
+    return {
+        token,
+        /** Returns the response, whatever its status. */
+        request,
+        /** Returns the body, and throws unless the status is 2xx. */
+        call,
+        /** Sends a request that the contract cannot express. */
+        send,
+    };
+}

@@ -1,0 +1,20 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+    test: {
+        // Each server test file holds up to 16 of PostgreSQL's 100 default connections.
+        maxWorkers: 4,
+        projects: [
+            { test: { name: 'contract', include: ['contract/**/*.test.ts'] } },
+            {
+                test: {
+                    name: 'server',
+                    include: ['server/**/*.test.ts', 'dev/server/**/*.test.ts'],
+                    globalSetup: 'server/test/global-setup.ts',
+                    testTimeout: 60_000,
+                    hookTimeout: 120_000,
+                },
+            },
+        ],
+    },
+});
