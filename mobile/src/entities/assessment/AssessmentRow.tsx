@@ -1,0 +1,39 @@
+import { RiskLevelBadge } from '@entities/risk/RiskBadges';
+import type { AssessmentSummary } from '@nookwell/contract';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { Avatar, Row } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+interface AssessmentRowProps {
+    assessment: AssessmentSummary;
+    /** Titles the row with the person's name instead of the date. */
+    showsPerson?: boolean;
+    onPress: () => void;
+}
+
+export function AssessmentRow({ assessment, showsPerson = false, onPress }: AssessmentRowProps) {
+    const { t } = useTranslation('assessment');
+    const { formatDate, formatDay } = useFormatters();
+    const { person, redCount, amberCount, overallLevel, signOff, status } = assessment;
+    const submittedAt = assessment.submittedAt ?? assessment.startedAt;
+
+    const counts = [
+        redCount > 0 && t('summary.redCount', { count: redCount }),
+        amberCount > 0 && t('summary.amberCount', { count: amberCount }),
+    ].filter(Boolean);
+    const details = [
+        showsPerson ? formatDay(submittedAt) : status === 'submitted' && t('summary.latest'),
+        signOff && t('signOff.title'),
+    ].filter(Boolean);
+
+    return (
+        <Row
+            leading={showsPerson && <Avatar name={person.displayName} />}
+            title={showsPerson ? person.displayName : formatDate(submittedAt)}
+            subtitle={[counts.join(' · ') || t('summary.noRisks'), details.join(' · ')].filter(Boolean).join('\n')}
+            trailing={overallLevel && <RiskLevelBadge level={overallLevel} isShort />}
+            hasChevron={!showsPerson}
+            onPress={onPress}
+        />
+    );
+}

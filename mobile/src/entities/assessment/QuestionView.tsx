@@ -1,0 +1,45 @@
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
+import { Badge, Choice, ChoiceGroup, Text } from '@shared/ui';
+import { getSectionIllustration, Illustration } from '@shared/ui/illustrations';
+import { memo, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+/** In a lower window the drawing shrinks, so that the options stay in view. */
+const MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING = 760;
+
+interface QuestionViewProps {
+    question: { section: string; text: string; required: boolean; options: readonly { id: string; label: string }[] };
+    selectedOptionId: string | null | undefined;
+    onSelect: (optionId: string) => void;
+    headingRef?: ComponentProps<typeof Text>['ref'];
+}
+
+/** One question. Nothing in it reveals the risk colour of an option. */
+export const QuestionView = memo(function QuestionView({
+    question,
+    selectedOptionId,
+    onSelect,
+    headingRef,
+}: QuestionViewProps) {
+    const { t } = useTranslation('assessment');
+    const isLowWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING;
+    const isCompact = useIsLargeText() || isLowWindow || question.options.length > 4;
+
+    return (
+        <View className="gap-4">
+            <Illustration name={getSectionIllustration(question.section)} height={isCompact ? 110 : 170} />
+            <View className="gap-2">
+                {!question.required && <Badge label={t('flow.optional')} />}
+                <Text ref={headingRef} variant="subheading">
+                    {question.text}
+                </Text>
+            </View>
+            <ChoiceGroup label={question.text}>
+                {question.options.map(({ id, label }) => (
+                    <Choice key={id} label={label} isSelected={id === selectedOptionId} onPress={() => onSelect(id)} />
+                ))}
+            </ChoiceGroup>
+        </View>
+    );
+});

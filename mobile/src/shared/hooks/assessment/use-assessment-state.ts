@@ -1,0 +1,75 @@
+import { apiRoutes, isAssessmentDue, type Answer, type AssessmentDetail } from '@nookwell/contract';
+import { createApiQuery } from '@shared/api/queries';
+import { usePendingItems, useRejectedItems } from '@shared/hooks/offline-queue';
+import { useMe } from '@shared/hooks/session';
+import { applyPendingChanges, isAwaitingRetry, type LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes';
+import type { QueueItem } from '@shared/lib/offline-queue/queue-item';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+export const assessmentStateQuery = createApiQuery(apiRoutes.getAssessmentState, {}, { isPersisted: true });
+
+export type LocalAssessment = Omit<AssessmentDetail, 'riskItems'> & { riskItems: LocalRiskItem[] };
+export type DueReason = 'never_submitted' | 'expired' | 'workspace_changed' | 'administrator_request';
+export type DraftSaveStatus = 'saved' | 'savedLocally' | 'failed';
+
+export interface Draft {
+    localId: string;
+    answers: Answer[];
+    startedAt: string;
+}
+
+/** The user's latest submitted assessment, with their queued changes applied. */
+export function useLatestAssessment() {
+    const { assessmentValidityDays } = useMe().organisation;
+    const query = useQuery(assessmentStateQuery);
+    const updates = usePendingItems('riskItemUpdate', query.dataUpdatedAt);
+    const actionRequests = usePendingItems('actionRequest', query.dataUpdatedAt);
+    const hasPendingReassessment = usePendingItems('reassessment', query.dataUpdatedAt).length > 0;
+
+    const latest = query.data?.latest;
+    const assessment = useMemo<LocalAssessment | null>(
+        () =>
+            latest ? { ...latest, riskItems: applyPendingChanges(latest.riskItems, updates, actionRequests) } : null,
+        [latest, updates, actionRequests]
+    );
+
+    const requestReason = hasPendingReassessment ? 'workspace_changed' : query.data?.reassessment?.reason;
+    const status = {
+        submittedAt: latest?.submittedAt ?? null,
+        assessmentValidityDays,
+        isReassessmentRequested: requestReason !== undefined,
+    };
+    const isDue = query.data !== undefined && isAssessmentDue(status, new Date());
+    const dueReason: DueReason = latest ? (requestReason ?? 'expired') : 'never_submitted';
+
+    return { query, assessment, dueReason: isDue ? dueReason : null };
+}
+
+function getSaveStatus(item: QueueItem | undefined): DraftSaveStatus {
+    if (!item || item.status === 'sent') return 'saved';
+    if (!item.isPersisted) return 'failed';
+    return item.status === 'rejected' || isAwaitingRetry(item) ? 'savedLocally' : 'saved';
+}
+
+/** The user's draft: the one in the offline queue, or else the server's. */
+export function useAssessmentDraft() {
+    const query = useQuery(assessmentStateQuery);
+    const [pendingItem] = usePendingItems('assessmentDraft', query.dataUpdatedAt);
+    const [rejectedItem] = useRejectedItems('assessmentDraft');
+    const item = pendingItem ?? rejectedItem;
+    const serverDraft = query.data?.draft;
+    const submittedLocalId = query.data?.latest?.localId;
+
+    const draft = useMemo<Draft | null>(() => {
+        if (item && item.request.body.localId !== submittedLocalId) {
+            const { localId, answers } = item.request.body;
+            return { localId, answers, startedAt: serverDraft?.startedAt ?? new Date(item.enqueuedAt).toISOString() };
+        }
+        if (!serverDraft) return null;
+        const answers = serverDraft.answers.map(({ questionId, optionId }) => ({ questionId, optionId }));
+        return { localId: serverDraft.localId, answers, startedAt: serverDraft.startedAt };
+    }, [item, serverDraft, submittedLocalId]);
+
+    return { query, draft, submittedLocalId, saveStatus: getSaveStatus(item) };
+}

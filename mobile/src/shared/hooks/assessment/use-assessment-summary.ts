@@ -1,0 +1,21 @@
+import { filterValidAnswers } from '@nookwell/contract';
+import { useAssessmentDraft, useLatestAssessment } from './use-assessment-state';
+import { useQuestions } from './use-questions';
+
+/** The figures of the user's assessment. Using it also caches the questions for offline use. */
+export function useAssessmentSummary() {
+    const questionsQuery = useQuestions();
+    const { query, assessment, dueReason } = useLatestAssessment();
+    const { draft } = useAssessmentDraft();
+    const questions = questionsQuery.data ?? [];
+
+    return {
+        isLoading: query.isPending || questionsQuery.isPending,
+        questionCount: questions.length,
+        answeredCount: filterValidAnswers(questions, draft?.answers ?? []).length,
+        hasDraft: draft !== null,
+        isDue: dueReason !== null,
+        overallLevel: assessment?.overallLevel ?? null,
+        openRiskCount: assessment?.riskItems.filter(({ status }) => status === 'open').length ?? 0,
+    };
+}

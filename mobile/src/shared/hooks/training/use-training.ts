@@ -1,0 +1,53 @@
+import { apiRoutes, type Page, type TrainingSummary } from '@nookwell/contract';
+import { createApiQuery, queryClient } from '@shared/api/queries';
+import { usePendingItems } from '@shared/hooks/offline-queue';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+const libraryQuery = createApiQuery(apiRoutes.listTraining, {}, { isPersisted: true });
+const selectItems = ({ items }: Page<TrainingSummary>) => items;
+
+function createTrainingItemQuery(id: string) {
+    return createApiQuery(apiRoutes.getTrainingItem, { params: { id } }, { isPersisted: true });
+}
+
+/** The library, with the user's queued completions applied. */
+export function useTrainingLibrary() {
+    const query = useQuery({ ...libraryQuery, select: selectItems });
+    const completions = usePendingItems('trainingCompletion', query.dataUpdatedAt);
+
+    const data = useMemo(
+        () =>
+            query.data?.map(item => {
+                const completion = completions.find(({ targetId }) => targetId === item.id);
+                if (!completion) return item;
+                const { isCompleted } = completion.request.body;
+                return { ...item, completedAt: isCompleted ? new Date(completion.enqueuedAt).toISOString() : null };
+            }),
+        [query.data, completions]
+    );
+
+    return { data, error: query.error, isFetching: query.isFetching, refetch: query.refetch };
+}
+
+/** An item that has been opened stays readable offline. */
+export function useTrainingItem(id: string) {
+    return useQuery(createTrainingItemQuery(id));
+}
+
+/** The items of `trainingIds` that still exist. Their guides are cached, so that they open at once and offline. */
+export function useLinkedTraining(trainingIds: readonly string[]): TrainingSummary[] {
+    const library = useTrainingLibrary().data;
+    const items = useMemo(
+        () => trainingIds.flatMap(trainingId => library?.find(({ id }) => id === trainingId) ?? []),
+        [library, trainingIds]
+    );
+
+    useEffect(() => {
+        for (const { id } of items) {
+            void queryClient.prefetchQuery({ ...createTrainingItemQuery(id), staleTime: Infinity });
+        }
+    }, [items]);
+
+    return items;
+}

@@ -1,0 +1,58 @@
+import type { Action, RiskItem } from '@nookwell/contract';
+import type { QueueItem } from '@shared/lib/offline-queue/queue-item';
+
+/** A risk item with the changes that the server has not yet returned. */
+export interface LocalRiskItem extends RiskItem {
+    isUpdateQueued?: boolean;
+    isActionQueued?: boolean;
+}
+
+function createLocalAction({ targetId, request, enqueuedAt }: QueueItem<'actionRequest'>): Action {
+    return {
+        id: targetId,
+        riskItemId: targetId,
+        kind: request.body.kind,
+        note: request.body.note ?? null,
+        status: 'requested',
+        assignee: null,
+        dueDate: null,
+        completionNote: null,
+        createdAt: new Date(enqueuedAt).toISOString(),
+        completedAt: null,
+    };
+}
+
+function applyUpdate(riskItem: LocalRiskItem, update: QueueItem<'riskItemUpdate'> | undefined): LocalRiskItem {
+    if (!update) return riskItem;
+    const { status, resolvedNote } = update.request.body;
+    const isResolved = status === 'resolved';
+    return {
+        ...riskItem,
+        status,
+        resolvedNote: (isResolved && resolvedNote) || null,
+        resolvedAt: isResolved ? new Date(update.enqueuedAt).toISOString() : null,
+        isUpdateQueued: isAwaitingRetry(update),
+    };
+}
+
+function applyActionRequest(riskItem: LocalRiskItem, request: QueueItem<'actionRequest'> | undefined): LocalRiskItem {
+    if (!request || riskItem.action) return riskItem;
+    return { ...riskItem, action: createLocalAction(request), isActionQueued: isAwaitingRetry(request) };
+}
+
+/** True once the first attempt has failed, so that a request in flight shows no offline state. */
+export function isAwaitingRetry(item: QueueItem): boolean {
+    return item.status === 'queued' && !item.isFirstAttemptPending;
+}
+
+export function applyPendingChanges(
+    riskItems: readonly RiskItem[],
+    updates: readonly QueueItem<'riskItemUpdate'>[],
+    actionRequests: readonly QueueItem<'actionRequest'>[]
+): LocalRiskItem[] {
+    return riskItems.map(riskItem => {
+        const isForRiskItem = ({ targetId }: QueueItem) => targetId === riskItem.id;
+        const updatedRiskItem = applyUpdate(riskItem, updates.find(isForRiskItem));
+        return applyActionRequest(updatedRiskItem, actionRequests.find(isForRiskItem));
+    });
+}

@@ -1,0 +1,142 @@
+import { useOpenUrl } from '@shared/hooks/use-open-url';
+import { mergeClassNames } from '@shared/lib/merge-class-names';
+import { memo, type ReactNode } from 'react';
+import { Text as InlineText, Platform, View } from 'react-native';
+import Markdown, {
+    MarkdownIt,
+    type ASTNode,
+    type RenderFunction,
+    type RenderRules,
+} from 'react-native-markdown-display';
+import { MarkdownImage } from './markdown-image';
+import { Text } from './text';
+
+const ALLOWED_LINK_PATTERN = /^(https:\/\/|mailto:|tel:)/i;
+const CODE_STYLE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
+
+// Without typographer, "(c)" in a policy stays as it was written.
+const markdownParser = MarkdownIt({ html: false, linkify: true, typographer: false });
+
+function MarkdownLink({ url, children }: { url: string; children: ReactNode }) {
+    const openUrl = useOpenUrl();
+    if (!ALLOWED_LINK_PATTERN.test(url)) return <InlineText>{children}</InlineText>;
+    // Android matches URL schemes case-sensitively.
+    const normalisedUrl = url.replace(ALLOWED_LINK_PATTERN, scheme => scheme.toLowerCase());
+    return (
+        <InlineText role="link" className="text-accent underline" onPress={() => openUrl(normalisedUrl)}>
+            {children}
+        </InlineText>
+    );
+}
+
+function createBlockRule(className: string): RenderFunction {
+    return function renderBlock(node, children) {
+        return (
+            <View key={node.key} className={className}>
+                {children}
+            </View>
+        );
+    };
+}
+
+function createInlineRule(className: string): RenderFunction {
+    return function renderInline(node, children) {
+        return (
+            <InlineText key={node.key} className={className}>
+                {children}
+            </InlineText>
+        );
+    };
+}
+
+function renderTextGroup(node: ASTNode, children: ReactNode[], [parent]: ASTNode[]) {
+    const parentType = parent?.type ?? '';
+    if (parentType.startsWith('heading')) {
+        const variant = parentType === 'heading1' || parentType === 'heading2' ? 'header' : 'title';
+        return (
+            <Text key={node.key} role="heading" variant={variant} className={parent?.index ? 'pt-3' : 'pt-0'}>
+                {children}
+            </Text>
+        );
+    }
+    const isTableCell = parentType === 'th' || parentType === 'td';
+    return (
+        <Text
+            key={node.key}
+            variant={isTableCell ? 'caption' : 'body'}
+            className={mergeClassNames(parentType === 'th' && 'font-bold', !isTableCell && 'leading-[1.5625rem]')}
+        >
+            {children}
+        </Text>
+    );
+}
+
+function renderListItem(node: ASTNode, children: ReactNode[], [list]: ASTNode[]) {
+    const marker = list?.type === 'ordered_list' ? `${Number(list.attributes.start ?? 1) + node.index}.` : '•';
+    return (
+        <View key={node.key} className="flex-row gap-2">
+            <Text className="min-w-5 text-center font-bold leading-[1.5625rem]">{marker}</Text>
+            <View className="flex-1 gap-2">{children}</View>
+        </View>
+    );
+}
+
+function renderCodeBlock(node: ASTNode) {
+    return (
+        <View key={node.key} className="rounded-input bg-card p-4">
+            <Text variant="caption" style={CODE_STYLE}>
+                {node.content.trimEnd()}
+            </Text>
+        </View>
+    );
+}
+
+const RENDER_RULES: RenderRules = {
+    ...Object.fromEntries([1, 2, 3, 4, 5, 6].map(level => [`heading${level}`, createBlockRule('gap-1')])),
+    body: createBlockRule('gap-3'),
+    paragraph: createBlockRule('gap-0'),
+    blockquote: createBlockRule('gap-2 rounded-input bg-card px-4.5 py-3.5'),
+    bullet_list: createBlockRule('gap-2'),
+    ordered_list: createBlockRule('gap-2'),
+    hr: createBlockRule('my-2 h-px bg-muted'),
+    table: createBlockRule('overflow-hidden rounded-input border border-muted'),
+    thead: createBlockRule('bg-card'),
+    tbody: createBlockRule('-mb-px'),
+    tr: createBlockRule('flex-row border-b border-muted'),
+    th: createBlockRule('flex-1 px-3 py-2.5'),
+    td: createBlockRule('flex-1 px-3 py-2.5'),
+    // A link around an image: the tap loads the image.
+    blocklink: createBlockRule('gap-0'),
+    strong: createInlineRule('font-bold'),
+    // Manrope has no italic, and iOS does not synthesise one.
+    em: createInlineRule('font-semibold italic'),
+    s: createInlineRule('line-through'),
+    textgroup: renderTextGroup,
+    list_item: renderListItem,
+    code_block: renderCodeBlock,
+    fence: renderCodeBlock,
+    text: node => node.content,
+    softbreak: () => '\n',
+    // The parser already ends the text group at a hard break.
+    hardbreak: () => null,
+    code_inline: node => (
+        <InlineText key={node.key} className="bg-card text-label" style={CODE_STYLE}>
+            {node.content}
+        </InlineText>
+    ),
+    link: (node, children) => (
+        <MarkdownLink key={node.key} url={node.attributes.href}>
+            {children}
+        </MarkdownLink>
+    ),
+    image: node => <MarkdownImage key={node.key} url={node.attributes.src} description={node.attributes.alt} />,
+};
+
+/** Shows HTML as text, opens only https, mailto and tel links, and loads no image until it is tapped. */
+export const MarkdownView = memo(function MarkdownView({ markdown }: { markdown: string }) {
+    return (
+        <Markdown markdownit={markdownParser} rules={RENDER_RULES}>
+            {markdown}
+        </Markdown>
+    );
+});
