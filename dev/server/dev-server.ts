@@ -26,7 +26,7 @@ async function registerDevRoutes(app: FastifyInstance, pushSender: FakePushSende
         maxAge: 600,
     });
     app.get<{ Querystring: { token: string } }>('/dev/push-alerts', request => ({
-        items: pushSender.getMessagesTo(request.query.token).map(({ title, body, data }) => ({ title, body, ...data })),
+        items: pushSender.getMessagesTo(request.query.token).map(message => message.data),
     }));
 }
 

@@ -26,6 +26,13 @@ export interface Queue<Payload extends object> {
     payload?: Payload;
 }
 
+interface WorkerOptions {
+    /** The number of jobs that one replica runs at a time. */
+    concurrency?: number;
+    /** How many of those may have the same `group.id`. */
+    groupConcurrency?: number;
+}
+
 export function defineQueue<Payload extends object>(name: string, options: QueueOptions = {}): Queue<Payload> {
     return { name, options: { ...DEFAULT_QUEUE_OPTIONS, ...options } };
 }
@@ -66,7 +73,7 @@ export async function startWorker<Payload extends object>(
     { jobQueue, logger }: ServerDependencies,
     queue: Queue<Payload>,
     handleJob: (payload: Payload, job: JobWithMetadata<Payload>) => Promise<void>,
-    { concurrency = 1 }: { concurrency?: number } = {}
+    { concurrency = 1, groupConcurrency }: WorkerOptions = {}
 ): Promise<void> {
     const queueOptions = { ...queue.options, notify: true };
     await jobQueue.createQueue(queue.name, queueOptions);
@@ -76,6 +83,7 @@ export async function startWorker<Payload extends object>(
     const workOptions = {
         includeMetadata: true,
         localConcurrency: concurrency,
+        localGroupConcurrency: groupConcurrency,
         burstWhenBatchFull: true,
         notifyPollingIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
     } as const;
