@@ -41,6 +41,8 @@ interface SupportRequestsTable {
     acknowledgedBy: string | null;
     acknowledgedAt: string | null;
     closedAt: string | null;
+    /** Null for a normal request, and after the last reminder. It applies only while the request is open. */
+    nextReminderAt: string | null;
     /** 0 and 1 are open, 2 and 3 acknowledged, urgent before normal; 4 is closed. */
     queueRank: GeneratedAlways<number>;
     /** `createdAt` in epoch milliseconds, negated once closed. */

@@ -7,7 +7,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
         -- Removes case and accents. Declared immutable so that a generated column can call it.
         create function fold_text(value text) returns text immutable parallel safe
-            return lower(unaccent('unaccent'::regdictionary, value) collate "und-x-icu");
+            return translate(lower(unaccent('unaccent'::regdictionary, value) collate "und-x-icu"), 'ς', 'σ');
 
         create type user_role as enum ('employee', 'admin', 'owner');
         -- Sorts the most serious first.

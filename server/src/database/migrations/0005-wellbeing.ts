@@ -37,6 +37,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
             acknowledged_by uuid references users on delete set null,
             acknowledged_at timestamptz(3),
             closed_at timestamptz(3),
+            next_reminder_at timestamptz(3),
             -- The queue's order: by status, then urgent first and longest waiting first; closed is newest first.
             queue_rank smallint not null generated always as (
                 case status
@@ -56,6 +57,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         create index support_requests_history on support_requests (user_id, created_at, id);
         create index support_requests_queue on support_requests (org_id, queue_rank, queue_position, id)
             include (user_id);
+        create index support_requests_reminders on support_requests (next_reminder_at)
+            where status = 'open' and next_reminder_at is not null;
         create index support_requests_acknowledged_by on support_requests (acknowledged_by)
             where acknowledged_by is not null;
 

@@ -1,0 +1,16 @@
+import type { ServerDependencies } from '../../dependencies.ts';
+import { scheduleJob, startWorker } from '../../jobs/job-queue.ts';
+import { sendMailAlert, sendPushAlert } from './delivery.ts';
+import { mailAlertQueue, pushAlertQueue } from './queues.ts';
+import { sendDueReminders } from './reminders.ts';
+
+// A job's group is its recipient. A recipient whose delivery hangs holds one worker, and the rest serve the others.
+const WORKER_OPTIONS = { concurrency: 10, groupConcurrency: 1 };
+
+export async function startAlertWorkers(dependencies: ServerDependencies): Promise<void> {
+    await startWorker(dependencies, mailAlertQueue, job => sendMailAlert(dependencies, job), WORKER_OPTIONS);
+    if (dependencies.pushSender) {
+        await startWorker(dependencies, pushAlertQueue, job => sendPushAlert(dependencies, job), WORKER_OPTIONS);
+    }
+    await scheduleJob(dependencies, 'support-reminders', '* * * * *', () => sendDueReminders(dependencies));
+}

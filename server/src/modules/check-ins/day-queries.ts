@@ -1,0 +1,105 @@
+import {
+    addCalendarDays,
+    getZonedInstant,
+    idSchema,
+    timestampInputSchema,
+    type Page,
+    type pageQuerySchema,
+    type PersonReference,
+    type ReviewedCheckIn,
+} from '@nookwell/contract';
+import * as z from 'zod';
+import type { Database } from '../../database/connection.ts';
+import type { MemberCaller } from '../../http/caller.ts';
+import { createPage, decodeCursor } from '../../http/pagination.ts';
+import { getPageByName } from '../people/page-by-name.ts';
+import { CHECK_IN_COLUMNS } from './queries.ts';
+
+type PageQuery = z.output<typeof pageQuerySchema>;
+
+const dayCursorSchema = z.tuple([z.boolean(), timestampInputSchema, idSchema]);
+
+function getDayEnd(date: string, timezone: string): string {
+    return getZonedInstant(addCalendarDays(date, 1), '00:00', timezone).toISOString();
+}
+
+/** Counts active users. Someone who joined after `date` was not expected to check in, so is not counted. */
+export function countDay(database: Database, { orgId, timezone }: MemberCaller, date: string) {
+    const dayTotals = database
+        .selectFrom('checkIns')
+        .select(eb => ['userId', eb.fn.countAll<number>().filterWhere('isFlagged', '=', true).as('flaggedCount')])
+        .where('orgId', '=', orgId)
+        .where('calendarDate', '=', date)
+        .groupBy('userId');
+    return database
+        .selectFrom('users')
+        .leftJoin(dayTotals.as('day'), 'day.userId', 'users.id')
+        .select(eb => [
+            eb.fn.countAll<number>().filterWhere('role', '=', 'employee').as('employeeCount'),
+            eb.fn.count<number>('day.userId').filterWhere('role', '=', 'employee').as('checkedInCount'),
+            eb.fn.coalesce(eb.fn.sum<number | null>('day.flaggedCount'), eb.lit(0)).as('flaggedCount'),
+        ])
+        .where('orgId', '=', orgId)
+        .where('removedAt', 'is', null)
+        .where(eb => eb.or([eb('createdAt', '<', getDayEnd(date, timezone)), eb('day.userId', 'is not', null)]))
+        .executeTakeFirstOrThrow();
+}
+
+/** Lists active users' check-ins: flagged first, then newest first. */
+export async function listDayCheckIns(
+    database: Database,
+    orgId: string,
+    date: string,
+    { cursor, limit }: PageQuery
+): Promise<Page<ReviewedCheckIn>> {
+    const lastKey = decodeCursor(cursor, dayCursorSchema);
+    let query = database
+        .selectFrom('checkIns')
+        .innerJoin('users', 'users.id', 'checkIns.userId')
+        .select([...CHECK_IN_COLUMNS, 'isFlagged', 'displayName'])
+        .where('checkIns.orgId', '=', orgId)
+        .where('calendarDate', '=', date)
+        .where('removedAt', 'is', null);
+    if (lastKey) {
+        query = query.where(eb =>
+            eb(eb.refTuple('isFlagged', 'checkIns.createdAt', 'checkIns.id'), '<', eb.tuple(...lastKey))
+        );
+    }
+    const rows = await query
+        .orderBy('isFlagged', 'desc')
+        .orderBy('checkIns.createdAt', 'desc')
+        .orderBy('checkIns.id', 'desc')
+        .limit(limit + 1)
+        .execute();
+    const checkIns = rows.map(row => ({ ...row, person: { id: row.userId, displayName: row.displayName } }));
+    return createPage(checkIns, limit, row => [row.isFlagged, row.createdAt, row.id]);
+}
+
+export function listDayAbsences(
+    database: Database,
+    { orgId, timezone }: MemberCaller,
+    date: string,
+    pageQuery: PageQuery
+): Promise<Page<PersonReference>> {
+    const query = database
+        .selectFrom('users')
+        .select(['id', 'displayName'])
+        .where('orgId', '=', orgId)
+        .where('removedAt', 'is', null)
+        .where('role', '=', 'employee')
+        .where('createdAt', '<', getDayEnd(date, timezone))
+        .where('lastCheckInDate', 'is distinct from', date)
+        .where(eb => {
+            const dayCheckIn = eb
+                .selectFrom('checkIns')
+                .select('checkIns.id')
+                .whereRef('userId', '=', 'users.id')
+                .where('calendarDate', '=', date)
+                // These bounds contain `date` in every time zone, and narrow the scan of the user's history.
+                .where('checkIns.createdAt', '>=', addCalendarDays(date, -1))
+                .where('checkIns.createdAt', '<', addCalendarDays(date, 2))
+                .limit(1);
+            return eb.or([eb('lastCheckInDate', '<', date), eb(dayCheckIn, 'is', null)]);
+        });
+    return getPageByName(query, pageQuery);
+}

@@ -1,0 +1,32 @@
+import { apiRoutes, hasRole } from '@nookwell/contract';
+import type { FastifyInstance } from 'fastify';
+import type { ServerDependencies } from '../../dependencies.ts';
+import { registerRoute } from '../../http/register-route.ts';
+import { listOwnRequests, listQueue } from './queries.ts';
+import { createSupportRequest, getSupportRequest, updateSupportRequest } from './service.ts';
+
+export function registerSupportRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
+    const { database } = dependencies;
+
+    // This route has no rate limit: nobody may be locked out of asking for support.
+    registerRoute(app, apiRoutes.createSupportRequest, async ({ caller, body, reply }) => {
+        const { request, isCreated } = await createSupportRequest(dependencies, caller, body);
+        if (!isCreated) reply.code(200);
+        return request;
+    });
+
+    registerRoute(app, apiRoutes.listSupportRequests, ({ caller, query }) =>
+        hasRole(caller.role, 'admin') && query.scope !== 'own'
+            ? listQueue(database, caller, query)
+            : listOwnRequests(database, caller.userId, query)
+    );
+
+    registerRoute(app, apiRoutes.getSupportRequest, ({ caller, params }) =>
+        getSupportRequest(dependencies, caller, params.id)
+    );
+
+    registerRoute(app, apiRoutes.updateSupportRequest, async ({ caller, params, body }) => {
+        await updateSupportRequest(dependencies, caller, params.id, body);
+        return getSupportRequest(dependencies, caller, params.id);
+    });
+}

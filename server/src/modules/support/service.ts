@@ -1,0 +1,133 @@
+import {
+    COUNT_LIMITS,
+    hasRole,
+    type SupportRequest,
+    type supportRequestInputSchema,
+    type supportUpdateSchema,
+} from '@nookwell/contract';
+import type * as z from 'zod';
+import type { Database } from '../../database/connection.ts';
+import type { ServerDependencies } from '../../dependencies.ts';
+import type { MemberCaller } from '../../http/caller.ts';
+import { ApiError } from '../../http/errors.ts';
+import { capCreatedAt, selectAuthor } from '../../http/queued-item.ts';
+import { recordAccess } from '../access-history/record-access.ts';
+import { notifyAdmins, selectRecipients } from '../alerts/notify-admins.ts';
+import { getNextReminderAt } from '../alerts/reminders.ts';
+import { findQueuedRequest, REQUEST_COLUMNS, selectOwnRequests } from './queries.ts';
+
+type SupportUpdate = z.output<typeof supportUpdateSchema>;
+
+function createNotFoundError(requestId: string): ApiError {
+    return new ApiError('not_found', `the caller can read no support request with id ${requestId}`);
+}
+
+/** Stores the request and its alerts in one transaction. A repeated `localId` returns the stored request. */
+export function createSupportRequest(
+    dependencies: ServerDependencies,
+    { orgId, userId }: MemberCaller,
+    input: z.output<typeof supportRequestInputSchema>
+): Promise<{ request: SupportRequest; isCreated: boolean }> {
+    const now = dependencies.clock.now();
+    const createdAt = capCreatedAt(input.createdAt, now);
+    const nextReminderAt = input.urgency === 'urgent' ? getNextReminderAt(now, now) : null;
+
+    return dependencies.database.transaction().execute(async transaction => {
+        const { authorId } = await transaction
+            .selectNoFrom(selectAuthor(userId, createdAt).select('id').as('authorId'))
+            .executeTakeFirstOrThrow();
+        if (!authorId) throw new ApiError('data_deleted', "createdAt is before the user's dataDeletedAt");
+
+        const request = await transaction
+            .insertInto('supportRequests')
+            .values({ ...input, orgId, userId, createdAt, receivedAt: now.toISOString(), nextReminderAt })
+            .onConflict(conflict => conflict.columns(['userId', 'localId']).doNothing())
+            .returning(REQUEST_COLUMNS)
+            .executeTakeFirst();
+        if (!request) {
+            const existingQuery = selectOwnRequests(transaction, userId).where('localId', '=', input.localId);
+            return { request: await existingQuery.executeTakeFirstOrThrow(), isCreated: false };
+        }
+
+        await notifyAdmins(dependencies, transaction, request.id, request.urgency);
+        return { request, isCreated: true };
+    });
+}
+
+/** The author gets the author's view, whatever their role. An administrator's read is recorded. */
+export async function getSupportRequest(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    requestId: string
+): Promise<SupportRequest> {
+    const ownRequest = await selectOwnRequests(database, caller.userId).where('id', '=', requestId).executeTakeFirst();
+    if (ownRequest) return ownRequest;
+
+    const request = hasRole(caller.role, 'admin') && (await findQueuedRequest(database, caller, requestId));
+    if (!request) throw createNotFoundError(requestId);
+    await recordAccess(database, {
+        caller,
+        subjectIds: [request.userId],
+        recordType: 'support_request',
+        accessType: 'opened',
+        createdAt: clock.now().toISOString(),
+    });
+    return request;
+}
+
+async function assertAuthorMayUpdate(transaction: Database, requestId: string, update: SupportUpdate): Promise<void> {
+    const recipient = await selectRecipients(transaction, requestId).select('users.id').limit(1).executeTakeFirst();
+    if (recipient || update.status !== 'closed' || update.adminNote !== undefined) {
+        throw new ApiError('own_record', 'only a sole administrator may update their own request, and only to closed');
+    }
+}
+
+async function addAdminNote(
+    transaction: Database,
+    note: { requestId: string; authorId: string; text: string; createdAt: string }
+): Promise<void> {
+    const { noteCount } = await transaction
+        .selectFrom('adminNotes')
+        .select(eb => eb.fn.countAll<number>().as('noteCount'))
+        .where('requestId', '=', note.requestId)
+        .executeTakeFirstOrThrow();
+    if (noteCount >= COUNT_LIMITS.notesPerSupportRequest) {
+        throw new ApiError('limit_reached', `a request has at most ${COUNT_LIMITS.notesPerSupportRequest} notes`);
+    }
+    await transaction.insertInto('adminNotes').values(note).execute();
+}
+
+/** The first acknowledgement and the first closure win; a repeat changes nothing. A closed request still takes notes. */
+export function updateSupportRequest(
+    { database, clock }: ServerDependencies,
+    { orgId, userId }: MemberCaller,
+    requestId: string,
+    update: SupportUpdate
+): Promise<void> {
+    const now = clock.now().toISOString();
+    return database.transaction().execute(async transaction => {
+        const request = await transaction
+            .selectFrom('supportRequests')
+            .select(['userId', 'status'])
+            .where('id', '=', requestId)
+            .where('orgId', '=', orgId)
+            .forNoKeyUpdate()
+            .executeTakeFirst();
+        if (!request) throw createNotFoundError(requestId);
+        if (request.userId === userId) await assertAuthorMayUpdate(transaction, requestId, update);
+
+        if (update.status && update.status !== request.status) {
+            if (request.status === 'closed') throw new ApiError('request_closed', 'a closed request does not reopen');
+            const fields =
+                update.status === 'closed' ? { closedAt: now } : { acknowledgedBy: userId, acknowledgedAt: now };
+            await transaction
+                .updateTable('supportRequests')
+                .set({ status: update.status, ...fields })
+                .where('id', '=', requestId)
+                .execute();
+        }
+        if (update.adminNote !== undefined) {
+            await addAdminNote(transaction, { requestId, authorId: userId, text: update.adminNote, createdAt: now });
+        }
+    });
+}

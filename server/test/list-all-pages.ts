@@ -1,0 +1,18 @@
+import type { RouteDefinition } from '@nookwell/contract';
+import type { createTestClient } from './test-client.ts';
+
+/** Follows `nextCursor` with a page size of 2, so that a short list crosses several page boundaries. */
+export async function listAllPages(
+    client: ReturnType<typeof createTestClient>,
+    route: RouteDefinition,
+    { params, query }: { params?: object; query?: object } = {}
+) {
+    const items = [];
+    let cursor;
+    do {
+        const page = await client.call(route, { params, query: { ...query, cursor, limit: 2 } });
+        items.push(...page.items);
+        cursor = page.nextCursor;
+    } while (cursor);
+    return items;
+}

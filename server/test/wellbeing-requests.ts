@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { apiRoutes } from '@nookwell/contract';
+
+export function createCheckInBody(fields = {}) {
+    return { localId: randomUUID(), mood: 4, source: 'manual', ...fields };
+}
+
+export function createCheckIn(member, fields = {}) {
+    return member.call(apiRoutes.createCheckIn, { body: createCheckInBody(fields) });
+}
+
+export function createSupportBody(fields = {}) {
+    return { localId: randomUUID(), category: 'workload', urgency: 'normal', ...fields };
+}
+
+export function createSupportRequest(member, fields = {}) {
+    return member.call(apiRoutes.createSupportRequest, { body: createSupportBody(fields) });
+}
+
+export function updateSupportRequest(administrator, request, body) {
+    return administrator.call(apiRoutes.updateSupportRequest, { params: { id: request.id }, body });
+}
+
+export function removePerson(administrator, member) {
+    return administrator.call(apiRoutes.removePerson, { params: { id: member.user.id } });
+}
+
+export function changeRole(administrator, member, role) {
+    return administrator.call(apiRoutes.changeRole, { params: { id: member.user.id }, body: { role } });
+}
+
+/** Adds an optional question with a green, an amber and a red option. Its risks are titled `<section> <colour>`. */
+export function createRatedQuestion(administrator, section = 'desk', severity = 3) {
+    const options = ['green', 'amber', 'red'].map(riskColour => ({
+        label: riskColour,
+        riskColour,
+        severity,
+        riskTitle: `${section} ${riskColour}`,
+    }));
+    return administrator.call(apiRoutes.createQuestion, { body: { section, text: section, required: false, options } });
+}
+
+/** Each choice is `[question, colour]`, for a question from `createRatedQuestion`. */
+export function submitColours(member, ...choices) {
+    const answers = choices.map(([question, colour]) => ({
+        questionId: question.id,
+        optionId: question.options.find(option => option.riskColour === colour).id,
+    }));
+    return member.call(apiRoutes.submitAssessment, { body: { localId: randomUUID(), answers } });
+}
+
+export function setRiskStatus(member, riskItem, status) {
+    return member.call(apiRoutes.updateRiskItem, { params: { id: riskItem.id }, body: { status } });
+}
