@@ -7,6 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
     jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
+jest.mock('expo-crypto', () => jest.requireActual('./expo-crypto-mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(
     'react-native-safe-area-context',

@@ -1,0 +1,11 @@
+import type { DeviceServices } from '@shared/lib/device/types';
+import type { ComponentType } from 'react';
+
+export const DEV_API_PORT = 3000;
+
+export interface DevEnvironment {
+    apiUrl: string;
+    services: DeviceServices;
+    /** Draws what the operating system would draw over the app. */
+    Overlay?: ComponentType;
+}

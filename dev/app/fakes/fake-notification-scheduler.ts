@@ -1,0 +1,89 @@
+import type {
+    LocalNotification,
+    NotificationPayload,
+    NotificationPermission,
+    NotificationScheduler,
+} from '@shared/lib/device/types';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+type FakeNotification = Omit<LocalNotification, 'date'> & { dueAt: number };
+
+interface FakeNotificationState {
+    permission: NotificationPermission;
+    /** What the user answers when the app asks. */
+    permissionAnswer: NotificationPermission;
+    scheduled: FakeNotification[];
+    presented: FakeNotification[];
+}
+
+/** Persisted in localStorage, as the system's own state outlives the app. */
+export const useFakeNotificationStore = create<FakeNotificationState>()(
+    persist(
+        (): FakeNotificationState => ({
+            permission: 'granted',
+            permissionAnswer: 'granted',
+            scheduled: [],
+            presented: [],
+        }),
+        {
+            name: 'fake-notifications',
+        }
+    )
+);
+const { getState, setState } = useFakeNotificationStore;
+
+const tapListeners = new Set<(payload: NotificationPayload) => void>();
+
+export function removeNotification(id: string): void {
+    setState(({ scheduled, presented }) => ({
+        scheduled: scheduled.filter(notification => notification.id !== id),
+        presented: presented.filter(notification => notification.id !== id),
+    }));
+}
+
+export function presentDueNotifications(): void {
+    const { permission, scheduled, presented } = getState();
+    const dueNotifications = scheduled.filter(({ dueAt }) => dueAt <= Date.now());
+    if (dueNotifications.length === 0) return;
+    setState({
+        scheduled: scheduled.filter(notification => !dueNotifications.includes(notification)),
+        presented: permission === 'granted' ? [...presented, ...dueNotifications] : presented,
+    });
+}
+
+export function tapNotification({ id, payload }: FakeNotification): void {
+    removeNotification(id);
+    tapListeners.forEach(listener => listener(payload));
+}
+
+export const fakeNotificationScheduler: NotificationScheduler = {
+    setChannelNames: async () => undefined,
+    getPermission: async () => getState().permission,
+    async requestPermission() {
+        if (getState().permission === 'undetermined') setState({ permission: getState().permissionAnswer });
+        return getState().permission;
+    },
+    getScheduledIds: async () => getState().scheduled.map(({ id }) => id),
+    async schedule({ date, ...content }) {
+        removeNotification(content.id);
+        setState(({ scheduled }) => ({
+            scheduled: [...scheduled, { ...content, dueAt: date?.getTime() ?? Date.now() }],
+        }));
+        presentDueNotifications();
+    },
+    cancel: async id => removeNotification(id),
+    onTap(listener) {
+        tapListeners.add(listener);
+        return () => tapListeners.delete(listener);
+    },
+};
+
+export const notificationControls = {
+    /** The app reads the permission when it starts and when it returns to the foreground. */
+    setNotificationPermission: (
+        permission: NotificationPermission,
+        permissionAnswer: NotificationPermission = 'granted'
+    ) => void setState({ permission, permissionAnswer }),
+    getScheduledNotifications: () => getState().scheduled,
+};

@@ -1,0 +1,52 @@
+import type { Language } from '@nookwell/contract';
+import { updatePreferences } from '@shared/config/preference-store';
+import { startSession } from '@shared/lib/session/session';
+
+import { DEV_API_PORT, type DevEnvironment } from './dev-environment';
+import { FakeDateTimeInput } from './fakes/FakeDateTimeInput';
+import { FakeDialogHost } from './fakes/FakeDialogHost';
+import { FakeNotificationHost } from './fakes/FakeNotificationHost';
+import { fakeDialog } from './fakes/fake-dialog';
+import { fakeFileExchange } from './fakes/fake-file-exchange';
+import { fakeNotificationScheduler, notificationControls } from './fakes/fake-notification-scheduler';
+import { createFakePushGateway } from './fakes/fake-push-gateway';
+import { fakeSecureStorage } from './fakes/fake-secure-storage';
+
+declare global {
+    interface Window {
+        /** A browser test sets `apiUrl` before the page loads, and finds the controls of the fakes here afterwards. */
+        nookwellPreview?: { apiUrl?: string };
+    }
+}
+
+function Overlay() {
+    return (
+        <>
+            <FakeNotificationHost />
+            <FakeDialogHost />
+        </>
+    );
+}
+
+export function createPreviewEnvironment(): DevEnvironment {
+    const apiUrl = window.nookwellPreview?.apiUrl ?? `http://${window.location.hostname}:${DEV_API_PORT}`;
+
+    window.nookwellPreview = Object.assign(window.nookwellPreview ?? {}, {
+        ...notificationControls,
+        startSession,
+        setLanguage: (language: Language) => updatePreferences({ language }),
+    });
+
+    return {
+        apiUrl,
+        Overlay,
+        services: {
+            secureStorage: fakeSecureStorage,
+            notifications: fakeNotificationScheduler,
+            pushGateway: createFakePushGateway(apiUrl, fakeNotificationScheduler),
+            dialog: fakeDialog,
+            DateTimeInput: FakeDateTimeInput,
+            files: fakeFileExchange,
+        },
+    };
+}

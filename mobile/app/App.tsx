@@ -1,0 +1,34 @@
+import '../global.css';
+
+import { useSession } from '@shared/hooks/session';
+import { useAppFonts } from '@shared/hooks/theme/use-app-fonts';
+import { useArePreferencesLoaded } from '@shared/hooks/theme/use-are-preferences-loaded';
+import type { DeviceServices } from '@shared/lib/device/types';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { AppProviders } from './AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ErrorBoundary } from './system/ErrorBoundary';
+import { PrivacyCover } from './system/PrivacyCover';
+
+export function App({ services }: { services: DeviceServices }) {
+    const areFontsLoaded = useAppFonts();
+    const arePreferencesLoaded = useArePreferencesLoaded();
+    const { status } = useSession();
+    const isReady = areFontsLoaded && arePreferencesLoaded && status !== 'loading';
+
+    useEffect(() => {
+        if (isReady) hideSplashScreen();
+    }, [isReady]);
+
+    if (!isReady) return null;
+    return (
+        <AppProviders services={services}>
+            <ErrorBoundary>
+                <RootNavigator />
+            </ErrorBoundary>
+            <PrivacyCover />
+        </AppProviders>
+    );
+}

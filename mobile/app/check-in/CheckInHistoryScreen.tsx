@@ -1,0 +1,5 @@
+import { CheckInHistory } from '@widgets/check-in/CheckInHistory';
+
+export function CheckInHistoryScreen() {
+    return <CheckInHistory />;
+}

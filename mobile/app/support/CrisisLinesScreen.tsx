@@ -1,0 +1,18 @@
+import { CrisisLineList } from '@features/support/CrisisLineList';
+import { Hint, Screen, Text } from '@shared/ui';
+import { Illustration } from '@shared/ui/illustrations';
+import { useTranslation } from 'react-i18next';
+
+export function CrisisLinesScreen() {
+    const { t } = useTranslation('support');
+    return (
+        <Screen title={t('crisis.title')}>
+            <Illustration name="support" height={150} />
+            <Text tone="muted" className="px-4 pb-2 text-center">
+                {t('crisis.introduction')}
+            </Text>
+            <CrisisLineList hasTitle={false} />
+            <Hint text={t('crisis.privacy')} />
+        </Screen>
+    );
+}

@@ -1,0 +1,5 @@
+import { SupportTracking } from '@widgets/support/SupportTracking';
+
+export function SupportTrackingScreen() {
+    return <SupportTracking />;
+}

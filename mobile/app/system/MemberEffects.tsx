@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeviceServices } from '@shared/context/device-services';
+import { usePromptScheduling } from '@shared/hooks/prompts/use-prompt-scheduling';
+import { usePushAlerts } from '@shared/hooks/push/use-push-alerts';
+import { useIsAdministrator } from '@shared/hooks/session';
+import { useSupportReaders } from '@shared/hooks/support/use-support-readers';
+import { useSessionStore } from '@shared/lib/session/session-store';
+import { useEffect } from 'react';
+
+function useNotificationNavigation(): void {
+    const navigation = useNavigation();
+    const { notifications } = useDeviceServices();
+    const isAdministrator = useIsAdministrator();
+
+    useEffect(
+        () =>
+            notifications.onTap(payload => {
+                if (payload.type === 'checkInPrompt') navigation.navigate('CheckIn', { source: 'scheduled' });
+                else if (isAdministrator) navigation.navigate('SupportRequest', { requestId: payload.requestId });
+            }),
+        [navigation, notifications, isAdministrator]
+    );
+}
+
+function usePrivacyIntroduction(): void {
+    const navigation = useNavigation();
+    const hasJustJoined = useSessionStore(state => state.hasJustJoined);
+
+    useEffect(() => {
+        if (!hasJustJoined) return;
+        useSessionStore.setState({ hasJustJoined: false });
+        navigation.navigate('WhoSeesWhat', { isIntroduction: true });
+    }, [navigation, hasJustJoined]);
+}
+
+/** What runs for a member whichever screen is open. */
+export function MemberEffects() {
+    usePromptScheduling();
+    usePushAlerts();
+    useNotificationNavigation();
+    usePrivacyIntroduction();
+    // Caches the administrators' names, so that the support form can show them offline.
+    useSupportReaders();
+    return null;
+}

@@ -1,0 +1,5 @@
+import { Outbox } from '@widgets/outbox/Outbox';
+
+export function OutboxScreen() {
+    return <Outbox />;
+}

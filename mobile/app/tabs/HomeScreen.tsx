@@ -1,0 +1,5 @@
+import { Screen } from '@shared/ui';
+
+export function HomeScreen() {
+    return <Screen>{null}</Screen>;
+}

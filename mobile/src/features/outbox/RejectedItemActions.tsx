@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeviceServices } from '@shared/context/device-services';
+import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
+import { createQueueStamp, discardItems, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
+import { getRejectionError, type QueueItem } from '@shared/lib/offline-queue/queue-item';
+import { Button, Text } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+/** Why the server refused `item`, and what the user can do about it. */
+export function RejectedItemActions({ item }: { item: QueueItem }) {
+    const { t } = useTranslation(['home', 'common']);
+    const navigation = useNavigation();
+    const { dialog } = useDeviceServices();
+    const getErrorMessage = useErrorMessage();
+    const hasForm = item.kind === 'checkIn' || item.kind === 'supportRequest';
+
+    function resendItem() {
+        if (item.kind === 'checkIn') {
+            navigation.navigate('CheckIn', { source: item.request.body.source, editLocalId: item.targetId });
+        } else if (item.kind === 'supportRequest') {
+            navigation.navigate('SupportForm', { editLocalId: item.targetId });
+        } else {
+            const { body } = item.request;
+            const changes = 'createdAt' in body && { createdAt: createQueueStamp().createdAt };
+            void enqueueItem(item.kind, { ...item.request, body: { ...body, ...changes } } as typeof item.request);
+        }
+    }
+
+    async function discardItem() {
+        const isConfirmed = await dialog.confirm({
+            title: t('outbox.discardTitle'),
+            message: t('outbox.discardMessage'),
+            confirmLabel: t('common:actions.discard'),
+            cancelLabel: t('common:actions.cancel'),
+            isDestructive: true,
+        });
+        if (isConfirmed) await discardItems(item.kind, item.targetId);
+    }
+
+    return (
+        <View className="gap-3">
+            <Text variant="caption" tone="danger" className="font-semibold">
+                {getErrorMessage(getRejectionError(item))}
+            </Text>
+            <View className="flex-row flex-wrap gap-2">
+                <Button
+                    size="small"
+                    className="grow"
+                    label={t(hasForm ? 'outbox.edit' : 'outbox.resend')}
+                    onPress={resendItem}
+                />
+                <Button
+                    size="small"
+                    className="grow"
+                    variant="surface"
+                    label={t('common:actions.discard')}
+                    onPress={discardItem}
+                />
+            </View>
+        </View>
+    );
+}

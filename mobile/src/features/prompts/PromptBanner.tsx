@@ -1,0 +1,48 @@
+import { getDuePrompt, getPromptTimes } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useNotificationPermission } from '@shared/hooks/prompts/use-notification-permission';
+import { useMe } from '@shared/hooks/session';
+import { useCurrentTime } from '@shared/hooks/use-current-time';
+import { Banner } from '@shared/ui';
+import { getISODay } from 'date-fns/getISODay';
+import { useTranslation } from 'react-i18next';
+
+/** The prompt that is due, or else the next one when no notification will announce it. Times are the phone's. */
+export function PromptBanner({ lastCheckInAt }: { lastCheckInAt: string | null }) {
+    const { t } = useTranslation('prompts');
+    const navigation = useNavigation();
+    const { formatTime, formatWeekday } = useFormatters();
+    const { permission, requestPermission } = useNotificationPermission();
+    const { user, organisation } = useMe();
+    const now = useCurrentTime();
+
+    const duePrompt = getDuePrompt(organisation.checkInSchedule, now, lastCheckInAt);
+    if (duePrompt) {
+        return (
+            <Banner
+                icon="bell"
+                title={t('due', { time: formatTime(duePrompt.promptAt) })}
+                onPress={() => navigation.navigate('CheckIn', { source: 'scheduled' })}
+            />
+        );
+    }
+
+    if (permission === undefined || permission === 'granted' || user.muteReminder) return null;
+    const [nextPrompt] = getPromptTimes(organisation.checkInSchedule, now, lastCheckInAt, 1);
+    if (!nextPrompt) return null;
+
+    const { promptAt } = nextPrompt;
+    const title = t('next', { weekday: formatWeekday(getISODay(promptAt), 'long'), time: formatTime(promptAt) });
+    if (permission === 'denied') {
+        return <Banner icon="bell-off" title={title} message={t('reminder.denied')} onPress={requestPermission} />;
+    }
+    return (
+        <Banner
+            icon="bell"
+            title={title}
+            message={t('reminder.reason')}
+            action={{ label: t('allow'), onPress: requestPermission }}
+        />
+    );
+}

@@ -1,0 +1,35 @@
+import type { PersonReference } from '@nookwell/contract';
+import { useMe } from '@shared/hooks/session';
+import { Avatar, Hint, Row, RowGroup, Sheet, Text } from '@shared/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Names up to two administrators in the line itself, and all of them in a sheet. */
+export function SupportReadersHint({ readers }: { readers: PersonReference[] | undefined }) {
+    const { t } = useTranslation('support');
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const { supportResponseHours } = useMe().organisation;
+    if (!readers) return <Hint text={t('readers.unknown')} />;
+
+    const [first = '', second] = readers.map(reader => reader.displayName);
+    const names = second === undefined ? first : t('readers.pair', { first, second });
+    const text = readers.length > 2 ? t('readers.many', { total: readers.length }) : t('readers.named', { names });
+
+    return (
+        <>
+            <Hint text={text} onPress={() => setIsSheetOpen(true)} />
+            {supportResponseHours ? (
+                <Text variant="caption" tone="muted" className="-mt-3 text-center">
+                    {t('readers.responseHours', { hours: supportResponseHours })}
+                </Text>
+            ) : null}
+            <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('readers.title')}>
+                <RowGroup footer={t('readers.explanation')}>
+                    {readers.map(({ id, displayName }) => (
+                        <Row key={id} title={displayName} leading={<Avatar name={displayName} />} />
+                    ))}
+                </RowGroup>
+            </Sheet>
+        </>
+    );
+}

@@ -1,0 +1,150 @@
+import {
+    errorBodySchema,
+    type ErrorCode,
+    type RouteDefinition,
+    type RouteRequest,
+    type RouteResponse,
+} from '@nookwell/contract';
+import { create as createAxios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+/** The timeout covers the whole transfer, and an export or an invite import can be several megabytes. */
+const FILE_TRANSFER_TIMEOUT_MS = 120_000;
+
+/** The API answered with an error. */
+export class ApiError extends Error {
+    readonly status: number;
+    readonly code: ErrorCode;
+    readonly retryAfterSeconds: number | null;
+
+    constructor(status: number, code: ErrorCode, message: string = code, retryAfterSeconds: number | null = null) {
+        super(message);
+        this.name = 'ApiError';
+        this.status = status;
+        this.code = code;
+        this.retryAfterSeconds = retryAfterSeconds;
+    }
+}
+
+/** The request failed, timed out, or was answered by something other than the API, such as a proxy. */
+export class NetworkError extends Error {
+    constructor(message = 'The API did not answer') {
+        super(message);
+        this.name = 'NetworkError';
+    }
+}
+
+/** `RouteRequest`, with `query` optional when all of its fields are. */
+export type ApiRequest<Route extends RouteDefinition> =
+    RouteRequest<Route> extends { query: infer Query }
+        ? object extends Query
+            ? Omit<RouteRequest<Route>, 'query'> & { query?: Query }
+            : RouteRequest<Route>
+        : RouteRequest<Route>;
+
+/** The request argument may be omitted when the route requires no part of it. */
+export type ApiArguments<Route extends RouteDefinition, Options> =
+    object extends ApiRequest<Route>
+        ? [request?: ApiRequest<Route>, options?: Options]
+        : [request: ApiRequest<Route>, options?: Options];
+
+export interface UntypedRequest {
+    params?: Record<string, string>;
+    query?: Record<string, unknown>;
+    body?: unknown;
+}
+
+interface CallOptions {
+    signal?: AbortSignal;
+    /** Replaces the session's token. */
+    token?: string;
+}
+
+interface Authentication {
+    getToken(): string | null;
+    /** Called when the API answers 401 or 403 to a request that carried the current token. */
+    onRefusal(error: ApiError): void;
+}
+
+export const httpClient = createAxios({ timeout: REQUEST_TIMEOUT_MS, validateStatus: () => true });
+
+let authentication: Authentication | undefined;
+
+export function setAuthentication(value: Authentication): void {
+    authentication = value;
+}
+
+function parseBinaryJson(data: ArrayBuffer): unknown {
+    try {
+        return JSON.parse(new TextDecoder().decode(data));
+    } catch {
+        return undefined;
+    }
+}
+
+function createResponseError(route: RouteDefinition, response: AxiosResponse): ApiError | NetworkError {
+    const body = errorBodySchema.safeParse(route.fileType ? parseBinaryJson(response.data) : response.data).data;
+    if (!body)
+        return new NetworkError(`${route.method} ${route.path} returned ${response.status} without an error body`);
+    return new ApiError(response.status, body.code, body.message, Number(response.headers['retry-after']) || null);
+}
+
+async function sendRequest(route: RouteDefinition, request: UntypedRequest, options: CallOptions) {
+    const token = route.requiredRole === 'anonymous' ? null : (options.token ?? authentication?.getToken());
+    const config: AxiosRequestConfig = {
+        method: route.method,
+        url: route.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(request.params?.[name] ?? '')),
+        params: request.query,
+        // axios sends the whole buffer behind a typed array, so a view is copied first.
+        data: request.body instanceof Uint8Array ? request.body.slice().buffer : request.body,
+        headers: {
+            Authorization: token ? `Bearer ${token}` : undefined,
+            // false stops axios from adding a form content type to a request without a body.
+            'Content-Type': request.body === undefined ? false : (route.bodyType ?? 'application/json'),
+        },
+        responseType: route.fileType ? 'arraybuffer' : 'json',
+        timeout: route.fileType || route.bodyType ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+        signal: options.signal,
+    };
+
+    // The axios error is dropped, because it holds the token and the request body.
+    const response = await httpClient.request(config).catch((error: Error) => {
+        throw new NetworkError(`${route.method} ${route.path} failed: ${error.message}`);
+    });
+    if (response.status >= 200 && response.status < 300) return response;
+
+    const error = createResponseError(route, response);
+    const isRefusal = error instanceof ApiError && (error.status === 401 || error.status === 403);
+    if (isRefusal && token && token === authentication?.getToken()) authentication.onRefusal(error);
+    throw error;
+}
+
+/** `callApi` for a route that is known only at run time. */
+export async function callRoute(route: RouteDefinition, request: UntypedRequest, options: CallOptions = {}) {
+    const response = await sendRequest(route, request, options);
+    if (!route.response && response.status === route.status) return undefined;
+
+    const result = route.response?.safeParse(response.data);
+    if (!result?.success) throw new NetworkError(`${route.method} ${route.path} returned an unexpected response`);
+    return result.data;
+}
+
+/** Resolves to the validated response. Rejects with `ApiError` or `NetworkError`. */
+export function callApi<Route extends RouteDefinition>(
+    route: Route,
+    ...[request, options]: ApiArguments<Route, CallOptions>
+): Promise<RouteResponse<Route>> {
+    return callRoute(route, (request ?? {}) as UntypedRequest, options) as Promise<RouteResponse<Route>>;
+}
+
+export async function downloadFile<Route extends RouteDefinition & { fileType: string }>(
+    route: Route,
+    ...[request, options]: ApiArguments<Route, CallOptions>
+): Promise<Uint8Array> {
+    const response = await sendRequest(route, (request ?? {}) as UntypedRequest, options ?? {});
+    const contentType = String(response.headers['content-type']);
+    if (!contentType.startsWith(route.fileType)) {
+        throw new NetworkError(`${route.path} returned content type ${contentType}, expected ${route.fileType}`);
+    }
+    return new Uint8Array(response.data);
+}

@@ -1,0 +1,84 @@
+import type { Page, RouteDefinition, RouteResponse } from '@nookwell/contract';
+import { infiniteQueryOptions, QueryClient, queryOptions, type InfiniteData } from '@tanstack/react-query';
+
+import { callRoute, type ApiArguments, type UntypedRequest } from './http-client';
+
+const STALE_TIME_MS = 10_000;
+
+export const queryClient = new QueryClient({
+    defaultOptions: {
+        // With networkMode 'always', a request without a connection fails and shows its retry state instead of pausing.
+        queries: {
+            networkMode: 'always',
+            retry: false,
+            staleTime: STALE_TIME_MS,
+            refetchOnReconnect: 'always',
+            refetchOnWindowFocus: 'always',
+        },
+        mutations: { networkMode: 'always' },
+    },
+});
+
+interface ApiQueryOptions {
+    /** Keeps the data on the phone for offline use. Never set it for another person's data. */
+    isPersisted?: boolean;
+}
+
+export type ApiQueryKey = readonly [path: string, shape: 'single' | 'pages', request: UntypedRequest];
+
+type PageItem<Route extends RouteDefinition> = RouteResponse<Route> extends Page<infer Item> ? Item : never;
+
+function createBaseOptions(
+    route: RouteDefinition,
+    shape: ApiQueryKey[1],
+    { params = {}, query = {} }: UntypedRequest,
+    options: ApiQueryOptions = {}
+) {
+    const queryKey: ApiQueryKey = [route.path, shape, { params, query }];
+    return { queryKey, ...(options.isPersisted && { meta: { isPersisted: true }, gcTime: Infinity }) };
+}
+
+/** Options for `useQuery`. The query key derives from the route and the request. */
+export function createApiQuery<Route extends RouteDefinition>(
+    route: Route,
+    ...[typedRequest, options]: ApiArguments<Route, ApiQueryOptions>
+) {
+    const request = (typedRequest ?? {}) as UntypedRequest;
+    return queryOptions({
+        ...createBaseOptions(route, 'single', request, options),
+        queryFn: ({ signal }) => callRoute(route, request, { signal }) as Promise<RouteResponse<Route>>,
+    });
+}
+
+function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
+    return data.pages.flatMap(page => page.items);
+}
+
+/** Options for `useInfiniteQuery` on a route with keyset pagination. `data` is the items of all loaded pages. */
+export function createApiListQuery<Route extends RouteDefinition>(
+    route: Route,
+    ...[typedRequest, options]: ApiArguments<Route, ApiQueryOptions>
+) {
+    const request = (typedRequest ?? {}) as UntypedRequest;
+    return infiniteQueryOptions({
+        ...createBaseOptions(route, 'pages', request, options),
+        queryFn: ({ pageParam, signal }) => {
+            const query = { ...request.query, cursor: pageParam ?? undefined };
+            return callRoute(route, { ...request, query }, { signal }) as Promise<Page<PageItem<Route>>>;
+        },
+        initialPageParam: null as string | null,
+        getNextPageParam: lastPage => lastPage.nextCursor,
+        select: flattenPages<PageItem<Route>>,
+    });
+}
+
+/** Marks every query of `routes` as stale, and resolves when the mounted ones have been refetched. */
+export async function invalidateRoutes(...routes: RouteDefinition[]): Promise<void> {
+    await Promise.all(
+        routes.map(async route => {
+            // invalidateQueries alone keeps a first fetch that is in flight, whose response may predate the change.
+            await queryClient.cancelQueries({ queryKey: [route.path] });
+            await queryClient.invalidateQueries({ queryKey: [route.path] });
+        })
+    );
+}

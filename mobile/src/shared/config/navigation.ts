@@ -1,0 +1,102 @@
+import type {
+    ActionFilter,
+    CheckInSource,
+    GrantableRole,
+    PeopleFilter,
+    RiskColour,
+    SupportStatus,
+} from '@nookwell/contract';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type EmployeeTabParamList = {
+    Home: undefined;
+    MyWorkplace: undefined;
+    Training: undefined;
+    Information: undefined;
+};
+
+export type AdminTabParamList = {
+    Dashboard: undefined;
+    SupportQueue: { status?: SupportStatus } | undefined;
+    People: { filter?: PeopleFilter | 'invited' } | undefined;
+    Manage: undefined;
+    MyHome: undefined;
+};
+
+export type RootStackParamList = {
+    CrisisLines: undefined;
+    SessionUnavailable: undefined;
+
+    SignIn: undefined;
+    CodeEntry: { email: string; invite?: { inviteCode: string; displayName: string } };
+    InviteEntry: { inviteCode?: string } | undefined;
+    ChooseOrganisation: undefined;
+    Join: { inviteCode?: string } | undefined;
+    CreateOrganisation: undefined;
+
+    EmployeeTabs: NavigatorScreenParams<EmployeeTabParamList> | undefined;
+    AdminTabs: NavigatorScreenParams<AdminTabParamList> | undefined;
+
+    Settings: undefined;
+    WhoSeesWhat: { isIntroduction?: boolean } | undefined;
+    AccessHistory: undefined;
+    DeleteData: undefined;
+    DeleteAccount: undefined;
+
+    CheckIn: { source: CheckInSource; editLocalId?: string };
+    CheckInHistory: undefined;
+    SupportForm: { editLocalId?: string } | undefined;
+    SupportTracking: undefined;
+    Outbox: undefined;
+
+    MyWorkplace: undefined;
+    Training: undefined;
+    Information: undefined;
+    Assessment: undefined;
+    RiskAssessment: undefined;
+    RiskItem: { riskItemId: string };
+    AssessmentHistory: undefined;
+    AssessmentDetail: { assessmentId: string };
+    TrainingItem: { trainingId: string };
+    InfoPage: { pageId: string };
+    ReviewQueue: undefined;
+    Actions: { status?: ActionFilter } | undefined;
+
+    Questions: undefined;
+    QuestionEditor: { questionId?: string } | undefined;
+    QuestionOrder: undefined;
+    TrainingList: undefined;
+    TrainingEditor: { trainingId?: string } | undefined;
+    InfoPages: undefined;
+    InfoPageEditor: { pageId?: string } | undefined;
+    InfoPageOrder: undefined;
+    ScheduleEditor: undefined;
+    OrganisationSettings: undefined;
+    DeleteOrganisation: undefined;
+
+    SupportRequest: { requestId: string };
+    Person: { userId: string };
+    PersonCheckIns: { userId: string };
+    PersonTraining: { userId: string };
+    InvitePerson: { role?: GrantableRole } | undefined;
+    BulkInvite: undefined;
+    CheckInReview: undefined;
+    OpenRisks: { colour?: Exclude<RiskColour, 'green'>; section?: string } | undefined;
+    Insights: undefined;
+    Exports: undefined;
+    AuditLog: undefined;
+};
+
+/** A tab is reachable by its name from its sibling tabs only; a stack screen goes through the tab navigator's route. */
+export type AppParamList = RootStackParamList & EmployeeTabParamList & AdminTabParamList;
+
+export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProps<AppParamList, Name>;
+
+declare global {
+    // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation through it.
+    namespace ReactNavigation {
+        // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
+        interface RootParamList extends AppParamList {}
+    }
+}

@@ -1,0 +1,20 @@
+import { queryClient } from '@shared/api/queries';
+import { useDeviceServices } from '@shared/context/device-services';
+import { useQuery } from '@tanstack/react-query';
+import { Linking } from 'react-native';
+
+const QUERY_KEY = ['notification-permission'];
+
+/** `permission` is undefined until it has been read. It is read again on each return to the foreground. */
+export function useNotificationPermission() {
+    const { notifications } = useDeviceServices();
+    const { data: permission } = useQuery({ queryKey: QUERY_KEY, queryFn: () => notifications.getPermission() });
+
+    /** After a refusal the system does not ask again, so this opens the phone's settings instead. */
+    async function requestPermission(): Promise<void> {
+        if (permission === 'denied') await Linking.openSettings();
+        else queryClient.setQueryData(QUERY_KEY, await notifications.requestPermission());
+    }
+
+    return { permission, requestPermission };
+}

@@ -1,0 +1,42 @@
+import { useDeviceServices } from '@shared/context/device-services';
+import { useCheckIns } from '@shared/hooks/check-in/use-check-ins';
+import { useMe } from '@shared/hooks/session';
+import { subscribeToResume } from '@shared/lib/app-events';
+import { schedulePromptNotifications } from '@shared/lib/prompt-scheduler';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNotificationPermission } from './use-notification-permission';
+
+/** Keeps the phone's pending prompts in step with the schedule, the user's check-ins and the language. */
+export function usePromptScheduling(): void {
+    const { t } = useTranslation('prompts');
+    const { notifications } = useDeviceServices();
+    const { user, organisation } = useMe();
+    const { permission } = useNotificationPermission();
+    const lastCheckInAt = useCheckIns().checkIns[0]?.createdAt ?? null;
+    const schedule = organisation.checkInSchedule;
+    const isMuted = user.muteReminder;
+
+    useEffect(() => {
+        void notifications.setChannelNames({
+            checkInPrompt: t('channels.checkInPrompt'),
+            supportAlert: t('channels.supportAlert'),
+        });
+    }, [notifications, t]);
+
+    useEffect(() => {
+        if (permission === undefined) return;
+        const plan = { schedule, lastCheckInAt, title: t('notification.title'), body: t('notification.body') };
+        const isActive = permission === 'granted' && !isMuted;
+        // After a failure the banner on Home still shows the prompt, and the next resume schedules again.
+        const reschedule = () =>
+            void schedulePromptNotifications(notifications, isActive ? plan : null).catch(() => undefined);
+
+        reschedule();
+        return subscribeToResume(reschedule);
+    }, [notifications, permission, isMuted, schedule, lastCheckInAt, t]);
+
+    // A signed-out phone shows no prompts.
+    useEffect(() => () => void schedulePromptNotifications(notifications, null), [notifications]);
+}

@@ -1,0 +1,40 @@
+import type { SupportRequestInput } from '@nookwell/contract';
+import { useDeviceServices } from '@shared/context/device-services';
+import { enqueueItem } from '@shared/lib/offline-queue/offline-queue';
+import type { QueueItemStatus } from '@shared/lib/offline-queue/queue-item';
+import { useSessionStore } from '@shared/lib/session/session-store';
+import { useTranslation } from 'react-i18next';
+
+import { useSupportReaders } from './use-support-readers';
+
+/** Returns a function that queues a request and shows the one confirmation, which says what really happened. */
+export function useSendSupportRequest(): (body: SupportRequestInput) => Promise<void> {
+    const { t } = useTranslation(['support', 'home']);
+    const { dialog } = useDeviceServices();
+    const { isSoleAdministrator } = useSupportReaders();
+
+    function getConfirmation(status: QueueItemStatus, isPersisted: boolean) {
+        if (status === 'sent') {
+            return isSoleAdministrator
+                ? { title: t('confirmation.savedTitle'), message: t('confirmation.savedMessage') }
+                : { title: t('confirmation.sentTitle'), message: t('confirmation.sentMessage') };
+        }
+        if (status === 'rejected') {
+            return { title: t('confirmation.rejectedTitle'), message: t('confirmation.rejectedMessage') };
+        }
+
+        const session = useSessionStore.getState();
+        if (session.status !== 'member') {
+            return session.endReason === 'expired' && isPersisted
+                ? { title: t('confirmation.queuedTitle'), message: t('confirmation.signInMessage') }
+                : { title: t('confirmation.rejectedTitle'), message: t('confirmation.removedMessage') };
+        }
+        const paragraphs = [t('confirmation.queuedMessage'), ...(isPersisted ? [] : [t('home:outbox.notPersisted')])];
+        return { title: t('confirmation.queuedTitle'), message: paragraphs.join('\n\n') };
+    }
+
+    return async body => {
+        const { isPersisted, firstAttempt } = await enqueueItem('supportRequest', { body });
+        await dialog.alert({ ...getConfirmation(await firstAttempt, isPersisted), buttonLabel: t('confirmation.ok') });
+    };
+}

@@ -1,0 +1,108 @@
+import * as Notifications from 'expo-notifications';
+
+import {
+    notificationPayloadSchema,
+    type NotificationPermission,
+    type NotificationScheduler,
+    type PushGateway,
+} from './types';
+
+function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
+    if (status.granted) return 'granted';
+    return status.canAskAgain ? 'undetermined' : 'denied';
+}
+
+function parsePayload(notification: Notifications.Notification) {
+    return notificationPayloadSchema.safeParse(notification.request.content.data).data;
+}
+
+export function createNativeNotificationScheduler(): NotificationScheduler {
+    // Without a handler, a notification that arrives in the foreground is not shown.
+    Notifications.setNotificationHandler({
+        handleNotification: async () => ({
+            shouldShowBanner: true,
+            shouldShowList: true,
+            shouldPlaySound: true,
+            shouldSetBadge: false,
+        }),
+    });
+
+    return {
+        async setChannelNames(names) {
+            await Notifications.setNotificationChannelAsync('checkInPrompt', {
+                name: names.checkInPrompt,
+                importance: Notifications.AndroidImportance.DEFAULT,
+            });
+            await Notifications.setNotificationChannelAsync('supportAlert', {
+                name: names.supportAlert,
+                importance: Notifications.AndroidImportance.HIGH,
+            });
+        },
+
+        getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+
+        requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+
+        getScheduledIds: async () =>
+            (await Notifications.getAllScheduledNotificationsAsync()).map(request => request.identifier),
+
+        async schedule({ id, title, body, payload, date }) {
+            const channelId = payload.type;
+            await Notifications.scheduleNotificationAsync({
+                identifier: id,
+                content: { title, body, data: payload, sound: true },
+                // DATE is the only trigger that fires at an instant in another time zone on both platforms.
+                trigger: date
+                    ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId }
+                    : { channelId },
+            });
+        },
+
+        async cancel(id) {
+            await Notifications.cancelScheduledNotificationAsync(id);
+            await Notifications.dismissNotificationAsync(id);
+        },
+
+        onTap(listener) {
+            let previousTapKey: string | undefined;
+
+            function handleResponse({ notification }: Notifications.NotificationResponse) {
+                // The last response persists until it is cleared, and would be reported again on the next subscription.
+                Notifications.clearLastNotificationResponse();
+                // A launch tap can arrive both as the last response and as an event.
+                const tapKey = `${notification.request.identifier}@${notification.date}`;
+                if (tapKey === previousTapKey) return;
+                previousTapKey = tapKey;
+
+                const payload = parsePayload(notification);
+                if (payload) listener(payload);
+            }
+
+            const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+            const launchResponse = Notifications.getLastNotificationResponse();
+            if (launchResponse) handleResponse(launchResponse);
+            return () => subscription.remove();
+        },
+    };
+}
+
+/** Supplies the APNs or FCM device token. Delivery depends on the `PushSender` that the server is handed. */
+export const nativePushGateway: PushGateway = {
+    async register() {
+        try {
+            const { data } = await Notifications.getDevicePushTokenAsync();
+            return String(data);
+        } catch {
+            // A build without APNs or FCM credentials has no token. E-mail and polling still deliver alerts.
+            return null;
+        }
+    },
+
+    onReceive(listener) {
+        const subscription = Notifications.addNotificationReceivedListener(notification => {
+            const payload = parsePayload(notification);
+            if (payload?.type === 'supportAlert') listener({ requestId: payload.requestId });
+        });
+        return () => subscription.remove();
+    },
+};

@@ -1,0 +1,103 @@
+import type { ComponentType } from 'react';
+import * as z from 'zod';
+
+export interface SecureStorage {
+    getItem(key: string): Promise<string | null>;
+    setItem(key: string, value: string): Promise<void>;
+    removeItem(key: string): Promise<void>;
+}
+
+/** `undetermined` means that the system still allows the app to ask. */
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export const notificationPayloadSchema = z.discriminatedUnion('type', [
+    z.object({ type: z.literal('checkInPrompt') }),
+    z.object({ type: z.literal('supportAlert'), requestId: z.string() }),
+]);
+export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
+
+export interface LocalNotification {
+    /** Scheduling an existing `id` replaces that notification. */
+    id: string;
+    title: string;
+    body: string;
+    payload: NotificationPayload;
+    /** `null` presents the notification immediately. */
+    date: Date | null;
+}
+
+export interface NotificationScheduler {
+    /** Creates or renames the Android channel of each payload type. */
+    setChannelNames(names: Record<NotificationPayload['type'], string>): Promise<void>;
+    getPermission(): Promise<NotificationPermission>;
+    requestPermission(): Promise<NotificationPermission>;
+    getScheduledIds(): Promise<string[]>;
+    schedule(notification: LocalNotification): Promise<void>;
+    /** Removes the notification, whether it is pending or already presented. */
+    cancel(id: string): Promise<void>;
+    /** Reports each tap once, including the tap that launched the app. Returns the unsubscribe function. */
+    onTap(listener: (payload: NotificationPayload) => void): () => void;
+}
+
+export interface PushGateway {
+    /** Resolves to the device's push token, or `null` when the device cannot receive pushes. */
+    register(): Promise<string | null>;
+    /** Reports each support alert that arrives while the app runs. Returns the unsubscribe function. */
+    onReceive(listener: (alert: { requestId: string }) => void): () => void;
+}
+
+export interface AlertOptions {
+    title: string;
+    message?: string;
+    buttonLabel: string;
+}
+
+export interface ConfirmOptions {
+    title: string;
+    message?: string;
+    confirmLabel: string;
+    cancelLabel: string;
+    isDestructive?: boolean;
+}
+
+export interface Dialog {
+    alert(options: AlertOptions): Promise<void>;
+    confirm(options: ConfirmOptions): Promise<boolean>;
+}
+
+export interface DateTimeInputProps {
+    mode: 'time' | 'date';
+    /** The accessibility label. */
+    label: string;
+    /** `HH:mm` in time mode, `yyyy-MM-dd` in date mode. `minimum` and `onChange` use the same format. */
+    value: string;
+    minimum?: string;
+    onChange: (value: string) => void;
+}
+
+export class FileTooLargeError extends Error {
+    constructor(byteCount: number, maxByteCount: number) {
+        super(`File size ${byteCount} exceeds maxByteCount ${maxByteCount}`);
+        this.name = 'FileTooLargeError';
+    }
+}
+
+export interface FileExchange {
+    /** Resolves to `null` when the user cancels. Throws `FileTooLargeError` before reading an oversized file. */
+    pickFile(options: {
+        mimeTypes: string[];
+        maxByteCount: number;
+    }): Promise<{ name: string; bytes: Uint8Array } | null>;
+    /** Opens the share sheet, and deletes the file from the phone afterwards. */
+    shareFile(file: { name: string; mimeType: string; bytes: Uint8Array }): Promise<void>;
+}
+
+/** The platform capabilities that an entry point hands to the app. */
+export interface DeviceServices {
+    secureStorage: SecureStorage;
+    notifications: NotificationScheduler;
+    pushGateway: PushGateway;
+    dialog: Dialog;
+    DateTimeInput: ComponentType<DateTimeInputProps>;
+    files: FileExchange;
+}

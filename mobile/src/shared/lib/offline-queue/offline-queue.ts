@@ -1,0 +1,65 @@
+import { create } from 'zustand';
+
+import { callRoute } from '@shared/api/http-client';
+import { invalidateRoutes } from '@shared/api/queries';
+import { createLocalId } from '@shared/lib/local-id';
+import { useSessionStore } from '@shared/lib/session/session-store';
+import type { UserStorage } from '@shared/lib/storage/user-storage';
+
+import { QUEUE_KINDS, type QueueItem, type QueueKind, type QueueRequest } from './queue-item';
+import { createQueueProcessor, type EnqueueResult, type QueueProcessor } from './queue-processor';
+
+/** The signed-in user's items, oldest first. */
+export const useOfflineQueueStore = create<{ items: QueueItem[] }>(() => ({ items: [] }));
+
+let processor: QueueProcessor | null = null;
+
+function getProcessor(): QueueProcessor {
+    if (!processor) throw new Error('The offline queue is closed: no member is signed in');
+    return processor;
+}
+
+export async function openOfflineQueue(storage: UserStorage): Promise<void> {
+    processor = createQueueProcessor({
+        storage,
+        store: useOfflineQueueStore,
+        sendItem: item => callRoute(QUEUE_KINDS[item.kind].route, item.request),
+        onSent: item => void invalidateRoutes(...QUEUE_KINDS[item.kind].staleRoutes),
+    });
+    await processor.load();
+}
+
+export function closeOfflineQueue(): void {
+    processor?.close();
+    processor = null;
+}
+
+export async function flushOfflineQueue(): Promise<void> {
+    await processor?.flush();
+}
+
+/** Adds the item to the store synchronously, persists it, then attempts it. It replaces an item of the same target. */
+export function enqueueItem<Kind extends QueueKind>(kind: Kind, request: QueueRequest<Kind>): Promise<EnqueueResult> {
+    return getProcessor().enqueue(kind, request);
+}
+
+/** Discards the items of `kind`, or only the one of `targetId`. */
+export function discardItems(kind: QueueKind, targetId?: string): Promise<void> {
+    return getProcessor().discard(item => item.kind === kind && (targetId === undefined || item.targetId === targetId));
+}
+
+export function discardSentItems(): Promise<void> {
+    return getProcessor().discard(item => item.status === 'sent');
+}
+
+export function clearOfflineQueueAfter(task: () => Promise<void>): Promise<void> {
+    return getProcessor().clearAfter(task);
+}
+
+/** The identity of a new record. */
+export function createQueueStamp(): { localId: string; createdAt: string } {
+    // The server refuses a createdAt before dataDeletedAt, which a phone with a slow clock would otherwise produce.
+    const dataDeletedAt = useSessionStore.getState().me?.user.dataDeletedAt;
+    const earliestTime = dataDeletedAt ? Date.parse(dataDeletedAt) + 1 : 0;
+    return { localId: createLocalId(), createdAt: new Date(Math.max(Date.now(), earliestTime)).toISOString() };
+}

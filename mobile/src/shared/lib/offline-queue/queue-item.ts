@@ -1,0 +1,99 @@
+import {
+    apiRoutes,
+    ERROR_STATUSES,
+    errorBodySchema,
+    type ErrorCode,
+    type RouteDefinition,
+    type RouteRequest,
+} from '@nookwell/contract';
+import * as z from 'zod';
+
+import { ApiError, type UntypedRequest } from '@shared/api/http-client';
+
+const RISK_ROUTES = [apiRoutes.getAssessmentState, apiRoutes.getAssessment, apiRoutes.listRiskItems];
+
+/**
+ * `target` says which items replace each other: the newest one wins per `localId`, per `params.id` or per user.
+ * `staleRoutes` are invalidated once an item is sent.
+ */
+export const QUEUE_KINDS = {
+    checkIn: { route: apiRoutes.createCheckIn, target: 'localId', staleRoutes: [apiRoutes.listCheckIns] },
+    supportRequest: {
+        route: apiRoutes.createSupportRequest,
+        target: 'localId',
+        staleRoutes: [apiRoutes.listSupportRequests],
+    },
+    assessmentDraft: { route: apiRoutes.saveDraft, target: 'user', staleRoutes: [apiRoutes.getAssessmentState] },
+    riskItemUpdate: { route: apiRoutes.updateRiskItem, target: 'id', staleRoutes: RISK_ROUTES },
+    trainingCompletion: { route: apiRoutes.setTrainingCompletion, target: 'id', staleRoutes: [apiRoutes.listTraining] },
+    actionRequest: { route: apiRoutes.requestAction, target: 'id', staleRoutes: RISK_ROUTES },
+    reassessment: {
+        route: apiRoutes.reportWorkspaceChange,
+        target: 'user',
+        staleRoutes: [apiRoutes.getAssessmentState],
+    },
+} satisfies Record<
+    string,
+    { route: RouteDefinition; target: 'localId' | 'id' | 'user'; staleRoutes: RouteDefinition[] }
+>;
+
+export type QueueKind = keyof typeof QUEUE_KINDS;
+
+export type QueueRequest<Kind extends QueueKind> = RouteRequest<(typeof QUEUE_KINDS)[Kind]['route']>;
+
+/** A `sent` item is kept until cached lists hold its record. A `rejected` one is never retried. */
+export type QueueItemStatus = 'queued' | 'sent' | 'rejected';
+
+export interface QueueItemState {
+    targetId: string;
+    /** Milliseconds since the epoch, and unique within one queue. */
+    enqueuedAt: number;
+    status: QueueItemStatus;
+    sentAt: number | null;
+    errorCode: ErrorCode | null;
+    /** False when writing the item to storage failed, so that it would not survive a restart. */
+    isPersisted: boolean;
+    isFirstAttemptPending: boolean;
+}
+
+export type QueueItem<Kind extends QueueKind = QueueKind> = {
+    [ItemKind in Kind]: QueueItemState & { kind: ItemKind; request: QueueRequest<ItemKind> };
+}[Kind];
+
+export type DeliveryStatus = QueueItemStatus | 'sending';
+
+export function getDeliveryStatus({ status, isFirstAttemptPending }: QueueItemState): DeliveryStatus {
+    return status === 'queued' && isFirstAttemptPending ? 'sending' : status;
+}
+
+export function getRejectionError({ errorCode }: QueueItemState): ApiError | null {
+    return errorCode && new ApiError(ERROR_STATUSES[errorCode], errorCode);
+}
+
+export function getLocalId(record: unknown): string | undefined {
+    return z.object({ localId: z.string() }).safeParse(record).data?.localId;
+}
+
+export function getTargetId(kind: QueueKind, request: UntypedRequest): string {
+    const { target } = QUEUE_KINDS[kind];
+    const targetId = { localId: getLocalId(request.body), id: request.params?.id, user: 'user' }[target];
+    if (targetId === undefined) throw new Error(`A request of kind ${kind} requires ${target}`);
+    return targetId;
+}
+
+export function getItemKey(item: { kind: QueueKind; targetId: string }): string {
+    return `${item.kind}/${item.targetId}`;
+}
+
+export const storedQueueItemSchema = z
+    .object({
+        kind: z.enum(Object.keys(QUEUE_KINDS) as QueueKind[]),
+        request: z.object({ params: z.unknown().optional(), body: z.unknown() }),
+        targetId: z.string(),
+        enqueuedAt: z.number(),
+        status: z.enum(['queued', 'sent', 'rejected']),
+        sentAt: z.number().nullable(),
+        errorCode: errorBodySchema.shape.code.nullable(),
+    })
+    .refine(({ kind, request }) => QUEUE_KINDS[kind].route.body.safeParse(request.body).success)
+    .transform(item => ({ ...item, isPersisted: true, isFirstAttemptPending: false }) as QueueItem);

@@ -1,0 +1,47 @@
+import { getCalendarDate, getPromptTimes, type CheckInSchedule } from '@nookwell/contract';
+
+import type { NotificationScheduler } from './device/types';
+import { createSerialExecutor } from './serial-executor';
+
+const PROMPT_ID_PREFIX = 'check-in-prompt-';
+
+interface PromptPlan {
+    schedule: CheckInSchedule;
+    lastCheckInAt: string | null;
+    title: string;
+    body: string;
+}
+
+const runSerially = createSerialExecutor();
+
+async function replacePrompts(notifications: NotificationScheduler, plan: PromptPlan | null): Promise<void> {
+    const prompts = plan ? getPromptTimes(plan.schedule, new Date(), plan.lastCheckInAt) : [];
+    const expectedIds = new Set(prompts.map(({ date }) => PROMPT_ID_PREFIX + date));
+
+    // Obsolete prompts go first, because iOS silently drops pending notifications past 64.
+    for (const id of await notifications.getScheduledIds()) {
+        if (id.startsWith(PROMPT_ID_PREFIX) && !expectedIds.has(id)) await notifications.cancel(id);
+    }
+    if (!plan) return;
+
+    const { schedule, lastCheckInAt, title, body } = plan;
+    // A check-in also removes a prompt that is already in the notification centre.
+    if (lastCheckInAt) await notifications.cancel(PROMPT_ID_PREFIX + getCalendarDate(lastCheckInAt, schedule.timezone));
+    for (const { date, promptAt } of prompts) {
+        await notifications.schedule({
+            id: PROMPT_ID_PREFIX + date,
+            title,
+            body,
+            payload: { type: 'checkInPrompt' },
+            date: promptAt,
+        });
+    }
+}
+
+/** Makes the pending prompts match `plan`, or cancels them all for `null`. Calls run one at a time. */
+export function schedulePromptNotifications(
+    notifications: NotificationScheduler,
+    plan: PromptPlan | null
+): Promise<void> {
+    return runSerially(() => replacePrompts(notifications, plan));
+}

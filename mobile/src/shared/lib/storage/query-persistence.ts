@@ -1,0 +1,94 @@
+import { apiRoutes, type RouteDefinition } from '@nookwell/contract';
+import type { Query } from '@tanstack/react-query';
+import * as z from 'zod';
+
+import { queryClient, type ApiQueryKey } from '@shared/api/queries';
+
+import type { UserStorage } from './user-storage';
+
+const RECORD_NAME = 'query-cache';
+const SAVE_DELAY_MS = 300;
+/** Android's AsyncStorage reads at most 2 MB a record, and base64 adds a third. */
+const MAX_CACHE_BYTE_COUNT = 1_400_000;
+
+const storedQuerySchema = z.object({
+    queryKey: z.tuple([z.string(), z.enum(['single', 'pages']), z.looseObject({})]),
+    data: z.unknown(),
+    updatedAt: z.number(),
+});
+type StoredQuery = z.infer<typeof storedQuerySchema>;
+
+function isPersisted(query: Query): boolean {
+    return query.meta?.isPersisted === true && query.state.data !== undefined;
+}
+
+/** Returns `undefined` when the data no longer matches the response schema of its route. */
+function parseStoredData({ queryKey: [path, shape], data }: StoredQuery): unknown {
+    const routes: RouteDefinition[] = Object.values(apiRoutes);
+    const schema = routes.find(route => route.method === 'GET' && route.path === path)?.response;
+    if (!schema) return undefined;
+    const pagesSchema = z.object({ pages: z.array(schema), pageParams: z.array(z.string().nullable()) });
+    return (shape === 'pages' ? pagesSchema : schema).safeParse(data).data;
+}
+
+/** The most recently updated queries that fit into one record. */
+function selectStoredQueries(): StoredQuery[] {
+    const queries = queryClient.getQueryCache().findAll({ predicate: isPersisted });
+    const storedQueries: StoredQuery[] = [];
+    let totalByteCount = 0;
+
+    for (const { queryKey, state } of queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
+        const [path, shape, request] = queryKey as ApiQueryKey;
+        const storedQuery: StoredQuery = {
+            queryKey: [path, shape, { ...request }],
+            data: state.data,
+            updatedAt: state.dataUpdatedAt,
+        };
+        const byteCount = new TextEncoder().encode(JSON.stringify(storedQuery)).length;
+        if (totalByteCount + byteCount > MAX_CACHE_BYTE_COUNT) continue;
+        totalByteCount += byteCount;
+        storedQueries.push(storedQuery);
+    }
+    return storedQueries;
+}
+
+/** An unreadable cache is ignored, because the server holds everything in it. */
+export async function restoreQueryCache(storage: UserStorage): Promise<void> {
+    const storedQueries = await storage.read(RECORD_NAME, z.array(storedQuerySchema)).catch(() => null);
+    for (const storedQuery of storedQueries ?? []) {
+        const data = parseStoredData(storedQuery);
+        if (data === undefined) continue;
+        const options = queryClient.defaultQueryOptions({
+            queryKey: storedQuery.queryKey,
+            initialData: data,
+            initialDataUpdatedAt: storedQuery.updatedAt,
+            meta: { isPersisted: true },
+            gcTime: Infinity,
+        });
+        queryClient.getQueryCache().build(queryClient, options).invalidate();
+    }
+}
+
+export function saveQueryCache(storage: UserStorage): Promise<void> {
+    return storage.write(RECORD_NAME, selectStoredQueries());
+}
+
+/** Saves the queries marked `isPersisted` whenever one of them changes. Returns the unsubscribe function. */
+export function startQueryPersistence(storage: UserStorage): () => void {
+    let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+    const unsubscribe = queryClient.getQueryCache().subscribe(event => {
+        const hasChanged = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+        if (!hasChanged || !isPersisted(event.query)) return;
+        saveTimer ??= setTimeout(() => {
+            saveTimer = undefined;
+            // A failed save costs only offline reading, and the next change saves again.
+            saveQueryCache(storage).catch(() => undefined);
+        }, SAVE_DELAY_MS);
+    });
+
+    return () => {
+        unsubscribe();
+        clearTimeout(saveTimer);
+    };
+}

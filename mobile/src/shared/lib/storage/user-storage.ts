@@ -1,0 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+import * as z from 'zod';
+
+import type { SecureStorage } from '@shared/lib/device/types';
+import { createSerialExecutor } from '@shared/lib/serial-executor';
+
+/** A change to the shape of a stored record increments this and adds a migration to `read`. */
+const FORMAT_VERSION = 1;
+
+const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
+
+/** One user's records, encrypted with AES-GCM. Operations run in call order. */
+export interface UserStorage {
+    /** Resolves to `null` for a missing record. Throws for an unreadable or invalid one, and leaves it stored. */
+    read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null>;
+    write(name: string, value: unknown): Promise<void>;
+    remove(name: string): Promise<void>;
+    listNames(namePrefix: string): Promise<string[]>;
+    /** Deletes every record and the encryption key. */
+    erase(): Promise<void>;
+}
+
+// Shared by all instances, so that a new session's reads follow the previous session's last writes.
+const runSerially = createSerialExecutor();
+
+export function openUserStorage(userId: string, secureStorage: SecureStorage): UserStorage {
+    const recordPrefix = `user/${userId}/`;
+    const encryptionKeyName = `encryption-key.${userId}`;
+    let encryptionKey: AESEncryptionKey | undefined;
+    let isErased = false;
+
+    async function loadEncryptionKey(): Promise<AESEncryptionKey> {
+        // A failed read throws here: replacing the key would make every stored record unreadable.
+        const encodedKey = await secureStorage.getItem(encryptionKeyName);
+        if (encodedKey !== null) return AESEncryptionKey.import(encodedKey, 'hex');
+
+        const generatedKey = await AESEncryptionKey.generate();
+        await secureStorage.setItem(encryptionKeyName, await generatedKey.encoded('hex'));
+        return generatedKey;
+    }
+
+    async function getEncryptionKey(): Promise<AESEncryptionKey> {
+        return (encryptionKey ??= await loadEncryptionKey());
+    }
+
+    async function listKeys(namePrefix: string): Promise<string[]> {
+        return (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(recordPrefix + namePrefix));
+    }
+
+    return {
+        read: (name, schema) =>
+            runSerially(async () => {
+                const ciphertext = await AsyncStorage.getItem(recordPrefix + name);
+                if (ciphertext === null) return null;
+                const bytes = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), await getEncryptionKey());
+                return schema.parse(envelopeSchema.parse(JSON.parse(new TextDecoder().decode(bytes))).value);
+            }),
+
+        write: (name, value) =>
+            runSerially(async () => {
+                if (isErased) throw new Error(`Cannot write record ${name}: the storage was erased`);
+                const bytes = new TextEncoder().encode(JSON.stringify({ version: FORMAT_VERSION, value }));
+                const sealedData = await aesEncryptAsync(bytes, await getEncryptionKey());
+                await AsyncStorage.setItem(recordPrefix + name, await sealedData.combined('base64'));
+            }),
+
+        remove: name => runSerially(() => AsyncStorage.removeItem(recordPrefix + name)),
+
+        listNames: namePrefix =>
+            runSerially(async () => (await listKeys(namePrefix)).map(key => key.slice(recordPrefix.length))),
+
+        erase: () =>
+            runSerially(async () => {
+                isErased = true;
+                await AsyncStorage.multiRemove(await listKeys(''));
+                await secureStorage.removeItem(encryptionKeyName);
+            }),
+    };
+}

@@ -1,0 +1,99 @@
+import { TrackingBadge } from '@entities/support/TrackingBadge';
+import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useUnsentItems } from '@shared/hooks/offline-queue';
+import { flushOfflineQueue } from '@shared/lib/offline-queue/offline-queue';
+import { getDeliveryStatus, type QueueItem } from '@shared/lib/offline-queue/queue-item';
+import { Button, Card, EmptyState, Hint, Screen, Text } from '@shared/ui';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+const CONTENT_STYLE = { flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBottom: 24 };
+
+function getTypedText({ kind, request }: QueueItem): string | null | undefined {
+    if (kind === 'checkIn' || kind === 'actionRequest') return request.body.note;
+    if (kind === 'supportRequest') return request.body.message;
+    return kind === 'riskItemUpdate' ? request.body.resolvedNote : null;
+}
+
+function OutboxCard({ item }: { item: QueueItem }) {
+    const { t } = useTranslation(['home', 'support']);
+    const { formatDateTime } = useFormatters();
+    const typedText = getTypedText(item);
+    const isQueued = item.status === 'queued';
+
+    return (
+        <Card className="gap-3">
+            <View className="flex-row flex-wrap items-center justify-between gap-2">
+                <View className="shrink">
+                    <Text variant="title" role="heading">
+                        {t(`outbox.kinds.${item.kind}`)}
+                    </Text>
+                    <Text variant="caption" tone="muted">
+                        {formatDateTime(new Date(item.enqueuedAt))}
+                    </Text>
+                </View>
+                <TrackingBadge status={getDeliveryStatus(item)} />
+            </View>
+            {typedText ? (
+                <View className="rounded-input bg-background px-4 py-3">
+                    <Text selectable variant="caption">
+                        {typedText}
+                    </Text>
+                </View>
+            ) : null}
+            {isQueued && item.kind === 'supportRequest' && (
+                <Text variant="caption" tone="warning">
+                    {t('support:confirmation.queuedMessage')}
+                </Text>
+            )}
+            {isQueued && !item.isPersisted && (
+                <Text variant="caption" tone="danger">
+                    {t('outbox.notPersisted')}
+                </Text>
+            )}
+            {!isQueued && <RejectedItemActions item={item} />}
+        </Card>
+    );
+}
+
+export function Outbox() {
+    const { t } = useTranslation('home');
+    const items = useUnsentItems();
+    const flush = useMutation({ mutationFn: flushOfflineQueue });
+    const hasQueuedItems = items.some(item => item.status === 'queued');
+
+    return (
+        <Screen
+            title={t('outbox.title')}
+            body="fixed"
+            footer={
+                hasQueuedItems && (
+                    <Button
+                        icon="refresh-cw"
+                        label={t('outbox.sendNow')}
+                        isLoading={flush.isPending}
+                        onPress={() => flush.mutate()}
+                    />
+                )
+            }
+        >
+            <FlatList
+                tabIndex={0}
+                data={items}
+                keyExtractor={item => String(item.enqueuedAt)}
+                renderItem={({ item }) => <OutboxCard item={item} />}
+                contentContainerStyle={CONTENT_STYLE}
+                ListEmptyComponent={
+                    <EmptyState
+                        illustration="allClear"
+                        title={t('outbox.emptyTitle')}
+                        message={t('outbox.emptyMessage')}
+                    />
+                }
+                ListFooterComponent={hasQueuedItems ? <Hint text={t('outbox.explanation')} /> : null}
+            />
+        </Screen>
+    );
+}

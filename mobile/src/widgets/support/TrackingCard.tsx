@@ -1,0 +1,50 @@
+import { TrackingBadge } from '@entities/support/TrackingBadge';
+import { TrackingTimeline } from '@entities/support/TrackingTimeline';
+import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
+import { CloseOwnRequestButton } from '@features/support/CloseOwnRequestButton';
+import type { TrackedRequest } from '@shared/hooks/support/use-own-support-requests';
+import { Badge, Card, Text } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+export function TrackingCard({ request, canClose }: { request: TrackedRequest; canClose: boolean }) {
+    const { t } = useTranslation(['support', 'home']);
+    const { category, urgency, message, status, record, queueItem } = request;
+    const title = t(`category.${category}`);
+    const isQueued = status === 'queued';
+    const isUnsent = isQueued || status === 'rejected';
+
+    return (
+        <View role="group" aria-label={`${title}: ${t(`status.${status}`)}`} aria-live="polite">
+            <Card tone={isQueued ? 'warning' : 'card'} className="gap-3.5">
+                <View className="flex-row flex-wrap items-center justify-between gap-2">
+                    <Text variant="title" role="heading" tone={isQueued ? 'warning' : 'default'} className="shrink">
+                        {title}
+                    </Text>
+                    {isUnsent && <TrackingBadge status={status} />}
+                    {!isUnsent && urgency === 'urgent' && (
+                        <Badge tone="danger" icon="alert-octagon" label={t('urgency.urgent')} />
+                    )}
+                </View>
+                {isQueued && (
+                    <View className="-mt-1.5 gap-1">
+                        <Text variant="label" tone="warning">
+                            {t('confirmation.queuedMessage')}
+                        </Text>
+                        <Text variant="caption" tone="warning">
+                            {queueItem?.isPersisted ? t('tracking.keepOpen') : t('home:outbox.notPersisted')}
+                        </Text>
+                    </View>
+                )}
+                {!isUnsent && <TrackingTimeline request={request} />}
+                {message ? (
+                    <View className="rounded-input bg-background px-4 py-3">
+                        <Text variant="caption">{message}</Text>
+                    </View>
+                ) : null}
+                {status === 'rejected' && queueItem && <RejectedItemActions item={queueItem} />}
+                {canClose && record && status !== 'closed' && <CloseOwnRequestButton requestId={record.id} />}
+            </Card>
+        </View>
+    );
+}
