@@ -12,6 +12,24 @@ import { startInviteWorkers } from './invites/jobs.ts';
 import { startOrganisationWorkers } from './organisations/deletion.ts';
 import { startPurgeWorkers } from './purge/jobs.ts';
 import { registerHealthRoutes } from './health/routes.ts';
+import { registerCheckInRoutes } from './check-ins/routes.ts';
+import { registerSupportRoutes } from './support/routes.ts';
+import { registerPeopleRoutes } from './people/routes.ts';
+import { registerDashboardRoutes } from './dashboard/routes.ts';
+import { registerOpenRiskRoutes } from './open-risks/routes.ts';
+import { registerInsightsRoutes } from './insights/routes.ts';
+import { startAlertWorkers } from './alerts/jobs.ts';
+import { registerActionRoutes } from './actions/routes.ts';
+import { registerAssessmentRoutes } from './assessments/routes.ts';
+import { registerExportRoutes } from './exports/routes.ts';
+import { registerInfoPageRoutes } from './info-pages/routes.ts';
+import { registerQuestionRoutes } from './questions/routes.ts';
+import { registerReassessmentRoutes } from './reassessment/routes.ts';
+import { registerReviewRoutes } from './reviews/routes.ts';
+import { registerRiskItemRoutes } from './risk-items/routes.ts';
+import { registerStarterSetRoutes } from './starter-set/routes.ts';
+import { registerTrainingRoutes } from './training/routes.ts';
+import { startReassessmentWorkers } from './reassessment/jobs.ts';
 
 export const routeModules: ((app: FastifyInstance, dependencies: ServerDependencies) => void)[] = [
     registerHealthRoutes,
@@ -23,10 +41,28 @@ export const routeModules: ((app: FastifyInstance, dependencies: ServerDependenc
     registerMemberRoutes,
     registerOrganisationRoutes,
     registerPersonalDataRoutes,
+    registerCheckInRoutes,
+    registerSupportRoutes,
+    registerPeopleRoutes,
+    registerDashboardRoutes,
+    registerOpenRiskRoutes,
+    registerInsightsRoutes,
+    registerActionRoutes,
+    registerAssessmentRoutes,
+    registerExportRoutes,
+    registerInfoPageRoutes,
+    registerQuestionRoutes,
+    registerReassessmentRoutes,
+    registerReviewRoutes,
+    registerRiskItemRoutes,
+    registerStarterSetRoutes,
+    registerTrainingRoutes,
 ];
 
 export const workerModules: ((dependencies: ServerDependencies) => Promise<void>)[] = [
+    startAlertWorkers,
     startInviteWorkers,
     startOrganisationWorkers,
     startPurgeWorkers,
+    startReassessmentWorkers,
 ];

@@ -1,0 +1,161 @@
+import { apiRoutes } from '@nookwell/contract';
+import * as fc from 'fast-check';
+import { sql } from 'kysely';
+import { expect, it } from 'vitest';
+import { startTestServer } from '../../test/test-server.ts';
+import {
+    changeRole,
+    createCheckIn,
+    createRatedQuestion,
+    removePerson,
+    setRiskStatus,
+    submitColours,
+} from '../../test/wellbeing-requests.ts';
+
+const server = await startTestServer();
+const { database } = server;
+
+/** Each entry pairs what the triggers maintain with a recount from the source rows. */
+const RECOUNTS = {
+    counters: [
+        sql`select org_id, metric, key, sum(value) from counters group by 1, 2, 3 having sum(value) <> 0`,
+        sql`
+            with members as (select * from users where removed_at is null),
+                employees as (select * from members where role = 'employee'),
+                latest as (select * from assessments where status = 'submitted' and user_id in (select id from members))
+            select org_id, metric, key, count(*) from (
+                select org_id, 'employees' as metric, '' as key from employees
+                union all select org_id, 'last_check_ins', max(calendar_date)::text from check_ins
+                    where user_id in (select id from employees) group by org_id, user_id
+                union all select org_id, 'last_assessments', submitted_at::date::text from latest
+                    where user_id in (select id from employees where reassessment_reason is null)
+                union all select org_id, 'pending_reviews', '' from latest where signed_off_at is null
+                union all select org_id, 'open_' || colour || '_risks', section from risk_items
+                    where status = 'open' and assessment_id in (select id from latest)
+                union all select org_id, 'open_actions', due_date::text from actions
+                    where completed_at is null and due_date is not null and user_id in (select id from members)
+            ) as counted group by 1, 2, 3`,
+    ],
+    users: [
+        sql`select id, last_assessment_at, overall_level, last_check_in_at from users`,
+        sql`select users.id, submitted_at, assessments.overall_level,
+                (select max(created_at) from check_ins where user_id = users.id)
+            from users left join assessments on user_id = users.id and status = 'submitted'`,
+    ],
+    checkInWeeks: [
+        sql`select user_id, week_start, check_in_count, mood_sum from check_in_weeks`,
+        sql`select user_id, date_trunc('week', calendar_date)::date, count(*), sum(mood) from check_ins group by 1, 2`,
+    ],
+};
+
+async function findDifferences() {
+    const differences = [];
+    for (const [name, [maintained, recounted]] of Object.entries(RECOUNTS)) {
+        const { rows } = await sql`
+            ((${maintained}) except (${recounted})) union all ((${recounted}) except (${maintained}))
+        `.execute(database);
+        differences.push(...rows.map(row => ({ name, ...row })));
+    }
+    return differences;
+}
+
+async function getLatestAssessment(member) {
+    return (await member.call(apiRoutes.getAssessmentState)).latest;
+}
+
+async function updateFirstRisk(member, updateRisk) {
+    const riskItem = (await getLatestAssessment(member))?.riskItems[0];
+    if (riskItem) await updateRisk(riskItem);
+}
+
+/** `variant` is 0, 1 or 2. */
+const OPERATIONS = {
+    checkIn: ({ member, variant }) =>
+        createCheckIn(member, {
+            mood: variant + 1,
+            createdAt: new Date(server.clock.now() - variant * 3 * 86_400_000).toISOString(),
+        }),
+    submit: ({ member, questions, variant }) =>
+        submitColours(member, [questions[0], ['green', 'amber', 'red'][variant]], [questions[1], 'red']),
+    setRiskStatus: ({ member, variant }) =>
+        updateFirstRisk(member, risk => setRiskStatus(member, risk, variant ? 'resolved' : 'open')),
+    scheduleAction: ({ owner, member, variant }) =>
+        updateFirstRisk(member, async risk => {
+            const { id } = await member.call(apiRoutes.requestAction, {
+                params: { id: risk.id },
+                body: { kind: 'advice' },
+            });
+            const body = { assigneeId: owner.user.id, dueDate: `2027-03-0${variant + 1}`, isCompleted: variant === 0 };
+            await owner.call(apiRoutes.updateAction, { params: { id }, body });
+        }),
+    signOff: async ({ owner, member }) => {
+        const assessment = await getLatestAssessment(member);
+        if (assessment) await owner.call(apiRoutes.signOffAssessment, { params: { id: assessment.id }, body: {} });
+    },
+    requestReassessment: ({ owner, member }) =>
+        owner.call(apiRoutes.requestReassessment, { params: { id: member.user.id } }),
+    changeRole: ({ owner, member, variant }) => changeRole(owner, member, variant ? 'employee' : 'admin'),
+    erase: ({ owner, member, variant }) =>
+        variant
+            ? member.call([apiRoutes.deleteMyData, apiRoutes.deleteAccount][variant - 1])
+            : removePerson(owner, member),
+};
+
+const stepArbitrary = fc.record({
+    name: fc.constantFrom(...Object.keys(OPERATIONS), 'checkIn', 'checkIn', 'submit', 'submit'),
+    memberIndex: fc.nat(3),
+    variant: fc.nat(2),
+});
+
+/** A random step can be one that the API refuses, such as a second sign-off. A 5xx, as from a deadlock, is a failure. */
+function ignoreRefusal(error) {
+    if (!/ returned 4\d\d: /.test(error.message)) throw error;
+}
+
+it('matches a recount after random batches of concurrent writes', { timeout: 180_000 }, async () => {
+    const batchesArbitrary = fc.array(fc.array(stepArbitrary, { minLength: 3, maxLength: 8 }), {
+        minLength: 6,
+        maxLength: 8,
+    });
+    await fc.assert(
+        fc.asyncProperty(batchesArbitrary, async batches => {
+            const { owner, addEmployee } = await server.createOrganisation();
+            const questions = [await createRatedQuestion(owner, 'desk'), await createRatedQuestion(owner, 'fire')];
+            const members = await Promise.all([1, 2, 3, 4].map(() => addEmployee()));
+            for (const steps of batches) {
+                server.clock.advance({ hours: 17 });
+                await Promise.all(
+                    steps.map(({ name, memberIndex, variant }) =>
+                        OPERATIONS[name]({ owner, member: members[memberIndex], questions, variant }).catch(
+                            ignoreRefusal
+                        )
+                    )
+                );
+                expect(await findDifferences()).toEqual([]);
+            }
+        }),
+        { seed: 20270113, numRuns: 12, endOnFailure: true }
+    );
+});
+
+it('does not make a check-in wait for a transaction that holds its counter', async () => {
+    const { owner, organisation, addEmployee } = await server.createOrganisation();
+    const [firstEmployee, secondEmployee] = [await addEmployee(), await addEmployee()];
+    await createCheckIn(firstEmployee);
+    await database.transaction().execute(async transaction => {
+        await sql`select from counters where org_id = ${organisation.id} for update`.execute(transaction);
+        await createCheckIn(secondEmployee);
+    });
+    expect(await owner.call(apiRoutes.getDashboard)).toMatchObject({ checkedInTodayCount: 2 });
+});
+
+it('leaves no counter after the organisation is deleted', async () => {
+    const { owner, organisation, addEmployee } = await server.createOrganisation();
+    const employee = await addEmployee();
+    await createCheckIn(employee);
+    await submitColours(employee, [await createRatedQuestion(owner), 'red']);
+    await owner.call(apiRoutes.deleteOrganisation, { body: { name: organisation.name } });
+    expect(await database.selectFrom('counters').selectAll().where('orgId', '=', organisation.id).execute()).toEqual(
+        []
+    );
+});

@@ -1,0 +1,120 @@
+import {
+    getAssessmentCutoff,
+    isAssessmentDue,
+    type Page,
+    type PeopleCounts,
+    type PeopleFilter,
+    type peopleQuerySchema,
+    type Person,
+} from '@nookwell/contract';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
+import type * as z from 'zod';
+import type { Database } from '../../database/connection.ts';
+import type { DatabaseSchema } from '../../database/schema.ts';
+import type { MemberCaller } from '../../http/caller.ts';
+import { ApiError } from '../../http/errors.ts';
+import { getPageByName } from './page-by-name.ts';
+
+type PersonRow = Omit<Person, 'isAssessmentDue'> & { reassessmentRequestedAt: string | null };
+
+const eb = expressionBuilder<DatabaseSchema, 'users'>();
+
+function getFilterCondition(filter: PeopleFilter, caller: MemberCaller, now: Date): Expression<SqlBool> {
+    const isActive = eb('removedAt', 'is', null);
+    switch (filter) {
+        case 'all':
+            return isActive;
+        case 'high_risk':
+            return isActive.and('overallLevel', '=', 'red');
+        case 'due':
+            return isActive.and(
+                eb.or([
+                    eb('lastAssessmentAt', 'is', null),
+                    eb('lastAssessmentAt', '<', getAssessmentCutoff(caller.assessmentValidityDays, now).toISOString()),
+                    eb('reassessmentRequestedAt', 'is not', null),
+                ])
+            );
+        case 'administrators':
+            return isActive.and('role', '<>', 'employee');
+        case 'removed':
+            return eb('removedAt', 'is not', null);
+    }
+}
+
+/** Escapes after folding, which can turn a full-width character into a LIKE wildcard. */
+function getSearchCondition(word: string): Expression<SqlBool> {
+    const escapedWord = sql`replace(replace(replace(fold_text(${word}), '!', '!!'), '%', '!%'), '_', '!_')`;
+    return sql`search_text like '%' || ${escapedWord} || '%' escape '!'`;
+}
+
+function selectPeople(database: Database, orgId: string) {
+    return database
+        .selectFrom('users')
+        .select([
+            'id',
+            'orgId',
+            'email',
+            'displayName',
+            'role',
+            'createdAt',
+            'removedAt',
+            'lastAssessmentAt',
+            'overallLevel',
+            'lastCheckInAt',
+            'reassessmentRequestedAt',
+        ])
+        .where('orgId', '=', orgId);
+}
+
+function createPerson(row: PersonRow, { assessmentValidityDays }: MemberCaller, now: Date): Person {
+    const status = {
+        submittedAt: row.lastAssessmentAt,
+        assessmentValidityDays,
+        isReassessmentRequested: row.reassessmentRequestedAt !== null,
+    };
+    return { ...row, isAssessmentDue: row.removedAt === null && isAssessmentDue(status, now) };
+}
+
+/** Every word of `search` must match, in any order. */
+export async function listPeople(
+    database: Database,
+    caller: MemberCaller,
+    { filter, search, ...pageQuery }: z.output<typeof peopleQuerySchema>,
+    now: Date
+): Promise<Page<Person>> {
+    let query = selectPeople(database, caller.orgId).where(getFilterCondition(filter, caller, now));
+    for (const word of search?.match(/[^\s,]+/g) ?? []) query = query.where(getSearchCondition(word));
+    const { items, nextCursor } = await getPageByName(query, pageQuery);
+    return { items: items.map(row => createPerson(row, caller, now)), nextCursor };
+}
+
+export async function getPerson(database: Database, caller: MemberCaller, userId: string, now: Date): Promise<Person> {
+    const row = await selectPeople(database, caller.orgId).where('id', '=', userId).executeTakeFirst();
+    if (!row) throw new ApiError('not_found', `the organisation has no user with id ${userId}`);
+    return createPerson(row, caller, now);
+}
+
+export async function countPeople(database: Database, caller: MemberCaller, now: Date): Promise<PeopleCounts> {
+    const countFilter = (filter: PeopleFilter) =>
+        eb.fn.countAll<number>().filterWhere(getFilterCondition(filter, caller, now));
+    const inviteCount = database
+        .selectFrom('invites')
+        .select(eb.fn.countAll<number>().as('count'))
+        .where('orgId', '=', caller.orgId)
+        .where('usedAt', 'is', null)
+        .where('revokedAt', 'is', null);
+    const { highRisk, ...counts } = await database
+        .selectFrom('users')
+        .select([
+            countFilter('all').as('all'),
+            countFilter('high_risk').as('highRisk'),
+            countFilter('due').as('due'),
+            countFilter('administrators').as('administrators'),
+            countFilter('removed').as('removed'),
+            inviteCount.as('invited'),
+        ])
+        .where('orgId', '=', caller.orgId)
+        .$narrowType<{ invited: number }>()
+        .executeTakeFirstOrThrow();
+    return { ...counts, high_risk: highRisk };
+}
