@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist, type PersistStorage } from 'zustand/middleware';
 
 const preferencesSchema = z.object({
     theme: z.enum(['system', 'light', 'dark']).catch('system'),
@@ -10,12 +10,22 @@ const preferencesSchema = z.object({
 
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+const storage: PersistStorage<Preferences> = {
+    // zustand never finishes hydration after a failed read, and the splash screen waits for hydration.
+    getItem: name =>
+        AsyncStorage.getItem(name)
+            .then(text => JSON.parse(text ?? 'null'))
+            .catch(() => null),
+    setItem: (name, value) => AsyncStorage.setItem(name, JSON.stringify(value)),
+    removeItem: name => AsyncStorage.removeItem(name),
+};
+
 /** Preferences of the device. They hold no personal data and outlive a sign-out. */
 export const usePreferenceStore = create<Preferences>()(
     persist((): Preferences => ({ theme: 'system', language: 'system' }), {
         name: 'nookwell.preferences',
         version: 1,
-        storage: createJSONStorage(() => AsyncStorage),
+        storage,
         merge: (storedState, currentState) => preferencesSchema.catch(currentState).parse(storedState),
     })
 );

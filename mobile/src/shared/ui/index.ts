@@ -13,6 +13,7 @@ export { FieldError } from './field-error';
 export { FormTextField } from './form-text-field';
 export { Hint } from './hint';
 export { Icon, type IconName } from './icon';
+export { Introduction } from './introduction';
 export { LineChart } from './line-chart';
 export { ProgressBar } from './progress-bar';
 export { QueryList } from './query-list';

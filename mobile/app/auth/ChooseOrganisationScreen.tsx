@@ -1,0 +1,5 @@
+import { ChooseOrganisation } from '@widgets/auth/ChooseOrganisation';
+
+export function ChooseOrganisationScreen() {
+    return <ChooseOrganisation />;
+}

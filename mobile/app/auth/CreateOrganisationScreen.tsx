@@ -1,0 +1,5 @@
+import { CreateOrganisation } from '@widgets/auth/CreateOrganisation';
+
+export function CreateOrganisationScreen() {
+    return <CreateOrganisation />;
+}

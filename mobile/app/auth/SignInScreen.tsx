@@ -1,0 +1,5 @@
+import { SignIn } from '@widgets/auth/SignIn';
+
+export function SignInScreen() {
+    return <SignIn />;
+}

@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { useSessionStore } from '@shared/lib/session/session-store';
+import { createApiError } from '../../test/fake-api';
+import { renderScreen } from '../../test/render-screen';
+import { fillField, pressButton } from '../../test/user-actions';
+import { CodeEntryScreen } from './CodeEntryScreen';
+import { InviteEntryScreen } from './InviteEntryScreen';
+import { SignInScreen } from './SignInScreen';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+
+const email = 'employee1@example.com';
+const invite = { inviteCode: 'ABCD2345', displayName: 'Employee 1' };
+const session = { token: 'new-token', user: null };
+
+describe('SignIn', () => {
+    const renderSignIn = (options = {}) => renderScreen(SignInScreen, { role: 'signedOut', ...options });
+
+    it('opens code entry with the normalised address', async () => {
+        const { navigatedRoutes } = await renderSignIn({ responses: { requestCode: undefined } });
+        await fillField('Work e-mail', ' Employee 1 <Employee1@Example.com> ');
+        await pressButton('Send me a code');
+        expect(navigatedRoutes).toEqual([{ name: 'CodeEntry', params: { email } }]);
+    });
+
+    it('shows an error by a malformed address and sends nothing', async () => {
+        const { api } = await renderSignIn();
+        await fillField('Work e-mail', 'employee1');
+        await pressButton('Send me a code');
+        expect(screen.getByRole('alert')).toHaveTextContent('Enter an e-mail address like name@example.com.');
+        expect(api.getRequests('requestCode')).toEqual([]);
+    });
+
+    it('keeps the address when the API is unreachable', async () => {
+        await renderSignIn();
+        await fillField('Work e-mail', email);
+        await pressButton('Send me a code');
+        expect(screen.getByText(/couldn't reach Nookwell/)).toBeOnTheScreen();
+        expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(email);
+    });
+
+    it('says that items are waiting after an expired session', async () => {
+        await renderSignIn({
+            beforeRender: () => useSessionStore.setState({ endReason: 'expired', unsentItemCount: 2 }),
+        });
+        expect(screen.getByText(/2 items haven't been sent yet/)).toBeOnTheScreen();
+    });
+
+    it('links to the crisis lines', async () => {
+        const { navigatedRoutes } = await renderSignIn();
+        await pressButton('Need to talk to someone now?');
+        expect(navigatedRoutes).toEqual([{ name: 'CrisisLines' }]);
+    });
+});
+
+describe('CodeEntry', () => {
+    const renderCodeEntry = (responses, params = {}) =>
+        renderScreen(CodeEntryScreen, { role: 'signedOut', params: { email, ...params }, responses });
+
+    it('starts the session on the sixth digit', async () => {
+        await renderCodeEntry({ verifyCode: session });
+        await fillField('6-digit code', '012345');
+        expect(useSessionStore.getState().token).toBe('new-token');
+    });
+
+    it('verifies the code from the clipboard', async () => {
+        getStringAsync.mockResolvedValue('Your code is 012 345');
+        const { api } = await renderCodeEntry({ verifyCode: session });
+        await pressButton('Paste code');
+        expect(api.getRequests('verifyCode')).toMatchObject([{ body: { email, code: '012345' } }]);
+    });
+
+    it('shows an error for a wrong code', async () => {
+        await renderCodeEntry({ verifyCode: createApiError('invalid_code') });
+        await fillField('6-digit code', '012345');
+        expect(screen.getByRole('alert')).toHaveTextContent(/That code didn't work/);
+    });
+
+    it('reuses the code without the invite after the invite is rejected', async () => {
+        const verifyCode = ({ body }) => (body.inviteCode ? createApiError('invite_invalid') : session);
+        await renderCodeEntry({ verifyCode }, { invite });
+        await fillField('6-digit code', '012345');
+        expect(screen.getByText('Invite no longer valid')).toBeOnTheScreen();
+        await pressButton('Sign in without the invite');
+        expect(useSessionStore.getState()).toMatchObject({ token: 'new-token', hasJustJoined: false });
+    });
+
+    it('disables resending during the cooldown', async () => {
+        await renderCodeEntry({});
+        expect(screen.getByRole('button', { name: /Send a new code in/ })).toBeDisabled();
+    });
+});
+
+describe('InviteEntry', () => {
+    it('carries the invite of the link to code entry', async () => {
+        const { navigatedRoutes } = await renderScreen(InviteEntryScreen, {
+            role: 'signedOut',
+            params: { inviteCode: 'abcd-2345' },
+            responses: { requestCode: undefined },
+        });
+        await fillField('Work e-mail', email);
+        await fillField('Your name', 'Employee 1');
+        await pressButton('Send me a code');
+        expect(navigatedRoutes).toEqual([{ name: 'CodeEntry', params: { email, invite } }]);
+    });
+
+    it('names the format of a malformed invite code', async () => {
+        await renderScreen(InviteEntryScreen, { role: 'signedOut' });
+        await fillField('Invite code', 'ABC');
+        await pressButton('Send me a code');
+        expect(screen.getByText('An invite code has 8 letters and numbers.')).toBeOnTheScreen();
+    });
+});

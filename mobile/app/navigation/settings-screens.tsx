@@ -1,0 +1,16 @@
+import { AccessHistoryScreen } from '../settings/AccessHistoryScreen';
+import { DeleteAccountScreen } from '../settings/DeleteAccountScreen';
+import { DeleteDataScreen } from '../settings/DeleteDataScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { WhoSeesWhatScreen } from '../settings/WhoSeesWhatScreen';
+import { Stack } from './stack';
+
+export const settingsScreens = (
+    <Stack.Group>
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
+        <Stack.Screen name="AccessHistory" component={AccessHistoryScreen} />
+        <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </Stack.Group>
+);

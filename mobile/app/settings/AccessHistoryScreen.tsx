@@ -1,0 +1,5 @@
+import { AccessHistory } from '@widgets/privacy/AccessHistory';
+
+export function AccessHistoryScreen() {
+    return <AccessHistory />;
+}

@@ -1,0 +1,5 @@
+import { DeleteAccount } from '@widgets/settings/DeleteAccount';
+
+export function DeleteAccountScreen() {
+    return <DeleteAccount />;
+}

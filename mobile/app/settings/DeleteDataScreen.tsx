@@ -1,0 +1,5 @@
+import { DeleteData } from '@widgets/settings/DeleteData';
+
+export function DeleteDataScreen() {
+    return <DeleteData />;
+}

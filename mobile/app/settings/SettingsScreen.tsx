@@ -1,0 +1,5 @@
+import { Settings } from '@widgets/settings/Settings';
+
+export function SettingsScreen() {
+    return <Settings />;
+}

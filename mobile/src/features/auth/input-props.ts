@@ -1,0 +1,18 @@
+export const EMAIL_INPUT_PROPS = {
+    inputMode: 'email',
+    autoComplete: 'email',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    placeholder: 'name@example.com',
+} as const;
+
+export const NAME_INPUT_PROPS = { autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false } as const;
+
+export const INVITE_CODE_INPUT_PROPS = {
+    autoComplete: 'off',
+    autoCapitalize: 'characters',
+    autoCorrect: false,
+} as const;
+
+/** The return key moves on to the next field, and the keyboard stays open. */
+export const NEXT_FIELD_PROPS = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;

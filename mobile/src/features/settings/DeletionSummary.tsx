@@ -1,0 +1,15 @@
+import { Row, RowGroup } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { DownloadDataRow } from './DownloadDataRow';
+
+/** What a deletion removes and what it leaves, with the chance to take a copy first. */
+export function DeletionSummary({ scope }: { scope: 'deleteData' | 'deleteAccount' }) {
+    const { t } = useTranslation('settings');
+    return (
+        <RowGroup>
+            <Row icon="trash-2" title={t('deletion.removed')} subtitle={t(`${scope}.removed`)} />
+            <Row icon="archive" title={t('deletion.kept')} subtitle={t(`${scope}.kept`)} />
+            <DownloadDataRow />
+        </RowGroup>
+    );
+}

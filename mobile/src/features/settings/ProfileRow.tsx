@@ -1,0 +1,24 @@
+import { useMe } from '@shared/hooks/session';
+import { Avatar, Row, RowGroup } from '@shared/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DisplayNameSheet } from './DisplayNameSheet';
+
+export function ProfileRow() {
+    const { t } = useTranslation(['settings', 'common']);
+    const { user, organisation } = useMe();
+    const [isEditing, setIsEditing] = useState(false);
+    return (
+        <>
+            <RowGroup>
+                <Row
+                    leading={<Avatar name={user.displayName} size={52} />}
+                    title={user.displayName}
+                    subtitle={`${user.email}\n${t(`common:roles.${user.role}`)} · ${organisation.name}`}
+                />
+                <Row icon="edit-2" title={t('name.title')} onPress={() => setIsEditing(true)} />
+            </RowGroup>
+            {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
+        </>
+    );
+}

@@ -1,0 +1,38 @@
+import { apiRoutes, type RouteRequest } from '@nookwell/contract';
+import { callApi, downloadFile } from '@shared/api/http-client';
+import { useDeviceServices } from '@shared/context/device-services';
+import { deleteUserData, eraseSession, refreshMe } from '@shared/lib/session/session';
+import { useMutation } from '@tanstack/react-query';
+
+export function useUpdateProfile() {
+    return useMutation({
+        mutationFn: (body: RouteRequest<typeof apiRoutes.updateMe>['body']) => callApi(apiRoutes.updateMe, { body }),
+        onSuccess: () => refreshMe(),
+    });
+}
+
+export function useDownloadMyData() {
+    const { files } = useDeviceServices();
+    return useMutation({
+        async mutationFn() {
+            const route = apiRoutes.downloadMyData;
+            await files.shareFile({
+                name: 'nookwell-my-data.json',
+                mimeType: route.fileType,
+                bytes: await downloadFile(route),
+            });
+        },
+    });
+}
+
+export function useDeleteMyData() {
+    return useMutation({ mutationFn: deleteUserData });
+}
+
+export function useDeleteAccount({ onDeleted }: { onDeleted: () => void }) {
+    return useMutation({
+        mutationFn: () => callApi(apiRoutes.deleteAccount),
+        // Ending the session unmounts the caller, so a callback given to `mutate` would never run.
+        onSuccess: () => eraseSession().then(onDeleted),
+    });
+}

@@ -1,0 +1,32 @@
+import { i18n } from '@shared/config/i18n';
+import { createFormatters } from './create-formatters';
+
+const english = createFormatters('en', 'en-GB', i18n.getFixedT('en'));
+const german = createFormatters('de', 'de-DE', i18n.getFixedT('de'));
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 10, 14, 6) }));
+afterEach(() => jest.useRealTimers());
+
+it('reads a calendar date as a local day', () => {
+    expect(english.formatDate('2027-01-08')).toBe('8 January');
+});
+
+it('adds the year to a date of another year', () => {
+    expect(german.formatDate('2026-12-02')).toBe('2. Dezember 2026');
+});
+
+it('names today', () => {
+    expect(english.formatDateTime(new Date(2027, 0, 10, 14, 2))).toBe('Today, 14:02');
+});
+
+it('formats ISO weekday 7 as Sunday under a US locale', () => {
+    expect(createFormatters('en', 'en-US', i18n.getFixedT('en')).formatWeekday(7, 'long')).toBe('Sunday');
+});
+
+it('formats a timestamp ahead of the clock as just now', () => {
+    expect(english.formatTimeAgo(new Date(2027, 0, 10, 14, 9))).toBe('just now');
+});
+
+it('uses the decimal separator of the language', () => {
+    expect(german.formatNumber(1234.56, 1)).toBe('1.234,6');
+});

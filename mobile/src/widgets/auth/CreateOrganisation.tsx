@@ -1,0 +1,82 @@
+import { NAME_INPUT_PROPS, NEXT_FIELD_PROPS } from '@features/auth/input-props';
+import { TimeZoneSheet } from '@features/manage/TimeZoneSheet';
+import { organisationInputSchema, TEXT_LIMITS } from '@nookwell/contract';
+import { useCreateOrganisation } from '@shared/hooks/auth/use-auth-mutations';
+import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
+import { getTimeZoneCity } from '@shared/lib/time-zones';
+import {
+    Button,
+    ErrorNotice,
+    FieldError,
+    FormTextField,
+    Introduction,
+    Row,
+    RowGroup,
+    Screen,
+    useSchemaForm,
+} from '@shared/ui';
+import { useCalendars } from 'expo-localization';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+export function CreateOrganisation() {
+    const { t } = useTranslation('auth');
+    const [{ timeZone }] = useCalendars();
+    const form = useSchemaForm(
+        organisationInputSchema,
+        { name: '', displayName: '', timezone: timeZone ?? 'UTC' },
+        { timezone: t('create.timezoneInvalid') }
+    );
+    const timezone = useController({ control: form.control, name: 'timezone' });
+    const [isTimeZoneSheetOpen, setIsTimeZoneSheetOpen] = useState(false);
+    const createOrganisation = useCreateOrganisation();
+    useDiscardGuard(form.formState.isDirty && !createOrganisation.isPending);
+
+    const submitForm = form.handleSubmit(values => {
+        if (!createOrganisation.isPending) createOrganisation.mutate(values);
+    });
+
+    return (
+        <Screen
+            footer={<Button label={t('create.submit')} isLoading={createOrganisation.isPending} onPress={submitForm} />}
+        >
+            <Introduction illustration="organisation" title={t('create.title')} message={t('create.message')} />
+            <FormTextField
+                control={form.control}
+                name="name"
+                label={t('create.name')}
+                maxCharacters={TEXT_LIMITS.name}
+                autoComplete="organization"
+                autoCapitalize="words"
+                onSubmitEditing={() => form.setFocus('displayName')}
+                {...NEXT_FIELD_PROPS}
+            />
+            <FormTextField
+                control={form.control}
+                name="displayName"
+                label={t('fields.displayName')}
+                maxCharacters={TEXT_LIMITS.name}
+                enterKeyHint="go"
+                onSubmitEditing={() => submitForm()}
+                {...NAME_INPUT_PROPS}
+            />
+            <RowGroup footer={t('create.timezoneHint')}>
+                <Row
+                    icon="globe"
+                    title={t('create.timezone')}
+                    value={getTimeZoneCity(timezone.field.value)}
+                    onPress={() => setIsTimeZoneSheetOpen(true)}
+                />
+            </RowGroup>
+            <FieldError message={timezone.fieldState.error?.message} />
+            <ErrorNotice error={createOrganisation.error} />
+            <TimeZoneSheet
+                isOpen={isTimeZoneSheetOpen}
+                value={timezone.field.value}
+                onSelect={timezone.field.onChange}
+                onClose={() => setIsTimeZoneSheetOpen(false)}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,67 @@
+import { INVITE_CODE_INPUT_PROPS, NAME_INPUT_PROPS, NEXT_FIELD_PROPS } from '@features/auth/input-props';
+import { inviteAcceptanceSchema, TEXT_LIMITS } from '@nookwell/contract';
+import { ApiError } from '@shared/api/http-client';
+import { useAcceptInvite } from '@shared/hooks/auth/use-auth-mutations';
+import { useReceivedInvites } from '@shared/hooks/auth/use-received-invites';
+import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
+import { Banner, Button, ErrorNotice, FormTextField, Introduction, Screen, useSchemaForm } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+/** Joining with an address that is already verified. */
+export function Join({ inviteCode = '' }: { inviteCode?: string }) {
+    const { t } = useTranslation('auth');
+    const getErrorMessage = useErrorMessage();
+    const receivedInvite = useReceivedInvites().data?.find(invite => invite.code === inviteCode);
+    const form = useSchemaForm(
+        inviteAcceptanceSchema,
+        { inviteCode, displayName: '' },
+        { inviteCode: t('invite.codeFormat') }
+    );
+    const acceptInvite = useAcceptInvite();
+    const { error } = acceptInvite;
+
+    const submitForm = form.handleSubmit(values => {
+        if (!acceptInvite.isPending) acceptInvite.mutate(values);
+    });
+
+    return (
+        <Screen footer={<Button label={t('join.submit')} isLoading={acceptInvite.isPending} onPress={submitForm} />}>
+            <Introduction
+                illustration="people"
+                title={receivedInvite ? t('join.title', { name: receivedInvite.organisationName }) : t('invite.title')}
+                message={t(receivedInvite ? 'join.message' : 'invite.message')}
+            />
+            {!receivedInvite && (
+                <FormTextField
+                    control={form.control}
+                    name="inviteCode"
+                    label={t('fields.inviteCode')}
+                    onSubmitEditing={() => form.setFocus('displayName')}
+                    {...INVITE_CODE_INPUT_PROPS}
+                    {...NEXT_FIELD_PROPS}
+                />
+            )}
+            <FormTextField
+                control={form.control}
+                name="displayName"
+                label={t('fields.displayName')}
+                hint={t('fields.displayNameHint')}
+                maxCharacters={TEXT_LIMITS.name}
+                enterKeyHint="go"
+                onSubmitEditing={() => submitForm()}
+                {...NAME_INPUT_PROPS}
+            />
+            {error instanceof ApiError && error.code === 'invite_invalid' ? (
+                <Banner
+                    isAlert
+                    tone="danger"
+                    icon="alert-circle"
+                    title={getErrorMessage(error)}
+                    message={t('invite.invalidHelp')}
+                />
+            ) : (
+                <ErrorNotice error={error} />
+            )}
+        </Screen>
+    );
+}

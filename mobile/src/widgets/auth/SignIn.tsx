@@ -1,0 +1,57 @@
+import { CrisisLinesLink } from '@features/auth/CrisisLinesLink';
+import { EMAIL_INPUT_PROPS } from '@features/auth/input-props';
+import { SessionEndNotice } from '@features/auth/SessionEndNotice';
+import { codeRequestSchema } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useRequestCode } from '@shared/hooks/auth/use-auth-mutations';
+import { Button, ErrorNotice, FormTextField, Introduction, Screen, Text, useSchemaForm } from '@shared/ui';
+import { Illustration, LogoMark } from '@shared/ui/illustrations';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+export function SignIn() {
+    const { t } = useTranslation('auth');
+    const navigation = useNavigation();
+    const form = useSchemaForm(codeRequestSchema, { email: '' });
+    const requestCode = useRequestCode();
+
+    const submitForm = form.handleSubmit(({ email }) => {
+        if (requestCode.isPending) return;
+        requestCode.mutate(email, { onSuccess: () => navigation.navigate('CodeEntry', { email }) });
+    });
+
+    return (
+        <Screen contentClassName="px-6 pb-2">
+            <View className="flex-row items-center gap-2.5 pt-6">
+                <LogoMark />
+                <Text variant="header" className="font-bold">
+                    {t('appName')}
+                </Text>
+            </View>
+            <SessionEndNotice />
+            <View className="grow justify-center py-2">
+                <Illustration name="welcome" height={190} />
+            </View>
+            <Introduction title={t('signIn.title')} message={t('signIn.message')} />
+            <FormTextField
+                control={form.control}
+                name="email"
+                label={t('fields.email')}
+                enterKeyHint="send"
+                onSubmitEditing={() => submitForm()}
+                {...EMAIL_INPUT_PROPS}
+            />
+            <ErrorNotice error={requestCode.error} />
+            <Button label={t('signIn.submit')} isLoading={requestCode.isPending} onPress={submitForm} />
+            <Button
+                variant="ghost"
+                size="small"
+                label={t('signIn.haveInvite')}
+                onPress={() => navigation.navigate('InviteEntry')}
+            />
+            <View className="grow justify-end">
+                <CrisisLinesLink />
+            </View>
+        </Screen>
+    );
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMe } from '@shared/hooks/session';
+import { useAdministrators } from '@shared/hooks/support/use-administrators';
+import {
+    Avatar,
+    Button,
+    ErrorNotice,
+    Introduction,
+    Row,
+    RowGroup,
+    Screen,
+    SectionHeading,
+    SkeletonRows,
+} from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+const TOPIC_GROUPS = [
+    {
+        name: 'visible',
+        topics: [
+            ['assessment', 'clipboard'],
+            ['checkIns', 'smile'],
+            ['support', 'life-buoy'],
+            ['training', 'play-circle'],
+        ],
+    },
+    {
+        name: 'hidden',
+        topics: [
+            ['colleagues', 'users'],
+            ['drafts', 'edit-3'],
+            ['tracking', 'eye-off'],
+        ],
+    },
+    {
+        name: 'elsewhere',
+        topics: [
+            ['exports', 'share'],
+            ['server', 'server'],
+        ],
+    },
+] as const;
+
+function AdministratorRows() {
+    const { t } = useTranslation('privacy');
+    const { user } = useMe();
+    const query = useAdministrators();
+    if (!query.data)
+        return query.error ? (
+            <ErrorNotice error={query.error} onRetry={query.refetch} />
+        ) : (
+            <SkeletonRows rowCount={2} />
+        );
+    return (
+        <RowGroup footer={t('whoSeesWhat.administratorsFooter')}>
+            {query.data.items.map(({ id, displayName }) => (
+                <Row
+                    key={id}
+                    leading={<Avatar name={displayName} size={36} />}
+                    title={displayName}
+                    value={id === user.id ? t('whoSeesWhat.you') : undefined}
+                />
+            ))}
+        </RowGroup>
+    );
+}
+
+/** `isIntroduction` is the showing that follows joining an organisation. */
+export function WhoSeesWhat({ isIntroduction = false }: { isIntroduction?: boolean }) {
+    const { t } = useTranslation('privacy');
+    const navigation = useNavigation();
+    const { organisation } = useMe();
+    return (
+        <Screen
+            title={t('whoSeesWhat.title')}
+            leading={isIntroduction ? 'none' : 'back'}
+            footer={
+                isIntroduction && <Button label={t('whoSeesWhat.acknowledge')} onPress={() => navigation.goBack()} />
+            }
+        >
+            <Introduction
+                illustration="privacy"
+                title={t('whoSeesWhat.heading')}
+                message={t('whoSeesWhat.message', { name: organisation.name })}
+            />
+            <SectionHeading title={t('whoSeesWhat.administrators')} />
+            <AdministratorRows />
+            {TOPIC_GROUPS.map(group => (
+                <RowGroup key={group.name} title={t(`groups.${group.name}`)}>
+                    {group.topics.map(([topic, icon]) => (
+                        <Row
+                            key={topic}
+                            icon={icon}
+                            title={t(`topics.${topic}.title`)}
+                            subtitle={t(`topics.${topic}.text`)}
+                        />
+                    ))}
+                </RowGroup>
+            ))}
+            <RowGroup title={t('whoSeesWhat.control')} footer={t('whoSeesWhat.controlFooter')}>
+                <Row
+                    icon="clock"
+                    title={t('access.title')}
+                    subtitle={t('access.hint')}
+                    onPress={() => navigation.navigate('AccessHistory')}
+                />
+            </RowGroup>
+        </Screen>
+    );
+}

@@ -1,0 +1,52 @@
+import { DownloadDataRow } from '@features/settings/DownloadDataRow';
+import { PreferenceRows } from '@features/settings/PreferenceRows';
+import { ProfileRow } from '@features/settings/ProfileRow';
+import { ReminderRows } from '@features/settings/ReminderRows';
+import { SignOutRow } from '@features/settings/SignOutRow';
+import { useNavigation } from '@react-navigation/native';
+import { refreshMe } from '@shared/lib/session/session';
+import { Row, RowGroup, Screen } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+export function Settings() {
+    const { t } = useTranslation(['settings', 'privacy']);
+    const navigation = useNavigation();
+    return (
+        <Screen title={t('title')} onRefresh={refreshMe}>
+            <ProfileRow />
+            <RowGroup>
+                <Row icon="phone" title={t('crisisLines')} onPress={() => navigation.navigate('CrisisLines')} />
+            </RowGroup>
+            <ReminderRows />
+            <PreferenceRows />
+            <RowGroup title={t('privacy')}>
+                <Row
+                    icon="eye"
+                    title={t('privacy:whoSeesWhat.title')}
+                    onPress={() => navigation.navigate('WhoSeesWhat')}
+                />
+                <Row
+                    icon="clock"
+                    title={t('privacy:access.title')}
+                    onPress={() => navigation.navigate('AccessHistory')}
+                />
+                <DownloadDataRow />
+            </RowGroup>
+            <RowGroup title={t('account')}>
+                <SignOutRow />
+                <Row
+                    icon="trash-2"
+                    tone="danger"
+                    title={t('deleteData.title')}
+                    onPress={() => navigation.navigate('DeleteData')}
+                />
+                <Row
+                    icon="user-x"
+                    tone="danger"
+                    title={t('deleteAccount.title')}
+                    onPress={() => navigation.navigate('DeleteAccount')}
+                />
+            </RowGroup>
+        </Screen>
+    );
+}
