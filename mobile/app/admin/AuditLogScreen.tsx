@@ -1,0 +1,5 @@
+import { AuditLog } from '@widgets/reports/AuditLog';
+
+export function AuditLogScreen() {
+    return <AuditLog />;
+}

@@ -1,0 +1,5 @@
+import { BulkInviteFlow } from '@widgets/people/BulkInviteFlow';
+
+export function BulkInviteScreen() {
+    return <BulkInviteFlow />;
+}

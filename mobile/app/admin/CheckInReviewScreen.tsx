@@ -1,0 +1,5 @@
+import { CheckInReview } from '@widgets/reports/CheckInReview';
+
+export function CheckInReviewScreen() {
+    return <CheckInReview />;
+}

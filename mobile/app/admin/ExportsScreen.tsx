@@ -1,0 +1,5 @@
+import { ExportList } from '@widgets/reports/ExportList';
+
+export function ExportsScreen() {
+    return <ExportList />;
+}

@@ -1,0 +1,5 @@
+import { InsightsOverview } from '@widgets/reports/InsightsOverview';
+
+export function InsightsScreen() {
+    return <InsightsOverview />;
+}

@@ -1,0 +1,6 @@
+import type { ScreenProps } from '@shared/config/navigation';
+import { PersonCheckIns } from '@widgets/people/PersonRecords';
+
+export function PersonCheckInsScreen({ route }: ScreenProps<'PersonCheckIns'>) {
+    return <PersonCheckIns userId={route.params.userId} />;
+}

@@ -1,0 +1,6 @@
+import type { ScreenProps } from '@shared/config/navigation';
+import { PersonTraining } from '@widgets/people/PersonRecords';
+
+export function PersonTrainingScreen({ route }: ScreenProps<'PersonTraining'>) {
+    return <PersonTraining userId={route.params.userId} />;
+}

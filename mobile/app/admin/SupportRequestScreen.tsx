@@ -1,0 +1,6 @@
+import type { ScreenProps } from '@shared/config/navigation';
+import { SupportRequestDetail } from '@widgets/support-queue/SupportRequestDetail';
+
+export function SupportRequestScreen({ route }: ScreenProps<'SupportRequest'>) {
+    return <SupportRequestDetail key={route.params.requestId} requestId={route.params.requestId} />;
+}

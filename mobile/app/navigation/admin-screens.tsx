@@ -1,0 +1,28 @@
+import { AuditLogScreen } from '../admin/AuditLogScreen';
+import { BulkInviteScreen } from '../admin/BulkInviteScreen';
+import { CheckInReviewScreen } from '../admin/CheckInReviewScreen';
+import { ExportsScreen } from '../admin/ExportsScreen';
+import { InsightsScreen } from '../admin/InsightsScreen';
+import { InvitePersonScreen } from '../admin/InvitePersonScreen';
+import { OpenRisksScreen } from '../admin/OpenRisksScreen';
+import { PersonScreen } from '../admin/PersonScreen';
+import { PersonCheckInsScreen } from '../admin/PersonCheckInsScreen';
+import { PersonTrainingScreen } from '../admin/PersonTrainingScreen';
+import { SupportRequestScreen } from '../admin/SupportRequestScreen';
+import { Stack } from './stack';
+
+export const adminScreens = (
+    <Stack.Group>
+        <Stack.Screen name="SupportRequest" component={SupportRequestScreen} />
+        <Stack.Screen name="Person" component={PersonScreen} />
+        <Stack.Screen name="PersonCheckIns" component={PersonCheckInsScreen} />
+        <Stack.Screen name="PersonTraining" component={PersonTrainingScreen} />
+        <Stack.Screen name="InvitePerson" component={InvitePersonScreen} />
+        <Stack.Screen name="BulkInvite" component={BulkInviteScreen} />
+        <Stack.Screen name="CheckInReview" component={CheckInReviewScreen} />
+        <Stack.Screen name="OpenRisks" component={OpenRisksScreen} />
+        <Stack.Screen name="Insights" component={InsightsScreen} />
+        <Stack.Screen name="Exports" component={ExportsScreen} />
+        <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+    </Stack.Group>
+);

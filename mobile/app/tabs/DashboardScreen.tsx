@@ -1,0 +1,5 @@
+import { Dashboard } from '@widgets/dashboard/Dashboard';
+
+export function DashboardScreen() {
+    return <Dashboard />;
+}

@@ -1,0 +1,38 @@
+import { RiskLevelBadge } from '@entities/risk/RiskBadges';
+import type { Person } from '@nookwell/contract';
+import { Avatar, Badge, Text } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useActivityLabels } from './use-activity-labels';
+
+export function PersonProfile({ person }: { person: Person }) {
+    const { t } = useTranslation(['people', 'common']);
+    const { removalLabel } = useActivityLabels(person);
+    return (
+        <View className="items-center gap-3 pt-1">
+            <Avatar name={person.displayName} size={80} />
+            <View className="self-stretch">
+                <Text variant="subheading" className="text-center">
+                    {person.displayName}
+                </Text>
+                <Text selectable variant="caption" tone="muted" className="text-center">
+                    {person.email}
+                </Text>
+            </View>
+            <View className="flex-row flex-wrap justify-center gap-1.5 self-stretch">
+                {removalLabel ? (
+                    <Badge icon="user-x" label={removalLabel} />
+                ) : (
+                    <Badge
+                        icon={person.role === 'employee' ? 'user' : 'shield'}
+                        label={t(`common:roles.${person.role}`)}
+                    />
+                )}
+                {person.overallLevel && <RiskLevelBadge level={person.overallLevel} />}
+                {person.isAssessmentDue && !person.removedAt && (
+                    <Badge icon="clock" label={t('person.assessmentDue')} />
+                )}
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,25 @@
+import type { Person } from '@nookwell/contract';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { useTranslation } from 'react-i18next';
+
+export function useActivityLabels({ lastAssessmentAt, lastCheckInAt, removedAt }: Person) {
+    const { t } = useTranslation('people');
+    const { formatShortDate } = useFormatters();
+
+    function getCheckInLabel(): string {
+        if (!lastCheckInAt) return t('row.neverCheckedIn');
+        if (isToday(lastCheckInAt)) return t('row.checkedInToday');
+        if (isYesterday(lastCheckInAt)) return t('row.checkedInYesterday');
+        return t('row.checkedIn', { date: formatShortDate(lastCheckInAt) });
+    }
+
+    return {
+        assessmentLabel: lastAssessmentAt
+            ? t('row.assessed', { date: formatShortDate(lastAssessmentAt) })
+            : t('row.neverAssessed'),
+        checkInLabel: getCheckInLabel(),
+        removalLabel: removedAt && t('row.removedOn', { date: formatShortDate(removedAt) }),
+    };
+}

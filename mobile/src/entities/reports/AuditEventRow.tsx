@@ -1,0 +1,50 @@
+import { grantableRoleSchema, type AuditEvent, type AuditEventType } from '@nookwell/contract';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { Row, type IconName } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+const EVENT_ICONS: Record<AuditEventType, IconName> = {
+    role_changed: 'shield',
+    ownership_transferred: 'key',
+    person_removed: 'user-x',
+    person_data_deleted: 'trash-2',
+    invites_imported: 'user-plus',
+    question_created: 'plus-circle',
+    question_edited: 'edit-2',
+    question_retired: 'archive',
+    question_restored: 'rotate-ccw',
+    questions_reordered: 'list',
+    starter_set_imported: 'package',
+    assessment_signed_off: 'check-circle',
+    reassessment_requested: 'refresh-cw',
+    settings_changed: 'settings',
+    schedule_changed: 'bell',
+    assessment_exported: 'download',
+    people_exported: 'download',
+    risks_exported: 'download',
+    training_exported: 'download',
+};
+
+export function AuditEventRow({ event }: { event: AuditEvent }) {
+    const { t } = useTranslation(['reports', 'common']);
+    const { formatTime } = useFormatters();
+
+    function formatDetail(detail: string): string {
+        if (event.type === 'invites_imported') return t('audit.inviteCount', { count: Number(detail) });
+        const role = event.type === 'role_changed' && grantableRoleSchema.safeParse(detail).data;
+        return role ? t(`common:roles.${role}`) : detail;
+    }
+
+    const subject = [event.subjectName, event.detail && formatDetail(event.detail)].filter(Boolean).join(' · ');
+    const byline = t('audit.byline', {
+        name: event.actorName ?? t('audit.formerMember'),
+        time: formatTime(event.createdAt),
+    });
+    return (
+        <Row
+            icon={EVENT_ICONS[event.type]}
+            title={t(`audit.type.${event.type}`)}
+            subtitle={subject ? `${subject}\n${byline}` : byline}
+        />
+    );
+}

@@ -1,0 +1,80 @@
+import { RoleChoices } from '@entities/people/RoleChoices';
+import { inviteInputSchema, type GrantableRole, type Invite } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { ApiError } from '@shared/api/http-client';
+import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
+import { useCreateInvite } from '@shared/hooks/people/use-invites';
+import {
+    Button,
+    ErrorNotice,
+    FormTextField,
+    Row,
+    RowGroup,
+    Screen,
+    SectionHeading,
+    Text,
+    useSchemaForm,
+} from '@shared/ui';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+const isAlreadyMember = (error: unknown) => error instanceof ApiError && error.code === 'already_member';
+
+export function InviteForm({
+    initialRole,
+    onInvited,
+}: {
+    initialRole: GrantableRole;
+    onInvited: (invite: Invite) => void;
+}) {
+    const { t } = useTranslation('people');
+    const navigation = useNavigation();
+    const form = useSchemaForm(inviteInputSchema, { email: '', role: initialRole });
+    const { field: roleField } = useController({ control: form.control, name: 'role' });
+    const createInvite = useCreateInvite();
+    useDiscardGuard(Boolean(form.formState.dirtyFields.email));
+
+    const sendInvite = form.handleSubmit(body => {
+        if (createInvite.isPending) return;
+        createInvite.mutate(body, {
+            onSuccess: onInvited,
+            onError: error => isAlreadyMember(error) && form.setError('email', { message: t('invite.alreadyMember') }),
+        });
+    });
+
+    return (
+        <Screen
+            title={t('invite.title')}
+            footer={
+                <>
+                    <ErrorNotice error={isAlreadyMember(createInvite.error) ? null : createInvite.error} />
+                    <Button label={t('invite.send')} isLoading={createInvite.isPending} onPress={sendInvite} />
+                </>
+            }
+        >
+            <Text variant="heading">{t('invite.heading')}</Text>
+            <FormTextField
+                control={form.control}
+                name="email"
+                label={t('invite.email')}
+                hint={t('invite.emailHint')}
+                inputMode="email"
+                autoCapitalize="none"
+                autoComplete="off"
+                autoCorrect={false}
+                enterKeyHint="done"
+            />
+            <SectionHeading title={t('role.label')} />
+            <RoleChoices value={roleField.value} onChange={roleField.onChange} />
+            <SectionHeading title={t('invite.bulkHeading')} />
+            <RowGroup>
+                <Row
+                    icon="users"
+                    title={t('invite.bulk')}
+                    subtitle={t('invite.bulkSubtitle')}
+                    onPress={() => navigation.navigate('BulkInvite')}
+                />
+            </RowGroup>
+        </Screen>
+    );
+}

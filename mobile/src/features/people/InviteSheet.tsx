@@ -1,0 +1,67 @@
+import { getInviteStatus, InviteRow } from '@entities/people/InviteRow';
+import type { Invite } from '@nookwell/contract';
+import { useDeviceServices } from '@shared/context/device-services';
+import { useResendInvite, useRevokeInvite } from '@shared/hooks/people/use-invites';
+import { Banner, Button, ErrorNotice, RowGroup, Sheet, showToast } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { InviteCodeCard } from './InviteCodeCard';
+
+export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
+    const { t } = useTranslation(['people', 'common']);
+    const { dialog } = useDeviceServices();
+    const resend = useResendInvite();
+    const revoke = useRevokeInvite();
+    const status = getInviteStatus(invite);
+
+    function closeWithToast(message: string) {
+        onClose();
+        showToast(message);
+    }
+
+    function resendInvite() {
+        revoke.reset();
+        resend.mutate(invite.id, { onSuccess: () => closeWithToast(t('invite.resendSuccess')) });
+    }
+
+    async function revokeInvite() {
+        const isConfirmed = await dialog.confirm({
+            title: t('invite.revokeTitle'),
+            message: t('invite.revokeMessage', { email: invite.email }),
+            confirmLabel: t('invite.revokeConfirm'),
+            cancelLabel: t('common:actions.cancel'),
+            isDestructive: true,
+        });
+        if (!isConfirmed) return;
+        resend.reset();
+        revoke.mutate(invite.id, { onSuccess: () => closeWithToast(t('invite.revokeSuccess')) });
+    }
+
+    return (
+        <Sheet isOpen onClose={onClose} title={t('invite.sheetTitle')}>
+            <RowGroup>
+                <InviteRow invite={invite} />
+            </RowGroup>
+            {status === 'failed' && <Banner tone="danger" icon="alert-circle" title={t('invite.failedMessage')} />}
+            {status === 'expired' ? (
+                <Banner tone="warning" icon="alert-triangle" title={t('invite.expiredMessage')} />
+            ) : (
+                <InviteCodeCard invite={invite} />
+            )}
+            <ErrorNotice error={resend.error ?? revoke.error} />
+            <Button
+                icon="send"
+                label={t('invite.resend')}
+                isLoading={resend.isPending}
+                disabled={revoke.isPending}
+                onPress={resendInvite}
+            />
+            <Button
+                variant="dangerSoft"
+                label={t('invite.revoke')}
+                isLoading={revoke.isPending}
+                disabled={resend.isPending}
+                onPress={revokeInvite}
+            />
+        </Sheet>
+    );
+}

@@ -1,0 +1,97 @@
+import type { Person } from '@nookwell/contract';
+import { useDeviceServices } from '@shared/context/device-services';
+import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
+import {
+    useRemovePerson,
+    useRequestReassessment,
+    useTransferOwnership,
+} from '@shared/hooks/people/use-person-mutations';
+import { useMe } from '@shared/hooks/session';
+import { useTheme } from '@shared/hooks/theme/use-theme';
+import { Row, RowGroup, showToast, type IconName } from '@shared/ui';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { RoleSheet } from './RoleSheet';
+
+interface ConfirmedActionRowProps {
+    action: 'reassess' | 'transfer' | 'remove';
+    icon: IconName;
+    name: string;
+    mutation: UseMutationResult<unknown, Error, void>;
+}
+
+function ConfirmedActionRow({ action, icon, name, mutation }: ConfirmedActionRowProps) {
+    const { t } = useTranslation(['people', 'common']);
+    const { dialog } = useDeviceServices();
+    const { colours } = useTheme();
+    const getErrorMessage = useErrorMessage();
+
+    async function handlePress() {
+        const isConfirmed = await dialog.confirm({
+            title: t(`${action}.title`, { name }),
+            message: t(`${action}.message`),
+            confirmLabel: t(`${action}.confirm`),
+            cancelLabel: t('common:actions.cancel'),
+            isDestructive: action !== 'reassess',
+        });
+        if (!isConfirmed) return;
+        try {
+            await mutation.mutateAsync();
+            showToast(t(`${action}.success`, { name }));
+        } catch (error) {
+            showToast(getErrorMessage(error), 'danger');
+        }
+    }
+
+    return (
+        <Row
+            icon={icon}
+            title={t(`${action}.action`)}
+            tone={action === 'remove' ? 'danger' : 'default'}
+            trailing={mutation.isPending && <ActivityIndicator aria-hidden color={colours.foreground} />}
+            hasChevron={false}
+            disabled={mutation.isPending}
+            onPress={handlePress}
+        />
+    );
+}
+
+/** What an administrator can do to an active member. */
+export function MemberActions({ person }: { person: Person }) {
+    const { t } = useTranslation(['people', 'common']);
+    const { user } = useMe();
+    const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
+    const reassessment = useRequestReassessment(person.id);
+    const transfer = useTransferOwnership(person.id);
+    const removal = useRemovePerson(person.id);
+    const { role, displayName: name } = person;
+    const isSelf = user.id === person.id;
+    const isOwner = role === 'owner';
+
+    return (
+        <>
+            <RowGroup title={t('person.manage')} footer={isOwner ? t('person.ownerNote') : undefined}>
+                <Row
+                    icon="shield"
+                    title={t('role.label')}
+                    value={t(`common:roles.${role}`)}
+                    onPress={isOwner ? undefined : () => setIsRoleSheetOpen(true)}
+                />
+                {!isSelf && !person.isAssessmentDue && (
+                    <ConfirmedActionRow action="reassess" icon="refresh-cw" name={name} mutation={reassessment} />
+                )}
+                {user.role === 'owner' && !isOwner && (
+                    <ConfirmedActionRow action="transfer" icon="key" name={name} mutation={transfer} />
+                )}
+                {!isSelf && !isOwner && (
+                    <ConfirmedActionRow action="remove" icon="user-x" name={name} mutation={removal} />
+                )}
+            </RowGroup>
+            {isRoleSheetOpen && !isOwner && (
+                <RoleSheet userId={person.id} currentRole={role} onClose={() => setIsRoleSheetOpen(false)} />
+            )}
+        </>
+    );
+}

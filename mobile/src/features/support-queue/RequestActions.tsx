@@ -1,0 +1,56 @@
+import type { SupportRequest } from '@nookwell/contract';
+import { useDeviceServices } from '@shared/context/device-services';
+import { useUpdateSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
+import { Button, ErrorNotice, showToast } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+/** Acknowledge and Close, for a request that is not closed. */
+export function RequestActions({ request }: { request: SupportRequest }) {
+    const { t } = useTranslation(['supportQueue', 'common']);
+    const { dialog } = useDeviceServices();
+    const update = useUpdateSupportRequest(request.id);
+    const pendingStatus = update.isPending ? update.variables.status : undefined;
+
+    function acknowledgeRequest() {
+        update.mutate({ status: 'acknowledged' }, { onSuccess: () => showToast(t('acknowledge.success')) });
+    }
+
+    async function closeRequest() {
+        const isConfirmed = await dialog.confirm({
+            title: t('close.title'),
+            message: t('close.message', { name: request.person?.displayName }),
+            confirmLabel: t('close.action'),
+            cancelLabel: t('common:actions.cancel'),
+            isDestructive: true,
+        });
+        if (!isConfirmed) return;
+        // Success unmounts this component, which drops the callbacks of `mutate`. A failure is in `update.error`.
+        update.mutateAsync({ status: 'closed' }).then(
+            () => showToast(t('close.success')),
+            () => undefined
+        );
+    }
+
+    return (
+        <>
+            <ErrorNotice error={update.error} />
+            {request.status === 'open' && (
+                <Button
+                    icon="check"
+                    label={t('acknowledge.action')}
+                    isLoading={pendingStatus === 'acknowledged'}
+                    disabled={update.isPending}
+                    onPress={acknowledgeRequest}
+                />
+            )}
+            <Button
+                variant={request.status === 'open' ? 'ghost' : 'primary'}
+                size={request.status === 'open' ? 'small' : 'large'}
+                label={t('close.action')}
+                isLoading={pendingStatus === 'closed'}
+                disabled={update.isPending}
+                onPress={closeRequest}
+            />
+        </>
+    );
+}

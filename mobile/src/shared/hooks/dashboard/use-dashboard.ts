@@ -1,0 +1,16 @@
+import { apiRoutes } from '@nookwell/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { createApiQuery } from '@shared/api/queries';
+import { useQuery } from '@tanstack/react-query';
+
+const REFRESH_INTERVAL_MS = 60_000;
+
+/** Almost every edit changes a figure, so the data is refetched whenever its screen comes to the top. */
+export function useDashboard() {
+    return useQuery({
+        ...createApiQuery(apiRoutes.getDashboard),
+        enabled: useIsFocused(),
+        refetchInterval: REFRESH_INTERVAL_MS,
+        staleTime: 0,
+    });
+}

@@ -1,0 +1,84 @@
+import { apiRoutes, type InviteImportResult, type RouteRequest } from '@nookwell/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { callApi } from '@shared/api/http-client';
+import { createApiListQuery, createApiQuery, invalidateRoutes } from '@shared/api/queries';
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+const DELIVERY_POLL_INTERVAL_MS = 1000;
+const PENDING_LIST_POLL_INTERVAL_MS = 5000;
+
+function invalidateInvites(): Promise<void> {
+    return invalidateRoutes(apiRoutes.listInvites, apiRoutes.countPeople);
+}
+
+/** Polls while a listed invite's e-mail is pending. The previous rows stay on screen while a new `search` loads. */
+export function useInvites(search: string) {
+    return useInfiniteQuery({
+        ...createApiListQuery(apiRoutes.listInvites, { query: { search: search || undefined } }),
+        enabled: useIsFocused(),
+        placeholderData: keepPreviousData,
+        refetchInterval: ({ state }) =>
+            state.data?.pages.some(page => page.items.some(invite => invite.mailStatus === 'pending'))
+                ? PENDING_LIST_POLL_INTERVAL_MS
+                : false,
+    });
+}
+
+export function useCreateInvite() {
+    return useMutation({
+        mutationFn: (body: RouteRequest<typeof apiRoutes.createInvite>['body']) =>
+            callApi(apiRoutes.createInvite, { body }),
+        onSuccess: invalidateInvites,
+    });
+}
+
+export function useResendInvite() {
+    return useMutation({
+        mutationFn: (id: string) => callApi(apiRoutes.resendInvite, { params: { id } }),
+        onSuccess: () => void invalidateInvites(),
+    });
+}
+
+export function useRevokeInvite() {
+    return useMutation({
+        mutationFn: (id: string) => callApi(apiRoutes.revokeInvite, { params: { id } }),
+        onSuccess: () => void invalidateInvites(),
+    });
+}
+
+/** With `isDryRun`, the server reports what it would do and invites nobody. */
+function importInvites(bytes: Uint8Array, isDryRun: boolean) {
+    const request = { query: { dryRun: String(isDryRun) }, body: bytes };
+    return callApi(apiRoutes.importInvites, request);
+}
+
+export function previewInvites(bytes: Uint8Array) {
+    return importInvites(bytes, true);
+}
+
+/** Holds `initialPreview` until the list is pulled to refresh. */
+export function useInvitePreview(bytes: Uint8Array, initialPreview: InviteImportResult) {
+    return useQuery({
+        queryKey: [apiRoutes.importInvites.path],
+        queryFn: () => previewInvites(bytes),
+        initialData: initialPreview,
+        enabled: false,
+        gcTime: 0,
+    });
+}
+
+export function useImportInvites() {
+    return useMutation({
+        mutationFn: (bytes: Uint8Array) => importInvites(bytes, false),
+        onSuccess: invalidateInvites,
+    });
+}
+
+/** Polls until no e-mail is pending. Counts from an earlier import are never reused. */
+export function useInviteDelivery() {
+    return useQuery({
+        ...createApiQuery(apiRoutes.getInviteDelivery),
+        gcTime: 0,
+        refetchInterval: ({ state }) => (state.data?.pendingCount === 0 ? false : DELIVERY_POLL_INTERVAL_MS),
+    });
+}

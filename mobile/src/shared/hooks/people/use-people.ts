@@ -1,0 +1,45 @@
+import { apiRoutes, type PeopleFilter } from '@nookwell/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { createApiListQuery, createApiQuery } from '@shared/api/queries';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+/** The previous rows stay on screen while a new `search` loads. */
+export function usePeople(filter: PeopleFilter, search: string) {
+    return useInfiniteQuery({
+        ...createApiListQuery(apiRoutes.listPeople, { query: { filter, search: search || undefined } }),
+        enabled: useIsFocused(),
+        placeholderData: keepPreviousData,
+    });
+}
+
+export function usePeopleCounts() {
+    return useQuery({ ...createApiQuery(apiRoutes.countPeople), enabled: useIsFocused() });
+}
+
+export function usePerson(userId: string) {
+    return useQuery(createApiQuery(apiRoutes.getPerson, { params: { id: userId } }));
+}
+
+export function usePersonAssessments(userId: string) {
+    return useInfiniteQuery({
+        ...createApiListQuery(apiRoutes.listPersonAssessments, { params: { id: userId }, query: { limit: 5 } }),
+        enabled: useIsFocused(),
+        staleTime: 0,
+    });
+}
+
+export function usePersonTraining(userId: string) {
+    return useQuery({
+        ...createApiQuery(apiRoutes.listPersonTraining, { params: { id: userId } }),
+        enabled: useIsFocused(),
+        staleTime: 0,
+    });
+}
+
+/** Each fetch enters the person's access history, so it runs only while the screen is on top. */
+export function usePersonCheckIns(userId: string) {
+    return useInfiniteQuery({
+        ...createApiListQuery(apiRoutes.listPersonCheckIns, { params: { id: userId } }),
+        enabled: useIsFocused(),
+    });
+}

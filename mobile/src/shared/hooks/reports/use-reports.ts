@@ -1,0 +1,23 @@
+import { apiRoutes, type RouteRequest } from '@nookwell/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { createApiListQuery, createApiQuery } from '@shared/api/queries';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+export type OpenRiskFilter = Pick<RouteRequest<typeof apiRoutes.listOpenRisks>['query'], 'colour' | 'section'>;
+
+/** Each fetch enters the access history of the people on the page, so it runs only while the screen is on top. */
+export function useOpenRisks(filter: OpenRiskFilter) {
+    return useInfiniteQuery({
+        ...createApiListQuery(apiRoutes.listOpenRisks, { query: filter }),
+        enabled: useIsFocused(),
+    });
+}
+
+export function useInsights() {
+    return useQuery(createApiQuery(apiRoutes.getInsights));
+}
+
+/** Most edits add an event, so the log is refetched whenever it is opened. */
+export function useAuditEvents() {
+    return useInfiniteQuery({ ...createApiListQuery(apiRoutes.listAuditEvents), staleTime: 0 });
+}

@@ -1,0 +1,120 @@
+import { AssessmentRow } from '@entities/assessment/AssessmentRow';
+import { PersonProfile } from '@entities/people/PersonProfile';
+import { useActivityLabels } from '@entities/people/use-activity-labels';
+import { DeletePersonData } from '@features/people/DeletePersonData';
+import { MemberActions } from '@features/people/MemberActions';
+import { apiRoutes, type Person } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { invalidateRoutes } from '@shared/api/queries';
+import { usePerson, usePersonAssessments, usePersonTraining } from '@shared/hooks/people/use-people';
+import { useMe } from '@shared/hooks/session';
+import { ErrorNotice, QueryView, Row, RowGroup, Screen, SectionHeading, Skeleton, SkeletonRows } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+function AssessmentRows({ userId }: { userId: string }) {
+    const { t } = useTranslation('people');
+    const navigation = useNavigation();
+    const query = usePersonAssessments(userId);
+    return (
+        <View className="gap-2.5">
+            <SectionHeading title={t('person.assessments')} />
+            {query.isPending && <SkeletonRows rowCount={1} />}
+            {query.data && (
+                <RowGroup>
+                    {query.data.length === 0 && (
+                        <Row
+                            icon="clipboard"
+                            title={t('person.noAssessments')}
+                            subtitle={t('person.noAssessmentsMessage')}
+                        />
+                    )}
+                    {query.data.map(assessment => (
+                        <AssessmentRow
+                            key={assessment.id}
+                            assessment={assessment}
+                            onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: assessment.id })}
+                        />
+                    ))}
+                    {query.hasNextPage && (
+                        <Row
+                            icon="chevron-down"
+                            title={t('person.olderAssessments')}
+                            hasChevron={false}
+                            disabled={query.isFetchingNextPage}
+                            onPress={query.fetchNextPage}
+                        />
+                    )}
+                </RowGroup>
+            )}
+            <ErrorNotice error={query.error} onRetry={query.refetch} />
+        </View>
+    );
+}
+
+function RecordRows({ person }: { person: Person }) {
+    const { t } = useTranslation('people');
+    const navigation = useNavigation();
+    const { checkInLabel } = useActivityLabels(person);
+    const trainingItems = usePersonTraining(person.id).data?.items ?? [];
+    const completedCount = trainingItems.filter(item => item.completedAt).length;
+    const isSelf = useMe().user.id === person.id;
+    return (
+        <RowGroup title={t('person.records')} footer={isSelf || person.removedAt ? undefined : t('person.accessHint')}>
+            <Row
+                icon="play-circle"
+                title={t('person.training')}
+                subtitle={
+                    trainingItems.length > 0
+                        ? t('person.trainingProgress', { count: completedCount, total: trainingItems.length })
+                        : undefined
+                }
+                onPress={() => navigation.navigate('PersonTraining', { userId: person.id })}
+            />
+            <Row
+                icon="smile"
+                title={t('person.checkIns')}
+                subtitle={checkInLabel}
+                onPress={() => navigation.navigate('PersonCheckIns', { userId: person.id })}
+            />
+        </RowGroup>
+    );
+}
+
+function PersonSkeleton() {
+    return (
+        <>
+            <View className="items-center gap-3 pb-6 pt-1">
+                <Skeleton className="size-20 rounded-full" />
+                <Skeleton className="h-6 w-40" />
+                <Skeleton className="h-4 w-52" />
+            </View>
+            <SkeletonRows rowCount={4} />
+        </>
+    );
+}
+
+/** Shows only summaries, none of which enters the person's access history. */
+export function PersonDetail({ userId }: { userId: string }) {
+    const { t } = useTranslation('people');
+    const query = usePerson(userId);
+    return (
+        <Screen
+            title={t('person.title')}
+            onRefresh={() =>
+                invalidateRoutes(apiRoutes.getPerson, apiRoutes.listPersonAssessments, apiRoutes.listPersonTraining)
+            }
+        >
+            <QueryView query={query} skeleton={<PersonSkeleton />}>
+                {person => (
+                    <>
+                        <PersonProfile person={person} />
+                        <AssessmentRows userId={userId} />
+                        <RecordRows person={person} />
+                        {person.removedAt ? <DeletePersonData person={person} /> : <MemberActions person={person} />}
+                    </>
+                )}
+            </QueryView>
+        </Screen>
+    );
+}

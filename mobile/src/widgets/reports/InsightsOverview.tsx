@@ -1,0 +1,83 @@
+import { RiskColourBadge } from '@entities/risk/RiskBadges';
+import { TrendCard } from '@features/reports/TrendCard';
+import { MIN_PEOPLE_PER_AVERAGE, type Insights } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useSectionName } from '@shared/hooks/assessment/use-section-name';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useInsights } from '@shared/hooks/reports/use-reports';
+import { EmptyState, QueryView, Row, RowGroup, Screen } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+function CommonRisks({ risks }: { risks: Insights['commonRisks'] }) {
+    const { t } = useTranslation('reports');
+    const navigation = useNavigation();
+    const getSectionName = useSectionName();
+    return (
+        <RowGroup title={t('insights.commonRisks')}>
+            {risks.map(({ title, section, colour, personCount }, index) => (
+                <Row
+                    key={index}
+                    title={title}
+                    subtitle={`${t('insights.personCount', { count: personCount })} · ${getSectionName(section)}`}
+                    trailing={<RiskColourBadge colour={colour} />}
+                    hasChevron={false}
+                    onPress={() =>
+                        navigation.navigate('OpenRisks', { section, colour: colour === 'green' ? undefined : colour })
+                    }
+                />
+            ))}
+        </RowGroup>
+    );
+}
+
+function InsightsBody({ insights }: { insights: Insights }) {
+    const { t } = useTranslation('reports');
+    const { formatNumber, formatPercent } = useFormatters();
+    const hasActivity = [...insights.weeks, ...insights.previousWeeks].some(
+        week => week.openRiskCount > 0 || week.checkInRate > 0
+    );
+    if (!hasActivity && insights.commonRisks.length === 0) {
+        return (
+            <EmptyState illustration="insights" title={t('insights.emptyTitle')} message={t('insights.emptyMessage')} />
+        );
+    }
+    return (
+        <>
+            <TrendCard
+                insights={insights}
+                metric="openRiskCount"
+                title={t('insights.openRisks')}
+                note={t('insights.openRisksNote')}
+                formatValue={formatNumber}
+            />
+            <TrendCard
+                insights={insights}
+                metric="checkInRate"
+                title={t('insights.checkInRate')}
+                note={t('insights.checkInRateNote')}
+                maximum={1}
+                formatValue={formatPercent}
+            />
+            <TrendCard
+                insights={insights}
+                metric="averageMood"
+                title={t('insights.averageMood')}
+                note={t('insights.averageMoodNote', { count: MIN_PEOPLE_PER_AVERAGE })}
+                minimum={1}
+                maximum={5}
+                formatValue={mood => formatNumber(mood, 1)}
+            />
+            {insights.commonRisks.length > 0 && <CommonRisks risks={insights.commonRisks} />}
+        </>
+    );
+}
+
+export function InsightsOverview() {
+    const { t } = useTranslation('reports');
+    const query = useInsights();
+    return (
+        <Screen title={t('insights.title')} onRefresh={query.refetch}>
+            <QueryView query={query}>{insights => <InsightsBody insights={insights} />}</QueryView>
+        </Screen>
+    );
+}

@@ -1,0 +1,71 @@
+import { RequestSummary } from '@entities/support-queue/RequestSummary';
+import { PrivateNotes } from '@features/support-queue/PrivateNotes';
+import { RequestActions } from '@features/support-queue/RequestActions';
+import type { SupportRequest } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
+import { Avatar, Banner, Button, EmptyState, Hint, QueryView, Row, RowGroup, Screen, showToast } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+function AuthorRows({ person }: { person: NonNullable<SupportRequest['person']> }) {
+    const { t } = useTranslation('supportQueue');
+    const navigation = useNavigation();
+
+    function openMailApp() {
+        const url = `mailto:${person.email.split('@').map(encodeURIComponent).join('@')}`;
+        Linking.openURL(url).catch(() => showToast(t('request.emailFailed'), 'danger'));
+    }
+
+    return (
+        <RowGroup>
+            <Row
+                title={person.displayName}
+                subtitle={person.email}
+                leading={<Avatar name={person.displayName} />}
+                onPress={() => navigation.navigate('Person', { userId: person.id })}
+            />
+            <Row icon="mail" title={t('request.email')} hasChevron={false} onPress={openMailApp} />
+        </RowGroup>
+    );
+}
+
+function RequestBody({ request }: { request: SupportRequest }) {
+    const { t } = useTranslation('supportQueue');
+    const navigation = useNavigation();
+
+    // The API sends `person` to every administrator but the request's author.
+    if (!request.person) {
+        return (
+            <EmptyState illustration="support" title={t('request.ownTitle')} message={t('request.ownMessage')}>
+                <Button label={t('request.ownAction')} onPress={() => navigation.navigate('SupportTracking')} />
+            </EmptyState>
+        );
+    }
+    return (
+        <>
+            {request.hasUndeliveredAlert && (
+                <Banner tone="warning" icon="mail" title={t('undelivered.title')} message={t('undelivered.message')} />
+            )}
+            <AuthorRows person={request.person} />
+            <RequestSummary request={request} />
+            <PrivateNotes request={request} />
+            <Hint icon="eye" text={t('request.accessHint')} />
+        </>
+    );
+}
+
+export function SupportRequestDetail({ requestId }: { requestId: string }) {
+    const { t } = useTranslation('supportQueue');
+    const query = useSupportRequest(requestId);
+    const request = query.data;
+    return (
+        <Screen
+            title={t('request.title')}
+            onRefresh={query.refetch}
+            footer={request?.person && request.status !== 'closed' && <RequestActions request={request} />}
+        >
+            <QueryView query={query}>{data => <RequestBody request={data} />}</QueryView>
+        </Screen>
+    );
+}
