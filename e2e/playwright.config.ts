@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const EXPORT_PORT = 8089;
-const EXPORT_URL = `http://localhost:${EXPORT_PORT}`;
+const EXPORT_URL = 'http://localhost:8089';
 
 /** Set PREVIEW_URL to the address of a running preview to skip the export. */
 const previewUrl = process.env.PREVIEW_URL;
@@ -35,7 +34,7 @@ export default defineConfig({
     webServer: previewUrl
         ? undefined
         : {
-              command: `npx expo export --platform web && npx expo serve --port ${EXPORT_PORT}`,
+              command: 'npm run serve:export',
               cwd: '../dev',
               url: EXPORT_URL,
               timeout: 900_000,
