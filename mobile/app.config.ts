@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withMainActivity } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'com.nookwell.app';
 const LIGHT_BACKGROUND = '#FFFFFF';
@@ -25,6 +26,23 @@ const BLOCKED_ANDROID_PERMISSIONS = [
     'android.permission.USE_FINGERPRINT',
     'com.google.android.c2dm.permission.RECEIVE',
 ];
+
+const ON_CREATE_CALL = /super\.onCreate\(\w+\)/;
+const DISABLE_SNAPSHOT_STATEMENT = 'if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)';
+
+/** Android takes the snapshot for its app switcher before JavaScript can cover a confidential screen. */
+function withDisabledRecentsSnapshot(config: ExpoConfig): ExpoConfig {
+    return withMainActivity(config, activityConfig => {
+        const { modResults } = activityConfig;
+        if (!ON_CREATE_CALL.test(modResults.contents)) {
+            throw new Error(`${modResults.path} has no call that matches ${ON_CREATE_CALL}`);
+        }
+        if (!modResults.contents.includes(DISABLE_SNAPSHOT_STATEMENT)) {
+            modResults.contents = modResults.contents.replace(ON_CREATE_CALL, `$&\n    ${DISABLE_SNAPSHOT_STATEMENT}`);
+        }
+        return activityConfig;
+    });
+}
 
 /** `assetDirectory` is the path of `mobile/assets`, relative to the root of the Expo project. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
@@ -88,4 +106,4 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     };
 }
 
-export default createAppConfig('./assets');
+export default withDisabledRecentsSnapshot(createAppConfig('./assets'));

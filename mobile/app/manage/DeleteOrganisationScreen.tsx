@@ -1,0 +1,5 @@
+import { DeleteOrganisationForm } from '@features/manage/DeleteOrganisationForm';
+
+export function DeleteOrganisationScreen() {
+    return <DeleteOrganisationForm />;
+}

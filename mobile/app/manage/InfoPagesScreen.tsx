@@ -1,0 +1,5 @@
+import { InfoPageList } from '@widgets/editors/InfoPageList';
+
+export function InfoPagesScreen() {
+    return <InfoPageList />;
+}

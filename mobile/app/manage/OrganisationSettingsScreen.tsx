@@ -1,0 +1,5 @@
+import { OrganisationForm } from '@features/manage/OrganisationForm';
+
+export function OrganisationSettingsScreen() {
+    return <OrganisationForm />;
+}

@@ -1,0 +1,5 @@
+import { QuestionList } from '@widgets/editors/QuestionList';
+
+export function QuestionsScreen() {
+    return <QuestionList />;
+}

@@ -1,0 +1,5 @@
+import { ScheduleForm } from '@features/manage/ScheduleForm';
+
+export function ScheduleEditorScreen() {
+    return <ScheduleForm />;
+}

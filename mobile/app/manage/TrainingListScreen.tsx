@@ -1,0 +1,5 @@
+import { TrainingList } from '@widgets/editors/TrainingList';
+
+export function TrainingListScreen() {
+    return <TrainingList />;
+}

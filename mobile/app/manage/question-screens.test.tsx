@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { createEditorQuestion, pressControl } from '../../test/editor-fixtures';
+import { createApiError, createPage } from '../../test/fake-api';
+import { createTestId } from '../../test/fake-session';
+import { renderScreen } from '../../test/render-screen';
+import { QuestionOrderScreen } from './QuestionOrderScreen';
+import { QuestionsScreen } from './QuestionsScreen';
+
+const QUESTIONS = [
+    createEditorQuestion(1, { section: 'desk' }),
+    createEditorQuestion(2, { section: 'fire' }),
+    createEditorQuestion(3, { section: 'desk' }),
+    createEditorQuestion(4, { section: 'desk', retired: true }),
+];
+
+function renderWithQuestions(Screen, questions, options = {}) {
+    return renderScreen(Screen, {
+        role: 'admin',
+        responses: { listQuestions: createPage(questions), reorderQuestions: undefined },
+        ...options,
+    });
+}
+
+const getQuestionTexts = () => screen.getAllByText(/^Question \d/).map(element => element.props.children);
+
+describe('QuestionsScreen', () => {
+    test('lists the active questions in assessment order', async () => {
+        await renderWithQuestions(QuestionsScreen, QUESTIONS);
+
+        expect(getQuestionTexts()).toEqual(['Question 1', 'Question 3', 'Question 2']);
+    });
+
+    test('lists the retired questions under their filter', async () => {
+        await renderWithQuestions(QuestionsScreen, QUESTIONS);
+        await pressControl('Retired 1', 'radio');
+
+        expect(getQuestionTexts()).toEqual(['Question 4']);
+    });
+
+    test('imports the starter set from the empty state', async () => {
+        const { api } = await renderWithQuestions(QuestionsScreen, []);
+        api.setResponses({
+            importStarterSet: { questionCount: 3, trainingCount: 2 },
+            listQuestions: createPage(QUESTIONS),
+        });
+        await pressControl('Use the starter set');
+
+        expect(getQuestionTexts()).toHaveLength(3);
+    });
+
+    test('does not offer the starter set after its import', async () => {
+        await renderWithQuestions(QuestionsScreen, QUESTIONS, { organisation: { isStarterSetImported: true } });
+
+        expect(screen.queryByText('Use the starter set')).toBeNull();
+    });
+});
+
+describe('QuestionOrderScreen', () => {
+    test('moves a section with all its active questions', async () => {
+        const { api } = await renderWithQuestions(QuestionOrderScreen, QUESTIONS);
+        await pressControl('Move down: Desk');
+        await pressControl('Save order');
+
+        expect(api.getRequests('reorderQuestions')[0].body.ids).toEqual([2, 1, 3].map(createTestId));
+    });
+
+    test('moves a question within its section', async () => {
+        const { api } = await renderWithQuestions(QuestionOrderScreen, QUESTIONS);
+        await pressControl('Desk', 'radio');
+        await pressControl('Move up: Question 3');
+        await pressControl('Save order');
+
+        expect(api.getRequests('reorderQuestions')[0].body.ids).toEqual([3, 1, 2].map(createTestId));
+    });
+
+    test('keeps the unsaved order and adds the new question after order_outdated', async () => {
+        const { api } = await renderWithQuestions(QuestionOrderScreen, QUESTIONS);
+        await pressControl('Move down: Desk');
+        api.setResponses({
+            reorderQuestions: createApiError('order_outdated'),
+            listQuestions: createPage([...QUESTIONS, createEditorQuestion(5, { section: 'chair' })]),
+        });
+        await pressControl('Save order');
+        await pressControl('Save order');
+
+        expect(api.getRequests('reorderQuestions')[1].body.ids).toEqual([2, 1, 3, 5].map(createTestId));
+    });
+});

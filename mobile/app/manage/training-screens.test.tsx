@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+import { createEditorQuestion, fillField, GUIDE, pressControl } from '../../test/editor-fixtures';
+import { createPage } from '../../test/fake-api';
+import { createTestId } from '../../test/fake-session';
+import { renderScreen } from '../../test/render-screen';
+import { TrainingEditorScreen } from './TrainingEditorScreen';
+import { TrainingListScreen } from './TrainingListScreen';
+
+function renderEditor(params?) {
+    return renderScreen(TrainingEditorScreen, {
+        role: 'admin',
+        params,
+        responses: {
+            getTrainingItem: GUIDE,
+            createTrainingItem: GUIDE,
+            updateTrainingItem: GUIDE,
+            deleteTrainingItem: undefined,
+            listQuestions: createPage([createEditorQuestion(1)]),
+        },
+    });
+}
+
+async function renderVideoEditor(videoUrl) {
+    const result = await renderEditor();
+    await pressControl('Video', 'radio');
+    await fillField('Title', 'Chair set-up');
+    await fillField('Video link', videoUrl);
+    return result;
+}
+
+describe('TrainingListScreen', () => {
+    test('opens the editor from the empty state', async () => {
+        const { navigatedRoutes } = await renderScreen(TrainingListScreen, {
+            role: 'admin',
+            responses: { listTraining: createPage([]) },
+        });
+        await pressControl('Add training');
+
+        expect(navigatedRoutes).toEqual([{ name: 'TrainingEditor' }]);
+    });
+
+    test('filters by title regardless of case and accents', async () => {
+        const items = [GUIDE, { ...GUIDE, id: createTestId(501), title: 'Iluminación' }];
+        await renderScreen(TrainingListScreen, { role: 'admin', responses: { listTraining: createPage(items) } });
+        await fillField('Search training', 'ILUMINACION');
+
+        expect(screen.getByText('Iluminación')).toBeOnTheScreen();
+        expect(screen.queryByText('Fire safety')).toBeNull();
+    });
+});
+
+describe('TrainingEditorScreen', () => {
+    test('saves a video with a numeric duration', async () => {
+        const { api } = await renderVideoEditor(' https://example.com/chair.mp4 ');
+        await fillField('Minutes it takes (optional)', '4');
+        await pressControl('Save');
+
+        expect(api.getRequests('createTrainingItem')[0].body).toEqual({
+            type: 'video',
+            title: 'Chair set-up',
+            videoUrl: 'https://example.com/chair.mp4',
+            durationMin: 4,
+        });
+    });
+
+    test('rejects a video URL that is not https', async () => {
+        const { api } = await renderVideoEditor('http://example.com/chair.mp4');
+        await pressControl('Save');
+
+        expect(screen.getByText('Enter a link that starts with https://')).toBeOnTheScreen();
+        expect(api.getRequests('createTrainingItem')).toEqual([]);
+    });
+
+    test('shows a hint for a video URL that is a web page', async () => {
+        await renderVideoEditor('https://example.com/watch?v=1');
+
+        expect(screen.getByText('This looks like a web page')).toBeOnTheScreen();
+    });
+
+    test('shows no hint for a video URL that is a media file', async () => {
+        await renderVideoEditor('https://example.com/chair.mp4');
+
+        expect(screen.queryByText('This looks like a web page')).toBeNull();
+    });
+
+    test('rejects a fractional duration', async () => {
+        await renderEditor({ trainingId: GUIDE.id });
+        await fillField('Minutes it takes (optional)', '2,5');
+        await pressControl('Save');
+
+        expect(screen.getByText('Enter a whole number.')).toBeOnTheScreen();
+    });
+
+    test('keeps the guide text across a change of type', async () => {
+        await renderEditor({ trainingId: GUIDE.id });
+        await pressControl('Video', 'radio');
+        await pressControl('Guide', 'radio');
+
+        expect(screen.getByDisplayValue(GUIDE.markdown)).toBeOnTheScreen();
+    });
+
+    test('previews the unsaved Markdown', async () => {
+        await renderEditor();
+        await fillField('Guide text', '## Every month');
+        await pressControl('Preview', 'radio');
+
+        expect(screen.getByText('Every month')).toBeOnTheScreen();
+    });
+
+    test('states the number of linked questions before a deletion', async () => {
+        const { services } = await renderEditor({ trainingId: GUIDE.id });
+        await pressControl('Delete guide');
+
+        expect(services.dialog.confirm.mock.calls[0][0].message).toMatch(/^1 question links to it/);
+    });
+});

@@ -1,0 +1,5 @@
+import { ManageMenu } from '@widgets/manage/ManageMenu';
+
+export function ManageScreen() {
+    return <ManageMenu />;
+}

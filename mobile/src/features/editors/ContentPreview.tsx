@@ -1,0 +1,23 @@
+import { EmptyState, Text } from '@shared/ui';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function EmptyPreview() {
+    const { t } = useTranslation('editors');
+    return <EmptyState illustration="search" title={t('emptyPreview.title')} message={t('emptyPreview.message')} />;
+}
+
+/** A guide, video or page under its title. Without `children` there is nothing to preview. */
+export function ContentPreview({ title, children }: { title: string; children: ReactNode }) {
+    if (!children) return <EmptyPreview />;
+    return (
+        <>
+            {title.trim() !== '' && (
+                <Text variant="heading" role="heading" className="mt-2">
+                    {title}
+                </Text>
+            )}
+            {children}
+        </>
+    );
+}

@@ -1,0 +1,71 @@
+import { TEXT_LIMITS } from '@nookwell/contract';
+import { IconButton, TextField, type IconName } from '@shared/ui';
+import { useRef } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { applyMarkdownFormat, type MarkdownFormat, type TextSelection } from './markdown-formats';
+
+const FORMAT_BUTTONS: { format: MarkdownFormat; icon: IconName }[] = [
+    { format: 'heading', icon: 'type' },
+    { format: 'bold', icon: 'bold' },
+    { format: 'list', icon: 'list' },
+    { format: 'link', icon: 'link' },
+];
+
+interface MarkdownFieldProps<Values extends FieldValues, Output> {
+    control: Control<Values, unknown, Output>;
+    name: FieldPath<Values>;
+    label: string;
+}
+
+export function MarkdownField<Values extends FieldValues, Output>({
+    control,
+    name,
+    label,
+}: MarkdownFieldProps<Values, Output>) {
+    const { t } = useTranslation('editors');
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState,
+    } = useController({ control, name });
+    const text = String(value);
+    const selectionRef = useRef<TextSelection | null>(null);
+
+    function formatSelection(format: MarkdownFormat) {
+        const selection = selectionRef.current ?? { start: text.length, end: text.length };
+        // The edit invalidates the offsets until the input reports its next selection.
+        selectionRef.current = null;
+        onChange(applyMarkdownFormat(text, selection, format, t('markdown.placeholder')));
+    }
+
+    return (
+        <>
+            <View role="toolbar" aria-label={t('markdown.toolbar')} className="flex-row gap-2">
+                {FORMAT_BUTTONS.map(({ format, icon }) => (
+                    <IconButton
+                        key={format}
+                        icon={icon}
+                        label={t(`markdown.${format}`)}
+                        onPress={() => formatSelection(format)}
+                    />
+                ))}
+            </View>
+            <TextField
+                ref={ref}
+                multiline
+                label={label}
+                hint={t('markdown.hint')}
+                value={text}
+                error={fieldState.error?.message}
+                maxCharacters={TEXT_LIMITS.markdown}
+                className="min-h-56"
+                onChangeText={onChange}
+                onBlur={onBlur}
+                onSelectionChange={event => {
+                    selectionRef.current = event.nativeEvent.selection;
+                }}
+            />
+        </>
+    );
+}

@@ -1,0 +1,29 @@
+import { useImportStarterSet } from '@shared/hooks/editors/use-question-mutations';
+import { Button, ErrorNotice, showToast } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+export function StarterSetButton({ variant }: { variant: 'primary' | 'surface' }) {
+    const { t } = useTranslation('editors');
+    const mutation = useImportStarterSet();
+
+    // The import unmounts this button, which would drop an onSuccess callback of `mutate`.
+    function importStarterSet() {
+        mutation.mutateAsync().then(
+            counts => showToast(t('starterSet.imported', counts)),
+            // `mutation.error` shows the failure.
+            () => undefined
+        );
+    }
+
+    return (
+        <>
+            <ErrorNotice error={mutation.error} />
+            <Button
+                variant={variant}
+                label={t('starterSet.use')}
+                isLoading={mutation.isPending}
+                onPress={importStarterSet}
+            />
+        </>
+    );
+}

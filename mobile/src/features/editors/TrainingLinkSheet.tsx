@@ -1,0 +1,84 @@
+import { COUNT_LIMITS, type TrainingSummary } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTrainingLibrary } from '@shared/hooks/training/use-training';
+import { matchesSearchText } from '@shared/lib/search-text';
+import { Button, Choice, ChoiceGroup, EmptyState, Hint, QueryView, SearchField, Sheet } from '@shared/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+// A sheet does not virtualise its rows, so the search reaches the rest of a long library.
+const MAX_VISIBLE_ITEMS = 30;
+
+interface TrainingChoicesProps {
+    trainingIds: string[];
+    onToggle: (trainingId: string) => void;
+}
+
+function TrainingChoices({ items, trainingIds, onToggle }: TrainingChoicesProps & { items: TrainingSummary[] }) {
+    const { t } = useTranslation('editors');
+    const [searchText, setSearchText] = useState('');
+    const matches = items.filter(item => matchesSearchText(item.title, searchText));
+    const isFull = trainingIds.length >= COUNT_LIMITS.trainingItemsPerOption;
+
+    return (
+        <>
+            <SearchField label={t('training.search')} value={searchText} onChangeText={setSearchText} />
+            {isFull && <Hint icon="info" text={t('links.limit', { maximum: COUNT_LIMITS.trainingItemsPerOption })} />}
+            <ChoiceGroup type="checkbox" label={t('links.title')}>
+                {matches.slice(0, MAX_VISIBLE_ITEMS).map(({ id, title, type }) => (
+                    <Choice
+                        key={id}
+                        type="checkbox"
+                        label={title}
+                        description={t(`training.types.${type}`)}
+                        isSelected={trainingIds.includes(id)}
+                        disabled={isFull && !trainingIds.includes(id)}
+                        onPress={() => onToggle(id)}
+                    />
+                ))}
+            </ChoiceGroup>
+            {matches.length === 0 && <Hint icon="search" text={t('training.noMatches')} />}
+            {matches.length > MAX_VISIBLE_ITEMS && <Hint icon="search" text={t('links.searchForMore')} />}
+        </>
+    );
+}
+
+export function TrainingLinkSheet({
+    isOpen,
+    onClose,
+    ...choiceProps
+}: TrainingChoicesProps & { isOpen: boolean; onClose: () => void }) {
+    const { t } = useTranslation(['editors', 'common']);
+    const navigation = useNavigation();
+    const library = useTrainingLibrary();
+
+    function openTrainingEditor() {
+        onClose();
+        navigation.navigate('TrainingEditor');
+    }
+
+    return (
+        <Sheet
+            isOpen={isOpen}
+            onClose={onClose}
+            title={t('links.title')}
+            footer={library.data?.length ? <Button label={t('common:actions.done')} onPress={onClose} /> : null}
+        >
+            <QueryView query={library}>
+                {items =>
+                    items.length > 0 ? (
+                        <TrainingChoices items={items} {...choiceProps} />
+                    ) : (
+                        <EmptyState
+                            illustration="training"
+                            title={t('training.emptyTitle')}
+                            message={t('links.emptyMessage')}
+                        >
+                            <Button icon="plus" label={t('training.add')} onPress={openTrainingEditor} />
+                        </EmptyState>
+                    )
+                }
+            </QueryView>
+        </Sheet>
+    );
+}

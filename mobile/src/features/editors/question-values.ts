@@ -1,0 +1,37 @@
+import type { Question, QuestionInput, questionInputSchema, RiskColour } from '@nookwell/contract';
+import type { UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod';
+
+export type QuestionFormApi = UseFormReturn<QuestionInput, unknown, z.output<typeof questionInputSchema>>;
+export type OptionValues = QuestionInput['options'][number];
+
+export const DEFAULT_SEVERITIES: Record<RiskColour, number> = { green: 1, amber: 2, red: 4 };
+
+export function createOptionValues(riskColour: RiskColour): OptionValues {
+    return {
+        label: '',
+        riskColour,
+        severity: DEFAULT_SEVERITIES[riskColour],
+        riskTitle: '',
+        advice: '',
+        trainingIds: [],
+    };
+}
+
+export function createQuestionValues(question: Question | undefined): QuestionInput {
+    if (!question) {
+        return {
+            section: 'desk',
+            text: '',
+            required: true,
+            options: [createOptionValues('green'), createOptionValues('amber')],
+        };
+    }
+    const { section, text, required, options } = question;
+    return {
+        section,
+        text,
+        required,
+        options: options.map(option => ({ ...option, riskTitle: option.riskTitle ?? '', advice: option.advice ?? '' })),
+    };
+}

@@ -1,0 +1,119 @@
+import { EditorScreen } from '@features/editors/EditorScreen';
+import { organisationSettingsSchema, TEXT_LIMITS, type Organisation } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
+import { useEditorForm } from '@shared/hooks/editors/use-editor-form';
+import { useSaveOrganisation } from '@shared/hooks/manage/use-organisation-mutations';
+import { useMe } from '@shared/hooks/session';
+import { parseIntegerInput } from '@shared/lib/parse-integer-input';
+import { FormTextField, Row, RowGroup, SectionHeading, Text } from '@shared/ui';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+const organisationFormSchema = organisationSettingsSchema.extend({
+    assessmentValidityDays: z
+        .string()
+        .transform(parseIntegerInput)
+        .pipe(organisationSettingsSchema.shape.assessmentValidityDays),
+});
+
+function createOrganisationValues(organisation: Organisation) {
+    return {
+        name: organisation.name,
+        assessmentValidityDays: String(organisation.assessmentValidityDays),
+        supportContactName: organisation.supportContactName ?? '',
+        supportContactPhone: organisation.supportContactPhone ?? '',
+        supportResponseHours: organisation.supportResponseHours ?? '',
+    };
+}
+
+export function OrganisationForm() {
+    const { t } = useTranslation('manage');
+    const navigation = useNavigation();
+    const { user, organisation } = useMe();
+    const savedValues = useMemo(() => createOrganisationValues(organisation), [organisation]);
+    const form = useEditorForm(organisationFormSchema, savedValues, {
+        supportContactPhone: t('organisation.invalidPhone'),
+    });
+    const { control } = form;
+    const closeEditor = useCloseEditor(form.formState.isDirty);
+    const saveMutation = useSaveOrganisation();
+
+    return (
+        <EditorScreen
+            title={t('organisation.title')}
+            form={form}
+            saveMutation={saveMutation}
+            onSaved={() => closeEditor(t('organisation.saved'))}
+        >
+            <FormTextField
+                control={control}
+                name="name"
+                label={t('organisation.name')}
+                maxCharacters={TEXT_LIMITS.name}
+                autoCapitalize="words"
+                textContentType="organizationName"
+                enterKeyHint="done"
+            />
+            <FormTextField
+                control={control}
+                name="assessmentValidityDays"
+                label={t('organisation.validity')}
+                hint={t('organisation.validityHint')}
+                inputMode="numeric"
+                enterKeyHint="done"
+            />
+
+            <SectionHeading title={t('organisation.support')} />
+            <Text variant="caption" tone="muted" className="-mt-2">
+                {t('organisation.supportHint')}
+            </Text>
+            <FormTextField
+                control={control}
+                name="supportContactName"
+                label={t('organisation.contactName')}
+                placeholder={t('organisation.contactNameExample')}
+                maxCharacters={TEXT_LIMITS.contact}
+                autoComplete="off"
+                enterKeyHint="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => form.setFocus('supportContactPhone')}
+            />
+            <FormTextField
+                control={control}
+                name="supportContactPhone"
+                label={t('organisation.contactPhone')}
+                inputMode="tel"
+                autoComplete="off"
+                enterKeyHint="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => form.setFocus('supportResponseHours')}
+            />
+            <FormTextField
+                control={control}
+                name="supportResponseHours"
+                label={t('organisation.responseHours')}
+                placeholder={t('organisation.responseHoursExample')}
+                maxCharacters={TEXT_LIMITS.contact}
+                enterKeyHint="done"
+            />
+
+            <RowGroup title={t('organisation.data')}>
+                <Row
+                    icon="shield"
+                    title={t('organisation.deletionCount')}
+                    value={String(organisation.dataDeletionCount)}
+                />
+                {user.role === 'owner' && (
+                    <Row
+                        icon="trash-2"
+                        tone="danger"
+                        title={t('deletion.title')}
+                        onPress={() => navigation.navigate('DeleteOrganisation')}
+                    />
+                )}
+            </RowGroup>
+        </EditorScreen>
+    );
+}

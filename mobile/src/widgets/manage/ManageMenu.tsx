@@ -1,0 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuestions } from '@shared/hooks/assessment/use-questions';
+import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useMe } from '@shared/hooks/session';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
+import { useTrainingLibrary } from '@shared/hooks/training/use-training';
+import { refreshMe } from '@shared/lib/session/session';
+import { Badge, Card, FadeIn, Icon, Row, RowGroup, Screen, Text, type IconName } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface EditorTileProps {
+    icon: IconName;
+    title: string;
+    caption: string;
+    onPress: () => void;
+}
+
+function EditorTile({ icon, title, caption, onPress }: EditorTileProps) {
+    return (
+        <Card
+            label={`${title} ${caption}`}
+            onPress={onPress}
+            containerClassName="grow"
+            className="items-center gap-3 px-3 py-5"
+        >
+            <Icon name={icon} size={32} />
+            <View className="max-w-full">
+                <Text variant="title" className="text-center">
+                    {title}
+                </Text>
+                <Text variant="caption" tone="muted" className="text-center">
+                    {caption}
+                </Text>
+            </View>
+        </Card>
+    );
+}
+
+export function ManageMenu() {
+    const { t } = useTranslation(['manage', 'editors']);
+    const { navigate } = useNavigation();
+    const { formatClockTime, formatWeekdays } = useFormatters();
+    const isLargeText = useIsLargeText();
+    const { user, organisation } = useMe();
+    const questions = useQuestions();
+    const library = useTrainingLibrary();
+    const dashboard = useDashboard();
+
+    const schedule = organisation.checkInSchedule;
+    const { pendingReviewCount = 0, overdueActionCount = 0 } = dashboard.data ?? {};
+    const tileClassName = isLargeText ? '' : 'flex-1';
+
+    return (
+        <Screen
+            title={t('title')}
+            leading="none"
+            onRefresh={() => Promise.all([questions.refetch(), library.refetch(), dashboard.refetch(), refreshMe()])}
+        >
+            <View className={isLargeText ? 'gap-3' : 'flex-row gap-3'}>
+                <FadeIn index={0} className={tileClassName}>
+                    <EditorTile
+                        icon="clipboard"
+                        title={t('editors:questions.title')}
+                        caption={
+                            questions.data?.length
+                                ? t('menu.questionCount', { count: questions.data.length })
+                                : t('menu.questionsHint')
+                        }
+                        onPress={() => navigate('Questions')}
+                    />
+                </FadeIn>
+                <FadeIn index={1} className={tileClassName}>
+                    <EditorTile
+                        icon="play-circle"
+                        title={t('editors:training.title')}
+                        caption={
+                            library.data?.length
+                                ? t('menu.trainingCount', { count: library.data.length })
+                                : t('menu.trainingHint')
+                        }
+                        onPress={() => navigate('TrainingList')}
+                    />
+                </FadeIn>
+            </View>
+            <RowGroup>
+                <Row
+                    icon="bell"
+                    title={t('schedule.title')}
+                    subtitle={
+                        schedule.enabled
+                            ? `${formatClockTime(schedule.time)} · ${formatWeekdays(schedule.weekdays)}`
+                            : t('menu.scheduleOff')
+                    }
+                    onPress={() => navigate('ScheduleEditor')}
+                />
+                {user.role === 'owner' && (
+                    <Row
+                        icon="info"
+                        title={t('editors:info.title')}
+                        subtitle={t('menu.infoHint')}
+                        onPress={() => navigate('InfoPages')}
+                    />
+                )}
+                <Row
+                    icon="briefcase"
+                    title={t('organisation.title')}
+                    subtitle={organisation.name}
+                    onPress={() => navigate('OrganisationSettings')}
+                />
+            </RowGroup>
+            <RowGroup title={t('menu.followUp')}>
+                <Row
+                    icon="check-square"
+                    title={t('menu.reviews')}
+                    trailing={
+                        pendingReviewCount > 0 && (
+                            <Badge label={t('menu.pendingReviews', { count: pendingReviewCount })} />
+                        )
+                    }
+                    onPress={() => navigate('ReviewQueue')}
+                />
+                <Row
+                    icon="tool"
+                    title={t('menu.actions')}
+                    trailing={
+                        overdueActionCount > 0 && (
+                            <Badge
+                                tone="danger"
+                                icon="clock"
+                                label={t('menu.overdueActions', { count: overdueActionCount })}
+                            />
+                        )
+                    }
+                    onPress={() => navigate('Actions')}
+                />
+                <Row icon="smile" title={t('menu.checkIns')} onPress={() => navigate('CheckInReview')} />
+            </RowGroup>
+            <RowGroup title={t('menu.reports')}>
+                <Row icon="trending-up" title={t('menu.insights')} onPress={() => navigate('Insights')} />
+                <Row icon="download" title={t('menu.exports')} onPress={() => navigate('Exports')} />
+                <Row icon="list" title={t('menu.auditLog')} onPress={() => navigate('AuditLog')} />
+            </RowGroup>
+        </Screen>
+    );
+}
