@@ -155,6 +155,7 @@ it('leaves no counter after the organisation is deleted', async () => {
     await createCheckIn(employee);
     await submitColours(employee, [await createRatedQuestion(owner), 'red']);
     await owner.call(apiRoutes.deleteOrganisation, { body: { name: organisation.name } });
+    await server.waitForJobs();
     expect(await database.selectFrom('counters').selectAll().where('orgId', '=', organisation.id).execute()).toEqual(
         []
     );
