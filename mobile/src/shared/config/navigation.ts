@@ -57,7 +57,7 @@ export type RootStackParamList = {
     RiskAssessment: undefined;
     RiskItem: { riskItemId: string };
     AssessmentHistory: undefined;
-    AssessmentDetail: { assessmentId: string };
+    AssessmentDetail: { assessmentId: string; view?: 'risks' | 'answers' };
     TrainingItem: { trainingId: string };
     InfoPage: { pageId: string };
     ReviewQueue: undefined;

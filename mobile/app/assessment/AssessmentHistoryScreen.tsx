@@ -1,0 +1,5 @@
+import { AssessmentHistoryList } from '@widgets/assessment/AssessmentHistoryList';
+
+export function AssessmentHistoryScreen() {
+    return <AssessmentHistoryList />;
+}

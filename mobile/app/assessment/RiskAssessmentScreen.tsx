@@ -1,0 +1,5 @@
+import { RiskAssessmentView } from '@widgets/assessment/RiskAssessmentView';
+
+export function RiskAssessmentScreen() {
+    return <RiskAssessmentView />;
+}

@@ -1,0 +1,5 @@
+import { ReviewQueueList } from '@widgets/compliance/ReviewQueueList';
+
+export function ReviewQueueScreen() {
+    return <ReviewQueueList />;
+}

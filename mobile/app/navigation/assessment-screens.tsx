@@ -1,0 +1,34 @@
+import { AssessmentDetailScreen } from '../assessment/AssessmentDetailScreen';
+import { AssessmentHistoryScreen } from '../assessment/AssessmentHistoryScreen';
+import { AssessmentScreen } from '../assessment/AssessmentScreen';
+import { RiskAssessmentScreen } from '../assessment/RiskAssessmentScreen';
+import { RiskItemScreen } from '../assessment/RiskItemScreen';
+import { ActionsScreen } from '../compliance/ActionsScreen';
+import { ReviewQueueScreen } from '../compliance/ReviewQueueScreen';
+import { InfoPageScreen } from '../info/InfoPageScreen';
+import { TrainingItemScreen } from '../training/TrainingItemScreen';
+import { Stack } from './stack';
+
+export const assessmentScreens = (
+    <Stack.Group>
+        <Stack.Screen name="Assessment" component={AssessmentScreen} />
+        <Stack.Screen name="RiskAssessment" component={RiskAssessmentScreen} />
+        <Stack.Screen name="RiskItem" component={RiskItemScreen} />
+        <Stack.Screen name="AssessmentHistory" component={AssessmentHistoryScreen} />
+        <Stack.Screen name="AssessmentDetail" component={AssessmentDetailScreen} />
+        {/* A back swipe from anywhere on the screen would compete with the video's seek bar. */}
+        <Stack.Screen
+            name="TrainingItem"
+            component={TrainingItemScreen}
+            options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="InfoPage" component={InfoPageScreen} />
+    </Stack.Group>
+);
+
+export const complianceScreens = (
+    <Stack.Group>
+        <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
+        <Stack.Screen name="Actions" component={ActionsScreen} />
+    </Stack.Group>
+);

@@ -1,0 +1,5 @@
+import { InfoPageList } from '@widgets/info/InfoPageList';
+
+export function InformationScreen() {
+    return <InfoPageList />;
+}

@@ -1,0 +1,5 @@
+import { MyWorkplaceView } from '@widgets/assessment/MyWorkplaceView';
+
+export function MyWorkplaceScreen() {
+    return <MyWorkplaceView />;
+}

@@ -1,0 +1,5 @@
+import { TrainingLibrary } from '@widgets/training/TrainingLibrary';
+
+export function TrainingScreen() {
+    return <TrainingLibrary />;
+}

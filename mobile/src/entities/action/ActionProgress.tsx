@@ -1,0 +1,57 @@
+import type { Action } from '@nookwell/contract';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { mergeClassNames } from '@shared/lib/merge-class-names';
+import { Badge, Text } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+const STATUSES = ['requested', 'assigned', 'completed'] as const;
+
+/** A request for help, and how far the employer has got with it. */
+export function ActionProgress({ action, isQueued = false }: { action: Action; isQueued?: boolean }) {
+    const { t } = useTranslation('assessment');
+    const { formatDate } = useFormatters();
+    const { kind, note, status, assignee, dueDate, completedAt, completionNote, createdAt } = action;
+    const reachedIndex = isQueued ? -1 : STATUSES.indexOf(status);
+
+    const details = [
+        t(`action.status.${status}`),
+        assignee?.displayName,
+        completedAt ? formatDate(completedAt) : dueDate && t('action.due', { date: formatDate(dueDate) }),
+        status === 'requested' && !dueDate && formatDate(createdAt),
+    ].filter(Boolean);
+
+    return (
+        <View accessible className="gap-2.5">
+            <View>
+                <Text variant="label" className="font-bold">
+                    {t(`action.heading.${kind}`)}
+                </Text>
+                {note !== null && (
+                    <Text variant="caption" tone="muted">
+                        {note}
+                    </Text>
+                )}
+            </View>
+            <View className="flex-row gap-1">
+                {STATUSES.map((stepStatus, index) => (
+                    <View
+                        key={stepStatus}
+                        className={mergeClassNames(
+                            'h-1.5 flex-1 rounded-full',
+                            index <= reachedIndex ? 'bg-foreground' : 'bg-muted'
+                        )}
+                    />
+                ))}
+            </View>
+            {isQueued ? (
+                <Badge tone="warning" icon="wifi-off" label={t('willSend')} />
+            ) : (
+                <Text variant="caption" tone="muted">
+                    {details.join(' · ')}
+                </Text>
+            )}
+            {completedAt !== null && completionNote !== null && <Text variant="caption">{completionNote}</Text>}
+        </View>
+    );
+}

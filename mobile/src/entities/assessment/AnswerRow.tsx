@@ -1,0 +1,47 @@
+import { SpringPressable, Text, type TextTone } from '@shared/ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+const CLASS_NAME = 'flex-row items-center gap-3 px-4.5 py-3.5';
+
+interface AnswerRowProps {
+    questionText: string;
+    answerText: string;
+    answerTone?: TextTone;
+    /** Shown beside the answer. */
+    badge?: ReactNode;
+    trailing?: ReactNode;
+    onPress?: () => void;
+}
+
+/** A question in small type above its answer. */
+export function AnswerRow({ questionText, answerText, answerTone, badge, trailing, onPress }: AnswerRowProps) {
+    const content = (
+        <>
+            <View className="flex-1 gap-1">
+                <Text variant="caption" tone="muted">
+                    {questionText}
+                </Text>
+                <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+                    <Text variant="strong" tone={answerTone} className="shrink grow basis-[8rem]">
+                        {answerText}
+                    </Text>
+                    {badge}
+                </View>
+            </View>
+            {trailing}
+        </>
+    );
+    if (!onPress) {
+        return (
+            <View accessible className={CLASS_NAME}>
+                {content}
+            </View>
+        );
+    }
+    return (
+        <SpringPressable label={`${questionText} ${answerText}`} onPress={onPress} className={CLASS_NAME}>
+            {content}
+        </SpringPressable>
+    );
+}

@@ -1,0 +1,43 @@
+import { RiskLevelBadge } from '@entities/risk/RiskBadges';
+import type { AssessmentDetail } from '@nookwell/contract';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
+import { countOpenItems } from '@shared/lib/assessment/workplace-items';
+import { Card, Text } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RiskRing } from './RiskRing';
+
+interface ResultCardProps {
+    assessment: AssessmentDetail;
+    /** A record states what was found; otherwise the headline tells its author what to do next. */
+    isRecord?: boolean;
+}
+
+export function ResultCard({ assessment, isRecord = false }: ResultCardProps) {
+    const { t } = useTranslation('assessment');
+    const { formatDate } = useFormatters();
+    const isLargeText = useIsLargeText();
+    const { riskItems, overallLevel, score, submittedAt, startedAt } = assessment;
+    const counts = countOpenItems(assessment);
+
+    function getHeadline(): string {
+        if (riskItems.length === 0) return t('result.noRisks');
+        if (isRecord) return t('detail.found', { count: riskItems.length });
+        if (counts.red > 0) return t('result.startWithRed', { count: counts.red });
+        return counts.amber > 0 ? t('result.improveSoon', { count: counts.amber }) : t('result.allResolved');
+    }
+
+    return (
+        <Card className="flex-row flex-wrap items-center gap-x-5 gap-y-3">
+            <RiskRing counts={counts} caption={isRecord ? t('detail.leftOpen') : t('result.toFix')} />
+            <View className={isLargeText ? 'basis-full gap-1.5' : 'shrink grow basis-[7.5rem] gap-1.5'}>
+                {overallLevel && <RiskLevelBadge level={overallLevel} />}
+                <Text variant="title">{getHeadline()}</Text>
+                <Text variant="caption" tone="muted">
+                    {t('result.scoreAndDate', { score, date: formatDate(submittedAt ?? startedAt) })}
+                </Text>
+            </View>
+        </Card>
+    );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAssessmentDraft } from '@shared/hooks/assessment/use-assessment-state';
+import { useQuestions } from '@shared/hooks/assessment/use-questions';
+import { useIsAdministrator } from '@shared/hooks/session';
+import { Button, EmptyState } from '@shared/ui';
+import type { IllustrationName } from '@shared/ui/illustrations';
+import { useTranslation } from 'react-i18next';
+
+export function NoQuestionsState() {
+    const { t } = useTranslation('assessment');
+    const navigation = useNavigation();
+    const isAdministrator = useIsAdministrator();
+    return (
+        <EmptyState illustration="questions" title={t('notSetUp.title')} message={t('notSetUp.message')}>
+            {isAdministrator && (
+                <Button icon="plus" label={t('notSetUp.action')} onPress={() => navigation.navigate('Questions')} />
+            )}
+        </EmptyState>
+    );
+}
+
+interface NotAssessedStateProps {
+    illustration?: IllustrationName;
+    title?: string;
+    message?: string;
+}
+
+/** Invites a user who has submitted nothing to start or continue. */
+export function NotAssessedState({ illustration = 'workplace', title, message }: NotAssessedStateProps) {
+    const { t } = useTranslation('assessment');
+    const navigation = useNavigation();
+    const questions = useQuestions().data;
+    const { draft } = useAssessmentDraft();
+    if (questions?.length === 0) return <NoQuestionsState />;
+    return (
+        <EmptyState
+            illustration={illustration}
+            title={title ?? t('notAssessed.title')}
+            message={message ?? t('notAssessed.message')}
+        >
+            <Button label={draft ? t('continue') : t('start')} onPress={() => navigation.navigate('Assessment')} />
+        </EmptyState>
+    );
+}

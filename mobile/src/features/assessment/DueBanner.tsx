@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DueReason } from '@shared/hooks/assessment/use-assessment-state';
+import { Banner } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+/** Says why a submitted assessment has to be repeated, and opens the new one. */
+export function DueBanner({ dueReason }: { dueReason: DueReason | null }) {
+    const { t } = useTranslation('assessment');
+    const navigation = useNavigation();
+    if (dueReason === null || dueReason === 'never_submitted') return null;
+    return (
+        <Banner
+            icon="clock"
+            title={t('due.title')}
+            message={t(`due.${dueReason}`)}
+            onPress={() => navigation.navigate('Assessment')}
+        />
+    );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeviceServices } from '@shared/context/device-services';
+import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import { createQueueStamp } from '@shared/lib/offline-queue/offline-queue';
+import { Row } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+/** Makes the assessment due, and opens it. */
+export function WorkspaceChangeRow() {
+    const { t } = useTranslation(['assessment', 'common']);
+    const navigation = useNavigation();
+    const { dialog } = useDeviceServices();
+    const enqueueChange = useEnqueueChange();
+
+    async function reportChange() {
+        const isConfirmed = await dialog.confirm({
+            title: t('workspaceChange.confirmTitle'),
+            message: t('workspaceChange.confirmMessage'),
+            confirmLabel: t('workspaceChange.confirm'),
+            cancelLabel: t('common:actions.cancel'),
+        });
+        if (!isConfirmed) return;
+        void enqueueChange('reassessment', { body: { createdAt: createQueueStamp().createdAt } });
+        navigation.navigate('Assessment');
+    }
+
+    return (
+        <Row
+            icon="refresh-cw"
+            title={t('workspaceChange.title')}
+            subtitle={t('workspaceChange.subtitle')}
+            onPress={reportChange}
+        />
+    );
+}

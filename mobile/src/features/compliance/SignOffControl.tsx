@@ -1,0 +1,55 @@
+import { apiRoutes, TEXT_LIMITS, type AssessmentDetail } from '@nookwell/contract';
+import { useSignOff } from '@shared/hooks/compliance/use-compliance';
+import { useMe } from '@shared/hooks/session';
+import { useAdministrators } from '@shared/hooks/support/use-administrators';
+import { triggerSuccessHaptic } from '@shared/lib/haptics';
+import { Button, FormTextField, Hint, showToast, Text, useSchemaForm } from '@shared/ui';
+import { FormSheet } from '@shared/ui/form-sheet';
+import { useTranslation } from 'react-i18next';
+
+export function SignOffSheet({ assessment, onClose }: { assessment: AssessmentDetail; onClose: () => void }) {
+    const { t } = useTranslation('compliance');
+    const isOwn = useMe().user.id === assessment.userId;
+    const signOff = useSignOff(assessment.id);
+    const form = useSchemaForm(apiRoutes.signOffAssessment.body, { comment: '' });
+    const name = assessment.person.displayName;
+
+    function handleSuccess() {
+        triggerSuccessHaptic();
+        showToast(t('signOff.done'));
+        onClose();
+    }
+
+    return (
+        <FormSheet
+            title={t('signOff.title')}
+            submitLabel={t('signOff.action')}
+            isDirty={form.formState.isDirty}
+            isPending={signOff.isPending}
+            error={signOff.error}
+            onSubmit={form.handleSubmit(body => signOff.mutate(body, { onSuccess: handleSuccess }))}
+            onClose={onClose}
+        >
+            <Text tone="muted" className="px-1">
+                {isOwn ? t('signOff.selfMessage') : t('signOff.message', { name })}
+            </Text>
+            <FormTextField
+                control={form.control}
+                name="comment"
+                label={t('signOff.comment')}
+                multiline
+                maxCharacters={TEXT_LIMITS.note}
+            />
+            {!isOwn && <Hint icon="eye" text={t('signOff.commentReader', { name })} />}
+        </FormSheet>
+    );
+}
+
+/** Only a sole administrator may sign off their own assessment. */
+export function SignOffButton({ assessment, onPress }: { assessment: AssessmentDetail; onPress: () => void }) {
+    const { t } = useTranslation('compliance');
+    const isOwn = useMe().user.id === assessment.userId;
+    const administratorCount = useAdministrators().data?.items.length ?? 1;
+    if (isOwn && administratorCount > 1) return <Hint icon="info" text={t('signOff.ownAssessment')} />;
+    return <Button icon="user-check" label={t('signOff.action')} onPress={onPress} />;
+}

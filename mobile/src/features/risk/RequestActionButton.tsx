@@ -1,0 +1,83 @@
+import { ACTION_KINDS, actionInputSchema, TEXT_LIMITS, type RiskItem } from '@nookwell/contract';
+import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import {
+    Button,
+    Choice,
+    ChoiceGroup,
+    FieldError,
+    FormTextField,
+    Hint,
+    showToast,
+    Text,
+    useSchemaForm,
+} from '@shared/ui';
+import { FormSheet } from '@shared/ui/form-sheet';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+function RequestActionSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () => void }) {
+    const { t } = useTranslation('assessment');
+    const enqueueChange = useEnqueueChange();
+    const form = useSchemaForm(actionInputSchema, { kind: undefined, note: '' });
+    const { field: kindField, fieldState: kindState } = useController({ control: form.control, name: 'kind' });
+
+    const submit = form.handleSubmit(body => {
+        void enqueueChange('actionRequest', { params: { id: riskItem.id }, body });
+        showToast(t('action.requested'));
+        onClose();
+    });
+
+    return (
+        <FormSheet
+            title={t('action.question')}
+            submitLabel={t('action.send')}
+            isDirty={form.formState.dirtyFields.note === true}
+            onSubmit={submit}
+            onClose={onClose}
+        >
+            <Text tone="muted" className="px-1">
+                {riskItem.title}
+            </Text>
+            <ChoiceGroup label={t('action.question')}>
+                {ACTION_KINDS.map(kind => (
+                    <Choice
+                        key={kind}
+                        label={t(`action.kind.${kind}`)}
+                        isSelected={kindField.value === kind}
+                        onPress={() => kindField.onChange(kind)}
+                    />
+                ))}
+            </ChoiceGroup>
+            <FieldError message={kindState.error && t('action.kindRequired')} />
+            <FormTextField
+                control={form.control}
+                name="note"
+                label={t('action.note')}
+                multiline
+                maxCharacters={TEXT_LIMITS.note}
+            />
+            <Hint text={t('risk.noteReaders')} />
+        </FormSheet>
+    );
+}
+
+/** Renders nothing for a risk item that is resolved or already has an action. */
+export function RequestActionButton({ riskItem, isOnCard = false }: { riskItem: RiskItem; isOnCard?: boolean }) {
+    const { t } = useTranslation('assessment');
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    if (riskItem.status === 'resolved' || riskItem.action) return null;
+    return (
+        <>
+            <Button
+                size="small"
+                variant="ghost"
+                label={t('action.request')}
+                accessibilityLabel={`${t('action.request')}: ${riskItem.title}`}
+                className={isOnCard ? '-mb-2.5 -mt-2' : '-mb-1'}
+                onPress={() => setIsSheetOpen(true)}
+            />
+            {isSheetOpen && <RequestActionSheet riskItem={riskItem} onClose={() => setIsSheetOpen(false)} />}
+        </>
+    );
+}

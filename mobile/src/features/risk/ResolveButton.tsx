@@ -1,0 +1,84 @@
+import { riskItemUpdateSchema, TEXT_LIMITS, type RiskItem } from '@nookwell/contract';
+import { useDeviceServices } from '@shared/context/device-services';
+import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import { triggerSuccessHaptic } from '@shared/lib/haptics';
+import { Button, FormTextField, Hint, showToast, Text, useSchemaForm } from '@shared/ui';
+import { FormSheet } from '@shared/ui/form-sheet';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () => void }) {
+    const { t } = useTranslation(['assessment', 'common']);
+    const enqueueChange = useEnqueueChange();
+    const form = useSchemaForm(riskItemUpdateSchema, { status: 'resolved', resolvedNote: '' });
+
+    const submit = form.handleSubmit(body => {
+        void enqueueChange('riskItemUpdate', { params: { id: riskItem.id }, body });
+        triggerSuccessHaptic();
+        showToast(t('risk.markedResolved'));
+        onClose();
+    });
+
+    return (
+        <FormSheet
+            title={t('risk.resolve')}
+            submitLabel={t('common:actions.save')}
+            isDirty={form.formState.isDirty}
+            onSubmit={submit}
+            onClose={onClose}
+        >
+            <Text tone="muted" className="px-1">
+                {riskItem.title}
+            </Text>
+            <FormTextField
+                control={form.control}
+                name="resolvedNote"
+                label={t('risk.note')}
+                multiline
+                maxCharacters={TEXT_LIMITS.note}
+            />
+            <Hint text={t('risk.noteReaders')} />
+        </FormSheet>
+    );
+}
+
+/** Resolves an open risk item with a note, or reopens a resolved one. */
+export function ResolveButton({ riskItem, isOnCard = false }: { riskItem: RiskItem; isOnCard?: boolean }) {
+    const { t } = useTranslation(['assessment', 'common']);
+    const { dialog } = useDeviceServices();
+    const enqueueChange = useEnqueueChange();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const isOpen = riskItem.status === 'open';
+    const label = isOpen ? t('risk.resolve') : t('risk.undo');
+    const undoVariant = isOnCard ? 'surface' : 'secondary';
+
+    function confirmNoteDeletion(): Promise<boolean> {
+        return dialog.confirm({
+            title: t('risk.undoTitle'),
+            message: t('risk.undoMessage'),
+            confirmLabel: t('risk.reopen'),
+            cancelLabel: t('common:actions.cancel'),
+            isDestructive: true,
+        });
+    }
+
+    async function reopenRiskItem() {
+        if (riskItem.resolvedNote !== null && !(await confirmNoteDeletion())) return;
+        void enqueueChange('riskItemUpdate', { params: { id: riskItem.id }, body: { status: 'open' } });
+        showToast(t('risk.reopened'));
+    }
+
+    return (
+        <>
+            <Button
+                size={isOnCard ? 'small' : 'large'}
+                variant={isOpen ? 'primary' : undoVariant}
+                icon={isOpen ? 'check' : 'rotate-ccw'}
+                label={label}
+                accessibilityLabel={`${label}: ${riskItem.title}`}
+                onPress={isOpen ? () => setIsSheetOpen(true) : reopenRiskItem}
+            />
+            {isSheetOpen && <ResolveSheet riskItem={riskItem} onClose={() => setIsSheetOpen(false)} />}
+        </>
+    );
+}

@@ -1,0 +1,69 @@
+import { apiRoutes, filterValidAnswers, type Answer, type Question } from '@nookwell/contract';
+import { ApiError, callApi } from '@shared/api/http-client';
+import { invalidateRoutes, queryClient } from '@shared/api/queries';
+import { createLocalId } from '@shared/lib/local-id';
+import { createQueueStamp, discardItems, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { assessmentStateQuery, useAssessmentDraft } from './use-assessment-state';
+
+interface DraftContent {
+    localId: string;
+    answers: Answer[];
+}
+
+export function isOutdatedQuestionsError(error: unknown): boolean {
+    return error instanceof ApiError && (error.code === 'invalid_answer' || error.code === 'answers_incomplete');
+}
+
+async function submitDraft(body: DraftContent): Promise<void> {
+    try {
+        const latest = await callApi(apiRoutes.submitAssessment, { body });
+        await queryClient.cancelQueries(assessmentStateQuery);
+        queryClient.setQueryData(assessmentStateQuery.queryKey, { draft: null, latest, reassessment: null });
+    } catch (error) {
+        if (isOutdatedQuestionsError(error)) await invalidateRoutes(apiRoutes.listQuestions);
+        // The server may have committed although its response was lost.
+        else void invalidateRoutes(apiRoutes.getAssessmentState);
+        throw error;
+    }
+    void invalidateRoutes(apiRoutes.listAssessments, apiRoutes.getAssessment);
+    await Promise.all([discardItems('assessmentDraft'), discardItems('reassessment')]);
+}
+
+/** Edits the user's draft, or starts one. Each change is queued at once. */
+export function useDraftEditor(questions: readonly Question[]) {
+    const { draft, submittedLocalId, saveStatus } = useAssessmentDraft();
+    // Unlike the saved draft, this keeps answers that became invalid, so that the flow can say what changed.
+    const [editedContent, setEditedContent] = useState<DraftContent | null>(null);
+    const submission = useMutation({ mutationFn: submitDraft });
+    const content = editedContent ?? draft;
+    const answers = content?.answers ?? [];
+
+    /** Stores `nextAnswers`, and returns the request body that holds the valid ones. */
+    function applyAnswers(nextAnswers: Answer[]): DraftContent {
+        const localId = content?.localId ?? createLocalId();
+        setEditedContent({ localId, answers: nextAnswers });
+        return { localId, answers: filterValidAnswers(questions, nextAnswers) };
+    }
+
+    function setAnswer(questionId: string, optionId: string | null): void {
+        const otherAnswers = answers.filter(answer => answer.questionId !== questionId);
+        const body = applyAnswers(optionId === null ? otherAnswers : [...otherAnswers, { questionId, optionId }]);
+        submission.reset();
+        void enqueueItem('assessmentDraft', { body: { ...body, createdAt: createQueueStamp().createdAt } });
+    }
+
+    return {
+        answers,
+        startedAt: draft?.startedAt,
+        saveStatus: content ? saveStatus : null,
+        setAnswer,
+        submit: () => submission.mutate(applyAnswers(answers)),
+        isSubmitting: submission.isPending,
+        submitError: submission.error,
+        isSubmitted: editedContent !== null && editedContent.localId === submittedLocalId,
+    };
+}
+
+export type DraftEditor = ReturnType<typeof useDraftEditor>;

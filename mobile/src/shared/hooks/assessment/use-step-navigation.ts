@@ -1,0 +1,52 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { findPendingIndex, type QuestionStep } from '@shared/lib/assessment/question-steps';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+interface Position {
+    /** Null for the review. An id stays right when questions are added or reordered; an index would not. */
+    questionId: string | null;
+    /** After Back, Next visits every question. Otherwise it skips those that need no answer. */
+    isSequential: boolean;
+}
+
+/** The current step of the flow. The index `steps.length` is the review. */
+export function useStepNavigation(steps: readonly QuestionStep[]) {
+    // Until the user acts, the position follows the draft, which may still be arriving from another device.
+    const [position, setPosition] = useState<Position | null>(null);
+
+    const questionIndex = steps.findIndex(({ question }) => question.id === position?.questionId);
+    const fallbackIndex = position?.questionId === null ? steps.length : findPendingIndex(steps, 0);
+    const index = questionIndex === -1 ? fallbackIndex : questionIndex;
+    const isSequential = position?.isSequential ?? false;
+    const nextIndex = isSequential ? index + 1 : findPendingIndex(steps, index + 1);
+    const previousQuestionId = steps[index - 1]?.question.id;
+
+    function goToIndex(targetIndex: number, keepsSequence = isSequential): void {
+        setPosition({ questionId: steps[targetIndex]?.question.id ?? null, isSequential: keepsSequence });
+    }
+
+    /** Returns false on the first question, where Android back closes the flow. */
+    const goBack = useCallback(() => {
+        if (previousQuestionId) setPosition({ questionId: previousQuestionId, isSequential: true });
+        return previousQuestionId !== undefined;
+    }, [previousQuestionId]);
+
+    useFocusEffect(
+        useCallback(() => {
+            if (Platform.OS !== 'android') return undefined;
+            const subscription = BackHandler.addEventListener('hardwareBackPress', goBack);
+            return () => subscription.remove();
+        }, [goBack])
+    );
+
+    return {
+        index,
+        isReviewNext: nextIndex === steps.length,
+        goBack,
+        goNext: () => goToIndex(nextIndex),
+        jumpToIndex: (targetIndex: number) => goToIndex(targetIndex, false),
+        /** Keeps the flow on this step while its answer changes. */
+        pinPosition: () => goToIndex(index),
+    };
+}

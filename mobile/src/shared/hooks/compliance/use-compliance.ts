@@ -1,0 +1,40 @@
+import { apiRoutes, type ActionFilter, type RouteRequest } from '@nookwell/contract';
+import { callApi } from '@shared/api/http-client';
+import { createApiListQuery, invalidateRoutes } from '@shared/api/queries';
+import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+
+// These queries hold other people's data, so none is persisted.
+
+const ASSESSMENT_ROUTES = [apiRoutes.getAssessment, apiRoutes.getAssessmentState];
+
+export function useReviewQueue() {
+    return useInfiniteQuery(createApiListQuery(apiRoutes.listReviews));
+}
+
+export function useActions(status: ActionFilter) {
+    return useInfiniteQuery(createApiListQuery(apiRoutes.listActions, { query: { status } }));
+}
+
+export function useSignOff(id: string) {
+    return useMutation({
+        mutationFn: (body: RouteRequest<typeof apiRoutes.signOffAssessment>['body']) =>
+            callApi(apiRoutes.signOffAssessment, { params: { id }, body }),
+        // Also after a refusal, which means that another administrator or a newer assessment came first.
+        onSettled: () =>
+            void invalidateRoutes(
+                ...ASSESSMENT_ROUTES,
+                apiRoutes.listReviews,
+                apiRoutes.listAssessments,
+                apiRoutes.listPersonAssessments,
+                apiRoutes.getDashboard
+            ),
+    });
+}
+
+export function useUpdateAction(id: string) {
+    return useMutation({
+        mutationFn: (body: RouteRequest<typeof apiRoutes.updateAction>['body']) =>
+            callApi(apiRoutes.updateAction, { params: { id }, body }),
+        onSuccess: () => void invalidateRoutes(...ASSESSMENT_ROUTES, apiRoutes.listActions, apiRoutes.getDashboard),
+    });
+}

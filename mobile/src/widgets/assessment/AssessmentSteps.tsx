@@ -1,0 +1,99 @@
+import { canSubmitAssessment, type Question } from '@nookwell/contract';
+import { useDraftEditor } from '@shared/hooks/assessment/use-draft-editor';
+import { useSectionName } from '@shared/hooks/assessment/use-section-name';
+import { useStepNavigation } from '@shared/hooks/assessment/use-step-navigation';
+import { countRetiredAnswers, createQuestionSteps } from '@shared/lib/assessment/question-steps';
+import { triggerSuccessHaptic } from '@shared/lib/haptics';
+import { Button, IconButton, Screen, showToast } from '@shared/ui';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { FlowProgress } from './FlowProgress';
+import { QuestionStepView } from './QuestionStepView';
+import { ReviewStepView } from './ReviewStepView';
+import { SubmitFooter } from './SubmitFooter';
+
+interface AssessmentStepsProps {
+    questions: readonly Question[];
+    onSubmitted: () => void;
+}
+
+export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps) {
+    const { t } = useTranslation(['assessment', 'common']);
+    const getSectionName = useSectionName();
+    const editor = useDraftEditor(questions);
+    const steps = createQuestionSteps(questions, editor.answers, editor.startedAt);
+    const { index, isReviewNext, goBack, goNext, jumpToIndex, pinPosition } = useStepNavigation(steps);
+    const step = steps[index];
+    const total = steps.length;
+    const answeredCount = steps.filter(({ option }) => option).length;
+
+    // A stable callback keeps the memoised question from rendering again for each change of the save status.
+    const handleAnswer = useLatestCallback((optionId: string | null) => {
+        if (!step) return;
+        pinPosition();
+        editor.setAnswer(step.question.id, optionId);
+    });
+
+    const handleSubmitted = useEffectEvent(() => {
+        triggerSuccessHaptic();
+        showToast(t('review.submitted'));
+        onSubmitted();
+    });
+    useEffect(() => {
+        if (editor.isSubmitted) handleSubmitted();
+    }, [editor.isSubmitted]);
+
+    const positionText = step
+        ? t('flow.position', { number: index + 1, total })
+        : t('review.answeredCount', { answeredCount, total });
+
+    const footer = step ? (
+        <View className="flex-row items-center justify-between gap-3">
+            <IconButton
+                size="large"
+                icon="arrow-left"
+                label={t('flow.previous')}
+                disabled={index === 0}
+                onPress={goBack}
+            />
+            <Button
+                className="shrink"
+                variant={step.option ? 'primary' : 'secondary'}
+                trailingIcon="arrow-right"
+                label={isReviewNext ? t('flow.review') : t('common:actions.next')}
+                onPress={goNext}
+            />
+        </View>
+    ) : (
+        <SubmitFooter editor={editor} canSubmit={canSubmitAssessment(questions, editor.answers)} onBack={goBack} />
+    );
+
+    return (
+        <Screen
+            body="fixed"
+            leading="close"
+            title={step ? getSectionName(step.question.section) : t('flow.title')}
+            action={step && { icon: 'list', label: t('flow.allQuestions'), onPress: () => jumpToIndex(total) }}
+            subheader={
+                <FlowProgress
+                    progress={answeredCount / total}
+                    positionText={positionText}
+                    saveStatus={editor.saveStatus}
+                />
+            }
+            footer={footer}
+        >
+            {step ? (
+                <QuestionStepView key={step.question.id} step={step} onAnswer={handleAnswer} />
+            ) : (
+                <ReviewStepView
+                    steps={steps}
+                    retiredAnswerCount={countRetiredAnswers(questions, editor.answers)}
+                    onOpenStep={stepIndex => editor.isSubmitting || jumpToIndex(stepIndex)}
+                />
+            )}
+        </Screen>
+    );
+}

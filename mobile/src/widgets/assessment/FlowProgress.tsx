@@ -1,0 +1,35 @@
+import type { DraftSaveStatus } from '@shared/hooks/assessment/use-assessment-state';
+import { Icon, ProgressBar, Text } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+const SAVE_STATUS_ICONS = { saved: 'check', savedLocally: 'smartphone', failed: 'alert-circle' } as const;
+
+interface FlowProgressProps {
+    progress: number;
+    positionText: string;
+    saveStatus: DraftSaveStatus | null;
+}
+
+export function FlowProgress({ progress, positionText, saveStatus }: FlowProgressProps) {
+    const { t } = useTranslation('assessment');
+    const statusTone = saveStatus === 'failed' ? 'danger' : 'muted';
+    return (
+        <>
+            <ProgressBar progress={progress} label={t('flow.progress')} />
+            <View className="flex-row flex-wrap justify-between gap-x-3">
+                <Text variant="caption" tone="muted">
+                    {positionText}
+                </Text>
+                {saveStatus && (
+                    <View className="shrink flex-row items-center gap-1.5">
+                        <Icon name={SAVE_STATUS_ICONS[saveStatus]} size={15} tone={statusTone} />
+                        <Text variant="caption" tone={statusTone} className="shrink">
+                            {t(`flow.saveStatus.${saveStatus}`)}
+                        </Text>
+                    </View>
+                )}
+            </View>
+        </>
+    );
+}

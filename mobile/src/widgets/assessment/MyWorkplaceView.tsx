@@ -1,0 +1,87 @@
+import { RISK_STYLES } from '@entities/risk/risk-styles';
+import { RiskColourBadge, RiskLevelBadge } from '@entities/risk/RiskBadges';
+import { WorkplaceRow } from '@entities/risk/WorkplaceRow';
+import { NotAssessedState } from '@features/assessment/AssessmentEmptyStates';
+import { DueBanner } from '@features/assessment/DueBanner';
+import { RISK_COLOURS, type RiskColour } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { getWorkplaceItems } from '@shared/lib/assessment/workplace-items';
+import { Button, Chips, EmptyState, QueryList, Row, RowGroup, Screen } from '@shared/ui';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AssessmentLinks } from './AssessmentLinks';
+
+export function MyWorkplaceView() {
+    const { t } = useTranslation('assessment');
+    const navigation = useNavigation();
+    const { formatDate } = useFormatters();
+    const { query, assessment, dueReason } = useLatestAssessment();
+    const [filter, setFilter] = useState<RiskColour | null>(null);
+    const items = useMemo(() => (assessment ? getWorkplaceItems(assessment) : []), [assessment]);
+    const filterItems = (colour: RiskColour) => items.filter(item => item.colour === colour);
+
+    const colourOptions = RISK_COLOURS.map(colour => ({
+        value: colour,
+        label: t(`colour.${colour}`),
+        count: filterItems(colour).length,
+        dotColour: RISK_STYLES[colour].chartColour,
+    }));
+    const chips = assessment && (
+        <Chips<RiskColour | null>
+            label={t('workplace.filter')}
+            options={[{ value: null, label: t('workplace.all') }, ...colourOptions]}
+            value={filter}
+            onChange={setFilter}
+        />
+    );
+
+    const isOverview = assessment !== null && filter === null;
+    const header = isOverview && (
+        <>
+            <DueBanner dueReason={dueReason} />
+            <RowGroup>
+                <Row
+                    title={t('result.title')}
+                    subtitle={formatDate(assessment.submittedAt ?? assessment.startedAt)}
+                    trailing={assessment.overallLevel && <RiskLevelBadge level={assessment.overallLevel} />}
+                    onPress={() => navigation.navigate('RiskAssessment')}
+                />
+            </RowGroup>
+        </>
+    );
+
+    const empty =
+        assessment && filter ? (
+            <EmptyState
+                illustration={filter === 'green' ? 'workplace' : 'allClear'}
+                title={t(`workplace.empty.${filter}`)}
+            >
+                <Button variant="secondary" label={t('workplace.showAll')} onPress={() => setFilter(null)} />
+            </EmptyState>
+        ) : (
+            <NotAssessedState />
+        );
+
+    return (
+        <Screen body="fixed" title={t('workplace.title')} subheader={chips}>
+            <QueryList
+                key={filter}
+                query={query}
+                items={filter ? filterItems(filter) : items}
+                renderItem={item => <WorkplaceRow item={item} />}
+                getSectionKey={({ colour }) => colour}
+                renderSectionHeader={({ colour }) => (
+                    <View accessible role="heading" className="pt-1">
+                        <RiskColourBadge colour={colour} label={t(`workplace.group.${colour}`)} />
+                    </View>
+                )}
+                header={header}
+                footer={isOverview && <AssessmentLinks assessment={assessment} isDue={dueReason !== null} />}
+                empty={empty}
+            />
+        </Screen>
+    );
+}

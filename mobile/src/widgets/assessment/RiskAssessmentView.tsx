@@ -1,0 +1,66 @@
+import { ComparisonCard } from '@entities/assessment/ComparisonCard';
+import { ResultCard } from '@entities/assessment/ResultCard';
+import { ResultSkeleton } from '@entities/assessment/ResultSkeleton';
+import { SignOffCard } from '@entities/assessment/SignOffCard';
+import { NotAssessedState } from '@features/assessment/AssessmentEmptyStates';
+import { DueBanner } from '@features/assessment/DueBanner';
+import { useShareReport } from '@features/assessment/use-share-report';
+import { sortWorkplaceItems } from '@nookwell/contract';
+import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
+import { FadeIn, QueryList, Screen, Text } from '@shared/ui';
+import { Illustration } from '@shared/ui/illustrations';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AssessmentLinks } from './AssessmentLinks';
+import { OwnRiskCard } from './OwnRiskCard';
+
+export function RiskAssessmentView() {
+    const { t } = useTranslation('assessment');
+    const { query, assessment, dueReason } = useLatestAssessment();
+    const shareAction = useShareReport(assessment);
+
+    const header = assessment && (
+        <>
+            <DueBanner dueReason={dueReason} />
+            <FadeIn>
+                <ResultCard assessment={assessment} />
+            </FadeIn>
+            {assessment.signOff && <SignOffCard signOff={assessment.signOff} />}
+            <ComparisonCard assessment={assessment} />
+        </>
+    );
+    const footer = assessment && (
+        <>
+            <AssessmentLinks assessment={assessment} isDue={dueReason !== null} />
+            {assessment.score > 0 && (
+                <Text variant="footnote" tone="muted" className="px-4.5">
+                    {t('result.scoreHint')}
+                </Text>
+            )}
+        </>
+    );
+    const noRisks = (
+        <View className="gap-4 px-4 py-4">
+            <Illustration name="allClear" height={140} />
+            <Text tone="muted" className="text-center">
+                {t('result.noRisksMessage')}
+            </Text>
+        </View>
+    );
+
+    return (
+        <Screen body="fixed" title={t('result.title')} action={shareAction}>
+            <QueryList
+                key={assessment?.id}
+                layout="cards"
+                query={query}
+                items={sortWorkplaceItems(assessment?.riskItems ?? [])}
+                renderItem={riskItem => <OwnRiskCard riskItem={riskItem} />}
+                header={header}
+                footer={footer}
+                skeleton={<ResultSkeleton />}
+                empty={assessment ? noRisks : <NotAssessedState />}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,103 @@
+import { ActionProgress } from '@entities/action/ActionProgress';
+import { AnswerRow } from '@entities/assessment/AnswerRow';
+import { ResultSkeleton } from '@entities/assessment/ResultSkeleton';
+import { ResolutionNote } from '@entities/risk/ResolutionNote';
+import { RiskRating } from '@entities/risk/RiskRating';
+import { TrainingRow } from '@entities/training/TrainingRow';
+import { RequestActionButton } from '@features/risk/RequestActionButton';
+import { ResolveButton } from '@features/risk/ResolveButton';
+import type { RecordedAnswer } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
+import { useSectionName } from '@shared/hooks/assessment/use-section-name';
+import { useLinkedTraining } from '@shared/hooks/training/use-training';
+import type { LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes';
+import { Button, Card, EmptyState, QueryView, Row, RowGroup, Screen, Text } from '@shared/ui';
+import { getSectionIllustration, Illustration } from '@shared/ui/illustrations';
+import { useTranslation } from 'react-i18next';
+
+function RiskItemBody({ riskItem, answer }: { riskItem: LocalRiskItem; answer: RecordedAnswer | undefined }) {
+    const { t } = useTranslation('assessment');
+    const navigation = useNavigation();
+    const trainingItems = useLinkedTraining(riskItem.trainingIds);
+    const { section, title, advice, status, action } = riskItem;
+
+    return (
+        <>
+            <Illustration name={getSectionIllustration(section)} height={130} />
+            <RiskRating riskItem={riskItem} />
+            <Text variant="subheading">{title}</Text>
+            {advice !== '' && <Text tone="muted">{advice}</Text>}
+            {status === 'resolved' || riskItem.isUpdateQueued ? (
+                <Card>
+                    <ResolutionNote riskItem={riskItem} />
+                </Card>
+            ) : null}
+            {action && (
+                <Card>
+                    <ActionProgress action={action} isQueued={riskItem.isActionQueued} />
+                </Card>
+            )}
+            {trainingItems.length > 0 && (
+                <RowGroup title={t('risk.training')}>
+                    {trainingItems.map(item => (
+                        <TrainingRow
+                            key={item.id}
+                            item={item}
+                            onPress={() => navigation.navigate('TrainingItem', { trainingId: item.id })}
+                        />
+                    ))}
+                </RowGroup>
+            )}
+            {section === 'wellbeing' && (
+                <RowGroup>
+                    <Row
+                        icon="life-buoy"
+                        title={t('risk.support')}
+                        onPress={() => navigation.navigate('SupportForm')}
+                    />
+                </RowGroup>
+            )}
+            {answer && (
+                <RowGroup title={t('risk.yourAnswer')}>
+                    <AnswerRow questionText={answer.questionText} answerText={answer.optionLabel} />
+                </RowGroup>
+            )}
+        </>
+    );
+}
+
+export function RiskItemView({ riskItemId }: { riskItemId: string }) {
+    const { t } = useTranslation('assessment');
+    const navigation = useNavigation();
+    const getSectionName = useSectionName();
+    const { query, assessment } = useLatestAssessment();
+    const riskItem = assessment?.riskItems.find(({ id }) => id === riskItemId);
+    const answer = assessment?.answers.find(({ questionId }) => questionId === riskItem?.questionId);
+
+    const footer = riskItem && (
+        <>
+            <ResolveButton riskItem={riskItem} />
+            <RequestActionButton riskItem={riskItem} />
+        </>
+    );
+    const content = riskItem ? (
+        <RiskItemBody riskItem={riskItem} answer={answer} />
+    ) : (
+        <EmptyState illustration="history" title={t('risk.missingTitle')} message={t('risk.missingMessage')}>
+            <Button label={t('history.title')} onPress={() => navigation.navigate('AssessmentHistory')} />
+        </EmptyState>
+    );
+
+    return (
+        <Screen
+            title={riskItem ? getSectionName(riskItem.section) : t('risk.title')}
+            footer={footer}
+            onRefresh={query.refetch}
+        >
+            <QueryView query={query} skeleton={<ResultSkeleton />}>
+                {() => content}
+            </QueryView>
+        </Screen>
+    );
+}

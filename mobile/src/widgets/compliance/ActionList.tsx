@@ -1,0 +1,59 @@
+import { ActionCard } from '@entities/action/ActionCard';
+import { ActionSheet } from '@features/compliance/ActionSheet';
+import { actionFilterSchema, type ActionFilter, type ActionSummary } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useActions } from '@shared/hooks/compliance/use-compliance';
+import { Chips, EmptyState, QueryList, Screen } from '@shared/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+interface ActionListProps {
+    filter: ActionFilter;
+    onFilterChange: (filter: ActionFilter) => void;
+}
+
+export function ActionList({ filter, onFilterChange }: ActionListProps) {
+    const { t } = useTranslation('compliance');
+    const navigation = useNavigation();
+    const query = useActions(filter);
+    const [editedAction, setEditedAction] = useState<ActionSummary | null>(null);
+
+    function openAssessment({ assessmentId }: ActionSummary) {
+        setEditedAction(null);
+        navigation.navigate('AssessmentDetail', { assessmentId });
+    }
+
+    const chips = (
+        <Chips
+            label={t('actions.filterLabel')}
+            options={actionFilterSchema.options.map(value => ({ value, label: t(`actions.filter.${value}`) }))}
+            value={filter}
+            onChange={onFilterChange}
+        />
+    );
+
+    return (
+        <Screen body="fixed" title={t('actions.title')} subheader={chips}>
+            <QueryList
+                key={filter}
+                layout="cards"
+                query={query}
+                renderItem={action => <ActionCard action={action} onPress={() => setEditedAction(action)} />}
+                empty={
+                    <EmptyState
+                        illustration={filter === 'overdue' ? 'allClear' : 'actions'}
+                        title={t(`actions.empty.${filter}.title`)}
+                        message={t(`actions.empty.${filter}.message`)}
+                    />
+                }
+            />
+            {editedAction && (
+                <ActionSheet
+                    action={editedAction}
+                    onClose={() => setEditedAction(null)}
+                    onOpenAssessment={() => openAssessment(editedAction)}
+                />
+            )}
+        </Screen>
+    );
+}

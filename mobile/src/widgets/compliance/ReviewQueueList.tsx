@@ -1,0 +1,39 @@
+import { AssessmentRow } from '@entities/assessment/AssessmentRow';
+import { useNavigation } from '@react-navigation/native';
+import { useReviewQueue } from '@shared/hooks/compliance/use-compliance';
+import { EmptyState, QueryList, Screen, Text } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+export function ReviewQueueList() {
+    const { t } = useTranslation('compliance');
+    const navigation = useNavigation();
+    const query = useReviewQueue();
+    return (
+        <Screen body="fixed" title={t('reviews.title')}>
+            <QueryList
+                query={query}
+                renderItem={assessment => (
+                    <AssessmentRow
+                        showsPerson
+                        assessment={assessment}
+                        onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: assessment.id })}
+                    />
+                )}
+                header={
+                    Boolean(query.data?.length) && (
+                        <Text variant="caption" tone="muted" className="px-1">
+                            {t('reviews.description')}
+                        </Text>
+                    )
+                }
+                empty={
+                    <EmptyState
+                        illustration="review"
+                        title={t('reviews.emptyTitle')}
+                        message={t('reviews.emptyMessage')}
+                    />
+                }
+            />
+        </Screen>
+    );
+}

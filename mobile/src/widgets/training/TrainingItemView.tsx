@@ -1,0 +1,68 @@
+import { TRAINING_ICONS, useTrainingDescription } from '@entities/training/use-training-description';
+import { CompletionControl } from '@features/training/CompletionControl';
+import { TrainingVideo } from '@features/training/TrainingVideo';
+import type { TrainingItem } from '@nookwell/contract';
+import { ApiError } from '@shared/api/http-client';
+import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import { useTrainingItem, useTrainingLibrary } from '@shared/hooks/training/use-training';
+import { announceMessage } from '@shared/lib/accessibility';
+import { triggerSuccessHaptic } from '@shared/lib/haptics';
+import { createQueueStamp } from '@shared/lib/offline-queue/offline-queue';
+import { Badge, EmptyState, QueryView, Screen, Text } from '@shared/ui';
+import { MarkdownView } from '@shared/ui/markdown-view';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+function TrainingHeading({ item }: { item: Omit<TrainingItem, 'markdown'> }) {
+    const description = useTrainingDescription(item);
+    return (
+        <View className="gap-3 py-1">
+            <Badge icon={TRAINING_ICONS[item.type]} label={description} />
+            <Text variant="heading">{item.title}</Text>
+        </View>
+    );
+}
+
+export function TrainingItemView({ trainingId }: { trainingId: string }) {
+    const { t } = useTranslation('training');
+    const enqueueChange = useEnqueueChange();
+    const query = useTrainingItem(trainingId);
+    const summary = useTrainingLibrary().data?.find(({ id }) => id === trainingId);
+    // The library row holds everything but a guide's text, so the screen opens without waiting.
+    const item = query.data ?? summary;
+
+    function setCompletion(isCompleted: boolean) {
+        const body = { isCompleted, createdAt: createQueueStamp().createdAt };
+        void enqueueChange('trainingCompletion', { params: { id: trainingId }, body });
+        if (!isCompleted) return;
+        triggerSuccessHaptic();
+        announceMessage(t('completed'));
+    }
+
+    if (query.error instanceof ApiError && query.error.code === 'not_found') {
+        return (
+            <Screen title={t('title')}>
+                <EmptyState illustration="training" title={t('missing.title')} message={t('missing.message')} />
+            </Screen>
+        );
+    }
+
+    const hasContent = Boolean(item?.videoUrl ?? query.data);
+    const footer = summary && hasContent && (
+        <CompletionControl completedAt={summary.completedAt} onChange={setCompletion} />
+    );
+    return (
+        <Screen title={t('title')} footer={footer} onRefresh={query.refetch} contentClassName="px-5">
+            {item && <TrainingHeading item={item} />}
+            {item?.videoUrl ? (
+                <TrainingVideo
+                    videoUrl={item.videoUrl}
+                    title={item.title}
+                    onPlayToEnd={() => summary?.completedAt === null && setCompletion(true)}
+                />
+            ) : (
+                <QueryView query={query}>{({ markdown }) => <MarkdownView markdown={markdown ?? ''} />}</QueryView>
+            )}
+        </Screen>
+    );
+}

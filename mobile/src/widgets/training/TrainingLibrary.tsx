@@ -1,0 +1,71 @@
+import { TrainingRow } from '@entities/training/TrainingRow';
+import { sortWorkplaceItems, type RiskItem, type TrainingSummary } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
+import { useIsAdministrator } from '@shared/hooks/session';
+import { useTrainingLibrary } from '@shared/hooks/training/use-training';
+import { Button, Card, EmptyState, ProgressBar, QueryList, Screen, SectionHeading, Text } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+/** The training of the open risk items, that of the most serious first. */
+function findRecommendedItems(library: readonly TrainingSummary[], riskItems: readonly RiskItem[]): TrainingSummary[] {
+    const openRiskItems = sortWorkplaceItems(riskItems.filter(({ status }) => status === 'open'));
+    const trainingIds = new Set(openRiskItems.flatMap(riskItem => riskItem.trainingIds));
+    return [...trainingIds].flatMap(trainingId => library.find(({ id }) => id === trainingId) ?? []);
+}
+
+function CompletionCard({ library }: { library: readonly TrainingSummary[] }) {
+    const { t } = useTranslation('training');
+    const completedCount = library.filter(({ completedAt }) => completedAt !== null).length;
+    const text = t('progress', { completedCount, total: library.length });
+    return (
+        <Card className="gap-3">
+            <Text variant="title">{text}</Text>
+            <ProgressBar progress={completedCount / library.length} label={text} />
+        </Card>
+    );
+}
+
+export function TrainingLibrary() {
+    const { t } = useTranslation('training');
+    const navigation = useNavigation();
+    const isAdministrator = useIsAdministrator();
+    const query = useTrainingLibrary();
+    const { assessment } = useLatestAssessment();
+
+    const library = query.data ?? [];
+    const recommendedItems = findRecommendedItems(library, assessment?.riskItems ?? []);
+    const getGroup = (item: TrainingSummary) => (recommendedItems.includes(item) ? 'recommended' : 'library');
+    const renderGroupHeading = (item: TrainingSummary) => <SectionHeading title={t(`group.${getGroup(item)}`)} />;
+
+    const empty = (
+        <EmptyState
+            illustration="training"
+            title={t('empty.title')}
+            message={isAdministrator ? t('empty.administratorMessage') : t('empty.message')}
+        >
+            {isAdministrator && (
+                <Button icon="plus" label={t('empty.action')} onPress={() => navigation.navigate('TrainingEditor')} />
+            )}
+        </EmptyState>
+    );
+
+    return (
+        <Screen body="fixed" title={t('title')}>
+            <QueryList
+                query={query}
+                items={[...new Set([...recommendedItems, ...library])]}
+                renderItem={item => (
+                    <TrainingRow
+                        item={item}
+                        onPress={() => navigation.navigate('TrainingItem', { trainingId: item.id })}
+                    />
+                )}
+                getSectionKey={getGroup}
+                renderSectionHeader={recommendedItems.length > 0 ? renderGroupHeading : undefined}
+                header={library.length > 0 && <CompletionCard library={library} />}
+                empty={empty}
+            />
+        </Screen>
+    );
+}
