@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { COUNT_LIMITS, TEXT_LIMITS } from '../limits.ts';
-import { idSchema, riskColourSchema } from './common.ts';
+import { idSchema, riskColourSchema, timestampSchema } from './common.ts';
 import { allowBlank, createLineSchema, createParagraphSchema } from './text.ts';
 
 /** An organisation may also name sections of its own. */
@@ -35,6 +35,7 @@ export const questionSchema = z.object({
     required: z.boolean(),
     retired: z.boolean(),
     options: z.array(optionSchema),
+    createdAt: timestampSchema,
 });
 export type Question = z.infer<typeof questionSchema>;
 

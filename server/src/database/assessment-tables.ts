@@ -18,6 +18,7 @@ interface QuestionsTable {
     required: boolean;
     retired: Generated<boolean>;
     options: JSONColumnType<Option[]>;
+    createdAt: Generated<string>;
 }
 
 interface TrainingItemsTable {

@@ -10,7 +10,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
             "order" integer not null,
             required boolean not null,
             retired boolean not null default false,
-            options jsonb not null check (jsonb_array_length(options) >= 2)
+            options jsonb not null check (jsonb_array_length(options) >= 2),
+            created_at timestamptz(3) not null default now()
         );
         create index questions_org_id on questions (org_id, "order");
 

@@ -1,0 +1,24 @@
+import type { Language, RiskColour } from '@nookwell/contract';
+
+export type Badge = { text: string; colour: RiskColour };
+export type Field = { label: string; value: string };
+export type Tile = Field & { colour?: RiskColour };
+
+export type CardBlock = { type: 'card'; title: string; caption: string; badge?: Badge; fields: Field[] };
+export type RowBlock = { type: 'row'; text: string; value: string; badge?: Badge };
+
+export type Block =
+    | { type: 'heading' | 'subheading' | 'paragraph'; text: string }
+    | { type: 'tiles'; tiles: Tile[] }
+    | { type: 'fields'; fields: Field[] }
+    | CardBlock
+    | RowBlock;
+
+/** Translated plain text, which is all that the worker thread receives. */
+export type ReportContent = {
+    language: Language;
+    title: string;
+    subtitle: string;
+    blocks: Block[];
+    footer: string;
+};

@@ -1,0 +1,45 @@
+import type { AssessmentDetail } from '@nookwell/contract';
+import type { ServerDependencies } from '../../dependencies.ts';
+import type { MemberCaller } from '../../http/caller.ts';
+import { ApiError } from '../../http/errors.ts';
+import { recordAccess } from '../access-history/record-access.ts';
+import { getAssessmentDetail, getSubmittedAssessment } from '../assessments/queries.ts';
+import { listAdministratorIds, lockUser } from '../assessments/users.ts';
+import { recordAuditEvent } from '../audit/record-audit-event.ts';
+
+export function signOffAssessment(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    assessmentId: string,
+    comment: string | null
+): Promise<AssessmentDetail> {
+    return database.transaction().execute(async transaction => {
+        const { userId } = await getSubmittedAssessment(transaction, caller, assessmentId);
+        await lockUser(transaction, caller.orgId, userId);
+        // A submission or another sign-off may have committed before the lock was granted.
+        const { status, signOff } = await getSubmittedAssessment(transaction, caller, assessmentId);
+        if (signOff) throw new ApiError('already_signed_off', `assessment ${assessmentId} is already signed off`);
+        if (status === 'superseded') {
+            throw new ApiError('assessment_superseded', `assessment ${assessmentId} has been superseded`);
+        }
+        if (userId === caller.userId && (await listAdministratorIds(transaction, caller.orgId)).length > 1) {
+            throw new ApiError('own_record', 'only a sole administrator may sign off their own assessment');
+        }
+
+        const createdAt = clock.now().toISOString();
+        await transaction
+            .updateTable('assessments')
+            .set({ signedOffAt: createdAt, signedOffBy: caller.userId, signOffComment: comment })
+            .where('id', '=', assessmentId)
+            .execute();
+        await recordAuditEvent(transaction, { caller, type: 'assessment_signed_off', subjectId: userId, createdAt });
+        await recordAccess(transaction, {
+            caller,
+            subjectIds: [userId],
+            recordType: 'assessment',
+            accessType: 'opened',
+            createdAt,
+        });
+        return getAssessmentDetail(transaction, await getSubmittedAssessment(transaction, caller, assessmentId));
+    });
+}

@@ -1,0 +1,15 @@
+import type { GuideName } from './template-guides.ts';
+
+type GreenOption = { label: string; riskColour: 'green'; riskTitle: string };
+
+type RiskOption = {
+    label: string;
+    riskColour: 'amber' | 'red';
+    severity: 1 | 2 | 3 | 4 | 5;
+    riskTitle: string;
+    advice: string;
+    guideNames: GuideName[];
+};
+
+/** The index of the green option varies between questions, so that the order does not reveal the colour. */
+export type TemplateQuestion = { text: string; isOptional?: true; options: (GreenOption | RiskOption)[] };

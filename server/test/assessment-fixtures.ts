@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { apiRoutes, type Question, type RiskColour } from '@nookwell/contract';
+
+/** A required question with a green, an amber (severity 2) and a red (severity 4) option, titled "<topic> red". */
+export function createQuestionInput(topic: string, { trainingIds = [], ...fields } = {}) {
+    return {
+        section: 'desk',
+        text: `${topic}?`,
+        required: true,
+        options: [
+            { label: 'Fine', riskColour: 'green', severity: 1 },
+            { label: 'Poor', riskColour: 'amber', severity: 2, riskTitle: `${topic} amber`, advice: `Adjust ${topic}` },
+            { label: 'Unsafe', riskColour: 'red', severity: 4, riskTitle: `${topic} red`, trainingIds },
+        ],
+        ...fields,
+    };
+}
+
+export function addQuestion(administrator, topic: string, fields?: object): Promise<Question> {
+    return administrator.call(apiRoutes.createQuestion, { body: createQuestionInput(topic, fields) });
+}
+
+export function addGuide(administrator, title = 'Guide') {
+    return administrator.call(apiRoutes.createTrainingItem, { body: { type: 'guide', title, markdown: 'Text' } });
+}
+
+export function createAnswer(question: Question, colour: RiskColour) {
+    return { questionId: question.id, optionId: question.options.find(option => option.riskColour === colour).id };
+}
+
+export function submitAnswers(client, answers: ReturnType<typeof createAnswer>[], localId: string = randomUUID()) {
+    return client.call(apiRoutes.submitAssessment, { body: { localId, answers } });
+}
+
+/** An organisation with an owner, an employee and the required question "Desk?". */
+export async function createOrganisationWithQuestion(server) {
+    const organisation = await server.createOrganisation();
+    const question = await addQuestion(organisation.owner, 'Desk');
+    return { ...organisation, question, employee: await organisation.addEmployee() };
+}
+
+/** `createOrganisationWithQuestion` after the employee has submitted the red answer. */
+export async function createOrganisationWithRisk(server) {
+    const fixture = await createOrganisationWithQuestion(server);
+    const assessment = await submitAnswers(fixture.employee, [createAnswer(fixture.question, 'red')]);
+    return { ...fixture, assessment, riskItem: assessment.riskItems[0] };
+}
+
+/** Follows `nextCursor` with pages of one item. */
+export async function listAllPages(client, route, query = {}) {
+    const items = [];
+    let cursor;
+    do {
+        const page = await client.call(route, { query: { ...query, limit: 1, cursor } });
+        items.push(...page.items);
+        cursor = page.nextCursor;
+    } while (cursor);
+    return items;
+}
+
+/** Oldest first. */
+export async function listAuditEvents(administrator) {
+    return (await administrator.call(apiRoutes.listAuditEvents)).items.toReversed();
+}
