@@ -13,11 +13,7 @@ test('sign in and code entry', async ({ openApp, createEmail }) => {
     await page.getByRole('alert').waitFor();
     await captureScreen(page, 'auth/sign-in-invalid');
 
-    const releaseRoute = await holdRoute(page, apiRoutes.requestCode);
     await requestSignInCode(page, createEmail('employee1'));
-    await captureScreen(page, 'auth/sign-in-pending');
-    releaseRoute();
-
     const codeField = page.getByRole('textbox', { name: '6-digit code' });
     await codeField.fill('012');
     await captureScreen(page, 'auth/code-entry');
@@ -26,6 +22,13 @@ test('sign in and code entry', async ({ openApp, createEmail }) => {
     await codeField.fill('012345');
     await page.getByRole('alert').waitFor();
     await captureScreen(page, 'auth/code-entry-wrong');
+});
+
+test('sign in while the request is pending', async ({ openApp, createEmail }) => {
+    const page = await openApp();
+    await holdRoute(page, apiRoutes.requestCode);
+    await requestSignInCode(page, createEmail('employee1'));
+    await captureScreen(page, 'auth/sign-in-pending');
 });
 
 test('sign in offline after a removal', async ({ openApp, owner, employee }) => {

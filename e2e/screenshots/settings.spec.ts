@@ -53,10 +53,7 @@ test('who sees what and the access history', async ({ openApp, owner, employee, 
     await page.getByText('Administrator 1').waitFor();
     await captureScreen(page, 'privacy/who-sees-what', { height: 1900 });
 
-    const releaseRoute = await holdRoute(page, apiRoutes.listAccessEvents);
     await pressButtons(page, 'Access history');
-    await captureScreen(page, 'privacy/access-history-loading');
-    releaseRoute();
     await page.getByText('Nothing opened yet').waitFor();
     await captureScreen(page, 'privacy/access-history-empty');
 
@@ -80,4 +77,11 @@ test('the access history without data', async ({ openApp, employee }) => {
     await page.context().setOffline(true);
     await page.getByText("You're offline").waitFor();
     await captureScreen(page, 'privacy/access-history-offline');
+});
+
+test('the access history while loading', async ({ openApp, employee }) => {
+    const page = await openApp(employee);
+    await holdRoute(page, apiRoutes.listAccessEvents);
+    await pressButtons(page, 'Settings', 'Access history');
+    await captureScreen(page, 'privacy/access-history-loading');
 });

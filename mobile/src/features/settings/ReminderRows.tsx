@@ -1,35 +1,18 @@
 import { getPromptTimes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { useIsAdministrator, useMe } from '@shared/hooks/session';
-import { useUpdateProfile } from '@shared/hooks/settings/use-account-mutations';
+import { useIsAdministrator, useIsReminderMuted, useMe } from '@shared/hooks/session';
+import { enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { getTimeZoneCity } from '@shared/lib/time-zones';
-import { Row, RowGroup, showToast, SwitchRow } from '@shared/ui';
+import { Row, RowGroup, SwitchRow } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-
-function MuteRow() {
-    const { t } = useTranslation('settings');
-    const getErrorMessage = useErrorMessage();
-    const { user } = useMe();
-    const { mutate, isPending, variables } = useUpdateProfile();
-    return (
-        <SwitchRow
-            icon="bell-off"
-            title={t('reminder.mute')}
-            value={isPending ? variables.muteReminder === true : user.muteReminder}
-            onValueChange={muteReminder =>
-                mutate({ muteReminder }, { onError: error => showToast(getErrorMessage(error), 'danger') })
-            }
-        />
-    );
-}
 
 export function ReminderRows() {
     const { t } = useTranslation('settings');
     const navigation = useNavigation();
     const { formatClockTime, formatTime, formatWeekdays } = useFormatters();
     const schedule = useMe().organisation.checkInSchedule;
+    const isMuted = useIsReminderMuted();
     const openEditor = useIsAdministrator() ? () => navigation.navigate('ScheduleEditor') : undefined;
     const [nextPrompt] = getPromptTimes(schedule, new Date(), null, 1);
 
@@ -55,7 +38,12 @@ export function ReminderRows() {
                 subtitle={subtitleLines.join('\n')}
                 onPress={openEditor}
             />
-            <MuteRow />
+            <SwitchRow
+                icon="bell-off"
+                title={t('reminder.mute')}
+                value={isMuted}
+                onValueChange={muteReminder => enqueueItem('reminderMute', { body: { muteReminder } })}
+            />
         </RowGroup>
     );
 }

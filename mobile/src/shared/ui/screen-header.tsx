@@ -40,9 +40,9 @@ export function ScreenHeader({ title, leading, onLeadingPress, action }: ScreenH
     const leadingType = leading ?? (isPushed ? 'back' : 'none');
 
     return (
-        <View>
+        <View className="pt-1.5">
             {(title !== undefined || leadingType !== 'none' || action) && (
-                <View className="flex-row items-center gap-2 px-4 pb-3 pt-1.5">
+                <View className="flex-row items-center gap-2 px-4 pb-3">
                     <View className="size-11">
                         {leadingType !== 'none' && (
                             <IconButton

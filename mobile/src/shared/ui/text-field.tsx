@@ -59,6 +59,8 @@ export function TextField({
     const hasCounter = multiline
         ? Number.isFinite(maxCharacters)
         : characterCount > maxCharacters * COUNTER_THRESHOLD_RATIO;
+    // An empty field shows its label at full size, in place of a placeholder.
+    const isLabelResting = value === '' && !isFocused && !props.placeholder;
 
     return (
         <View className="gap-1.5">
@@ -67,12 +69,13 @@ export function TextField({
                 tabIndex={-1}
                 onPress={focusInput}
                 className={mergeClassNames(
-                    'min-h-16 rounded-input border-[1.5px] border-card bg-card px-4 pb-2 pt-2.5',
+                    'rounded-input border-[1.5px] border-card bg-card px-4 py-2',
+                    multiline ? 'min-h-32 pt-3' : 'min-h-16 justify-center',
                     isFocused && 'border-accent',
                     message && 'border-danger'
                 )}
             >
-                <Text aria-hidden variant="footnote" tone="muted">
+                <Text aria-hidden variant={isLabelResting ? 'body' : 'footnote'} tone="muted">
                     {label}
                 </Text>
                 <TextInput
@@ -85,7 +88,8 @@ export function TextField({
                     textAlignVertical={multiline ? 'top' : 'center'}
                     className={mergeClassNames(
                         'min-h-6 p-0 font-medium text-[1rem] text-foreground outline-none',
-                        multiline && 'max-h-64 min-h-16 pt-0.5 text-body',
+                        multiline && 'max-h-64 min-h-12 grow pt-0.5 text-body',
+                        isLabelResting && !multiline && 'absolute inset-0',
                         className
                     )}
                     onFocus={event => {

@@ -39,7 +39,12 @@ export function CreateOrganisation() {
 
     return (
         <Screen
-            footer={<Button label={t('create.submit')} isLoading={createOrganisation.isPending} onPress={submitForm} />}
+            footer={
+                <>
+                    <ErrorNotice error={createOrganisation.error} />
+                    <Button label={t('create.submit')} isLoading={createOrganisation.isPending} onPress={submitForm} />
+                </>
+            }
         >
             <Introduction illustration="organisation" title={t('create.title')} message={t('create.message')} />
             <FormTextField
@@ -70,7 +75,7 @@ export function CreateOrganisation() {
                 />
             </RowGroup>
             <FieldError message={timezone.fieldState.error?.message} />
-            <ErrorNotice error={createOrganisation.error} />
+
             <TimeZoneSheet
                 isOpen={isTimeZoneSheetOpen}
                 value={timezone.field.value}

@@ -29,7 +29,14 @@ export function InviteEntry({ inviteCode = '' }: { inviteCode?: string }) {
     });
 
     return (
-        <Screen footer={<Button label={t('signIn.submit')} isLoading={requestCode.isPending} onPress={submitForm} />}>
+        <Screen
+            footer={
+                <>
+                    <ErrorNotice error={requestCode.error} />
+                    <Button label={t('signIn.submit')} isLoading={requestCode.isPending} onPress={submitForm} />
+                </>
+            }
+        >
             <Introduction illustration="people" title={t('invite.title')} message={t('invite.message')} />
             <FormTextField
                 control={form.control}
@@ -57,7 +64,6 @@ export function InviteEntry({ inviteCode = '' }: { inviteCode?: string }) {
                 onSubmitEditing={() => submitForm()}
                 {...NAME_INPUT_PROPS}
             />
-            <ErrorNotice error={requestCode.error} />
         </Screen>
     );
 }

@@ -25,7 +25,24 @@ export function Join({ inviteCode = '' }: { inviteCode?: string }) {
     });
 
     return (
-        <Screen footer={<Button label={t('join.submit')} isLoading={acceptInvite.isPending} onPress={submitForm} />}>
+        <Screen
+            footer={
+                <>
+                    {error instanceof ApiError && error.code === 'invite_invalid' ? (
+                        <Banner
+                            isAlert
+                            tone="danger"
+                            icon="alert-circle"
+                            title={getErrorMessage(error)}
+                            message={t('invite.invalidHelp')}
+                        />
+                    ) : (
+                        <ErrorNotice error={error} />
+                    )}
+                    <Button label={t('join.submit')} isLoading={acceptInvite.isPending} onPress={submitForm} />
+                </>
+            }
+        >
             <Introduction
                 illustration="people"
                 title={receivedInvite ? t('join.title', { name: receivedInvite.organisationName }) : t('invite.title')}
@@ -51,17 +68,6 @@ export function Join({ inviteCode = '' }: { inviteCode?: string }) {
                 onSubmitEditing={() => submitForm()}
                 {...NAME_INPUT_PROPS}
             />
-            {error instanceof ApiError && error.code === 'invite_invalid' ? (
-                <Banner
-                    isAlert
-                    tone="danger"
-                    icon="alert-circle"
-                    title={getErrorMessage(error)}
-                    message={t('invite.invalidHelp')}
-                />
-            ) : (
-                <ErrorNotice error={error} />
-            )}
         </Screen>
     );
 }
