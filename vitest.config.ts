@@ -11,6 +11,8 @@ export default defineConfig({
                     name: 'server',
                     include: ['server/**/*.test.ts', 'dev/server/**/*.test.ts'],
                     globalSetup: 'server/test/global-setup.ts',
+                    // The files share no state but their imports, which take longer to load than most files to run.
+                    isolate: false,
                     testTimeout: 60_000,
                     hookTimeout: 120_000,
                 },

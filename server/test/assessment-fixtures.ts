@@ -20,6 +20,18 @@ export function addQuestion(administrator, topic: string, fields?: object): Prom
     return administrator.call(apiRoutes.createQuestion, { body: createQuestionInput(topic, fields) });
 }
 
+/** Inserts the first questions of an organisation with one statement, for tests of the count limit. */
+export async function insertQuestions(server, orgId: string, questionCount: number) {
+    const { options, ...fields } = createQuestionInput('Desk');
+    const rows = Array.from({ length: questionCount }, (_, order) => ({
+        ...fields,
+        orgId,
+        order,
+        options: JSON.stringify(options),
+    }));
+    await server.database.insertInto('questions').values(rows).execute();
+}
+
 export function addGuide(administrator, title = 'Guide') {
     return administrator.call(apiRoutes.createTrainingItem, { body: { type: 'guide', title, markdown: 'Text' } });
 }

@@ -17,7 +17,7 @@ const describeRoute: SwaggerTransform = document => {
         Object.entries<RouteDefinition>(apiRoutes).find(
             ([, { method, path }]) => method === document.route.method && path === document.url
         ) ?? [];
-    if (!route) return { url: document.url, schema: { hide: true } };
+    if (!route) return jsonSchemaTransform(document);
 
     const schema = {
         ...document.schema,
@@ -40,5 +40,5 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
         },
         transform: describeRoute,
     });
-    app.get('/openapi.json', { config: { requiredRole: 'anonymous' } }, () => app.swagger());
+    app.get('/openapi.json', { config: { requiredRole: 'anonymous' }, schema: { hide: true } }, () => app.swagger());
 }

@@ -1,6 +1,6 @@
 import { apiRoutes } from '@nookwell/contract';
 import { afterEach, describe, expect, it } from 'vitest';
-import { dumpTables } from '../../../test/dump-tables.ts';
+import { findTablesContaining } from '../../../test/find-tables.ts';
 import { createTestClient } from '../../../test/test-client.ts';
 import { createTestEmail, startTestServer } from '../../../test/test-server.ts';
 
@@ -144,8 +144,6 @@ it('stores neither the code nor the token', async () => {
     const { token } = (await verifyCode({ email, code: await requestCode(email) })).body;
     const code = await requestCode(email);
 
-    const storedText = Object.values(await dumpTables(server.database)).join();
-
-    expect(storedText).not.toContain(token);
-    expect(storedText).not.toContain(`"${code}"`);
+    expect(await findTablesContaining(server.database, token)).toEqual([]);
+    expect(await findTablesContaining(server.database, `"${code}"`)).toEqual([]);
 });

@@ -18,7 +18,9 @@ const ADMINISTRATOR_WORD = /^(admins?|administrators?|administratorin|administra
 const OWNER_WORD = /^(owner|inhaber(in)?|propietari[oa])$/;
 
 export function normaliseCell(cell: string): string {
-    return normalisePastedText(cell).toLowerCase();
+    return normalisePastedText(cell)
+        .toLowerCase()
+        .replace(/[.:*]$/, '');
 }
 
 export function isRoleWord(cell: string): boolean {

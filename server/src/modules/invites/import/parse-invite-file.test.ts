@@ -25,7 +25,7 @@ describe('a spreadsheet', () => {
         [
             'Windows-1252 with a title row',
             Buffer.from(
-                'Équipe à domicile,,\r\n,,\r\nTeam,Work e-mail,Role\r\nAdmin,one@example.com,employee\r\nIT,two@example.com,ADMIN\r\nIT,three@example.com,staff\r\n',
+                'Équipe à domicile,,\r\n,,\r\nTeam,Work e-mail,Role\r\nAdmin,one@example.com,employee\r\nIT,two@example.com,ADMIN.\r\nIT,three@example.com,staff\r\n',
                 'latin1'
             ),
         ],
@@ -100,6 +100,7 @@ describe('a refused file', () => {
         ['no bytes', '', 'import_has_no_addresses'],
         ['no address', 'name,team\nA,Sales', 'import_has_no_addresses'],
         ['a workbook', 'PK\u0003\u0004\u0014\u0000', 'import_unreadable'],
+        ['an overlong line', ','.repeat(1_000_001), 'import_too_large'],
         ['10,001 rows', createRows(10_001).join('\n'), 'import_too_large'],
         ['10,001 addresses on one line', createRows(10_001).join(';'), 'import_too_large'],
     ])('has the code for %s', (_description, text, code) => {

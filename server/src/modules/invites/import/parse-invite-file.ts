@@ -8,6 +8,8 @@ import { findTableLayout, readTable } from './read-table.ts';
 const MAX_ROW_COUNT = COUNT_LIMITS.rowsPerInviteImport;
 // Empty rows and cells of several lines do not count as rows, but still cost memory.
 const MAX_LINE_COUNT = 10 * MAX_ROW_COUNT;
+// A pasted list can hold every address, with its name, on one line.
+const MAX_LINE_LENGTH = 100 * MAX_ROW_COUNT;
 
 function readEntries(lines: string[]): Generator<RawEntry> {
     const layout = findTableLayout(lines);
@@ -24,6 +26,9 @@ export function parseInviteFile(bytes: Uint8Array): ImportEntry[] {
     const lines = text.split(/\r\n|\r|\n/, MAX_LINE_COUNT + 1);
     if (lines.length > MAX_LINE_COUNT) {
         throw new ApiError('import_too_large', `the file has more than ${MAX_LINE_COUNT} lines`);
+    }
+    if (lines.some(line => line.length > MAX_LINE_LENGTH)) {
+        throw new ApiError('import_too_large', `a line has more than ${MAX_LINE_LENGTH} characters`);
     }
 
     const rawEntries: RawEntry[] = [];

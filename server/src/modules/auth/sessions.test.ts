@@ -1,0 +1,104 @@
+import { apiRoutes } from '@nookwell/contract';
+import { describe, expect, it } from 'vitest';
+import { createTestClient } from '../../../test/test-client.ts';
+import { startTestServer } from '../../../test/test-server.ts';
+
+const server = await startTestServer();
+
+const SESSION_EXPIRED = { status: 401, body: { code: 'session_expired' } };
+
+function listSessions(userId: string) {
+    return server.database
+        .selectFrom('sessions')
+        .select(['pushToken', 'lastUsedAt'])
+        .where('userId', '=', userId)
+        .execute();
+}
+
+async function listPushTokens(userId: string) {
+    return (await listSessions(userId)).flatMap(session => session.pushToken ?? []).sort();
+}
+
+describe('a session', () => {
+    it('is refused for an unknown token', async () => {
+        expect(await createTestClient(server.url, 'unknown').request(apiRoutes.getMe)).toMatchObject(SESSION_EXPIRED);
+    });
+
+    it('expires after 90 days without use', async () => {
+        const { owner } = await server.createOrganisation();
+
+        server.clock.advance({ days: 90, seconds: 1 });
+
+        expect(await owner.request(apiRoutes.getMe)).toMatchObject(SESSION_EXPIRED);
+    });
+
+    it('is extended by use', async () => {
+        const { owner } = await server.createOrganisation();
+        server.clock.advance({ days: 89 });
+        await owner.call(apiRoutes.getMe);
+
+        server.clock.advance({ days: 89 });
+
+        expect((await owner.request(apiRoutes.getMe)).status).toBe(200);
+    });
+
+    it('is not written by a request within an hour of the last write', async () => {
+        const { owner } = await server.createOrganisation();
+        const sessionsBefore = await listSessions(owner.user.id);
+        server.clock.advance({ minutes: 59 });
+
+        await owner.call(apiRoutes.getMe);
+
+        expect(await listSessions(owner.user.id)).toEqual(sessionsBefore);
+    });
+
+    it('is revoked by sign-out on that device only', async () => {
+        const { owner } = await server.createOrganisation();
+        const secondDevice = await server.signInAs(owner.user);
+
+        await owner.call(apiRoutes.signOut);
+
+        expect(await owner.request(apiRoutes.getMe)).toMatchObject(SESSION_EXPIRED);
+        expect((await secondDevice.request(apiRoutes.getMe)).status).toBe(200);
+    });
+
+    it('cannot reach a member route before it has an organisation', async () => {
+        const person = await server.signInAsVerified();
+
+        expect(await person.request(apiRoutes.listAdministrators)).toMatchObject({
+            status: 403,
+            body: { code: 'forbidden' },
+        });
+    });
+});
+
+describe('PUT /me/push-token', () => {
+    it('stores one token per device', async () => {
+        const { owner } = await server.createOrganisation();
+        const secondDevice = await server.signInAs(owner.user);
+
+        await owner.call(apiRoutes.setPushToken, { body: { token: 'phone' } });
+        await secondDevice.call(apiRoutes.setPushToken, { body: { token: 'tablet' } });
+
+        expect(await listPushTokens(owner.user.id)).toEqual(['phone', 'tablet']);
+    });
+
+    it('clears the token with null', async () => {
+        const { owner } = await server.createOrganisation();
+        await owner.call(apiRoutes.setPushToken, { body: { token: 'cleared' } });
+
+        await owner.call(apiRoutes.setPushToken, { body: { token: null } });
+
+        expect(await listPushTokens(owner.user.id)).toEqual([]);
+    });
+
+    it("takes the token from the device's previous user", async () => {
+        const { owner, addEmployee } = await server.createOrganisation();
+        const employee = await addEmployee();
+        await owner.call(apiRoutes.setPushToken, { body: { token: 'shared' } });
+
+        await employee.call(apiRoutes.setPushToken, { body: { token: 'shared' } });
+
+        expect(await listPushTokens(owner.user.id)).toEqual([]);
+    });
+});
