@@ -1,15 +1,15 @@
 import type { Invite } from '@nookwell/contract';
-import { Badge, Row, type IconName, type StatusTone } from '@shared/ui';
+import { Icon, Row, type IconName, type TextTone } from '@shared/ui';
 import { isPast } from 'date-fns/isPast';
 import { useTranslation } from 'react-i18next';
 
 type InviteStatus = Invite['mailStatus'] | 'expired';
 
-const STATUS_APPEARANCES: Record<InviteStatus, { icon: IconName; tone: StatusTone }> = {
-    pending: { icon: 'clock', tone: 'neutral' },
-    sent: { icon: 'mail', tone: 'neutral' },
-    failed: { icon: 'alert-circle', tone: 'danger' },
-    expired: { icon: 'alert-triangle', tone: 'warning' },
+const STATUS_ICONS: Record<InviteStatus, { name: IconName; tone?: TextTone }> = {
+    pending: { name: 'clock' },
+    sent: { name: 'mail' },
+    failed: { name: 'alert-circle', tone: 'danger' },
+    expired: { name: 'alert-triangle', tone: 'warning' },
 };
 
 export function getInviteStatus(invite: Invite): InviteStatus {
@@ -22,8 +22,8 @@ export function InviteRow({ invite, onPress }: { invite: Invite; onPress?: () =>
     return (
         <Row
             title={invite.email}
-            subtitle={t(`common:roles.${invite.role}`)}
-            trailing={<Badge label={t(`invite.status.${status}`)} {...STATUS_APPEARANCES[status]} />}
+            subtitle={`${t(`common:roles.${invite.role}`)} · ${t(`invite.status.${status}`)}`}
+            leading={<Icon {...STATUS_ICONS[status]} />}
             hasChevron={false}
             onPress={onPress}
         />

@@ -1,9 +1,10 @@
 import { RiskLevelBadge } from '@entities/risk/RiskBadges';
 import type { Person } from '@nookwell/contract';
-import { Avatar, Badge, Row } from '@shared/ui';
+import { Badge, Row } from '@shared/ui';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RowAvatar } from './RowAvatar';
 import { useActivityLabels } from './use-activity-labels';
 
 export const PersonRow = memo(function PersonRow({
@@ -20,7 +21,7 @@ export const PersonRow = memo(function PersonRow({
         <Row
             title={person.displayName}
             subtitle={[roleLabel, assessmentLabel, removalLabel ?? checkInLabel].filter(Boolean).join('\n')}
-            leading={<Avatar name={person.displayName} />}
+            leading={<RowAvatar name={person.displayName} />}
             trailing={
                 !person.removedAt && (
                     <View className="items-end gap-1">

@@ -1,7 +1,8 @@
+import { RowAvatar } from '@entities/people/RowAvatar';
 import type { SupportRequest } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
-import { Avatar, Row } from '@shared/ui';
+import { Row } from '@shared/ui';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +27,7 @@ export function SupportQueueRow({ request, onPress }: { request: SupportRequest;
         <Row
             title={name}
             subtitle={isUnclosed && request.hasUndeliveredAlert ? `${summary}\n${t('undelivered.title')}` : summary}
-            leading={<Avatar name={name} />}
+            leading={<RowAvatar name={name} />}
             trailing={
                 isUnclosed && request.urgency === 'urgent' ? (
                     <UrgentBadge />

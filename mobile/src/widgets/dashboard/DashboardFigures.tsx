@@ -1,6 +1,5 @@
 import { SectionRiskBar } from '@entities/dashboard/SectionRiskBar';
 import { ShareTile } from '@entities/dashboard/ShareTile';
-import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import type { Dashboard } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
@@ -46,20 +45,16 @@ function OpenRisksCard({ dashboard: { openRedCount, openRisksBySection } }: { da
                     {t('risks.empty')}
                 </Text>
             ) : (
-                <View className="-mb-2 flex-row flex-wrap items-center gap-x-1.5">
-                    <RiskColourBadge colour="red" />
-                    <RiskColourBadge colour="amber" />
-                    <SpringPressable
-                        label={t('risks.seeAll')}
-                        onPress={() => navigation.navigate('OpenRisks')}
-                        containerClassName="ml-auto"
-                        className="min-h-11 justify-center"
-                    >
-                        <Text variant="label" tone="accent">
-                            {t('risks.seeAll')}
-                        </Text>
-                    </SpringPressable>
-                </View>
+                <SpringPressable
+                    label={t('risks.seeAll')}
+                    onPress={() => navigation.navigate('OpenRisks')}
+                    containerClassName="-mb-2 self-start"
+                    className="min-h-11 justify-center"
+                >
+                    <Text variant="label" tone="accent">
+                        {t('risks.seeAll')}
+                    </Text>
+                </SpringPressable>
             )}
         </Card>
     );

@@ -3,7 +3,7 @@ import { TrainingRow } from '@entities/training/TrainingRow';
 import { useNavigation } from '@react-navigation/native';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { usePerson, usePersonCheckIns, usePersonTraining } from '@shared/hooks/people/use-people';
-import { Avatar, Button, EmptyState, QueryList, Screen, Text } from '@shared/ui';
+import { Avatar, Button, EmptyState, Icon, QueryList, Row, Screen, SectionHeading, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,12 +22,30 @@ function PersonCaption({ userId }: { userId: string }) {
 export function PersonTraining({ userId }: { userId: string }) {
     const { t } = useTranslation('people');
     const navigation = useNavigation();
+    const { formatDate } = useFormatters();
     const query = usePersonTraining(userId);
+    const library = query.data?.items ?? [];
+    const items = [...library.filter(item => item.completedAt), ...library.filter(item => !item.completedAt)];
     return (
         <Screen title={t('person.training')} body="fixed" subheader={<PersonCaption userId={userId} />}>
             <QueryList
                 query={query}
-                renderItem={item => <TrainingRow item={item} />}
+                items={items}
+                getSectionKey={item => String(item.completedAt !== null)}
+                renderSectionHeader={item => (
+                    <SectionHeading title={t(item.completedAt ? 'person.completed' : 'person.notCompleted')} />
+                )}
+                renderItem={item =>
+                    item.completedAt ? (
+                        <Row
+                            leading={<Icon name="check-circle" tone="success" />}
+                            title={item.title}
+                            subtitle={formatDate(item.completedAt)}
+                        />
+                    ) : (
+                        <TrainingRow item={item} />
+                    )
+                }
                 empty={
                     <EmptyState
                         illustration="training"

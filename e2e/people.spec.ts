@@ -1,0 +1,157 @@
+import { apiRoutes } from '@nookwell/contract';
+import {
+    chooseInviteFile,
+    confirmDialog,
+    createCheckIn,
+    createSmokeAlarmQuestion,
+    openPerson,
+    openTab,
+    pressButtons,
+    submitRedAssessment,
+} from './support/administration.ts';
+import { expect, test } from './support/fixtures.ts';
+import { clickButton, getTextbox } from './support/manage.ts';
+import { createSupportRequest } from './support/wellbeing.ts';
+
+test('finds a person whatever the accents', async ({ openApp, owner, addMember }) => {
+    await addMember('Employée 1');
+    await addMember('Employee 2');
+    const page = await openApp(owner);
+    await openTab(page, 'People');
+
+    await page.getByRole('searchbox').fill('employee 1');
+
+    await expect(page.getByRole('button', { name: /^Employ/ })).toHaveText([/Employée 1/]);
+});
+
+test('loads the second page on scrolling', async ({ openApp, seededOrganisation }) => {
+    const page = await openApp(seededOrganisation.administrator);
+    await openTab(page, 'People');
+    await page.getByRole('button', { name: /^Administrator/ }).hover();
+
+    await expect(async () => {
+        await page.mouse.wheel(0, 1000);
+        await expect(page.getByRole('button', { name: /^Owner/ })).toBeVisible({ timeout: 500 });
+    }).toPass();
+});
+
+test('invites a person, then resends and revokes the invite', async ({ openApp, server, owner, createEmail }) => {
+    const email = createEmail('Employee 1');
+    const page = await openApp(owner);
+    await openTab(page, 'People');
+
+    await pressButtons(page, 'Invite a person');
+    await getTextbox(page, 'E-mail address').fill(email);
+    await pressButtons(page, 'Send invite', 'Done');
+    await expect.poll(() => server.mailer.getMailsTo(email)).toHaveLength(1);
+
+    await page.getByRole('radio', { name: 'Invited 1' }).click();
+    await pressButtons(page, email, 'Resend invite');
+    await expect.poll(() => server.mailer.getMailsTo(email)).toHaveLength(2);
+
+    await pressButtons(page, email, 'Revoke invite');
+    await confirmDialog(page, 'Revoke');
+    await expect(page.getByText('No invites waiting')).toBeVisible();
+});
+
+test('invites nobody twice when a list is imported again', async ({ openApp, owner, createEmail }) => {
+    const list = `${createEmail('Employee 1')}\n${createEmail('Employee 2')}, admin`;
+    const page = await openApp(owner);
+    await pressButtons(page, 'Invite your team', 'Invite many at once');
+    await getTextbox(page, 'Or paste addresses').fill(list);
+    await pressButtons(page, 'Preview', 'Send 2 invites', 'See the invites', 'Invite a person', 'Invite many at once');
+
+    await chooseInviteFile(page, Buffer.from(list));
+
+    await expect(page.getByText('Already invited')).toHaveCount(2);
+    await expect(page.getByRole('button', { name: /^Send \d/ })).toHaveCount(0);
+});
+
+test('signs a removed employee out on their next request', async ({ openApp, owner, employee }) => {
+    const employeePage = await openApp(employee);
+    const ownerPage = await openApp(owner);
+    await openPerson(ownerPage, 'Employee 1');
+    await pressButtons(ownerPage, 'Remove from organisation');
+    await confirmDialog(ownerPage, 'Remove');
+    await expect(ownerPage.getByText('Employee 1 was removed')).toBeVisible();
+
+    await pressButtons(employeePage, 'Settings', 'Access history');
+
+    await expect(employeePage.getByRole('button', { name: 'Send me a code' })).toBeVisible();
+});
+
+test('moves a demoted administrator to the employee screens on their next request', async ({
+    openApp,
+    owner,
+    employee,
+    addMember,
+}) => {
+    await createSupportRequest(employee);
+    const administratorPage = await openApp(await addMember('Administrator 2', 'admin'));
+    await expect(administratorPage.getByText('1 urgent request is waiting')).toBeVisible();
+    const ownerPage = await openApp(owner);
+    await openPerson(ownerPage, 'Administrator 2');
+    await pressButtons(ownerPage, /^Role/);
+    await ownerPage.getByRole('radio', { name: /^Employee/ }).click();
+    await clickButton(ownerPage, 'Save');
+    await expect(ownerPage.getByText('Role changed')).toBeVisible();
+
+    await openTab(administratorPage, 'People');
+
+    await expect(administratorPage.getByRole('tab')).toHaveCount(4);
+    await expect(administratorPage.getByRole('tab', { name: 'My Workplace' })).toBeVisible();
+    await expect(administratorPage.getByText('Employee 1')).toHaveCount(0);
+});
+
+test('transfers ownership', async ({ openApp, owner, employee }) => {
+    const page = await openApp(owner);
+    await openPerson(page, 'Employee 1');
+
+    await pressButtons(page, 'Transfer ownership');
+    await confirmDialog(page, 'Transfer');
+
+    await expect(page.getByText('Employee 1 is now the owner')).toBeVisible();
+    expect((await employee.callApi(apiRoutes.getMe)).user.role).toBe('owner');
+});
+
+test("makes a person's assessment due", async ({ openApp, owner, employee }) => {
+    await submitRedAssessment(employee, await createSmokeAlarmQuestion(owner));
+    const page = await openApp(owner);
+    await openPerson(page, 'Employee 1');
+
+    await pressButtons(page, 'Request reassessment');
+    await confirmDialog(page, 'Request');
+
+    await expect(page.getByText('Assessment due')).toBeVisible();
+    expect((await employee.callApi(apiRoutes.getAssessmentState)).reassessment.reason).toBe('administrator_request');
+});
+
+test("deletes a removed person's data", async ({ openApp, owner, employee }) => {
+    await createCheckIn(employee);
+    await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
+    const page = await openApp(owner);
+    await openTab(page, 'People');
+    await page.getByRole('radio', { name: 'Removed 1' }).click();
+
+    await pressButtons(page, /^Employee 1/, 'Delete their data');
+    await page.getByRole('textbox', { name: 'to confirm' }).fill('delete');
+    await pressButtons(page, 'Delete for good');
+
+    await expect(page.getByText('Nobody has been removed')).toBeVisible();
+    expect((await owner.callApi(apiRoutes.getMe)).organisation.dataDeletionCount).toBe(1);
+});
+
+test('enters the access history only for the record that is opened', async ({ openApp, owner, employee }) => {
+    await createCheckIn(employee, { note: 'Sore wrist.' });
+    await createSupportRequest(employee);
+    await submitRedAssessment(employee, await createSmokeAlarmQuestion(owner));
+    const page = await openApp(owner);
+    await openTab(page, 'Support');
+    await openPerson(page, 'Employee 1');
+    await expect(page.getByRole('button', { name: '1 red' })).toBeVisible();
+
+    await pressButtons(page, /^Check-ins/);
+
+    await expect(page.getByText('Sore wrist.')).toBeVisible();
+    expect((await employee.callApi(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'check_ins' }]);
+});

@@ -1,0 +1,28 @@
+import { apiRoutes } from '@nookwell/contract';
+import { pressButtons } from '../support/administration.ts';
+import { captureQueryStates } from '../support/capture-query-states.ts';
+import { captureScreen } from '../support/capture-screen.ts';
+import { test } from '../support/fixtures.ts';
+
+test('filled dashboard', async ({ openApp, seededOrganisation }) => {
+    const page = await openApp(seededOrganisation.owner);
+    await page.getByText('Open red items').waitFor();
+    await captureScreen(page, 'dashboard/filled', { height: 1150 });
+});
+
+test('new organisation', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await page.getByText('Open red items').waitFor();
+    await captureScreen(page, 'dashboard/new-organisation', { height: 1300 });
+
+    await pressButtons(page, 'Use the starter set');
+    await page.getByRole('button', { name: 'Invite people' }).waitFor();
+    await captureScreen(page, 'dashboard/starter-set-added');
+});
+
+test('dashboard query states', async ({ openApp, owner }) => {
+    const page = await openApp();
+    await captureQueryStates(page, 'dashboard/dashboard', apiRoutes.getDashboard, () =>
+        page.evaluate(token => window.nookwellPreview.startSession(token), owner.token)
+    );
+});

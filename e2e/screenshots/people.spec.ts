@@ -1,0 +1,117 @@
+import { apiRoutes } from '@nookwell/contract';
+import { chooseInviteFile, confirmDialog, openPerson, openTab, pressButtons } from '../support/administration.ts';
+import { captureQueryStates } from '../support/capture-query-states.ts';
+import { captureScreen } from '../support/capture-screen.ts';
+import { test } from '../support/fixtures.ts';
+import { holdRoute } from '../support/network.ts';
+
+test('directory', async ({ openApp, seededOrganisation }) => {
+    const page = await openApp(seededOrganisation.owner);
+    await openTab(page, 'People');
+    await page.getByRole('button', { name: /^Administrator/ }).waitFor();
+    await captureScreen(page, 'people/list');
+
+    await page.getByRole('radio', { name: 'Invited' }).click();
+    await page.getByRole('button', { name: 'invited1' }).waitFor();
+    await captureScreen(page, 'people/invites');
+
+    await pressButtons(page, 'invited1');
+    await captureScreen(page, 'people/invite-sheet');
+
+    await pressButtons(page, 'Close');
+    await page.getByRole('searchbox').fill('nobody');
+    await page.getByText('Nobody found').waitFor();
+    await captureScreen(page, 'people/no-matches');
+});
+
+test('person', async ({ openApp, seededOrganisation }) => {
+    const page = await openApp(seededOrganisation.owner);
+    await openPerson(page, 'Employee 12');
+    await page.getByText(/of \d+ completed/).waitFor();
+    await captureScreen(page, 'people/person', { height: 1100 });
+
+    await pressButtons(page, /^Role/);
+    await captureScreen(page, 'people/role');
+
+    await pressButtons(page, 'Close', /^Training/);
+    await page.getByText('Guide').first().waitFor();
+    await captureScreen(page, 'people/person-training');
+
+    await pressButtons(page, 'Back', /^Check-ins/);
+    await page.getByText('Working safely').first().waitFor();
+    await captureScreen(page, 'people/person-check-ins');
+});
+
+test('removed person without records', async ({ openApp, owner, addMember }) => {
+    await addMember('Employee 1 with a very long double-barrelled name');
+    const page = await openApp(owner);
+    await openPerson(page, 'Employee 1');
+    await pressButtons(page, /^Check-ins/);
+    await page.getByRole('heading', { name: 'No check-ins yet' }).waitFor();
+    await captureScreen(page, 'people/person-check-ins-empty');
+
+    await pressButtons(page, 'Back', 'Remove from organisation');
+    await confirmDialog(page, 'Remove');
+    await page.getByRole('button', { name: 'Delete their data' }).waitFor();
+    await captureScreen(page, 'people/person-removed');
+
+    await pressButtons(page, 'Delete their data');
+    await captureScreen(page, 'people/delete-data');
+});
+
+test('invite', async ({ openApp, owner, createEmail }) => {
+    const page = await openApp(owner);
+    await openTab(page, 'People');
+    await page.getByText("It's just you so far").waitFor();
+    await captureScreen(page, 'people/list-empty');
+
+    await pressButtons(page, 'Invite a person');
+    await captureScreen(page, 'people/invite');
+
+    await page.getByRole('textbox', { name: 'E-mail address' }).fill('employee1');
+    await pressButtons(page, 'Send invite');
+    await captureScreen(page, 'people/invite-invalid');
+
+    await page.getByRole('textbox', { name: 'E-mail address' }).fill(createEmail('Employee 1'));
+    await pressButtons(page, 'Send invite');
+    await page.getByText('Invite on its way').waitFor();
+    await captureScreen(page, 'people/invite-sent');
+});
+
+test('bulk invite', async ({ openApp, owner, createEmail }) => {
+    const rows = [
+        'Email,Role',
+        `${createEmail('Admin')},admin`,
+        'not-an-address,employee',
+        `${owner.email},employee`,
+        `${createEmail('Admin')},admin`,
+    ];
+    rows.push(...Array.from({ length: 12 }, (_value, index) => `${createEmail(`Employee ${index + 1}`)},employee`));
+    const page = await openApp(owner);
+    await pressButtons(page, 'Invite your team', 'Invite many at once');
+    await captureScreen(page, 'people/bulk');
+
+    await chooseInviteFile(page, Buffer.from(rows.join('\n')));
+    await page.getByText('team.csv').waitFor();
+    await captureScreen(page, 'people/bulk-preview');
+
+    await page.getByRole('radio', { name: 'Skipped' }).click();
+    await captureScreen(page, 'people/bulk-skipped');
+
+    const releaseDelivery = await holdRoute(page, apiRoutes.getInviteDelivery);
+    await pressButtons(page, 'Send 13 invites');
+    await page.getByRole('heading', { name: 'Sending the e-mails' }).waitFor();
+    await captureScreen(page, 'people/bulk-sending');
+
+    releaseDelivery();
+    await page.getByText('13 people invited').waitFor();
+    await captureScreen(page, 'people/bulk-sent');
+});
+
+test('people query states', async ({ openApp, owner, employee }) => {
+    const page = await openApp(owner);
+    await captureQueryStates(page, 'people/list', apiRoutes.listPeople, () => openTab(page, 'People'));
+    await captureQueryStates(page, 'people/person', apiRoutes.getPerson, () =>
+        openPerson(page, employee.user.displayName)
+    );
+});

@@ -1,0 +1,88 @@
+import { apiRoutes } from '@nookwell/contract';
+import { createCheckIn, openTab, pressButtons } from '../support/administration.ts';
+import { captureQueryStates } from '../support/capture-query-states.ts';
+import { captureScreen } from '../support/capture-screen.ts';
+import { test } from '../support/fixtures.ts';
+import { failRoute } from '../support/network.ts';
+
+test('check-in review', async ({ openApp, owner, employee, addMember }) => {
+    await createCheckIn(employee, {
+        mood: 2,
+        workingSafely: false,
+        note: 'The heating is off and my back is sore from the kitchen chair.',
+    });
+    await createCheckIn(await addMember('Employee 2'), { mood: 4, workingSafely: true });
+    await createCheckIn(await addMember('Employee 3'), { mood: 5, note: 'The new screen has arrived.' });
+    await addMember('Employee 4 with a very long double-barrelled name');
+    const page = await openApp(owner);
+    await pressButtons(page, 'Checked in today');
+    await page.getByText('Low mood').waitFor();
+    await captureScreen(page, 'reports/check-ins', { height: 1000 });
+
+    await page.getByRole('radio', { name: 'Not checked in' }).click();
+    await page.getByRole('button', { name: 'Employee 4' }).waitFor();
+    await captureScreen(page, 'reports/check-ins-absent');
+
+    await page.getByRole('radio', { name: 'Checked in', exact: true }).click();
+    await pressButtons(page, 'Previous day');
+    await page.getByText('No check-ins on this day').waitFor();
+    await captureScreen(page, 'reports/check-ins-empty');
+});
+
+test('filled reports', async ({ openApp, seededOrganisation }) => {
+    const page = await openApp(seededOrganisation.owner);
+    await pressButtons(page, 'See all risks');
+    await page
+        .getByRole('button', { name: /Employee \d+ · / })
+        .first()
+        .waitFor();
+    await captureScreen(page, 'reports/open-risks');
+
+    await pressButtons(page, 'Back', 'Insights');
+    await page.getByText('Most common risks').waitFor();
+    await captureScreen(page, 'reports/insights', { height: 1500 });
+
+    await pressButtons(page, 'Back');
+    await openTab(page, 'Manage');
+    await pressButtons(page, 'Audit log');
+    await page.getByText('Assessment signed off').first().waitFor();
+    await captureScreen(page, 'reports/audit-log');
+});
+
+test('empty reports', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await pressButtons(page, 'Open red items');
+    await page.getByText('No open risks here').waitFor();
+    await captureScreen(page, 'reports/open-risks-empty');
+
+    await pressButtons(page, 'Back');
+    await captureQueryStates(page, 'reports/insights', apiRoutes.getInsights, () => pressButtons(page, 'Insights'));
+    await page.getByText('Nothing to show yet').waitFor();
+    await captureScreen(page, 'reports/insights-empty');
+
+    await pressButtons(page, 'Back');
+    await openTab(page, 'Manage');
+    await pressButtons(page, 'Audit log');
+    await page.getByText('Nothing logged yet').waitFor();
+    await captureScreen(page, 'reports/audit-log-empty');
+});
+
+test('insights of a small team', async ({ openApp, owner, employee }) => {
+    await createCheckIn(employee);
+    const page = await openApp(owner);
+    await pressButtons(page, 'Insights');
+    await page.getByText('Withheld', { exact: true }).waitFor();
+    await captureScreen(page, 'reports/insights-withheld', { height: 1000 });
+});
+
+test('exports', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await openTab(page, 'Manage');
+    await pressButtons(page, 'Exports');
+    await captureScreen(page, 'reports/exports');
+
+    await failRoute(page, apiRoutes.exportPeople);
+    await pressButtons(page, 'Export People');
+    await page.getByRole('alert').waitFor();
+    await captureScreen(page, 'reports/exports-error');
+});

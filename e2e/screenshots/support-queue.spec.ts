@@ -1,0 +1,77 @@
+import { apiRoutes } from '@nookwell/contract';
+import { confirmDialog, openTab, pressButtons } from '../support/administration.ts';
+import { captureQueryStates } from '../support/capture-query-states.ts';
+import { captureScreen } from '../support/capture-screen.ts';
+import { test } from '../support/fixtures.ts';
+import { failRoute } from '../support/network.ts';
+import { createSupportRequest } from '../support/wellbeing.ts';
+
+const MESSAGE =
+    "I haven't been sleeping well and I'm finding it hard to keep up. Could someone call me this afternoon?";
+
+test('queue', async ({ openApp, owner, employee, addMember, serverClock }) => {
+    const page = await openApp(owner);
+    await openTab(page, 'Support');
+    await page.getByRole('heading', { name: 'No open requests' }).waitFor();
+    await captureScreen(page, 'support-queue/empty');
+
+    const colleague = await addMember('Employee 2 with a very long double-barrelled name');
+    await serverClock.runInPast({ hours: 2 }, () =>
+        createSupportRequest(colleague, { category: 'workload', urgency: 'normal' })
+    );
+    await serverClock.runInPast({ days: 3 }, () =>
+        createSupportRequest(employee, { category: 'physical_safety', urgency: 'normal' })
+    );
+    await createSupportRequest(employee, { category: 'mental_health', urgency: 'urgent' });
+    await openTab(page, 'People');
+    await openTab(page, 'Support');
+    await page.getByRole('button', { name: 'Mental health' }).waitFor();
+    await captureScreen(page, 'support-queue/open');
+});
+
+test('request', async ({ openApp, owner, employee }) => {
+    await createSupportRequest(employee, { category: 'mental_health', urgency: 'urgent', message: MESSAGE });
+    const page = await openApp(owner);
+    await pressButtons(page, '1 urgent request is waiting');
+    await page.getByText(MESSAGE).waitFor();
+    await captureScreen(page, 'support-queue/request-open');
+
+    await pressButtons(page, 'Acknowledge', 'Add a note');
+    await page
+        .getByRole('textbox', { name: 'Private note' })
+        .fill('Called at two. We agreed on a lighter week, and to talk again on Friday.');
+    await captureScreen(page, 'support-queue/note');
+
+    await pressButtons(page, 'Save note');
+    await page.getByText('Note saved').waitFor();
+    await captureScreen(page, 'support-queue/request-acknowledged');
+
+    await pressButtons(page, 'Close request');
+    await confirmDialog(page, 'Close request');
+    await page.getByText('Request closed').waitFor();
+    await captureScreen(page, 'support-queue/request-closed');
+});
+
+test('request with an undelivered alert and a failed update', async ({ openApp, owner, employee }) => {
+    const { id } = await createSupportRequest(employee);
+    const request = await owner.callApi(apiRoutes.getSupportRequest, { params: { id } });
+    const page = await openApp(owner);
+    await page.route(`**/support/${id}`, route =>
+        route.fulfill({
+            headers: { 'access-control-allow-origin': '*' },
+            json: { ...request, hasUndeliveredAlert: true },
+        })
+    );
+    await failRoute(page, apiRoutes.updateSupportRequest);
+    await pressButtons(page, /^Employee 1/, 'Acknowledge');
+    await page.getByRole('alert').waitFor();
+    await captureScreen(page, 'support-queue/request-undelivered');
+});
+
+test('request query states', async ({ openApp, owner, employee }) => {
+    await createSupportRequest(employee);
+    const page = await openApp(owner);
+    await captureQueryStates(page, 'support-queue/request', apiRoutes.getSupportRequest, () =>
+        pressButtons(page, /^Employee 1/)
+    );
+});

@@ -1,0 +1,69 @@
+import { apiRoutes } from '@nookwell/contract';
+import { confirmDialog, openTab, pressButtons } from './support/administration.ts';
+import { expect, test, waitForApp } from './support/fixtures.ts';
+import { getTextbox } from './support/manage.ts';
+import { failRoute } from './support/network.ts';
+import { createSupportRequest } from './support/wellbeing.ts';
+
+const MESSAGE = 'I am not coping.';
+
+test('lists an urgent request before an older normal one', async ({ openApp, owner, employee }) => {
+    await createSupportRequest(employee, { category: 'workload', urgency: 'normal' });
+    await createSupportRequest(employee, { category: 'physical_safety', urgency: 'urgent' });
+    const page = await openApp(owner);
+
+    await openTab(page, 'Support, 2 open');
+
+    await expect(page.getByRole('button', { name: /^Employee 1/ })).toHaveText([/Physical safety/, /Workload/]);
+});
+
+test('acknowledges a request, adds a private note and closes it', async ({ openApp, owner, employee }) => {
+    const { id } = await createSupportRequest(employee, { message: MESSAGE });
+    const page = await openApp(owner);
+
+    await pressButtons(page, '1 urgent request is waiting', 'Acknowledge', 'Add a note');
+    await getTextbox(page, 'Private note').fill('Called back.');
+    await pressButtons(page, 'Save note', 'Close request');
+    await confirmDialog(page, 'Close request');
+
+    await expect(page.getByText('Request closed')).toBeVisible();
+    for (const text of [MESSAGE, 'Acknowledged by Owner', 'Called back.'])
+        await expect(page.getByText(text)).toBeVisible();
+    await pressButtons(page, 'Back');
+    await expect(page.getByText('No open requests')).toBeVisible();
+    expect(await employee.callApi(apiRoutes.getSupportRequest, { params: { id } })).toMatchObject({ status: 'closed' });
+});
+
+test('shows a new request within 30 seconds when notifications are refused', async ({ openApp, owner, employee }) => {
+    const page = await openApp(owner, { beforeLoad: newPage => newPage.clock.install() });
+    await page.evaluate(() => window.nookwellPreview.setNotificationPermission('denied'));
+    await page.reload();
+    await expect(page.getByText('No open requests')).toBeVisible();
+    await createSupportRequest(employee);
+
+    await page.clock.fastForward(30_000);
+
+    await expect(page.getByRole('tab', { name: 'Support, 1 open' })).toBeVisible();
+    await expect(page.getByText('1 urgent request is waiting')).toBeVisible();
+});
+
+test("keeps none of other people's data after a restart", async ({ openApp, owner, employee }) => {
+    await createSupportRequest(employee, { message: MESSAGE });
+    const page = await openApp(owner);
+    await openTab(page, 'People');
+    await expect(page.getByRole('button', { name: /^Employee 1/ })).toBeVisible();
+    await openTab(page, 'Dashboard');
+    await pressButtons(page, '1 urgent request is waiting');
+    await expect(page.getByText(MESSAGE)).toBeVisible();
+    for (const route of [apiRoutes.getDashboard, apiRoutes.listSupportRequests, apiRoutes.listPeople])
+        await failRoute(page, route);
+
+    await page.goto('/');
+    await waitForApp(page);
+
+    for (const tabName of ['Dashboard', 'Support', 'People']) {
+        await openTab(page, tabName);
+        await expect(page.getByRole('heading', { name: "That didn't load" })).toBeVisible();
+    }
+    await expect(page.getByText('Employee 1')).toHaveCount(0);
+});

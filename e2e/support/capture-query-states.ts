@@ -1,0 +1,23 @@
+import { captureScreen } from './capture-screen.ts';
+import { failRoute, holdRoute } from './network.ts';
+
+/** Captures the loading, error and offline states of the screen that `openScreen` opens, then lets `route` load. */
+export async function captureQueryStates(page, name, route, openScreen) {
+    const restoreRoute = await failRoute(page, route);
+    const releaseRoute = await holdRoute(page, route);
+    await openScreen();
+    await captureScreen(page, `${name}-loading`);
+
+    releaseRoute();
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await captureScreen(page, `${name}-error`);
+
+    const offlineHeading = page.getByRole('heading', { name: "You're offline" });
+    await page.context().setOffline(true);
+    await offlineHeading.waitFor();
+    await captureScreen(page, `${name}-offline`);
+
+    await restoreRoute();
+    await page.context().setOffline(false);
+    await offlineHeading.waitFor({ state: 'hidden' });
+}

@@ -1,0 +1,175 @@
+import { addCalendarDays, getCalendarDate } from '@nookwell/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+    createDashboard,
+    createReviewedCheckIn,
+    createTrendWeeks,
+    getMinutesAgo,
+} from '../../test/administration-fixtures';
+import { createPage } from '../../test/fake-api';
+import { createTestId } from '../../test/fake-session';
+import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
+import { fillField, pressButton } from '../../test/user-actions';
+import { AuditLogScreen } from './AuditLogScreen';
+import { CheckInReviewScreen } from './CheckInReviewScreen';
+import { ExportsScreen } from './ExportsScreen';
+import { InsightsScreen } from './InsightsScreen';
+import { OpenRisksScreen } from './OpenRisksScreen';
+
+const getToday = () => getCalendarDate(new Date(), 'Europe/London');
+
+describe('check-in review', () => {
+    const responses = {
+        getCheckInDay: { employeeCount: 4, checkedInCount: 2, flaggedCount: 1 },
+        listDayCheckIns: createPage([
+            createReviewedCheckIn(1, { mood: 2, workingSafely: false, note: 'No heating.' }),
+            createReviewedCheckIn(2),
+        ]),
+        listDayAbsences: createPage([{ id: createTestId(3), displayName: 'Employee 3' }]),
+    };
+    const renderReview = () => renderScreen(CheckInReviewScreen, { role: 'admin', responses });
+
+    test('shows the note and both reasons of a flagged check-in', async () => {
+        await renderReview();
+
+        for (const text of ['No heating.', 'Low mood', 'Not working safely'])
+            expect(screen.getByText(text)).toBeOnTheScreen();
+    });
+
+    test('lists who has not checked in', async () => {
+        await renderReview();
+
+        await fireEvent.press(screen.getByRole('radio', { name: 'Not checked in' }));
+        await flushPendingUpdates();
+
+        expect(screen.getByText('Employee 3')).toBeOnTheScreen();
+    });
+
+    test('loads the previous day', async () => {
+        const { api } = await renderReview();
+
+        await pressButton('Previous day');
+
+        expect(api.getRequests('listDayCheckIns').map(({ params }) => params.date)).toEqual([
+            getToday(),
+            addCalendarDays(getToday(), -1),
+        ]);
+    });
+
+    test('stays on today when a future day is picked', async () => {
+        await renderReview();
+
+        await fillField('Day', addCalendarDays(getToday(), 3));
+
+        expect(screen.getByLabelText('Day')).toHaveDisplayValue(getToday());
+    });
+});
+
+describe('open risks', () => {
+    const person = { id: createTestId(1), displayName: 'Employee 1' };
+    const risk = {
+        id: createTestId(40),
+        assessmentId: createTestId(41),
+        section: 'screen',
+        title: 'Screen flickers',
+        colour: 'red',
+        severity: 4,
+        person,
+    };
+    const responses = { getDashboard: createDashboard(), listOpenRisks: createPage([risk]) };
+
+    test('applies the filter of the route', async () => {
+        const params = { colour: 'red', section: 'screen' };
+
+        const { api } = await renderScreen(OpenRisksScreen, { role: 'admin', params, responses });
+
+        expect(api.getRequests('listOpenRisks')).toMatchObject([{ query: params }]);
+    });
+
+    test('opens the assessment of a risk', async () => {
+        const { navigatedRoutes } = await renderScreen(OpenRisksScreen, { role: 'admin', responses });
+
+        await pressButton(/Screen flickers/);
+
+        expect(navigatedRoutes).toEqual([{ name: 'AssessmentDetail', params: { assessmentId: risk.assessmentId } }]);
+    });
+});
+
+describe('insights', () => {
+    function renderInsights(weekFields, commonRisks = []) {
+        const getInsights = { commonRisks, weeks: createTrendWeeks(weekFields), previousWeeks: createTrendWeeks() };
+        return renderScreen(InsightsScreen, { role: 'admin', responses: { getInsights } });
+    }
+
+    test('gives each chart a text equivalent', async () => {
+        await renderInsights({ openRiskCount: 12, checkInRate: 0.8, averageMood: 3.64 });
+
+        for (const label of [/^Open risks\..*: 12,/, /^Check-in rate\..*: 80%,/, /^Average mood\..*: 3\.6,/])
+            expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    });
+
+    test('says that the mood of a small group is withheld', async () => {
+        await renderInsights({ checkInRate: 1 });
+
+        expect(screen.getByText('Withheld')).toBeOnTheScreen();
+    });
+
+    test('counts the people with a common risk', async () => {
+        await renderInsights({}, [{ title: 'Glare', section: 'lighting', colour: 'amber', personCount: 9 }]);
+
+        expect(screen.getByText('9 people · Lighting')).toBeOnTheScreen();
+    });
+
+    test('shows the empty state without any activity', async () => {
+        await renderInsights({});
+
+        expect(screen.getByText('Nothing to show yet')).toBeOnTheScreen();
+    });
+});
+
+describe('exports', () => {
+    test('shares the downloaded file', async () => {
+        const bytes = new TextEncoder().encode('Name,Risk\n');
+        const { services } = await renderScreen(ExportsScreen, { role: 'admin', responses: { exportRisks: bytes } });
+
+        await pressButton('Export Risks');
+
+        const [[file]] = services.files.shareFile.mock.calls;
+        expect({ ...file, bytes: [...file.bytes] }).toEqual({
+            name: `nookwell-risks-${getToday()}.csv`,
+            mimeType: 'text/csv',
+            bytes: [...bytes],
+        });
+    });
+
+    test('offers a retry and shares nothing when the download fails', async () => {
+        const { services } = await renderScreen(ExportsScreen, { role: 'admin' });
+
+        await pressButton('Export People');
+
+        expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+        expect(services.files.shareFile).not.toHaveBeenCalled();
+    });
+});
+
+describe('audit log', () => {
+    test.each([
+        [{ type: 'role_changed', subjectName: 'Employee 1', detail: 'admin' }, /Employee 1 · Administrator/],
+        [{ type: 'invites_imported', detail: '1200' }, /1,200 invites/],
+        [{ type: 'question_edited', detail: 'admin' }, /^admin\s/],
+        [{ type: 'people_exported', actorName: null }, /By a former member/],
+    ])('describes %j', async (fields, expectedText) => {
+        const event = {
+            id: '1',
+            actorName: 'Owner',
+            subjectName: null,
+            detail: null,
+            createdAt: getMinutesAgo(0),
+            ...fields,
+        };
+
+        await renderScreen(AuditLogScreen, { role: 'admin', responses: { listAuditEvents: createPage([event]) } });
+
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
+});

@@ -1,0 +1,109 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+import { createDashboard, createReceivedRequest, createSetup } from '../../test/administration-fixtures';
+import { createApiError, createPage } from '../../test/fake-api';
+import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
+import { pressButton } from '../../test/user-actions';
+import { DashboardScreen } from './DashboardScreen';
+
+const urgentRequest = createReceivedRequest(1, { urgency: 'urgent' });
+
+function renderDashboard(responses = {}) {
+    return renderScreen(DashboardScreen, {
+        role: 'admin',
+        responses: { getDashboard: createDashboard(), listSupportRequests: createPage([]), ...responses },
+    });
+}
+
+async function advanceTime(durationMs) {
+    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+    await flushPendingUpdates();
+}
+
+test('opens the longest-waiting urgent request from the banner', async () => {
+    const requests = [urgentRequest, createReceivedRequest(2, { urgency: 'urgent' }), createReceivedRequest(3)];
+    const { navigatedRoutes } = await renderDashboard({ listSupportRequests: createPage(requests) });
+
+    await pressButton('2 urgent requests are waiting Not acknowledged for 4 minutes');
+
+    expect(navigatedRoutes).toEqual([{ name: 'SupportRequest', params: { requestId: urgentRequest.id } }]);
+});
+
+test('shows no banner for a normal request', async () => {
+    await renderDashboard({ listSupportRequests: createPage([createReceivedRequest(1)]) });
+
+    expect(screen.getByText('Workload · 4 min')).toBeOnTheScreen();
+    expect(screen.queryByText(/urgent request/)).toBeNull();
+});
+
+test('shows an urgent request when the figures fail to load', async () => {
+    await renderDashboard({
+        getDashboard: createApiError('internal_error'),
+        listSupportRequests: createPage([urgentRequest]),
+    });
+
+    expect(screen.getByText('1 urgent request is waiting')).toBeOnTheScreen();
+});
+
+test('does not report an empty queue when the requests fail to load', async () => {
+    await renderDashboard({ listSupportRequests: createApiError('internal_error') });
+
+    expect(screen.getByText("Couldn't check for new support requests")).toBeOnTheScreen();
+    expect(screen.queryByText('No open requests')).toBeNull();
+});
+
+test.each([
+    ['Checked in today 78% 94 of 120', { name: 'CheckInReview' }],
+    ['Assessment current 91% 109 of 120', { name: 'People', params: { filter: 'due' } }],
+    ['Open red items 6', { name: 'OpenRisks', params: { colour: 'red' } }],
+    ['Screen 6 red · 22 amber', { name: 'OpenRisks', params: { section: 'screen' } }],
+    [/Awaiting sign-off\s*7/, { name: 'ReviewQueue' }],
+    [/Overdue actions.*2/, { name: 'Actions', params: { status: 'overdue' } }],
+])('opens the list behind %s', async (buttonName, expectedRoute) => {
+    const { navigatedRoutes } = await renderDashboard();
+
+    await pressButton(buttonName);
+
+    expect(navigatedRoutes).toEqual([expectedRoute]);
+});
+
+test('imports the starter set from the checklist of a new organisation', async () => {
+    const { api } = await renderDashboard({ getDashboard: createDashboard({ setup: createSetup(false) }) });
+
+    await pressButton('Use the starter set');
+
+    expect(api.getRequests('importStarterSet')).toHaveLength(1);
+});
+
+test('hides the checklist when every step is done', async () => {
+    await renderDashboard();
+
+    expect(screen.queryByText('Set up Example Ltd')).toBeNull();
+});
+
+describe('polling', () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => {
+        jest.useRealTimers();
+        focusManager.setFocused(undefined);
+    });
+
+    test('shows a new urgent request after 30 seconds', async () => {
+        const { api } = await renderDashboard();
+        api.setResponses({ listSupportRequests: createPage([urgentRequest]) });
+
+        await advanceTime(30_000);
+
+        expect(api.getRequests('listSupportRequests').map(({ query }) => query.status)).toEqual(['open', 'open']);
+        expect(await screen.findByText('1 urgent request is waiting')).toBeOnTheScreen();
+    });
+
+    test('sends no request while the app is in the background', async () => {
+        const { api } = await renderDashboard();
+        focusManager.setFocused(false);
+
+        await advanceTime(90_000);
+
+        expect(api.getRequests('listSupportRequests')).toHaveLength(1);
+    });
+});

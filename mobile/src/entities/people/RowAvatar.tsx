@@ -1,0 +1,12 @@
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
+import { Avatar } from '@shared/ui';
+import { useWindowDimensions } from 'react-native';
+
+const MIN_WINDOW_WIDTH = 360;
+
+/** The avatar of a row that also has a badge. It is omitted where the text needs the width. */
+export function RowAvatar({ name }: { name: string }) {
+    const isLargeText = useIsLargeText();
+    const { width } = useWindowDimensions();
+    return isLargeText || width < MIN_WINDOW_WIDTH ? null : <Avatar name={name} />;
+}
