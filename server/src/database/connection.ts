@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type KyselyConfig } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DatabaseSchema } from './schema.ts';
@@ -23,7 +23,7 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 /** Rows have camelCase keys, timestamps as ISO strings, dates as `YYYY-MM-DD` and counts as numbers. */
-export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+export function connectDatabase(databaseUrl: string, logger: Logger, log?: KyselyConfig['log']): Database {
     const pool = new pg.Pool({
         connectionString: databaseUrl,
         max: POOL_SIZE,
@@ -49,5 +49,5 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     pool.on('acquire', client => client.on('error', logConnectionError));
     pool.on('release', (_error, client) => client.off('error', logConnectionError));
 
-    return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+    return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()], log });
 }
