@@ -1,9 +1,10 @@
 import { apiRoutes } from '@nookwell/contract';
 import { invalidateRoutes } from '@shared/api/queries';
-import { act, screen } from '@testing-library/react-native';
-import { createEditorQuestion, fillField, GUIDE, pressControl } from '../../test/editor-fixtures';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createEditorQuestion, GUIDE, pressChoice } from '../../test/editor-fixtures';
 import { createApiError, createPage } from '../../test/fake-api';
 import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
+import { fillField, pressButton } from '../../test/user-actions';
 import { QuestionEditorScreen } from './QuestionEditorScreen';
 
 const QUESTION = createEditorQuestion(1);
@@ -23,6 +24,10 @@ function renderEditor(params?, responses = {}) {
     });
 }
 
+function fillAnswerText(index, text) {
+    return fireEvent.changeText(screen.getAllByLabelText('Answer text')[index], text);
+}
+
 async function refetchQuestions(api, questions) {
     api.setResponses({ listQuestions: createPage(questions) });
     await act(() => invalidateRoutes(apiRoutes.listQuestions));
@@ -32,16 +37,17 @@ async function refetchQuestions(api, questions) {
 test('creates a question in a new section with linked training', async () => {
     const { api, isScreenOpen } = await renderEditor();
     await fillField('Question', 'Is the path clear?');
-    await pressControl('New section…', 'radio');
-    await fillField('Section name', 'Garden office');
-    await fillField('Answer text', 'Yes', 0);
-    await fillField('Answer text', 'No', 1);
+    await pressButton(/^Section/);
+    await fillField('Name of a new section', 'Garden office');
+    await pressButton('Add section');
+    await fillAnswerText(0, 'Yes');
+    await fillAnswerText(1, 'No');
     await fillField('Risk title', 'Blocked path');
-    await pressControl('3', 'radio');
-    await pressControl('Link training');
-    await pressControl(/Fire safety/, 'checkbox');
-    await pressControl('Done');
-    await pressControl('Save');
+    await pressChoice('radio', '3');
+    await pressButton('Link training');
+    await pressChoice('checkbox', /Fire safety/);
+    await pressButton('Done');
+    await pressButton('Save');
 
     expect(api.getRequests('createQuestion')[0].body).toMatchObject({
         section: 'Garden office',
@@ -54,34 +60,47 @@ test('creates a question in a new section with linked training', async () => {
     expect(isScreenOpen()).toBe(false);
 });
 
+test('selects the existing section when its name is typed in another case', async () => {
+    const { api } = await renderEditor(
+        { questionId: QUESTION.id },
+        { listQuestions: createPage([QUESTION, createEditorQuestion(2, { section: 'Garden office' })]) }
+    );
+    await pressButton(/^Section/);
+    await fillField('Name of a new section', ' garden  OFFICE');
+    await pressButton('Add section');
+    await pressButton('Save');
+
+    expect(api.getRequests('updateQuestion')[0].body.section).toBe('Garden office');
+});
+
 test('requires a risk title for an amber answer', async () => {
     const { api } = await renderEditor();
     await fillField('Question', 'Is the path clear?');
-    await fillField('Answer text', 'Yes', 0);
-    await fillField('Answer text', 'No', 1);
-    await pressControl('Save');
+    await fillAnswerText(0, 'Yes');
+    await fillAnswerText(1, 'No');
+    await pressButton('Save');
 
-    expect(screen.getByText('Please fill this in.')).toBeOnTheScreen();
+    expect(screen.getByText('An amber or red answer needs a risk title.')).toBeOnTheScreen();
     expect(api.getRequests('createQuestion')).toEqual([]);
 });
 
 test('keeps the option ids when an answer is moved', async () => {
     const { api } = await renderEditor({ questionId: QUESTION.id });
-    await pressControl(/^No/);
-    await pressControl('Move up: Answer 2');
-    await pressControl('Save');
+    await pressButton(/^No/);
+    await pressButton('Move up: Answer 2');
+    await pressButton('Save');
 
     expect(api.getRequests('updateQuestion')[0].body.options).toEqual([QUESTION.options[1], QUESTION.options[0]]);
 });
 
 test('expands a collapsed answer that has an error', async () => {
     await renderEditor({ questionId: QUESTION.id });
-    await pressControl(/^No/);
+    await pressButton(/^No/);
     await fillField('Risk title', '');
-    await pressControl(/^Answer 2/);
-    await pressControl('Save');
+    await pressButton(/^Answer 2/);
+    await pressButton('Save');
 
-    expect(screen.getByText('Please fill this in.')).toBeOnTheScreen();
+    expect(screen.getByText('An amber or red answer needs a risk title.')).toBeOnTheScreen();
 });
 
 test('keeps the input and shows the error when the save fails', async () => {
@@ -90,7 +109,7 @@ test('keeps the input and shows the error when the save fails', async () => {
         { updateQuestion: createApiError('internal_error') }
     );
     await fillField('Question', 'Edited text');
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(screen.getByText(/went wrong on our side/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Edited text')).toBeOnTheScreen();
@@ -101,15 +120,15 @@ test('stays open when discarding the edits is declined', async () => {
     const { services, isScreenOpen } = await renderEditor({ questionId: QUESTION.id });
     services.dialog.confirm.mockResolvedValue(false);
     await fillField('Question', 'Edited text');
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(isScreenOpen()).toBe(true);
 });
 
 test('closes an unedited question without a confirmation', async () => {
     const { services } = await renderEditor({ questionId: QUESTION.id });
-    await pressControl(/^No/);
-    await pressControl('Back');
+    await pressButton(/^No/);
+    await pressButton('Back');
 
     expect(services.dialog.confirm).not.toHaveBeenCalled();
 });
@@ -131,8 +150,8 @@ test('keeps the edits when a refetch returns a newer version', async () => {
 
 test('previews the risk of the selected answer', async () => {
     await renderEditor({ questionId: QUESTION.id });
-    await pressControl('Preview', 'radio');
-    await pressControl('No', 'radio');
+    await pressChoice('radio', 'Preview');
+    await pressChoice('radio', 'No');
 
     expect(screen.getByText('No smoke alarm')).toBeOnTheScreen();
     expect(screen.getByText('Fire safety')).toBeOnTheScreen();
@@ -141,7 +160,7 @@ test('previews the risk of the selected answer', async () => {
 test('does not retire a question when the confirmation is declined', async () => {
     const { api, services } = await renderEditor({ questionId: QUESTION.id });
     services.dialog.confirm.mockResolvedValue(false);
-    await pressControl('Retire question');
+    await pressButton('Retire question');
 
     expect(api.getRequests('setQuestionRetired')).toEqual([]);
 });
@@ -151,7 +170,7 @@ test('restores a retired question', async () => {
         { questionId: QUESTION.id },
         { listQuestions: createPage([{ ...QUESTION, retired: true }]) }
     );
-    await pressControl('Restore');
+    await pressButton('Restore');
 
     expect(api.getRequests('setQuestionRetired')[0].body).toEqual({ retired: false });
 });

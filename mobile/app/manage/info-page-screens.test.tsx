@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createEditorPage, fillField, pressControl } from '../../test/editor-fixtures';
+import { createEditorPage } from '../../test/editor-fixtures';
 import { createPage } from '../../test/fake-api';
 import { renderScreen } from '../../test/render-screen';
+import { fillField, pressButton } from '../../test/user-actions';
 import { InfoPageEditorScreen } from './InfoPageEditorScreen';
 import { InfoPageOrderScreen } from './InfoPageOrderScreen';
 import { InfoPagesScreen } from './InfoPagesScreen';
@@ -23,22 +24,22 @@ function renderWithPages(Screen, pages, params?) {
 
 test('opens the editor from the empty state', async () => {
     const { navigatedRoutes } = await renderWithPages(InfoPagesScreen, []);
-    await pressControl('Write a page');
+    await pressButton('Write a page');
 
     expect(navigatedRoutes).toEqual([{ name: 'InfoPageEditor' }]);
 });
 
 test('opens the editor of a listed page', async () => {
     const { navigatedRoutes } = await renderWithPages(InfoPagesScreen, PAGES);
-    await pressControl(/Page 2/);
+    await pressButton(/Page 2/);
 
     expect(navigatedRoutes).toEqual([{ name: 'InfoPageEditor', params: { pageId: PAGES[1].id } }]);
 });
 
 test('saves the text that the toolbar formatted', async () => {
     const { api } = await renderWithPages(InfoPageEditorScreen, PAGES, { pageId: PAGES[0].id });
-    await pressControl('Heading');
-    await pressControl('Save');
+    await pressButton('Heading');
+    await pressButton('Save');
 
     expect(api.getRequests('updateInfoPage')[0].body).toEqual({ title: 'Page 1', markdown: '## Text' });
 });
@@ -46,7 +47,7 @@ test('saves the text that the toolbar formatted', async () => {
 test('rejects text over the limit without truncating it', async () => {
     const { api } = await renderWithPages(InfoPageEditorScreen, PAGES, { pageId: PAGES[0].id });
     await fillField('Page text', 'a'.repeat(20_001));
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(screen.getByText('20,001 / 20,000')).toBeOnTheScreen();
     expect(api.getRequests('updateInfoPage')).toEqual([]);
@@ -55,7 +56,7 @@ test('rejects text over the limit without truncating it', async () => {
 test('closes the editor after deleting its page', async () => {
     const { api, isScreenOpen } = await renderWithPages(InfoPageEditorScreen, PAGES, { pageId: PAGES[0].id });
     api.setResponses({ listInfoPages: createPage([PAGES[1]]) });
-    await pressControl('Delete page');
+    await pressButton('Delete page');
 
     expect(api.getRequests('deleteInfoPage')).toHaveLength(1);
     expect(isScreenOpen()).toBe(false);
@@ -63,8 +64,8 @@ test('closes the editor after deleting its page', async () => {
 
 test('saves a new page order', async () => {
     const { api } = await renderWithPages(InfoPageOrderScreen, PAGES);
-    await pressControl('Move down: Page 1');
-    await pressControl('Save order');
+    await pressButton('Move down: Page 1');
+    await pressButton('Save order');
 
     expect(api.getRequests('reorderInfoPages')[0].body.ids).toEqual([PAGES[1].id, PAGES[0].id]);
 });

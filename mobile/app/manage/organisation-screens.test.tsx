@@ -1,8 +1,9 @@
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { screen } from '@testing-library/react-native';
-import { fillField, pressControl } from '../../test/editor-fixtures';
+import { pressChoice } from '../../test/editor-fixtures';
 import { createMembership } from '../../test/fake-session';
 import { renderScreen } from '../../test/render-screen';
+import { fillField, pressButton } from '../../test/user-actions';
 import { ManageScreen } from '../tabs/ManageScreen';
 import { DeleteOrganisationScreen } from './DeleteOrganisationScreen';
 import { OrganisationSettingsScreen } from './OrganisationSettingsScreen';
@@ -22,7 +23,7 @@ function renderAs(role, Screen, schedule = {}) {
 describe('ManageScreen', () => {
     test('opens the information pages for the owner', async () => {
         const { navigatedRoutes } = await renderAs('owner', ManageScreen);
-        await pressControl(/Information pages/);
+        await pressButton(/Information pages/);
 
         expect(navigatedRoutes).toEqual([{ name: 'InfoPages' }]);
     });
@@ -38,11 +39,11 @@ describe('ScheduleEditorScreen', () => {
     test('saves the time, the ISO weekdays and the time zone', async () => {
         const { api } = await renderAs('admin', ScheduleEditorScreen, { weekdays: [1] });
         await fillField('Time', '08:30');
-        await pressControl('Sunday', 'checkbox');
-        await pressControl(/Time zone/);
+        await pressChoice('checkbox', 'Sunday');
+        await pressButton(/Time zone/);
         await fillField('Search for a city or country', 'sao paulo');
-        await pressControl(/Sao Paulo/, 'radio');
-        await pressControl('Save');
+        await pressChoice('radio', /Sao Paulo/);
+        await pressButton('Save');
 
         expect(api.getRequests('updateSchedule')[0].body).toEqual({
             enabled: true,
@@ -54,8 +55,8 @@ describe('ScheduleEditorScreen', () => {
 
     test('rejects an enabled schedule without weekdays', async () => {
         const { api } = await renderAs('admin', ScheduleEditorScreen, { weekdays: [1] });
-        await pressControl('Monday', 'checkbox');
-        await pressControl('Save');
+        await pressChoice('checkbox', 'Monday');
+        await pressButton('Save');
 
         expect(screen.getByText(/Choose at least one day/)).toBeOnTheScreen();
         expect(api.getRequests('updateSchedule')).toEqual([]);
@@ -72,7 +73,7 @@ describe('OrganisationSettingsScreen', () => {
     test('saves the validity as a number and blank contact fields as null', async () => {
         const { api } = await renderAs('admin', OrganisationSettingsScreen);
         await fillField(VALIDITY_LABEL, ' 180 ');
-        await pressControl('Save');
+        await pressButton('Save');
 
         expect(api.getRequests('updateOrganisation')[0].body).toEqual({
             name: 'Example Ltd',
@@ -91,7 +92,7 @@ describe('OrganisationSettingsScreen', () => {
     ])('rejects the validity "%s"', async (text, expectedMessage) => {
         await renderAs('admin', OrganisationSettingsScreen);
         await fillField(VALIDITY_LABEL, text);
-        await pressControl('Save');
+        await pressButton('Save');
 
         expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     });
@@ -114,7 +115,7 @@ describe('DeleteOrganisationScreen', () => {
     test('ends the session after the deletion', async () => {
         await renderAs('owner', DeleteOrganisationScreen);
         await fillField(/to confirm/, 'example ltd');
-        await pressControl('Delete for good');
+        await pressButton('Delete for good');
 
         expect(useSessionStore.getState().status).toBe('signedOut');
     });

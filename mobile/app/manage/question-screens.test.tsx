@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createEditorQuestion, pressControl } from '../../test/editor-fixtures';
+import { createEditorQuestion, pressChoice } from '../../test/editor-fixtures';
 import { createApiError, createPage } from '../../test/fake-api';
 import { createTestId } from '../../test/fake-session';
 import { renderScreen } from '../../test/render-screen';
+import { pressButton } from '../../test/user-actions';
 import { QuestionOrderScreen } from './QuestionOrderScreen';
 import { QuestionsScreen } from './QuestionsScreen';
 
@@ -32,7 +33,7 @@ describe('QuestionsScreen', () => {
 
     test('lists the retired questions under their filter', async () => {
         await renderWithQuestions(QuestionsScreen, QUESTIONS);
-        await pressControl('Retired 1', 'radio');
+        await pressChoice('radio', 'Retired 1');
 
         expect(getQuestionTexts()).toEqual(['Question 4']);
     });
@@ -43,7 +44,7 @@ describe('QuestionsScreen', () => {
             importStarterSet: { questionCount: 3, trainingCount: 2 },
             listQuestions: createPage(QUESTIONS),
         });
-        await pressControl('Use the starter set');
+        await pressButton('Use the starter set');
 
         expect(getQuestionTexts()).toHaveLength(3);
     });
@@ -58,30 +59,30 @@ describe('QuestionsScreen', () => {
 describe('QuestionOrderScreen', () => {
     test('moves a section with all its active questions', async () => {
         const { api } = await renderWithQuestions(QuestionOrderScreen, QUESTIONS);
-        await pressControl('Move down: Desk');
-        await pressControl('Save order');
+        await pressButton('Move down: Desk');
+        await pressButton('Save order');
 
         expect(api.getRequests('reorderQuestions')[0].body.ids).toEqual([2, 1, 3].map(createTestId));
     });
 
     test('moves a question within its section', async () => {
         const { api } = await renderWithQuestions(QuestionOrderScreen, QUESTIONS);
-        await pressControl('Desk', 'radio');
-        await pressControl('Move up: Question 3');
-        await pressControl('Save order');
+        await pressChoice('radio', 'Desk');
+        await pressButton('Move up: Question 3');
+        await pressButton('Save order');
 
         expect(api.getRequests('reorderQuestions')[0].body.ids).toEqual([3, 1, 2].map(createTestId));
     });
 
     test('keeps the unsaved order and adds the new question after order_outdated', async () => {
         const { api } = await renderWithQuestions(QuestionOrderScreen, QUESTIONS);
-        await pressControl('Move down: Desk');
+        await pressButton('Move down: Desk');
         api.setResponses({
             reorderQuestions: createApiError('order_outdated'),
             listQuestions: createPage([...QUESTIONS, createEditorQuestion(5, { section: 'chair' })]),
         });
-        await pressControl('Save order');
-        await pressControl('Save order');
+        await pressButton('Save order');
+        await pressButton('Save order');
 
         expect(api.getRequests('reorderQuestions')[1].body.ids).toEqual([2, 1, 3, 5].map(createTestId));
     });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createEditorQuestion, fillField, GUIDE, pressControl } from '../../test/editor-fixtures';
+import { createEditorQuestion, GUIDE, pressChoice } from '../../test/editor-fixtures';
 import { createPage } from '../../test/fake-api';
 import { createTestId } from '../../test/fake-session';
 import { renderScreen } from '../../test/render-screen';
+import { fillField, pressButton } from '../../test/user-actions';
 import { TrainingEditorScreen } from './TrainingEditorScreen';
 import { TrainingListScreen } from './TrainingListScreen';
 
@@ -22,7 +23,7 @@ function renderEditor(params?) {
 
 async function renderVideoEditor(videoUrl) {
     const result = await renderEditor();
-    await pressControl('Video', 'radio');
+    await pressChoice('radio', 'Video');
     await fillField('Title', 'Chair set-up');
     await fillField('Video link', videoUrl);
     return result;
@@ -34,7 +35,7 @@ describe('TrainingListScreen', () => {
             role: 'admin',
             responses: { listTraining: createPage([]) },
         });
-        await pressControl('Add training');
+        await pressButton('Add training');
 
         expect(navigatedRoutes).toEqual([{ name: 'TrainingEditor' }]);
     });
@@ -53,7 +54,7 @@ describe('TrainingEditorScreen', () => {
     test('saves a video with a numeric duration', async () => {
         const { api } = await renderVideoEditor(' https://example.com/chair.mp4 ');
         await fillField('Minutes it takes (optional)', '4');
-        await pressControl('Save');
+        await pressButton('Save');
 
         expect(api.getRequests('createTrainingItem')[0].body).toEqual({
             type: 'video',
@@ -65,7 +66,7 @@ describe('TrainingEditorScreen', () => {
 
     test('rejects a video URL that is not https', async () => {
         const { api } = await renderVideoEditor('http://example.com/chair.mp4');
-        await pressControl('Save');
+        await pressButton('Save');
 
         expect(screen.getByText('Enter a link that starts with https://')).toBeOnTheScreen();
         expect(api.getRequests('createTrainingItem')).toEqual([]);
@@ -86,15 +87,15 @@ describe('TrainingEditorScreen', () => {
     test('rejects a fractional duration', async () => {
         await renderEditor({ trainingId: GUIDE.id });
         await fillField('Minutes it takes (optional)', '2,5');
-        await pressControl('Save');
+        await pressButton('Save');
 
         expect(screen.getByText('Enter a whole number.')).toBeOnTheScreen();
     });
 
     test('keeps the guide text across a change of type', async () => {
         await renderEditor({ trainingId: GUIDE.id });
-        await pressControl('Video', 'radio');
-        await pressControl('Guide', 'radio');
+        await pressChoice('radio', 'Video');
+        await pressChoice('radio', 'Guide');
 
         expect(screen.getByDisplayValue(GUIDE.markdown)).toBeOnTheScreen();
     });
@@ -102,14 +103,14 @@ describe('TrainingEditorScreen', () => {
     test('previews the unsaved Markdown', async () => {
         await renderEditor();
         await fillField('Guide text', '## Every month');
-        await pressControl('Preview', 'radio');
+        await pressChoice('radio', 'Preview');
 
         expect(screen.getByText('Every month')).toBeOnTheScreen();
     });
 
     test('states the number of linked questions before a deletion', async () => {
         const { services } = await renderEditor({ trainingId: GUIDE.id });
-        await pressControl('Delete guide');
+        await pressButton('Delete guide');
 
         expect(services.dialog.confirm.mock.calls[0][0].message).toMatch(/^1 question links to it/);
     });

@@ -1,6 +1,5 @@
 import { announceMessage } from '@shared/lib/accessibility';
 import { Button, ErrorNotice, Screen, SegmentedControl } from '@shared/ui';
-import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +8,12 @@ import { Keyboard, View } from 'react-native';
 interface EditorScreenProps<Input extends FieldValues, Output> {
     title: string;
     form: UseFormReturn<Input, unknown, Output>;
-    saveMutation: Pick<
-        UseMutationResult<unknown, Error, NoInfer<Output>>,
-        'mutate' | 'error' | 'isPending' | 'isSuccess'
-    >;
+    saveMutation: {
+        mutate: (values: NoInfer<Output>, callbacks: { onSuccess: () => void }) => void;
+        error: unknown;
+        isPending: boolean;
+        isSuccess: boolean;
+    };
     onSaved: () => void;
     /** Adds the Edit and Preview switch. */
     preview?: ReactNode;
@@ -47,19 +48,6 @@ export function EditorScreen<Input extends FieldValues, Output>({
     return (
         <Screen
             title={title}
-            subheader={
-                preview && (
-                    <SegmentedControl
-                        label={t('mode.label')}
-                        options={[
-                            { value: false, label: t('mode.edit') },
-                            { value: true, label: t('mode.preview') },
-                        ]}
-                        value={isPreviewVisible}
-                        onChange={changeMode}
-                    />
-                )
-            }
             footer={
                 <>
                     <ErrorNotice error={saveMutation.error} />
@@ -71,6 +59,17 @@ export function EditorScreen<Input extends FieldValues, Output>({
                 </>
             }
         >
+            {preview && (
+                <SegmentedControl
+                    label={t('mode.label')}
+                    options={[
+                        { value: false, label: t('mode.edit') },
+                        { value: true, label: t('mode.preview') },
+                    ]}
+                    value={isPreviewVisible}
+                    onChange={changeMode}
+                />
+            )}
             {/* The fields stay mounted under the preview, so that they keep their local state. */}
             <View className="gap-3" style={{ display: isPreviewVisible ? 'none' : 'flex' }}>
                 {children}

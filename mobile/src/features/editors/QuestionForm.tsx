@@ -11,12 +11,12 @@ import { EditorScreen } from './EditorScreen';
 import { OptionList } from './OptionList';
 import { createQuestionValues } from './question-values';
 import { QuestionPreview } from './QuestionPreview';
-import { SectionField } from './SectionField';
+import { SectionRow } from './SectionRow';
 
 export function QuestionForm({ question }: { question?: Question }) {
     const { t } = useTranslation('editors');
     const savedValues = useMemo(() => createQuestionValues(question), [question]);
-    const form = useEditorForm(questionInputSchema, savedValues);
+    const form = useEditorForm(questionInputSchema, savedValues, { riskTitle: t('option.riskTitleMissing') });
     const { isDirty } = form.formState;
     const closeEditor = useCloseEditor(isDirty);
     const saveMutation = useSaveQuestion(question?.id);
@@ -62,13 +62,17 @@ export function QuestionForm({ question }: { question?: Question }) {
             <RowGroup>
                 <Controller
                     control={form.control}
+                    name="section"
+                    render={({ field }) => <SectionRow value={field.value} onChange={field.onChange} />}
+                />
+                <Controller
+                    control={form.control}
                     name="required"
                     render={({ field }) => (
                         <SwitchRow title={t('question.required')} value={field.value} onValueChange={field.onChange} />
                     )}
                 />
             </RowGroup>
-            <SectionField form={form} />
             <OptionList form={form} />
             {question && <Hint icon="clock" text={t('question.historyHint')} />}
             {question && !question.retired && (

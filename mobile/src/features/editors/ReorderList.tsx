@@ -86,6 +86,7 @@ export function ReorderList({ items, onMove }: ReorderListProps) {
                 <ReorderRow item={item} index={index} itemCount={items.length} onMove={onMove} />
             )}
             onReorder={({ from, to }) => onMove(from, to)}
+            // @ts-expect-error The list takes a Gesture.Pan(), but types it with a name that Gesture Handler 3 reassigned.
             panGesture={panGesture}
             cellAnimations={CELL_ANIMATIONS}
             contentContainerStyle={CONTENT_STYLE}

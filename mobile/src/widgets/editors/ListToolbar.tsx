@@ -1,4 +1,4 @@
-import { Button } from '@shared/ui';
+import { SpringPressable, Text } from '@shared/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,10 +7,14 @@ import { View } from 'react-native';
 export function ListToolbar({ children, onReorder }: { children: ReactNode; onReorder?: () => void }) {
     const { t } = useTranslation('editors');
     return (
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
             {children}
             {onReorder && (
-                <Button size="small" variant="secondary" icon="move" label={t('order.title')} onPress={onReorder} />
+                <SpringPressable label={t('order.title')} onPress={onReorder} className="min-h-11 justify-center px-1">
+                    <Text variant="label" tone="accent">
+                        {t('order.title')}
+                    </Text>
+                </SpringPressable>
             )}
         </View>
     );

@@ -6,7 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import type * as z from 'zod';
 
 function refreshOrganisation() {
-    return Promise.all([refreshMe(), invalidateRoutes(apiRoutes.getDashboard, apiRoutes.listUsers)]);
+    return Promise.all([refreshMe(), invalidateRoutes(apiRoutes.getDashboard, apiRoutes.listPeople)]);
 }
 
 export function useSaveOrganisation() {

@@ -1,0 +1,115 @@
+import { apiRoutes } from '@nookwell/contract';
+import { expect, test } from './support/fixtures.ts';
+import { clickButton, getTextbox, openManageEntry } from './support/manage.ts';
+
+async function createQuestions(owner, texts, trainingIds = []) {
+    const options = [
+        { label: 'Yes', riskColour: 'green', severity: 1 },
+        { label: 'No', riskColour: 'red', severity: 4, riskTitle: 'Unstable desk', trainingIds },
+    ];
+    for (const text of texts) {
+        await owner.callApi(apiRoutes.createQuestion, { body: { section: 'desk', text, required: true, options } });
+    }
+}
+
+async function listQuestionTexts(owner) {
+    return (await owner.callApi(apiRoutes.listQuestions)).items.map(question => question.text);
+}
+
+test('imports the starter set from the empty question list', async ({ owner, openApp }) => {
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Questions');
+    await clickButton(page, 'Use the starter set');
+
+    await expect(page.getByRole('heading', { name: 'Desk', exact: true })).toBeVisible();
+    await expect(page.getByText(/\d+ questions and \d+ guides added/)).toBeVisible();
+});
+
+test('reorders questions by dragging', async ({ owner, openApp }) => {
+    await createQuestions(owner, ['First', 'Second', 'Third']);
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Questions');
+    await clickButton(page, 'Reorder');
+
+    const targetBox = await page.getByTestId('drag-handle-2').boundingBox();
+    await page.getByTestId('drag-handle-0').hover();
+    await page.mouse.down();
+    await page.mouse.move(targetBox.x + targetBox.width / 2, targetBox.y + targetBox.height * 0.8, { steps: 30 });
+    await page.mouse.up();
+    await clickButton(page, 'Save order');
+
+    await expect.poll(() => listQuestionTexts(owner)).toEqual(['Second', 'Third', 'First']);
+});
+
+test('retires a question and restores it', async ({ owner, openApp }) => {
+    await createQuestions(owner, ['First', 'Second']);
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Questions');
+    await page.getByRole('button', { name: /^First/ }).click();
+    await clickButton(page, 'Retire question');
+    await clickButton(page.getByRole('alertdialog'), 'Retire');
+    await page.getByRole('radio', { name: 'Retired 1' }).click();
+    expect(await listQuestionTexts(owner)).toEqual(['Second']);
+
+    await page.getByRole('button', { name: /^First/ }).click();
+    await clickButton(page, 'Restore');
+    await expect(page.getByRole('radio', { name: 'In use 2' })).toBeChecked();
+});
+
+test('saves a question after its linked guide is deleted', async ({ owner, openApp }) => {
+    const guide = await owner.callApi(apiRoutes.createTrainingItem, {
+        body: { type: 'guide', title: 'A steady desk', markdown: 'Tighten the legs.' },
+    });
+    await createQuestions(owner, ['First'], [guide.id]);
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Training');
+    await page.getByRole('button', { name: /^A steady desk/ }).click();
+    await clickButton(page, 'Delete guide');
+    await clickButton(page.getByRole('alertdialog'), 'Delete');
+    await expect(page.getByText('No training yet')).toBeVisible();
+    await clickButton(page, 'Back');
+
+    await openManageEntry(page, 'Questions');
+    await page.getByRole('button', { name: /^First/ }).click();
+    await getTextbox(page, 'Question').fill('Edited');
+    await clickButton(page, 'Save');
+    await expect(page.getByRole('button', { name: /^Edited/ })).toBeVisible();
+});
+
+test('shows an employee the information pages in the order that the owner set', async ({
+    owner,
+    employee,
+    openApp,
+}) => {
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Information pages');
+    for (const title of ['Page 1', 'Page 2']) {
+        await clickButton(page, 'Write a page');
+        await getTextbox(page, 'Title').fill(title);
+        await getTextbox(page, 'Page text').fill('Text');
+        await clickButton(page, 'Save');
+    }
+    await clickButton(page, 'Reorder');
+    await clickButton(page, 'Move up: Page 2');
+    await clickButton(page, 'Save order');
+    await expect(page.getByText('Order saved')).toBeVisible();
+
+    const employeePage = await openApp(employee);
+    await employeePage.getByRole('tab', { name: 'Information' }).click();
+    await expect(employeePage.getByRole('button', { name: /^Page \d/ })).toContainText(['Page 2', 'Page 1']);
+});
+
+test('keeps an offline edit and saves it after the reconnection', async ({ owner, openApp }) => {
+    await createQuestions(owner, ['First']);
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Questions');
+    await page.getByRole('button', { name: /^First/ }).click();
+    await getTextbox(page, 'Question').fill('Edited');
+    await page.context().setOffline(true);
+    await clickButton(page, 'Save');
+    await expect(page.getByText("We couldn't reach Nookwell")).toBeVisible();
+
+    await page.context().setOffline(false);
+    await clickButton(page, 'Save');
+    await expect.poll(() => listQuestionTexts(owner)).toEqual(['Edited']);
+});

@@ -1,0 +1,34 @@
+import { captureScreen } from '../support/capture-screen.ts';
+import { test } from '../support/fixtures.ts';
+import { clickButton, getTextbox, openManageEntry } from '../support/manage.ts';
+
+test('manage tab', async ({ seededOrganisation, openApp }) => {
+    const page = await openApp(seededOrganisation.owner);
+    await page.getByRole('tab', { name: 'Manage' }).click();
+    await page.getByText(/\d+ in use/).waitFor();
+    await captureScreen(page, 'manage/menu', { height: 1050 });
+});
+
+test('schedule editor', async ({ owner, openApp }) => {
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Daily check-in');
+    await captureScreen(page, 'manage/schedule-off');
+    await page.getByRole('switch', { name: 'Daily prompt' }).click();
+    await captureScreen(page, 'manage/schedule');
+    await page.getByRole('button', { name: 'Time zone' }).click();
+    await captureScreen(page, 'manage/time-zones');
+    await page.getByRole('searchbox').fill('Australia');
+    await captureScreen(page, 'manage/time-zone-search');
+});
+
+test('organisation settings', async ({ owner, openApp }) => {
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Organisation');
+    await captureScreen(page, 'manage/organisation');
+    await getTextbox(page, 'Days an assessment stays current').fill('0');
+    await getTextbox(page, 'Phone number').fill('ask reception');
+    await clickButton(page, 'Save');
+    await captureScreen(page, 'manage/organisation-invalid');
+    await clickButton(page, 'Delete organisation');
+    await captureScreen(page, 'manage/delete-organisation');
+});
