@@ -16,14 +16,16 @@ function restrictImports(files, patterns) {
     return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
+const libraryIndexPattern = {
+    regex: '^(date-fns|date-fns-tz|date-fns/locale|@expo/vector-icons|@expo-google-fonts/manrope)$',
+    allowTypeImports: true,
+    message: 'Import one function, locale, icon set or font weight; the index adds all to the bundle or the heap.',
+};
+
 const mobilePatterns = [
     restrictWorkspaces(['server', 'dev']),
     { regex: '^react-native-web', message: 'react-native-web belongs to the preview in dev.' },
-    {
-        regex: '^(date-fns|date-fns-tz|date-fns/locale|@expo/vector-icons|@expo-google-fonts/manrope)$',
-        allowTypeImports: true,
-        message: 'Import one function, locale, icon set or font weight, so that the bundle holds only that one.',
-    },
+    libraryIndexPattern,
 ];
 
 const layerConfigs = APP_LAYERS.slice(1).map((layer, index) => {
@@ -70,8 +72,9 @@ export default defineConfig(
         rules: { '@typescript-eslint/no-require-imports': 'off' },
     },
     { files: ['mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-    restrictImports(['contract/**'], [restrictWorkspaces(['mobile', 'server', 'dev'])]),
-    restrictImports(['server/**'], [restrictWorkspaces(['mobile', 'dev'])]),
+    restrictImports(['contract/**'], [restrictWorkspaces(['mobile', 'server', 'dev']), libraryIndexPattern]),
+    restrictImports(['server/**'], [restrictWorkspaces(['mobile', 'dev']), libraryIndexPattern]),
+    restrictImports(['server/test/**', 'server/**/*.test.ts'], [restrictWorkspaces(['mobile'])]),
     restrictImports(['mobile/**'], mobilePatterns),
     layerConfigs
 );

@@ -1,4 +1,5 @@
-import { milliseconds, type Duration } from 'date-fns';
+import type { Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { Clock } from '../../server/src/clock.ts';
 
 /** Runs with the system clock, except while history is being written. */

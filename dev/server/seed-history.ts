@@ -1,6 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { addCalendarDays, apiRoutes, type Question, type SupportRequestInput } from '@nookwell/contract';
-import { isWeekend, subDays } from 'date-fns';
+import { isWeekend } from 'date-fns/isWeekend';
+import { subDays } from 'date-fns/subDays';
 import type { Member } from './api-client.ts';
 import type { OffsetClock } from './offset-clock.ts';
 import type { SeededOrganisation } from './seed.ts';

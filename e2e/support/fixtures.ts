@@ -66,6 +66,8 @@ export const test = baseTest.extend({
             const page = await context.newPage();
             page.on('pageerror', error => pageErrors.push(error));
             await page.addInitScript(apiUrl => (window.nookwellPreview = { apiUrl }), server.url);
+            // With PREVIEW_URL, Metro would hot-reload the page in the middle of a test.
+            await page.routeWebSocket(/\/(hot|message)/, () => {});
             await beforeLoad?.(page);
             await page.goto('/', { timeout: APP_START_TIMEOUT_MS });
             await waitForApp(page);

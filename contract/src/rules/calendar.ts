@@ -1,11 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { formatISO } from 'date-fns/formatISO';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 // A calendar date is a `yyyy-MM-dd` string. Arithmetic on it runs in UTC, which has no daylight saving changes.
 
 export function getCalendarDate(instant: Date | string, timezone: string): string {
-    return formatInTimeZone(instant, timezone, 'yyyy-MM-dd');
+    return formatISO(toZonedTime(instant, timezone), { representation: 'date' });
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
