@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ADDITIONAL_TRANSFORMED_MODULES = 'nativewind|@miblanchard|uuid';
+const ADDITIONAL_TRANSFORMED_MODULES = 'nativewind|@miblanchard|uuid|fast-check|pure-rand';
 
 function createProject(platform) {
     return {

@@ -6,11 +6,12 @@ function isBlank(input: unknown): boolean {
 }
 
 /**
- * Words a zod issue for the user. The issue must come from a parse with `reportInput`. `formatMessage` replaces the
- * generic text for a pattern or a refinement, whose rule the issue does not describe.
+ * Words a zod issue about a field whose value is `input`. `formatMessage` replaces the generic text for a pattern or
+ * a refinement, whose rule the issue does not describe.
  */
-export function getIssueMessage(issue: z.core.$ZodIssue, t: TFunction, formatMessage?: string): string {
-    if (isBlank(issue.input)) return t('validation.required');
+export function getIssueMessage(issue: z.core.$ZodIssue, input: unknown, t: TFunction, formatMessage?: string): string {
+    if (issue.code === 'custom' && formatMessage) return formatMessage;
+    if (isBlank(input)) return t('validation.required');
     switch (issue.code) {
         case 'too_big': {
             const maximum = Number(issue.maximum);
@@ -30,6 +31,6 @@ export function getIssueMessage(issue: z.core.$ZodIssue, t: TFunction, formatMes
         case 'invalid_format':
             return formatMessage ?? t(issue.format === 'email' ? 'validation.email' : 'validation.invalid');
         default:
-            return formatMessage ?? t('validation.invalid');
+            return t('validation.invalid');
     }
 }

@@ -16,7 +16,7 @@ export function Hint({ text, icon = 'lock', onPress }: HintProps) {
     const content = (
         <>
             <Icon name={icon} size={15} tone="muted" />
-            <Text variant="caption" tone="muted" className="shrink text-center">
+            <Text variant="caption" tone="muted" className="shrink">
                 {text}
             </Text>
             {onPress && <Icon name="chevron-right" size={15} tone="muted" />}

@@ -30,11 +30,13 @@ interface RowProps extends RowContentProps {
 
 export function RowContent({ title, subtitle, value, icon, leading, trailing, tone }: RowContentProps) {
     const isLargeText = useIsLargeText();
+    // Below this width for the text, the end of the row wraps onto a second line.
+    const basisClassName = value && !subtitle ? undefined : 'basis-[8rem]';
     return (
         <>
             {icon ? <Icon name={icon} tone={tone} /> : leading}
             <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-                <View className={mergeClassNames('shrink grow', isLargeText ? 'basis-full' : 'basis-[6.5rem]')}>
+                <View className={mergeClassNames('shrink grow', isLargeText ? 'basis-full' : basisClassName)}>
                     <Text variant="strong" tone={tone}>
                         {title}
                     </Text>

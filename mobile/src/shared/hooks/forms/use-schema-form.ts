@@ -1,6 +1,6 @@
 import { toNestErrors } from '@hookform/resolvers';
 import { getIssueMessage } from '@shared/lib/get-issue-message';
-import { useForm, type DefaultValues, type FieldError, type FieldValues } from 'react-hook-form';
+import { get, useForm, type DefaultValues, type FieldError, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
@@ -18,13 +18,14 @@ export function useSchemaForm<Input extends FieldValues, Output>(
         defaultValues,
         // zodResolver keeps a schema's own messages, which are technical English.
         resolver(values, _context, options) {
-            const result = schema.safeParse(values, { reportInput: true });
+            const result = schema.safeParse(values);
             if (result.success) return { values: result.data, errors: {} };
 
             const errorsByPath: Record<string, FieldError> = {};
             for (const issue of result.error.issues) {
-                const message = getIssueMessage(issue, t, formatMessages[String(issue.path.at(-1))]);
-                errorsByPath[issue.path.join('.')] ??= { type: issue.code, message };
+                const path = issue.path.join('.');
+                const message = getIssueMessage(issue, get(values, path), t, formatMessages[String(issue.path.at(-1))]);
+                errorsByPath[path] ??= { type: issue.code, message };
             }
             return { values: {}, errors: toNestErrors(errorsByPath, options) };
         },
