@@ -35,8 +35,8 @@ function renderPerson(responses = {}, { role = 'admin', component = PersonScreen
 test('loads no record that enters the access history', async () => {
     const { api } = await renderPerson();
 
-    expect(screen.getByText('1 of 1 completed')).toBeOnTheScreen();
-    expect([...api.getRequests('listPersonCheckIns'), ...api.getRequests('getAssessment')]).toEqual([]);
+    expect(screen.getByText('No assessment yet')).toBeOnTheScreen();
+    expect(['listPersonCheckIns', 'listPersonTraining', 'getAssessment'].flatMap(api.getRequests)).toEqual([]);
 });
 
 test('changes the role', async () => {

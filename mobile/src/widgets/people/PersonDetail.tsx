@@ -6,7 +6,7 @@ import { MemberActions } from '@features/people/MemberActions';
 import { apiRoutes, type Person } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
-import { usePerson, usePersonAssessments, usePersonTraining } from '@shared/hooks/people/use-people';
+import { usePerson, usePersonAssessments } from '@shared/hooks/people/use-people';
 import { useMe } from '@shared/hooks/session';
 import { ErrorNotice, QueryView, Row, RowGroup, Screen, SectionHeading, Skeleton, SkeletonRows } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -56,19 +56,13 @@ function RecordRows({ person }: { person: Person }) {
     const { t } = useTranslation('people');
     const navigation = useNavigation();
     const { checkInLabel } = useActivityLabels(person);
-    const trainingItems = usePersonTraining(person.id).data?.items ?? [];
-    const completedCount = trainingItems.filter(item => item.completedAt).length;
     const isSelf = useMe().user.id === person.id;
     return (
         <RowGroup title={t('person.records')} footer={isSelf || person.removedAt ? undefined : t('person.accessHint')}>
             <Row
                 icon="play-circle"
                 title={t('person.training')}
-                subtitle={
-                    trainingItems.length > 0
-                        ? t('person.trainingProgress', { count: completedCount, total: trainingItems.length })
-                        : undefined
-                }
+                subtitle={t('person.trainingHint')}
                 onPress={() => navigation.navigate('PersonTraining', { userId: person.id })}
             />
             <Row
@@ -101,9 +95,7 @@ export function PersonDetail({ userId }: { userId: string }) {
     return (
         <Screen
             title={t('person.title')}
-            onRefresh={() =>
-                invalidateRoutes(apiRoutes.getPerson, apiRoutes.listPersonAssessments, apiRoutes.listPersonTraining)
-            }
+            onRefresh={() => invalidateRoutes(apiRoutes.getPerson, apiRoutes.listPersonAssessments)}
         >
             <QueryView query={query} skeleton={<PersonSkeleton />}>
                 {person => (

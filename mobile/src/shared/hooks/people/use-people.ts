@@ -28,6 +28,7 @@ export function usePersonAssessments(userId: string) {
     });
 }
 
+/** Each fetch enters the person's access history, so it runs only while the screen is on top. */
 export function usePersonTraining(userId: string) {
     return useQuery({
         ...createApiQuery(apiRoutes.listPersonTraining, { params: { id: userId } }),
