@@ -36,6 +36,15 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
         editor.setAnswer(step.question.id, optionId);
     });
 
+    function submitAnswers() {
+        pinPosition();
+        editor.submit();
+    }
+
+    function openStep(stepIndex: number) {
+        if (!editor.isSubmitting) jumpToIndex(stepIndex);
+    }
+
     const handleSubmitted = useEffectEvent(() => {
         triggerSuccessHaptic();
         showToast(t('review.submitted'));
@@ -67,7 +76,12 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
             />
         </View>
     ) : (
-        <SubmitFooter editor={editor} canSubmit={canSubmitAssessment(questions, editor.answers)} onBack={goBack} />
+        <SubmitFooter
+            editor={editor}
+            onSubmit={submitAnswers}
+            canSubmit={canSubmitAssessment(questions, editor.answers)}
+            onBack={goBack}
+        />
     );
 
     return (
@@ -91,7 +105,7 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
                 <ReviewStepView
                     steps={steps}
                     retiredAnswerCount={countRetiredAnswers(questions, editor.answers)}
-                    onOpenStep={stepIndex => editor.isSubmitting || jumpToIndex(stepIndex)}
+                    onOpenStep={openStep}
                 />
             )}
         </Screen>

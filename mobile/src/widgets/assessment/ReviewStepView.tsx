@@ -31,13 +31,13 @@ export function ReviewStepView({ steps, retiredAnswerCount, onOpenStep }: Review
     const { t } = useTranslation('assessment');
     const questionsQuery = useQuestions();
     const getSectionName = useSectionName();
-    const statusRef = useInitialFocus();
+    const headingRef = useInitialFocus();
     const missingIndexes = steps.flatMap(({ question, option }, index) => (question.required && !option ? index : []));
     const hasAnswer = steps.some(({ option }) => option);
 
     const header = (
         <>
-            <Text ref={statusRef} variant="subheading" className="pt-1">
+            <Text ref={headingRef} variant="subheading" className="pt-1">
                 {t('review.title')}
             </Text>
             {missingIndexes.length === 0 && hasAnswer ? (
@@ -61,7 +61,7 @@ export function ReviewStepView({ steps, retiredAnswerCount, onOpenStep }: Review
     );
 
     return (
-        <QueryList
+        <QueryList<QuestionStep>
             query={questionsQuery}
             items={steps}
             header={header}

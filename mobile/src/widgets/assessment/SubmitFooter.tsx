@@ -7,10 +7,16 @@ import { View } from 'react-native';
 interface SubmitFooterProps {
     editor: DraftEditor;
     canSubmit: boolean;
+    onSubmit: () => void;
     onBack: () => void;
 }
 
-export function SubmitFooter({ editor: { submit, submitError, isSubmitting }, canSubmit, onBack }: SubmitFooterProps) {
+export function SubmitFooter({
+    editor: { submitError, isSubmitting },
+    canSubmit,
+    onSubmit,
+    onBack,
+}: SubmitFooterProps) {
     const { t } = useTranslation('assessment');
     const isOnline = useIsOnline();
 
@@ -37,7 +43,7 @@ export function SubmitFooter({ editor: { submit, submitError, isSubmitting }, ca
                     label={t('review.submit')}
                     disabled={!canSubmit}
                     isLoading={isSubmitting}
-                    onPress={submit}
+                    onPress={onSubmit}
                 />
             </View>
         </>

@@ -1,6 +1,6 @@
 import { apiRoutes, isAssessmentDue, type Answer, type AssessmentDetail } from '@nookwell/contract';
 import { createApiQuery } from '@shared/api/queries';
-import { usePendingItems, useRejectedItems } from '@shared/hooks/offline-queue';
+import { usePendingItems } from '@shared/hooks/offline-queue';
 import { useMe } from '@shared/hooks/session';
 import { applyPendingChanges, isAwaitingRetry, type LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes';
 import type { QueueItem } from '@shared/lib/offline-queue/queue-item';
@@ -49,15 +49,13 @@ export function useLatestAssessment() {
 function getSaveStatus(item: QueueItem | undefined): DraftSaveStatus {
     if (!item || item.status === 'sent') return 'saved';
     if (!item.isPersisted) return 'failed';
-    return item.status === 'rejected' || isAwaitingRetry(item) ? 'savedLocally' : 'saved';
+    return isAwaitingRetry(item) ? 'savedLocally' : 'saved';
 }
 
 /** The user's draft: the one in the offline queue, or else the server's. */
 export function useAssessmentDraft() {
     const query = useQuery(assessmentStateQuery);
-    const [pendingItem] = usePendingItems('assessmentDraft', query.dataUpdatedAt);
-    const [rejectedItem] = useRejectedItems('assessmentDraft');
-    const item = pendingItem ?? rejectedItem;
+    const [item] = usePendingItems('assessmentDraft', query.dataUpdatedAt);
     const serverDraft = query.data?.draft;
     const submittedLocalId = query.data?.latest?.localId;
 
@@ -71,5 +69,5 @@ export function useAssessmentDraft() {
         return { localId: serverDraft.localId, answers, startedAt: serverDraft.startedAt };
     }, [item, serverDraft, submittedLocalId]);
 
-    return { query, draft, submittedLocalId, saveStatus: getSaveStatus(item) };
+    return { draft, submittedLocalId, saveStatus: getSaveStatus(item) };
 }

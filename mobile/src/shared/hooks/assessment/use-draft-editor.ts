@@ -1,6 +1,7 @@
 import { apiRoutes, filterValidAnswers, type Answer, type Question } from '@nookwell/contract';
 import { ApiError, callApi } from '@shared/api/http-client';
 import { invalidateRoutes, queryClient } from '@shared/api/queries';
+import { useRejectedItems } from '@shared/hooks/offline-queue';
 import { createLocalId } from '@shared/lib/local-id';
 import { createQueueStamp, discardItems, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { useMutation } from '@tanstack/react-query';
@@ -12,11 +13,13 @@ interface DraftContent {
     answers: Answer[];
 }
 
+type DraftBody = DraftContent & { createdAt: string };
+
 export function isOutdatedQuestionsError(error: unknown): boolean {
     return error instanceof ApiError && (error.code === 'invalid_answer' || error.code === 'answers_incomplete');
 }
 
-async function submitDraft(body: DraftContent): Promise<void> {
+async function submitDraft(body: DraftBody): Promise<void> {
     try {
         const latest = await callApi(apiRoutes.submitAssessment, { body });
         await queryClient.cancelQueries(assessmentStateQuery);
@@ -36,34 +39,39 @@ export function useDraftEditor(questions: readonly Question[]) {
     const { draft, submittedLocalId, saveStatus } = useAssessmentDraft();
     // Unlike the saved draft, this keeps answers that became invalid, so that the flow can say what changed.
     const [editedContent, setEditedContent] = useState<DraftContent | null>(null);
+    const isSaveRejected = useRejectedItems('assessmentDraft').length > 0 && editedContent !== null;
     const submission = useMutation({ mutationFn: submitDraft });
     const content = editedContent ?? draft;
     const answers = content?.answers ?? [];
 
     /** Stores `nextAnswers`, and returns the request body that holds the valid ones. */
-    function applyAnswers(nextAnswers: Answer[]): DraftContent {
+    function applyAnswers(nextAnswers: Answer[]): DraftBody {
         const localId = content?.localId ?? createLocalId();
         setEditedContent({ localId, answers: nextAnswers });
-        return { localId, answers: filterValidAnswers(questions, nextAnswers) };
+        return {
+            localId,
+            answers: filterValidAnswers(questions, nextAnswers),
+            createdAt: createQueueStamp().createdAt,
+        };
     }
 
     function setAnswer(questionId: string, optionId: string | null): void {
         const otherAnswers = answers.filter(answer => answer.questionId !== questionId);
         const body = applyAnswers(optionId === null ? otherAnswers : [...otherAnswers, { questionId, optionId }]);
         submission.reset();
-        void enqueueItem('assessmentDraft', { body: { ...body, createdAt: createQueueStamp().createdAt } });
+        void enqueueItem('assessmentDraft', { body });
     }
 
     return {
         answers,
         startedAt: draft?.startedAt,
-        saveStatus: content ? saveStatus : null,
+        saveStatus: isSaveRejected ? 'failed' : content && saveStatus,
         setAnswer,
         submit: () => submission.mutate(applyAnswers(answers)),
         isSubmitting: submission.isPending,
         submitError: submission.error,
         isSubmitted: editedContent !== null && editedContent.localId === submittedLocalId,
-    };
+    } as const;
 }
 
 export type DraftEditor = ReturnType<typeof useDraftEditor>;

@@ -14,16 +14,23 @@ interface Position {
 export function useStepNavigation(steps: readonly QuestionStep[]) {
     // Until the user acts, the position follows the draft, which may still be arriving from another device.
     const [position, setPosition] = useState<Position | null>(null);
+    const [passedQuestionIds, setPassedQuestionIds] = useState<string[]>([]);
 
     const questionIndex = steps.findIndex(({ question }) => question.id === position?.questionId);
     const fallbackIndex = position?.questionId === null ? steps.length : findPendingIndex(steps, 0);
     const index = questionIndex === -1 ? fallbackIndex : questionIndex;
     const isSequential = position?.isSequential ?? false;
-    const nextIndex = isSequential ? index + 1 : findPendingIndex(steps, index + 1);
+    const nextIndex = isSequential ? index + 1 : findPendingIndex(steps, index + 1, passedQuestionIds);
     const previousQuestionId = steps[index - 1]?.question.id;
 
     function goToIndex(targetIndex: number, keepsSequence = isSequential): void {
         setPosition({ questionId: steps[targetIndex]?.question.id ?? null, isSequential: keepsSequence });
+    }
+
+    function goNext(): void {
+        const questionId = steps[index]?.question.id;
+        if (questionId) setPassedQuestionIds([...passedQuestionIds, questionId]);
+        goToIndex(nextIndex);
     }
 
     /** Returns false on the first question, where Android back closes the flow. */
@@ -44,7 +51,7 @@ export function useStepNavigation(steps: readonly QuestionStep[]) {
         index,
         isReviewNext: nextIndex === steps.length,
         goBack,
-        goNext: () => goToIndex(nextIndex),
+        goNext,
         jumpToIndex: (targetIndex: number) => goToIndex(targetIndex, false),
         /** Keeps the flow on this step while its answer changes. */
         pinPosition: () => goToIndex(index),

@@ -26,14 +26,19 @@ export function createQuestionSteps(
 
 /**
  * The index of the first step from `startIndex` that still has to be asked, or `steps.length` for the review.
- * An optional question before the last answered one was skipped on purpose, and is not asked again.
+ * An optional question is not asked again once it is in `passedQuestionIds`, or lies before the last answered one.
  */
-export function findPendingIndex(steps: readonly QuestionStep[], startIndex: number): number {
+export function findPendingIndex(
+    steps: readonly QuestionStep[],
+    startIndex: number,
+    passedQuestionIds: readonly string[] = []
+): number {
     const lastAnsweredIndex = steps.findLastIndex(step => step.option);
-    const pendingIndex = steps.findIndex(
-        ({ question, option, changeReason }, index) =>
-            index >= startIndex && !option && (question.required || changeReason || index > lastAnsweredIndex)
-    );
+    const pendingIndex = steps.findIndex(({ question, option, changeReason }, index) => {
+        if (index < startIndex || option) return false;
+        if (question.required) return true;
+        return !passedQuestionIds.includes(question.id) && (changeReason !== undefined || index > lastAnsweredIndex);
+    });
     return pendingIndex === -1 ? steps.length : pendingIndex;
 }
 

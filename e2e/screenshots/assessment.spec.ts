@@ -1,0 +1,154 @@
+import { apiRoutes } from '@nookwell/contract';
+import { openTab, pressButtons } from '../support/administration.ts';
+import {
+    answerQuestions,
+    createQuestion,
+    createThreeQuestions,
+    MIXED_LABELS,
+    openRiskAssessment,
+    pressNext,
+    submitLabels,
+    submitOptions,
+} from '../support/assessment.ts';
+import { captureQueryStates } from '../support/capture-query-states.ts';
+import { captureScreen } from '../support/capture-screen.ts';
+import { test } from '../support/fixtures.ts';
+import { failRoute, holdRoute } from '../support/network.ts';
+
+function findOption(options, colour) {
+    return (
+        options.find(({ riskColour }) => riskColour === colour) ??
+        options.find(({ riskColour }) => riskColour === 'green')
+    );
+}
+
+test('flow', async ({ openApp, owner, employee }) => {
+    await owner.callApi(apiRoutes.importStarterSet);
+    const page = await openApp(employee);
+    await pressButtons(page, /^Start assessment/);
+    await captureScreen(page, 'assessment/question');
+
+    await page.getByRole('radio').nth(1).click();
+    await pressNext(page);
+    await page.context().setOffline(true);
+    await page.getByRole('radio').first().click();
+    await page.getByText('Saved on this phone').waitFor();
+    await captureScreen(page, 'assessment/question-offline');
+
+    await page.context().setOffline(false);
+    await pressButtons(page, 'All questions');
+    await captureScreen(page, 'assessment/review-incomplete');
+});
+
+test('submit', async ({ openApp, owner, employee }) => {
+    const { fire } = await createThreeQuestions(owner);
+    const page = await openApp(employee);
+    await pressButtons(page, /^Start assessment/);
+    await answerQuestions(page, MIXED_LABELS);
+
+    const restoreSubmit = await failRoute(page, apiRoutes.submitAssessment);
+    const releaseSubmit = await holdRoute(page, apiRoutes.submitAssessment);
+    await pressButtons(page, /^Submit$/);
+    await captureScreen(page, 'assessment/review-pending');
+    releaseSubmit();
+    await page.getByRole('alert').waitFor();
+    await captureScreen(page, 'assessment/review-error');
+
+    await restoreSubmit();
+    await owner.callApi(apiRoutes.setQuestionRetired, { params: { id: fire.id }, body: { retired: true } });
+    await createQuestion(
+        owner,
+        'Garden offices and outbuildings',
+        'If you work in a garden office or another outbuilding, how is it supplied with electricity, and when did a qualified person last inspect the supply?',
+        [
+            'By a fixed cable that an electrician installed and inspected within five years',
+            'By an extension lead',
+            'By battery',
+            'I work indoors',
+            'I do not know',
+        ].map(label => ({ label, riskColour: 'green', severity: 1 }))
+    );
+    await pressButtons(page, /^Submit$/);
+    await page.getByText('The questions have just changed').waitFor();
+    await captureScreen(page, 'assessment/review-changed');
+    await pressButtons(page, '1 question still needs an answer');
+    await captureScreen(page, 'assessment/question-added-long');
+});
+
+test('result', async ({ openApp, owner, employee, serverClock }) => {
+    await owner.callApi(apiRoutes.importStarterSet);
+    await serverClock.runInPast({ days: 40 }, () =>
+        submitOptions(employee, (options, index) => findOption(options, index % 4 ? 'green' : 'amber'))
+    );
+    const colours = { 4: 'amber', 11: 'amber', 19: 'red', 22: 'red', 26: 'amber' };
+    const { id } = await submitOptions(employee, (options, index) => findOption(options, colours[index]));
+    await owner.callApi(apiRoutes.signOffAssessment, {
+        params: { id },
+        body: { comment: 'Please start with the red items this week.' },
+    });
+    const page = await openApp(employee);
+
+    await openTab(page, 'My Workplace');
+    await captureScreen(page, 'assessment/workplace');
+    await page
+        .getByRole('button', { name: /Red, Severity/ })
+        .first()
+        .click();
+    await captureScreen(page, 'assessment/risk-item');
+
+    await pressButtons(page, /^I need help with this/, 'Ask for help');
+    await captureScreen(page, 'assessment/help-sheet-invalid');
+    await page.getByRole('radio', { name: 'Equipment' }).click();
+    await page.getByLabel('Add details').fill('Could you send a replacement?');
+    await pressButtons(page, 'Ask for help', /^Mark as resolved/);
+    await page.getByLabel('What did you change?').fill('Replaced it with a spare from the office.');
+    await captureScreen(page, 'assessment/resolve-sheet');
+    await page.context().setOffline(true);
+    await pressButtons(page, 'Save');
+    await captureScreen(page, 'assessment/risk-item-resolved-offline');
+    await page.context().setOffline(false);
+
+    await pressButtons(page, 'Back', /^Risk assessment/);
+    await captureScreen(page, 'assessment/result', { height: 1700 });
+    await pressButtons(page, 'Your answers');
+    await captureScreen(page, 'assessment/detail-answers');
+    await pressButtons(page, 'Back');
+    await captureQueryStates(page, 'assessment/history', apiRoutes.listAssessments, () =>
+        pressButtons(page, 'Past assessments')
+    );
+    await page.getByText('Latest').waitFor();
+    await captureScreen(page, 'assessment/history');
+    await page.getByRole('button', { name: /amber/ }).last().click();
+    await page.getByText('A newer assessment has replaced this one.').waitFor();
+    await captureScreen(page, 'assessment/detail-superseded');
+});
+
+test('no risks', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    await submitLabels(employee, ['At eye level', 'On every floor', 'All day']);
+    await owner.callApi(apiRoutes.requestReassessment, { params: { id: employee.user.id } });
+    const page = await openApp(employee);
+    await openRiskAssessment(page);
+    await captureScreen(page, 'assessment/result-no-risks-due');
+    await pressButtons(page, 'Back');
+    await page.getByRole('radio', { name: 'Red 0' }).click();
+    await captureScreen(page, 'assessment/workplace-filter-empty');
+});
+
+test('before the first assessment', async ({ openApp, owner, employee }) => {
+    const emptyPage = await openApp(employee);
+    await openTab(emptyPage, 'My Workplace');
+    await emptyPage.getByRole('heading', { name: 'Your employer has not set up' }).waitFor();
+    await captureScreen(emptyPage, 'assessment/not-set-up');
+
+    await createThreeQuestions(owner);
+    let releaseState;
+    const page = await openApp(employee, {
+        beforeLoad: async newPage => (releaseState = await holdRoute(newPage, apiRoutes.getAssessmentState)),
+    });
+    await openTab(page, 'My Workplace');
+    await captureScreen(page, 'assessment/workplace-loading');
+    releaseState();
+    await page.getByText('See how your workspace is doing').waitFor();
+    await captureScreen(page, 'assessment/workplace-empty');
+});

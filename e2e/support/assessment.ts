@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { apiRoutes } from '@nookwell/contract';
+import { pressButtons } from './administration.ts';
+
+export const VIDEO_URL = 'https://media.example.com/cables.webm';
+
+export function createGuide(administrator, fields = {}) {
+    const body = { type: 'guide', title: 'Fire safety at home', durationMin: 3, markdown: 'Test the alarm monthly.' };
+    return administrator.callApi(apiRoutes.createTrainingItem, { body: { ...body, ...fields } });
+}
+
+export function createVideo(administrator, fields = {}) {
+    const body = { type: 'video', title: 'Checking plugs and cables', durationMin: 2, videoUrl: VIDEO_URL };
+    return administrator.callApi(apiRoutes.createTrainingItem, { body: { ...body, ...fields } });
+}
+
+export function createQuestion(administrator, section, text, options) {
+    return administrator.callApi(apiRoutes.createQuestion, { body: { section, text, required: true, options } });
+}
+
+/** Three required questions. Their first options are green; their second are amber, red and amber. */
+export async function createThreeQuestions(administrator) {
+    const guide = await createGuide(administrator);
+    const screen = await createQuestion(administrator, 'screen', 'Where is the top of your screen?', [
+        { label: 'At eye level', riskColour: 'green', severity: 1, riskTitle: 'Screen at eye level' },
+        { label: 'Well below', riskColour: 'amber', severity: 3, riskTitle: 'Screen too low', advice: 'Raise it.' },
+        { label: 'Well above', riskColour: 'amber', severity: 2, riskTitle: 'Screen too high' },
+    ]);
+    const fire = await createQuestion(administrator, 'fire', 'Do you have a smoke alarm?', [
+        { label: 'On every floor', riskColour: 'green', severity: 1, riskTitle: 'Smoke alarms fitted' },
+        {
+            label: 'There is none',
+            riskColour: 'red',
+            severity: 5,
+            riskTitle: 'No smoke alarm',
+            advice: 'Fit one on each floor.',
+            trainingIds: [guide.id],
+        },
+    ]);
+    const chair = await createQuestion(administrator, 'chair', 'Does your chair support your back?', [
+        { label: 'All day', riskColour: 'green', severity: 1, riskTitle: 'Chair supports your back' },
+        { label: 'Not really', riskColour: 'amber', severity: 2, riskTitle: 'Poor back support' },
+    ]);
+    return { guide, screen, fire, chair };
+}
+
+/** The labels that give one amber, one red and one green answer to `createThreeQuestions`. */
+export const MIXED_LABELS = ['Well below', 'There is none', 'All day'];
+
+/** Submits through the API the option of each question that `findOption` returns. */
+export async function submitOptions(member, findOption) {
+    const { items: questions } = await member.callApi(apiRoutes.listQuestions);
+    const answers = questions.map((question, index) => ({
+        questionId: question.id,
+        optionId: findOption(question.options, index).id,
+    }));
+    return member.callApi(apiRoutes.submitAssessment, { body: { localId: randomUUID(), answers } });
+}
+
+export function submitLabels(member, labels = MIXED_LABELS) {
+    return submitOptions(member, options => options.find(({ label }) => labels.includes(label)));
+}
+
+export function pressNext(page) {
+    return page.getByRole('button', { name: /^(Next|Review)$/ }).click();
+}
+
+/** Chooses each label and moves on. */
+export async function answerQuestions(page, labels) {
+    for (const name of labels) {
+        await page.getByRole('radio', { name }).click();
+        await pressNext(page);
+    }
+}
+
+export async function openRiskAssessment(page) {
+    await page.getByRole('tab', { name: 'My Workplace' }).click();
+    await pressButtons(page, /^Risk assessment/);
+}
+
+export function getRiskCard(page, title) {
+    return page.getByRole('group', { name: title });
+}
+
+/** Serves `VIDEO_URL` from memory, with a clip of about two seconds that the browser records from a canvas. */
+export async function serveVideo(page) {
+    const bytes = await page.evaluate(async () => {
+        const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 180 });
+        const context = canvas.getContext('2d');
+        const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
+        const recording = new Promise(resolve => (recorder.ondataavailable = event => resolve(event.data)));
+        recorder.start();
+        for (let frameIndex = 0; frameIndex < 120; frameIndex += 1) {
+            context.fillStyle = `hsl(205 30% ${30 + frameIndex / 8}%)`;
+            context.fillRect(0, 0, canvas.width, canvas.height);
+            await new Promise(requestAnimationFrame);
+        }
+        recorder.stop();
+        return [...new Uint8Array(await (await recording).arrayBuffer())];
+    });
+    await page.route(VIDEO_URL, route => route.fulfill({ contentType: 'video/webm', body: Buffer.from(bytes) }));
+}

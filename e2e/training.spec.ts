@@ -1,0 +1,78 @@
+import { apiRoutes } from '@nookwell/contract';
+import { openTab, pressButtons } from './support/administration.ts';
+import {
+    createGuide,
+    createThreeQuestions,
+    createVideo,
+    openRiskAssessment,
+    serveVideo,
+    submitLabels,
+} from './support/assessment.ts';
+import { expect, test, waitForApp } from './support/fixtures.ts';
+
+/** Restarts the app with the API unreachable. The preview's own files still have to load. */
+async function restartWithoutApi(page, server) {
+    const readCache = () => Object.entries(localStorage).find(([key]) => key.includes('query-cache'))?.[1];
+    const previousCache = await page.evaluate(readCache);
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect.poll(() => page.evaluate(readCache)).not.toBe(previousCache);
+
+    await page.route(`${server.url}/**`, route => route.abort());
+    await page.goto('/');
+    await waitForApp(page);
+}
+
+test('opens the guide that a risk links to, and marks it as completed', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    await submitLabels(employee);
+    const page = await openApp(employee);
+    await openRiskAssessment(page);
+
+    await pressButtons(page, /^Fire safety at home/);
+    await expect(page.getByText('Test the alarm monthly.')).toBeVisible();
+    await pressButtons(page, 'Mark as completed', 'Back');
+
+    await expect(page.getByRole('button', { name: /^Fire safety at home/ })).toContainText('Completed');
+    await expect.poll(async () => (await employee.callApi(apiRoutes.listTraining)).items[0].completedAt).not.toBeNull();
+});
+
+test('keeps an opened guide readable after an offline restart', async ({ openApp, owner, employee, server }) => {
+    await createGuide(owner);
+    const page = await openApp(employee);
+    await openTab(page, 'Training');
+    await pressButtons(page, /^Fire safety at home/);
+    await expect(page.getByText('Test the alarm monthly.')).toBeVisible();
+
+    await restartWithoutApi(page, server);
+    await openTab(page, 'Training');
+    await pressButtons(page, /^Fire safety at home/);
+
+    await expect(page.getByText('Test the alarm monthly.')).toBeVisible();
+});
+
+test('keeps General Information readable after an offline restart', async ({ openApp, owner, employee, server }) => {
+    await owner.callApi(apiRoutes.createInfoPage, {
+        body: { title: 'Accidents', markdown: '## First steps\n\nStay safe.' },
+    });
+    const page = await openApp(employee);
+    await openTab(page, 'Information');
+    await expect(page.getByRole('button', { name: 'Accidents' })).toBeVisible();
+
+    await restartWithoutApi(page, server);
+    await openTab(page, 'Information');
+    await pressButtons(page, 'Accidents');
+
+    await expect(page.getByRole('heading', { name: 'First steps' })).toBeVisible();
+});
+
+test('plays a video in the app, and marks it as completed at its end', async ({ openApp, owner, employee }) => {
+    await createVideo(owner);
+    const page = await openApp(employee);
+    await serveVideo(page);
+    await openTab(page, 'Training');
+    await pressButtons(page, /^Checking plugs and cables/);
+
+    await page.locator('video').evaluate(video => video.play());
+
+    await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+});
