@@ -6,7 +6,7 @@ import { Platform, View } from 'react-native';
 
 type TabName = keyof EmployeeTabParamList | keyof AdminTabParamList;
 
-const MAX_BADGE_COUNT = 9;
+const MAX_BADGE_COUNT = 99;
 
 const TAB_ICONS: Record<TabName, IconName> = {
     Home: 'home',
@@ -29,7 +29,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     return (
         <View
             role="tablist"
-            className="flex-row bg-background px-1 pt-1"
+            className="flex-row bg-background pt-1"
             style={{ paddingBottom: Math.max(insets.bottom, 6) }}
         >
             {state.routes.map((route, index) => {
@@ -38,6 +38,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 const isSelected = index === state.index;
                 const tone = isSelected ? 'default' : 'muted';
                 const badgeCount = Number(descriptors[route.key]?.options.tabBarBadge ?? 0);
+                const badgeText = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount);
 
                 function handlePress() {
                     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -48,29 +49,17 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                     <SpringPressable
                         key={route.key}
                         role={TAB_ROLE}
-                        label={badgeCount > 0 ? t('tabs.labelWithBadge', { label, count: badgeCount }) : label}
+                        label={
+                            badgeCount > 0 ? t('tabs.labelWithBadge', { label, count: badgeCount, badgeText }) : label
+                        }
                         aria-selected={isSelected}
                         accessibilityShowsLargeContentViewer
                         accessibilityLargeContentTitle={label}
                         onPress={handlePress}
-                        containerClassName="min-w-11 grow basis-auto"
+                        containerClassName="flex-1"
                         className="min-h-13 items-center justify-center gap-1"
                     >
-                        <View>
-                            <Icon name={TAB_ICONS[name]} size={24} tone={tone} />
-                            {badgeCount > 0 && (
-                                <View className="absolute -top-1.5 left-3.5 h-4.5 min-w-4.5 items-center justify-center rounded-full bg-danger-solid px-1">
-                                    <Text
-                                        tone="onDanger"
-                                        allowFontScaling={false}
-                                        numberOfLines={1}
-                                        className="font-bold text-[11px] leading-[15px]"
-                                    >
-                                        {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-                                    </Text>
-                                </View>
-                            )}
-                        </View>
+                        <Icon name={TAB_ICONS[name]} size={24} tone={tone} />
                         <Text
                             tone={tone}
                             numberOfLines={1}
@@ -79,6 +68,17 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                         >
                             {label}
                         </Text>
+                        {badgeCount > 0 && (
+                            <View className="absolute left-1/2 top-0 ml-0.5 h-4.5 min-w-4.5 items-center justify-center rounded-full bg-danger-solid px-1">
+                                <Text
+                                    tone="onDanger"
+                                    allowFontScaling={false}
+                                    className="font-bold text-[11px] leading-[15px]"
+                                >
+                                    {badgeText}
+                                </Text>
+                            </View>
+                        )}
                     </SpringPressable>
                 );
             })}

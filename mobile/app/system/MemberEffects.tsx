@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeviceServices } from '@shared/context/device-services';
+import { useAssessmentSummary } from '@shared/hooks/assessment/use-assessment-summary';
+import { useInfoPages } from '@shared/hooks/info/use-info-pages';
 import { usePromptScheduling } from '@shared/hooks/prompts/use-prompt-scheduling';
 import { usePushAlerts } from '@shared/hooks/push/use-push-alerts';
 import { useIsAdministrator } from '@shared/hooks/session';
-import { useSupportReaders } from '@shared/hooks/support/use-support-readers';
+import { useMailLanguageSync } from '@shared/hooks/settings/use-mail-language-sync';
+import { useAdministrators } from '@shared/hooks/support/use-administrators';
+import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { useEffect } from 'react';
 
@@ -33,13 +37,21 @@ function usePrivacyIntroduction(): void {
     }, [navigation, hasJustJoined]);
 }
 
+/** Keeps the content in the cache that screens need offline before their first visit. */
+function useOfflineContent(): void {
+    useAdministrators();
+    useAssessmentSummary();
+    useInfoPages();
+    useTrainingLibrary();
+}
+
 /** What runs for a member whichever screen is open. */
 export function MemberEffects() {
     usePromptScheduling();
     usePushAlerts();
     useNotificationNavigation();
     usePrivacyIntroduction();
-    // Caches the administrators' names, so that the support form can show them offline.
-    useSupportReaders();
+    useMailLanguageSync();
+    useOfflineContent();
     return null;
 }

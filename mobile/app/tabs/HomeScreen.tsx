@@ -1,5 +1,5 @@
-import { Screen } from '@shared/ui';
+import { Home } from '@widgets/home/Home';
 
 export function HomeScreen() {
-    return <Screen>{null}</Screen>;
+    return <Home />;
 }

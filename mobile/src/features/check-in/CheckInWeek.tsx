@@ -6,14 +6,14 @@ import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useMe } from '@shared/hooks/session';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { getDailyMoods } from '@shared/lib/daily-moods';
-import { Card, Text } from '@shared/ui';
+import { Icon, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const LAST_WORKDAY = 5;
+const WORKDAY_COUNT = 5;
 
-/** Monday to Friday, and a weekend day when it is today, is scheduled or has a check-in. */
+/** Monday to Friday, with the weekend when one of its days is today, is scheduled or has a check-in. */
 export function CheckInWeek({ checkIns, onPress }: { checkIns: readonly CheckInEntry[]; onPress: () => void }) {
     const { t } = useTranslation('checkIn');
     const { formatWeekday } = useFormatters();
@@ -25,36 +25,47 @@ export function CheckInWeek({ checkIns, onPress }: { checkIns: readonly CheckInE
     const days = ISO_WEEKDAYS.map(weekday => {
         const date = addCalendarDays(weekStart, weekday - 1);
         return { weekday, isToday: date === today, mood: moodsByDate.get(date) ?? null };
-    }).filter(
-        ({ weekday, isToday, mood }) =>
-            weekday <= LAST_WORKDAY ||
-            isToday ||
-            mood !== null ||
-            (schedule.enabled && schedule.weekdays.includes(weekday))
-    );
-    const descriptions = days.map(
-        ({ weekday, mood }) =>
-            `${formatWeekday(weekday, 'long')}: ${mood === null ? t('week.noCheckIn') : t(getMoodKey(mood))}`
-    );
+    });
+    const hasWeekend = days
+        .slice(WORKDAY_COUNT)
+        .some(
+            ({ weekday, isToday, mood }) =>
+                isToday || mood !== null || (schedule.enabled && schedule.weekdays.includes(weekday))
+        );
 
+    // The button takes its accessible name from the title and the labels of the days.
     return (
-        <Card
-            label={[t('week.label'), ...descriptions].join('. ')}
-            onPress={onPress}
-            className="flex-row flex-wrap justify-around gap-x-1 gap-y-3 px-2.5 py-4"
-        >
-            {days.map(({ weekday, isToday, mood }) => (
-                <View key={weekday} className="items-center gap-2">
-                    <Text
-                        variant="footnote"
-                        tone={isToday ? 'default' : 'muted'}
-                        className={isToday ? 'font-bold' : 'font-medium'}
+        <Pressable role="button" onPress={onPress} className="gap-3 rounded-card bg-card py-4.5 active:opacity-60">
+            <View className="flex-row items-center gap-2 px-4.5">
+                <Text variant="title" className="flex-1">
+                    {t('week.title')}
+                </Text>
+                <Icon name="chevron-right" tone="muted" />
+            </View>
+            <View className="flex-row flex-wrap justify-around gap-x-1 gap-y-3 px-2.5">
+                {(hasWeekend ? days : days.slice(0, WORKDAY_COUNT)).map(({ weekday, isToday, mood }) => (
+                    <View
+                        key={weekday}
+                        role="img"
+                        aria-label={`${formatWeekday(weekday, 'long')}: ${mood === null ? t('week.noCheckIn') : t(getMoodKey(mood))}`}
+                        className="items-center gap-1.5"
                     >
-                        {formatWeekday(weekday)}
-                    </Text>
-                    <MoodFace mood={mood} size={34} colour={mood === null ? 'mutedForeground' : 'foreground'} />
-                </View>
-            ))}
-        </Card>
+                        <Text
+                            variant="footnote"
+                            tone={isToday ? 'default' : 'muted'}
+                            className={isToday ? 'font-bold' : 'font-medium'}
+                        >
+                            {formatWeekday(weekday)}
+                        </Text>
+                        <MoodFace
+                            mood={mood}
+                            size={34}
+                            strokeWidth={mood === null ? 1.1 : 1.6}
+                            colour={mood === null ? 'mutedForeground' : 'foreground'}
+                        />
+                    </View>
+                ))}
+            </View>
+        </Pressable>
     );
 }

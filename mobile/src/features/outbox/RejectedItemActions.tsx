@@ -13,13 +13,15 @@ export function RejectedItemActions({ item }: { item: QueueItem }) {
     const navigation = useNavigation();
     const { dialog } = useDeviceServices();
     const getErrorMessage = useErrorMessage();
-    const hasForm = item.kind === 'checkIn' || item.kind === 'supportRequest';
+    const hasForm = ['checkIn', 'supportRequest', 'assessmentDraft'].includes(item.kind);
 
     function resendItem() {
         if (item.kind === 'checkIn') {
             navigation.navigate('CheckIn', { source: item.request.body.source, editLocalId: item.targetId });
         } else if (item.kind === 'supportRequest') {
             navigation.navigate('SupportForm', { editLocalId: item.targetId });
+        } else if (item.kind === 'assessmentDraft') {
+            navigation.navigate('Assessment');
         } else {
             const { body } = item.request;
             const changes = 'createdAt' in body && { createdAt: createQueueStamp().createdAt };

@@ -2,7 +2,7 @@ import { getDuePrompt, getPromptTimes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useNotificationPermission } from '@shared/hooks/prompts/use-notification-permission';
-import { useMe } from '@shared/hooks/session';
+import { useIsReminderMuted, useMe } from '@shared/hooks/session';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { Banner } from '@shared/ui';
 import { getISODay } from 'date-fns/getISODay';
@@ -14,7 +14,8 @@ export function PromptBanner({ lastCheckInAt }: { lastCheckInAt: string | null }
     const navigation = useNavigation();
     const { formatTime, formatWeekday } = useFormatters();
     const { permission, requestPermission } = useNotificationPermission();
-    const { user, organisation } = useMe();
+    const { organisation } = useMe();
+    const isMuted = useIsReminderMuted();
     const now = useCurrentTime();
 
     const duePrompt = getDuePrompt(organisation.checkInSchedule, now, lastCheckInAt);
@@ -28,7 +29,7 @@ export function PromptBanner({ lastCheckInAt }: { lastCheckInAt: string | null }
         );
     }
 
-    if (permission === undefined || permission === 'granted' || user.muteReminder) return null;
+    if (permission === undefined || permission === 'granted' || isMuted) return null;
     const [nextPrompt] = getPromptTimes(organisation.checkInSchedule, now, lastCheckInAt, 1);
     if (!nextPrompt) return null;
 

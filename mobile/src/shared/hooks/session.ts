@@ -4,6 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useSessionStore } from '@shared/lib/session/session-store';
 
+import { usePendingItems } from './offline-queue';
+
 export function useSession() {
     return useSessionStore(
         useShallow(({ status, endReason, unsentItemCount }) => ({ status, endReason, unsentItemCount }))
@@ -22,4 +24,12 @@ export function useMe(): Membership {
 
 export function useIsAdministrator(): boolean {
     return hasRole(useMe().user.role, 'admin');
+}
+
+/** `user.muteReminder`, or the change to it that is still in the offline queue. */
+export function useIsReminderMuted(): boolean {
+    const { user } = useMe();
+    const meUpdatedAt = useSessionStore(state => state.meUpdatedAt);
+    const [pendingItem] = usePendingItems('reminderMute', meUpdatedAt);
+    return pendingItem?.request.body.muteReminder ?? user.muteReminder;
 }

@@ -1,6 +1,6 @@
 import { useDeviceServices } from '@shared/context/device-services';
 import { useCheckIns } from '@shared/hooks/check-in/use-check-ins';
-import { useMe } from '@shared/hooks/session';
+import { useIsReminderMuted, useMe } from '@shared/hooks/session';
 import { subscribeToResume } from '@shared/lib/app-events';
 import { schedulePromptNotifications } from '@shared/lib/prompt-scheduler';
 import { useEffect } from 'react';
@@ -12,11 +12,11 @@ import { useNotificationPermission } from './use-notification-permission';
 export function usePromptScheduling(): void {
     const { t } = useTranslation('prompts');
     const { notifications } = useDeviceServices();
-    const { user, organisation } = useMe();
+    const { organisation } = useMe();
     const { permission } = useNotificationPermission();
     const lastCheckInAt = useCheckIns().checkIns[0]?.createdAt ?? null;
     const schedule = organisation.checkInSchedule;
-    const isMuted = user.muteReminder;
+    const isMuted = useIsReminderMuted();
 
     useEffect(() => {
         void notifications.setChannelNames({

@@ -1,11 +1,18 @@
 import * as Notifications from 'expo-notifications';
+import * as z from 'zod';
 
 import {
-    notificationPayloadSchema,
+    type NotificationPayload,
     type NotificationPermission,
     type NotificationScheduler,
     type PushGateway,
 } from './types';
+
+const payloadSchema: z.ZodType<NotificationPayload> = z.union([
+    z.object({ type: z.literal('checkInPrompt') }),
+    // The data of a remote push is the server's alert, which has no type field.
+    z.object({ type: z.literal('supportAlert').default('supportAlert'), requestId: z.string() }),
+]);
 
 function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
     if (status.granted) return 'granted';
@@ -13,7 +20,7 @@ function toPermission(status: Notifications.NotificationPermissionsStatus): Noti
 }
 
 function parsePayload(notification: Notifications.Notification) {
-    return notificationPayloadSchema.safeParse(notification.request.content.data).data;
+    return payloadSchema.safeParse(notification.request.content.data).data;
 }
 
 export function createNativeNotificationScheduler(): NotificationScheduler {

@@ -1,5 +1,4 @@
 import type { ComponentType } from 'react';
-import * as z from 'zod';
 
 export interface SecureStorage {
     getItem(key: string): Promise<string | null>;
@@ -10,11 +9,7 @@ export interface SecureStorage {
 /** `undetermined` means that the system still allows the app to ask. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-export const notificationPayloadSchema = z.discriminatedUnion('type', [
-    z.object({ type: z.literal('checkInPrompt') }),
-    z.object({ type: z.literal('supportAlert'), requestId: z.string() }),
-]);
-export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
+export type NotificationPayload = { type: 'checkInPrompt' } | { type: 'supportAlert'; requestId: string };
 
 export interface LocalNotification {
     /** Scheduling an existing `id` replaces that notification. */

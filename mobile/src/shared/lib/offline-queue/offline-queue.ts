@@ -19,12 +19,15 @@ function getProcessor(): QueueProcessor {
     return processor;
 }
 
-export async function openOfflineQueue(storage: UserStorage): Promise<void> {
+export async function openOfflineQueue(storage: UserStorage, onProfileChange: () => void): Promise<void> {
     processor = createQueueProcessor({
         storage,
         store: useOfflineQueueStore,
         sendItem: item => callRoute(QUEUE_KINDS[item.kind].route, item.request),
-        onSent: item => void invalidateRoutes(...QUEUE_KINDS[item.kind].staleRoutes),
+        onSent({ kind }) {
+            void invalidateRoutes(...QUEUE_KINDS[kind].staleRoutes);
+            if (kind === 'reminderMute') onProfileChange();
+        },
     });
     await processor.load();
 }

@@ -32,6 +32,7 @@ export const QUEUE_KINDS = {
         target: 'user',
         staleRoutes: [apiRoutes.getAssessmentState],
     },
+    reminderMute: { route: apiRoutes.updateMe, target: 'user', staleRoutes: [] },
 } satisfies Record<
     string,
     { route: RouteDefinition; target: 'localId' | 'id' | 'user'; staleRoutes: RouteDefinition[] }

@@ -9,6 +9,8 @@ export interface SessionState {
     status: 'loading' | 'signedOut' | 'verified' | 'member' | 'unavailable';
     token: string | null;
     me: Membership | null;
+    /** When `me` was requested, in milliseconds since the epoch; 0 when it comes from storage. */
+    meUpdatedAt: number;
     /** Why the server ended the previous session. */
     endReason: 'expired' | 'removed' | null;
     /** How many items wait on the phone for the user whose session expired. */
@@ -20,6 +22,7 @@ export const SIGNED_OUT_STATE: SessionState = {
     status: 'signedOut',
     token: null,
     me: null,
+    meUpdatedAt: 0,
     endReason: null,
     unsentItemCount: 0,
     hasJustJoined: false,

@@ -29,7 +29,7 @@ function closeUserData(): void {
     userData = null;
 }
 
-async function applyMe(token: string, { user, organisation }: Me): Promise<void> {
+async function applyMe(token: string, { user, organisation }: Me, meUpdatedAt: number): Promise<void> {
     if (!user || !organisation) {
         useSessionStore.setState({ status: 'verified', me: null });
         return;
@@ -37,14 +37,14 @@ async function applyMe(token: string, { user, organisation }: Me): Promise<void>
     if (userData?.userId !== user.id) {
         closeUserData();
         await updateCredentials(secureStorage, () => ({ session: { token, userId: user.id } }));
-        userData = await openUserData(user.id, secureStorage);
+        userData = await openUserData(user.id, secureStorage, refreshMe);
         void flushOfflineQueue();
     }
 
     const previousMe = useSessionStore.getState().me;
     const me = replaceEqualDeep(previousMe, { user, organisation });
+    useSessionStore.setState({ status: 'member', me, meUpdatedAt });
     if (me === previousMe) return;
-    useSessionStore.setState({ status: 'member', me });
     await userData.saveMembership(me);
 
     if (!previousMe) return;
@@ -62,6 +62,7 @@ export async function refreshMe({ hasJustJoined = false } = {}): Promise<void> {
     if (!token) return;
     if (hasJustJoined) useSessionStore.setState({ hasJustJoined });
     const revision = ++lastRequestedRevision;
+    const requestedAt = Date.now();
     const isCurrentSession = () => useSessionStore.getState().token === token;
 
     try {
@@ -69,7 +70,7 @@ export async function refreshMe({ hasJustJoined = false } = {}): Promise<void> {
         await runTransition(async () => {
             if (!isCurrentSession() || revision < lastAppliedRevision) return;
             lastAppliedRevision = revision;
-            await applyMe(token, me);
+            await applyMe(token, me, requestedAt);
         });
     } catch {
         await runTransition(async () => {
@@ -171,7 +172,7 @@ export async function restoreSession(storage: SecureStorage): Promise<void> {
 
         try {
             const { session } = await readCredentials(secureStorage);
-            userData = session?.userId ? await openUserData(session.userId, secureStorage) : null;
+            userData = session?.userId ? await openUserData(session.userId, secureStorage, refreshMe) : null;
             const me = (await userData?.readMembership()) ?? null;
             const status = me ? 'member' : session ? 'loading' : 'signedOut';
             useSessionStore.setState({ ...SIGNED_OUT_STATE, status, token: session?.token ?? null, me });

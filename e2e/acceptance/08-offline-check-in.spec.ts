@@ -1,0 +1,16 @@
+import { apiRoutes } from '@nookwell/contract';
+import { expect, test } from '../support/fixtures.ts';
+import { checkIn } from '../support/wellbeing.ts';
+
+test('an offline check-in shows as queued, and exists once after reconnecting', async ({ employee, openApp }) => {
+    const page = await openApp(employee);
+    await page.context().setOffline(true);
+
+    await checkIn(page, 'Good');
+    await expect(page.getByText('Queued', { exact: true })).toBeVisible();
+    expect((await employee.callApi(apiRoutes.listCheckIns)).items).toEqual([]);
+
+    await page.context().setOffline(false);
+    await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+    expect((await employee.callApi(apiRoutes.listCheckIns)).items).toMatchObject([{ mood: 4, source: 'manual' }]);
+});

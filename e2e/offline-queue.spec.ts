@@ -1,0 +1,49 @@
+import { apiRoutes } from '@nookwell/contract';
+import { expect, test, waitForApp } from './support/fixtures.ts';
+import { dismissAlert, QUEUED_REQUEST_TEXT, sendUrgentRequest } from './support/wellbeing.ts';
+
+const listOwnRequests = async member => (await member.callApi(apiRoutes.listSupportRequests)).items;
+
+test('a retry after a lost response leaves one request', async ({ employee, openApp }) => {
+    const page = await openApp(employee);
+    let attemptCount = 0;
+    await page.route('**/support', async route => {
+        attemptCount += 1;
+        const response = await route.fetch();
+        await (attemptCount === 1 ? route.abort() : route.fulfill({ response }));
+    });
+
+    await sendUrgentRequest(page);
+    await expect(page.getByRole('alertdialog')).toContainText(QUEUED_REQUEST_TEXT);
+    await dismissAlert(page);
+
+    await expect(page.getByRole('group', { name: 'Mental health: Sent' })).toBeVisible();
+    await expect.poll(() => attemptCount).toBe(2);
+    expect(await listOwnRequests(employee)).toHaveLength(1);
+});
+
+test('the app restarts without the API to a usable Home, and sends the queued request later', async ({
+    server,
+    owner,
+    employee,
+    openApp,
+}) => {
+    const { questionCount } = await owner.callApi(apiRoutes.importStarterSet);
+    const page = await openApp(employee);
+    const assessmentTile = page.getByRole('button', {
+        name: new RegExp(`^Start assessment ${questionCount} questions`),
+    });
+    await expect(assessmentTile).toBeVisible();
+    await page.route(`${server.url}/**`, route => route.abort());
+    await sendUrgentRequest(page);
+    await dismissAlert(page);
+
+    await page.reload();
+    await waitForApp(page);
+    await expect(assessmentTile).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Your request.*Queued$/ })).toBeVisible();
+
+    await page.unrouteAll();
+    await expect(page.getByRole('button', { name: /^Your request.*Sent$/ })).toBeVisible({ timeout: 45_000 });
+    expect(await listOwnRequests(employee)).toHaveLength(1);
+});

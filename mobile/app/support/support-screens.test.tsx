@@ -1,0 +1,255 @@
+import { createTelephoneUrl } from '@shared/hooks/support/use-crisis-lines';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useLocales } from 'expo-localization';
+import { Linking } from 'react-native';
+
+import { createApiError, createPage, neverRespond, RawResponse } from '../../test/fake-api';
+import { createMembership, createTestId } from '../../test/fake-session';
+import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
+import {
+    acceptSupportRequest,
+    createSupportRecord,
+    enqueueSupportRequest,
+    getQueueStatuses,
+} from '../../test/wellbeing-fixtures';
+import { OutboxScreen } from '../system/OutboxScreen';
+import { CrisisLinesScreen } from './CrisisLinesScreen';
+import { SupportFormScreen } from './SupportFormScreen';
+import { SupportTrackingScreen } from './SupportTrackingScreen';
+
+const EMERGENCY_TEXT = 'Will send when online — if you are in danger call emergency services';
+const ADMINISTRATORS = createPage([
+    { id: createTestId(11), displayName: 'Administrator' },
+    { id: createTestId(12), displayName: 'Owner' },
+]);
+const ONLY_SELF = createPage([createMembership().user]);
+
+const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const attemptRequest = async body => (await enqueueSupportRequest(body)).firstAttempt;
+
+function renderForm(createSupportRequest, options = {}) {
+    return renderScreen(SupportFormScreen, {
+        responses: { listAdministrators: ADMINISTRATORS, createSupportRequest },
+        ...options,
+    });
+}
+
+async function sendRequest() {
+    await fireEvent.press(screen.getByRole('radio', { name: 'Workload' }));
+    await fireEvent.press(screen.getByRole('button', { name: 'Send request' }));
+    await flushPendingUpdates();
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('I need support', () => {
+    it('names the administrators who will read it', async () => {
+        await renderForm(acceptSupportRequest);
+
+        expect(screen.getByText('Goes only to Administrator and Owner')).toBeOnTheScreen();
+    });
+
+    it('sends one request and shows one confirmation after a double tap', async () => {
+        const { api, services } = await renderForm(acceptSupportRequest);
+        await fireEvent.press(screen.getByRole('radio', { name: 'Workload' }));
+        const sendButton = screen.getByRole('button', { name: 'Send request' });
+
+        await act(() => [1, 2].forEach(() => sendButton.props.onClick({ nativeEvent: {} })));
+        await advanceTime(60_000);
+
+        expect(api.getRequests('createSupportRequest')).toHaveLength(1);
+        expect(services.dialog.alert.mock.calls).toMatchObject([[{ title: 'Request sent' }]]);
+    });
+
+    it('opens the tracking card before the network replies', async () => {
+        const { navigatedRoutes } = await renderForm(neverRespond);
+
+        await sendRequest();
+
+        expect(navigatedRoutes).toMatchObject([{ name: 'SupportTracking' }]);
+    });
+
+    it.each([
+        ['the reply is an HTML page', new RawResponse(200, '<html></html>')],
+        ['the API does not answer within 4 seconds', neverRespond],
+    ])('confirms with the emergency text when %s', async (_description, response) => {
+        const { services } = await renderForm(response);
+
+        await sendRequest();
+        await advanceTime(4000);
+
+        expect(services.dialog.alert.mock.calls).toMatchObject([
+            [{ title: 'Request queued', message: EMERGENCY_TEXT }],
+        ]);
+    });
+
+    it('shows no second alert when the queued request goes out', async () => {
+        const { api, services } = await renderForm(createApiError('internal_error'));
+        await sendRequest();
+
+        api.setResponses({ createSupportRequest: acceptSupportRequest });
+        await advanceTime(60_000);
+
+        expect(getQueueStatuses()).toEqual(['sent']);
+        expect(services.dialog.alert).toHaveBeenCalledTimes(1);
+    });
+
+    it('says that a sign-in is needed when the session has expired', async () => {
+        const { services } = await renderForm(createApiError('session_expired'));
+
+        await sendRequest();
+
+        expect(services.dialog.alert.mock.calls).toMatchObject([
+            [{ message: expect.stringContaining('when you sign in again') }],
+        ]);
+    });
+
+    it('refuses a message of 1,001 characters and keeps it', async () => {
+        await renderForm(acceptSupportRequest);
+        await fireEvent.changeText(screen.getByLabelText('Tell us more (optional)'), 'a'.repeat(1001));
+
+        await sendRequest();
+
+        expect(getQueueStatuses()).toEqual([]);
+        expect(screen.getByDisplayValue('a'.repeat(1001))).toBeOnTheScreen();
+    });
+
+    it('replaces a refused request with its edited version', async () => {
+        const { api } = await renderForm(createApiError('invalid_request'), {
+            params: { editLocalId: 'refused' },
+            beforeRender: () => attemptRequest({ localId: 'refused', message: 'My words' }),
+        });
+        api.setResponses({ createSupportRequest: acceptSupportRequest });
+
+        await sendRequest();
+
+        expect(api.getRequests('createSupportRequest')[1].body).toMatchObject({
+            category: 'workload',
+            message: 'My words',
+        });
+        expect(getQueueStatuses()).toEqual(['sent']);
+    });
+
+    it('tells a sole administrator that nobody else will receive it, with the crisis lines', async () => {
+        await renderScreen(SupportFormScreen, { role: 'owner', responses: { listAdministrators: ONLY_SELF } });
+
+        expect(screen.getByText('Nobody else will receive this')).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: /^Call Samaritans/ })).toBeOnTheScreen();
+    });
+});
+
+describe('tracking', () => {
+    it('shows a queued request with the emergency text, without any cached list', async () => {
+        await renderScreen(SupportTrackingScreen, { isOnline: false, beforeRender: attemptRequest });
+
+        expect(screen.getByLabelText('Mental health: Queued')).toBeOnTheScreen();
+        expect(screen.getByText(EMERGENCY_TEXT)).toBeOnTheScreen();
+    });
+
+    it('shows an acknowledgement without a tap', async () => {
+        const { api } = await renderScreen(SupportTrackingScreen, {
+            responses: { listSupportRequests: createPage([createSupportRecord()]) },
+        });
+        const record = createSupportRecord({ status: 'acknowledged', acknowledgedAt: new Date().toISOString() });
+        api.setResponses({ listSupportRequests: createPage([record]) });
+
+        await advanceTime(5100);
+
+        expect(screen.getByLabelText('Workload: Acknowledged')).toBeOnTheScreen();
+    });
+
+    it('lets a sole administrator close their own request', async () => {
+        const record = createSupportRecord();
+        const { api } = await renderScreen(SupportTrackingScreen, {
+            role: 'owner',
+            responses: {
+                listAdministrators: ONLY_SELF,
+                listSupportRequests: createPage([record]),
+                updateSupportRequest: record,
+            },
+        });
+
+        await fireEvent.press(screen.getByRole('button', { name: 'Close request' }));
+        await flushPendingUpdates();
+
+        expect(api.getRequests('updateSupportRequest')).toMatchObject([
+            { params: { id: record.id }, body: { status: 'closed' } },
+        ]);
+    });
+});
+
+describe('outbox', () => {
+    const renderWithRefusedRequest = () =>
+        renderScreen(OutboxScreen, {
+            responses: { createSupportRequest: createApiError('invalid_request') },
+            beforeRender: () => attemptRequest({ localId: 'refused', message: 'My words' }),
+        });
+
+    it('opens the form of a refused request', async () => {
+        const { navigatedRoutes } = await renderWithRefusedRequest();
+
+        await fireEvent.press(screen.getByRole('button', { name: 'Edit and resend' }));
+
+        expect(navigatedRoutes).toEqual([{ name: 'SupportForm', params: { editLocalId: 'refused' } }]);
+    });
+
+    it('keeps a refused request when discarding is cancelled', async () => {
+        const { services } = await renderWithRefusedRequest();
+        services.dialog.confirm.mockResolvedValue(false);
+
+        await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+        expect(screen.getByText('My words')).toBeOnTheScreen();
+    });
+
+    it('sends queued items on request', async () => {
+        const { api } = await renderScreen(OutboxScreen, { beforeRender: attemptRequest });
+        api.setResponses({ createSupportRequest: acceptSupportRequest });
+
+        await fireEvent.press(screen.getByRole('button', { name: 'Try sending now' }));
+        await flushPendingUpdates();
+
+        expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+    });
+});
+
+describe('crisis lines', () => {
+    const defaultLocales = useLocales.getMockImplementation()();
+    const setRegion = regionCode => useLocales.mockReturnValue([{ ...defaultLocales[0], regionCode }]);
+    afterEach(() => useLocales.mockReturnValue(defaultLocales));
+
+    it("dials the region's number, with its leading zeros, while signed out and offline", async () => {
+        setRegion('AU');
+        jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+        await renderScreen(CrisisLinesScreen, { role: 'signedOut', isOnline: false });
+
+        await fireEvent.press(screen.getByRole('button', { name: /^Call Emergency services/ }));
+
+        expect(Linking.openURL).toHaveBeenCalledWith('tel:000');
+    });
+
+    it("shows the general advice and the employer's contact in an unlisted region", async () => {
+        setRegion('JP');
+        await renderScreen(CrisisLinesScreen, {
+            organisation: { supportContactName: 'People team', supportContactPhone: '020 7946 0000' },
+        });
+
+        expect(screen.getByText('Call your local emergency number')).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: /^Call People team/ })).toBeOnTheScreen();
+    });
+
+    it('shows the number on a device that cannot call', async () => {
+        jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No dialler'));
+        const { services } = await renderScreen(CrisisLinesScreen);
+
+        await fireEvent.press(screen.getByRole('button', { name: /^Call Samaritans/ }));
+
+        expect(services.dialog.alert).toHaveBeenCalledWith(
+            expect.objectContaining({ message: 'Dial 116 123 from any phone.' })
+        );
+    });
+
+    it('leaves the trunk prefix out of an international number', () => {
+        expect(createTelephoneUrl('+44 (0)20 7946-0000')).toBe('tel:+442079460000');
+    });
+});

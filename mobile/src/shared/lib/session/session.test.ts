@@ -1,0 +1,178 @@
+import { apiRoutes } from '@nookwell/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { callApi, NetworkError } from '@shared/api/http-client';
+import { createApiListQuery, createApiQuery, queryClient } from '@shared/api/queries';
+
+import { createApiError, createPage } from '../../../../test/fake-api';
+import { createFakeServices } from '../../../../test/fake-services';
+import { createMembership, startFakeSession } from '../../../../test/fake-session';
+import { createCheckInRecord, createSupportRecord, enqueueSupportRequest } from '../../../../test/wellbeing-fixtures';
+import { deleteUserData, refreshMe, restoreSession, signOut, startSession, synchroniseSession } from './session';
+import { useSessionStore } from './session-store';
+
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+const getUserKeys = async () => (await AsyncStorage.getAllKeys()).filter(key => key.startsWith('user/'));
+
+const ownCheckInsQuery = createApiListQuery(apiRoutes.listCheckIns, {}, { isPersisted: true });
+const supportQueueQuery = createApiQuery(apiRoutes.listSupportRequests);
+const LIST_RESPONSES = {
+    listCheckIns: createPage([createCheckInRecord()]),
+    listSupportRequests: createPage([createSupportRecord()]),
+};
+
+async function cacheLists() {
+    await queryClient.fetchInfiniteQuery(ownCheckInsQuery);
+    await queryClient.fetchQuery(supportQueueQuery);
+    await advanceTime(1000);
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('starting', () => {
+    it('restores the member without a connection', async () => {
+        const { api, services, me } = await startFakeSession();
+        api.setResponses({ getMe: new NetworkError() });
+
+        await restoreSession(services.secureStorage);
+        await advanceTime();
+
+        expect(useSessionStore.getState()).toMatchObject({ status: 'member', me });
+    });
+
+    it('keeps a new token when GET /me fails, and recovers on a retry', async () => {
+        const { api, me } = await startFakeSession({ role: 'signedOut', responses: { getMe: new NetworkError() } });
+        await startSession('token');
+        expect(useSessionStore.getState().status).toBe('unavailable');
+
+        api.setResponses({ getMe: me });
+        await refreshMe();
+
+        expect(useSessionStore.getState().status).toBe('member');
+    });
+
+    it('ignores a token that survived an uninstall', async () => {
+        const { services } = await startFakeSession();
+        await AsyncStorage.clear();
+
+        await restoreSession(services.secureStorage);
+
+        expect(useSessionStore.getState().status).toBe('signedOut');
+    });
+
+    it('reports secure storage that cannot be read', async () => {
+        const services = createFakeServices();
+        services.secureStorage.getItem.mockRejectedValueOnce(new Error('Locked'));
+
+        await startFakeSession({ role: 'signedOut', services });
+
+        expect(useSessionStore.getState().status).toBe('unavailable');
+    });
+});
+
+describe('stored data', () => {
+    it('holds neither the token nor any text in the clear', async () => {
+        await startFakeSession();
+        await enqueueSupportRequest({ message: 'Confidential' });
+
+        const values = (await AsyncStorage.multiGet(await getUserKeys())).map(([, value]) => value);
+
+        expect(values).toHaveLength(2);
+        expect(values.map(value => value + atob(value)).join()).not.toMatch(/Confidential|token-of|Employee 1/);
+    });
+
+    it("restores the user's own queries and no others", async () => {
+        const { services } = await startFakeSession({ role: 'admin', responses: LIST_RESPONSES });
+        await cacheLists();
+
+        await restoreSession(services.secureStorage);
+
+        expect(queryClient.getQueryData(ownCheckInsQuery.queryKey).pages).toEqual([LIST_RESPONSES.listCheckIns]);
+        expect(queryClient.getQueryData(supportQueueQuery.queryKey)).toBeUndefined();
+    });
+
+    it('drops a stored query that no longer matches its schema', async () => {
+        const { services } = await startFakeSession({ responses: LIST_RESPONSES });
+        await cacheLists();
+        queryClient.setQueryData(ownCheckInsQuery.queryKey, {
+            pages: [createPage([{ mood: 'good' }])],
+            pageParams: [null],
+        });
+        await advanceTime(1000);
+
+        await restoreSession(services.secureStorage);
+
+        expect(queryClient.getQueryData(ownCheckInsQuery.queryKey)).toBeUndefined();
+    });
+
+    it('restores no query after "Delete my data"', async () => {
+        const { services } = await startFakeSession({ responses: { ...LIST_RESPONSES, deleteMyData: undefined } });
+        await cacheLists();
+
+        await deleteUserData();
+        await restoreSession(services.secureStorage);
+
+        expect(queryClient.getQueryData(ownCheckInsQuery.queryKey)).toBeUndefined();
+    });
+});
+
+describe('ending', () => {
+    it('erases the records and the encryption key on sign-out', async () => {
+        const { services } = await startFakeSession({ responses: { signOut: undefined } });
+        await enqueueSupportRequest();
+
+        await signOut();
+        await advanceTime(60_000);
+
+        expect(await getUserKeys()).toEqual([]);
+        expect([...services.secureStorage.values.keys()]).toEqual(['credentials']);
+    });
+
+    it('revokes a session that was signed out offline once the API is reachable', async () => {
+        const { api, me } = await startFakeSession();
+        await signOut();
+        await advanceTime();
+        const revokeSession = jest.fn();
+        api.setResponses({ signOut: revokeSession });
+
+        await synchroniseSession();
+        await synchroniseSession();
+
+        expect(revokeSession.mock.calls).toMatchObject([[{ token: `token-of-${me.user.id}` }]]);
+    });
+
+    it('signs out and erases the data of a removed user', async () => {
+        await startFakeSession({ responses: { createSupportRequest: createApiError('user_removed') } });
+
+        await enqueueSupportRequest();
+        await advanceTime(1000);
+
+        expect(useSessionStore.getState()).toMatchObject({ status: 'signedOut', endReason: 'removed' });
+        expect(await getUserKeys()).toEqual([]);
+    });
+
+    it('ignores a late 401 for the token of a previous session', async () => {
+        const { promise: response, resolve: respond } = Promise.withResolvers();
+        await startFakeSession({ responses: { listCheckIns: () => response } });
+        const request = callApi(apiRoutes.listCheckIns).catch(() => undefined);
+        await signOut();
+        await startSession('new-token');
+
+        respond(createApiError('session_expired'));
+        await request;
+        await advanceTime();
+
+        expect(useSessionStore.getState().status).toBe('member');
+    });
+
+    it("follows a demotion after a 403, and drops other people's data", async () => {
+        const { api } = await startFakeSession({ role: 'admin', responses: LIST_RESPONSES });
+        await cacheLists();
+        api.setResponses({ getDashboard: createApiError('forbidden'), getMe: createMembership({ role: 'employee' }) });
+
+        await callApi(apiRoutes.getDashboard).catch(() => undefined);
+        await advanceTime();
+
+        expect(useSessionStore.getState().me.user.role).toBe('employee');
+        expect(queryClient.getQueryData(supportQueueQuery.queryKey)).toBeUndefined();
+    });
+});

@@ -1,0 +1,103 @@
+import { TrackingBadge } from '@entities/support/TrackingBadge';
+import { CheckInWeek } from '@features/check-in/CheckInWeek';
+import { OutboxBanner } from '@features/outbox/OutboxBanner';
+import { PromptBanner } from '@features/prompts/PromptBanner';
+import { useNavigation } from '@react-navigation/native';
+import { queryClient } from '@shared/api/queries';
+import { useCheckIns } from '@shared/hooks/check-in/use-check-ins';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useIsAdministrator } from '@shared/hooks/session';
+import { useOwnSupportRequests, type TrackedRequest } from '@shared/hooks/support/use-own-support-requests';
+import { synchroniseSession } from '@shared/lib/session/session';
+import { FadeIn, Row, RowGroup, Screen, Skeleton } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+import { HomeTiles } from './HomeTiles';
+import { SummaryCard } from './SummaryCard';
+import { WorkplaceCard } from './WorkplaceCard';
+
+const SUPPORT_POLL_INTERVAL_MS = 30_000;
+
+function refreshHome() {
+    return Promise.all([synchroniseSession(), queryClient.refetchQueries({ type: 'active' })]);
+}
+
+function ActiveRequestCard({ request }: { request: TrackedRequest }) {
+    const { t } = useTranslation(['home', 'support']);
+    const navigation = useNavigation();
+    const { formatDateTime } = useFormatters();
+    const { status, createdAt } = request;
+
+    // Home can be seen over a shoulder, so the card leaves out the category.
+    return (
+        <SummaryCard
+            title={t('request')}
+            caption={status === 'queued' ? t('support:confirmation.queuedMessage') : formatDateTime(createdAt)}
+            badges={<TrackingBadge status={status} />}
+            badgeLabels={[t(`support:status.${status}`)]}
+            onPress={() => navigation.navigate('SupportTracking')}
+        />
+    );
+}
+
+export function Home() {
+    const { t } = useTranslation(['home', 'support']);
+    const navigation = useNavigation();
+    const isAdministrator = useIsAdministrator();
+    const { query: checkInQuery, checkIns } = useCheckIns();
+    const { requests } = useOwnSupportRequests(SUPPORT_POLL_INTERVAL_MS);
+    const activeRequest = requests.find(request => request.status !== 'closed');
+    const lastCheckInAt = checkIns[0]?.createdAt ?? null;
+
+    return (
+        <Screen
+            title={t('title')}
+            action={{ icon: 'settings', label: t('settings'), onPress: () => navigation.navigate('Settings') }}
+            onRefresh={refreshHome}
+        >
+            {!checkInQuery.isPending && <PromptBanner lastCheckInAt={lastCheckInAt} />}
+            <OutboxBanner />
+            <HomeTiles lastCheckInAt={lastCheckInAt} />
+            {activeRequest && <ActiveRequestCard request={activeRequest} />}
+            <WorkplaceCard />
+            <FadeIn index={4}>
+                {checkInQuery.isPending && checkIns.length === 0 ? (
+                    <Skeleton className="h-32" />
+                ) : (
+                    <CheckInWeek checkIns={checkIns} onPress={() => navigation.navigate('CheckInHistory')} />
+                )}
+            </FadeIn>
+            <RowGroup>
+                {isAdministrator && (
+                    <Row
+                        icon="monitor"
+                        title={t('tabs.MyWorkplace')}
+                        onPress={() => navigation.navigate('MyWorkplace')}
+                    />
+                )}
+                {isAdministrator && (
+                    <Row
+                        icon="play-circle"
+                        title={t('tabs.Training')}
+                        onPress={() => navigation.navigate('Training')}
+                    />
+                )}
+                {isAdministrator && (
+                    <Row icon="info" title={t('tabs.Information')} onPress={() => navigation.navigate('Information')} />
+                )}
+                {requests.length > 0 && !activeRequest && (
+                    <Row
+                        icon="archive"
+                        title={t('support:tracking.earlier')}
+                        onPress={() => navigation.navigate('SupportTracking')}
+                    />
+                )}
+                <Row
+                    icon="phone"
+                    title={t('support:crisis.title')}
+                    onPress={() => navigation.navigate('CrisisLines')}
+                />
+            </RowGroup>
+        </Screen>
+    );
+}
