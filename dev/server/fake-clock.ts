@@ -1,4 +1,4 @@
-import { milliseconds, type Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { Clock } from '../../server/src/clock.ts';
 
 /** Stands still until it is set or advanced. pg-boss keeps its own, real time. */
@@ -17,7 +17,7 @@ export class FakeClock implements Clock {
         this.#time = new Date(time);
     }
 
-    advance(duration: Duration): void {
+    advance(duration: Parameters<typeof milliseconds>[0]): void {
         this.#time = new Date(this.#time.getTime() + milliseconds(duration));
     }
 }

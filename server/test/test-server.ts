@@ -22,7 +22,7 @@ export function createTestEmail(prefix = 'person') {
 }
 
 /** Clones the migrated template. The run's teardown drops any clone that is left. */
-export async function createTestDatabase() {
+async function createTestDatabase() {
     const databaseName = `${inject('templateDatabaseName')}_${randomBytes(4).toString('hex')}`;
     await createDatabase(databaseName, inject('templateDatabaseName'));
     return databaseName;

@@ -1,5 +1,5 @@
 import type { AccessEvent } from '@nookwell/contract';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { MemberCaller } from '../../http/caller.ts';

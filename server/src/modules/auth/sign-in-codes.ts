@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@nookwell/contract';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Database } from '../../database/connection.ts';
 import { generateCode, hashSecret } from './secrets.ts';
 

@@ -1,5 +1,5 @@
 import { COUNT_LIMITS, INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, type GrantableRole } from '@nookwell/contract';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { MemberCaller } from '../../http/caller.ts';

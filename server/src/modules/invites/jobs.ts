@@ -2,6 +2,7 @@ import { INVITE_LINK_PREFIX, type Invite } from '@nookwell/contract';
 import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { defineQueue, enqueueJobs, startWorker } from '../../jobs/job-queue.ts';
+import { formatLongDate } from '../../mail/format-date.ts';
 import { isRecipientRejected, type Mail } from '../../mail/mailer.ts';
 import { renderMail } from '../../mail/render-mail.ts';
 import { getMessages } from './messages.ts';
@@ -9,7 +10,6 @@ import { isUnused } from './queries.ts';
 
 const WORKER_COUNT = 3;
 const RETRY_COUNT_SHOWN_AS_FAILED = 3;
-const DATE_LOCALES = { en: 'en-GB', de: 'de-DE', es: 'es-ES' };
 
 // Alerts have their own queue and workers, so an import never delays one.
 const inviteMailQueue = defineQueue<{ orgId: string; inviteId: string }>('invite-mail');
@@ -41,10 +41,7 @@ function findUnsentInvite(database: Database, inviteId: string, now: Date) {
 function renderInviteMail(invite: NonNullable<Awaited<ReturnType<typeof findUnsentInvite>>>): Mail {
     const { email, code, role, language, expiresAt, timezone, organisation } = invite;
     const t = getMessages(language);
-    const expiry = new Date(expiresAt).toLocaleDateString(DATE_LOCALES[language], {
-        dateStyle: 'long',
-        timeZone: timezone,
-    });
+    const expiry = formatLongDate(expiresAt, language, timezone);
     return renderMail({
         to: email,
         language,

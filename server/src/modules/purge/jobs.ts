@@ -1,4 +1,5 @@
-import { subDays, subMilliseconds } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { scheduleJob } from '../../jobs/job-queue.ts';
 import { SESSION_IDLE_TIMEOUT_MS } from '../auth/sessions.ts';
