@@ -21,7 +21,12 @@ export function TrackingCard({ request, canClose }: { request: TrackedRequest; c
                     <Text variant="title" role="heading" tone={isQueued ? 'warning' : 'default'} className="shrink">
                         {title}
                     </Text>
-                    {isUnsent && <TrackingBadge status={status} />}
+                    {isUnsent && (
+                        // On the warning surface the badge has no visible edge, so its padding is cancelled.
+                        <View className={isQueued ? '-mx-2.5' : 'mx-0'}>
+                            <TrackingBadge status={status} />
+                        </View>
+                    )}
                     {!isUnsent && urgency === 'urgent' && (
                         <Badge tone="danger" icon="alert-octagon" label={t('urgency.urgent')} />
                     )}

@@ -179,7 +179,8 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         putItem(item);
         cancelRetry();
         retryCount = 0;
-        if (getItems().some(other => other !== item && other.status === 'queued')) scheduleRetry();
+        const hasOlderItems = getItems().some(other => other !== item && other.status === 'queued');
+        if (hasOlderItems || hasUnreadRecords) scheduleRetry();
 
         const isPersisted = await persistItem(item);
         const firstAttempt = waitWithTimeout(attemptItem(item), FIRST_ATTEMPT_TIMEOUT_MS, 'queued').finally(() =>
