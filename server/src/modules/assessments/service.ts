@@ -5,7 +5,8 @@ import {
     type assessmentInputSchema,
     type RecordedAnswer,
 } from '@nookwell/contract';
-import { addMilliseconds, max } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { max } from 'date-fns/max';
 import type { Insertable } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection.ts';

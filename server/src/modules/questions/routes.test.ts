@@ -1,6 +1,12 @@
 import { apiRoutes, COUNT_LIMITS } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
-import { addGuide, addQuestion, createQuestionInput, listAuditEvents } from '../../../test/assessment-fixtures.ts';
+import {
+    addGuide,
+    addQuestion,
+    createQuestionInput,
+    insertQuestions,
+    listAuditEvents,
+} from '../../../test/assessment-fixtures.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 
 const server = await startTestServer();
@@ -58,7 +64,7 @@ describe('POST /questions', () => {
 describe('the limit of active questions', () => {
     async function createOrganisationBelowLimit() {
         const { owner } = await server.createOrganisation();
-        for (let index = 1; index < COUNT_LIMITS.activeQuestions; index++) await addQuestion(owner, `Topic ${index}`);
+        await insertQuestions(server, owner.user.orgId, COUNT_LIMITS.activeQuestions - 1);
         return owner;
     }
 

@@ -1,6 +1,6 @@
-import { apiRoutes } from '@nookwell/contract';
+import { apiRoutes, COUNT_LIMITS } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
-import { addQuestion, listAuditEvents, submitAnswers } from '../../../test/assessment-fixtures.ts';
+import { addQuestion, insertQuestions, listAuditEvents, submitAnswers } from '../../../test/assessment-fixtures.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 
 const server = await startTestServer();
@@ -44,7 +44,7 @@ describe('POST /orgs/current/starter-set', () => {
 
     it('stores nothing when the questions would exceed the limit', async () => {
         const { owner } = await server.createOrganisation();
-        for (let index = 0; index < 190; index++) await addQuestion(owner, `Topic ${index}`);
+        await insertQuestions(server, owner.user.orgId, COUNT_LIMITS.activeQuestions - 1);
 
         const response = await owner.request(apiRoutes.importStarterSet);
 

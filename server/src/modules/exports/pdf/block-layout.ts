@@ -36,7 +36,7 @@ function layOutBadge(document: PDFKit.PDFDocument, badge: Badge | undefined): Bo
     return lines.map(line => ({
         height: 0,
         draw(right, top) {
-            const x = right - line.width - 28;
+            const x = right - line.measureWidth() - 28;
             const y = top + (TEXT_STYLES.body.lineHeight - line.height) / 2;
             document.roundedRect(x, y, right - x, line.height, line.height / 2).fill(colours.surface);
             document.save().translate(x + 8, y + 4.5);

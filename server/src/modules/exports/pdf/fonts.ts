@@ -21,7 +21,11 @@ const FALLBACK_FONT_PATHS = [
     '@expo-google-fonts/noto-sans-kr/500Medium/NotoSansKR_500Medium.ttf',
 ];
 
-export type LoadedFont = { bytes: Buffer; face: Font };
+// Manrope's ligatures change users' text, such as (c) to ©, and triple the time of shaping.
+// pdfkit hands `features` to fontkit, which also takes an object that switches features off.
+const PRIMARY_FONT_OPTIONS = { features: { liga: false, calt: false } } as object;
+
+export type LoadedFont = { bytes: Buffer; face: Font; options: PDFKit.Mixins.TextOptions };
 
 const loadedFonts = new Map<string, LoadedFont>();
 
@@ -29,7 +33,8 @@ function loadFont(path: string): LoadedFont {
     let font = loadedFonts.get(path);
     if (!font) {
         const bytes = readFileSync(new URL(import.meta.resolve(path)));
-        font = { bytes, face: create(bytes) as Font };
+        const options = FALLBACK_FONT_PATHS.includes(path) ? {} : PRIMARY_FONT_OPTIONS;
+        font = { bytes, face: create(bytes) as Font, options };
         loadedFonts.set(path, font);
     }
     return font;

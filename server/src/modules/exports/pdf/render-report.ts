@@ -11,7 +11,7 @@ const workerPool = new Piscina<ReportContent, Uint8Array>({
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: 10_000,
-    resourceLimits: { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 8 },
+    resourceLimits: { maxOldGenerationSizeMb: 64, maxYoungGenerationSizeMb: 6 },
 });
 
 export async function renderReport(content: ReportContent): Promise<Buffer> {

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { layOutBlock, type BlockLayout } from './block-layout.ts';
 import { createSpacer, drawBoxes, type Box } from './box.ts';
-import { writePages } from './page-writer.ts';
+import { paginate } from './paginate.ts';
 import type { ReportContent } from './report-content.ts';
 import { layOutText } from './text-layout.ts';
 import { COLOURS, CONTENT_WIDTH, PAGE, TEXT_STYLES } from './theme.ts';
@@ -37,15 +37,10 @@ function* layOutReport(document: PDFKit.PDFDocument, content: ReportContent): Ge
     for (const block of content.blocks) yield layOutBlock(document, block);
 }
 
-function drawFooters(document: PDFKit.PDFDocument, footer: string): void {
-    const footerLines = layOutText(document, footer, TEXT_STYLES.caption, CONTENT_WIDTH - 48);
-    const pageCount = document.bufferedPageRange().count;
-    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-        document.switchToPage(pageIndex);
-        drawBoxes(footerLines, PAGE.margin, FOOTER_TOP);
-        for (const line of layOutText(document, `${pageIndex + 1} / ${pageCount}`, TEXT_STYLES.caption, Infinity)) {
-            line.draw(PAGE.margin + CONTENT_WIDTH - line.width, FOOTER_TOP);
-        }
+function drawFooter(document: PDFKit.PDFDocument, footer: string, pageLabel: string): void {
+    drawBoxes(layOutText(document, footer, TEXT_STYLES.caption, Infinity), PAGE.margin, FOOTER_TOP);
+    for (const line of layOutText(document, pageLabel, TEXT_STYLES.caption, Infinity)) {
+        line.draw(PAGE.margin + CONTENT_WIDTH - line.measureWidth(), FOOTER_TOP);
     }
 }
 
@@ -54,14 +49,21 @@ export default function writeReport(content: ReportContent): Promise<Uint8Array>
     const document = new PDFDocument({
         size: [PAGE.width, PAGE.height],
         margin: 0,
-        bufferPages: true,
+        autoFirstPage: false,
+        // This cache keeps the glyphs of every distinct word, which a long report cannot afford.
+        fontLayoutCache: false,
         pdfVersion: '1.7',
         lang: content.language,
         displayTitle: true,
         info: { Title: `${content.title}: ${content.subtitle}`, Creator: PRODUCT_NAME },
     });
-    writePages(document, layOutReport(document, content));
-    drawFooters(document, content.footer);
+    // A first pass counts the pages, so that each page can be written out as soon as it is drawn.
+    const pageCount = paginate(layOutReport(document, content)).reduce(count => count + 1, 0);
+    paginate(layOutReport(document, content)).forEach((boxes, pageIndex) => {
+        document.addPage();
+        drawBoxes(boxes, PAGE.margin, PAGE.margin);
+        drawFooter(document, content.footer, `${pageIndex + 1} / ${pageCount}`);
+    });
     document.end();
     return buffer(document);
 }

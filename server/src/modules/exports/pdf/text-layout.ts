@@ -11,11 +11,13 @@ type Run = { text: string; font: LoadedFont; level: number; start: number };
 
 /** Manrope's cap height is 0.72 em; half of it centres capitals in the line. */
 const BASELINE_OFFSET_EM = 0.36;
+const MAX_CACHED_WIDTH_COUNT = 20_000;
 const LETTERS = /^[\p{L}\p{M}\p{Join_Control}]+$/u;
 
 // The package is CommonJS, but its types declare an ES default export.
 const bidi = (createBidi as unknown as typeof createBidi.default)();
 const graphemeSegmenter = new Intl.Segmenter();
+const emWidths = new Map<string, number>();
 
 function formatCodePoints(grapheme: string): string {
     return Array.from(grapheme, character => `[U+${character.codePointAt(0)!.toString(16).toUpperCase()}]`).join('');
@@ -32,19 +34,32 @@ function splitGraphemes(paragraph: string, levels: Uint8Array, { weight }: TextS
 }
 
 /** fontkit reverses a right-to-left word by itself; the spaces, digits and punctuation around it stay separate. */
+function canMerge(run: Run, grapheme: Run): boolean {
+    if (run.font !== grapheme.font || run.level !== grapheme.level) return false;
+    return run.level === 0 || LETTERS.test(run.text + grapheme.text);
+}
+
 function mergeRuns(graphemes: Run[]): Run[] {
     const runs: Run[] = [];
     for (const grapheme of graphemes) {
         const run = runs.at(-1);
-        const isSameStyle = run?.font === grapheme.font && run.level === grapheme.level;
-        if (isSameStyle && (run.level === 0 || LETTERS.test(run.text + grapheme.text))) run.text += grapheme.text;
+        if (run && canMerge(run, grapheme)) run.text += grapheme.text;
         else runs.push({ ...grapheme });
     }
     return runs;
 }
 
+/** Shaping is the slow part of layout, and most words repeat. */
+function measureEmWidth(document: PDFKit.PDFDocument, { font, text }: Run): number {
+    const key = `${font.face.postscriptName} ${text}`;
+    if (emWidths.size >= MAX_CACHED_WIDTH_COUNT) emWidths.clear();
+    const width = emWidths.get(key) ?? document.font(font.bytes, 1).widthOfString(text, font.options);
+    emWidths.set(key, width);
+    return width;
+}
+
 function measureRuns(document: PDFKit.PDFDocument, runs: Run[], { size }: TextStyle): number {
-    return runs.reduce((width, run) => width + document.font(run.font.bytes, size).widthOfString(run.text), 0);
+    return runs.reduce((width, run) => width + measureEmWidth(document, run) * size, 0);
 }
 
 function splitWords(paragraph: string, graphemes: Run[]): Run[][] {
@@ -86,13 +101,13 @@ function layOutParagraph(document: PDFKit.PDFDocument, paragraph: string, style:
     );
 }
 
-/** Returns one box per line, with the width of its text. */
+/** Returns one box per line, with a function that measures its text. */
 export function layOutText(
     document: PDFKit.PDFDocument,
     text: string,
     style: TextStyle,
     maxWidth: number
-): (Box & { width: number })[] {
+): (Box & { measureWidth: () => number })[] {
     const paragraphs = text
         .normalize()
         .replace(/\n{3,}/g, '\n\n')
@@ -101,14 +116,18 @@ export function layOutText(
         .flatMap(paragraph => layOutParagraph(document, paragraph.replace(/[\p{Cc}\s]/gu, ' '), style, maxWidth))
         .map(runs => ({
             height: style.lineHeight,
-            width: measureRuns(document, runs, style),
+            measureWidth: () => measureRuns(document, runs, style),
             draw(left, top) {
                 const baseline = top + style.lineHeight / 2 + style.size * BASELINE_OFFSET_EM;
                 let x = left;
                 for (const run of runs) {
                     document.font(run.font.bytes, style.size).fillColor(style.colour);
-                    document.text(run.text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
-                    x += document.widthOfString(run.text);
+                    document.text(run.text, x, baseline, {
+                        ...run.font.options,
+                        lineBreak: false,
+                        baseline: 'alphabetic',
+                    });
+                    if (run !== runs.at(-1)) x += measureRuns(document, [run], style);
                 }
             },
         }));
