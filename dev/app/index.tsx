@@ -3,7 +3,8 @@ import { initialiseApp } from '@app/initialise-app';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-// Each module is loaded on its own platform only: one imports native modules, and the other needs a DOM.
+/* eslint-disable @typescript-eslint/no-require-imports -- Each module loads on its own platform only: one imports
+   native modules, and the other needs a DOM. */
 const { apiUrl, services, Overlay } =
     Platform.OS === 'web'
         ? (require('./preview-environment') as typeof import('./preview-environment')).createPreviewEnvironment()

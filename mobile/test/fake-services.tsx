@@ -36,6 +36,7 @@ function createFakeNotificationScheduler(initialPermission: NotificationPermissi
         setChannelNames: jest.fn(async () => undefined),
         getPermission: jest.fn(async () => permission),
         requestPermission: jest.fn(async () => (permission = permission === 'denied' ? 'denied' : 'granted')),
+        openSettings: jest.fn(async () => undefined),
         getScheduledIds: jest.fn(async () => [...scheduled.keys()]),
         schedule: jest.fn(async (notification: LocalNotification) => void scheduled.set(notification.id, notification)),
         cancel: jest.fn(async (id: string) => void scheduled.delete(id)),

@@ -7,6 +7,8 @@ import type {
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import { fakeDialog } from './fake-dialog';
+
 type FakeNotification = Omit<LocalNotification, 'date'> & { dueAt: number };
 
 interface FakeNotificationState {
@@ -64,6 +66,7 @@ export const fakeNotificationScheduler: NotificationScheduler = {
         if (getState().permission === 'undetermined') setState({ permission: getState().permissionAnswer });
         return getState().permission;
     },
+    openSettings: () => fakeDialog.alert({ title: "The phone's settings open here", buttonLabel: 'OK' }),
     getScheduledIds: async () => getState().scheduled.map(({ id }) => id),
     async schedule({ date, ...content }) {
         removeNotification(content.id);

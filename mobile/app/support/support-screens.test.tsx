@@ -202,6 +202,15 @@ describe('outbox', () => {
         expect(screen.getByText('My words')).toBeOnTheScreen();
     });
 
+    it('says so when sending on request fails', async () => {
+        await renderScreen(OutboxScreen, { beforeRender: attemptRequest });
+
+        await fireEvent.press(screen.getByRole('button', { name: 'Try sending now' }));
+        await flushPendingUpdates();
+
+        expect(screen.getByText('Not sent yet. Nookwell keeps trying.')).toBeOnTheScreen();
+    });
+
     it('sends queued items on request', async () => {
         const { api } = await renderScreen(OutboxScreen, { beforeRender: attemptRequest });
         api.setResponses({ createSupportRequest: acceptSupportRequest });

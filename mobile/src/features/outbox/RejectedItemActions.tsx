@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeviceServices } from '@shared/context/device-services';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
-import { createQueueStamp, discardItems, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
+import { discardItems, requeueItem } from '@shared/lib/offline-queue/offline-queue';
 import { getRejectionError, type QueueItem } from '@shared/lib/offline-queue/queue-item';
 import { Button, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -23,9 +23,7 @@ export function RejectedItemActions({ item }: { item: QueueItem }) {
         } else if (item.kind === 'assessmentDraft') {
             navigation.navigate('Assessment');
         } else {
-            const { body } = item.request;
-            const changes = 'createdAt' in body && { createdAt: createQueueStamp().createdAt };
-            void enqueueItem(item.kind, { ...item.request, body: { ...body, ...changes } } as typeof item.request);
+            void requeueItem(item);
         }
     }
 

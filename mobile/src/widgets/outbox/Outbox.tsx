@@ -2,9 +2,9 @@ import { TrackingBadge } from '@entities/support/TrackingBadge';
 import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useUnsentItems } from '@shared/hooks/offline-queue';
-import { flushOfflineQueue } from '@shared/lib/offline-queue/offline-queue';
+import { flushOfflineQueue, useOfflineQueueStore } from '@shared/lib/offline-queue/offline-queue';
 import { getDeliveryStatus, type QueueItem } from '@shared/lib/offline-queue/queue-item';
-import { Button, Card, EmptyState, Hint, Screen, Text } from '@shared/ui';
+import { Button, Card, EmptyState, Hint, Screen, showToast, Text } from '@shared/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -61,7 +61,13 @@ function OutboxCard({ item }: { item: QueueItem }) {
 export function Outbox() {
     const { t } = useTranslation('home');
     const items = useUnsentItems();
-    const flush = useMutation({ mutationFn: flushOfflineQueue });
+    const flush = useMutation({
+        mutationFn: flushOfflineQueue,
+        onSuccess() {
+            if (useOfflineQueueStore.getState().items.some(item => item.status === 'queued'))
+                showToast(t('outbox.stillQueued'), 'danger');
+        },
+    });
     const hasQueuedItems = items.some(item => item.status === 'queued');
 
     return (

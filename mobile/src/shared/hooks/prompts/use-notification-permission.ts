@@ -1,7 +1,6 @@
 import { queryClient } from '@shared/api/queries';
 import { useDeviceServices } from '@shared/context/device-services';
 import { useQuery } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 
 const QUERY_KEY = ['notification-permission'];
 
@@ -12,7 +11,7 @@ export function useNotificationPermission() {
 
     /** After a refusal the system does not ask again, so this opens the phone's settings instead. */
     async function requestPermission(): Promise<void> {
-        if (permission === 'denied') await Linking.openSettings();
+        if (permission === 'denied') await notifications.openSettings();
         else queryClient.setQueryData(QUERY_KEY, await notifications.requestPermission());
     }
 

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
 import * as z from 'zod';
 
 import {
@@ -49,6 +50,8 @@ export function createNativeNotificationScheduler(): NotificationScheduler {
         getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
 
         requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+
+        openSettings: () => Linking.openSettings(),
 
         getScheduledIds: async () =>
             (await Notifications.getAllScheduledNotificationsAsync()).map(request => request.identifier),

@@ -26,6 +26,8 @@ export interface NotificationScheduler {
     setChannelNames(names: Record<NotificationPayload['type'], string>): Promise<void>;
     getPermission(): Promise<NotificationPermission>;
     requestPermission(): Promise<NotificationPermission>;
+    /** Opens the app's page in the phone's settings. */
+    openSettings(): Promise<void>;
     getScheduledIds(): Promise<string[]>;
     schedule(notification: LocalNotification): Promise<void>;
     /** Removes the notification, whether it is pending or already presented. */

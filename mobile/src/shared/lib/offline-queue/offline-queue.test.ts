@@ -267,6 +267,25 @@ describe('deleting my data', () => {
         expect(api.getRequests('deleteMyData')).toHaveLength(1);
     });
 
+    it('sends a request that was made during the deletion, dated after it', async () => {
+        jest.setSystemTime(new Date('2027-03-01T09:00:00Z'));
+        const { promise: response, resolve: respond } = Promise.withResolvers();
+        const { api } = await startFakeSession({
+            responses: { deleteMyData: () => response, createSupportRequest: acceptSupportRequest },
+        });
+        const deletion = deleteUserData();
+        await enqueueSupportRequest();
+
+        api.setResponses({ getMe: createMembership({ dataDeletedAt: '2027-03-01T09:00:05.000Z' }) });
+        respond();
+        await deletion;
+        await advanceTime(60_000);
+
+        expect(api.getRequests('createSupportRequest')).toMatchObject([
+            { body: { createdAt: '2027-03-01T09:00:05.001Z' } },
+        ]);
+    });
+
     it('keeps the queue when the request fails', async () => {
         await startFakeSession();
         await getFirstAttempt(enqueueSupportRequest());

@@ -55,8 +55,14 @@ export function discardSentItems(): Promise<void> {
     return getProcessor().discard(item => item.status === 'sent');
 }
 
+/** Queues `item` again with the current time, so that the server does not refuse it as older than a deletion. */
+export function requeueItem({ kind, request }: QueueItem): Promise<EnqueueResult> {
+    const changes = 'createdAt' in request.body && { createdAt: createQueueStamp().createdAt };
+    return enqueueItem(kind, { ...request, body: { ...request.body, ...changes } } as typeof request);
+}
+
 export function clearOfflineQueueAfter(task: () => Promise<void>): Promise<void> {
-    return getProcessor().clearAfter(task);
+    return getProcessor().clearAfter(task, requeueItem);
 }
 
 /** The identity of a new record. */

@@ -197,14 +197,25 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         await Promise.all(items.map(item => storage.remove(getRecordName(item))));
     }
 
-    /** Runs `task` while no request is in flight, and deletes every item, unreadable ones too, if it succeeds. */
-    async function clearAfter(task: () => Promise<void>): Promise<void> {
+    /**
+     * Runs `task` while no request is in flight. If it succeeds, deletes the items from before the call, unreadable
+     * ones too, and passes those that were added meanwhile to `renewItem`.
+     */
+    async function clearAfter(
+        task: () => Promise<void>,
+        renewItem: (item: QueueItem) => Promise<unknown>
+    ): Promise<void> {
+        const lastClearedTime = Math.max(lastEnqueuedAt, Date.now());
+        lastEnqueuedAt = lastClearedTime;
         state = 'paused';
         try {
             await Promise.all([...inFlightAttempts.values()].map(({ result }) => result));
             await task();
-            await discard(() => true);
-            await Promise.all((await storage.listNames(RECORD_PREFIX)).map(storage.remove));
+            await discard(item => item.enqueuedAt <= lastClearedTime);
+            const storedNames = await storage.listNames(RECORD_PREFIX);
+            const keptNames = getItems().map(getRecordName);
+            await Promise.all(storedNames.filter(name => !keptNames.includes(name)).map(storage.remove));
+            await Promise.all(getItems().map(renewItem));
         } finally {
             if (state === 'paused') state = 'running';
             void flush();

@@ -148,9 +148,11 @@ export function eraseSession(): Promise<void> {
 
 /** Deletes the user's records on the server and on the phone. When the request fails, the queue is kept. */
 export async function deleteUserData(): Promise<void> {
-    await clearOfflineQueueAfter(() => callApi(apiRoutes.deleteMyData));
+    await clearOfflineQueueAfter(async () => {
+        await callApi(apiRoutes.deleteMyData);
+        await refreshMe();
+    });
     await userData?.resetQueryCache();
-    await refreshMe();
 }
 
 function handleRefusal(error: ApiError): void {
