@@ -123,7 +123,7 @@ test('shows what improved after "My workspace has changed"', async ({ openApp, o
     await answerQuestions(page, ['Well below', 'On every floor', 'All day']);
     await pressButtons(page, SUBMIT);
 
-    await expect(page.getByText('Score 3, previously 8')).toBeVisible();
+    await pressButtons(page, '1 thing has improved Score 3, previously 8');
     await expect(page.getByText('Red to green')).toBeVisible();
     await expect(page.getByRole('button', { name: /^Assessment due/ })).toBeHidden();
 });

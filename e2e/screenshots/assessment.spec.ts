@@ -109,14 +109,16 @@ test('result', async ({ openApp, owner, employee, serverClock }) => {
     await page.context().setOffline(false);
 
     await pressButtons(page, 'Back', /^Risk assessment/);
-    await captureScreen(page, 'assessment/result', { height: 1700 });
+    await captureScreen(page, 'assessment/result', { height: 1300 });
+    await pressButtons(page, /things have improved/);
+    await captureScreen(page, 'assessment/result-improvements');
     await pressButtons(page, 'Your answers');
     await captureScreen(page, 'assessment/detail-answers');
     await pressButtons(page, 'Back');
     await captureQueryStates(page, 'assessment/history', apiRoutes.listAssessments, () =>
         pressButtons(page, 'Past assessments')
     );
-    await page.getByText('Latest').waitFor();
+    await page.getByRole('button', { name: /Signed off/ }).waitFor();
     await captureScreen(page, 'assessment/history');
     await page.getByRole('button', { name: /amber/ }).last().click();
     await page.getByText('A newer assessment has replaced this one.').waitFor();
@@ -149,6 +151,6 @@ test('before the first assessment', async ({ openApp, owner, employee }) => {
     await openTab(page, 'My Workplace');
     await captureScreen(page, 'assessment/workplace-loading');
     releaseState();
-    await page.getByText('See how your workspace is doing').waitFor();
+    await page.getByText('How is your workspace?').waitFor();
     await captureScreen(page, 'assessment/workplace-empty');
 });

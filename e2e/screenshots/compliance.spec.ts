@@ -30,7 +30,7 @@ test('reviews', async ({ openApp, owner, employee, addMember }) => {
     await captureQueryStates(page, 'compliance/assessment', apiRoutes.getAssessment, () =>
         pressButtons(page, /Employee 1/)
     );
-    await page.getByText('Awaiting sign-off').waitFor();
+    await page.getByRole('button', { name: 'Employee 1 Awaiting sign-off' }).waitFor();
     await captureScreen(page, 'compliance/assessment', { height: 1100 });
 
     await pressButtons(page, 'Sign off');

@@ -1,3 +1,5 @@
+import { queryClient } from '@shared/api/queries';
+import { assessmentStateQuery } from '@shared/hooks/assessment/use-assessment-state';
 import { screen } from '@testing-library/react-native';
 import {
     chooseOption,
@@ -35,6 +37,16 @@ describe('RiskAssessmentScreen', () => {
         await renderResult(RiskAssessmentScreen);
 
         expect(screen.getByLabelText('1 red and 0 amber still open, 1 fine or resolved')).toBeOnTheScreen();
+    });
+
+    test('lists a risk that was already resolved after the open ones', async () => {
+        const riskItems = [createRiskItem(1, { status: 'resolved' }), createRiskItem(2, { colour: 'amber' })];
+        await renderScreen(RiskAssessmentScreen, {
+            responses: createAssessmentResponses({ latest: createAssessment(riskItems) }),
+            beforeRender: () => queryClient.prefetchQuery(assessmentStateQuery),
+        });
+
+        expect(screen.getAllByText(/^Risk \d$/).map(title => title.props.children)).toEqual(['Risk 2', 'Risk 1']);
     });
 
     test('opens the linked training that still exists', async () => {

@@ -25,7 +25,7 @@ export function ActionCard({ action, onPress }: { action: ActionSummary; onPress
     const scheduleBadge = getScheduleBadge();
     const request = `${person.displayName} · ${t(`assessment:action.kind.${kind}`)}`;
     const assignment = assignee ? t('actions.assignedTo', { name: assignee.displayName }) : t('actions.unassigned');
-    const label = [riskTitle, request, assignment, t(`assessment:colour.${colour}`), scheduleBadge?.label];
+    const label = [t(`assessment:colour.${colour}`), scheduleBadge?.label, riskTitle, request, assignment];
 
     return (
         <Card label={label.filter(Boolean).join(', ')} onPress={onPress} className="flex-row items-center gap-3">

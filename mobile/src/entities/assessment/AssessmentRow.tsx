@@ -14,17 +14,14 @@ interface AssessmentRowProps {
 export function AssessmentRow({ assessment, showsPerson = false, onPress }: AssessmentRowProps) {
     const { t } = useTranslation('assessment');
     const { formatDate, formatDay } = useFormatters();
-    const { person, redCount, amberCount, overallLevel, signOff, status } = assessment;
+    const { person, redCount, amberCount, overallLevel, signOff } = assessment;
     const submittedAt = assessment.submittedAt ?? assessment.startedAt;
 
     const counts = [
         redCount > 0 && t('summary.redCount', { count: redCount }),
         amberCount > 0 && t('summary.amberCount', { count: amberCount }),
     ].filter(Boolean);
-    const details = [
-        showsPerson ? formatDay(submittedAt) : status === 'submitted' && t('summary.latest'),
-        signOff && t('signOff.title'),
-    ].filter(Boolean);
+    const details = [showsPerson && formatDay(submittedAt), signOff && t('signOff.title')].filter(Boolean);
 
     return (
         <Row

@@ -1,13 +1,26 @@
-import type { AssessmentDetail } from '@nookwell/contract';
+import type { AssessmentDetail, Improvement } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { Button, Card, Icon, Text } from '@shared/ui';
+import { Icon, SpringPressable, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-const COLLAPSED_ROW_COUNT = 3;
+function ImprovementRow({ improvement: { title, previousColour, colour } }: { improvement: Improvement }) {
+    const { t } = useTranslation('assessment');
+    return (
+        <View accessible>
+            <Text variant="label">{title}</Text>
+            <Text variant="footnote" tone="success">
+                {t('comparison.change', {
+                    previousColour: t(`colour.${previousColour}`),
+                    colour: t(`colour.${colour}`).toLowerCase(),
+                })}
+            </Text>
+        </View>
+    );
+}
 
-/** What improved since the previous assessment. Renders nothing when nothing did. */
+/** What improved since the previous assessment. It starts collapsed, so that the open risks stay in view. */
 export function ComparisonCard({ assessment: { comparison, score } }: { assessment: AssessmentDetail }) {
     const { t } = useTranslation('assessment');
     const { formatDate } = useFormatters();
@@ -15,39 +28,37 @@ export function ComparisonCard({ assessment: { comparison, score } }: { assessme
     if (!comparison?.improvements.length) return null;
 
     const { improvements, previousScore, previousSubmittedAt } = comparison;
-    const visibleImprovements = isExpanded ? improvements : improvements.slice(0, COLLAPSED_ROW_COUNT);
+    const title = t('comparison.title', { count: improvements.length });
+    const scoreText = t('comparison.score', { score, previousScore });
     return (
-        <Card tone="success" className="gap-3">
-            <View>
-                <Text variant="title" role="heading" tone="success">
-                    {t('comparison.title', { date: formatDate(previousSubmittedAt) })}
-                </Text>
-                <Text variant="caption" tone="success">
-                    {t('comparison.score', { score, previousScore })}
-                </Text>
-            </View>
-            {visibleImprovements.map(({ questionId, title, previousColour, colour }) => (
-                <View key={questionId} accessible className="flex-row items-center gap-3">
-                    <Icon name="trending-up" size={18} tone="success" />
-                    <View className="flex-1">
-                        <Text variant="label">{title}</Text>
-                        <Text variant="footnote" tone="success">
-                            {t('comparison.change', {
-                                previousColour: t(`colour.${previousColour}`),
-                                colour: t(`colour.${colour}`).toLowerCase(),
-                            })}
-                        </Text>
-                    </View>
+        <View className="rounded-card bg-success-surface">
+            <SpringPressable
+                label={`${title} ${scoreText}`}
+                aria-expanded={isExpanded}
+                onPress={() => setIsExpanded(!isExpanded)}
+                className="flex-row items-center gap-3 px-4.5 py-3.5"
+            >
+                <Icon name="trending-up" size={22} tone="success" />
+                <View className="flex-1">
+                    <Text tone="success" className="font-bold">
+                        {title}
+                    </Text>
+                    <Text variant="caption" tone="success">
+                        {scoreText}
+                    </Text>
                 </View>
-            ))}
-            {visibleImprovements.length < improvements.length && (
-                <Button
-                    size="small"
-                    variant="surface"
-                    label={t('comparison.showAll', { total: improvements.length })}
-                    onPress={() => setIsExpanded(true)}
-                />
+                <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} tone="success" />
+            </SpringPressable>
+            {isExpanded && (
+                <View className="gap-3 pb-4.5 pl-13 pr-4.5">
+                    {improvements.map(improvement => (
+                        <ImprovementRow key={improvement.questionId} improvement={improvement} />
+                    ))}
+                    <Text variant="footnote" tone="muted">
+                        {t('comparison.since', { date: formatDate(previousSubmittedAt) })}
+                    </Text>
+                </View>
             )}
-        </Card>
+        </View>
     );
 }

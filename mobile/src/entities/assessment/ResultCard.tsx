@@ -20,6 +20,7 @@ export function ResultCard({ assessment, isRecord = false }: ResultCardProps) {
     const isLargeText = useIsLargeText();
     const { riskItems, overallLevel, score, submittedAt, startedAt } = assessment;
     const counts = countOpenItems(assessment);
+    const unbreakableDate = formatDate(submittedAt ?? startedAt).replaceAll(' ', '\u00A0');
 
     function getHeadline(): string {
         if (riskItems.length === 0) return t('result.noRisks');
@@ -29,13 +30,13 @@ export function ResultCard({ assessment, isRecord = false }: ResultCardProps) {
     }
 
     return (
-        <Card className="flex-row flex-wrap items-center gap-x-5 gap-y-3">
+        <Card className="flex-row flex-wrap items-center gap-x-4 gap-y-3">
             <RiskRing counts={counts} caption={isRecord ? t('detail.leftOpen') : t('result.toFix')} />
             <View className={isLargeText ? 'basis-full gap-1.5' : 'shrink grow basis-[7.5rem] gap-1.5'}>
                 {overallLevel && <RiskLevelBadge level={overallLevel} />}
                 <Text variant="title">{getHeadline()}</Text>
                 <Text variant="caption" tone="muted">
-                    {t('result.scoreAndDate', { score, date: formatDate(submittedAt ?? startedAt) })}
+                    {t('result.scoreAndDate', { score, date: unbreakableDate })}
                 </Text>
             </View>
         </Card>

@@ -1,11 +1,13 @@
 import { RISK_STYLES } from '@entities/risk/risk-styles';
 import { RISK_COLOURS, type RiskColour } from '@nookwell/contract';
 import { useTheme } from '@shared/hooks/theme/use-theme';
+import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { Icon, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
+const NARROW_WINDOW_WIDTH = 360;
 const STROKE_WIDTH = 9;
 const RADIUS = (100 - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -27,6 +29,7 @@ function getArcs(counts: Record<RiskColour, number>) {
 export function RiskRing({ counts, caption }: { counts: Record<RiskColour, number>; caption: string }) {
     const { t } = useTranslation('assessment');
     const { colours } = useTheme();
+    const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
     const openCount = counts.red + counts.amber;
 
     return (
@@ -34,7 +37,7 @@ export function RiskRing({ counts, caption }: { counts: Record<RiskColour, numbe
             accessible
             role="img"
             aria-label={t('result.ring', { redCount: counts.red, amberCount: counts.amber, greenCount: counts.green })}
-            className="size-[6.5rem] items-center justify-center"
+            className={mergeClassNames('items-center justify-center', isNarrow ? 'size-[5.25rem]' : 'size-[6.5rem]')}
         >
             <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
                 {getArcs(counts).map(({ colour, startAngle, length }) => (

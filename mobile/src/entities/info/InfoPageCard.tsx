@@ -7,7 +7,7 @@ import { View } from 'react-native';
 export function InfoPageCard({ page: { title, markdown }, onPress }: { page: InfoPage; onPress: () => void }) {
     const excerpt = useMemo(() => getMarkdownExcerpt(markdown), [markdown]);
     return (
-        <Card label={title} onPress={onPress} className="flex-row items-center gap-3">
+        <Card label={`${title} ${excerpt}`.trim()} onPress={onPress} className="flex-row items-center gap-3">
             <View className="flex-1 gap-1">
                 <Text variant="title">{title}</Text>
                 {excerpt !== '' && (

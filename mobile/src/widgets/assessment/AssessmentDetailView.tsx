@@ -38,9 +38,10 @@ export function AssessmentDetailView({ assessmentId, initialView = 'risks' }: As
         if (assessment) setEditedAction({ ...action, person: assessment.person, riskTitle: title });
     }
 
-    const header = assessment && (
+    const isOwn = assessment?.userId === user.id;
+    const header = assessment && (view === 'risks' || !isOwn) && (
         <>
-            {assessment.userId !== user.id && (
+            {!isOwn && (
                 <RowGroup>
                     <Row
                         leading={<Avatar name={assessment.person.displayName} />}

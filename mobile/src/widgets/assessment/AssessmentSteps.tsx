@@ -28,6 +28,9 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
     const step = steps[index];
     const total = steps.length;
     const answeredCount = steps.filter(({ option }) => option).length;
+    const canSubmit = canSubmitAssessment(questions, editor.answers);
+    // Skipped questions count as progress, except on a review that still needs answers.
+    const completedCount = step || canSubmit ? Math.max(index, answeredCount) : answeredCount;
 
     // A stable callback keeps the memoised question from rendering again for each change of the save status.
     const handleAnswer = useLatestCallback((optionId: string | null) => {
@@ -76,12 +79,7 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
             />
         </View>
     ) : (
-        <SubmitFooter
-            editor={editor}
-            onSubmit={submitAnswers}
-            canSubmit={canSubmitAssessment(questions, editor.answers)}
-            onBack={goBack}
-        />
+        <SubmitFooter editor={editor} onSubmit={submitAnswers} canSubmit={canSubmit} onBack={goBack} />
     );
 
     return (
@@ -92,7 +90,7 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
             action={step && { icon: 'list', label: t('flow.allQuestions'), onPress: () => jumpToIndex(total) }}
             subheader={
                 <FlowProgress
-                    progress={answeredCount / total}
+                    progress={completedCount / total}
                     positionText={positionText}
                     saveStatus={editor.saveStatus}
                 />

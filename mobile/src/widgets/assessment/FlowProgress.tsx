@@ -3,8 +3,6 @@ import { Icon, ProgressBar, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-const SAVE_STATUS_ICONS = { saved: 'check', savedLocally: 'smartphone', failed: 'alert-circle' } as const;
-
 interface FlowProgressProps {
     progress: number;
     positionText: string;
@@ -23,7 +21,7 @@ export function FlowProgress({ progress, positionText, saveStatus }: FlowProgres
                 </Text>
                 {saveStatus && (
                     <View className="shrink flex-row items-center gap-1.5">
-                        <Icon name={SAVE_STATUS_ICONS[saveStatus]} size={15} tone={statusTone} />
+                        <Icon name={saveStatus === 'failed' ? 'alert-circle' : 'check'} size={15} tone={statusTone} />
                         <Text variant="caption" tone={statusTone} className="shrink">
                             {t(`flow.saveStatus.${saveStatus}`)}
                         </Text>

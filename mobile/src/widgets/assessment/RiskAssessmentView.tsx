@@ -5,19 +5,28 @@ import { SignOffCard } from '@entities/assessment/SignOffCard';
 import { NotAssessedState } from '@features/assessment/AssessmentEmptyStates';
 import { DueBanner } from '@features/assessment/DueBanner';
 import { useShareReport } from '@features/assessment/use-share-report';
-import { sortWorkplaceItems } from '@nookwell/contract';
+import { sortWorkplaceItems, type RiskItem } from '@nookwell/contract';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { FadeIn, QueryList, Screen, Text } from '@shared/ui';
 import { Illustration } from '@shared/ui/illustrations';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssessmentLinks } from './AssessmentLinks';
 import { OwnRiskCard } from './OwnRiskCard';
 
+/** Items that were resolved before the screen opened come last. One resolved on the screen does not move. */
+function useOrderedRiskItems<Item extends RiskItem>(riskItems: readonly Item[]): Item[] {
+    const [resolvedIds] = useState(() => riskItems.filter(({ status }) => status === 'resolved').map(({ id }) => id));
+    const getRank = ({ id }: Item) => Number(resolvedIds.includes(id));
+    return sortWorkplaceItems(riskItems).sort((first, second) => getRank(first) - getRank(second));
+}
+
 export function RiskAssessmentView() {
     const { t } = useTranslation('assessment');
     const { query, assessment, dueReason } = useLatestAssessment();
     const shareAction = useShareReport(assessment);
+    const riskItems = useOrderedRiskItems(assessment?.riskItems ?? []);
 
     const header = assessment && (
         <>
@@ -54,7 +63,7 @@ export function RiskAssessmentView() {
                 key={assessment?.id}
                 layout="cards"
                 query={query}
-                items={sortWorkplaceItems(assessment?.riskItems ?? [])}
+                items={riskItems}
                 renderItem={riskItem => <OwnRiskCard riskItem={riskItem} />}
                 header={header}
                 footer={footer}

@@ -27,7 +27,7 @@ export function InfoPageList() {
                 renderItem={page => (
                     <InfoPageCard page={page} onPress={() => navigation.navigate('InfoPage', { pageId: page.id })} />
                 )}
-                footer={Boolean(query.data?.length) && <Hint icon="smartphone" text={t('offlineHint')} />}
+                footer={Boolean(query.data?.length) && <Hint icon="download" text={t('offlineHint')} />}
                 empty={empty}
             />
         </Screen>
