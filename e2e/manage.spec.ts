@@ -23,7 +23,7 @@ test('saves the daily schedule', async ({ owner, openApp }) => {
     });
 });
 
-test('shows the saved support contact on I need support', async ({ owner, employee, openApp }) => {
+test('shows the saved support contact and response hours to an employee', async ({ owner, employee, openApp }) => {
     const page = await openApp(owner);
     await openManageEntry(page, 'Organisation');
     await getTextbox(page, 'Name or team').fill('People team');
@@ -34,8 +34,9 @@ test('shows the saved support contact on I need support', async ({ owner, employ
 
     const employeePage = await openApp(employee);
     await employeePage.getByRole('button', { name: 'I need support' }).click();
-    await expect(employeePage.getByText('People team').first()).toBeVisible();
     await expect(employeePage.getByText('Weekdays until 17:00').first()).toBeVisible();
+    await clickButton(employeePage, 'Talk to someone now');
+    await expect(employeePage.getByText('People team').last()).toBeVisible();
 });
 
 test('ends every session when the owner deletes the organisation', async ({ owner, employee, openApp }) => {

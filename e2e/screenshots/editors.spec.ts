@@ -6,12 +6,16 @@ import { failRoute, holdRoute } from '../support/network.ts';
 
 const LONG_TITLE = 'How to order a chair, a monitor or other equipment, and how to return it when you leave';
 
-test('question list states', async ({ owner, openApp }) => {
+test('question list while loading', async ({ owner, openApp }) => {
     const page = await openApp(owner);
-    const releaseRoute = await holdRoute(page, apiRoutes.listQuestions);
+    await holdRoute(page, apiRoutes.listQuestions);
     await openManageEntry(page, 'Questions');
     await captureScreen(page, 'editors/questions-loading');
-    releaseRoute();
+});
+
+test('question list states', async ({ owner, openApp }) => {
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Questions');
     await page.getByText('No questions yet').waitFor();
     await captureScreen(page, 'editors/questions-empty');
     await clickButton(page, 'Use the starter set');

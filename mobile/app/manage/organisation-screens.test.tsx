@@ -41,7 +41,7 @@ describe('ScheduleEditorScreen', () => {
         await fillField('Time', '08:30');
         await pressChoice('checkbox', 'Sunday');
         await pressButton(/Time zone/);
-        await fillField('Search for a city or country', 'sao paulo');
+        await fillField('City or country', 'sao paulo');
         await pressChoice('radio', /Sao Paulo/);
         await pressButton('Save');
 

@@ -93,11 +93,18 @@ describe('TrainingEditorScreen', () => {
     });
 
     test('keeps the guide text across a change of type', async () => {
-        await renderEditor({ trainingId: GUIDE.id });
+        await renderEditor();
+        await fillField('Guide text', GUIDE.markdown);
         await pressChoice('radio', 'Video');
         await pressChoice('radio', 'Guide');
 
         expect(screen.getByDisplayValue(GUIDE.markdown)).toBeOnTheScreen();
+    });
+
+    test('offers no change of type for a saved item', async () => {
+        await renderEditor({ trainingId: GUIDE.id });
+
+        expect(screen.queryByRole('radio', { name: 'Video' })).toBeNull();
     });
 
     test('previews the unsaved Markdown', async () => {

@@ -1,5 +1,6 @@
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import { SeverityBars } from '@entities/risk/SeverityBars';
+import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { Icon, Text } from '@shared/ui';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -30,11 +31,14 @@ export function OptionCard({ form, index, name, children }: OptionCardProps) {
                 className="min-h-14 flex-row items-center gap-3 px-4 py-3.5 active:opacity-60"
                 onPress={() => setIsExpanded(!isExpanded)}
             >
-                <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-                    <Text variant="strong" className="shrink grow basis-[7rem]">
-                        {(!isExpanded && option.label.trim()) || name}
-                    </Text>
-                    <View className="items-center gap-1.5">
+                <View
+                    className={mergeClassNames(
+                        'flex-1 gap-2',
+                        isExpanded && 'flex-row flex-wrap items-center justify-between'
+                    )}
+                >
+                    <Text variant="strong">{(!isExpanded && option.label.trim()) || name}</Text>
+                    <View className="flex-row items-center gap-3">
                         <RiskColourBadge colour={option.riskColour} />
                         {!isExpanded && option.riskColour !== 'green' && (
                             <SeverityBars colour={option.riskColour} severity={option.severity} />

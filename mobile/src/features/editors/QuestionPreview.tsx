@@ -15,7 +15,7 @@ function OptionResult({ option }: { option: OptionValues }) {
     const { riskColour } = option;
     const linkedItems = (library.data ?? []).filter(item => option.trainingIds?.includes(item.id));
     return (
-        <Card>
+        <Card className="gap-3">
             <View className="flex-row items-center justify-between">
                 <RiskColourBadge colour={riskColour} />
                 {riskColour !== 'green' && <SeverityBars colour={riskColour} severity={option.severity} />}

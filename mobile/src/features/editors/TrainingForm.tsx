@@ -54,7 +54,7 @@ export function TrainingForm({ item }: { item?: TrainingItem }) {
 
     return (
         <EditorScreen
-            title={t(item ? 'training.editTitle' : 'training.newTitle')}
+            title={t(item ? `training.types.${item.type}` : 'training.newTitle')}
             form={form}
             saveMutation={saveMutation}
             onSaved={() => closeEditor(t('training.saved'))}
@@ -66,12 +66,15 @@ export function TrainingForm({ item }: { item?: TrainingItem }) {
                 </ContentPreview>
             }
         >
-            <Chips
-                label={t('training.type')}
-                options={TRAINING_TYPES.map(value => ({ value, label: t(`training.types.${value}`) }))}
-                value={type}
-                onChange={value => form.setValue('type', value, { shouldDirty: true })}
-            />
+            {/* A saved item keeps its type: a change would delete its text or URL. */}
+            {!item && (
+                <Chips
+                    label={t('training.type')}
+                    options={TRAINING_TYPES.map(value => ({ value, label: t(`training.types.${value}`) }))}
+                    value={type}
+                    onChange={value => form.setValue('type', value, { shouldDirty: true })}
+                />
+            )}
             <FormTextField
                 control={control}
                 name="title"

@@ -5,6 +5,7 @@ import { matchesSearchText } from '@shared/lib/search-text';
 import { Button, Choice, ChoiceGroup, EmptyState, Hint, QueryView, SearchField, Sheet } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 // A sheet does not virtualise its rows, so the search reaches the rest of a long library.
 const MAX_VISIBLE_ITEMS = 30;
@@ -62,7 +63,13 @@ export function TrainingLinkSheet({
             isOpen={isOpen}
             onClose={onClose}
             title={t('links.title')}
-            footer={library.data?.length ? <Button label={t('common:actions.done')} onPress={onClose} /> : null}
+            footer={
+                library.data?.length ? (
+                    <View className="pt-3">
+                        <Button label={t('common:actions.done')} onPress={onClose} />
+                    </View>
+                ) : null
+            }
         >
             <QueryView query={library}>
                 {items =>

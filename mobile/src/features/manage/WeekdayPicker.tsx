@@ -1,9 +1,12 @@
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { SpringPressable, Text } from '@shared/ui';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+// Seven touch targets of 44, and the two gutters.
+const MIN_SINGLE_ROW_WIDTH = 340;
 
 interface WeekdayPickerProps {
     label: string;
@@ -13,13 +16,15 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ label, weekdays, onChange }: WeekdayPickerProps) {
     const { formatWeekday } = useFormatters();
+    const isLargeText = useIsLargeText();
+    const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH && !isLargeText;
 
     function toggleWeekday(toggledWeekday: number) {
         onChange(ISO_WEEKDAYS.filter(weekday => weekdays.includes(weekday) !== (weekday === toggledWeekday)));
     }
 
     return (
-        <View role="group" aria-label={label} className="flex-row flex-wrap gap-1">
+        <View role="group" aria-label={label} className="-m-0.5 flex-row flex-wrap">
             {ISO_WEEKDAYS.map(weekday => {
                 const isSelected = weekdays.includes(weekday);
                 return (
@@ -29,9 +34,12 @@ export function WeekdayPicker({ label, weekdays, onChange }: WeekdayPickerProps)
                         label={formatWeekday(weekday, 'long')}
                         aria-checked={isSelected}
                         onPress={() => toggleWeekday(weekday)}
-                        containerClassName="min-w-11 max-w-[33%] grow"
+                        containerClassName={mergeClassNames(
+                            'p-0.5',
+                            isSingleRow ? 'max-w-[25%] grow basis-[2.75rem]' : 'w-1/4'
+                        )}
                         className={mergeClassNames(
-                            'min-h-14 items-center justify-center rounded-input px-1',
+                            'min-h-12 items-center justify-center rounded-full',
                             isSelected ? 'bg-foreground' : 'bg-card'
                         )}
                     >

@@ -50,7 +50,7 @@ export function ManageMenu() {
 
     const schedule = organisation.checkInSchedule;
     const { pendingReviewCount = 0, overdueActionCount = 0 } = dashboard.data ?? {};
-    const tileClassName = isLargeText ? '' : 'flex-1';
+    const tileClassName = isLargeText ? 'basis-full' : 'grow basis-[8rem]';
 
     return (
         <Screen
@@ -58,7 +58,7 @@ export function ManageMenu() {
             leading="none"
             onRefresh={() => Promise.all([questions.refetch(), library.refetch(), dashboard.refetch(), refreshMe()])}
         >
-            <View className={isLargeText ? 'gap-3' : 'flex-row gap-3'}>
+            <View className="flex-row flex-wrap gap-3">
                 <FadeIn index={0} className={tileClassName}>
                     <EditorTile
                         icon="clipboard"
