@@ -137,7 +137,9 @@ test("deletes a removed person's data", async ({ openApp, owner, employee }) => 
     await page.getByRole('textbox', { name: 'to confirm' }).fill('delete');
     await pressButtons(page, 'Delete for good');
 
-    await expect(page.getByText('Nobody has been removed')).toBeVisible();
+    await expect(page.getByText('Their data was deleted')).toBeVisible();
+    await pressButtons(page, /^Employee 1/, /^Check-ins/);
+    await expect(page.getByRole('heading', { name: 'No check-ins yet' })).toBeVisible();
     expect((await owner.callApi(apiRoutes.getMe)).organisation.dataDeletionCount).toBe(1);
 });
 

@@ -67,3 +67,24 @@ test("keeps none of other people's data after a restart", async ({ openApp, owne
     }
     await expect(page.getByText('Employee 1')).toHaveCount(0);
 });
+
+test('does not reopen a request on reconnecting while another screen covers it', async ({
+    openApp,
+    owner,
+    employee,
+}) => {
+    const { id } = await createSupportRequest(employee);
+    const page = await openApp(owner);
+    await pressButtons(page, '1 urgent request is waiting', employee.email);
+    await expect(page.getByText('No assessment yet')).toBeVisible();
+    const requestedUrls = [];
+    page.on('request', request => requestedUrls.push(request.url()));
+
+    await page.context().setOffline(true);
+    await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+    const personResponse = page.waitForResponse(response => response.url().endsWith(`/users/${employee.user.id}`));
+    await page.context().setOffline(false);
+    await personResponse;
+
+    expect(requestedUrls.filter(url => url.includes(id))).toEqual([]);
+});

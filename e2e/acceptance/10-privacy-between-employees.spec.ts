@@ -29,7 +29,7 @@ test("10. employee B signs in on employee A's phone and sees none of A's records
 
     await test.step('A opens each record, which caches it, and signs out', async () => {
         await expect(page.getByRole('button', { name: 'Your request' })).toBeVisible();
-        await pressButtons(page, 'Your check-ins');
+        await pressButtons(page, 'Your week');
         await expect(page.getByText(CHECK_IN_NOTE)).toBeVisible();
         await pressButtons(page, 'Back');
         await openTab(page, 'My Workplace');
@@ -47,7 +47,7 @@ test("10. employee B signs in on employee A's phone and sees none of A's records
         await expect(page.getByText('See how your workspace is doing')).toBeVisible();
         await expect(page.getByText(RISK_TITLE)).toHaveCount(0);
         await openTab(page, 'Home');
-        await pressButtons(page, 'Your check-ins');
+        await pressButtons(page, 'Your week');
         await expect(page.getByRole('heading', { name: 'No check-ins yet' })).toBeVisible();
         await expect(page.getByText(CHECK_IN_NOTE)).toHaveCount(0);
     });

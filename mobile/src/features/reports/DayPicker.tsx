@@ -1,7 +1,6 @@
-import { addCalendarDays, getIsoWeekday } from '@nookwell/contract';
+import { addCalendarDays } from '@nookwell/contract';
 import { useDeviceServices } from '@shared/context/device-services';
-import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { IconButton, Text } from '@shared/ui';
+import { IconButton } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,30 +13,28 @@ interface DayPickerProps {
 
 export function DayPicker({ value, maximum, onChange }: DayPickerProps) {
     const { t } = useTranslation('reports');
-    const { formatWeekday } = useFormatters();
     const { DateTimeInput } = useDeviceServices();
     return (
-        <View className="flex-row items-center gap-2">
-            <IconButton
-                icon="arrow-left"
-                label={t('checkIns.previousDay')}
-                onPress={() => onChange(addCalendarDays(value, -1))}
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+            <DateTimeInput
+                mode="date"
+                label={t('checkIns.day')}
+                value={value}
+                onChange={date => onChange(date < maximum ? date : maximum)}
             />
-            <View className="flex-1 flex-row flex-wrap items-center justify-center gap-x-2">
-                <Text variant="strong">{formatWeekday(getIsoWeekday(value))}</Text>
-                <DateTimeInput
-                    mode="date"
-                    label={t('checkIns.day')}
-                    value={value}
-                    onChange={date => onChange(date < maximum ? date : maximum)}
+            <View className="flex-row gap-2">
+                <IconButton
+                    icon="arrow-left"
+                    label={t('checkIns.previousDay')}
+                    onPress={() => onChange(addCalendarDays(value, -1))}
+                />
+                <IconButton
+                    icon="arrow-right"
+                    label={t('checkIns.nextDay')}
+                    disabled={value >= maximum}
+                    onPress={() => onChange(addCalendarDays(value, 1))}
                 />
             </View>
-            <IconButton
-                icon="arrow-right"
-                label={t('checkIns.nextDay')}
-                disabled={value >= maximum}
-                onPress={() => onChange(addCalendarDays(value, 1))}
-            />
         </View>
     );
 }

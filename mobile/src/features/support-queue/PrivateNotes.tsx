@@ -1,19 +1,8 @@
 import { adminNoteTextSchema, TEXT_LIMITS, type AdminNote, type SupportRequest } from '@nookwell/contract';
-import { useDiscardConfirmation } from '@shared/hooks/forms/use-discard-guard';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useUpdateSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
-import {
-    Button,
-    ErrorNotice,
-    FormTextField,
-    Hint,
-    Row,
-    RowGroup,
-    Sheet,
-    showToast,
-    Text,
-    useSchemaForm,
-} from '@shared/ui';
+import { FormTextField, Hint, Row, RowGroup, showToast, Text, useSchemaForm } from '@shared/ui';
+import { FormSheet } from '@shared/ui/form-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,34 +24,47 @@ function NoteRow({ note }: { note: AdminNote }) {
     );
 }
 
-export function PrivateNotes({ request }: { request: SupportRequest }) {
+function NoteSheet({ requestId, hint, onClose }: { requestId: string; hint: string; onClose: () => void }) {
     const { t } = useTranslation('supportQueue');
-    const [isSheetOpen, setIsSheetOpen] = useState(false);
     const form = useSchemaForm(noteFormSchema, { adminNote: '' });
-    const update = useUpdateSupportRequest(request.id);
-    const confirmDiscard = useDiscardConfirmation();
-    const visibilityText = t('notes.visibility', { name: request.person?.displayName });
-
-    function closeSheet() {
-        setIsSheetOpen(false);
-        form.reset();
-        update.reset();
-    }
-
-    async function handleDismiss() {
-        if (update.isPending) return;
-        if (form.getValues('adminNote').trim() === '' || (await confirmDiscard())) closeSheet();
-    }
+    const update = useUpdateSupportRequest(requestId);
 
     const saveNote = form.handleSubmit(body =>
         update.mutate(body, {
             onSuccess() {
-                closeSheet();
+                onClose();
                 showToast(t('notes.success'));
             },
         })
     );
 
+    return (
+        <FormSheet
+            title={t('notes.add')}
+            submitLabel={t('notes.save')}
+            isDirty={form.formState.isDirty}
+            isPending={update.isPending}
+            error={update.error}
+            onSubmit={saveNote}
+            onClose={onClose}
+        >
+            <FormTextField
+                control={form.control}
+                name="adminNote"
+                label={t('notes.field')}
+                maxCharacters={TEXT_LIMITS.note}
+                multiline
+                autoFocus
+            />
+            <Hint text={hint} />
+        </FormSheet>
+    );
+}
+
+export function PrivateNotes({ request }: { request: SupportRequest }) {
+    const { t } = useTranslation('supportQueue');
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const visibilityText = t('notes.visibility', { name: request.person?.displayName });
     return (
         <>
             <RowGroup title={t('notes.title')} footer={visibilityText}>
@@ -71,23 +73,9 @@ export function PrivateNotes({ request }: { request: SupportRequest }) {
                 ))}
                 <Row icon="plus" title={t('notes.add')} hasChevron={false} onPress={() => setIsSheetOpen(true)} />
             </RowGroup>
-            <Sheet
-                isOpen={isSheetOpen}
-                onClose={handleDismiss}
-                title={t('notes.add')}
-                footer={<Button label={t('notes.save')} isLoading={update.isPending} onPress={saveNote} />}
-            >
-                <FormTextField
-                    control={form.control}
-                    name="adminNote"
-                    label={t('notes.field')}
-                    maxCharacters={TEXT_LIMITS.note}
-                    multiline
-                    autoFocus
-                />
-                <ErrorNotice error={update.error} />
-                <Hint text={visibilityText} />
-            </Sheet>
+            {isSheetOpen && (
+                <NoteSheet requestId={request.id} hint={visibilityText} onClose={() => setIsSheetOpen(false)} />
+            )}
         </>
     );
 }

@@ -1,6 +1,6 @@
 import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
 import { DayPicker } from '@features/reports/DayPicker';
-import { apiRoutes, getCalendarDate, isCheckInFlagged } from '@nookwell/contract';
+import { apiRoutes, getCalendarDate, getIsoWeekday, isCheckInFlagged } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
@@ -34,15 +34,21 @@ interface DayListProps {
 
 function DaySummary({ date }: { date: string }) {
     const { t } = useTranslation('reports');
-    const { formatPercent } = useFormatters();
+    const { formatDate, formatPercent, formatWeekday } = useFormatters();
     const { data: day, isPending } = useCheckInDay(date);
-    if (!day) return isPending ? <Skeleton className="h-32" /> : null;
+    if (!day) return isPending ? <Skeleton className="h-36" /> : null;
 
     const share = calculateShare(day.checkedInCount, day.employeeCount);
     return (
         <Card>
             <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                <Text variant="figure">{formatPercent(share)}</Text>
+                <View className="shrink">
+                    <Text
+                        variant="caption"
+                        tone="muted"
+                    >{`${formatWeekday(getIsoWeekday(date), 'long')}, ${formatDate(date)}`}</Text>
+                    <Text variant="figure">{formatPercent(share)}</Text>
+                </View>
                 {day.flaggedCount > 0 && (
                     <Badge tone="warning" icon="flag" label={t('checkIns.flaggedCount', { count: day.flaggedCount })} />
                 )}

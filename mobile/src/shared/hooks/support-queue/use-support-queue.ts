@@ -20,7 +20,8 @@ export function useSupportQueue(status: SupportStatus) {
 
 /** Each fetch enters the author's access history, so it runs only while the screen is on top, and never on a timer. */
 export function useSupportRequest(requestId: string) {
-    return useQuery({ ...createRequestQuery(requestId), enabled: useIsFocused() });
+    // Without gcTime 0, a cached copy would still open after the author has deleted their data.
+    return useQuery({ ...createRequestQuery(requestId), enabled: useIsFocused(), gcTime: 0 });
 }
 
 export function useUpdateSupportRequest(requestId: string) {
