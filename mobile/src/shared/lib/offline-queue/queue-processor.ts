@@ -141,6 +141,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
 
     /** An attempt waits for the item that it replaced, so that the server receives the newest one last. */
     function attemptItem(item: QueueItem): Promise<QueueItemStatus> {
+        if (state !== 'running') return Promise.resolve('queued');
         const key = getItemKey(item);
         const previousAttempt = inFlightAttempts.get(key);
         if (previousAttempt?.enqueuedAt === item.enqueuedAt) return previousAttempt.result;
@@ -161,7 +162,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
             if (!item.isPersisted) await persistItem(item);
             await waitWithTimeout(attemptItem(item), FLUSH_STEP_TIMEOUT_MS, 'queued');
         }
-        if (hasUnreadRecords) scheduleRetry();
+        if (hasUnreadRecords || getItems().some(({ status }) => status === 'queued')) scheduleRetry();
     }
 
     async function enqueue<Kind extends QueueKind>(kind: Kind, request: QueueRequest<Kind>): Promise<EnqueueResult> {
