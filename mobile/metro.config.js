@@ -1,4 +1,10 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.js'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+});

@@ -34,7 +34,6 @@ module.exports = {
             label: createFontSize(15, 20),
             caption: createFontSize(14, 20),
             footnote: createFontSize(13, 18),
-            micro: createFontSize(11, 15),
         },
         extend: {
             fontFamily: FONT_FAMILIES,

@@ -3,7 +3,6 @@ export const EMAIL_INPUT_PROPS = {
     autoComplete: 'email',
     autoCapitalize: 'none',
     autoCorrect: false,
-    placeholder: 'name@example.com',
 } as const;
 
 export const NAME_INPUT_PROPS = { autoComplete: 'name', autoCapitalize: 'words', autoCorrect: false } as const;

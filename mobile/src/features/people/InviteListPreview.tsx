@@ -79,7 +79,7 @@ export function InviteListPreview({ list, onBack, onImported }: InviteListPrevie
                 </>
             }
         >
-            <QueryList<PreviewRow>
+            <QueryList<unknown, PreviewRow>
                 key={tab}
                 query={query}
                 items={query.data[tab]}

@@ -18,7 +18,6 @@ const mergeTailwindClasses = extendTailwindMerge({
                         'label',
                         'caption',
                         'footnote',
-                        'micro',
                     ],
                 },
             ],

@@ -27,7 +27,7 @@ export { Sheet } from './sheet';
 export { Skeleton, SkeletonRows } from './skeleton';
 export { SpringPressable } from './spring-pressable';
 export { SuccessState } from './success-state';
-export { Switch, SwitchRow } from './switch';
+export { SwitchRow } from './switch';
 export { Text } from './text';
 export { TextField } from './text-field';
 export { showToast } from './toast';

@@ -19,12 +19,12 @@ interface ListQuery<Data> extends QueryState<Data> {
     fetchNextPage?: () => unknown;
 }
 
-type ItemSource<Item> =
-    | { query: ListQuery<ListData<Item>>; items?: undefined }
-    /** `items` are derived from the data of `query`, for example filtered or merged. */
-    | { query: ListQuery<unknown>; items: readonly Item[] | undefined };
+type ItemOf<Data> = Data extends ListData<infer Item> ? Item : never;
 
-type QueryListProps<Item> = ItemSource<Item> & {
+interface QueryListProps<Data, Item> {
+    query: ListQuery<Data>;
+    /** Replaces the items of `query` with ones derived from them, for example filtered or merged. */
+    items?: readonly Item[];
     renderItem: (item: Item, index: number) => ReactNode;
     /** Defaults to the `id` of the item. */
     keyExtractor?: (item: Item, index: number) => string;
@@ -37,7 +37,7 @@ type QueryListProps<Item> = ItemSource<Item> & {
     /** Consecutive items with the same key form a section. */
     getSectionKey?: (item: Item) => string;
     renderSectionHeader?: (firstItem: Item) => ReactNode;
-};
+}
 
 function getItems<Item>(data: ListData<Item> | undefined): readonly Item[] {
     if (data === undefined) return [];
@@ -46,7 +46,7 @@ function getItems<Item>(data: ListData<Item> | undefined): readonly Item[] {
 }
 
 /** A virtualised list with the loading, empty, error, offline, refresh and next-page states of its query. */
-export function QueryList<Item>({
+export function QueryList<Data, Item = ItemOf<Data>>({
     query,
     items,
     renderItem,
@@ -58,7 +58,7 @@ export function QueryList<Item>({
     layout = 'grouped',
     getSectionKey,
     renderSectionHeader,
-}: QueryListProps<Item>) {
+}: QueryListProps<Data, Item>) {
     const refreshControl = useRefreshControl(query.refetch);
     const listItems = useMemo(() => items ?? getItems(query.data as ListData<Item> | undefined), [items, query.data]);
 

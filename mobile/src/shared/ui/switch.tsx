@@ -1,6 +1,5 @@
 import { triggerSelectionHaptic } from '@shared/lib/haptics';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
-import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import type { IconName } from './icon';
@@ -8,46 +7,35 @@ import { ROW_CLASS_NAME, RowContent } from './row';
 
 const THUMB_TRAVEL = 20;
 
-interface SwitchStateProps {
+interface SwitchRowProps {
+    title: string;
+    subtitle?: string;
+    icon?: IconName;
     value: boolean;
     onValueChange: (value: boolean) => void;
     disabled?: boolean;
 }
 
-interface SwitchProps extends SwitchStateProps {
-    label: string;
-    className?: string;
-    /** Content before the track that is part of the touch target. */
-    children?: ReactNode;
-}
-
-export function Switch({ label, value, onValueChange, disabled, className, children }: SwitchProps) {
+/** The whole row is the switch's touch target. */
+export function SwitchRow({ title, subtitle, icon, value, onValueChange, disabled }: SwitchRowProps) {
     const thumbStyle = useAnimatedStyle(() => ({
         transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
     }));
     return (
         <Pressable
             role="switch"
-            aria-label={label}
+            aria-label={subtitle ? `${title} ${subtitle}` : title}
             aria-checked={value}
             disabled={disabled}
-            className={mergeClassNames(
-                'min-h-11 flex-row items-center active:opacity-60',
-                disabled && 'opacity-50',
-                className
-            )}
+            className={mergeClassNames(ROW_CLASS_NAME, 'active:opacity-60', disabled && 'opacity-50')}
             onPress={() => {
                 triggerSelectionHaptic();
                 onValueChange(!value);
             }}
         >
-            {children}
+            <RowContent title={title} subtitle={subtitle} icon={icon} />
             <View
-                className={mergeClassNames(
-                    'h-8 w-13 flex-row p-1',
-                    'rounded-full',
-                    value ? 'bg-foreground' : 'bg-muted'
-                )}
+                className={mergeClassNames('h-8 w-13 flex-row rounded-full p-1', value ? 'bg-foreground' : 'bg-muted')}
             >
                 <Animated.View style={thumbStyle}>
                     <View
@@ -59,19 +47,5 @@ export function Switch({ label, value, onValueChange, disabled, className, child
                 </Animated.View>
             </View>
         </Pressable>
-    );
-}
-
-interface SwitchRowProps extends SwitchStateProps {
-    title: string;
-    subtitle?: string;
-    icon?: IconName;
-}
-
-export function SwitchRow({ title, subtitle, icon, ...state }: SwitchRowProps) {
-    return (
-        <Switch label={subtitle ? `${title} ${subtitle}` : title} className={ROW_CLASS_NAME} {...state}>
-            <RowContent title={title} subtitle={subtitle} icon={icon} />
-        </Switch>
     );
 }

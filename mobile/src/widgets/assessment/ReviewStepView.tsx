@@ -61,7 +61,7 @@ export function ReviewStepView({ steps, retiredAnswerCount, onOpenStep }: Review
     );
 
     return (
-        <QueryList<QuestionStep>
+        <QueryList
             query={questionsQuery}
             items={steps}
             header={header}

@@ -37,6 +37,7 @@ export function SignIn() {
                 control={form.control}
                 name="email"
                 label={t('fields.email')}
+                placeholder="name@example.com"
                 enterKeyHint="send"
                 onSubmitEditing={() => submitForm()}
                 {...EMAIL_INPUT_PROPS}
