@@ -24,6 +24,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
             created_at timestamptz(3) not null
         );
         create index access_events_subject_id on access_events (subject_id, id);
-        create index access_events_administrator_id on access_events (administrator_id);
+        create index access_events_administrator_id on access_events (administrator_id, subject_id, created_at);
     `.execute(database);
 }
