@@ -58,18 +58,6 @@ export async function createOrganisationWithRisk(server) {
     return { ...fixture, assessment, riskItem: assessment.riskItems[0] };
 }
 
-/** Follows `nextCursor` with pages of one item. */
-export async function listAllPages(client, route, query = {}) {
-    const items = [];
-    let cursor;
-    do {
-        const page = await client.call(route, { query: { ...query, limit: 1, cursor } });
-        items.push(...page.items);
-        cursor = page.nextCursor;
-    } while (cursor);
-    return items;
-}
-
 /** Oldest first. */
 export async function listAuditEvents(administrator) {
     return (await administrator.call(apiRoutes.listAuditEvents)).items.toReversed();

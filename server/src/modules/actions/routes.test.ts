@@ -4,9 +4,9 @@ import {
     createAnswer,
     createOrganisationWithQuestion,
     createOrganisationWithRisk,
-    listAllPages,
     submitAnswers,
 } from '../../../test/assessment-fixtures.ts';
+import { listAllPages } from '../../../test/list-all-pages.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 
 const server = await startTestServer();
@@ -105,21 +105,29 @@ describe('GET /actions', () => {
     });
 
     it('lists completed actions, most recent first', async () => {
-        const updates = ['First', 'Second'].map(completionNote => ({ isCompleted: true, completionNote }));
+        const updates = ['First', 'Second', 'Third'].map(completionNote => ({ isCompleted: true, completionNote }));
         const owner = await createOrganisationWithActions(updates);
 
-        const actions = await listAllPages(owner, apiRoutes.listActions, { status: 'completed' });
+        const actions = await listAllPages(owner, apiRoutes.listActions, { query: { status: 'completed' } });
 
-        expect(actions.map(action => action.completionNote)).toEqual(['Second', 'First']);
+        expect(actions.map(action => action.completionNote)).toEqual(['Third', 'Second', 'First']);
     });
 
     it("counts an action as overdue from the day after its due date in the organisation's time zone", async () => {
         server.clock.setTime('2027-06-01T23:30:00Z');
         const owner = await createOrganisationWithActions([{ dueDate: '2027-06-01' }, { dueDate: '2027-06-02' }]);
 
-        const actions = await listAllPages(owner, apiRoutes.listActions, { status: 'overdue' });
+        const actions = await listAllPages(owner, apiRoutes.listActions, { query: { status: 'overdue' } });
 
         expect(actions).toMatchObject([{ dueDate: '2027-06-01', isOverdue: true }]);
+    });
+
+    it("records the administrator's access to each listed person's risk", async () => {
+        const { owner, employee } = await createOrganisationWithAction();
+
+        await owner.call(apiRoutes.listActions);
+
+        expect((await employee.call(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'risks' }]);
     });
 
     it('omits the actions of a removed person', async () => {

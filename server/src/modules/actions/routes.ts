@@ -2,6 +2,7 @@ import { apiRoutes, getCalendarDate } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { registerRoute } from '../../http/register-route.ts';
+import { recordAccess } from '../access-history/record-access.ts';
 import { listActions } from './queries.ts';
 import { requestAction, updateAction } from './service.ts';
 
@@ -14,9 +15,18 @@ export function registerActionRoutes(app: FastifyInstance, dependencies: ServerD
         return action;
     });
 
-    registerRoute(app, apiRoutes.listActions, ({ caller, query }) =>
-        listActions(database, caller.orgId, query, getCalendarDate(clock.now(), caller.timezone))
-    );
+    registerRoute(app, apiRoutes.listActions, async ({ caller, query }) => {
+        const now = clock.now();
+        const page = await listActions(database, caller.orgId, query, getCalendarDate(now, caller.timezone));
+        await recordAccess(database, {
+            caller,
+            subjectIds: page.items.map(action => action.person.id),
+            recordType: 'risks',
+            accessType: 'opened',
+            createdAt: now.toISOString(),
+        });
+        return page;
+    });
 
     registerRoute(app, apiRoutes.updateAction, ({ caller, params, body }) =>
         updateAction(dependencies, caller, params.id, body)

@@ -5,9 +5,9 @@ import {
     createAnswer,
     createOrganisationWithQuestion,
     createOrganisationWithRisk,
-    listAllPages,
     submitAnswers,
 } from '../../../test/assessment-fixtures.ts';
+import { listAllPages } from '../../../test/list-all-pages.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 
 const server = await startTestServer();

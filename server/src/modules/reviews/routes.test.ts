@@ -4,10 +4,10 @@ import {
     createAnswer,
     createOrganisationWithQuestion,
     createOrganisationWithRisk,
-    listAllPages,
     listAuditEvents,
     submitAnswers,
 } from '../../../test/assessment-fixtures.ts';
+import { listAllPages } from '../../../test/list-all-pages.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 
 const server = await startTestServer();

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { recordAccess } from '../../access-history/record-access.ts';
-import { getMessages, type MessageKey, type Translate } from '../messages.ts';
+import { messages, type MessageKey, type Translate } from '../messages.ts';
 
 const PEOPLE_PER_BATCH = 100;
 
@@ -70,5 +70,7 @@ async function* generateChunks(context: ExportContext, { columns, recordType, li
 
 /** Reads one batch of people at a time as the client consumes the stream, and holds no connection in between. */
 export function streamCsv(context: Omit<ExportContext, 't'>, language: Language, csvExport: CsvExport): Readable {
-    return Readable.from(generateChunks({ ...context, t: getMessages(language) }, csvExport), { objectMode: false });
+    // Cells have no placeholders, and an i18next call for each one would dominate the export's time.
+    const t: Translate = key => messages[language][key];
+    return Readable.from(generateChunks({ ...context, t }, csvExport), { objectMode: false });
 }

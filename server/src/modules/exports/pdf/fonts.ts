@@ -25,6 +25,8 @@ const FALLBACK_FONT_PATHS = [
 // pdfkit hands `features` to fontkit, which also takes an object that switches features off.
 const PRIMARY_FONT_OPTIONS = { features: { liga: false, calt: false } } as object;
 
+const PRINTABLE_ASCII = /^[ -~]$/;
+
 export type LoadedFont = { bytes: Buffer; face: Font; options: PDFKit.Mixins.TextOptions };
 
 const loadedFonts = new Map<string, LoadedFont>();
@@ -42,6 +44,7 @@ function loadFont(path: string): LoadedFont {
 
 /** The first font with a glyph for every visible code point of `grapheme`. */
 export function findFont(grapheme: string, weight: FontWeight): LoadedFont | undefined {
+    if (PRINTABLE_ASCII.test(grapheme)) return getPrimaryFont(weight);
     const visibleText = grapheme.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
     const codePoints = Array.from(visibleText, character => character.codePointAt(0)!);
     const path = [PRIMARY_FONT_PATHS[weight], ...FALLBACK_FONT_PATHS].find(fontPath =>

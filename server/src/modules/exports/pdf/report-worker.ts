@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { layOutBlock, type BlockLayout } from './block-layout.ts';
-import { createSpacer, drawBoxes, type Box } from './box.ts';
+import { createSpacer, drawBoxes, sumHeights, type Box } from './box.ts';
 import { paginate } from './paginate.ts';
 import type { ReportContent } from './report-content.ts';
 import { layOutText } from './text-layout.ts';
@@ -58,12 +58,13 @@ export default function writeReport(content: ReportContent): Promise<Uint8Array>
         info: { Title: `${content.title}: ${content.subtitle}`, Creator: PRODUCT_NAME },
     });
     // A first pass counts the pages, so that each page can be written out as soon as it is drawn.
-    const pageCount = paginate(layOutReport(document, content)).reduce(count => count + 1, 0);
-    paginate(layOutReport(document, content)).forEach((boxes, pageIndex) => {
+    const pageCount = Array.from(paginate(layOutReport(document, content)), sumHeights).length;
+    let pageNumber = 0;
+    for (const boxes of paginate(layOutReport(document, content))) {
         document.addPage();
         drawBoxes(boxes, PAGE.margin, PAGE.margin);
-        drawFooter(document, content.footer, `${pageIndex + 1} / ${pageCount}`);
-    });
+        drawFooter(document, content.footer, `${++pageNumber} / ${pageCount}`);
+    }
     document.end();
     return buffer(document);
 }
