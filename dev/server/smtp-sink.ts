@@ -5,18 +5,29 @@ import { SMTPServer } from 'smtp-server';
 
 const MAIL_TIMEOUT_MS = 60_000;
 
-/** An SMTP server on loopback that accepts every message. */
-export async function startSmtpSink() {
+interface SmtpSinkHooks {
+    /** The reply to RCPT TO waits for the result; a rejection refuses the recipient with the error's `responseCode`. */
+    onRecipient?: (recipient: string) => Promise<void>;
+    /** Receives each message; the reply to it waits for the result. */
+    onMail?: (recipient: string, message: string) => void | Promise<void>;
+}
+
+/** An SMTP server on loopback that accepts every message, unless a hook delays or refuses it. */
+export async function startSmtpSink({ onRecipient = async () => undefined, onMail }: SmtpSinkHooks = {}) {
     const emitter = new EventEmitter();
     const server = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 1,
+        onRcptTo: ({ address }, _session, callback) => onRecipient(address).then(() => callback(), callback),
         onData(stream, { envelope }, callback) {
-            text(stream).then(message => {
-                emitter.emit('mail', envelope.rcptTo[0]?.address, message);
-                callback();
-            }, callback);
+            const recipient = envelope.rcptTo[0]?.address ?? '';
+            text(stream)
+                .then(message => {
+                    emitter.emit('mail', recipient, message);
+                    return onMail?.(recipient, message);
+                })
+                .then(() => callback(), callback);
         },
     });
     // An API process that stops resets the connections that it has open.

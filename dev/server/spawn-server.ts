@@ -1,0 +1,73 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { setTimeout } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+
+const SERVER_ENTRY = fileURLToPath(new URL('../../server/src/main.ts', import.meta.url));
+const MEMORY_SAMPLE_INTERVAL_MS = 100;
+
+interface SpawnOptions {
+    databaseUrl: string;
+    smtpUrl: string;
+    nodeFlags?: string[];
+    /** Receives each line of stdout and stderr. */
+    onOutputLine?: (line: string) => void;
+}
+
+/** Runs the production entry in a process of its own, on a free loopback port. */
+export function spawnServer({ databaseUrl, smtpUrl, nodeFlags = [], onOutputLine }: SpawnOptions) {
+    const child = spawn(process.execPath, [...nodeFlags, SERVER_ENTRY], {
+        env: { DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl, MAIL_FROM: 'nookwell@example.com', PORT: '0' },
+    });
+    const killChild = () => child.kill('SIGKILL');
+    process.once('exit', killChild);
+    const closed = once(child, 'close').finally(() => process.off('exit', killChild));
+
+    const started = Promise.withResolvers<string>();
+    createInterface(child.stdout).on('line', line => {
+        if (line.includes('"Server started"')) started.resolve(JSON.parse(line).url);
+        onOutputLine?.(line);
+    });
+    let errorOutput = '';
+    createInterface(child.stderr).on('line', line => {
+        errorOutput += `\n${line}`;
+        onOutputLine?.(line);
+    });
+
+    function waitForUrl(): Promise<string> {
+        const failure = closed.then(([exitCode]) => {
+            throw new Error(`the server exited with code ${exitCode}${errorOutput}`);
+        });
+        return Promise.race([started.promise, failure]);
+    }
+
+    async function getResidentMegabytes(): Promise<number> {
+        const { stdout } = await promisify(execFile)('ps', ['-o', 'rss=', '-p', String(child.pid)]);
+        return Number(stdout) / 1024;
+    }
+
+    /** Runs `task`, and returns its result with the highest resident set size that the server had meanwhile. */
+    async function measureMemory<Result>(task: () => Promise<Result>) {
+        let isRunning = true;
+        let peakMegabytes = 0;
+        async function sampleMemory(): Promise<void> {
+            while (isRunning) {
+                await setTimeout(MEMORY_SAMPLE_INTERVAL_MS);
+                peakMegabytes = Math.max(peakMegabytes, await getResidentMegabytes());
+            }
+        }
+        const [result] = await Promise.all([task().finally(() => (isRunning = false)), sampleMemory()]);
+        return { result, peakMegabytes };
+    }
+
+    /** Resolves with the exit code, or with null if the signal ended the process. */
+    async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+        child.kill(signal);
+        const [exitCode] = await closed;
+        return exitCode;
+    }
+
+    return { waitForUrl, getResidentMegabytes, measureMemory, stop };
+}
