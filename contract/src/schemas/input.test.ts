@@ -5,6 +5,7 @@ import {
     emailSchema,
     inviteCodeSchema,
     nameSchema,
+    normalisePastedText,
     questionInputSchema,
     sectionSchema,
     signInCodeSchema,
@@ -21,6 +22,14 @@ describe('typed and pasted input', () => {
         'employee@example.com;',
     ])('reads the address %j', text => {
         expect(emailSchema.parse(text)).toBe('employee@example.com');
+    });
+
+    it('reads an address with a ligature, as a PDF copies it', () => {
+        expect(emailSchema.parse('o\uFB03ce@example.com')).toBe('office@example.com');
+    });
+
+    it('leaves combining marks in their order, since sorting them takes quadratic time', () => {
+        expect(normalisePastedText('x\u0301\u0316')).toBe('x\u0301\u0316');
     });
 
     it('rejects an address that carries a second header line', () => {

@@ -17,10 +17,13 @@ function normaliseSingleLineText(text: string): string {
     return normaliseMultilineText(text).replace(/\s+/g, ' ');
 }
 
+// Full-width forms, typographic spaces and ligatures. NFKC of arbitrary text takes quadratic time on combining marks.
+const COMPATIBILITY_CHARACTERS = /[\u00A0\u2000-\u200A\u202F\u205F\u3000\uFB00-\uFB06\uFF01-\uFF5E]+/g;
+
 /** Converts full-width characters, and removes the invisible ones that pasted text carries. */
 export function normalisePastedText(text: string): string {
     return text
-        .normalize('NFKC')
+        .replace(COMPATIBILITY_CHARACTERS, characters => characters.normalize('NFKC'))
         .replace(/[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
         .trim();
 }
