@@ -1,13 +1,13 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type KyselyConfig } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { CallbackClient } from './callback-client.ts';
+import { getConnectionOptions, STATEMENT_TIMEOUT_MS } from './connection-options.ts';
 import type { DatabaseSchema } from './schema.ts';
 
 /** A connection pool or a transaction. */
 export type Database = Kysely<DatabaseSchema>;
 
-export const CONNECT_TIMEOUT_MS = 5_000;
-const STATEMENT_TIMEOUT_MS = 30_000;
 const POOL_SIZE = 10;
 
 /** Converts PostgreSQL's UTC output, such as `2027-01-10 16:04:34.5+00`, to the format of `Date.toISOString`. */
@@ -25,13 +25,9 @@ typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
 /** Rows have camelCase keys, timestamps as ISO strings, dates as `YYYY-MM-DD` and counts as numbers. */
 export function connectDatabase(databaseUrl: string, logger: Logger, log?: KyselyConfig['log']): Database {
     const pool = new pg.Pool({
-        connectionString: databaseUrl,
+        ...getConnectionOptions(databaseUrl),
+        Client: CallbackClient,
         max: POOL_SIZE,
-        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-        // The client-side timeout covers a network that drops packets without closing the connection.
-        query_timeout: STATEMENT_TIMEOUT_MS + CONNECT_TIMEOUT_MS,
-        keepAlive: true,
-        keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
         types: typeParsers,
         // JIT compilation takes longer than any of the API's queries.
         onConnect: client =>

@@ -5,7 +5,7 @@ import pg from 'pg';
 const TRANSIENT_SQLSTATE = /^(08|40|53|57|3D000|55000|25P03|25006)/;
 const SOCKET_ERROR_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // node-postgres raises these without a code.
-const DRIVER_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered)/;
+const DRIVER_ERROR_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 
 /** Whether the same request can succeed once the database is reachable again. */
 export function isDatabaseUnavailable(error: Error & { code?: string }): boolean {

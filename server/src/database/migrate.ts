@@ -3,7 +3,7 @@ import path from 'node:path';
 import { Kysely, PostgresDialect } from 'kysely';
 import { FileMigrationProvider, Migrator } from 'kysely/migration';
 import pg from 'pg';
-import { CONNECT_TIMEOUT_MS } from './connection.ts';
+import { CONNECT_TIMEOUT_MS } from './connection-options.ts';
 
 /**
  * Applies the pending files of ./migrations in one transaction. Kysely holds an advisory lock meanwhile, so replicas

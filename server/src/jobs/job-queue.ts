@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { fromKysely, PgBoss, type JobInsert, type JobWithMetadata, type QueueOptions } from 'pg-boss';
 import type { Logger } from 'pino';
-import { CONNECT_TIMEOUT_MS, type Database } from '../database/connection.ts';
+import { getConnectionOptions } from '../database/connection-options.ts';
+import type { Database } from '../database/connection.ts';
 import type { ServerDependencies } from '../dependencies.ts';
 import { summariseError } from '../logger.ts';
 
@@ -39,8 +40,7 @@ export function defineQueue<Payload extends object>(name: string, options: Queue
 
 export function createJobQueue(databaseUrl: string, logger: Logger): PgBoss {
     const jobQueue = new PgBoss({
-        connectionString: databaseUrl,
-        connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+        ...getConnectionOptions(databaseUrl),
         max: 5,
         useListenNotify: true,
         superviseIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
