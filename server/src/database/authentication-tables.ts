@@ -20,10 +20,11 @@ interface SignInCodesTable {
     expiresAt: string;
 }
 
-/** One row per counted event; it counts towards its limit until `expiresAt`. */
+/** A row counts as `eventCount` events towards its limit until `expiresAt`. */
 interface RateLimitEventsTable {
     id: Generated<number>;
     keyHash: Buffer;
+    eventCount: number;
     expiresAt: string;
 }
 

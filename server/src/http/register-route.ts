@@ -8,6 +8,7 @@ import {
 import type { FastifyInstance, FastifyReply, FastifySchema } from 'fastify';
 import type { Logger } from 'pino';
 import type { Caller } from './caller.ts';
+import { createUploadLimit } from './upload-limit.ts';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 const EMPTY_BODY = Buffer.alloc(0);
@@ -39,6 +40,7 @@ function addRoute<Route extends RouteDefinition>(app: FastifyInstance, route: Ro
         config: { requiredRole: route.requiredRole, bodyType: route.bodyType },
         schema: createRouteSchema(route),
         bodyLimit: route.bodyType ? MAX_INVITE_IMPORT_BYTES : MAX_JSON_BODY_BYTES,
+        onRequest: route.bodyType ? createUploadLimit(MAX_JSON_BODY_BYTES) : [],
         async handler({ caller, params, query, body = EMPTY_BODY }, reply) {
             reply.code(route.status);
             if (route.fileType) reply.type(route.fileType);

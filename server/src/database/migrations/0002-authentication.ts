@@ -26,8 +26,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         create table rate_limit_events (
             id bigint generated always as identity primary key,
             key_hash bytea not null,
+            event_count integer not null,
             expires_at timestamptz(3) not null
         );
-        create index rate_limit_events_key on rate_limit_events (key_hash, expires_at);
+        create index rate_limit_events_key on rate_limit_events (key_hash, expires_at) include (event_count);
     `.execute(database);
 }

@@ -1,9 +1,8 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import ipaddr from 'ipaddr.js';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Database } from '../../database/connection.ts';
-import { ApiError } from '../../http/errors.ts';
-import { hashSecret } from './secrets.ts';
+import type { Counter } from '../rate-limits/counters.ts';
+import { getNetwork } from '../rate-limits/network.ts';
 
 /** The maximum number of events within a sliding window. */
 interface RateLimit {
@@ -36,19 +35,13 @@ export interface SignInClient {
     ipAddress: string;
 }
 
-/** An IPv6 subscriber holds a whole /64, so its addresses count as one. */
-function getNetwork(ipAddress: string): string {
-    if (!ipaddr.isValid(ipAddress)) return ipAddress;
-    const address = ipaddr.process(ipAddress);
-    return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
-}
-
-function getCounters(limit: RateLimit, { email, ipAddress }: SignInClient) {
+export function getCounters(limit: RateLimit, { email, ipAddress }: SignInClient): Counter[] {
+    const { name, windowMs } = limit;
     const network = getNetwork(ipAddress);
     return [
-        { keyHash: hashSecret(`${limit.name} ${email} ${network}`), maximum: limit.perEmailAndNetwork },
-        { keyHash: hashSecret(`${limit.name} ${email}`), maximum: limit.perEmail },
-        { keyHash: hashSecret(`${limit.name} ${network}`), maximum: limit.perNetwork },
+        { name, windowMs, subject: `${email} ${network}`, maximum: limit.perEmailAndNetwork },
+        { name, windowMs, subject: email, maximum: limit.perEmail },
+        { name, windowMs, subject: network, maximum: limit.perNetwork },
     ];
 }
 
@@ -57,56 +50,8 @@ export async function lockEmail(transaction: Database, email: string): Promise<v
     await acquireAdvisoryLock(transaction, `email ${email}`);
 }
 
-/** Call before `assertWithinLimit`, so that concurrent requests cannot all pass the same check. */
+/** Call before `assertWithinLimits`, so that concurrent requests cannot all pass the same check. */
 export async function lockCounters(transaction: Database, client: SignInClient): Promise<void> {
     await lockEmail(transaction, client.email);
     await acquireAdvisoryLock(transaction, `network ${getNetwork(client.ipAddress)}`);
-}
-
-export async function assertWithinLimit(
-    transaction: Database,
-    limit: RateLimit,
-    client: SignInClient,
-    now: Date
-): Promise<void> {
-    let retryAfterMs = 0;
-    for (const { keyHash, maximum } of getCounters(limit, client)) {
-        // The counter drops below its maximum when the maximum-th newest event expires.
-        const blockingEvent = await transaction
-            .selectFrom('rateLimitEvents')
-            .select('expiresAt')
-            .where('keyHash', '=', keyHash)
-            .where('expiresAt', '>', now.toISOString())
-            .orderBy('expiresAt', 'desc')
-            .offset(maximum - 1)
-            .limit(1)
-            .executeTakeFirst();
-        if (blockingEvent) retryAfterMs = Math.max(retryAfterMs, Date.parse(blockingEvent.expiresAt) - now.getTime());
-    }
-    if (retryAfterMs > 0) {
-        const retryAfterSeconds = Math.ceil(retryAfterMs / 1000);
-        throw new ApiError('rate_limited', `too many ${limit.name}; retry in ${retryAfterSeconds} s`, {
-            retryAfterSeconds,
-        });
-    }
-}
-
-/** Returns the ids of the new events, for `deleteRateLimitEvents`. */
-export async function countRateLimitEvent(
-    transaction: Database,
-    limit: RateLimit,
-    client: SignInClient,
-    now: Date
-): Promise<number[]> {
-    const expiresAt = new Date(now.getTime() + limit.windowMs).toISOString();
-    const events = await transaction
-        .insertInto('rateLimitEvents')
-        .values(getCounters(limit, client).map(({ keyHash }) => ({ keyHash, expiresAt })))
-        .returning('id')
-        .execute();
-    return events.map(event => event.id);
-}
-
-export async function deleteRateLimitEvents(database: Database, eventIds: number[]): Promise<void> {
-    await database.deleteFrom('rateLimitEvents').where('id', 'in', eventIds).execute();
 }

@@ -6,12 +6,11 @@ import { isRecipientRejected, type Mail } from '../../mail/mailer.ts';
 import { renderMail } from '../../mail/render-mail.ts';
 import { redeemInvite } from '../invites/redeem-invite.ts';
 import { findActiveUser } from '../members/queries.ts';
+import { assertWithinLimits, countEvents, deleteEvents } from '../rate-limits/counters.ts';
 import { getMessages } from './messages.ts';
 import {
-    assertWithinLimit,
     CODE_REQUEST_LIMIT,
-    countRateLimitEvent,
-    deleteRateLimitEvents,
+    getCounters,
     lockCounters,
     WRONG_ATTEMPT_LIMIT,
     type SignInClient,
@@ -41,12 +40,12 @@ export async function sendSignInCode(
     language: Language
 ): Promise<void> {
     const now = clock.now();
+    const counters = getCounters(CODE_REQUEST_LIMIT, client);
     const { code, eventIds } = await database.transaction().execute(async transaction => {
         await lockCounters(transaction, client);
-        await assertWithinLimit(transaction, WRONG_ATTEMPT_LIMIT, client, now);
-        await assertWithinLimit(transaction, CODE_REQUEST_LIMIT, client, now);
+        await assertWithinLimits(transaction, [...getCounters(WRONG_ATTEMPT_LIMIT, client), ...counters], now);
         return {
-            eventIds: await countRateLimitEvent(transaction, CODE_REQUEST_LIMIT, client, now),
+            eventIds: await countEvents(transaction, counters, now),
             code: await createSignInCode(transaction, client.email, now),
         };
     });
@@ -59,7 +58,7 @@ export async function sendSignInCode(
             throw new ApiError('email_rejected', 'the mail server does not accept mail for this address');
         }
         // Retries during an outage must not lock the person out after it.
-        await deleteRateLimitEvents(database, eventIds);
+        await deleteEvents(database, eventIds);
         throw new ApiError('mail_unavailable', 'the sign-in code could not be sent', { cause: error });
     }
 }
@@ -80,13 +79,14 @@ export async function verifySignInCode(
 ): Promise<{ token: string; user: User | null }> {
     const { email, code } = verification;
     const client = { email, ipAddress };
+    const counters = getCounters(WRONG_ATTEMPT_LIMIT, client);
     const now = clock.now();
     const session = await database.transaction().execute(async transaction => {
         await lockCounters(transaction, client);
-        await assertWithinLimit(transaction, WRONG_ATTEMPT_LIMIT, client, now);
+        await assertWithinLimits(transaction, counters, now);
         if (!(await consumeSignInCode(transaction, email, code, now))) {
             // Throwing here would roll the count back.
-            await countRateLimitEvent(transaction, WRONG_ATTEMPT_LIMIT, client, now);
+            await countEvents(transaction, counters, now);
             return undefined;
         }
         const user = await resolveUser(transaction, verification, now);

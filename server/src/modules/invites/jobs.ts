@@ -5,6 +5,8 @@ import { defineQueue, enqueueJobs, startWorker } from '../../jobs/job-queue.ts';
 import { formatLongDate } from '../../mail/format-date.ts';
 import { isRecipientRejected, type Mail } from '../../mail/mailer.ts';
 import { renderMail } from '../../mail/render-mail.ts';
+import { deleteEvents } from '../rate-limits/counters.ts';
+import { reserveRecipientQuota, reserveSenderQuota, type InviteSender } from './mail-limits.ts';
 import { getMessages } from './messages.ts';
 import { isUnused } from './queries.ts';
 
@@ -14,16 +16,18 @@ const RETRY_COUNT_SHOWN_AS_FAILED = 3;
 // Alerts have their own queue and workers, so an import never delays one.
 const inviteMailQueue = defineQueue<{ orgId: string; inviteId: string }>('invite-mail');
 
-/** Smaller batches go first, so that a single invite does not wait for an import. */
-export function enqueueInviteMails(
-    { jobQueue }: ServerDependencies,
+/** Throws `rate_limited` past the sender's limits. Requires `lockOrganisation`. */
+export async function enqueueInviteMails(
+    { jobQueue, clock }: ServerDependencies,
     transaction: Database,
-    orgId: string,
+    sender: InviteSender,
     inviteIds: string[]
 ): Promise<void> {
+    await reserveSenderQuota(transaction, sender, inviteIds.length, clock.now());
+    // Smaller batches go first, so that a single invite does not wait for an import.
     const priority = -inviteIds.length;
-    const jobs = inviteIds.map(inviteId => ({ data: { orgId, inviteId }, priority }));
-    return enqueueJobs(jobQueue, transaction, inviteMailQueue, jobs);
+    const jobs = inviteIds.map(inviteId => ({ data: { orgId: sender.orgId, inviteId }, priority }));
+    await enqueueJobs(jobQueue, transaction, inviteMailQueue, jobs);
 }
 
 function findUnsentInvite(database: Database, inviteId: string, now: Date) {
@@ -62,11 +66,16 @@ async function sendInviteMail(
     const invite = await findUnsentInvite(database, inviteId, clock.now());
     if (!invite) return;
 
-    const setMailStatus = (mailStatus: Invite['mailStatus']) =>
-        database.updateTable('invites').set({ mailStatus }).where('id', '=', inviteId).execute();
+    async function setMailStatus(mailStatus: Invite['mailStatus']): Promise<void> {
+        await database.updateTable('invites').set({ mailStatus }).where('id', '=', inviteId).execute();
+    }
+
+    const eventIds = await reserveRecipientQuota(database, invite.email, clock.now());
+    if (!eventIds) return setMailStatus('failed');
     try {
         await mailer.send(renderInviteMail(invite));
     } catch (error) {
+        await deleteEvents(database, eventIds);
         const isPermanent = isRecipientRejected(error);
         if (isPermanent || retryCount >= RETRY_COUNT_SHOWN_AS_FAILED) await setMailStatus('failed');
         if (isPermanent) return;

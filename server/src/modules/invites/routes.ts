@@ -12,19 +12,23 @@ export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerD
 
     registerRoute(app, apiRoutes.listInvites, ({ caller, query }) => listInvites(database, caller.orgId, query));
 
-    registerRoute(app, apiRoutes.createInvite, ({ caller, body }) => createInvite(dependencies, caller, body));
+    registerRoute(app, apiRoutes.createInvite, ({ caller, body, reply }) =>
+        createInvite(dependencies, { ...caller, ipAddress: reply.request.ip }, body)
+    );
 
-    registerRoute(app, apiRoutes.resendInvite, ({ caller, params }) => resendInvite(dependencies, caller, params.id));
+    registerRoute(app, apiRoutes.resendInvite, ({ caller, params, reply }) =>
+        resendInvite(dependencies, { ...caller, ipAddress: reply.request.ip }, params.id)
+    );
 
     registerRoute(app, apiRoutes.revokeInvite, ({ caller, params }) => revokeInvite(dependencies, caller, params.id));
 
     registerRoute(app, apiRoutes.getInviteDelivery, ({ caller }) => countInvitesByMailStatus(database, caller.orgId));
 
-    registerRoute(app, apiRoutes.importInvites, ({ caller, query, body }) => {
-        const entries = parseInviteFile(body);
+    registerRoute(app, apiRoutes.importInvites, async ({ caller, query, body, reply }) => {
+        const entries = await parseInviteFile(body);
         return query.dryRun
             ? previewImport(database, caller.orgId, entries, clock.now())
-            : importInvites(dependencies, caller, entries);
+            : importInvites(dependencies, { ...caller, ipAddress: reply.request.ip }, entries);
     });
 
     registerRoute(app, apiRoutes.listReceivedInvites, async ({ caller }) => ({

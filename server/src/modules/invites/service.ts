@@ -8,6 +8,7 @@ import { lockOrganisation } from '../organisations/lock-organisation.ts';
 import { getOrganisation } from '../organisations/queries.ts';
 import { getInviteExpiry, issueInvites, type Recipient } from './issue-invites.ts';
 import { enqueueInviteMails } from './jobs.ts';
+import type { InviteSender } from './mail-limits.ts';
 import { INVITE_COLUMNS, isUnused } from './queries.ts';
 import { redeemInvite } from './redeem-invite.ts';
 
@@ -18,7 +19,7 @@ function createNotFoundError(inviteId: string): ApiError {
 /** Membership of another organisation is not revealed: that address is invited like any other. */
 export function createInvite(
     dependencies: ServerDependencies,
-    caller: MemberCaller,
+    caller: MemberCaller & InviteSender,
     recipient: Recipient
 ): Promise<Invite> {
     return dependencies.database.transaction().execute(async transaction => {
@@ -27,7 +28,7 @@ export function createInvite(
             throw new ApiError('already_member', 'the address belongs to a member of the organisation');
         }
         const inviteIds = await issueInvites(transaction, caller, [recipient], dependencies.clock.now());
-        await enqueueInviteMails(dependencies, transaction, caller.orgId, inviteIds);
+        await enqueueInviteMails(dependencies, transaction, caller, inviteIds);
         return transaction
             .selectFrom('invites')
             .select(INVITE_COLUMNS)
@@ -39,10 +40,11 @@ export function createInvite(
 /** Keeps the code, which the administrator may already have shared. */
 export function resendInvite(
     dependencies: ServerDependencies,
-    caller: MemberCaller,
+    caller: MemberCaller & InviteSender,
     inviteId: string
 ): Promise<Invite> {
     return dependencies.database.transaction().execute(async transaction => {
+        await lockOrganisation(transaction, caller, 'admin');
         const invite = await transaction
             .updateTable('invites')
             .set({ expiresAt: getInviteExpiry(dependencies.clock.now()), mailStatus: 'pending' })
@@ -51,7 +53,7 @@ export function resendInvite(
             .where(isUnused)
             .returning(INVITE_COLUMNS)
             .executeTakeFirstOrThrow(() => createNotFoundError(inviteId));
-        await enqueueInviteMails(dependencies, transaction, caller.orgId, [inviteId]);
+        await enqueueInviteMails(dependencies, transaction, caller, [inviteId]);
         return invite;
     });
 }

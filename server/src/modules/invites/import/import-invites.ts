@@ -6,6 +6,7 @@ import { recordAuditEvent } from '../../audit/record-audit-event.ts';
 import { lockOrganisation } from '../../organisations/lock-organisation.ts';
 import { issueInvites } from '../issue-invites.ts';
 import { enqueueInviteMails } from '../jobs.ts';
+import type { InviteSender } from '../mail-limits.ts';
 import { isUnused } from '../queries.ts';
 import type { ImportEntry } from './entries.ts';
 
@@ -53,7 +54,7 @@ export async function previewImport(
 
 export function importInvites(
     dependencies: ServerDependencies,
-    caller: MemberCaller,
+    caller: MemberCaller & InviteSender,
     entries: ImportEntry[]
 ): Promise<InviteImportResult> {
     const now = dependencies.clock.now();
@@ -63,7 +64,7 @@ export function importInvites(
         if (result.invited.length === 0) return result;
 
         const inviteIds = await issueInvites(transaction, caller, result.invited, now);
-        await enqueueInviteMails(dependencies, transaction, caller.orgId, inviteIds);
+        await enqueueInviteMails(dependencies, transaction, caller, inviteIds);
         await recordAuditEvent(transaction, {
             caller,
             type: 'invites_imported',

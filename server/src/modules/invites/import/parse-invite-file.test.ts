@@ -6,7 +6,7 @@ const omitRowNumbers = entries => entries.map(({ email, role, reason }) => (reas
 
 const CLEAN_CSV = 'email,role\none@example.com,employee\ntwo@example.com,admin\nthree@example.com,employee\n';
 
-describe('a spreadsheet', () => {
+describe('a spreadsheet', async () => {
     it.each([
         ['a clean file', Buffer.from(CLEAN_CSV)],
         ['UTF-16 with tabs', Buffer.from(`\uFEFF${CLEAN_CSV.replaceAll(',', '\t')}`, 'utf16le')],
@@ -35,25 +35,25 @@ describe('a spreadsheet', () => {
                 'Manager email,Personal email,Work email,Role\nm@example.com,a@example.org,one@example.com,\nm@example.com,b@example.org,two@example.com,admin\nm@example.com,,three@example.com,\n'
             ),
         ],
-    ])('gives the same invites with %s', (_description, bytes) => {
-        expect(omitRowNumbers(parseInviteFile(bytes))).toEqual([
+    ])('gives the same invites with %s', async (_description, bytes) => {
+        expect(omitRowNumbers(await parseInviteFile(bytes))).toEqual([
             { email: 'one@example.com', role: 'employee' },
             { email: 'two@example.com', role: 'admin' },
             { email: 'three@example.com', role: 'employee' },
         ]);
     });
 
-    it('does not read a department as the role', () => {
-        expect(parseText('Email,Department\none@example.com,Admin')).toEqual([
+    it('does not read a department as the role', async () => {
+        expect(await parseText('Email,Department\none@example.com,Admin')).toEqual([
             { rowNumber: 2, email: 'one@example.com', role: 'employee' },
         ]);
     });
 
-    it('gives the reason and spreadsheet row number of each unusable row', () => {
+    it('gives the reason and spreadsheet row number of each unusable row', async () => {
         const text =
             'name,email,role\n"Two\nlines",one@example.com,owner\n\nB,,admin\nC,two@example,\nD,"a,b@example.com",';
 
-        expect(parseText(text)).toEqual([
+        expect(await parseText(text)).toEqual([
             { rowNumber: 2, reason: 'invalid_role' },
             { rowNumber: 4, reason: 'missing_email' },
             { rowNumber: 5, reason: 'invalid_email' },
@@ -61,14 +61,23 @@ describe('a spreadsheet', () => {
         ]);
     });
 
-    it('refuses an unbalanced quote, which would hide the rows after it', () => {
-        expect(() => parseText('name,email\nA,one@example.com\n"B,two@example.com\nC,three@example.com')).toThrow(
-            'row 3 has an unbalanced quote'
-        );
+    it('reads every row of a large file whose quoted cells span lines', async () => {
+        const emails = Array.from({ length: 5000 }, (_, index) => `p${index}@example.com`);
+        const rows = emails.map((email, index) => `"${'a,""\n'.repeat(index % 17)}","${email}"`);
+
+        const entries = await parseText(['note,email', ...rows].join('\n'));
+
+        expect(entries).toEqual(emails.map((email, index) => ({ rowNumber: index + 2, email, role: 'employee' })));
+    });
+
+    it('refuses an unbalanced quote, which would hide the rows after it', async () => {
+        await expect(
+            parseText('name,email\nA,one@example.com\n"B,two@example.com\nC,three@example.com')
+        ).rejects.toThrow('row 3 has an unbalanced quote');
     });
 });
 
-describe('a pasted list', () => {
+describe('a pasted list', async () => {
     it.each([
         'one@example.com\ntwo@example.com',
         'one@example.com, two@example.com,',
@@ -81,19 +90,19 @@ describe('a pasted list', () => {
         'E-mail\none@example.com; two@example.com',
         '- one@example.com\n2. two@example.com',
         'Person One\tone@example.com\nPerson Two\ttwo@example.com',
-    ])('reads both addresses of %j', text => {
-        expect(omitRowNumbers(parseText(text))).toEqual([
+    ])('reads both addresses of %j', async text => {
+        expect(omitRowNumbers(await parseText(text))).toEqual([
             { email: 'one@example.com', role: 'employee' },
             { email: 'two@example.com', role: 'employee' },
         ]);
     });
 
-    it.each(['first last@example.com', 'first.example.com'])('reports the mistyped address %j', address => {
-        expect(parseText(`one@example.com; ${address}`)[1]).toEqual({ rowNumber: 1, reason: 'invalid_email' });
+    it.each(['first last@example.com', 'first.example.com'])('reports the mistyped address %j', async address => {
+        expect((await parseText(`one@example.com; ${address}`))[1]).toEqual({ rowNumber: 1, reason: 'invalid_email' });
     });
 });
 
-describe('a refused file', () => {
+describe('a refused file', async () => {
     const createRows = (count: number) => Array.from({ length: count }, (_, index) => `p${index}@example.com`);
 
     it.each([
@@ -101,13 +110,24 @@ describe('a refused file', () => {
         ['no address', 'name,team\nA,Sales', 'import_has_no_addresses'],
         ['a workbook', 'PK\u0003\u0004\u0014\u0000', 'import_unreadable'],
         ['an overlong line', ','.repeat(1_000_001), 'import_too_large'],
+        ['a line of 30,001 fields', 'a,'.repeat(30_001), 'import_too_large'],
+        ['an overlong row', `name,email\nA,one@example.com\n${'a'.repeat(100_001)}`, 'import_unreadable'],
         ['10,001 rows', createRows(10_001).join('\n'), 'import_too_large'],
         ['10,001 addresses on one line', createRows(10_001).join(';'), 'import_too_large'],
-    ])('has the code for %s', (_description, text, code) => {
-        expect(() => parseText(text)).toThrow(expect.objectContaining({ code }));
+    ])('has the code for %s', async (_description, text, code) => {
+        await expect(parseText(text)).rejects.toMatchObject({ code });
     });
 
-    it('does not include one of exactly 10,000 rows', () => {
-        expect(parseText(['email', ...createRows(10_000)].join('\n'))).toHaveLength(10_000);
+    it('does not include one of exactly 10,000 rows', async () => {
+        expect(await parseText(['email', ...createRows(10_000)].join('\n'))).toHaveLength(10_000);
     });
+});
+
+it('lets the event loop run while it parses', async () => {
+    let hasEventLoopRun = false;
+    setImmediate(() => (hasEventLoopRun = true));
+
+    await parseText(CLEAN_CSV);
+
+    expect(hasEventLoopRun).toBe(true);
 });

@@ -9,13 +9,16 @@ function resemblesAddress(field: string): boolean {
 
 /**
  * Reads lines that have no header: any number of addresses each, with or without display names.
- * A line with one address may end in its role.
+ * A line with one address may end in its role. Yields null for a line without an entry.
  */
-export function* readList(lines: string[], firstRowIndex: number): Generator<RawEntry> {
+export function* readList(lines: string[], firstRowIndex: number): Generator<RawEntry | null> {
     for (const [rowIndex, line] of lines.entries()) {
         const fields = rowIndex < firstRowIndex ? [] : splitFields(line.replace(LIST_MARKER, ''));
         const lastField = fields.at(-1);
-        if (lastField === undefined) continue;
+        if (lastField === undefined) {
+            yield null;
+            continue;
+        }
 
         const rowNumber = rowIndex + 1;
         const addresses = fields.filter(resemblesAddress);

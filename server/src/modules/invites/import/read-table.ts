@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { ApiError } from '../../../http/errors.ts';
 import { normaliseCell, parseAddress, splitFields, type RawEntry } from './entries.ts';
+import { readRows } from './read-rows.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 100;
@@ -35,7 +35,7 @@ function rankEmailHeader(header: string): number {
 /** Returns the layout that results if `rows[headerRowIndex]` is the header, or undefined if it cannot be. */
 function getLayout(rows: string[][], headerRowIndex: number, delimiter: string): TableLayout | undefined {
     const headers = (rows[headerRowIndex] ?? []).map(cell =>
-        cell.length > MAX_HEADER_LENGTH ? '' : normaliseCell(cell)
+        cell.length > MAX_HEADER_LENGTH ? '' : normaliseCell(cell).normalize()
     );
     const roleColumnIndex = headers.findIndex(header => ROLE_HEADER.test(header));
     const dataRows = rows.slice(headerRowIndex + 1);
@@ -77,17 +77,13 @@ export function findTableLayout(lines: string[]): TableLayout | undefined {
     )[0];
 }
 
-/** Reads the address and role columns, and no other. */
-export function* readTable(lines: string[], layout: TableLayout): Generator<RawEntry> {
-    const { data: rows, errors } = Papa.parse<string[]>(lines.join('\n'), {
-        delimiter: layout.delimiter,
-        newline: '\n',
-    });
-    // The rows after an unbalanced quote would be read as one cell.
-    if (errors[0]) throw new ApiError('import_unreadable', `row ${(errors[0].row ?? 0) + 1} has an unbalanced quote`);
-
-    for (const [rowIndex, row] of rows.entries()) {
-        if (rowIndex <= layout.headerRowIndex || row.every(cell => normaliseCell(cell) === '')) continue;
+/** Reads the address and role columns, and no other. Yields null for a row without an entry. */
+export function* readTable(lines: string[], layout: TableLayout): Generator<RawEntry | null> {
+    for (const [rowIndex, row] of readRows(lines.join('\n'), layout.delimiter)) {
+        if (rowIndex <= layout.headerRowIndex || normaliseCell(row.join('')) === '') {
+            yield null;
+            continue;
+        }
         const fields = splitFields(row[layout.emailColumnIndex] ?? '');
         const addresses = fields.filter(field => field.includes('@'));
         // A cell holds one person, so `john,smith@example.com` is an error and not an address after a name.
