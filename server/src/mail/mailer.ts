@@ -8,6 +8,8 @@ export interface Mail {
     subject: string;
     text: string;
     html: string;
+    /** A UUID for the Message-ID header. A mailbox can discard a repeat that has the same one. */
+    id?: string;
 }
 
 export interface Mailer {
@@ -27,9 +29,11 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
         },
         { from, headers: { 'Auto-Submitted': 'auto-generated' } }
     );
+    const senderDomain = /@([\w.-]+)[^@]*$/.exec(from)?.[1] ?? 'localhost';
     return {
-        async send({ to, ...content }) {
-            await transport.sendMail({ ...content, to: { name: '', address: to } });
+        async send({ to, id, ...content }) {
+            const messageId = id && `<${id}@${senderDomain}>`;
+            await transport.sendMail({ ...content, messageId, to: { name: '', address: to } });
         },
     };
 }

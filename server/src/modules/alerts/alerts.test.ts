@@ -124,6 +124,42 @@ describe('alert e-mails', () => {
         await server.waitForJobs();
     });
 
+    /** Returns the ids of the requests that `createRequests` makes while SMTP hangs, in the order of their alerts. */
+    async function getAlertOrder(owner, createRequests) {
+        const { promise: hungDelivery, resolve: releaseDelivery } = Promise.withResolvers();
+        mailer.onSend = () => hungDelivery;
+        await createRequests();
+        releaseDelivery();
+        await server.waitForJobs();
+        return mailer.getMailsTo(owner.email).map(mail => /support\/([\w-]+)/.exec(mail.text)[1]);
+    }
+
+    it('send an urgent alert before the normal ones that are waiting', async () => {
+        const { owner, addEmployee } = await server.createOrganisation();
+        let urgentRequest;
+
+        const requestIds = await getAlertOrder(owner, async () => {
+            for (let index = 0; index < 4; index++) await createSupportRequest(await addEmployee());
+            urgentRequest = await createSupportRequest(await addEmployee(), { urgency: 'urgent' });
+        });
+
+        expect(requestIds.slice(0, 2)).toContain(urgentRequest.id);
+    });
+
+    it("send a person's alert before those of an author's sixth and later requests of an hour", async () => {
+        const { owner, addEmployee } = await server.createOrganisation();
+        const frequentAuthor = await addEmployee();
+        let request;
+
+        const requestIds = await getAlertOrder(owner, async () => {
+            for (let index = 0; index < 12; index++) await createSupportRequest(frequentAuthor, { urgency: 'urgent' });
+            request = await createSupportRequest(await addEmployee());
+        });
+
+        expect(requestIds).toHaveLength(13);
+        expect(requestIds.indexOf(request.id)).toBe(5);
+    });
+
     it.each([
         ['the recipient is demoted', ({ owner, administrator }) => changeRole(owner, administrator, 'employee')],
         ['the recipient is removed', ({ owner, administrator }) => removePerson(owner, administrator)],

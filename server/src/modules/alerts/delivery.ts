@@ -37,11 +37,16 @@ function renderAlertMail(alert: SupportAlert, { email, language }: { email: stri
     });
 }
 
-export async function sendMailAlert({ database, mailer }: ServerDependencies, job: AlertJob): Promise<void> {
+/** A retry after a lost SMTP acceptance sends the alert again, so each attempt has `jobId` as its message id. */
+export async function sendMailAlert(
+    { database, mailer }: ServerDependencies,
+    job: AlertJob,
+    jobId: string
+): Promise<void> {
     const { requestId, recipientId } = job;
     const recipient = await selectRecipient(database, job).select('users.email').executeTakeFirst();
     try {
-        if (recipient) await mailer.send(renderAlertMail(job, recipient));
+        if (recipient) await mailer.send({ ...renderAlertMail(job, recipient), id: jobId });
     } catch (error) {
         await database
             .insertInto('undeliveredAlerts')

@@ -8,7 +8,12 @@ import { sendDueReminders } from './reminders.ts';
 const WORKER_OPTIONS = { concurrency: 10, groupConcurrency: 1 };
 
 export async function startAlertWorkers(dependencies: ServerDependencies): Promise<void> {
-    await startWorker(dependencies, mailAlertQueue, job => sendMailAlert(dependencies, job), WORKER_OPTIONS);
+    await startWorker(
+        dependencies,
+        mailAlertQueue,
+        (alert, job) => sendMailAlert(dependencies, alert, job.id),
+        WORKER_OPTIONS
+    );
     if (dependencies.pushSender) {
         await startWorker(dependencies, pushAlertQueue, job => sendPushAlert(dependencies, job), WORKER_OPTIONS);
     }

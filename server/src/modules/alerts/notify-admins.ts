@@ -2,6 +2,7 @@ import type { Urgency } from '@nookwell/contract';
 import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { enqueueJobs } from '../../jobs/job-queue.ts';
+import { getAlertPriority } from './priority.ts';
 import { mailAlertQueue, pushAlertQueue, type AlertJob } from './queues.ts';
 
 // With exponential backoff these retries end before the next reminder, so an outage ends without a backlog of them.
@@ -18,13 +19,18 @@ export function selectRecipients(database: Database, requestId: string) {
         .whereRef('users.id', '<>', 'supportRequests.userId');
 }
 
-function createJob<Payload extends AlertJob>(data: Payload) {
-    return { data, group: { id: data.recipientId }, ...(data.isReminder && { retryLimit: REMINDER_RETRY_LIMIT }) };
+function createJob<Payload extends AlertJob>(data: Payload, priority: number) {
+    return {
+        data,
+        priority,
+        group: { id: data.recipientId },
+        ...(data.isReminder && { retryLimit: REMINDER_RETRY_LIMIT }),
+    };
 }
 
 /** Enqueues the alerts of one request. They commit or roll back with `transaction`. */
 export async function notifyAdmins(
-    { jobQueue, pushSender }: ServerDependencies,
+    { jobQueue, pushSender, clock }: ServerDependencies,
     transaction: Database,
     requestId: string,
     urgency: Urgency,
@@ -38,7 +44,9 @@ export async function notifyAdmins(
     ]);
 
     const recipients = await recipientQuery.execute();
-    const mailJobs = recipients.map(recipient => createJob({ ...alert, ...recipient }));
+    if (!recipients[0]) return;
+    const priority = await getAlertPriority(transaction, alert, recipients[0].userId, clock.now());
+    const mailJobs = recipients.map(recipient => createJob({ ...alert, ...recipient }, priority));
     await enqueueJobs(jobQueue, transaction, mailAlertQueue, mailJobs);
     if (!pushSender) return;
 
@@ -47,6 +55,6 @@ export async function notifyAdmins(
         .select('sessions.id as sessionId')
         .where('sessions.pushToken', 'is not', null)
         .execute();
-    const pushJobs = devices.map(device => createJob({ ...alert, ...device }));
+    const pushJobs = devices.map(device => createJob({ ...alert, ...device }, priority));
     await enqueueJobs(jobQueue, transaction, pushAlertQueue, pushJobs);
 }
