@@ -1,9 +1,10 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
-    input: '../mobile/global.css',
-    configPath: './tailwind.config.cjs',
+    input: path.join(__dirname, '../mobile/global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.cjs'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
 });
