@@ -63,10 +63,12 @@ test('actions', async ({ openApp, owner, employee, addMember }) => {
 test('empty states', async ({ openApp, owner }) => {
     const page = await openApp(owner);
     await openTab(page, 'Manage');
-    await pressButtons(page, /^Review/);
+    await captureQueryStates(page, 'compliance/reviews', apiRoutes.listReviews, () => pressButtons(page, /^Review/));
     await page.getByText('Nothing to review').waitFor();
     await captureScreen(page, 'compliance/reviews-empty');
-    await pressButtons(page, 'Back', /^Actions/);
+    await captureQueryStates(page, 'compliance/actions', apiRoutes.listActions, () =>
+        pressButtons(page, 'Back', /^Actions/)
+    );
     await page.getByText('No open actions').waitFor();
     await captureScreen(page, 'compliance/actions-empty');
 });

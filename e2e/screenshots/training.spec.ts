@@ -1,6 +1,13 @@
 import { apiRoutes } from '@nookwell/contract';
 import { openTab, pressButtons } from '../support/administration.ts';
-import { createGuide, createVideo, serveVideo, submitOptions } from '../support/assessment.ts';
+import {
+    createGuide,
+    createQuestion,
+    createVideo,
+    serveVideo,
+    submitLabels,
+    submitOptions,
+} from '../support/assessment.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { test } from '../support/fixtures.ts';
@@ -47,7 +54,12 @@ test('guide states', async ({ openApp, owner, employee }) => {
 });
 
 test('videos', async ({ openApp, owner, employee }) => {
-    await createVideo(owner);
+    const video = await createVideo(owner);
+    await createQuestion(owner, 'electrical', 'What state are your cables in?', [
+        { label: 'Good', riskColour: 'green', severity: 1 },
+        { label: 'Frayed', riskColour: 'red', severity: 4, riskTitle: 'Damaged power cable', trainingIds: [video.id] },
+    ]);
+    await submitLabels(employee, ['Frayed']);
     await createVideo(owner, { title: 'Stretches at your desk', videoUrl: 'https://media.example.com/watch?v=1' });
     await createVideo(owner, { title: 'Lifting boxes', videoUrl: 'https://media.example.com/missing.mp4' });
     const page = await openApp(employee);

@@ -19,6 +19,12 @@ jest.mock('expo-font', () => ({
     isLoaded: () => true,
     useFonts: () => [true, null],
 }));
+// The bar's spring would update on animation frames, outside `act`.
+jest.mock('react-native-progress', () => {
+    const { createElement } = jest.requireActual('react');
+    const { Bar } = jest.requireActual('react-native-progress');
+    return { Bar: (props: object) => createElement(Bar, { ...props, animated: false }) };
+});
 jest.mock('expo-localization', () => {
     const locales = [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }];
     const calendars = [{ timeZone: 'Europe/London', uses24hourClock: true }];
@@ -32,6 +38,8 @@ jest.mock('expo-localization', () => {
 
 // A console warning or error fails the test. A test that expects one replaces the implementation with its own spy.
 const consoleMessages: string[] = [];
+// A list renders more cells from its own 50 ms timer, which can fire between two `act` scopes on a slow machine.
+const LIST_TIMER_MESSAGE = 'An update to VirtualizedList inside a test was not wrapped in act';
 
 beforeEach(() => {
     for (const method of ['warn', 'error'] as const) {
@@ -40,6 +48,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-    const messages = consoleMessages.splice(0);
+    const messages = consoleMessages.splice(0).filter(message => !message.startsWith(LIST_TIMER_MESSAGE));
     if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join('\n\n')}`);
 });

@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import {
     chooseOption,
     createAnswer,
@@ -120,6 +120,16 @@ test('resumes a draft at its first unanswered question', async () => {
 
     expect(screen.getByText('Question 2 of 3')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+    test('goes to the previous question on the hardware back button', async () => {
+        await renderFlow({ draft: createDraft([createAnswer(1)]) });
+
+        await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+        expect(screen.getByText('Question 1 of 3')).toBeOnTheScreen();
+    });
+}
 
 test('visits answered questions in order after going back', async () => {
     await renderFlow({ draft: createDraft([createAnswer(1), createAnswer(2)]) });

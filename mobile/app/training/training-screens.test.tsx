@@ -65,6 +65,18 @@ test('renders a guide', async () => {
     expect(screen.getByText('Test the alarm monthly.')).toBeOnTheScreen();
 });
 
+test('links a guide to the open risk that it helps with', async () => {
+    const riskItem = createRiskItem(1, { trainingIds: [GUIDE.id] });
+    const { navigatedRoutes } = await renderItem(
+        GUIDE,
+        createAssessmentResponses({ latest: createAssessment([riskItem]) })
+    );
+
+    await pressButton(/^Risk 1/);
+
+    expect(navigatedRoutes).toEqual([{ name: 'RiskItem', params: { riskItemId: riskItem.id } }]);
+});
+
 test('shows an item as completed before the server replies', async () => {
     await renderItem(GUIDE, { setTrainingCompletion: neverRespond });
 

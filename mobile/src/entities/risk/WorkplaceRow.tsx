@@ -23,7 +23,7 @@ export const WorkplaceRow = memo(function WorkplaceRow({ item }: { item: Workpla
             trailing={
                 isResolved ? <Icon name="check" tone="success" /> : <SeverityBars colour={colour} severity={severity} />
             }
-            onPress={() => navigation.navigate('RiskItem', { riskItemId: id })}
+            onPress={() => navigation.navigate('RiskItem', { riskItemId: id }, { pop: true })}
         />
     );
 });

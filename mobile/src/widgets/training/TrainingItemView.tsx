@@ -12,6 +12,7 @@ import { Badge, EmptyState, QueryView, Screen, Text } from '@shared/ui';
 import { MarkdownView } from '@shared/ui/markdown-view';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RelatedRisks } from './RelatedRisks';
 
 function TrainingHeading({ item }: { item: Omit<TrainingItem, 'markdown'> }) {
     const description = useTrainingDescription(item);
@@ -63,6 +64,7 @@ export function TrainingItemView({ trainingId }: { trainingId: string }) {
             ) : (
                 <QueryView query={query}>{({ markdown }) => <MarkdownView markdown={markdown ?? ''} />}</QueryView>
             )}
+            {hasContent && <RelatedRisks trainingId={trainingId} />}
         </Screen>
     );
 }
