@@ -93,6 +93,30 @@ test('keeps the option ids when an answer is moved', async () => {
     expect(api.getRequests('updateQuestion')[0].body.options).toEqual([QUESTION.options[1], QUESTION.options[0]]);
 });
 
+test('replaces an answer and keeps the id of the other one', async () => {
+    const { api } = await renderEditor({ questionId: QUESTION.id });
+    await pressButton('Add an answer');
+    await fillField('Answer text', 'Always');
+    await pressButton(/^Yes/);
+    await pressButton('Remove Answer 1');
+    await pressButton('Save');
+
+    const { options } = api.getRequests('updateQuestion')[0].body;
+    expect(options.map(({ id, label }) => [id, label])).toEqual([
+        [QUESTION.options[1].id, 'No'],
+        [undefined, 'Always'],
+    ]);
+});
+
+test('removes a blank last answer without a confirmation', async () => {
+    const { services } = await renderEditor({ questionId: QUESTION.id });
+    await pressButton('Add an answer');
+    await pressButton('Remove Answer 3');
+
+    expect(screen.queryByText('Answer 3')).toBeNull();
+    expect(services.dialog.confirm).not.toHaveBeenCalled();
+});
+
 test('expands a collapsed answer that has an error', async () => {
     await renderEditor({ questionId: QUESTION.id });
     await pressButton(/^No/);
