@@ -1,0 +1,61 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { apiRoutes } from '@nookwell/contract';
+import { afterAll, expect, it } from 'vitest';
+import { waitForJobs } from '../wait-for-jobs.ts';
+import { createCheckIn } from '../wellbeing-requests.ts';
+import { createDeployment } from './support/deployment.ts';
+import { createRouteFixture } from './support/route-fixture.ts';
+import { createChecksumReader } from './support/table-checksums.ts';
+
+const runCommand = promisify(execFile);
+const backupDirectory = await mkdtemp(path.join(tmpdir(), 'nookwell-backup-'));
+afterAll(() => rm(backupDirectory, { recursive: true }));
+
+const original = await createDeployment(afterAll);
+const restored = await createDeployment(afterAll, { isEmpty: true });
+
+// SMTP is down, so the backup holds an alert that has not been sent.
+original.smtpProxy.cut();
+const originalReplica = await original.startReplica();
+const { owner, employee } = await createRouteFixture(originalReplica, 'Zoë 山田 😀');
+await waitForJobs(original.database);
+const personalData = await employee.call(apiRoutes.downloadMyData);
+await originalReplica.stop();
+
+// These are the commands of docs/deployment.md.
+const backupFile = path.join(backupDirectory, 'nookwell.dump');
+await runCommand('pg_dump', ['--format=custom', `--file=${backupFile}`, original.databaseUrl]);
+await runCommand('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${restored.databaseUrl}`, backupFile]);
+
+const readChecksums = async database => (await createChecksumReader(database))();
+const restoredChecksums = await readChecksums(restored.database);
+const replica = await restored.startReplica();
+
+it('restores every row of every table', async () => {
+    expect(restoredChecksums).toEqual(await readChecksums(original.database));
+    expect(restoredChecksums.support_requests).toMatch(/^1:/);
+});
+
+it('signs a member in, and returns their records', async () => {
+    const client = await replica.signInByMail(employee.email);
+
+    expect(await client.call(apiRoutes.downloadMyData)).toEqual({ ...personalData, exportedAt: expect.any(String) });
+});
+
+it('keeps existing sessions, and stores new records', async () => {
+    const client = replica.connectClient(employee);
+
+    await createCheckIn(client);
+
+    expect((await client.call(apiRoutes.listCheckIns)).items).toHaveLength(2);
+});
+
+it('sends the alert that was pending at the time of the backup', async () => {
+    const mail = await restored.mailServer.waitForMailTo(owner.email);
+
+    expect(mail.text).toContain('Subject: Urgent support request');
+});

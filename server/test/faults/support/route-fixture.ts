@@ -1,0 +1,30 @@
+import { apiRoutes } from '@nookwell/contract';
+import { AUTHORISATION_MATRIX, CALLER_NAMES } from '../../authorisation-matrix.ts';
+import { createPersonalRecords } from '../../personal-records.ts';
+import { createTestEmail } from '../../test-accounts.ts';
+
+/** An organisation with one record of every kind. Each text that its employee writes is `text`. */
+export async function createRouteFixture(replica, text: string) {
+    const { owner, addEmployee } = await replica.createOrganisation();
+    const employee = await addEmployee({ displayName: text });
+    const removedEmployee = await addEmployee();
+    await owner.call(apiRoutes.removePerson, { params: { id: removedEmployee.user.id } });
+
+    const personalRecords = await createPersonalRecords(employee, owner, text);
+    const records = {
+        ...personalRecords,
+        removedUser: removedEmployee.user,
+        questionIds: [personalRecords.question.id],
+        invite: await owner.call(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
+        infoPage: await owner.call(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),
+    };
+
+    /** Returns the route's request from the authorisation matrix, and a client that is allowed to send it. */
+    function getValidRequest(routeName: string) {
+        const [statuses, createRequest] = AUTHORISATION_MATRIX[routeName];
+        const isOwnerAllowed = statuses[CALLER_NAMES.indexOf('owner')] < 300;
+        return { client: isOwnerAllowed ? owner : employee, request: createRequest?.(records) ?? {} };
+    }
+
+    return { owner, employee, records, getValidRequest };
+}
