@@ -60,6 +60,9 @@ test("crisis lines with the employer's contact", async ({ owner, employee, openA
         },
     });
     const page = await openApp(employee);
+    await page.getByRole('button', { name: /^I need support/ }).click();
+    await captureScreen(page, 'support/form-employer-contact', { height: 1000 });
+
     await page.getByRole('button', { name: 'Talk to someone now' }).click();
     await captureScreen(page, 'support/crisis-lines');
 });

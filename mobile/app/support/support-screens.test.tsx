@@ -49,6 +49,15 @@ describe('I need support', () => {
         expect(screen.getByText('Goes only to Administrator and Owner')).toBeOnTheScreen();
     });
 
+    it.each([
+        [{ supportContactName: 'People team', supportContactPhone: '020 7946 0000' }, '020 7946 0000 · Weekdays'],
+        [{}, 'Response hours: Weekdays'],
+    ])('shows the response hours with the contact %j', async (contact, expectedText) => {
+        await renderForm(acceptSupportRequest, { organisation: { ...contact, supportResponseHours: 'Weekdays' } });
+
+        expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
+
     it('sends one request and shows one confirmation after a double tap', async () => {
         const { api, services } = await renderForm(acceptSupportRequest);
         await fireEvent.press(screen.getByRole('radio', { name: 'Workload' }));

@@ -1,6 +1,5 @@
 import type { PersonReference } from '@nookwell/contract';
-import { useMe } from '@shared/hooks/session';
-import { Avatar, Hint, Row, RowGroup, Sheet, Text } from '@shared/ui';
+import { Avatar, Hint, Row, RowGroup, Sheet } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 export function SupportReadersHint({ readers }: { readers: PersonReference[] | undefined }) {
     const { t } = useTranslation('support');
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const { supportResponseHours } = useMe().organisation;
     if (!readers) return <Hint text={t('readers.unknown')} />;
 
     const [first = '', second] = readers.map(reader => reader.displayName);
@@ -18,11 +16,6 @@ export function SupportReadersHint({ readers }: { readers: PersonReference[] | u
     return (
         <>
             <Hint text={text} onPress={() => setIsSheetOpen(true)} />
-            {supportResponseHours ? (
-                <Text variant="caption" tone="muted" className="-mt-3 text-center">
-                    {t('readers.responseHours', { hours: supportResponseHours })}
-                </Text>
-            ) : null}
             <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('readers.title')}>
                 <RowGroup footer={t('readers.explanation')}>
                     {readers.map(({ id, displayName }) => (

@@ -98,7 +98,7 @@ export function Outbox() {
                         message={t('outbox.emptyMessage')}
                     />
                 }
-                ListFooterComponent={hasQueuedItems ? <Hint text={t('outbox.explanation')} /> : null}
+                ListFooterComponent={hasQueuedItems ? <Hint text={t('outbox.explanation')} /> : undefined}
             />
         </Screen>
     );

@@ -1,6 +1,7 @@
 import { CategoryPicker } from '@features/support/CategoryPicker';
 import { CrisisLineList } from '@features/support/CrisisLineList';
 import { EmergencyBanner } from '@features/support/EmergencyBanner';
+import { EmployerContact } from '@features/support/EmployerContact';
 import { SupportReadersHint } from '@features/support/SupportReadersHint';
 import { supportRequestInputSchema, TEXT_LIMITS, urgencySchema } from '@nookwell/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -102,6 +103,7 @@ export function SupportForm({ editLocalId }: { editLocalId?: string }) {
                 <>
                     <EmergencyBanner />
                     <SupportReadersHint readers={readers} />
+                    <EmployerContact />
                 </>
             )}
         </Screen>
