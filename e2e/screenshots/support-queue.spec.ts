@@ -9,12 +9,14 @@ import { createSupportRequest } from '../support/wellbeing.ts';
 const MESSAGE =
     "I haven't been sleeping well and I'm finding it hard to keep up. Could someone call me this afternoon?";
 
-test('queue', async ({ openApp, owner, employee, addMember, serverClock }) => {
+test('empty queue', async ({ openApp, owner }) => {
     const page = await openApp(owner);
     await openTab(page, 'Support');
     await page.getByRole('heading', { name: 'No open requests' }).waitFor();
     await captureScreen(page, 'support-queue/empty');
+});
 
+test('filled queue', async ({ openApp, owner, employee, addMember, serverClock }) => {
     const colleague = await addMember('Employee 2 with a very long double-barrelled name');
     await serverClock.runInPast({ hours: 2 }, () =>
         createSupportRequest(colleague, { category: 'workload', urgency: 'normal' })
@@ -23,7 +25,7 @@ test('queue', async ({ openApp, owner, employee, addMember, serverClock }) => {
         createSupportRequest(employee, { category: 'physical_safety', urgency: 'normal' })
     );
     await createSupportRequest(employee, { category: 'mental_health', urgency: 'urgent' });
-    await openTab(page, 'People');
+    const page = await openApp(owner);
     await openTab(page, 'Support');
     await page.getByRole('button', { name: 'Mental health' }).waitFor();
     await captureScreen(page, 'support-queue/open');

@@ -36,6 +36,16 @@ test('gives the reason for a skipped row', async () => {
     expect(screen.getByText('Already a member')).toBeOnTheScreen();
 });
 
+test('lists administrators before employees', async () => {
+    await renderBulkInvite({
+        importInvites: { invited: [...createInvited(100), { email: 'admin@example.com', role: 'admin' }], skipped: [] },
+    });
+
+    await previewPastedList();
+
+    expect(screen.getAllByText(/@example.com$/)[0]).toHaveTextContent('admin@example.com');
+});
+
 test('mounts only the visible rows of a preview of 10,000', async () => {
     await renderBulkInvite({ importInvites: { invited: createInvited(10_000), skipped: [] } });
 

@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { createDashboard, createReceivedRequest, createSetup } from '../../test/administration-fixtures';
 import { createApiError, createPage } from '../../test/fake-api';
@@ -47,6 +47,15 @@ test('shows an urgent request when the figures fail to load', async () => {
 
 test('does not report an empty queue when the requests fail to load', async () => {
     await renderDashboard({ listSupportRequests: createApiError('internal_error') });
+
+    expect(screen.getByText("Couldn't check for new support requests")).toBeOnTheScreen();
+    expect(screen.queryByText('No open requests')).toBeNull();
+});
+
+test('does not report an empty queue while offline', async () => {
+    await renderDashboard();
+
+    await act(async () => onlineManager.setOnline(false));
 
     expect(screen.getByText("Couldn't check for new support requests")).toBeOnTheScreen();
     expect(screen.queryByText('No open requests')).toBeNull();

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_WINDOW_WIDTH = 360;
 
-/** The avatar of a row that also has a badge. It is omitted where the text needs the width. */
+/** An avatar that is omitted where the row's text needs the width. */
 export function RowAvatar({ name }: { name: string }) {
     const isLargeText = useIsLargeText();
     const { width } = useWindowDimensions();

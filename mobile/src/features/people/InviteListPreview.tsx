@@ -11,7 +11,7 @@ import {
     Screen,
     SegmentedControl,
 } from '@shared/ui';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PreviewedInviteList } from './InviteListInput';
 
@@ -44,7 +44,13 @@ export function InviteListPreview({ list, onBack, onImported }: InviteListPrevie
     const { invited, skipped } = query.data;
     const [tab, setTab] = useState<keyof InviteImportResult>(invited.length > 0 ? 'invited' : 'skipped');
     const importInvites = useImportInvites();
+    // Administrators come first, so that they can be checked in a long list.
+    const sortedInvited = useMemo(
+        () => [...invited].sort((first, second) => Number(second.role === 'admin') - Number(first.role === 'admin')),
+        [invited]
+    );
     const administratorCount = invited.filter(({ role }) => role === 'admin').length;
+    const rows: PreviewRow[] = tab === 'invited' ? sortedInvited : skipped;
     const sendInvites = () =>
         importInvites.mutate(list.bytes, { onSuccess: result => onImported(result.invited.length) });
 
@@ -79,10 +85,10 @@ export function InviteListPreview({ list, onBack, onImported }: InviteListPrevie
                 </>
             }
         >
-            <QueryList<unknown, PreviewRow>
+            <QueryList
                 key={tab}
                 query={query}
-                items={query.data[tab]}
+                items={rows}
                 keyExtractor={(_row, index) => String(index)}
                 renderItem={row => <PreviewRowView row={row} />}
                 header={

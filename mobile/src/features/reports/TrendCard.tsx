@@ -70,10 +70,12 @@ export function TrendCard({
                             label={t('insights.currentPeriod', { count: TREND_WEEK_COUNT })}
                             lineClassName="h-[3px] w-4 rounded-full bg-foreground"
                         />
-                        <LegendEntry
-                            label={t('insights.previousPeriod', { count: TREND_WEEK_COUNT })}
-                            lineClassName="h-0.5 w-4 rounded-full bg-muted-foreground opacity-50"
-                        />
+                        {previousValues.some(value => value !== null) && (
+                            <LegendEntry
+                                label={t('insights.previousPeriod', { count: TREND_WEEK_COUNT })}
+                                lineClassName="h-0.5 w-4 rounded-full bg-muted-foreground opacity-50"
+                            />
+                        )}
                     </View>
                 </>
             )}

@@ -2,6 +2,7 @@ import { SetupChecklist } from '@features/dashboard/SetupChecklist';
 import { NotificationPermissionBanner } from '@features/prompts/NotificationPermissionBanner';
 import { useNavigation } from '@react-navigation/native';
 import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
+import { useIsOnline } from '@shared/hooks/network';
 import { useOpenSupportRequests } from '@shared/hooks/support-queue/use-open-support-requests';
 import { Banner, QueryView, Screen, Skeleton, SkeletonRows } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ export function Dashboard() {
     const dashboardQuery = useDashboard();
     const requestsQuery = useOpenSupportRequests();
     const requests = requestsQuery.data?.items;
+    const isQueueOutdated = !useIsOnline() || requestsQuery.isError;
 
     return (
         <Screen
@@ -35,7 +37,7 @@ export function Dashboard() {
             action={{ icon: 'settings', label: t('settings'), onPress: () => navigation.navigate('Settings') }}
             onRefresh={() => Promise.all([dashboardQuery.refetch(), requestsQuery.refetch()])}
         >
-            {requestsQuery.isError && dashboardQuery.data && (
+            {isQueueOutdated && (dashboardQuery.data ?? requests) && (
                 <Banner
                     tone="warning"
                     icon="refresh-cw"
@@ -44,7 +46,7 @@ export function Dashboard() {
                 />
             )}
             {requestsQuery.isPending && <Skeleton className="h-20" />}
-            {requests && <OpenRequests requests={requests} />}
+            {requests && (requests.length > 0 || !isQueueOutdated) && <OpenRequests requests={requests} />}
             <QueryView query={dashboardQuery} skeleton={<FiguresSkeleton />}>
                 {dashboard => {
                     const checklist = <SetupChecklist setup={dashboard.setup} />;

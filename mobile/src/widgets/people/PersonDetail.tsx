@@ -22,13 +22,7 @@ function AssessmentRows({ userId }: { userId: string }) {
             {query.isPending && <SkeletonRows rowCount={1} />}
             {query.data && (
                 <RowGroup>
-                    {query.data.length === 0 && (
-                        <Row
-                            icon="clipboard"
-                            title={t('person.noAssessments')}
-                            subtitle={t('person.noAssessmentsMessage')}
-                        />
-                    )}
+                    {query.data.length === 0 && <Row icon="clipboard" title={t('person.noAssessments')} />}
                     {query.data.map(assessment => (
                         <AssessmentRow
                             key={assessment.id}

@@ -1,10 +1,11 @@
+import { RowAvatar } from '@entities/people/RowAvatar';
 import { RequestSummary } from '@entities/support-queue/RequestSummary';
 import { PrivateNotes } from '@features/support-queue/PrivateNotes';
 import { RequestActions } from '@features/support-queue/RequestActions';
 import type { SupportRequest } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
-import { Avatar, Banner, Button, EmptyState, Hint, QueryView, Row, RowGroup, Screen, showToast } from '@shared/ui';
+import { Banner, Button, EmptyState, Hint, QueryView, Row, RowGroup, Screen, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
@@ -22,7 +23,7 @@ function AuthorRows({ person }: { person: NonNullable<SupportRequest['person']> 
             <Row
                 title={person.displayName}
                 subtitle={person.email}
-                leading={<Avatar name={person.displayName} />}
+                leading={<RowAvatar name={person.displayName} />}
                 onPress={() => navigation.navigate('Person', { userId: person.id })}
             />
             <Row icon="mail" title={t('request.email')} hasChevron={false} onPress={openMailApp} />
