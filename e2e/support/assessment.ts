@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { apiRoutes } from '@nookwell/contract';
 import { pressButtons } from './administration.ts';
 
-export const VIDEO_URL = 'https://media.example.com/cables.webm';
+const VIDEO_URL = 'https://media.example.com/cables.webm';
 
 export function createGuide(administrator, fields = {}) {
     const body = { type: 'guide', title: 'Fire safety at home', durationMin: 3, markdown: 'Test the alarm monthly.' };

@@ -1,7 +1,7 @@
 import type { Answer, Option, Question } from '@nookwell/contract';
 
 /** Why a draft has no answer to a question: the chosen option was deleted, or the question is newer than the draft. */
-export type ChangeReason = 'changed' | 'added';
+type ChangeReason = 'changed' | 'added';
 
 export interface QuestionStep {
     question: Question;
