@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { registerRoute } from '../../http/register-route.ts';
 import { importInvites, previewImport } from './import/import-invites.ts';
-import { parseInviteFile } from './import/parse-invite-file.ts';
+import { parseUpload } from './import/parse-upload.ts';
 import { countInvitesByMailStatus, listInvites, listReceivedInvites } from './queries.ts';
 import { acceptInvite, createInvite, resendInvite, revokeInvite } from './service.ts';
 
@@ -25,7 +25,7 @@ export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerD
     registerRoute(app, apiRoutes.getInviteDelivery, ({ caller }) => countInvitesByMailStatus(database, caller.orgId));
 
     registerRoute(app, apiRoutes.importInvites, async ({ caller, query, body, reply }) => {
-        const entries = await parseInviteFile(body);
+        const entries = await parseUpload(body);
         return query.dryRun
             ? previewImport(database, caller.orgId, entries, clock.now())
             : importInvites(dependencies, { ...caller, ipAddress: reply.request.ip }, entries);

@@ -1,11 +1,4 @@
-import {
-    COUNT_LIMITS,
-    emailSchema,
-    normalisePastedText,
-    type GrantableRole,
-    type SkipReason,
-} from '@nookwell/contract';
-import { ApiError } from '../../../http/errors.ts';
+import { emailSchema, normalisePastedText, type GrantableRole, type SkipReason } from '@nookwell/contract';
 
 /** One address of the input, or one row that should have held an address. */
 export type ImportEntry = { rowNumber: number } & ({ email: string; role: GrantableRole } | { reason: SkipReason });
@@ -19,8 +12,6 @@ export interface RawEntry {
 
 // Room for a display name before the longest address.
 const MAX_ADDRESS_TEXT_LENGTH = 1000;
-// Room for every address on one line, each as `Surname, Name <address>`.
-const MAX_FIELD_COUNT = 3 * COUNT_LIMITS.rowsPerInviteImport;
 
 const EMPLOYEE_WORD = /^(|employees?|staff|member|user|worker|mitarbeiter(in)?|mitarbeitende[r]?|emplead[oa])$/;
 const ADMINISTRATOR_WORD = /^(admins?|administrators?|administratorin|administradora?)$/;
@@ -42,11 +33,9 @@ export function parseAddress(text: string): string | undefined {
 
 /** Splits text at separators, and after each address. A space before an `@` never splits: it may be a typing error. */
 export function splitFields(text: string): string[] {
-    const fields = normalisePastedText(text).split(/[,;|\t\n]+|\s(?<=@[^\s@]+\s)/, MAX_FIELD_COUNT + 1);
-    if (fields.length > MAX_FIELD_COUNT) {
-        throw new ApiError('import_too_large', `a line has more than ${MAX_FIELD_COUNT} fields`);
-    }
-    return fields
+    return normalisePastedText(text)
+        .replace(/(@[^\s@]+)\s/g, '$1,')
+        .split(/[,;|\t\n]+/)
         .map(field => field.replaceAll('"', '').trim())
         .map(field => /^'(.*)'$/.exec(field)?.[1] ?? field)
         .filter(field => field !== '');

@@ -61,11 +61,11 @@ describe('a spreadsheet', async () => {
         ]);
     });
 
-    it('reads every row of a large file whose quoted cells span lines', async () => {
+    it.each(['utf8', 'utf16le'])('reads every row of a large %s file whose quoted cells span lines', async encoding => {
         const emails = Array.from({ length: 5000 }, (_, index) => `p${index}@example.com`);
-        const rows = emails.map((email, index) => `"${'a,""\n'.repeat(index % 17)}","${email}"`);
+        const rows = emails.map((email, index) => `"${'é,""\r\n'.repeat(index % 17)}","${email}"`);
 
-        const entries = await parseText(['note,email', ...rows].join('\n'));
+        const entries = await parseInviteFile(Buffer.from(['\uFEFFnote,email', ...rows].join('\r\n'), encoding));
 
         expect(entries).toEqual(emails.map((email, index) => ({ rowNumber: index + 2, email, role: 'employee' })));
     });
@@ -97,6 +97,17 @@ describe('a pasted list', async () => {
         ]);
     });
 
+    it.each([
+        ['semicolons', email => `"One, Person" <${email}>; `],
+        ['spaces', email => `${email} `],
+    ])('reads 10,000 addresses on one line, separated by %s', async (_description, formatAddress) => {
+        const emails = Array.from({ length: 10_000 }, (_, index) => `p${index}@example.com`);
+
+        const entries = await parseText(emails.map(formatAddress).join(''));
+
+        expect(entries).toEqual(emails.map(email => ({ rowNumber: 1, email, role: 'employee' })));
+    });
+
     it.each(['first last@example.com', 'first.example.com'])('reports the mistyped address %j', async address => {
         expect((await parseText(`one@example.com; ${address}`))[1]).toEqual({ rowNumber: 1, reason: 'invalid_email' });
     });
@@ -109,9 +120,9 @@ describe('a refused file', async () => {
         ['no bytes', '', 'import_has_no_addresses'],
         ['no address', 'name,team\nA,Sales', 'import_has_no_addresses'],
         ['a workbook', 'PK\u0003\u0004\u0014\u0000', 'import_unreadable'],
-        ['an overlong line', ','.repeat(1_000_001), 'import_too_large'],
-        ['a line of 30,001 fields', 'a,'.repeat(30_001), 'import_too_large'],
-        ['an overlong row', `name,email\nA,one@example.com\n${'a'.repeat(100_001)}`, 'import_unreadable'],
+        ['100,001 empty lines', '\n'.repeat(100_001), 'import_too_large'],
+        ['an overlong field', 'a'.repeat(50_000), 'import_unreadable'],
+        ['an overlong row', `name,email\nA,one@example.com\n${'a,'.repeat(50_000)}`, 'import_unreadable'],
         ['10,001 rows', createRows(10_001).join('\n'), 'import_too_large'],
         ['10,001 addresses on one line', createRows(10_001).join(';'), 'import_too_large'],
     ])('has the code for %s', async (_description, text, code) => {

@@ -11,16 +11,18 @@ function resemblesAddress(field: string): boolean {
  * Reads lines that have no header: any number of addresses each, with or without display names.
  * A line with one address may end in its role. Yields null for a line without an entry.
  */
-export function* readList(lines: string[], firstRowIndex: number): Generator<RawEntry | null> {
-    for (const [rowIndex, line] of lines.entries()) {
-        const fields = rowIndex < firstRowIndex ? [] : splitFields(line.replace(LIST_MARKER, ''));
+export function* readList(lines: Iterable<string>, firstRowIndex: number): Generator<RawEntry | null> {
+    let lineEndCount = 0;
+    for (const line of lines) {
+        const rowNumber = lineEndCount + 1;
+        if (line.endsWith('\n')) lineEndCount++;
+        const fields = rowNumber <= firstRowIndex ? [] : splitFields(line.replace(LIST_MARKER, ''));
         const lastField = fields.at(-1);
         if (lastField === undefined) {
             yield null;
             continue;
         }
 
-        const rowNumber = rowIndex + 1;
         const addresses = fields.filter(resemblesAddress);
         const role = addresses.length === 1 && isRoleWord(lastField) ? lastField : '';
         if (addresses.length === 0) yield { rowNumber, address: lastField, role: '' };

@@ -4,7 +4,7 @@ import { readRows } from './read-rows.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 100;
-const HEADER_SEARCH_LENGTH = 100_000;
+const HEADER_SEARCH_LENGTH = 30_000;
 const MAX_HEADER_LENGTH = 60;
 
 const EMAIL_HEADER = /mail|correo/;
@@ -63,8 +63,13 @@ function getLayout(rows: string[][], headerRowIndex: number, delimiter: string):
  * Finds the header below any title rows. Papa Parse's own delimiter detection needs rows of equal length, which title
  * rows and commas in names break, so each delimiter is judged by the addresses that it yields.
  */
-export function findTableLayout(lines: string[]): TableLayout | undefined {
-    const sample = lines.slice(0, HEADER_SEARCH_ROW_COUNT).join('\n').slice(0, HEADER_SEARCH_LENGTH);
+export function findTableLayout(lines: Iterable<string>): TableLayout | undefined {
+    let sample = '';
+    let lineCount = 0;
+    for (const line of lines) {
+        sample += line;
+        if (++lineCount === HEADER_SEARCH_ROW_COUNT || sample.length > HEADER_SEARCH_LENGTH) break;
+    }
     const layouts = DELIMITERS.flatMap(delimiter => {
         const rows = Papa.parse<string[]>(sample, { delimiter, newline: '\n' }).data;
         return rows.flatMap((_row, rowIndex) => getLayout(rows, rowIndex, delimiter) ?? []);
@@ -78,8 +83,8 @@ export function findTableLayout(lines: string[]): TableLayout | undefined {
 }
 
 /** Reads the address and role columns, and no other. Yields null for a row without an entry. */
-export function* readTable(lines: string[], layout: TableLayout): Generator<RawEntry | null> {
-    for (const [rowIndex, row] of readRows(lines.join('\n'), layout.delimiter)) {
+export function* readTable(lines: Iterable<string>, layout: TableLayout): Generator<RawEntry | null> {
+    for (const [rowIndex, row] of readRows(lines, layout.delimiter)) {
         if (rowIndex <= layout.headerRowIndex || normaliseCell(row.join('')) === '') {
             yield null;
             continue;
