@@ -28,7 +28,7 @@ test("10. employee B signs in on employee A's phone and sees none of A's records
     const page = await openApp(employeeA);
 
     await test.step('A opens each record, which caches it, and signs out', async () => {
-        await expect(page.getByRole('button', { name: 'Your request' })).toBeVisible();
+        await expect(page.getByRole('button', { name: /^Your request/ })).toBeVisible();
         await pressButtons(page, 'Your week');
         await expect(page.getByText(CHECK_IN_NOTE)).toBeVisible();
         await pressButtons(page, 'Back');
@@ -42,9 +42,9 @@ test("10. employee B signs in on employee A's phone and sees none of A's records
     await test.step('B sees empty screens', async () => {
         await signInThroughScreens(page, server, employeeB.email);
         await expect(page.getByText('Not assessed yet')).toBeVisible();
-        await expect(page.getByRole('button', { name: 'Your request' })).toHaveCount(0);
+        await expect(page.getByRole('button', { name: /^Your request/ })).toHaveCount(0);
         await openTab(page, 'My Workplace');
-        await expect(page.getByText('See how your workspace is doing')).toBeVisible();
+        await expect(page.getByText('How is your workspace?')).toBeVisible();
         await expect(page.getByText(RISK_TITLE)).toHaveCount(0);
         await openTab(page, 'Home');
         await pressButtons(page, 'Your week');
