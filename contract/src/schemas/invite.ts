@@ -49,7 +49,7 @@ export const inviteAcceptanceSchema = z.object({
 /** An invite as its recipient sees it. */
 export const receivedInviteSchema = inviteSchema
     .pick({ code: true, role: true, expiresAt: true })
-    .extend({ organisationName: z.string() });
+    .extend({ organisationName: z.string(), inviterEmail: z.string() });
 export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;
 
 const skipReasonSchema = z.enum([

@@ -11,6 +11,7 @@ const invite = {
     code: 'ABCD2345',
     role: 'employee',
     organisationName: 'Example Ltd',
+    inviterEmail: 'owner@example.com',
     expiresAt: '2100-01-01T00:00:00.000Z',
 };
 const listReceivedInvites = createPage([invite]);
@@ -39,6 +40,11 @@ describe('Join', () => {
             params: { inviteCode: invite.code },
             responses: { listReceivedInvites },
         });
+
+    it("shows the inviter's address", async () => {
+        await renderJoin();
+        expect(await screen.findByText(/This invite is from owner@example.com/)).toBeOnTheScreen();
+    });
 
     it('becomes a member who has just joined', async () => {
         const { api, me } = await renderJoin();

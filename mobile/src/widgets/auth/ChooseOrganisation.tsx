@@ -26,7 +26,10 @@ export function ChooseOrganisation() {
                             key={invite.code}
                             leading={<Avatar name={invite.organisationName} />}
                             title={invite.organisationName}
-                            subtitle={t(`choose.invitedAs.${invite.role}`)}
+                            subtitle={[
+                                t(`choose.invitedAs.${invite.role}`),
+                                t('choose.invitedBy', { email: invite.inviterEmail }),
+                            ].join('\n')}
                             onPress={() => navigation.navigate('Join', { inviteCode: invite.code })}
                         />
                     ))}

@@ -46,7 +46,9 @@ export function Join({ inviteCode = '' }: { inviteCode?: string }) {
             <Introduction
                 illustration="people"
                 title={receivedInvite ? t('join.title', { name: receivedInvite.organisationName }) : t('invite.title')}
-                message={t(receivedInvite ? 'join.message' : 'invite.message')}
+                message={
+                    receivedInvite ? t('join.message', { email: receivedInvite.inviterEmail }) : t('invite.message')
+                }
             />
             {!receivedInvite && (
                 <FormTextField

@@ -8,7 +8,7 @@ import { renderMail } from '../../mail/render-mail.ts';
 import { deleteEvents } from '../rate-limits/counters.ts';
 import { reserveRecipientQuota, reserveSenderQuota, type InviteSender } from './mail-limits.ts';
 import { getMessages } from './messages.ts';
-import { isUnused } from './queries.ts';
+import { isUnused, selectInviterEmail } from './queries.ts';
 
 const WORKER_COUNT = 3;
 const RETRY_COUNT_SHOWN_AS_FAILED = 3;
@@ -39,11 +39,12 @@ function findUnsentInvite(database: Database, inviteId: string, now: Date) {
         .where('mailStatus', '<>', 'sent')
         .innerJoin('organisations', 'organisations.id', 'invites.orgId')
         .select(['email', 'code', 'role', 'language', 'expiresAt', 'timezone', 'name as organisation'])
+        .select(selectInviterEmail())
         .executeTakeFirst();
 }
 
 function renderInviteMail(invite: NonNullable<Awaited<ReturnType<typeof findUnsentInvite>>>): Mail {
-    const { email, code, role, language, expiresAt, timezone, organisation } = invite;
+    const { email, code, role, language, expiresAt, timezone, organisation, inviterEmail } = invite;
     const t = getMessages(language);
     const expiry = formatLongDate(expiresAt, language, timezone);
     return renderMail({
@@ -51,7 +52,7 @@ function renderInviteMail(invite: NonNullable<Awaited<ReturnType<typeof findUnse
         language,
         subject: t('subject', { organisation }),
         heading: t('heading'),
-        paragraphs: [t(`${role}Introduction`, { organisation }), t('instruction')],
+        paragraphs: [t(`${role}Introduction`, { organisation }), t('inviter', { inviterEmail }), t('instruction')],
         code,
         action: { label: t('action'), url: INVITE_LINK_PREFIX + code },
         footer: t('footer', { expiry }),

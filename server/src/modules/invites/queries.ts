@@ -26,6 +26,17 @@ export function isUnused(builder: ExpressionBuilder<DatabaseSchema, 'invites'>) 
     return builder.and([builder('usedAt', 'is', null), builder('revokedAt', 'is', null)]);
 }
 
+/**
+ * Anyone can give an organisation any name, so an invite shows a verified address: the inviter's, or the owner's once
+ * the inviter's account is deleted.
+ */
+export function selectInviterEmail() {
+    return sql<string>`coalesce(
+        (select email from users where users.id = invites.invited_by),
+        (select email from users where users.org_id = invites.org_id and users.role = 'owner')
+    )`.as('inviterEmail');
+}
+
 export async function listInvites(
     database: Database,
     orgId: string,
@@ -52,7 +63,7 @@ export function listReceivedInvites(database: Database, email: string, now: Date
         .where(isUnused)
         .where('expiresAt', '>', now.toISOString())
         .innerJoin('organisations', 'organisations.id', 'invites.orgId')
-        .select(['code', 'role', 'expiresAt', 'organisations.name as organisationName'])
+        .select(['code', 'role', 'expiresAt', 'organisations.name as organisationName', selectInviterEmail()])
         .orderBy('expiresAt', 'desc')
         .limit(MAX_RECEIVED_INVITE_COUNT)
         .execute();

@@ -36,6 +36,14 @@ describe('POST /invites', () => {
         ]);
     });
 
+    it("mails the inviter's address, which tells apart organisations of the same name", async () => {
+        const { owner, invite } = await createInvite();
+
+        await server.waitForJobs();
+
+        expect(server.mailer.getMailsTo(invite.email)[0].text).toContain(owner.email);
+    });
+
     it('invalidates the earlier invite of the address', async () => {
         const { owner, invitee, invite } = await createInvite('admin');
 
@@ -154,10 +162,28 @@ describe('POST /invites/:id/resend', () => {
 
 describe('lists', () => {
     it('shows a verified person the invite that waits for their address', async () => {
-        const { invitee, invite } = await createInvite();
+        const { owner, invitee, invite } = await createInvite();
 
         expect((await invitee.call(apiRoutes.listReceivedInvites)).items).toEqual([
-            { code: invite.code, role: 'employee', expiresAt: invite.expiresAt, organisationName: 'Example Ltd' },
+            {
+                code: invite.code,
+                role: 'employee',
+                expiresAt: invite.expiresAt,
+                organisationName: 'Example Ltd',
+                inviterEmail: owner.email,
+            },
+        ]);
+    });
+
+    it("shows the owner's address once the inviter has deleted their account", async () => {
+        const { owner, addAdministrator } = await server.createOrganisation();
+        const [administrator, invitee] = [await addAdministrator(), await server.signInAsVerified()];
+        await administrator.call(apiRoutes.createInvite, { body: { email: invitee.email, role: 'employee' } });
+
+        await administrator.call(apiRoutes.deleteAccount);
+
+        expect((await invitee.call(apiRoutes.listReceivedInvites)).items).toMatchObject([
+            { inviterEmail: owner.email },
         ]);
     });
 
