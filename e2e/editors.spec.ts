@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { expect, test } from './support/fixtures.ts';
 import { clickButton, getTextbox, openManageEntry } from './support/manage.ts';
+import { dropNextResponse } from './support/network.ts';
 
 async function createQuestions(owner, texts, trainingIds = []) {
     const options = [
@@ -112,4 +113,24 @@ test('keeps an offline edit and saves it after the reconnection', async ({ owner
     await page.context().setOffline(false);
     await clickButton(page, 'Save');
     await expect.poll(() => listQuestionTexts(owner)).toEqual(['Edited']);
+});
+
+test('stores one guide, with the later edit, when Save is repeated after a lost response', async ({
+    owner,
+    openApp,
+}) => {
+    const page = await openApp(owner);
+    await dropNextResponse(page, apiRoutes.createTrainingItem);
+    await openManageEntry(page, 'Training');
+    await clickButton(page, 'Add training');
+    await getTextbox(page, 'Title').fill('First title');
+    await getTextbox(page, 'Guide text').fill('Text');
+    await clickButton(page, 'Save');
+    await expect(page.getByText("We couldn't reach Nookwell")).toBeVisible();
+
+    await getTextbox(page, 'Title').fill('Second title');
+    await clickButton(page, 'Save');
+
+    await expect(page.getByRole('button', { name: /^(First|Second) title/ })).toContainText(['Second title']);
+    expect((await owner.callApi(apiRoutes.listTraining)).items).toMatchObject([{ title: 'Second title' }]);
 });

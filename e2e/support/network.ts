@@ -24,3 +24,14 @@ export function failRoute(page, route, status = 500, code = 'internal_error') {
         intercepted.fulfill({ status, headers: { 'access-control-allow-origin': '*' }, json: { code, message: code } })
     );
 }
+
+/** Lets the API commit the next request of an `apiRoutes` entry, and drops its response. */
+export function dropNextResponse(page, route) {
+    let isDropped = false;
+    return interceptRoute(page, route, async intercepted => {
+        if (isDropped) return intercepted.fallback();
+        isDropped = true;
+        await intercepted.fetch();
+        return intercepted.abort();
+    });
+}

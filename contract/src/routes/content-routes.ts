@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { COUNT_LIMITS } from '../limits.ts';
 import { createOrderSchema, createPageSchema, idParamsSchema, timestampInputSchema } from '../schemas/common.ts';
-import { infoPageInputSchema, infoPageSchema } from '../schemas/info-page.ts';
-import { questionInputSchema, questionSchema } from '../schemas/question.ts';
+import { infoPageCreationSchema, infoPageInputSchema, infoPageSchema } from '../schemas/info-page.ts';
+import { questionCreationSchema, questionInputSchema, questionSchema } from '../schemas/question.ts';
 import {
     trainingCompletionSchema,
+    trainingCreationSchema,
     trainingInputSchema,
     trainingItemSchema,
     trainingSummarySchema,
@@ -24,9 +25,9 @@ export const contentRoutes = {
     createQuestion: {
         method: 'POST',
         path: '/questions',
-        summary: 'Add a question',
+        summary: 'Add a question, once per localId',
         requiredRole: 'admin',
-        body: questionInputSchema,
+        body: questionCreationSchema,
         status: 201,
         response: questionSchema,
     },
@@ -86,9 +87,9 @@ export const contentRoutes = {
     createTrainingItem: {
         method: 'POST',
         path: '/training',
-        summary: 'Add a video or guide',
+        summary: 'Add a video or guide, once per localId',
         requiredRole: 'admin',
-        body: trainingInputSchema,
+        body: trainingCreationSchema,
         status: 201,
         response: trainingItemSchema,
     },
@@ -131,9 +132,9 @@ export const contentRoutes = {
     createInfoPage: {
         method: 'POST',
         path: '/info-pages',
-        summary: 'Add a page',
+        summary: 'Add a page, once per localId',
         requiredRole: 'owner',
-        body: infoPageInputSchema,
+        body: infoPageCreationSchema,
         status: 201,
         response: infoPageSchema,
     },

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { markdownSchema, titleSchema } from './common.ts';
+import { localIdSchema, markdownSchema, titleSchema } from './common.ts';
 
 export const infoPageSchema = z.object({
     id: z.string(),
@@ -11,3 +11,4 @@ export const infoPageSchema = z.object({
 export type InfoPage = z.infer<typeof infoPageSchema>;
 
 export const infoPageInputSchema = z.object({ title: titleSchema, markdown: markdownSchema });
+export const infoPageCreationSchema = infoPageInputSchema.extend({ localId: localIdSchema.optional() });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { COUNT_LIMITS, TEXT_LIMITS } from '../limits.ts';
-import { idSchema, riskColourSchema, timestampSchema } from './common.ts';
+import { idSchema, localIdSchema, riskColourSchema, timestampSchema } from './common.ts';
 import { allowBlank, createLineSchema, createParagraphSchema } from './text.ts';
 
 /** An organisation may also name sections of its own. */
@@ -62,3 +62,5 @@ export const questionInputSchema = z.object({
     options: z.array(optionInputSchema).min(2).max(COUNT_LIMITS.optionsPerQuestion),
 });
 export type QuestionInput = z.input<typeof questionInputSchema>;
+
+export const questionCreationSchema = questionInputSchema.extend({ localId: localIdSchema.optional() });

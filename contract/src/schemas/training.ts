@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_TRAINING_DURATION_MIN, TEXT_LIMITS } from '../limits.ts';
-import { markdownSchema, timestampSchema, titleSchema } from './common.ts';
+import { localIdSchema, markdownSchema, timestampSchema, titleSchema } from './common.ts';
 import { createLineSchema } from './text.ts';
 
 export const trainingItemSchema = z.object({
@@ -29,11 +29,16 @@ const trainingFields = {
     durationMin: z.int().min(1).max(MAX_TRAINING_DURATION_MIN).nullable().default(null),
 };
 
-export const trainingInputSchema = z.discriminatedUnion('type', [
-    z.object({ type: z.literal('video'), ...trainingFields, videoUrl: videoUrlSchema }),
-    z.object({ type: z.literal('guide'), ...trainingFields, markdown: markdownSchema }),
-]);
+const videoInputSchema = z.object({ type: z.literal('video'), ...trainingFields, videoUrl: videoUrlSchema });
+const guideInputSchema = z.object({ type: z.literal('guide'), ...trainingFields, markdown: markdownSchema });
+
+export const trainingInputSchema = z.discriminatedUnion('type', [videoInputSchema, guideInputSchema]);
 export type TrainingInput = z.input<typeof trainingInputSchema>;
+
+export const trainingCreationSchema = z.discriminatedUnion('type', [
+    videoInputSchema.extend({ localId: localIdSchema.optional() }),
+    guideInputSchema.extend({ localId: localIdSchema.optional() }),
+]);
 
 export const trainingCompletionSchema = z.object({
     userId: z.string(),

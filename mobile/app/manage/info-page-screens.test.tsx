@@ -69,3 +69,36 @@ test('saves a new page order', async () => {
 
     expect(api.getRequests('reorderInfoPages')[0].body.ids).toEqual([PAGES[1].id, PAGES[0].id]);
 });
+
+describe('a new page whose first save fails', () => {
+    async function renderFailedSave() {
+        const { api } = await renderWithPages(InfoPageEditorScreen, []);
+        await fillField('Title', 'Page 1');
+        await fillField('Page text', 'Text');
+        await pressButton('Save');
+        api.setResponses({ createInfoPage: PAGES[0] });
+        return api;
+    }
+
+    it('repeats the localId', async () => {
+        const api = await renderFailedSave();
+
+        await pressButton('Save');
+
+        const [firstRequest, secondRequest] = api.getRequests('createInfoPage');
+        expect(firstRequest.body.localId).toEqual(expect.any(String));
+        expect(secondRequest.body).toEqual(firstRequest.body);
+        expect(api.getRequests('updateInfoPage')).toEqual([]);
+    });
+
+    it('applies a later edit to the record that the server returns', async () => {
+        const api = await renderFailedSave();
+
+        await fillField('Title', 'Edited');
+        await pressButton('Save');
+
+        expect(api.getRequests('updateInfoPage')).toMatchObject([
+            { params: { id: PAGES[0].id }, body: { title: 'Edited' } },
+        ]);
+    });
+});

@@ -57,6 +57,7 @@ describe('TrainingEditorScreen', () => {
         await pressButton('Save');
 
         expect(api.getRequests('createTrainingItem')[0].body).toEqual({
+            localId: expect.any(String),
             type: 'video',
             title: 'Chair set-up',
             videoUrl: 'https://example.com/chair.mp4',

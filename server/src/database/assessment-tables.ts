@@ -19,6 +19,7 @@ interface QuestionsTable {
     retired: Generated<boolean>;
     options: JSONColumnType<Option[]>;
     createdAt: Generated<string>;
+    localId: string | null;
 }
 
 interface TrainingItemsTable {
@@ -29,6 +30,7 @@ interface TrainingItemsTable {
     videoUrl: string | null;
     markdown: string | null;
     durationMin: number | null;
+    localId: string | null;
 }
 
 interface TrainingCompletionsTable {
@@ -43,6 +45,7 @@ interface InfoPagesTable {
     title: string;
     markdown: string;
     position: number;
+    localId: string | null;
 }
 
 interface AssessmentsTable {

@@ -11,7 +11,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
             required boolean not null,
             retired boolean not null default false,
             options jsonb not null check (jsonb_array_length(options) >= 2),
-            created_at timestamptz(3) not null default now()
+            created_at timestamptz(3) not null default now(),
+            local_id text,
+            unique (org_id, local_id)
         );
         create index questions_org_id on questions (org_id, "order");
 
@@ -23,6 +25,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
             video_url text,
             markdown text,
             duration_min integer,
+            local_id text,
+            unique (org_id, local_id),
             check ((type = 'video') = (video_url is not null)),
             check ((type = 'guide') = (markdown is not null))
         );
@@ -41,7 +45,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
             org_id uuid not null references organisations on delete cascade,
             title text not null,
             markdown text not null,
-            position integer not null
+            position integer not null,
+            local_id text,
+            unique (org_id, local_id)
         );
         create index info_pages_org_id on info_pages (org_id, position);
     `.execute(database);

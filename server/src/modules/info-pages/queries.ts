@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
-import { assertCompleteOrder, assertWithinLimit, runContentEdit } from '../questions/content-edit.ts';
+import { assertCompleteOrder, assertWithinLimit, findIdByLocalId, runContentEdit } from '../questions/content-edit.ts';
 
 type InfoPageInput = Pick<InfoPage, 'title' | 'markdown'>;
 
@@ -19,17 +19,31 @@ export function listInfoPages(database: Database, orgId: string): Promise<InfoPa
     return selectInfoPages(database, orgId).selectAll().execute();
 }
 
-export function createInfoPage(database: Database, caller: MemberCaller, input: InfoPageInput): Promise<InfoPage> {
+export function createInfoPage(
+    database: Database,
+    caller: MemberCaller,
+    input: InfoPageInput & { localId?: string }
+): Promise<{ page: InfoPage; isRepeat: boolean }> {
     const { orgId } = caller;
     return runContentEdit(database, caller, async transaction => {
+        const storedId = await findIdByLocalId(transaction, 'infoPages', orgId, input.localId);
+        if (storedId) {
+            const storedPageQuery = selectInfoPages(transaction, orgId).selectAll().where('id', '=', storedId);
+            return {
+                page: await storedPageQuery.executeTakeFirstOrThrow(() => createNotFoundError(storedId)),
+                isRepeat: true,
+            };
+        }
+
         const pages = await selectInfoPages(transaction, orgId).select('position').execute();
         assertWithinLimit(pages.length + 1, COUNT_LIMITS.infoPages, 'info pages');
         const position = (pages.at(-1)?.position ?? -1) + 1;
-        return transaction
+        const page = await transaction
             .insertInto('infoPages')
             .values({ ...input, orgId, position })
             .returningAll()
             .executeTakeFirstOrThrow();
+        return { page, isRepeat: false };
     });
 }
 

@@ -10,7 +10,11 @@ export function registerInfoPageRoutes(app: FastifyInstance, { database }: Serve
         nextCursor: null,
     }));
 
-    registerRoute(app, apiRoutes.createInfoPage, ({ caller, body }) => createInfoPage(database, caller, body));
+    registerRoute(app, apiRoutes.createInfoPage, async ({ caller, body, reply }) => {
+        const { page, isRepeat } = await createInfoPage(database, caller, body);
+        if (isRepeat) reply.code(200);
+        return page;
+    });
 
     registerRoute(app, apiRoutes.updateInfoPage, ({ caller, params, body }) =>
         updateInfoPage(database, caller.orgId, params.id, body)

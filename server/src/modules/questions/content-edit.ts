@@ -15,6 +15,23 @@ export function runContentEdit<Result>(
     });
 }
 
+/** The id of the organisation's record that was created with `localId`. Call it inside `runContentEdit`. */
+export async function findIdByLocalId(
+    transaction: Database,
+    table: 'questions' | 'trainingItems' | 'infoPages',
+    orgId: string,
+    localId: string | undefined
+): Promise<string | undefined> {
+    if (localId === undefined) return undefined;
+    const row = await transaction
+        .selectFrom(table)
+        .select('id')
+        .where('orgId', '=', orgId)
+        .where('localId', '=', localId)
+        .executeTakeFirst();
+    return row?.id;
+}
+
 /** `itemCount` is the count that the edit would leave. */
 export function assertWithinLimit(itemCount: number, limit: number, itemName: string): void {
     if (itemCount > limit) throw new ApiError('limit_reached', `an organisation can have at most ${limit} ${itemName}`);

@@ -38,7 +38,7 @@ export function countQuestions(database: Database, orgId: string) {
 export async function appendQuestions(
     transaction: Database,
     orgId: string,
-    questions: Pick<Question, 'section' | 'text' | 'required' | 'options' | 'createdAt'>[]
+    questions: (Pick<Question, 'section' | 'text' | 'required' | 'options' | 'createdAt'> & { localId?: string })[]
 ): Promise<Question[]> {
     const { totalCount, activeCount } = await countQuestions(transaction, orgId);
     assertWithinLimit(activeCount + questions.length, COUNT_LIMITS.activeQuestions, 'active questions');

@@ -14,7 +14,11 @@ export function registerQuestionRoutes(app: FastifyInstance, dependencies: Serve
         return { items: await listQuestions(dependencies.database, caller.orgId, query), nextCursor: null };
     });
 
-    registerRoute(app, apiRoutes.createQuestion, ({ caller, body }) => createQuestion(dependencies, caller, body));
+    registerRoute(app, apiRoutes.createQuestion, async ({ caller, body, reply }) => {
+        const { question, isRepeat } = await createQuestion(dependencies, caller, body);
+        if (isRepeat) reply.code(200);
+        return question;
+    });
 
     registerRoute(app, apiRoutes.updateQuestion, ({ caller, params, body }) =>
         updateQuestion(dependencies, caller, params.id, body)

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { COUNT_LIMITS, type Option, type Question, type questionInputSchema } from '@nookwell/contract';
+import {
+    COUNT_LIMITS,
+    type Option,
+    type Question,
+    type questionCreationSchema,
+    type questionInputSchema,
+} from '@nookwell/contract';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
@@ -7,7 +13,7 @@ import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { listTrainingIds } from '../training/queries.ts';
-import { assertCompleteOrder, assertWithinLimit, runContentEdit } from './content-edit.ts';
+import { assertCompleteOrder, assertWithinLimit, findIdByLocalId, runContentEdit } from './content-edit.ts';
 import { appendQuestions, countQuestions, getQuestion, listQuestions, setQuestionOrders } from './queries.ts';
 
 type QuestionInput = z.output<typeof questionInputSchema>;
@@ -31,13 +37,20 @@ async function createOptions(
     }));
 }
 
-export function createQuestion({ database, clock }: ServerDependencies, caller: MemberCaller, input: QuestionInput) {
+export function createQuestion(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    input: z.output<typeof questionCreationSchema>
+): Promise<{ question: Question; isRepeat: boolean }> {
     return runContentEdit(database, caller, async transaction => {
+        const storedId = await findIdByLocalId(transaction, 'questions', caller.orgId, input.localId);
+        if (storedId) return { question: await getQuestion(transaction, caller.orgId, storedId), isRepeat: true };
+
         const options = await createOptions(transaction, caller.orgId, input.options, []);
         const createdAt = clock.now().toISOString();
         const [question] = await appendQuestions(transaction, caller.orgId, [{ ...input, options, createdAt }]);
         await recordAuditEvent(transaction, { caller, type: 'question_created', detail: input.text, createdAt });
-        return question!;
+        return { question: question!, isRepeat: false };
     });
 }
 

@@ -34,7 +34,7 @@ export function getTrainingItem(database: Database, orgId: string, trainingId: s
 export async function insertTrainingItems(
     transaction: Database,
     orgId: string,
-    items: Omit<TrainingItem, 'orgId'>[]
+    items: (Omit<TrainingItem, 'orgId'> & { localId?: string })[]
 ): Promise<void> {
     const storedIds = await listTrainingIds(transaction, orgId);
     assertWithinLimit(storedIds.length + items.length, COUNT_LIMITS.trainingItems, 'training items');

@@ -5,7 +5,7 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import { registerRoute } from '../../http/register-route.ts';
 import { recordAccess } from '../access-history/record-access.ts';
 import { getMember, lockUser, resolveInputTime } from '../assessments/users.ts';
-import { runContentEdit } from '../questions/content-edit.ts';
+import { findIdByLocalId, runContentEdit } from '../questions/content-edit.ts';
 import { unlinkTrainingItem } from '../questions/queries.ts';
 import { deleteCompletion, getTrainingItem, insertCompletion, insertTrainingItems, listTraining } from './queries.ts';
 
@@ -34,8 +34,14 @@ export function registerTrainingRoutes(app: FastifyInstance, { database, clock }
         getTrainingItem(database, caller.orgId, params.id)
     );
 
-    registerRoute(app, apiRoutes.createTrainingItem, ({ caller, body }) =>
+    registerRoute(app, apiRoutes.createTrainingItem, ({ caller, body, reply }) =>
         runContentEdit(database, caller, async transaction => {
+            const storedId = await findIdByLocalId(transaction, 'trainingItems', caller.orgId, body.localId);
+            if (storedId) {
+                reply.code(200);
+                return getTrainingItem(transaction, caller.orgId, storedId);
+            }
+
             const item = { id: randomUUID(), ...EMPTY_CONTENT, ...body };
             await insertTrainingItems(transaction, caller.orgId, [item]);
             return { ...item, orgId: caller.orgId };

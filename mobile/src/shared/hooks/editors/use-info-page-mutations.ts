@@ -2,6 +2,7 @@ import { apiRoutes, type InfoPage } from '@nookwell/contract';
 import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
 import { useMutation } from '@tanstack/react-query';
+import { useSaveRecord } from './use-save-record';
 
 function invalidateInfoPages() {
     return invalidateRoutes(apiRoutes.listInfoPages);
@@ -9,12 +10,15 @@ function invalidateInfoPages() {
 
 /** Creates a page when `id` is undefined. */
 export function useSaveInfoPage(id: string | undefined) {
+    const saveRecord = useSaveRecord<Pick<InfoPage, 'title' | 'markdown'>, InfoPage>(id, {
+        createRecord: body => callApi(apiRoutes.createInfoPage, { body }),
+        updateRecord: (recordId, body) => callApi(apiRoutes.updateInfoPage, { params: { id: recordId }, body }),
+    });
     return useMutation({
-        mutationFn: (body: Pick<InfoPage, 'title' | 'markdown'>) =>
-            id
-                ? callApi(apiRoutes.updateInfoPage, { params: { id }, body })
-                : callApi(apiRoutes.createInfoPage, { body }),
+        mutationFn: saveRecord,
         onSuccess: invalidateInfoPages,
+        // The page may be stored although its response was lost.
+        onError: () => void invalidateInfoPages(),
     });
 }
 

@@ -1,8 +1,9 @@
-import { apiRoutes, type QuestionInput } from '@nookwell/contract';
+import { apiRoutes, type Question, type QuestionInput } from '@nookwell/contract';
 import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
 import { refreshMe } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
+import { useSaveRecord } from './use-save-record';
 
 function invalidateQuestions() {
     return invalidateRoutes(apiRoutes.listQuestions, apiRoutes.getDashboard);
@@ -10,14 +11,15 @@ function invalidateQuestions() {
 
 /** Creates a question when `id` is undefined. */
 export function useSaveQuestion(id: string | undefined) {
+    const saveRecord = useSaveRecord<QuestionInput, Question>(id, {
+        createRecord: body => callApi(apiRoutes.createQuestion, { body }),
+        updateRecord: (recordId, body) => callApi(apiRoutes.updateQuestion, { params: { id: recordId }, body }),
+    });
     return useMutation({
-        mutationFn: (body: QuestionInput) =>
-            id
-                ? callApi(apiRoutes.updateQuestion, { params: { id }, body })
-                : callApi(apiRoutes.createQuestion, { body }),
+        mutationFn: saveRecord,
         onSuccess: invalidateQuestions,
-        // After invalid_training_link, the refetched library shows which link is to a deleted item.
-        onError: () => void invalidateRoutes(apiRoutes.listTraining),
+        // The question may be stored although its response was lost, or a linked item may have been deleted.
+        onError: () => void invalidateRoutes(apiRoutes.listQuestions, apiRoutes.listTraining),
     });
 }
 
