@@ -1,4 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
+import { pressButtons } from './support/administration.ts';
 import { expect, test, waitForApp } from './support/fixtures.ts';
 import { dismissAlert, QUEUED_REQUEST_TEXT, sendUrgentRequest } from './support/wellbeing.ts';
 
@@ -46,4 +47,22 @@ test('the app restarts without the API to a usable Home, and sends the queued re
     await page.unrouteAll();
     await expect(page.getByRole('button', { name: /^Your request.*Sent$/ })).toBeVisible({ timeout: 45_000 });
     expect(await listOwnRequests(employee)).toHaveLength(1);
+});
+
+test('a request that is refused after a deletion on another phone is stored when it is resent', async ({
+    employee,
+    openApp,
+}) => {
+    const fiveMinutesAgo = Date.now() - 5 * 60_000;
+    const page = await openApp(employee, { beforeLoad: page => page.clock.install({ time: fiveMinutesAgo }) });
+    await expect(page.getByText('Not assessed yet')).toBeVisible();
+    await employee.callApi(apiRoutes.deleteMyData);
+    await sendUrgentRequest(page);
+    await expect(page.getByRole('alertdialog')).toContainText('Request not sent');
+    await dismissAlert(page);
+
+    await pressButtons(page, 'Edit and resend', 'Send request');
+
+    await expect(page.getByRole('alertdialog')).toContainText('Request sent');
+    expect(await listOwnRequests(employee)).toMatchObject([{ urgency: 'urgent' }]);
 });

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { callRoute } from '@shared/api/http-client';
+import { ApiError, callRoute } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
 import { createLocalId } from '@shared/lib/local-id';
 import { useSessionStore } from '@shared/lib/session/session-store';
@@ -19,14 +19,24 @@ function getProcessor(): QueueProcessor {
     return processor;
 }
 
-export async function openOfflineQueue(storage: UserStorage, onProfileChange: () => void): Promise<void> {
+export async function openOfflineQueue(storage: UserStorage, refreshProfile: () => Promise<void>): Promise<void> {
+    async function sendItem(item: QueueItem): Promise<unknown> {
+        try {
+            return await callRoute(QUEUE_KINDS[item.kind].route, item.request);
+        } catch (error) {
+            // The data was deleted on another phone. `createQueueStamp` needs dataDeletedAt to date a resend after it.
+            if (error instanceof ApiError && error.code === 'data_deleted') await refreshProfile();
+            throw error;
+        }
+    }
+
     processor = createQueueProcessor({
         storage,
         store: useOfflineQueueStore,
-        sendItem: item => callRoute(QUEUE_KINDS[item.kind].route, item.request),
+        sendItem,
         onSent({ kind }) {
             void invalidateRoutes(...QUEUE_KINDS[kind].staleRoutes);
-            if (kind === 'reminderMute') onProfileChange();
+            if (kind === 'reminderMute') void refreshProfile();
         },
     });
     await processor.load();

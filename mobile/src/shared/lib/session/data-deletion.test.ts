@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NetworkError } from '@shared/api/http-client';
 import { createQueueStamp } from '@shared/lib/offline-queue/offline-queue';
 
+import { createApiError } from '../../../../test/fake-api';
 import { createMembership, startFakeSession } from '../../../../test/fake-session';
 import {
     acceptSupportRequest,
@@ -73,6 +74,16 @@ describe('deleting my data', () => {
         await expect(deleteUserData()).rejects.toBeInstanceOf(NetworkError);
 
         expect(getQueueStatuses()).toEqual(['queued']);
+    });
+
+    it('dates a resend after a deletion that was made on another phone', async () => {
+        jest.setSystemTime(new Date('2027-03-01T09:00:00Z'));
+        const { api } = await startFakeSession({ responses: { createSupportRequest: createApiError('data_deleted') } });
+        api.setResponses({ getMe: createMembership({ dataDeletedAt: '2027-03-01T09:05:00.000Z' }) });
+
+        expect(await getFirstAttempt(enqueueSupportRequest())).toBe('rejected');
+
+        expect(createQueueStamp().createdAt).toBe('2027-03-01T09:05:00.001Z');
     });
 
     it('dates a new item after the deletion when the clock of the phone is behind', async () => {

@@ -9,9 +9,9 @@ import { openUserStorage } from '@shared/lib/storage/user-storage';
 const MEMBERSHIP_RECORD_NAME = 'membership';
 
 /** Loads one user's offline queue and query cache from their encrypted storage. */
-export async function openUserData(userId: string, secureStorage: SecureStorage, onProfileChange: () => void) {
+export async function openUserData(userId: string, secureStorage: SecureStorage, refreshProfile: () => Promise<void>) {
     const storage = openUserStorage(userId, secureStorage);
-    await Promise.all([openOfflineQueue(storage, onProfileChange), restoreQueryCache(storage)]);
+    await Promise.all([openOfflineQueue(storage, refreshProfile), restoreQueryCache(storage)]);
     const stopQueryPersistence = startQueryPersistence(storage);
 
     return {
