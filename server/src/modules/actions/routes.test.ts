@@ -130,6 +130,14 @@ describe('GET /actions', () => {
         expect((await employee.call(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'risks' }]);
     });
 
+    it('records the access of an update, whose response holds the risk and the note', async () => {
+        const { owner, employee, action } = await createOrganisationWithAction();
+
+        await updateAction(owner, action, { isCompleted: true });
+
+        expect((await employee.call(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'risks' }]);
+    });
+
     it('omits the actions of a removed person', async () => {
         const { owner, employee } = await createOrganisationWithAction();
 

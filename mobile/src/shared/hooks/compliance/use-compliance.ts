@@ -1,4 +1,5 @@
 import { apiRoutes, type ActionFilter, type RouteRequest } from '@nookwell/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { callApi } from '@shared/api/http-client';
 import { createApiListQuery, invalidateRoutes } from '@shared/api/queries';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
@@ -11,8 +12,12 @@ export function useReviewQueue() {
     return useInfiniteQuery(createApiListQuery(apiRoutes.listReviews));
 }
 
+/** Each fetch enters the access history of the people on the page, so it runs only while the screen is on top. */
 export function useActions(status: ActionFilter) {
-    return useInfiniteQuery(createApiListQuery(apiRoutes.listActions, { query: { status } }));
+    return useInfiniteQuery({
+        ...createApiListQuery(apiRoutes.listActions, { query: { status } }),
+        enabled: useIsFocused(),
+    });
 }
 
 export function useSignOff(id: string) {
