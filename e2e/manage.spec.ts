@@ -34,9 +34,10 @@ test('shows the saved support contact and response hours to an employee', async 
 
     const employeePage = await openApp(employee);
     await employeePage.getByRole('button', { name: 'I need support' }).click();
-    await expect(employeePage.getByText('Weekdays until 17:00').first()).toBeVisible();
-    await clickButton(employeePage, 'Talk to someone now');
-    await expect(employeePage.getByText('People team').last()).toBeVisible();
+    await expect(employeePage.getByRole('heading', { name: 'I need support' })).toBeVisible();
+    await expect(employeePage.getByRole('button', { name: /^Call People team/ })).toContainText(
+        '020 7946 0000 · Weekdays until 17:00'
+    );
 });
 
 test('ends every session when the owner deletes the organisation', async ({ owner, employee, openApp }) => {

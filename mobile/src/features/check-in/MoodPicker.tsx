@@ -42,7 +42,7 @@ export function MoodPicker({ value, onChange }: MoodPickerProps) {
                 </Text>
             </View>
             {/* The slider has no accessibility props, so the faces below carry the roles. */}
-            <View aria-hidden className="px-1.5">
+            <View aria-hidden testID="mood-slider" className="px-1.5">
                 <Slider
                     minimumValue={1}
                     maximumValue={5}
@@ -73,8 +73,7 @@ export function MoodPicker({ value, onChange }: MoodPickerProps) {
                         label={t(getMoodKey(mood))}
                         aria-checked={mood === value}
                         onPress={() => onChange(mood)}
-                        containerClassName="size-12"
-                        className="items-center justify-center"
+                        className="size-12 items-center justify-center"
                     >
                         <MoodFace
                             mood={mood}

@@ -1,0 +1,105 @@
+import { getMailCode } from '../dev/server/fake-mailer.ts';
+import { TEMPLATE_QUESTIONS } from '../server/src/modules/starter-set/template-questions.ts';
+import { openTab, pressButtons } from './support/administration.ts';
+import { getRiskCard, pressNext } from './support/assessment.ts';
+import { expect, test } from './support/fixtures.ts';
+import { clickButton, getTextbox } from './support/manage.ts';
+import { signInThroughScreens } from './support/sign-in.ts';
+
+const RED_RISK = 'No working smoke alarm';
+const AMBER_RISK = 'No escape plan';
+const GUIDE_TITLE = 'Be ready for a fire or an accident';
+
+/** The option that leads to `RED_RISK` or `AMBER_RISK`, or else the green one. */
+function findOption({ options }) {
+    return (
+        options.find(({ riskTitle }) => riskTitle === RED_RISK || riskTitle === AMBER_RISK) ??
+        options.find(({ riskColour }) => riskColour === 'green')
+    );
+}
+
+test('goes from a new organisation to a resolved risk, through the screens alone', async ({
+    openApp,
+    server,
+    createEmail,
+}) => {
+    const employeeEmail = createEmail('Employee 1');
+    const ownerPage = await openApp();
+    const page = await openApp();
+
+    await test.step('the owner creates an organisation', async () => {
+        await signInThroughScreens(ownerPage, server, createEmail('Owner'));
+        await pressButtons(ownerPage, 'Create an organisation');
+        await getTextbox(ownerPage, 'Organisation name').fill('Example Ltd');
+        await getTextbox(ownerPage, 'Your name').fill('Owner');
+        await clickButton(ownerPage, 'Create organisation');
+        await expect(ownerPage.getByRole('heading', { name: 'Set up Example Ltd' })).toBeVisible();
+    });
+
+    await test.step('the owner imports the starter set', async () => {
+        await clickButton(ownerPage, 'Use the starter set');
+        await expect(ownerPage.getByText('1 of 5 done')).toBeVisible();
+    });
+
+    await test.step('the owner invites an employee', async () => {
+        await clickButton(ownerPage, 'Invite people');
+        await getTextbox(ownerPage, 'E-mail address').fill(employeeEmail);
+        await clickButton(ownerPage, 'Send invite');
+        await clickButton(ownerPage, 'Done');
+        await expect(ownerPage.getByText('2 of 5 done')).toBeVisible();
+    });
+
+    await test.step('the employee joins with the code from the e-mail', async () => {
+        await expect.poll(() => server.mailer.getMailsTo(employeeEmail)).toHaveLength(1);
+        const [inviteMail] = server.mailer.getMailsTo(employeeEmail);
+        await clickButton(page, 'I have an invite code');
+        await getTextbox(page, 'Invite code').fill(getMailCode(inviteMail));
+        await getTextbox(page, 'Your name').fill('Employee 1');
+        await signInThroughScreens(page, server, employeeEmail);
+        await clickButton(page, 'Got it');
+        await expect(page.getByRole('button', { name: /^Your workplace/ })).toContainText('Assessment due');
+    });
+
+    await test.step('the employee answers the assessment', async () => {
+        await pressButtons(page, /^Start assessment/);
+        for (const question of TEMPLATE_QUESTIONS) {
+            await page
+                .getByRole('radiogroup', { name: question.text })
+                .getByRole('radio', { name: findOption(question).label, exact: true })
+                .click();
+            await pressNext(page);
+        }
+        await clickButton(page, 'Submit');
+    });
+
+    await test.step('the employee reads the risk assessment', async () => {
+        await expect(page.getByRole('heading', { name: 'Risk assessment' })).toBeVisible();
+        await expect(page.getByText('High risk').filter({ visible: true })).toBeVisible();
+        await expect(page.getByRole('group')).toContainText([RED_RISK, AMBER_RISK]);
+        await expect(getRiskCard(page, RED_RISK)).toContainText('Fit an alarm on each floor');
+    });
+
+    await test.step('the employee opens the linked guide', async () => {
+        await pressButtons(getRiskCard(page, RED_RISK), GUIDE_TITLE);
+        await expect(page.getByRole('heading', { name: 'Smoke alarms', exact: true })).toBeVisible();
+        await clickButton(page, 'Back');
+    });
+
+    await test.step('the employee resolves the red risk', async () => {
+        await clickButton(page, `Mark as resolved: ${RED_RISK}`);
+        await page.getByLabel('What did you change?').fill('Fitted two alarms');
+        const resolution = page.waitForResponse(response => response.request().method() === 'PATCH' && response.ok());
+        await clickButton(page, 'Save');
+        await expect(getRiskCard(page, RED_RISK)).toContainText(/Resolved.*Fitted two alarms/);
+        await resolution;
+        await clickButton(page, 'Back');
+        await expect(page.getByRole('button', { name: /^Your workplace/ })).toContainText('1 thing to fix');
+    });
+
+    await test.step('the owner sees the level and the resolution', async () => {
+        await openTab(ownerPage, 'People');
+        await expect(ownerPage.getByRole('button', { name: /^Employee 1/ })).toContainText('High');
+        await pressButtons(ownerPage, /^Employee 1/, '1 red');
+        await expect(getRiskCard(ownerPage, RED_RISK)).toContainText('Fitted two alarms');
+    });
+});
