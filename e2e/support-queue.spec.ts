@@ -88,3 +88,20 @@ test('does not reopen a request on reconnecting while another screen covers it',
 
     expect(requestedUrls.filter(url => url.includes(id))).toEqual([]);
 });
+
+test('takes an open request off the screen once its author has deleted their data', async ({
+    openApp,
+    owner,
+    employee,
+}) => {
+    await createSupportRequest(employee, { message: MESSAGE });
+    const page = await openApp(owner);
+    await pressButtons(page, '1 urgent request is waiting');
+    await expect(page.getByText(MESSAGE)).toBeVisible();
+    await employee.callApi(apiRoutes.deleteMyData);
+
+    await pressButtons(page, /^Acknowledge$/);
+
+    await expect(page.getByText(MESSAGE)).toHaveCount(0);
+    await expect(page.getByText('This is no longer available.')).toBeVisible();
+});

@@ -1,11 +1,17 @@
 import type { Page, RouteDefinition, RouteResponse } from '@nookwell/contract';
-import { infiniteQueryOptions, QueryClient, queryOptions, type InfiniteData } from '@tanstack/react-query';
+import { infiniteQueryOptions, QueryCache, QueryClient, queryOptions, type InfiniteData } from '@tanstack/react-query';
 
-import { callRoute, type ApiArguments, type UntypedRequest } from './http-client';
+import { ApiError, callRoute, type ApiArguments, type UntypedRequest } from './http-client';
 
 const STALE_TIME_MS = 10_000;
 
 export const queryClient = new QueryClient({
+    queryCache: new QueryCache({
+        // A failed refetch keeps its data, which would leave a deleted record readable.
+        onError(error, query) {
+            if (error instanceof ApiError && error.code === 'not_found') query.setState({ data: undefined });
+        },
+    }),
     defaultOptions: {
         // With networkMode 'always', a request without a connection fails and shows its retry state instead of pausing.
         queries: {
@@ -81,4 +87,11 @@ export async function invalidateRoutes(...routes: RouteDefinition[]): Promise<vo
             await queryClient.invalidateQueries({ queryKey: [route.path] });
         })
     );
+}
+
+/** Refetches the mounted queries of `routes` whose data is older than `STALE_TIME_MS`. */
+export function refetchStaleRoutes(...routes: RouteDefinition[]): void {
+    for (const { path } of routes) {
+        void queryClient.refetchQueries({ queryKey: [path], type: 'active', stale: true }, { cancelRefetch: false });
+    }
 }

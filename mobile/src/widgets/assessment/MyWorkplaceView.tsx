@@ -3,10 +3,12 @@ import { RiskColourBadge, RiskLevelBadge } from '@entities/risk/RiskBadges';
 import { WorkplaceRow } from '@entities/risk/WorkplaceRow';
 import { NotAssessedState } from '@features/assessment/AssessmentEmptyStates';
 import { DueBanner } from '@features/assessment/DueBanner';
-import { RISK_COLOURS, type RiskColour } from '@nookwell/contract';
+import { apiRoutes, RISK_COLOURS, type RiskColour } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
+import { refetchStaleRoutes } from '@shared/api/queries';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useRefreshOnReturn } from '@shared/hooks/use-refresh-on-return';
 import { getWorkplaceItems } from '@shared/lib/assessment/workplace-items';
 import { Button, Chips, EmptyState, QueryList, Row, RowGroup, Screen } from '@shared/ui';
 import { useMemo, useState } from 'react';
@@ -14,11 +16,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssessmentLinks } from './AssessmentLinks';
 
+const refreshAssessment = () => refetchStaleRoutes(apiRoutes.getAssessmentState);
+
 export function MyWorkplaceView() {
     const { t } = useTranslation('assessment');
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
     const { query, assessment, dueReason } = useLatestAssessment();
+    useRefreshOnReturn(refreshAssessment);
     const [filter, setFilter] = useState<RiskColour | null>(null);
     const items = useMemo(() => (assessment ? getWorkplaceItems(assessment) : []), [assessment]);
     const filterItems = (colour: RiskColour) => items.filter(item => item.colour === colour);

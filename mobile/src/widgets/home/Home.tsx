@@ -2,13 +2,15 @@ import { TrackingBadge } from '@entities/support/TrackingBadge';
 import { CheckInWeek } from '@features/check-in/CheckInWeek';
 import { OutboxBanner } from '@features/outbox/OutboxBanner';
 import { PromptBanner } from '@features/prompts/PromptBanner';
+import { apiRoutes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
-import { queryClient } from '@shared/api/queries';
+import { queryClient, refetchStaleRoutes } from '@shared/api/queries';
 import { useCheckIns } from '@shared/hooks/check-in/use-check-ins';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useIsAdministrator } from '@shared/hooks/session';
 import { useOwnSupportRequests, type TrackedRequest } from '@shared/hooks/support/use-own-support-requests';
-import { synchroniseSession } from '@shared/lib/session/session';
+import { useRefreshOnReturn } from '@shared/hooks/use-refresh-on-return';
+import { refreshMe, synchroniseSession } from '@shared/lib/session/session';
 import { FadeIn, Row, RowGroup, Screen, Skeleton } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +22,12 @@ const SUPPORT_POLL_INTERVAL_MS = 30_000;
 
 function refreshHome() {
     return Promise.all([synchroniseSession(), queryClient.refetchQueries({ type: 'active' })]);
+}
+
+/** Picks up a new role or schedule too, which no other response reveals. */
+function refreshSummaries() {
+    refetchStaleRoutes(apiRoutes.getAssessmentState, apiRoutes.listQuestions);
+    void refreshMe();
 }
 
 function ActiveRequestCard({ request }: { request: TrackedRequest }) {
@@ -48,6 +56,7 @@ export function Home() {
     const { requests } = useOwnSupportRequests(SUPPORT_POLL_INTERVAL_MS);
     const activeRequest = requests.find(request => request.status !== 'closed');
     const lastCheckInAt = checkIns[0]?.createdAt ?? null;
+    useRefreshOnReturn(refreshSummaries);
 
     return (
         <Screen

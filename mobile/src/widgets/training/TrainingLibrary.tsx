@@ -1,11 +1,15 @@
 import { TrainingRow } from '@entities/training/TrainingRow';
-import { sortWorkplaceItems, type RiskItem, type TrainingSummary } from '@nookwell/contract';
+import { apiRoutes, sortWorkplaceItems, type RiskItem, type TrainingSummary } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
+import { refetchStaleRoutes } from '@shared/api/queries';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { useIsAdministrator } from '@shared/hooks/session';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
+import { useRefreshOnReturn } from '@shared/hooks/use-refresh-on-return';
 import { Button, Card, EmptyState, ProgressBar, QueryList, Screen, SectionHeading, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
+
+const refreshLibrary = () => refetchStaleRoutes(apiRoutes.listTraining);
 
 /** The training of the open risk items, that of the most serious first. */
 function findRecommendedItems(library: readonly TrainingSummary[], riskItems: readonly RiskItem[]): TrainingSummary[] {
@@ -31,6 +35,7 @@ export function TrainingLibrary() {
     const navigation = useNavigation();
     const isAdministrator = useIsAdministrator();
     const query = useTrainingLibrary();
+    useRefreshOnReturn(refreshLibrary);
     const { assessment } = useLatestAssessment();
 
     const library = query.data ?? [];
