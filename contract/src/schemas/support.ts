@@ -63,13 +63,19 @@ export type SupportRequestInput = z.input<typeof supportRequestInputSchema>;
 export const adminNoteTextSchema = createParagraphSchema(TEXT_LIMITS.note).min(1);
 
 export const supportUpdateSchema = z
-    .object({ status: z.enum(['acknowledged', 'closed']), adminNote: adminNoteTextSchema })
+    .object({
+        status: z.enum(['acknowledged', 'closed']),
+        adminNote: adminNoteTextSchema,
+        /** Identifies `adminNote`: a repeat with the same text adds no second note. */
+        localId: localIdSchema,
+    })
     .partial()
     .refine(update => update.status !== undefined || update.adminNote !== undefined, 'status or adminNote is required');
 
 export const supportQuerySchema = pageQuerySchema.extend({
     status: supportStatusSchema.optional(),
-    scope: z.literal('own').optional(),
+    /** Defaults to `queue` for an administrator, and to `own` for an employee. */
+    scope: z.enum(['own', 'queue']).optional(),
 });
 
 /** The whole payload of a push alert: it holds no name, category or message. */

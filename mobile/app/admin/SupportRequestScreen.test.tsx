@@ -92,3 +92,26 @@ test("offers no action on the administrator's own request", async () => {
     expect(screen.getByText('This is your own request')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
 });
+
+test('repeats the localId of a note that failed to save', async () => {
+    const { api } = await renderRequest();
+    await pressButton(/Add a note/);
+    await fillField('Private note', 'Called');
+
+    await pressButton('Save note');
+    await pressButton('Save note');
+
+    const [firstRequest, secondRequest] = api.getRequests('updateSupportRequest');
+    expect(firstRequest.body).toEqual({ adminNote: 'Called', localId: expect.any(String) });
+    expect(secondRequest.body).toEqual(firstRequest.body);
+});
+
+test('drops the message when a refetch finds the request deleted', async () => {
+    const { api } = await renderRequest({ updateSupportRequest: createApiError('not_found') });
+    api.setResponses({ getSupportRequest: createApiError('not_found') });
+
+    await pressButton('Acknowledge');
+
+    expect(screen.queryByText(request.message)).toBeNull();
+    expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
+});

@@ -53,6 +53,7 @@ interface AdminNotesTable {
     id: GeneratedAlways<number>;
     requestId: string;
     authorId: string | null;
+    localId: string | null;
     text: string;
     createdAt: string;
 }

@@ -1,6 +1,7 @@
 import { adminNoteTextSchema, TEXT_LIMITS, type AdminNote, type SupportRequest } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useUpdateSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
+import { createLocalId } from '@shared/lib/local-id';
 import { FormTextField, Hint, Row, RowGroup, showToast, Text, useSchemaForm } from '@shared/ui';
 import { FormSheet } from '@shared/ui/form-sheet';
 import { useState } from 'react';
@@ -28,14 +29,18 @@ function NoteSheet({ requestId, hint, onClose }: { requestId: string; hint: stri
     const { t } = useTranslation('supportQueue');
     const form = useSchemaForm(noteFormSchema, { adminNote: '' });
     const update = useUpdateSupportRequest(requestId);
+    const [localId] = useState(createLocalId);
 
     const saveNote = form.handleSubmit(body =>
-        update.mutate(body, {
-            onSuccess() {
-                onClose();
-                showToast(t('notes.success'));
-            },
-        })
+        update.mutate(
+            { ...body, localId },
+            {
+                onSuccess() {
+                    onClose();
+                    showToast(t('notes.success'));
+                },
+            }
+        )
     );
 
     return (

@@ -66,6 +66,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
             id bigint generated always as identity primary key,
             request_id uuid not null references support_requests on delete cascade,
             author_id uuid references users on delete set null,
+            local_id text,
             text text not null,
             created_at timestamptz(3) not null
         );

@@ -1,6 +1,7 @@
 import { apiRoutes, hasRole } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/errors.ts';
 import { registerRoute } from '../../http/register-route.ts';
 import { listOwnRequests, listQueue } from './queries.ts';
 import { createSupportRequest, getSupportRequest, updateSupportRequest } from './service.ts';
@@ -15,11 +16,13 @@ export function registerSupportRoutes(app: FastifyInstance, dependencies: Server
         return request;
     });
 
-    registerRoute(app, apiRoutes.listSupportRequests, ({ caller, query }) =>
-        hasRole(caller.role, 'admin') && query.scope !== 'own'
-            ? listQueue(database, caller, query)
-            : listOwnRequests(database, caller.userId, query)
-    );
+    registerRoute(app, apiRoutes.listSupportRequests, ({ caller, query }) => {
+        const isAdministrator = hasRole(caller.role, 'admin');
+        const scope = query.scope ?? (isAdministrator ? 'queue' : 'own');
+        if (scope === 'own') return listOwnRequests(database, caller.userId, query);
+        if (!isAdministrator) throw new ApiError('forbidden', 'scope queue requires the admin role');
+        return listQueue(database, caller, query);
+    });
 
     registerRoute(app, apiRoutes.getSupportRequest, ({ caller, params }) =>
         getSupportRequest(dependencies, caller, params.id)

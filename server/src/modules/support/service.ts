@@ -84,14 +84,15 @@ async function assertAuthorMayUpdate(transaction: Database, requestId: string, u
 
 async function addAdminNote(
     transaction: Database,
-    note: { requestId: string; authorId: string; text: string; createdAt: string }
+    note: { requestId: string; authorId: string; localId: string | undefined; text: string; createdAt: string }
 ): Promise<void> {
-    const { noteCount } = await transaction
+    const storedNotes = await transaction
         .selectFrom('adminNotes')
-        .select(eb => eb.fn.countAll<number>().as('noteCount'))
+        .select(['localId', 'text'])
         .where('requestId', '=', note.requestId)
-        .executeTakeFirstOrThrow();
-    if (noteCount >= COUNT_LIMITS.notesPerSupportRequest) {
+        .execute();
+    if (storedNotes.some(({ localId, text }) => localId === note.localId && text === note.text)) return;
+    if (storedNotes.length >= COUNT_LIMITS.notesPerSupportRequest) {
         throw new ApiError('limit_reached', `a request has at most ${COUNT_LIMITS.notesPerSupportRequest} notes`);
     }
     await transaction.insertInto('adminNotes').values(note).execute();
@@ -127,7 +128,8 @@ export function updateSupportRequest(
                 .execute();
         }
         if (update.adminNote !== undefined) {
-            await addAdminNote(transaction, { requestId, authorId: userId, text: update.adminNote, createdAt: now });
+            const { localId, adminNote: text } = update;
+            await addAdminNote(transaction, { requestId, authorId: userId, localId, text, createdAt: now });
         }
     });
 }

@@ -109,6 +109,14 @@ describe('GET /support', () => {
         expect(await listAllPages(employee, apiRoutes.listSupportRequests)).toEqual([request]);
     });
 
+    it('returns 403 to a demoted administrator for scope=queue', async () => {
+        const { owner, addAdministrator } = await server.createOrganisation();
+        const administrator = await addAdministrator();
+        await changeRole(owner, administrator, 'employee');
+        const response = await administrator.request(apiRoutes.listSupportRequests, { query: { scope: 'queue' } });
+        expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
+    });
+
     it("lists an administrator's own request only with scope=own", async () => {
         const { owner } = await server.createOrganisation();
         const request = await createSupportRequest(owner);
@@ -192,6 +200,17 @@ describe('PATCH /support/:id', () => {
             { by: 'Owner', text: 'Called' },
             { by: 'Owner', text: 'Followed up' },
         ]);
+    });
+
+    it.each([
+        [{ adminNote: 'Called', localId: 'note-1' }, 1],
+        [{ adminNote: 'Called twice', localId: 'note-1' }, 2],
+        [{ adminNote: 'Called', localId: 'note-2' }, 2],
+        [{ adminNote: 'Called' }, 2],
+    ])('after a note with localId note-1, stores %j as note number %i', async (body, expectedCount) => {
+        const { owner, request } = await createOrganisationWithRequest();
+        await updateSupportRequest(owner, request, { adminNote: 'Called', localId: 'note-1' });
+        expect((await updateSupportRequest(owner, request, body)).adminNotes).toHaveLength(expectedCount);
     });
 
     it('refuses a note past the limit', async () => {

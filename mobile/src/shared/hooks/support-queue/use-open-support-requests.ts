@@ -8,7 +8,9 @@ export const SUPPORT_POLL_INTERVAL_MS = 30_000;
 /** Other people's unacknowledged requests, urgent first. Polling pauses while the app is in the background. */
 export function useOpenSupportRequests() {
     return useQuery({
-        ...createApiQuery(apiRoutes.listSupportRequests, { query: { status: 'open', limit: MAX_PAGE_SIZE } }),
+        ...createApiQuery(apiRoutes.listSupportRequests, {
+            query: { scope: 'queue', status: 'open', limit: MAX_PAGE_SIZE },
+        }),
         enabled: useIsAdministrator(),
         refetchInterval: SUPPORT_POLL_INTERVAL_MS,
     });

@@ -11,7 +11,7 @@ const createRequestQuery = (id: string) => createApiQuery(apiRoutes.getSupportRe
 
 export function useSupportQueue(status: SupportStatus) {
     return useInfiniteQuery({
-        ...createApiListQuery(apiRoutes.listSupportRequests, { query: { status } }),
+        ...createApiListQuery(apiRoutes.listSupportRequests, { query: { scope: 'queue', status } }),
         enabled: useIsFocused(),
         refetchInterval: SUPPORT_POLL_INTERVAL_MS,
         staleTime: 0,

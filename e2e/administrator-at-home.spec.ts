@@ -1,0 +1,59 @@
+import { confirmDialog, openTab, pressButtons } from './support/administration.ts';
+import { answerQuestions, createThreeQuestions, MIXED_LABELS } from './support/assessment.ts';
+import { expect, test } from './support/fixtures.ts';
+import { clickButton, openManageEntry } from './support/manage.ts';
+import { dismissAlert, fillUrgentRequest, sendUrgentRequest } from './support/wellbeing.ts';
+
+test("an administrator's own request reaches only the other administrator's queue", async ({
+    openApp,
+    owner,
+    addMember,
+}) => {
+    const page = await openApp(await addMember('Administrator', 'admin'));
+    await openTab(page, 'My home');
+    await sendUrgentRequest(page);
+    await dismissAlert(page);
+    await expect(page.getByRole('group', { name: 'Mental health: Sent' })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Close request' })).toHaveCount(0);
+
+    await clickButton(page, 'Back');
+    await openTab(page, 'Support');
+    const ownerPage = await openApp(owner);
+
+    await expect(page.getByRole('heading', { name: 'No open requests' })).toBeVisible();
+    await expect(ownerPage.getByText('1 urgent request is waiting')).toBeVisible();
+});
+
+test('a sole administrator is told that nobody receives their request, and closes it', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await openTab(page, 'My home');
+    await fillUrgentRequest(page);
+    await expect(page.getByText('Nobody else will receive this')).toBeVisible();
+    await clickButton(page, 'Send request');
+    await expect(page.getByRole('alertdialog')).toContainText('nobody else has received it');
+    await dismissAlert(page);
+
+    await clickButton(page, 'Close request');
+    await confirmDialog(page, 'Close request');
+
+    await expect(page.getByRole('group', { name: 'Mental health: Closed' })).toBeVisible();
+});
+
+test('a sole administrator assesses their workspace and signs it off', async ({ openApp, owner }) => {
+    await createThreeQuestions(owner);
+    const page = await openApp(owner);
+    await openTab(page, 'My home');
+    await pressButtons(page, /^Start assessment/);
+    await answerQuestions(page, MIXED_LABELS);
+    await clickButton(page, 'Submit');
+    await expect(page.getByRole('heading', { name: 'Risk assessment' })).toBeVisible();
+    await clickButton(page, 'Back');
+
+    await openManageEntry(page, 'Reviews');
+    await pressButtons(page, /^Owner/, /^Sign off$/);
+    await clickButton(page.getByRole('dialog'), 'Sign off');
+
+    await expect(page.getByText('Signed off by its author, as the only administrator.')).toBeVisible();
+    await clickButton(page, 'Back');
+    await expect(page.getByText('Nothing to review')).toBeVisible();
+});
