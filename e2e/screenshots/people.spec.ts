@@ -27,7 +27,7 @@ test('directory', async ({ openApp, seededOrganisation }) => {
 test('person', async ({ openApp, seededOrganisation }) => {
     const page = await openApp(seededOrganisation.owner);
     await openPerson(page, 'Employee 12');
-    await page.getByText('Latest').waitFor();
+    await page.getByRole('button', { name: /\d (red|amber)|No risks/ }).waitFor();
     await captureScreen(page, 'people/person', { height: 1100 });
 
     await pressButtons(page, /^Role/);
