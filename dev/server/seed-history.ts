@@ -125,7 +125,8 @@ export async function seedHistory({ administrator, employees }: SeededOrganisati
     const activeEmployees = employees.slice(0, -NEW_EMPLOYEE_COUNT);
 
     await clock.runInPast({ days: HISTORY_DAY_COUNT }, () => submitAssessment(employees[0]!, questions, 0.35));
-    for (const [index, employee] of activeEmployees.entries()) {
+    // Oldest first, because the audit log lists events in the order of their insertion.
+    for (const [index, employee] of [...activeEmployees.entries()].reverse()) {
         await clock.runInPast({ days: 2 + index * 3 }, () => seedAssessment(employee, index, administrator, questions));
     }
     for (const [index, request] of SUPPORT_REQUESTS.entries()) {
