@@ -1,4 +1,5 @@
 import { apiRoutes, errorBodySchema } from '@nookwell/contract';
+import { sql } from 'kysely';
 import { afterAll, expect, it } from 'vitest';
 import { waitForJobs } from '../wait-for-jobs.ts';
 import { generateRequests, isValidRequest } from './support/bad-input.ts';
@@ -11,6 +12,8 @@ const REQUEST_COUNT_PER_FIELD = 10;
 
 const { database, startReplica } = await createDeployment(afterAll);
 const replica = await startReplica();
+// An hourly job must not change a row between two checksums.
+await sql`delete from pgboss.schedule`.execute(database);
 // A refused sign-in counts as an attempt.
 const getChecksums = await createChecksumReader(database, ['rate_limit_events', 'sign_in_codes']);
 
@@ -26,10 +29,13 @@ it.each(Object.entries(apiRoutes).map(([routeName, route], index) => ({ routeNam
     async ({ routeName, route, seed }) => {
         const fixture = unchangedFixture ?? (await createRouteFixture(replica, 'Text'));
         unchangedFixture = route.method === 'GET' ? fixture : undefined;
-        const { client, request: validRequest } = fixture.getValidRequest(routeName);
+        const { client: member, request: validRequest } = fixture.getValidRequest(routeName);
         let checksums = await getSettledChecksums();
 
         for (const request of await generateRequests(route, validRequest, seed, REQUEST_COUNT_PER_FIELD)) {
+            // A member would be refused before the organisation's fields are stored.
+            const client = routeName === 'createOrganisation' ? await replica.signInAsVerified() : member;
+            if (client !== member) checksums = await getChecksums();
             const { status, body } = await client.request(route, request);
 
             const description = `seed ${seed}: ${JSON.stringify(request).slice(0, 500)}`;

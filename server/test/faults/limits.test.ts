@@ -8,13 +8,12 @@ import { waitUntil } from '../wait-until.ts';
 import { createDeployment } from './support/deployment.ts';
 import { MALFORMED_IMPORTS } from './support/malformed-imports.ts';
 
-// V8 collects garbage lazily, so a process that retains nothing can still grow by more than half of this.
+// V8 collects garbage lazily, so a process that retains nothing can still grow by half of this.
 const MAX_GROWTH_MEGABYTES = 200;
 
 const { startReplica } = await createDeployment(afterAll);
 const replica = await startReplica();
 const { owner } = await replica.createOrganisation();
-const initialMegabytes = await replica.getResidentMegabytes();
 
 /** Sends the headers and `firstBytes`, and never the rest of the body. */
 function startUpload(route, headers: object, firstBytes = Buffer.alloc(0)) {
@@ -41,6 +40,7 @@ async function readResponse(upload) {
 }
 
 async function measureGrowth<Result>(task: () => Promise<Result>) {
+    const initialMegabytes = await replica.getResidentMegabytes();
     const { result, peakMegabytes } = await replica.measureMemory(task);
     return { result, growthMegabytes: peakMegabytes - initialMegabytes };
 }

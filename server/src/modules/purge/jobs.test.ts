@@ -7,7 +7,7 @@ const server = await startTestServer();
 
 it.each([
     ['signInCodes', { minutes: 10 }],
-    ['rateLimitEvents', { minutes: 15 }],
+    ['rateLimitEvents', { hours: 24 }],
     ['invites', { days: 37 }],
     ['sessions', { days: 90 }],
 ])('keeps %s for %j', async (table, retention) => {
