@@ -28,9 +28,14 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 ];
 
 const ON_CREATE_CALL = /super\.onCreate\(\w+\)/;
-const DISABLE_SNAPSHOT_STATEMENT = 'if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)';
+const DISABLE_SNAPSHOT_STATEMENT =
+    'if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false) ' +
+    'else window.addFlags(android.view.WindowManager.LayoutParams.FLAG_SECURE)';
 
-/** Android takes the snapshot for its app switcher before JavaScript can cover a confidential screen. */
+/**
+ * Android takes the snapshot for its app switcher before JavaScript can cover a confidential screen.
+ * Before Android 13 only FLAG_SECURE prevents it, which also blocks the user's own screenshots.
+ */
 function withDisabledRecentsSnapshot(config: ExpoConfig): ExpoConfig {
     return withMainActivity(config, activityConfig => {
         const { modResults } = activityConfig;

@@ -4,7 +4,9 @@ import { globSync, readFileSync, statSync } from 'node:fs';
 
 const PLATFORMS = ['ios', 'android'];
 const MAX_BYTECODE_BYTES = 5_500_000;
-const FORBIDDEN_SOURCE_PATTERN = /^\/?(\.\.\/)*(dev|server)\/|node_modules\/react-native-web\//;
+// A source map names each source by its path from the workspace root.
+const ENTRY_SOURCE = '/mobile/index.tsx';
+const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|server)\/|node_modules\/react-native-web\//;
 
 const platformArguments = PLATFORMS.flatMap(platform => ['--platform', platform]);
 execFileSync('npx', ['expo', 'export', '--source-maps', ...platformArguments], {
@@ -18,6 +20,9 @@ for (const platform of PLATFORMS) {
     const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
     const forbiddenSources = sources.filter(source => FORBIDDEN_SOURCE_PATTERN.test(source));
 
+    if (!sources.includes(ENTRY_SOURCE)) {
+        throw new Error(`The ${platform} source map lacks ${ENTRY_SOURCE}, so FORBIDDEN_SOURCE_PATTERN cannot match`);
+    }
     if (forbiddenSources.length > 0) {
         throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
     }

@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ADDITIONAL_TRANSFORMED_MODULES = 'nativewind|@miblanchard|uuid|fast-check|pure-rand';
+const ADDITIONAL_TRANSFORMED_MODULES = 'nativewind|@miblanchard|uuid|fast-check|pure-rand|yoga-layout';
 
 function createProject(platform) {
     return {

@@ -199,6 +199,33 @@ describe('shell', () => {
         expect(screen.getByDisplayValue(/ABCD.?2345/)).toBeOnTheScreen();
     });
 
+    it('keeps an invite link that the system reports late', async () => {
+        Linking.getInitialURL.mockImplementation(
+            () => new Promise(resolve => setTimeout(resolve, 500, 'nookwell://join/ABCD2345'))
+        );
+
+        await renderApp({ role: 'signedOut' });
+
+        expect(screen.getByDisplayValue(/ABCD.?2345/)).toBeOnTheScreen();
+    });
+
+    it("opens Home when the phone does not support the organisation's time zone", async () => {
+        await renderApp({ organisation: { checkInSchedule: { ...SCHEDULE, timezone: 'Europe/Unreleased' } } });
+
+        expect(screen.getByRole('button', { name: /^I need support/ })).toBeOnTheScreen();
+    });
+
+    it('offers a retry and the crisis lines when the user cannot be loaded', async () => {
+        const { api, me } = await renderApp({ responses: { getMe: new Error('No connection') } });
+        expect(screen.getByText('Samaritans')).toBeOnTheScreen();
+        api.setResponses({ getMe: me });
+
+        await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+        await advanceTime(1000);
+
+        expect(screen.getByRole('button', { name: /^I need support/ })).toBeOnTheScreen();
+    });
+
     it("replaces an administrator's screens with Home after a demotion", async () => {
         const { api } = await renderApp({ role: 'admin' });
         await fireEvent.press(screen.getByRole('button', { name: 'Settings' }));

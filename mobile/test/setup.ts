@@ -20,10 +20,10 @@ jest.mock('expo-font', () => ({
     useFonts: () => [true, null],
 }));
 // The bar's spring would update on animation frames, outside `act`.
-jest.mock('react-native-progress', () => {
+jest.mock('react-native-progress/Bar', () => {
     const { createElement } = jest.requireActual('react');
-    const { Bar } = jest.requireActual('react-native-progress');
-    return { Bar: (props: object) => createElement(Bar, { ...props, animated: false }) };
+    const Bar = jest.requireActual('react-native-progress/Bar').default;
+    return (props: object) => createElement(Bar, { ...props, animated: false });
 });
 jest.mock('expo-localization', () => {
     const locales = [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }];

@@ -1,12 +1,16 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { RootStackParamList } from '@shared/config/navigation';
 import type { SessionState } from '@shared/lib/session/session-store';
+import { waitWithTimeout } from '@shared/lib/wait-with-timeout';
 
 const INVITE_PATH = 'join/:inviteCode?';
+// React Navigation drops the launch URL after 150 ms, which a cold start on a slow phone can exceed.
+const INITIAL_URL_TIMEOUT_MS = 2000;
 
-type Linking = LinkingOptions<RootStackParamList>;
+type RootLinkingOptions = LinkingOptions<RootStackParamList>;
 
-function getConfig(status: SessionState['status'], isAdministrator: boolean): Linking['config'] {
+function getConfig(status: SessionState['status'], isAdministrator: boolean): RootLinkingOptions['config'] {
     if (status === 'signedOut') return { initialRouteName: 'SignIn', screens: { InviteEntry: INVITE_PATH } };
     if (status === 'verified') return { initialRouteName: 'ChooseOrganisation', screens: { Join: INVITE_PATH } };
     if (isAdministrator) return { initialRouteName: 'AdminTabs', screens: { SupportRequest: 'support/:requestId' } };
@@ -14,7 +18,12 @@ function getConfig(status: SessionState['status'], isAdministrator: boolean): Li
 }
 
 /** E-mails link to `nookwell://join/CODE` and `nookwell://support/ID`. Any other link only opens the app. */
-export function getLinkingOptions(status: SessionState['status'], isAdministrator: boolean): Linking {
+export function getLinkingOptions(status: SessionState['status'], isAdministrator: boolean): RootLinkingOptions {
     const config = getConfig(status, isAdministrator);
-    return { prefixes: ['nookwell://'], config, enabled: config !== undefined };
+    return {
+        prefixes: ['nookwell://'],
+        config,
+        enabled: config !== undefined,
+        getInitialURL: () => waitWithTimeout(Linking.getInitialURL(), INITIAL_URL_TIMEOUT_MS, null),
+    };
 }

@@ -1,3 +1,4 @@
+import { getGroupProps } from '@shared/lib/accessibility';
 import type { LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes';
 import { Card, Text } from '@shared/ui';
 import type { ReactNode } from 'react';
@@ -7,7 +8,7 @@ import { RiskRating } from './RiskRating';
 
 export function RiskCard({ riskItem, children }: { riskItem: LocalRiskItem; children?: ReactNode }) {
     return (
-        <View role="group" aria-label={riskItem.title}>
+        <View {...getGroupProps(riskItem.title)}>
             <Card className="gap-3">
                 <RiskRating riskItem={riskItem} />
                 <View className="gap-1">

@@ -1,5 +1,6 @@
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import { SeverityBars } from '@entities/risk/SeverityBars';
+import { getGroupProps } from '@shared/lib/accessibility';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { Icon, Text } from '@shared/ui';
 import { useState, type ReactNode } from 'react';
@@ -24,7 +25,7 @@ export function OptionCard({ form, index, name, children }: OptionCardProps) {
     if (hasError && !isExpanded) setIsExpanded(true);
 
     return (
-        <View role="group" aria-label={name} className="rounded-card border-[1.5px] border-muted">
+        <View {...getGroupProps(name)} className="rounded-card border-[1.5px] border-muted">
             <Pressable
                 role="button"
                 aria-expanded={isExpanded}

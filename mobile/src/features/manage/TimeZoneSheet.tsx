@@ -1,4 +1,4 @@
-import { getTimeZoneCity, getTimeZoneCountry, searchTimeZones } from '@shared/lib/time-zones';
+import { getTimeZoneCity, getTimeZoneCountry, resolveTimeZone, searchTimeZones } from '@shared/lib/time-zones';
 import { Choice, ChoiceGroup, Hint, SearchField, Sheet } from '@shared/ui';
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
@@ -54,7 +54,7 @@ export function TimeZoneSheet({
     const { t } = useTranslation('manage');
 
     function selectZone(timezone: string) {
-        onSelect(timezone);
+        onSelect(resolveTimeZone(timezone));
         onClose();
     }
 

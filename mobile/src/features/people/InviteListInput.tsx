@@ -52,7 +52,9 @@ export function InviteListInput({ pastedText, onPastedTextChange, onPreview }: I
                 source === 'text'
                     ? readPastedList()
                     : await files.pickFile({ mimeTypes: CSV_MIME_TYPES, maxByteCount: MAX_INVITE_IMPORT_BYTES });
-            if (list) onPreview({ ...list, preview: await previewInvites(list.bytes) });
+            if (!list) return;
+            const { name, bytes } = list;
+            onPreview({ name: name ?? t('bulk.chosenFile'), bytes, preview: await previewInvites(bytes) });
         },
     });
 

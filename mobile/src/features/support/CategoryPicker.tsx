@@ -33,17 +33,19 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
                         label={t(`category.${category}`)}
                         aria-checked={isSelected}
                         onPress={() => onChange(category)}
+                        fillsContainer
                         containerClassName={mergeClassNames(
                             'min-w-[8rem] grow',
                             isLargeText ? 'basis-full' : 'basis-2/5'
                         )}
                         className={mergeClassNames(
-                            'justify-between gap-2.5 rounded-card p-4',
+                            'gap-2.5 rounded-card p-4',
+                            isLargeText ? 'flex-row items-center' : 'flex-col justify-between',
                             isSelected ? 'bg-foreground' : 'bg-card'
                         )}
                     >
                         <Icon name={CATEGORY_ICONS[category]} size={24} tone={tone} />
-                        <Text tone={tone} className="font-bold">
+                        <Text tone={tone} className="shrink font-bold">
                             {t(`category.${category}`)}
                         </Text>
                     </SpringPressable>

@@ -1,8 +1,8 @@
 import { i18n } from '@shared/config/i18n';
 import { createFormatters } from './create-formatters';
 
-const english = createFormatters('en', 'en-GB', i18n.getFixedT('en'));
-const german = createFormatters('de', 'de-DE', i18n.getFixedT('de'));
+const english = createFormatters('en-GB', i18n.getFixedT('en'));
+const german = createFormatters('de-DE', i18n.getFixedT('de'));
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 10, 14, 6) }));
 afterEach(() => jest.useRealTimers());
@@ -20,11 +20,16 @@ it('names today', () => {
 });
 
 it('formats ISO weekday 7 as Sunday under a US locale', () => {
-    expect(createFormatters('en', 'en-US', i18n.getFixedT('en')).formatWeekday(7, 'long')).toBe('Sunday');
+    expect(createFormatters('en-US', i18n.getFixedT('en')).formatWeekday(7, 'long')).toBe('Sunday');
 });
 
-it('formats a timestamp ahead of the clock as just now', () => {
-    expect(english.formatTimeAgo(new Date(2027, 0, 10, 14, 9))).toBe('just now');
+it.each([
+    [new Date(2027, 0, 10, 14, 5), '1 minute'],
+    [new Date(2027, 0, 10, 13, 7), '59 minutes'],
+    [new Date(2027, 0, 10, 11, 30), '2 hours'],
+    [new Date(2027, 0, 7, 9, 0), '3 days'],
+])('formats the time elapsed since %p as %s', (date, expectedText) => {
+    expect(english.formatElapsed(date)).toBe(expectedText);
 });
 
 it('uses the decimal separator of the language', () => {

@@ -1,17 +1,11 @@
-import type { Language } from '@shared/config/i18n/resources';
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
-import { de } from 'date-fns/locale/de';
-import { enGB } from 'date-fns/locale/en-GB';
-import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 import { setISODay } from 'date-fns/setISODay';
 import type { TFunction } from 'i18next';
-
-const DATE_LOCALES = { en: enGB, de, es };
-const MINUTE_MS = 60_000;
 
 /** A `Date`, an ISO timestamp, or `YYYY-MM-DD`, which is read as a local calendar day. */
 type DateInput = Date | string;
@@ -20,8 +14,7 @@ function parseDate(value: DateInput): Date {
     return typeof value === 'string' ? parseISO(value) : value;
 }
 
-export function createFormatters(language: Language, languageTag: string, t: TFunction) {
-    const locale = DATE_LOCALES[language];
+export function createFormatters(languageTag: string, t: TFunction) {
     const createDateFormat = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(languageTag, options);
     const timeFormat = createDateFormat({ timeStyle: 'short' });
     const percentFormat = new Intl.NumberFormat(languageTag, { style: 'percent' });
@@ -63,10 +56,11 @@ export function createFormatters(language: Language, languageTag: string, t: TFu
         return sortedWeekdays.map(weekday => formatWeekday(weekday)).join(', ');
     }
 
-    function formatTimeAgo(value: DateInput): string {
-        const date = parseDate(value);
-        if (Date.now() - date.getTime() < MINUTE_MS) return t('dates.justNow');
-        return formatDistanceToNowStrict(date, { locale, addSuffix: true });
+    function formatElapsed(value: DateInput): string {
+        const minuteCount = differenceInMinutes(new Date(), parseDate(value));
+        if (minuteCount < minutesInHour) return t('dates.minutes', { count: minuteCount });
+        if (minuteCount < minutesInDay) return t('dates.hours', { count: Math.floor(minuteCount / minutesInHour) });
+        return t('dates.days', { count: Math.floor(minuteCount / minutesInDay) });
     }
 
     return {
@@ -74,11 +68,10 @@ export function createFormatters(language: Language, languageTag: string, t: TFu
         formatShortDate,
         formatDay,
         formatTime,
-        formatTimeAgo,
         formatWeekday,
         formatWeekdays,
         formatDateTime: (value: DateInput) => `${formatDay(value)}, ${formatTime(value)}`,
-        formatElapsed: (value: DateInput) => formatDistanceToNowStrict(parseDate(value), { locale }),
+        formatElapsed,
         /** Formats `HH:mm` without a time zone conversion. */
         formatClockTime: (time: string) => formatTime(`2000-01-01T${time}`),
         formatNumber: (value: number, maximumFractionDigits = 0) =>

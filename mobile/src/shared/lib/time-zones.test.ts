@@ -1,4 +1,4 @@
-import { searchTimeZones } from './time-zones';
+import { resolveTimeZone, searchTimeZones } from './time-zones';
 
 test.each([
     ['london', 'Europe/London'],
@@ -15,4 +15,31 @@ test.each([
 
 test('returns no zone for unknown text', () => {
     expect(searchTimeZones('Atlantis')).toEqual([]);
+});
+
+describe('resolveTimeZone', () => {
+    const { DateTimeFormat } = Intl;
+
+    function removeTimeZone(name) {
+        jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+            if (options?.timeZone === name) throw new RangeError(`Invalid timeZone ${name}`);
+            return new DateTimeFormat(locale, options);
+        });
+    }
+
+    afterEach(() => Intl.DateTimeFormat.mockRestore?.());
+
+    it('keeps a supported zone', () => {
+        expect(resolveTimeZone('Europe/Kyiv')).toBe('Europe/Kyiv');
+    });
+
+    it.each([
+        ['Europe/Kyiv', 'Europe/Kiev'],
+        ['Asia/Kolkata', 'Asia/Calcutta'],
+        ['Asia/Calcutta', 'Asia/Kolkata'],
+    ])('replaces an unsupported %s with %s', (name, expectedName) => {
+        removeTimeZone(name);
+
+        expect(resolveTimeZone(name)).toBe(expectedName);
+    });
 });

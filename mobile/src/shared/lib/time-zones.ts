@@ -1,9 +1,28 @@
-import { rawTimeZones } from '@vvo/tzdb';
+import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 import { matchesSearchText, normaliseSearchText } from './search-text';
 
 /** `America/New_York` becomes `New York`. */
 export function getTimeZoneCity(name: string): string {
     return name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+function isTimeZoneSupported(name: string): boolean {
+    try {
+        new Intl.DateTimeFormat('en', { timeZone: name }).format();
+        return true;
+    } catch {
+        return false;
+    }
+}
+
+/**
+ * Hermes takes its time zones from the operating system, where `Europe/Kyiv` may still be `Europe/Kiev`. Returns `name`
+ * if the phone supports it, or else a supported zone with the same rules, or else the phone's own zone.
+ */
+export function resolveTimeZone(name: string): string {
+    if (isTimeZoneSupported(name)) return name;
+    const aliases = rawTimeZones.find(zone => zone.group.includes(name))?.group ?? [];
+    return aliases.find(isTimeZoneSupported) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 export function getTimeZoneCountry(name: string): string | undefined {

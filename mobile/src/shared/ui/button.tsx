@@ -1,3 +1,4 @@
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { ActivityIndicator } from 'react-native';
@@ -55,6 +56,8 @@ export function Button({
 }: ButtonProps) {
     const isDimmed = disabled && !isLoading;
     const appearance = isDimmed ? DISABLED_VARIANT : VARIANTS[variant];
+    // Large text needs the icon's width to stay on one line.
+    const leadingIcon = useIsLargeText() ? undefined : icon;
     const iconSize = size === 'large' ? 20 : 17;
     return (
         <SpringPressable
@@ -72,7 +75,7 @@ export function Button({
             {isLoading ? (
                 <Spinner tone={appearance.tone} />
             ) : (
-                icon && <Icon name={icon} size={iconSize} tone={appearance.tone} />
+                leadingIcon && <Icon name={leadingIcon} size={iconSize} tone={appearance.tone} />
             )}
             <Text
                 variant={size === 'large' ? 'body' : 'label'}
@@ -103,6 +106,7 @@ export function IconButton({
             onPress={onPress}
             disabled={disabled || isLoading}
             aria-busy={isLoading}
+            fillsContainer
             containerClassName={mergeClassNames(size === 'large' ? 'size-14' : 'size-11', className)}
             className={mergeClassNames(
                 'items-center justify-center rounded-full',

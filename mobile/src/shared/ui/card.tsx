@@ -29,6 +29,7 @@ export function Card({ children, tone = 'card', className, containerClassName, o
             onPress={onPress}
             className={surfaceClassName}
             containerClassName={containerClassName}
+            fillsContainer={containerClassName !== undefined}
         >
             {children}
         </SpringPressable>

@@ -1,6 +1,6 @@
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { View } from 'react-native';
-import { Bar } from 'react-native-progress';
+import Bar from 'react-native-progress/Bar';
 import { useReducedMotion } from 'react-native-reanimated';
 
 const BAR_HEIGHT = 6;

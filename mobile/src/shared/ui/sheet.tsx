@@ -1,35 +1,22 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, {
-    Easing,
-    useAnimatedStyle,
-    useReducedMotion,
-    useSharedValue,
-    withTiming,
-} from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { SheetBody } from './sheet-body';
+import { SheetPanel } from './sheet-panel';
 import { Text } from './text';
 import { ThemeScope } from './theme-scope';
 
-const CONTAINER_STYLE = { flex: 1, justifyContent: 'flex-end' } as const;
-const SLIDE_DISTANCE = 160;
-
-/** The modal fades, so that the backdrop stays still while the panel slides up. */
-function SlidingPanel({ children }: PropsWithChildren) {
-    const offset = useSharedValue(useReducedMotion() ? 0 : SLIDE_DISTANCE);
-    useEffect(() => {
-        offset.set(withTiming(0, { duration: 260, easing: Easing.out(Easing.cubic) }));
-    }, [offset]);
-    const animatedStyle = useAnimatedStyle(() => ({ flexShrink: 1, transform: [{ translateY: offset.get() }] }));
-    return <Animated.View style={animatedStyle}>{children}</Animated.View>;
-}
+const MIN_TOP_GAP = 24;
 
 interface SheetProps {
     isOpen: boolean;
-    /** Called for the close button, the backdrop, Android back and the VoiceOver escape gesture. */
+    /** Called for the close button, the backdrop, a downward drag, Android back and the VoiceOver escape gesture. */
     onClose: () => void;
     title: string;
     children: ReactNode;
@@ -40,49 +27,50 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps) 
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
     const isMotionReduced = useReducedMotion();
+    // A native modal stays above the navigator, where it would cover a screen that a notification or a link opens.
+    const isScreenFocused = useIsFocused();
+
+    const header = (
+        <View className="flex-row items-center gap-3 pb-4 pl-5 pr-4 pt-1">
+            <Text variant="navigation" role="heading" className="flex-1">
+                {title}
+            </Text>
+            <IconButton icon="x" label={t('actions.close')} onPress={onClose} />
+        </View>
+    );
+
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
             aria-label={title}
-            visible={isOpen}
+            visible={isOpen && isScreenFocused}
             animationType={isMotionReduced ? 'none' : 'fade'}
             onRequestClose={onClose}
         >
-            <ThemeScope>
-                <KeyboardAvoidingView
-                    behavior="padding"
-                    keyboardVerticalOffset={-insets.bottom}
-                    style={CONTAINER_STYLE}
-                >
-                    <Pressable
-                        aria-hidden
-                        accessible={false}
-                        tabIndex={-1}
-                        className="absolute inset-0 bg-scrim"
-                        onPress={onClose}
-                    />
-                    <SlidingPanel>
-                        <View
-                            onAccessibilityEscape={onClose}
-                            className="shrink rounded-t-[32px] bg-background"
-                            style={{ marginTop: insets.top + 24, paddingBottom: insets.bottom }}
-                        >
-                            <View className="flex-row items-center gap-3 py-4 pl-5 pr-4">
-                                <Text variant="header" role="heading" maxFontSizeMultiplier={1.4} className="flex-1">
-                                    {title}
-                                </Text>
-                                <IconButton icon="x" label={t('actions.close')} onPress={onClose} />
-                            </View>
-                            <ScrollView tabIndex={0} className="shrink grow-0" keyboardShouldPersistTaps="handled">
-                                <View className="gap-3 px-4 pb-4">{children}</View>
-                            </ScrollView>
-                            {footer ? <View className="gap-2 px-4 pb-4">{footer}</View> : null}
-                        </View>
-                    </SlidingPanel>
-                </KeyboardAvoidingView>
-            </ThemeScope>
+            {/* On Android a modal is a separate window, which the app's root view does not reach. */}
+            <GestureHandlerRootView>
+                <ThemeScope>
+                    <KeyboardAvoidingView
+                        behavior="padding"
+                        keyboardVerticalOffset={-insets.bottom}
+                        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + MIN_TOP_GAP }}
+                    >
+                        <Pressable
+                            aria-hidden
+                            accessible={false}
+                            tabIndex={-1}
+                            className="absolute inset-0 bg-scrim"
+                            onPress={onClose}
+                        />
+                        <SheetPanel header={header} onClose={onClose}>
+                            <SheetBody>{children}</SheetBody>
+                            {footer ? <View className="-mt-2 gap-2 bg-background px-4 pb-4 pt-2">{footer}</View> : null}
+                        </SheetPanel>
+                    </KeyboardAvoidingView>
+                </ThemeScope>
+            </GestureHandlerRootView>
         </Modal>
     );
 }

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 const PRESSED_SCALE = 0.97;
 const SPRING_CONFIG = { damping: 30, stiffness: 500, mass: 1 };
+const GROW_STYLE = { flexGrow: 1 };
 
 interface SpringPressableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
     /** The accessible name. */
@@ -16,6 +17,11 @@ interface SpringPressableProps extends Omit<PressableProps, 'children' | 'onPres
     className?: string;
     /** Classes that position the control in its parent, such as `flex-1`. */
     containerClassName?: string;
+    /**
+     * Stretches the surface to the height of a container that its parent sizes, such as a tile in a row of tiles.
+     * In a container that its content sizes, Yoga would give the surface all of the available height.
+     */
+    fillsContainer?: boolean;
 }
 
 export function SpringPressable({
@@ -24,10 +30,11 @@ export function SpringPressable({
     children,
     className,
     containerClassName,
+    fillsContainer = false,
     ...props
 }: SpringPressableProps) {
     const scale = useSharedValue(1);
-    const animatedStyle = useAnimatedStyle(() => ({ flexGrow: 1, transform: [{ scale: scale.get() }] }));
+    const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
     function handlePress() {
         triggerSelectionHaptic();
@@ -45,8 +52,8 @@ export function SpringPressable({
             onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
             {...props}
         >
-            <Animated.View style={animatedStyle}>
-                <View className={mergeClassNames('grow', className)}>{children}</View>
+            <Animated.View style={[fillsContainer && GROW_STYLE, animatedStyle]}>
+                <View className={mergeClassNames(fillsContainer && 'grow', className)}>{children}</View>
             </Animated.View>
         </Pressable>
     );

@@ -42,11 +42,11 @@ export function ToastOutlet() {
     const isFocused = useIsFocused();
     if (!toast || !isFocused) return null;
     return (
-        <View className="pointer-events-none absolute inset-x-4 bottom-full items-center pb-3">
-            <FadeIn key={toast.message} className="max-w-full">
+        <View className="pointer-events-none absolute inset-x-4 bottom-full pb-3">
+            <FadeIn key={toast.message}>
                 <View
                     role="status"
-                    className="min-h-12 flex-row items-center gap-2.5 rounded-card border-2 border-background bg-foreground px-5 py-3"
+                    className="min-h-12 max-w-full flex-row items-center gap-2.5 self-center rounded-card border-2 border-background bg-foreground px-5 py-3"
                 >
                     <Icon name={toast.tone === 'success' ? 'check' : 'alert-circle'} size={18} tone="inverse" />
                     <Text variant="label" tone="inverse" className="shrink">

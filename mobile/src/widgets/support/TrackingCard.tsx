@@ -3,6 +3,7 @@ import { TrackingTimeline } from '@entities/support/TrackingTimeline';
 import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
 import { CloseOwnRequestButton } from '@features/support/CloseOwnRequestButton';
 import type { TrackedRequest } from '@shared/hooks/support/use-own-support-requests';
+import { getGroupProps } from '@shared/lib/accessibility';
 import { Badge, Card, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +16,7 @@ export function TrackingCard({ request, canClose }: { request: TrackedRequest; c
     const isUnsent = isQueued || status === 'rejected';
 
     return (
-        <View role="group" aria-label={`${title}: ${t(`status.${status}`)}`} aria-live="polite">
+        <View {...getGroupProps(`${title}: ${t(`status.${status}`)}`)} aria-live="polite">
             <Card tone={isQueued ? 'warning' : 'card'} className="gap-3.5">
                 <View className="flex-row flex-wrap items-center justify-between gap-2">
                     <Text variant="title" role="heading" tone={isQueued ? 'warning' : 'default'} className="shrink">

@@ -1,3 +1,5 @@
+import { createInstance } from 'i18next';
+
 import { resolveLanguage } from './resolve-language';
 import { resources } from './resources';
 
@@ -35,6 +37,21 @@ describe.each(['de', 'es'])('language %s', language => {
 
 it('has no empty message', () => {
     expect(flattenMessages(resources).filter(([, text]) => text.trim() === '')).toEqual([]);
+});
+
+it.each(Object.keys(resources))('selects the plural forms of %s without Intl.PluralRules', async language => {
+    const counts = [0, 1, 1.5, 2, 11, 21, 101];
+    const expectedForms = counts.map(count => new Intl.PluralRules(language).select(count));
+    const pluralRulesSpy = jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
+        throw new TypeError('Intl.PluralRules is not a constructor');
+    });
+
+    const translation = { form_one: 'one', form_other: 'other' };
+    const t = await createInstance().init({ lng: language, resources: { [language]: { translation } } });
+    const forms = counts.map(count => t('form', { count }));
+    pluralRulesSpy.mockRestore();
+
+    expect(forms).toEqual(expectedForms);
 });
 
 describe('resolveLanguage', () => {

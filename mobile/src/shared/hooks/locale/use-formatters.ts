@@ -13,7 +13,7 @@ const formattersByLanguageTag = new Map<string, Formatters>();
 
 function getFormatters(language: Language, languageTag: string): Formatters {
     const formatters =
-        formattersByLanguageTag.get(languageTag) ?? createFormatters(language, languageTag, i18n.getFixedT(language));
+        formattersByLanguageTag.get(languageTag) ?? createFormatters(languageTag, i18n.getFixedT(language));
     formattersByLanguageTag.set(languageTag, formatters);
     return formatters;
 }

@@ -101,9 +101,38 @@ describe('files', () => {
         expect(getSharedFile().exists).toBe(false);
     });
 
+    async function pickFile(name) {
+        const file = { name, size: 2, bytes: async () => REPORT.bytes, delete: jest.fn() };
+        jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: false, result: file });
+        return { file, result: await createNativeFileExchange().pickFile({ mimeTypes: [], maxByteCount: 10 }) };
+    }
+
+    it("deletes the copy that iOS makes of a picked file, and never the user's document on Android", async () => {
+        const { file } = await pickFile('people.csv');
+
+        expect(file.delete).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
+    });
+
+    it.each(
+        Platform.select({
+            ios: [['people.csv', 'people.csv']],
+            android: [
+                ['primary:Download/people.csv', 'people.csv'],
+                ['msf:31', null],
+            ],
+        })
+    )('names the picked file %s as %s', async (name, expectedName) => {
+        const { result } = await pickFile(name);
+
+        expect(result.name).toBe(expectedName);
+    });
+
     it('refuses an oversized file before reading it', async () => {
         const bytes = jest.fn();
-        jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ canceled: false, result: { size: 11, bytes } });
+        jest.spyOn(File, 'pickFileAsync').mockResolvedValue({
+            canceled: false,
+            result: { size: 11, bytes, delete: jest.fn() },
+        });
 
         await expect(createNativeFileExchange().pickFile({ mimeTypes: [], maxByteCount: 10 })).rejects.toBeInstanceOf(
             FileTooLargeError

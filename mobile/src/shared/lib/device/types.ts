@@ -80,11 +80,14 @@ export class FileTooLargeError extends Error {
 }
 
 export interface FileExchange {
-    /** Resolves to `null` when the user cancels. Throws `FileTooLargeError` before reading an oversized file. */
+    /**
+     * Resolves to `null` when the user cancels; `name` is `null` when the system withholds it.
+     * Throws `FileTooLargeError` before reading an oversized file.
+     */
     pickFile(options: {
         mimeTypes: string[];
         maxByteCount: number;
-    }): Promise<{ name: string; bytes: Uint8Array } | null>;
+    }): Promise<{ name: string | null; bytes: Uint8Array } | null>;
     /** Opens the share sheet, and deletes the file from the phone afterwards. */
     shareFile(file: { name: string; mimeType: string; bytes: Uint8Array }): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { apiRoutes, hasRole, type Me } from '@nookwell/contract';
+import { apiRoutes, hasRole, type Me, type Organisation } from '@nookwell/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { ApiError, callApi, setAuthentication } from '@shared/api/http-client';
@@ -11,6 +11,7 @@ import {
     useOfflineQueueStore,
 } from '@shared/lib/offline-queue/offline-queue';
 import { createSerialExecutor } from '@shared/lib/serial-executor';
+import { resolveTimeZone } from '@shared/lib/time-zones';
 
 import { readCredentials, updateCredentials } from './credential-storage';
 import { SIGNED_OUT_STATE, useSessionStore, type SessionState } from './session-store';
@@ -29,6 +30,12 @@ function closeUserData(): void {
     userData = null;
 }
 
+/** Every date calculation reads this time zone, and throws for one that the phone does not support. */
+function resolveOrganisationTimeZone(organisation: Organisation): Organisation {
+    const schedule = organisation.checkInSchedule;
+    return { ...organisation, checkInSchedule: { ...schedule, timezone: resolveTimeZone(schedule.timezone) } };
+}
+
 async function applyMe(token: string, { user, organisation }: Me, meUpdatedAt: number): Promise<void> {
     if (!user || !organisation) {
         useSessionStore.setState({ status: 'verified', me: null });
@@ -42,7 +49,7 @@ async function applyMe(token: string, { user, organisation }: Me, meUpdatedAt: n
     }
 
     const previousMe = useSessionStore.getState().me;
-    const me = replaceEqualDeep(previousMe, { user, organisation });
+    const me = replaceEqualDeep(previousMe, { user, organisation: resolveOrganisationTimeZone(organisation) });
     useSessionStore.setState({ status: 'member', me, meUpdatedAt });
     if (me === previousMe) return;
     await userData.saveMembership(me);
