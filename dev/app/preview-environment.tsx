@@ -8,6 +8,7 @@ import { FakeDialogHost } from './fakes/FakeDialogHost';
 import { FakeNotificationHost } from './fakes/FakeNotificationHost';
 import { fakeDialog } from './fakes/fake-dialog';
 import { fakeFileExchange } from './fakes/fake-file-exchange';
+import { setFontScale } from './fakes/fake-font-scale';
 import { fakeNotificationScheduler, notificationControls } from './fakes/fake-notification-scheduler';
 import { createFakePushGateway } from './fakes/fake-push-gateway';
 import { fakeSecureStorage } from './fakes/fake-secure-storage';
@@ -31,9 +32,13 @@ function Overlay() {
 export function createPreviewEnvironment(): DevEnvironment {
     const apiUrl = window.nookwellPreview?.apiUrl ?? `http://${window.location.hostname}:${DEV_API_PORT}`;
 
+    // On a phone, a multiline TextInput grows with its text.
+    document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
     window.nookwellPreview = Object.assign(window.nookwellPreview ?? {}, {
         ...notificationControls,
         startSession,
+        setFontScale,
         setLanguage: (language: Language) => updatePreferences({ language }),
     });
 

@@ -1,4 +1,5 @@
 import { FileTooLargeError } from '@shared/lib/device/types';
+import { formatEmail } from '@shared/lib/format-email';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createApiError } from '../../test/fake-api';
 import { renderScreen } from '../../test/render-screen';
@@ -43,7 +44,7 @@ test('lists administrators before employees', async () => {
 
     await previewPastedList();
 
-    expect(screen.getAllByText(/@example.com$/)[0]).toHaveTextContent('admin@example.com');
+    expect(screen.getAllByText(/@example/)[0]).toHaveTextContent(formatEmail('admin@example.com'));
 });
 
 test('mounts only the visible rows of a preview of 10,000', async () => {

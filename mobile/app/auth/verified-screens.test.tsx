@@ -1,3 +1,4 @@
+import { formatEmail } from '@shared/lib/format-email';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { screen } from '@testing-library/react-native';
 import { createApiError, createPage } from '../../test/fake-api';
@@ -43,7 +44,9 @@ describe('Join', () => {
 
     it("shows the inviter's address", async () => {
         await renderJoin();
-        expect(await screen.findByText(/This invite is from owner@example.com/)).toBeOnTheScreen();
+        expect(
+            await screen.findByText(`This invite is from ${formatEmail('owner@example.com')}`, { exact: false })
+        ).toBeOnTheScreen();
     });
 
     it('becomes a member who has just joined', async () => {

@@ -1,3 +1,4 @@
+import { formatEmail } from '@shared/lib/format-email';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { createInvite, createPerson, getMinutesAgo } from '../../test/administration-fixtures';
@@ -74,7 +75,7 @@ test('shares the code and link of an invite', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await renderInvite(createInvite(1));
 
-    await pressButton(/invited1@example.com/);
+    await pressButton(new RegExp(formatEmail('invited1@example.com')));
     await pressButton('Share');
 
     expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('nookwell://join/ABCD2345') });
@@ -83,7 +84,7 @@ test('shares the code and link of an invite', async () => {
 test('hides the code of an expired invite', async () => {
     await renderInvite(createInvite(1, { expiresAt: getMinutesAgo(1) }));
 
-    await pressButton(/invited1@example.com/);
+    await pressButton(new RegExp(formatEmail('invited1@example.com')));
 
     expect(screen.getByText(/This invite has expired/)).toBeOnTheScreen();
     expect(screen.queryByText('ABCD 2345')).toBeNull();
@@ -93,7 +94,7 @@ test('resends an invite', async () => {
     const invite = createInvite(1, { mailStatus: 'failed' });
     const { api } = await renderInvite(invite, { resendInvite: invite });
 
-    await pressButton(/invited1@example.com/);
+    await pressButton(new RegExp(formatEmail('invited1@example.com')));
     await pressButton('Resend invite');
 
     expect(api.getRequests('resendInvite')).toMatchObject([{ params: { id: invite.id } }]);
@@ -103,7 +104,7 @@ test('keeps an invite when the revocation is cancelled', async () => {
     const { api, services } = await renderInvite(createInvite(1));
     services.dialog.confirm.mockResolvedValue(false);
 
-    await pressButton(/invited1@example.com/);
+    await pressButton(new RegExp(formatEmail('invited1@example.com')));
     await pressButton('Revoke invite');
 
     expect(api.getRequests('revokeInvite')).toEqual([]);

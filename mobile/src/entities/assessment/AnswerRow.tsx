@@ -1,3 +1,4 @@
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { SpringPressable, Text, type TextTone } from '@shared/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,6 +17,7 @@ interface AnswerRowProps {
 
 /** A question in small type above its answer. */
 export function AnswerRow({ questionText, answerText, answerTone, badge, trailing, onPress }: AnswerRowProps) {
+    const isLargeText = useIsLargeText();
     const content = (
         <>
             <View className="flex-1 gap-1">
@@ -23,7 +25,11 @@ export function AnswerRow({ questionText, answerText, answerTone, badge, trailin
                     {questionText}
                 </Text>
                 <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
-                    <Text variant="strong" tone={answerTone} className="shrink grow basis-[8rem]">
+                    <Text
+                        variant="strong"
+                        tone={answerTone}
+                        className={isLargeText ? 'basis-full' : 'shrink grow basis-[8rem]'}
+                    >
                         {answerText}
                     </Text>
                     {badge}

@@ -1,7 +1,8 @@
+import { RowAvatar } from '@entities/people/RowAvatar';
 import { RiskLevelBadge } from '@entities/risk/RiskBadges';
 import type { AssessmentSummary } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { Avatar, Row } from '@shared/ui';
+import { Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 interface AssessmentRowProps {
@@ -25,7 +26,7 @@ export function AssessmentRow({ assessment, showsPerson = false, onPress }: Asse
 
     return (
         <Row
-            leading={showsPerson && <Avatar name={person.displayName} />}
+            leading={showsPerson && <RowAvatar name={person.displayName} />}
             title={showsPerson ? person.displayName : formatDate(submittedAt)}
             subtitle={[counts.join(' · ') || t('summary.noRisks'), details.join(' · ')].filter(Boolean).join('\n')}
             trailing={overallLevel && <RiskLevelBadge level={overallLevel} isShort />}

@@ -5,7 +5,7 @@ import { memo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-/** In a lower window the drawing shrinks, so that the options stay in view. */
+/** In a lower window the drawing shrinks, and with large text it is omitted, so that the options stay in view. */
 const MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING = 760;
 
 interface QuestionViewProps {
@@ -24,11 +24,14 @@ export const QuestionView = memo(function QuestionView({
 }: QuestionViewProps) {
     const { t } = useTranslation('assessment');
     const isLowWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING;
-    const isCompact = useIsLargeText() || isLowWindow || question.options.length > 4;
+    const isLargeText = useIsLargeText();
+    const isCompact = isLowWindow || question.options.length > 4;
 
     return (
         <View className="gap-4">
-            <Illustration name={getSectionIllustration(question.section)} height={isCompact ? 110 : 170} />
+            {!isLargeText && (
+                <Illustration name={getSectionIllustration(question.section)} height={isCompact ? 110 : 170} />
+            )}
             <View className="gap-2">
                 {!question.required && <Badge label={t('flow.optional')} />}
                 <Text ref={headingRef} variant="subheading">

@@ -1,5 +1,6 @@
 import { RISK_STYLES } from '@entities/risk/risk-styles';
 import { RISK_COLOURS, type RiskColour } from '@nookwell/contract';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { Icon, Text } from '@shared/ui';
@@ -30,6 +31,7 @@ export function RiskRing({ counts, caption }: { counts: Record<RiskColour, numbe
     const { t } = useTranslation('assessment');
     const { colours } = useTheme();
     const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+    const isLargeText = useIsLargeText();
     const openCount = counts.red + counts.amber;
 
     return (
@@ -37,7 +39,11 @@ export function RiskRing({ counts, caption }: { counts: Record<RiskColour, numbe
             accessible
             role="img"
             aria-label={t('result.ring', { redCount: counts.red, amberCount: counts.amber, greenCount: counts.green })}
-            className={mergeClassNames('items-center justify-center', isNarrow ? 'size-[5.25rem]' : 'size-[6.5rem]')}
+            className={mergeClassNames(
+                'items-center justify-center',
+                isNarrow ? 'size-[5.25rem]' : 'size-[6.5rem]',
+                isLargeText && 'size-36'
+            )}
         >
             <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
                 {getArcs(counts).map(({ colour, startAngle, length }) => (
@@ -58,10 +64,10 @@ export function RiskRing({ counts, caption }: { counts: Record<RiskColour, numbe
                 <Icon name="check" size={36} tone="success" />
             ) : (
                 <>
-                    <Text maxFontSizeMultiplier={1.1} className="font-semibold text-heading">
+                    <Text variant="heading" role={undefined}>
                         {openCount}
                     </Text>
-                    <Text variant="footnote" tone="muted" maxFontSizeMultiplier={1.1} className="-mt-0.5">
+                    <Text variant="footnote" tone="muted" className="-mt-0.5">
                         {caption}
                     </Text>
                 </>

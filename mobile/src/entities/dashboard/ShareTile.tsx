@@ -1,4 +1,5 @@
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { calculateShare } from '@shared/lib/calculate-share';
 import { Card, ProgressBar, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -15,18 +16,20 @@ export function ShareTile({ title, count, total, onPress }: ShareTileProps) {
     const { t } = useTranslation('dashboard');
     const { formatPercent } = useFormatters();
     const share = calculateShare(count, total);
-    const countText = t('figures.share', { count, total });
+    const isLargeText = useIsLargeText();
+    const shareText = total > 0 ? formatPercent(share) : '–';
+    const countText = total > 0 ? t('figures.share', { count, total }) : t('figures.noEmployees');
     return (
         <Card
-            label={`${title} ${formatPercent(share)} ${countText}`}
+            label={`${title} ${shareText} ${countText}`}
             onPress={onPress}
-            containerClassName="shrink grow basis-[8rem]"
+            containerClassName={isLargeText ? 'shrink grow basis-full' : 'shrink grow basis-[8rem]'}
             className="gap-0 px-4"
         >
             <Text variant="caption" tone="muted" className="grow">
                 {title}
             </Text>
-            <Text variant="figure">{formatPercent(share)}</Text>
+            <Text variant="figure">{shareText}</Text>
             <View aria-hidden className="mb-2 mt-1.5">
                 <ProgressBar progress={share} label={title} />
             </View>

@@ -1,4 +1,5 @@
 import type { Invite } from '@nookwell/contract';
+import { formatEmail } from '@shared/lib/format-email';
 import { Icon, Row, type IconName, type TextTone } from '@shared/ui';
 import { isPast } from 'date-fns/isPast';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ export function InviteRow({ invite, onPress }: { invite: Invite; onPress?: () =>
     const status = getInviteStatus(invite);
     return (
         <Row
-            title={invite.email}
+            title={formatEmail(invite.email)}
             subtitle={`${t(`common:roles.${invite.role}`)} · ${t(`invite.status.${status}`)}`}
             leading={<Icon {...STATUS_ICONS[status]} />}
             hasChevron={false}

@@ -59,7 +59,7 @@ export function CheckInWeek({ checkIns, onPress }: { checkIns: readonly CheckInE
                         </Text>
                         <MoodFace
                             mood={mood}
-                            size={34}
+                            size={32}
                             strokeWidth={mood === null ? 1.1 : 1.6}
                             colour={mood === null ? 'mutedForeground' : 'foreground'}
                         />

@@ -1,5 +1,6 @@
 import type { InviteImportResult } from '@nookwell/contract';
 import { useImportInvites, useInvitePreview } from '@shared/hooks/people/use-invites';
+import { formatEmail } from '@shared/lib/format-email';
 import {
     Banner,
     Button,
@@ -29,7 +30,7 @@ function PreviewRowView({ row }: { row: PreviewRow }) {
         return (
             <Row
                 icon={row.role === 'admin' ? 'shield' : 'user'}
-                title={row.email}
+                title={formatEmail(row.email)}
                 subtitle={t(`common:roles.${row.role}`)}
             />
         );

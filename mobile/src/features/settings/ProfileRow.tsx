@@ -1,4 +1,5 @@
 import { useMe } from '@shared/hooks/session';
+import { formatEmail } from '@shared/lib/format-email';
 import { Avatar, Row, RowGroup } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ export function ProfileRow() {
                 <Row
                     leading={<Avatar name={user.displayName} size={52} />}
                     title={user.displayName}
-                    subtitle={`${user.email}\n${t(`common:roles.${user.role}`)} · ${organisation.name}`}
+                    subtitle={`${formatEmail(user.email)}\n${t(`common:roles.${user.role}`)} · ${organisation.name}`}
                 />
                 <Row icon="edit-2" title={t('name.title')} onPress={() => setIsEditing(true)} />
             </RowGroup>

@@ -23,7 +23,7 @@ export function PhoneRow({ name, phoneNumber, detail }: PhoneRowProps) {
             label={t('crisis.callLabel', { name, details: subtitle })}
             hasChevron={false}
             onPress={() => startCall(phoneNumber)}
-            trailing={
+            accessory={
                 <View className="size-11 items-center justify-center rounded-full bg-foreground">
                     <Icon name="phone" size={19} tone="inverse" />
                 </View>

@@ -24,7 +24,7 @@ function VideoNotice({ icon, message, children }: { icon: IconName; message: str
             <Text tone="muted" className="text-center">
                 {message}
             </Text>
-            <View className="flex-row flex-wrap justify-center gap-2">{children}</View>
+            {children ? <View className="max-w-full gap-2">{children}</View> : null}
         </Card>
     );
 }

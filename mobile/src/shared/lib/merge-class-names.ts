@@ -1,3 +1,4 @@
+import { TYPE_SCALE } from '@shared/constants/type-scale';
 import { clsx, type ClassValue } from 'clsx';
 import { extendTailwindMerge } from 'tailwind-merge';
 
@@ -6,21 +7,7 @@ const mergeTailwindClasses = extendTailwindMerge({
     extend: {
         theme: { borderRadius: ['card', 'input'] },
         classGroups: {
-            'font-size': [
-                {
-                    text: [
-                        'figure',
-                        'heading',
-                        'subheading',
-                        'header',
-                        'title',
-                        'body',
-                        'label',
-                        'caption',
-                        'footnote',
-                    ],
-                },
-            ],
+            'font-size': [{ text: Object.keys(TYPE_SCALE) }],
         },
     },
 });

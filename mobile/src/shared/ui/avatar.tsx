@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 import { Text } from './text';
 
+/** A number of up to two digits stays whole, so that "Employee 10" differs from "Employee 1". */
+function abbreviateWord(word: string): string {
+    return /^\d{1,2}$/.test(word) ? word : (Array.from(word)[0] ?? '');
+}
+
 function getInitials(name: string): string {
-    const initials = name
-        .trim()
-        .split(/\s+/)
-        .map(word => Array.from(word)[0] ?? '');
+    const initials = name.trim().split(/\s+/).map(abbreviateWord);
     return (initials.length > 1 ? `${initials[0]}${initials.at(-1)}` : initials.join('')).toUpperCase();
 }
 

@@ -32,7 +32,7 @@ export function Banner({ title, message, icon, tone = 'neutral', onPress, action
     );
     const content = (
         <>
-            {icon && <Icon name={icon} size={message ? 22 : 18} tone={textTone} />}
+            {icon && !isLargeText && <Icon name={icon} size={message ? 22 : 18} tone={textTone} />}
             <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2">
                 <View className={mergeClassNames('shrink grow', isLargeText ? 'basis-full' : 'basis-[9rem]')}>
                     <Text tone={textTone} className={message ? 'font-bold' : 'font-semibold text-caption'}>

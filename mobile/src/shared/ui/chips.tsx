@@ -2,9 +2,13 @@ import type { ColourToken } from '@shared/constants/colours';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SpringPressable } from './spring-pressable';
 import { Text } from './text';
+
+// Part of the previous chip stays visible, which shows that the row has scrolled.
+const SCROLL_MARGIN = 96;
 
 interface ChipContent {
     label: string;
@@ -52,19 +56,37 @@ interface ChipsProps<Value> {
     onChange: (value: Value) => void;
 }
 
-/** A single-choice filter. It scrolls sideways, over the screen's gutter. */
+/** A single-choice filter. It scrolls sideways, over the screen's gutter, and keeps the selected chip in view. */
 export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Value>) {
+    const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+    const [offsetsByKey, setOffsetsByKey] = useState<Record<string, number>>({});
+    const selectedOffset = offsetsByKey[String(value)] ?? 0;
+    useEffect(() => {
+        scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_MARGIN, 0) });
+    }, [selectedOffset]);
+
     return (
         <View className="-mx-4">
-            <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+            <ScrollView
+                ref={scrollViewRef}
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+            >
                 <View role="radiogroup" aria-label={label} className="flex-row gap-1.5 px-4">
                     {options.map(({ value: optionValue, ...content }) => (
-                        <Chip
+                        <View
                             key={String(optionValue)}
-                            {...content}
-                            isSelected={optionValue === value}
-                            onPress={() => onChange(optionValue)}
-                        />
+                            onLayout={({ nativeEvent: { layout } }) =>
+                                setOffsetsByKey(offsets => ({ ...offsets, [String(optionValue)]: layout.x }))
+                            }
+                        >
+                            <Chip
+                                {...content}
+                                isSelected={optionValue === value}
+                                onPress={() => onChange(optionValue)}
+                            />
+                        </View>
                     ))}
                 </View>
             </ScrollView>

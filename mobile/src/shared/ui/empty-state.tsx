@@ -1,3 +1,5 @@
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
+import { mergeClassNames } from '@shared/lib/merge-class-names';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Illustration, type IllustrationName } from './illustrations';
@@ -11,8 +13,9 @@ export interface StateLayoutProps {
 }
 
 export function StateLayout({ picture, title, message, children }: StateLayoutProps & { picture: ReactNode }) {
+    const isLargeText = useIsLargeText();
     return (
-        <View className="grow justify-center gap-6 px-4 pb-12 pt-4">
+        <View className={mergeClassNames('grow justify-center gap-6 pt-4', isLargeText ? 'px-0 pb-4' : 'px-4 pb-12')}>
             {picture}
             <View className="gap-2">
                 <Text variant="subheading" className="text-center">

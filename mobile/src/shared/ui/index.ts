@@ -24,7 +24,7 @@ export { SearchField } from './search-field';
 export { SectionHeading } from './section-heading';
 export { SegmentedControl } from './segmented-control';
 export { Sheet } from './sheet';
-export { Skeleton, SkeletonRows } from './skeleton';
+export { Skeleton, SkeletonParagraphs, SkeletonRows } from './skeleton';
 export { SpringPressable } from './spring-pressable';
 export { SuccessState } from './success-state';
 export { SwitchRow } from './switch';

@@ -16,7 +16,10 @@ interface RowContentProps {
     value?: string;
     icon?: IconName;
     leading?: ReactNode;
+    /** Wraps under the text where the row is too narrow for both. */
     trailing?: ReactNode;
+    /** Stays at the end of the row at every text size. */
+    accessory?: ReactNode;
     tone?: 'default' | 'danger';
 }
 
@@ -28,10 +31,10 @@ interface RowProps extends RowContentProps {
     disabled?: boolean;
 }
 
-export function RowContent({ title, subtitle, value, icon, leading, trailing, tone }: RowContentProps) {
+export function RowContent({ title, subtitle, value, icon, leading, trailing, accessory, tone }: RowContentProps) {
     const isLargeText = useIsLargeText();
     // Below this width for the text, the end of the row wraps onto a second line.
-    const basisClassName = value && !subtitle ? undefined : 'basis-[8rem]';
+    const basisClassName = subtitle ? 'basis-[8rem]' : !value && 'basis-[5rem]';
     return (
         <>
             {icon ? <Icon name={icon} tone={tone} /> : leading}
@@ -53,6 +56,7 @@ export function RowContent({ title, subtitle, value, icon, leading, trailing, to
                 ) : null}
                 {trailing ? <View className="max-w-full">{trailing}</View> : null}
             </View>
+            {accessory}
         </>
     );
 }

@@ -38,12 +38,15 @@ export function ScreenHeader({ title, leading, onLeadingPress, action }: ScreenH
     const routeKey = useRoute().key;
     const isPushed = useNavigationState(state => state.type === 'stack' && state.routes[0]?.key !== routeKey);
     const leadingType = leading ?? (isPushed ? 'back' : 'none');
+    const hasButton = leadingType !== 'none' || action !== undefined;
+    // Equal slots keep the title centred. Without a button, the title gets their width.
+    const slotClassName = hasButton ? 'h-11 w-11' : 'h-11 w-0';
 
     return (
         <View className="pt-1.5">
-            {(title !== undefined || leadingType !== 'none' || action) && (
+            {(title !== undefined || hasButton) && (
                 <View className="flex-row items-center gap-2 px-4 pb-3">
-                    <View className="size-11">
+                    <View className={slotClassName}>
                         {leadingType !== 'none' && (
                             <IconButton
                                 icon={leadingType === 'back' ? 'chevron-left' : 'x'}
@@ -54,18 +57,12 @@ export function ScreenHeader({ title, leading, onLeadingPress, action }: ScreenH
                     </View>
                     <View className="flex-1">
                         {title ? (
-                            <Text
-                                variant="header"
-                                role="heading"
-                                numberOfLines={2}
-                                maxFontSizeMultiplier={1.4}
-                                className="text-center"
-                            >
+                            <Text variant="navigation" role="heading" numberOfLines={2} className="text-center">
                                 {title}
                             </Text>
                         ) : null}
                     </View>
-                    <View className="size-11">{action && <IconButton {...action} />}</View>
+                    <View className={slotClassName}>{action && <IconButton {...action} />}</View>
                 </View>
             )}
             <OfflineIndicator />

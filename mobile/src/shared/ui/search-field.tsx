@@ -36,7 +36,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
-                className="min-h-11 min-w-0 flex-1 p-0 font-medium text-[1rem] text-foreground outline-none"
+                className="min-h-11 min-w-0 flex-1 px-0 py-1.5 font-medium text-[1rem] text-foreground outline-none"
                 {...appearance}
             />
             {value !== '' && (

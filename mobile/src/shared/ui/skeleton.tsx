@@ -28,6 +28,23 @@ export function Skeleton({ className }: { className?: string }) {
     );
 }
 
+const LINE_CLASS_NAMES = ['h-4 w-full', 'h-4 w-11/12', 'h-4 w-full', 'h-4 w-3/5'];
+
+export function SkeletonParagraphs() {
+    const { t } = useTranslation();
+    return (
+        <View accessible role="progressbar" aria-label={t('states.loading')} className="gap-7 pt-1">
+            {[0, 1, 2].map(paragraphIndex => (
+                <View key={paragraphIndex} className="gap-2.5">
+                    {LINE_CLASS_NAMES.map((className, lineIndex) => (
+                        <Skeleton key={lineIndex} className={className} />
+                    ))}
+                </View>
+            ))}
+        </View>
+    );
+}
+
 export function SkeletonRows({ rowCount = 5 }: { rowCount?: number }) {
     const { t } = useTranslation();
     return (

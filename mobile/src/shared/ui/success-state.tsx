@@ -1,3 +1,4 @@
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { useAnnouncement } from '@shared/lib/accessibility';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
@@ -20,6 +21,7 @@ const TICK_LENGTH = 64;
 
 function AnimatedTick() {
     const { colours } = useTheme();
+    const size = useIsLargeText() ? 96 : 152;
     const isMotionReduced = useReducedMotion();
     const scale = useSharedValue(isMotionReduced ? 1 : 0.6);
     const dashOffset = useSharedValue(isMotionReduced ? 0 : TICK_LENGTH);
@@ -35,7 +37,7 @@ function AnimatedTick() {
     return (
         <View aria-hidden className="items-center">
             <Animated.View style={circleStyle}>
-                <Svg width={152} height={152} viewBox="0 0 152 152">
+                <Svg width={size} height={size} viewBox="0 0 152 152">
                     <Circle cx={76} cy={76} r={76} fill={colours.card} />
                     <Circle cx={76} cy={76} r={52} fill={colours.foreground} />
                     <AnimatedPath

@@ -1,4 +1,5 @@
 import { countCodePoints } from '@nookwell/contract';
+import { MAX_FONT_SCALE } from '@shared/constants/type-scale';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
@@ -6,7 +7,7 @@ import { useImperativeHandle, useRef, useState, type ComponentRef, type Ref } fr
 import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { FieldError } from './field-error';
-import { MAX_FONT_SCALE, Text } from './text';
+import { Text } from './text';
 
 // A single-line field shows its counter only near the limit.
 const COUNTER_THRESHOLD_RATIO = 0.8;

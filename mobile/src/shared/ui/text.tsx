@@ -1,3 +1,4 @@
+import { TYPE_SCALE } from '@shared/constants/type-scale';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import type { ComponentProps } from 'react';
 import { Text as NativeText } from 'react-native';
@@ -8,6 +9,7 @@ const VARIANT_CLASS_NAMES = {
     heading: 'font-semibold text-heading tracking-[-0.6px]',
     subheading: 'font-semibold text-subheading tracking-[-0.4px]',
     header: 'font-semibold text-header tracking-[-0.2px]',
+    navigation: 'font-semibold text-navigation tracking-[-0.2px]',
     title: 'font-bold text-title',
     body: 'font-medium text-body',
     strong: 'font-semibold text-body',
@@ -15,8 +17,6 @@ const VARIANT_CLASS_NAMES = {
     caption: 'font-medium text-caption',
     footnote: 'font-medium text-footnote',
 };
-
-export const MAX_FONT_SCALE = 2;
 
 interface TextProps extends ComponentProps<typeof NativeText> {
     variant?: keyof typeof VARIANT_CLASS_NAMES;
@@ -27,7 +27,7 @@ export function Text({ variant = 'body', tone = 'default', className, ...props }
     return (
         <NativeText
             role={variant === 'heading' || variant === 'subheading' ? 'heading' : undefined}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={TYPE_SCALE[variant === 'strong' ? 'body' : variant].maxScale}
             className={mergeClassNames(VARIANT_CLASS_NAMES[variant], TEXT_TONES[tone].className, className)}
             {...props}
         />

@@ -5,6 +5,7 @@ import { SIGN_IN_CODE_LENGTH } from '@nookwell/contract';
 import { ApiError } from '@shared/api/http-client';
 import { useVerifyCode } from '@shared/hooks/auth/use-auth-mutations';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
+import { formatEmail } from '@shared/lib/format-email';
 import { Banner, Button, ErrorNotice, Introduction, Screen, showToast } from '@shared/ui';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
@@ -60,7 +61,11 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
                 )
             }
         >
-            <Introduction illustration="mailSent" title={t('code.title')} message={t('code.message', { email })} />
+            <Introduction
+                illustration="mailSent"
+                title={t('code.title')}
+                message={t('code.message', { email: formatEmail(email) })}
+            />
             <CodeInput
                 code={code}
                 error={errorCode === 'invalid_code' ? getErrorMessage(verifyCode.error) : undefined}

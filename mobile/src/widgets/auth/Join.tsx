@@ -4,6 +4,7 @@ import { ApiError } from '@shared/api/http-client';
 import { useAcceptInvite } from '@shared/hooks/auth/use-auth-mutations';
 import { useReceivedInvites } from '@shared/hooks/auth/use-received-invites';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
+import { formatEmail } from '@shared/lib/format-email';
 import { Banner, Button, ErrorNotice, FormTextField, Introduction, Screen, useSchemaForm } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
@@ -47,7 +48,9 @@ export function Join({ inviteCode = '' }: { inviteCode?: string }) {
                 illustration="people"
                 title={receivedInvite ? t('join.title', { name: receivedInvite.organisationName }) : t('invite.title')}
                 message={
-                    receivedInvite ? t('join.message', { email: receivedInvite.inviterEmail }) : t('invite.message')
+                    receivedInvite
+                        ? t('join.message', { email: formatEmail(receivedInvite.inviterEmail) })
+                        : t('invite.message')
                 }
             />
             {!receivedInvite && (

@@ -61,26 +61,28 @@ export function QuestionList() {
                                     : undefined
                             }
                         >
-                            <View
-                                role="radiogroup"
-                                aria-label={t('questions.filter')}
-                                className="shrink flex-row flex-wrap gap-x-1.5"
-                            >
-                                <Chip
-                                    label={t('questions.active')}
-                                    count={activeQuestions.length}
-                                    isSelected={!isRetiredSelected}
-                                    onPress={() => setIsRetiredSelected(false)}
-                                />
-                                {retiredQuestions.length > 0 && (
+                            {retiredQuestions.length === 0 ? (
+                                <Text variant="title">{t('questions.count', { count: activeQuestions.length })}</Text>
+                            ) : (
+                                <View
+                                    role="radiogroup"
+                                    aria-label={t('questions.filter')}
+                                    className="shrink flex-row flex-wrap gap-x-1.5"
+                                >
+                                    <Chip
+                                        label={t('questions.active')}
+                                        count={activeQuestions.length}
+                                        isSelected={!isRetiredSelected}
+                                        onPress={() => setIsRetiredSelected(false)}
+                                    />
                                     <Chip
                                         label={t('questions.retired')}
                                         count={retiredQuestions.length}
                                         isSelected={isRetiredSelected}
                                         onPress={() => setIsRetiredSelected(true)}
                                     />
-                                )}
-                            </View>
+                                </View>
+                            )}
                         </ListToolbar>
                     )
                 }

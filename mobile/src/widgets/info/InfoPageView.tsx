@@ -20,7 +20,7 @@ export function InfoPageView({ pageId }: { pageId: string }) {
     );
 
     return (
-        <Screen title={t('pageTitle')} onRefresh={query.refetch} contentClassName="px-5">
+        <Screen title={t('pageTitle')} onRefresh={query.refetch}>
             <QueryView query={query}>{() => content}</QueryView>
         </Screen>
     );

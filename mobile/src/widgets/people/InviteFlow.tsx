@@ -2,6 +2,7 @@ import { InviteCodeCard } from '@features/people/InviteCodeCard';
 import { InviteForm } from '@features/people/InviteForm';
 import type { GrantableRole, Invite } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
+import { formatEmail } from '@shared/lib/format-email';
 import { Button, Screen, SuccessState } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,7 @@ export function InviteFlow({ initialRole = 'employee' }: { initialRole?: Grantab
         >
             <SuccessState
                 title={t('invite.successTitle')}
-                message={t('invite.successMessage', { email: invite.email })}
+                message={t('invite.successMessage', { email: formatEmail(invite.email) })}
             >
                 <InviteCodeCard invite={invite} />
             </SuccessState>

@@ -37,6 +37,7 @@ function DaySummary({ date }: { date: string }) {
     const { formatDate, formatPercent, formatWeekday } = useFormatters();
     const { data: day, isPending } = useCheckInDay(date);
     if (!day) return isPending ? <Skeleton className="h-36" /> : null;
+    if (day.employeeCount === 0) return null;
 
     const share = calculateShare(day.checkedInCount, day.employeeCount);
     return (

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useExport, type ExportKind } from '@shared/hooks/reports/use-export';
 import { Banner, ErrorNotice, IconButton, Row, RowGroup, Screen, type IconName } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 const EXPORTS: { kind: ExportKind; icon: IconName }[] = [
     { kind: 'people', icon: 'users' },
@@ -22,23 +21,22 @@ export function ExportList() {
             <ErrorNotice error={error} onRetry={lastKind && (() => exportFile(lastKind))} />
             <RowGroup title={t('exports.spreadsheets')}>
                 {EXPORTS.map(({ kind, icon }) => (
-                    <View key={kind} className="flex-row items-center pr-4.5">
-                        <View className="flex-1">
-                            <Row
-                                icon={icon}
-                                title={t(`exports.${kind}.title`)}
-                                subtitle={t(`exports.${kind}.subtitle`)}
+                    <Row
+                        key={kind}
+                        icon={icon}
+                        title={t(`exports.${kind}.title`)}
+                        subtitle={t(`exports.${kind}.subtitle`)}
+                        accessory={
+                            <IconButton
+                                icon="share"
+                                variant="primary"
+                                label={t('exports.exportLabel', { name: t(`exports.${kind}.title`) })}
+                                isLoading={isPending && lastKind === kind}
+                                disabled={isPending && lastKind !== kind}
+                                onPress={() => exportFile(kind)}
                             />
-                        </View>
-                        <IconButton
-                            icon="share"
-                            variant="primary"
-                            label={t('exports.exportLabel', { name: t(`exports.${kind}.title`) })}
-                            isLoading={isPending && lastKind === kind}
-                            disabled={isPending && lastKind !== kind}
-                            onPress={() => exportFile(kind)}
-                        />
-                    </View>
+                        }
+                    />
                 ))}
             </RowGroup>
             <RowGroup title={t('exports.reports')}>

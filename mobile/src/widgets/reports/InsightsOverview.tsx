@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useInsights } from '@shared/hooks/reports/use-reports';
-import { EmptyState, QueryView, Row, RowGroup, Screen } from '@shared/ui';
+import { EmptyState, QueryView, Row, RowGroup, Screen, Skeleton } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 function CommonRisks({ risks }: { risks: Insights['commonRisks'] }) {
@@ -77,7 +77,17 @@ export function InsightsOverview() {
     const query = useInsights();
     return (
         <Screen title={t('insights.title')} onRefresh={query.refetch}>
-            <QueryView query={query}>{insights => <InsightsBody insights={insights} />}</QueryView>
+            <QueryView
+                query={query}
+                skeleton={
+                    <>
+                        <Skeleton className="h-80" />
+                        <Skeleton className="h-80" />
+                    </>
+                }
+            >
+                {insights => <InsightsBody insights={insights} />}
+            </QueryView>
         </Screen>
     );
 }

@@ -5,6 +5,7 @@ import { RequestActions } from '@features/support-queue/RequestActions';
 import type { SupportRequest } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
+import { formatEmail } from '@shared/lib/format-email';
 import { Banner, Button, EmptyState, Hint, QueryView, Row, RowGroup, Screen, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
@@ -22,7 +23,7 @@ function AuthorRows({ person }: { person: NonNullable<SupportRequest['person']> 
         <RowGroup>
             <Row
                 title={person.displayName}
-                subtitle={person.email}
+                subtitle={formatEmail(person.email)}
                 leading={<RowAvatar name={person.displayName} />}
                 onPress={() => navigation.navigate('Person', { userId: person.id })}
             />

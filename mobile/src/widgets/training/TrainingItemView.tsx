@@ -8,11 +8,12 @@ import { useTrainingItem, useTrainingLibrary } from '@shared/hooks/training/use-
 import { announceMessage } from '@shared/lib/accessibility';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
 import { createQueueStamp } from '@shared/lib/offline-queue/offline-queue';
-import { Badge, EmptyState, QueryView, Screen, Text } from '@shared/ui';
+import { Badge, EmptyState, QueryView, Screen, SkeletonParagraphs, Text } from '@shared/ui';
 import { MarkdownView } from '@shared/ui/markdown-view';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RelatedRisks } from './RelatedRisks';
+import { SuggestedTraining } from './SuggestedTraining';
 
 function TrainingHeading({ item }: { item: Omit<TrainingItem, 'markdown'> }) {
     const description = useTrainingDescription(item);
@@ -53,7 +54,7 @@ export function TrainingItemView({ trainingId }: { trainingId: string }) {
         <CompletionControl completedAt={summary.completedAt} onChange={setCompletion} />
     );
     return (
-        <Screen title={t('title')} footer={footer} onRefresh={query.refetch} contentClassName="px-5">
+        <Screen title={t('title')} footer={footer} onRefresh={query.refetch}>
             {item && <TrainingHeading item={item} />}
             {item?.videoUrl ? (
                 <TrainingVideo
@@ -62,9 +63,12 @@ export function TrainingItemView({ trainingId }: { trainingId: string }) {
                     onPlayToEnd={() => summary?.completedAt === null && setCompletion(true)}
                 />
             ) : (
-                <QueryView query={query}>{({ markdown }) => <MarkdownView markdown={markdown ?? ''} />}</QueryView>
+                <QueryView query={query} skeleton={<SkeletonParagraphs />}>
+                    {({ markdown }) => <MarkdownView markdown={markdown ?? ''} />}
+                </QueryView>
             )}
             {hasContent && <RelatedRisks trainingId={trainingId} />}
+            {hasContent && <SuggestedTraining trainingId={trainingId} />}
         </Screen>
     );
 }

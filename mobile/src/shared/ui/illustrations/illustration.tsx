@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 
 import { MailSentDrawing, OrganisationDrawing, PrivacyDrawing, WelcomeDrawing } from './account-drawings';
@@ -29,6 +30,8 @@ import { AllClearDrawing, ErrorDrawing, OfflineDrawing, SearchDrawing } from './
 
 const VIEW_BOX_WIDTH = 300;
 const VIEW_BOX_HEIGHT = 170;
+/** Large text needs the space more than the drawing does. */
+const LARGE_TEXT_HEIGHT = 96;
 
 const SECTION_DRAWINGS = {
     desk: DeskDrawing,
@@ -84,12 +87,13 @@ interface IllustrationProps {
 export const Illustration = memo(function Illustration({ name, height = VIEW_BOX_HEIGHT }: IllustrationProps) {
     const { colours } = useTheme();
     const Drawing = DRAWINGS[name];
+    const drawingHeight = useIsLargeText() ? LARGE_TEXT_HEIGHT : height;
 
     return (
         <View
             aria-hidden
             className="max-w-full self-center"
-            style={{ height, width: (height * VIEW_BOX_WIDTH) / VIEW_BOX_HEIGHT }}
+            style={{ height: drawingHeight, width: (drawingHeight * VIEW_BOX_WIDTH) / VIEW_BOX_HEIGHT }}
         >
             <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}>
                 <Circle cx={150} cy={88} r={74} fill={colours.card} />
