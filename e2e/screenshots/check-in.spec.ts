@@ -1,4 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
+import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRoute } from '../support/network.ts';
@@ -57,9 +58,8 @@ test('empty history', async ({ employee, openApp }) => {
     await captureScreen(page, 'check-in/history-empty');
 });
 
-test('history that fails to load', async ({ employee, openApp }) => {
+test('history query states', async ({ employee, openApp }) => {
     const page = await openApp(employee, { beforeLoad: page => failRoute(page, apiRoutes.listCheckIns) });
-    await openHistory(page);
-    await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-    await captureScreen(page, 'check-in/history-error');
+    await page.getByRole('button', { name: /^Your week/ }).waitFor();
+    await captureQueryStates(page, 'check-in/history', apiRoutes.listCheckIns, () => openHistory(page));
 });

@@ -1,6 +1,4 @@
-import { apiRoutes } from '@nookwell/contract';
 import { pressButtons } from '../support/administration.ts';
-import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -18,11 +16,4 @@ test('new organisation', async ({ openApp, owner }) => {
     await pressButtons(page, 'Use the starter set');
     await page.getByRole('button', { name: 'Invite people' }).waitFor();
     await captureScreen(page, 'dashboard/starter-set-added');
-});
-
-test('dashboard query states', async ({ openApp, owner }) => {
-    const page = await openApp();
-    await captureQueryStates(page, 'dashboard/dashboard', apiRoutes.getDashboard, () =>
-        page.evaluate(token => window.nookwellPreview.startSession(token), owner.token)
-    );
 });

@@ -3,9 +3,10 @@ import { confirmDialog, openTab, pressButtons } from '../support/administration.
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { test } from '../support/fixtures.ts';
-import { failRoute } from '../support/network.ts';
+import { failRoute, holdRoute } from '../support/network.ts';
 import { createSupportRequest } from '../support/wellbeing.ts';
 
+const PUSH_ALERTS_ROUTE = { method: 'GET', path: '/dev/push-alerts' };
 const MESSAGE =
     "I haven't been sleeping well and I'm finding it hard to keep up. Could someone call me this afternoon?";
 
@@ -25,7 +26,8 @@ test('filled queue', async ({ openApp, owner, employee, addMember, serverClock }
         createSupportRequest(employee, { category: 'physical_safety', urgency: 'normal' })
     );
     await createSupportRequest(employee, { category: 'mental_health', urgency: 'urgent' });
-    const page = await openApp(owner);
+    // Push alerts are held back, because their banner would cover the filters.
+    const page = await openApp(owner, { beforeLoad: page => holdRoute(page, PUSH_ALERTS_ROUTE) });
     await openTab(page, 'Support');
     await page.getByRole('button', { name: 'Mental health' }).waitFor();
     await captureScreen(page, 'support-queue/open');

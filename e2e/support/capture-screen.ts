@@ -5,25 +5,25 @@ import { expect } from '@playwright/test';
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-const DEFAULT_VARIANT = { width: 390, colorScheme: 'light', language: 'en', fontSize: '100%' };
+const DEFAULT_VARIANT = { width: 390, colorScheme: 'light', language: 'en', fontScale: 1 };
 const VARIANTS = [
     DEFAULT_VARIANT,
     { ...DEFAULT_VARIANT, colorScheme: 'dark' },
     { ...DEFAULT_VARIANT, width: 320 },
     { ...DEFAULT_VARIANT, width: 320, colorScheme: 'dark', language: 'de' },
-    { ...DEFAULT_VARIANT, fontSize: '200%' },
+    { ...DEFAULT_VARIANT, fontScale: 2 },
 ];
 
-async function applyVariant(page, { width, colorScheme, language, fontSize }, height) {
+async function applyVariant(page, { width, colorScheme, language, fontScale }, height) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     await page.evaluate(
         async settings => {
-            document.documentElement.style.fontSize = settings.fontSize;
+            window.nookwellPreview.setFontScale(settings.fontScale);
             await window.nookwellPreview.setLanguage(settings.language);
             await document.fonts.ready;
         },
-        { language, fontSize }
+        { language, fontScale }
     );
 }
 
@@ -38,18 +38,30 @@ async function takeStableScreenshot(page) {
     return previousImage;
 }
 
-async function writeSheet(browser, images, outputPath) {
-    const sheetPage = await browser.newPage();
+/** Opening a page costs more than drawing a sheet, so the captures of a test share one. */
+const sheetPagesByContext = new WeakMap();
+
+async function getSheetPage(context) {
+    if (!sheetPagesByContext.has(context)) {
+        const sheetPage = await context.browser().newPage();
+        context.once('close', () => sheetPage.close().catch(() => {}));
+        sheetPagesByContext.set(context, sheetPage);
+    }
+    return sheetPagesByContext.get(context);
+}
+
+async function writeSheet(context, images, outputPath) {
+    const sheetPage = await getSheetPage(context);
     const imageTags = images.map(image => `<img src="data:image/png;base64,${image.toString('base64')}">`);
     await sheetPage.setContent(
         `<main style="display:inline-flex;gap:12px;padding:12px;background:#CFCAC4">${imageTags.join('')}</main>`
     );
     await sheetPage.locator('main').screenshot({ path: outputPath });
-    await sheetPage.close();
 }
 
 async function checkAccessibility(page, name) {
-    const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+    // The app has no frames. Legacy mode saves the blank page in which axe would merge their results.
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS).analyze();
     const descriptions = violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
     expect.soft(descriptions, `accessibility violations in ${name}`).toEqual([]);
 }
@@ -66,5 +78,5 @@ export async function captureScreen(page, name, { height = 844 } = {}) {
         if (variant === DEFAULT_VARIANT) await checkAccessibility(page, name);
     }
     await applyVariant(page, DEFAULT_VARIANT, 844);
-    await writeSheet(page.context().browser(), images, path.join(OUTPUT_DIRECTORY, `${name}.png`));
+    await writeSheet(page.context(), images, path.join(OUTPUT_DIRECTORY, `${name}.png`));
 }

@@ -18,7 +18,7 @@ export function FakeDateTimeInput({ mode, label, value, minimum, onChange }: Dat
                 padding: '0 14px',
                 border: 0,
                 borderRadius: 22,
-                font: `1rem ${FONT_FAMILIES.semibold}`,
+                font: `calc(1rem * var(--font-scale, 1)) ${FONT_FAMILIES.semibold}`,
                 color: colours.foreground,
                 background: colours.muted,
                 colorScheme: scheme,

@@ -22,7 +22,9 @@ function makeTextScalable(): void {
 }
 
 // React Native Web always reports a fontScale of 1. This listener precedes those of the components.
-Dimensions.addEventListener('change', ({ window }) => (window.fontScale = fontScale));
+Dimensions.addEventListener('change', (dimensions: { window: { fontScale: number } }) => {
+    dimensions.window.fontScale = fontScale;
+});
 
 /** Stands in for the phone's text size setting: text grows, spacing stays, and `useWindowDimensions` reports it. */
 export function setFontScale(nextFontScale: number): void {
@@ -31,6 +33,6 @@ export function setFontScale(nextFontScale: number): void {
     document.documentElement.style.setProperty(SCALE_VARIABLE, String(fontScale));
     makeTextScalable();
     // A resize emits a change event only if the stored dimensions differ from the measured ones.
-    Dimensions.get('window').fontScale = 0;
+    Object.assign(Dimensions.get('window'), { fontScale: 0 });
     window.visualViewport?.dispatchEvent(new Event('resize'));
 }

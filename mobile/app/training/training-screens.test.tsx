@@ -49,6 +49,19 @@ test('lists the training of open risks first', async () => {
     expect(texts).toEqual(['For your open risks', 'Cables', 'Library', 'Fire safety']);
 });
 
+test('suggests only other items that are not completed', async () => {
+    const completedItem = {
+        ...GUIDE,
+        id: createTestId(502),
+        title: 'Lighting',
+        completedAt: '2026-01-05T09:00:00.000Z',
+    };
+    await renderItem(VIDEO, createAssessmentResponses({ training: [GUIDE, VIDEO, completedItem] }));
+
+    expect(screen.getByRole('button', { name: /Fire safety/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Cables|Lighting/ })).toBeNull();
+});
+
 test.each([
     ['employee', 0],
     ['admin', 1],

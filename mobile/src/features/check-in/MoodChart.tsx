@@ -1,3 +1,4 @@
+import { MoodFace } from '@entities/check-in/MoodFace';
 import { getMoodKey } from '@entities/check-in/moods';
 import { addCalendarDays, getCalendarDate } from '@nookwell/contract';
 import { RECENT_DAY_COUNT, type CheckInEntry } from '@shared/hooks/check-in/use-check-ins';
@@ -31,6 +32,7 @@ export function MoodChart({ checkIns }: { checkIns: readonly CheckInEntry[] }) {
                 minimum={1}
                 maximum={5}
                 formatValue={mood => t(getMoodKey(mood))}
+                renderBound={mood => <MoodFace mood={mood} size={22} colour="mutedForeground" />}
             />
         </Card>
     );

@@ -1,7 +1,7 @@
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { createLinePath } from '@shared/lib/create-line-path';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -24,6 +24,8 @@ interface LineChartProps {
     minimum?: number;
     maximum?: number;
     formatValue?: (value: number) => string;
+    /** Replaces the text at each end of the vertical axis. */
+    renderBound?: (value: number) => ReactNode;
 }
 
 export function LineChart({
@@ -34,6 +36,7 @@ export function LineChart({
     minimum = 0,
     maximum,
     formatValue,
+    renderBound,
 }: LineChartProps) {
     const { t } = useTranslation();
     const { colours } = useTheme();
@@ -70,12 +73,15 @@ export function LineChart({
     return (
         <View accessible role="img" aria-label={[label, ...descriptions].join('. ')} className="flex-row gap-2">
             <View className="justify-between" style={{ height: CHART_HEIGHT }}>
-                <Text variant="footnote" tone="muted">
-                    {formatPoint(upperBound)}
-                </Text>
-                <Text variant="footnote" tone="muted">
-                    {formatPoint(minimum)}
-                </Text>
+                {[upperBound, minimum].map(bound => (
+                    <View key={bound}>
+                        {renderBound?.(bound) ?? (
+                            <Text variant="footnote" tone="muted">
+                                {formatPoint(bound)}
+                            </Text>
+                        )}
+                    </View>
+                ))}
             </View>
             <View className="flex-1 gap-1.5">
                 <View style={{ height: CHART_HEIGHT }} onLayout={event => setWidth(event.nativeEvent.layout.width)}>

@@ -2,6 +2,7 @@ import { DeliveryBadge } from '@entities/check-in/DeliveryBadge';
 import { isCheckInFlagged } from '@nookwell/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { getDeliveryStatus, getRejectionError, type QueueItem } from '@shared/lib/offline-queue/queue-item';
 import { Banner, Button, Card, EmptyState, Screen, SuccessState, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +11,10 @@ import { View } from 'react-native';
 function SupportOffer() {
     const { t } = useTranslation(['checkIn', 'support']);
     const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
+    // The negative margin cancels the padding of the state layout, which has none with large text.
     return (
-        <Card className="-mx-4 mt-3">
+        <Card className={isLargeText ? 'mx-0 mt-3' : '-mx-4 mt-3'}>
             <Text variant="title" role="heading">
                 {t('confirmation.supportTitle')}
             </Text>
