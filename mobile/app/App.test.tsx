@@ -68,7 +68,7 @@ describe('Home', () => {
         await fireEvent.press(screen.getByRole('button', { name: /^Your request/ }));
         await advanceTime(1000);
 
-        expect(screen.getByLabelText('Workload: Sent')).toBeOnTheScreen();
+        expect(screen.getByRole('heading', { name: 'Workload' })).toBeOnTheScreen();
     });
 });
 

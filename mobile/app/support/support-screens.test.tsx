@@ -164,7 +164,7 @@ describe('tracking', () => {
 
         await advanceTime(5100);
 
-        expect(screen.getByLabelText('Workload: Acknowledged')).toBeOnTheScreen();
+        expect(screen.getByRole('listitem', { name: /Acknowledged/ })).not.toHaveTextContent(/Not yet/);
     });
 
     it('lets a sole administrator close their own request', async () => {
