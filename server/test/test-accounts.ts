@@ -29,7 +29,11 @@ export function createAccountFactory(serverUrl: string, database: Database, cloc
         return { ...client, user: me.user };
     }
 
-    async function addMember(orgId: string, role: Role, fields: { displayName?: string; language?: Language } = {}) {
+    async function addMember(
+        orgId: string,
+        role: Role,
+        fields: { displayName?: string; email?: string; language?: Language } = {}
+    ) {
         const email = createTestEmail(role);
         const displayName = `${role === 'admin' ? 'Administrator' : 'Employee'} ${emailCount}`;
         const user = await database

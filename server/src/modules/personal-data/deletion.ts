@@ -20,23 +20,34 @@ const ASSESSMENT_EVENT_TYPES: AuditEventType[] = [
     'reassessment_requested',
 ];
 
-/** Requires `lockOrganisation`. */
-async function deleteRecords(transaction: Database, orgId: string, userId: string, now: string): Promise<void> {
+/** A removed person who joins again is a new user, and the records of the earlier users are theirs too. */
+async function listOwnUserIds(transaction: Database, { orgId, email }: MemberCaller): Promise<string[]> {
+    const users = await transaction
+        .selectFrom('users')
+        .select('id')
+        .where('orgId', '=', orgId)
+        .where('email', '=', email)
+        .execute();
+    return users.map(user => user.id);
+}
+
+/** Deletes the records of one person's `userIds`. Requires `lockOrganisation`. */
+async function deleteRecords(transaction: Database, orgId: string, userIds: string[], now: string): Promise<void> {
     // This update comes first: an insert in progress holds the row's lock, and a later one sees dataDeletedAt.
     await transaction
         .updateTable('users')
         .set({ dataDeletedAt: now, reassessmentReason: null, reassessmentRequestedAt: null })
-        .where('id', '=', userId)
+        .where('id', 'in', userIds)
         .execute();
-    for (const table of RECORD_TABLES) await transaction.deleteFrom(table).where('userId', '=', userId).execute();
-    await transaction.deleteFrom('accessEvents').where('subjectId', '=', userId).execute();
+    for (const table of RECORD_TABLES) await transaction.deleteFrom(table).where('userId', 'in', userIds).execute();
+    await transaction.deleteFrom('accessEvents').where('subjectId', 'in', userIds).execute();
     await transaction
         .updateTable('auditEvents')
         .set({ subjectId: null })
-        .where('subjectId', '=', userId)
+        .where('subjectId', 'in', userIds)
         .where('type', 'in', ASSESSMENT_EVENT_TYPES)
         .execute();
-    await deleteJobs(transaction, { userId });
+    for (const userId of userIds) await deleteJobs(transaction, { userId });
     await transaction
         .updateTable('organisations')
         .set(builder => ({ dataDeletionCount: builder('dataDeletionCount', '+', 1) }))
@@ -48,7 +59,8 @@ async function deleteRecords(transaction: Database, orgId: string, userId: strin
 export function deleteOwnData({ database, clock }: ServerDependencies, caller: MemberCaller): Promise<void> {
     return database.transaction().execute(async transaction => {
         await lockOrganisation(transaction, caller, 'employee');
-        await deleteRecords(transaction, caller.orgId, caller.userId, clock.now().toISOString());
+        const userIds = await listOwnUserIds(transaction, caller);
+        await deleteRecords(transaction, caller.orgId, userIds, clock.now().toISOString());
     });
 }
 
@@ -63,7 +75,7 @@ export function deleteRemovedPersonData(
         if (!removedAt) throw new ApiError('user_not_removed', `user ${userId} is active, and controls their own data`);
 
         const createdAt = clock.now().toISOString();
-        await deleteRecords(transaction, caller.orgId, userId, createdAt);
+        await deleteRecords(transaction, caller.orgId, [userId], createdAt);
         await recordAuditEvent(transaction, { caller, type: 'person_data_deleted', subjectId: userId, createdAt });
     });
 }
@@ -73,10 +85,11 @@ export function deleteAccount({ database, clock }: ServerDependencies, caller: M
     return database.transaction().execute(async transaction => {
         assertNotOwner({ role: await lockOrganisation(transaction, caller, 'employee') });
         const now = clock.now().toISOString();
-        await deleteRecords(transaction, orgId, userId, now);
+        const userIds = await listOwnUserIds(transaction, caller);
+        await deleteRecords(transaction, orgId, userIds, now);
         await withdrawAdministratorDuties(transaction, userId, now);
         await endSessions(transaction, { userId });
         await transaction.deleteFrom('invites').where('orgId', '=', orgId).where('email', '=', email).execute();
-        await transaction.deleteFrom('users').where('id', '=', userId).execute();
+        await transaction.deleteFrom('users').where('id', 'in', userIds).execute();
     });
 }

@@ -150,6 +150,30 @@ describe('DELETE /me/data', () => {
     });
 });
 
+describe('a removed person who has joined again', () => {
+    async function createRejoinedEmployee() {
+        const { owner, employee, addEmployee, text } = await createEmployeeWithRecords();
+        await owner.call(apiRoutes.removePerson, { params: { id: employee.user.id } });
+        return { employee: await addEmployee({ email: employee.email }), text };
+    }
+
+    it('deletes the records of their earlier membership with their data', async () => {
+        const { employee, text } = await createRejoinedEmployee();
+
+        await employee.call(apiRoutes.deleteMyData);
+
+        expect(await findTables(text)).toEqual([]);
+    });
+
+    it('deletes their earlier user with their account', async () => {
+        const { employee } = await createRejoinedEmployee();
+
+        await employee.call(apiRoutes.deleteAccount);
+
+        expect(await findTables(employee.email)).not.toContain('users');
+    });
+});
+
 describe('DELETE /users/:id/data', () => {
     it('refuses an active person', async () => {
         const { owner, employee } = await createEmployeeWithRecords();
