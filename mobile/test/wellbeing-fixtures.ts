@@ -26,7 +26,7 @@ export function createSupportRecord(body: object = {}) {
     return { id: createTestId(2), ...OWNER_IDS, ...defaults, ...progress, ...body };
 }
 
-export function createDraftRecord({ localId }: { localId: string }) {
+function createDraftRecord({ localId }: { localId: string }) {
     const result = { submittedAt: null, overallLevel: null, score: 0, signOff: null };
     return { id: createTestId(3), ...OWNER_IDS, localId, status: 'draft', answers: [], startedAt: '', ...result };
 }

@@ -2,7 +2,7 @@ import type { CheckInSchedule } from '../schemas/organisation.ts';
 import { addCalendarDays, getCalendarDate, getIsoWeekday, getZonedInstant } from './calendar.ts';
 
 /** iOS keeps 64 pending notifications. */
-export const MAX_SCHEDULED_PROMPTS = 60;
+const MAX_SCHEDULED_PROMPTS = 60;
 
 export const MAX_FLAGGED_MOOD = 2;
 

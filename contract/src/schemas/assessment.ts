@@ -107,4 +107,3 @@ export const assessmentStateSchema = z.object({
     latest: assessmentDetailSchema.nullable(),
     reassessment: reassessmentSchema.nullable(),
 });
-export type AssessmentState = z.infer<typeof assessmentStateSchema>;

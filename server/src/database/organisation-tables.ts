@@ -86,7 +86,7 @@ interface AccessEventsTable {
 }
 
 /** What a metric counts, and what its `key` holds. Removed users and their records are never counted. */
-export type CounterMetric =
+type CounterMetric =
     /** Users with the employee role; the key is empty. */
     | 'employees'
     /** Employees, by `lastCheckInDate`. */

@@ -35,7 +35,7 @@ export class NetworkError extends Error {
 }
 
 /** `RouteRequest`, with `query` optional when all of its fields are. */
-export type ApiRequest<Route extends RouteDefinition> =
+type ApiRequest<Route extends RouteDefinition> =
     RouteRequest<Route> extends { query: infer Query }
         ? object extends Query
             ? Omit<RouteRequest<Route>, 'query'> & { query?: Query }

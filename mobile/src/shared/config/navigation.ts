@@ -89,7 +89,7 @@ export type RootStackParamList = {
 };
 
 /** A tab is reachable by its name from its sibling tabs only; a stack screen goes through the tab navigator's route. */
-export type AppParamList = RootStackParamList & EmployeeTabParamList & AdminTabParamList;
+type AppParamList = RootStackParamList & EmployeeTabParamList & AdminTabParamList;
 
 export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProps<AppParamList, Name>;
 

@@ -43,7 +43,7 @@ export interface PushGateway {
     onReceive(listener: (alert: { requestId: string }) => void): () => void;
 }
 
-export interface AlertOptions {
+interface AlertOptions {
     title: string;
     message?: string;
     buttonLabel: string;
