@@ -108,13 +108,13 @@ test('result', async ({ openApp, owner, employee, serverClock }) => {
     await captureScreen(page, 'assessment/risk-item-resolved-offline');
     await page.context().setOffline(false);
 
-    await pressButtons(page, 'Back', /^Risk assessment/);
+    await pressButtons(page, /^Back$/, /^Risk assessment/);
     await captureScreen(page, 'assessment/result', { height: 1300 });
     await pressButtons(page, /things have improved/);
     await captureScreen(page, 'assessment/result-improvements');
     await pressButtons(page, 'Your answers');
     await captureScreen(page, 'assessment/detail-answers');
-    await pressButtons(page, 'Back');
+    await pressButtons(page, /^Back$/);
     await captureQueryStates(page, 'assessment/history', apiRoutes.listAssessments, () =>
         pressButtons(page, 'Past assessments')
     );
@@ -132,7 +132,7 @@ test('no risks', async ({ openApp, owner, employee }) => {
     const page = await openApp(employee);
     await openRiskAssessment(page);
     await captureScreen(page, 'assessment/result-no-risks-due');
-    await pressButtons(page, 'Back');
+    await pressButtons(page, /^Back$/);
     await page.getByRole('radio', { name: 'Red 0' }).click();
     await captureScreen(page, 'assessment/workplace-filter-empty');
 });

@@ -67,7 +67,7 @@ test('empty states', async ({ openApp, owner }) => {
     await page.getByText('Nothing to review').waitFor();
     await captureScreen(page, 'compliance/reviews-empty');
     await captureQueryStates(page, 'compliance/actions', apiRoutes.listActions, () =>
-        pressButtons(page, 'Back', /^Actions/)
+        pressButtons(page, /^Back$/, /^Actions/)
     );
     await page.getByText('No open actions').waitFor();
     await captureScreen(page, 'compliance/actions-empty');

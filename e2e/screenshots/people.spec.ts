@@ -37,7 +37,7 @@ test('person', async ({ openApp, seededOrganisation }) => {
     await page.getByText('Guide').first().waitFor();
     await captureScreen(page, 'people/person-training');
 
-    await pressButtons(page, 'Back', /^Check-ins/);
+    await pressButtons(page, /^Back$/, /^Check-ins/);
     await page.getByText('Working safely').first().waitFor();
     await captureScreen(page, 'people/person-check-ins');
 });
@@ -50,7 +50,7 @@ test('removed person without records', async ({ openApp, owner, addMember }) => 
     await page.getByRole('heading', { name: 'No check-ins yet' }).waitFor();
     await captureScreen(page, 'people/person-check-ins-empty');
 
-    await pressButtons(page, 'Back', 'Remove from organisation');
+    await pressButtons(page, /^Back$/, 'Remove from organisation');
     await confirmDialog(page, 'Remove');
     await page.getByRole('button', { name: 'Delete their data' }).waitFor();
     await captureScreen(page, 'people/person-removed');

@@ -38,11 +38,11 @@ test('filled reports', async ({ openApp, seededOrganisation }) => {
         .waitFor();
     await captureScreen(page, 'reports/open-risks');
 
-    await pressButtons(page, 'Back', 'Insights');
+    await pressButtons(page, /^Back$/, 'Insights');
     await page.getByText('Most common risks').waitFor();
     await captureScreen(page, 'reports/insights', { height: 1500 });
 
-    await pressButtons(page, 'Back');
+    await pressButtons(page, /^Back$/);
     await openTab(page, 'Manage');
     await pressButtons(page, 'Audit log');
     await page.getByText('Assessment signed off').first().waitFor();
@@ -55,12 +55,12 @@ test('empty reports', async ({ openApp, owner }) => {
     await page.getByText('No open risks here').waitFor();
     await captureScreen(page, 'reports/open-risks-empty');
 
-    await pressButtons(page, 'Back');
+    await pressButtons(page, /^Back$/);
     await captureQueryStates(page, 'reports/insights', apiRoutes.getInsights, () => pressButtons(page, 'Insights'));
     await page.getByText('Nothing to show yet').waitFor();
     await captureScreen(page, 'reports/insights-empty');
 
-    await pressButtons(page, 'Back');
+    await pressButtons(page, /^Back$/);
     await openTab(page, 'Manage');
     await pressButtons(page, 'Audit log');
     await page.getByText('Nothing logged yet').waitFor();

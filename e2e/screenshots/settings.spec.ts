@@ -30,7 +30,7 @@ test('deletion', async ({ openApp, employee }) => {
     await pressButtons(page, 'Settings', 'Delete my account');
     await captureScreen(page, 'settings/delete-account');
 
-    await pressButtons(page, 'Back', 'Delete my data');
+    await pressButtons(page, /^Back$/, 'Delete my data');
     await page.getByRole('textbox', { name: 'to confirm' }).fill('delete');
     await captureScreen(page, 'settings/delete-data');
 

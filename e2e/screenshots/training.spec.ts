@@ -40,7 +40,7 @@ test('library and guide', async ({ openApp, owner, employee }) => {
     await captureScreen(page, 'training/guide');
     await pressButtons(page, 'Mark as completed');
     await captureScreen(page, 'training/guide-completed');
-    await pressButtons(page, 'Back');
+    await pressButtons(page, /^Back$/);
     await captureScreen(page, 'training/library');
 });
 
@@ -69,9 +69,9 @@ test('videos', async ({ openApp, owner, employee }) => {
 
     await pressButtons(page, /^Checking plugs/);
     await captureScreen(page, 'training/video');
-    await pressButtons(page, 'Back', /^Stretches/);
+    await pressButtons(page, /^Stretches/);
     await captureScreen(page, 'training/video-web-page');
-    await pressButtons(page, 'Back', /^Lifting/);
+    await pressButtons(page, /^Back$/, /^Lifting/);
     await page.getByRole('button', { name: 'Try again' }).waitFor();
     await captureScreen(page, 'training/video-error');
     await page.context().setOffline(true);
@@ -102,7 +102,7 @@ test('empty states', async ({ openApp, owner }) => {
     await pressButtons(page, /^Training/);
     await page.getByText('No training yet').waitFor();
     await captureScreen(page, 'training/library-empty');
-    await pressButtons(page, 'Back', /Information/);
+    await pressButtons(page, /^Back$/, /Information/);
     await page.getByText('No information yet').waitFor();
     await captureScreen(page, 'info/list-empty');
 });

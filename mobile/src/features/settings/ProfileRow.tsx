@@ -1,6 +1,7 @@
+import { RowAvatar } from '@entities/people/RowAvatar';
 import { useMe } from '@shared/hooks/session';
 import { formatEmail } from '@shared/lib/format-email';
-import { Avatar, Row, RowGroup } from '@shared/ui';
+import { Row, RowGroup } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DisplayNameSheet } from './DisplayNameSheet';
@@ -13,7 +14,7 @@ export function ProfileRow() {
         <>
             <RowGroup>
                 <Row
-                    leading={<Avatar name={user.displayName} size={52} />}
+                    leading={<RowAvatar name={user.displayName} />}
                     title={user.displayName}
                     subtitle={`${formatEmail(user.email)}\n${t(`common:roles.${user.role}`)} · ${organisation.name}`}
                 />
