@@ -17,11 +17,11 @@ describe('bad input', () => {
         ['too many values', JSON.stringify({ other: Array(20_000).fill(0) }), 413, 'payload_too_large'],
         ['too many bytes', JSON.stringify({ displayName: 'a'.repeat(300_000) }), 413, 'payload_too_large'],
     ])('refuses %s', async (_description, bytes, status, code) => {
-        expect(await owner.request(apiRoutes.updateMe, { bytes })).toMatchObject({ status, body: { code } });
+        expect(await owner.requestRoute(apiRoutes.updateMe, { bytes })).toMatchObject({ status, body: { code } });
     });
 
     it('names the invalid field', async () => {
-        const response = await owner.request(apiRoutes.updateMe, { body: { displayName: 'a'.repeat(101) } });
+        const response = await owner.requestRoute(apiRoutes.updateMe, { body: { displayName: 'a'.repeat(101) } });
 
         expect(response.body).toEqual({
             code: 'invalid_request',
@@ -30,7 +30,7 @@ describe('bad input', () => {
     });
 
     it('names the expected media type', async () => {
-        const response = await owner.request(apiRoutes.updateMe, {
+        const response = await owner.requestRoute(apiRoutes.updateMe, {
             bytes: 'a',
             headers: { 'content-type': 'text/csv' },
         });
@@ -52,12 +52,12 @@ describe('bad input', () => {
         ],
         ['an unknown path', '/unknown', 404, 'not_found'],
     ])('refuses %s', async (_description, path, status, code) => {
-        expect(await owner.send('GET', path)).toMatchObject({ status, body: { code } });
+        expect(await owner.sendRequest('GET', path)).toMatchObject({ status, body: { code } });
     });
 });
 
 it('forbids caching and content sniffing', async () => {
-    const { headers } = await owner.request(apiRoutes.getMe);
+    const { headers } = await owner.requestRoute(apiRoutes.getMe);
 
     expect(Object.fromEntries(headers)).toMatchObject({
         'cache-control': 'no-store',
@@ -72,7 +72,7 @@ it('ignores X-Forwarded-For without trusted proxies', async () => {
             body: { email: 'forwarded@example.com' },
             headers: { 'x-forwarded-for': `192.0.2.${index}` },
         };
-        statuses.push((await server.anonymous.request(apiRoutes.requestCode, request)).status);
+        statuses.push((await server.anonymous.requestRoute(apiRoutes.requestCode, request)).status);
     }
 
     expect(statuses.at(-1)).toBe(429);
@@ -85,7 +85,7 @@ it('fails at startup for a route with no required role', async () => {
 });
 
 it('serves and describes in OpenAPI exactly the routes of the contract', async () => {
-    const { body } = await server.anonymous.send('GET', '/openapi.json');
+    const { body } = await server.anonymous.sendRequest('GET', '/openapi.json');
 
     const operationIds = Object.values(body.paths).flatMap(path =>
         Object.values(path).map(({ operationId }) => operationId)

@@ -26,8 +26,8 @@ describe('logs', () => {
         server.mailer.onSend = () =>
             Promise.reject(Object.assign(new Error(`<${email}> is busy`), { code: 'EMESSAGE' }));
 
-        await server.anonymous.request(apiRoutes.requestCode, { body: { email } });
-        await owner.call(apiRoutes.createInvite, { body: { email, role: 'employee' } });
+        await server.anonymous.requestRoute(apiRoutes.requestCode, { body: { email } });
+        await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
         await server.waitForJobs();
         server.mailer.onSend = undefined;
 
@@ -55,7 +55,7 @@ it('finishes a request in progress before it stops', async () => {
         mailStarted.resolve();
         await mailFinished.promise;
     };
-    const response = createTestClient(replica.url).request(apiRoutes.requestCode, { body: { email } });
+    const response = createTestClient(replica.url).requestRoute(apiRoutes.requestCode, { body: { email } });
     await mailStarted.promise;
 
     const stopped = replica.stop();
@@ -72,9 +72,12 @@ it('returns 503 while the database refuses connections, and then recovers', asyn
         server.databaseName,
     ]);
 
-    const responses = [await server.anonymous.request(apiRoutes.getHealth), await owner.request(apiRoutes.getMe)];
+    const responses = [
+        await server.anonymous.requestRoute(apiRoutes.getHealth),
+        await owner.requestRoute(apiRoutes.getMe),
+    ];
     await queryServer(`alter database ${server.databaseName} allow_connections true`);
 
     expect(responses).toMatchObject(Array(2).fill({ status: 503, body: { code: 'service_unavailable' } }));
-    await waitUntil(async () => (await owner.request(apiRoutes.getMe)).status === 200);
+    await waitUntil(async () => (await owner.requestRoute(apiRoutes.getMe)).status === 200);
 });

@@ -17,7 +17,7 @@ export function createQuestionInput(topic: string, { trainingIds = [], ...fields
 }
 
 export function addQuestion(administrator, topic: string, fields?: object): Promise<Question> {
-    return administrator.call(apiRoutes.createQuestion, { body: createQuestionInput(topic, fields) });
+    return administrator.callApi(apiRoutes.createQuestion, { body: createQuestionInput(topic, fields) });
 }
 
 /** Inserts the first questions of an organisation with one statement, for tests of the count limit. */
@@ -33,7 +33,7 @@ export async function insertQuestions(server, orgId: string, questionCount: numb
 }
 
 export function addGuide(administrator, title = 'Guide') {
-    return administrator.call(apiRoutes.createTrainingItem, { body: { type: 'guide', title, markdown: 'Text' } });
+    return administrator.callApi(apiRoutes.createTrainingItem, { body: { type: 'guide', title, markdown: 'Text' } });
 }
 
 export function createAnswer(question: Question, colour: RiskColour) {
@@ -41,7 +41,7 @@ export function createAnswer(question: Question, colour: RiskColour) {
 }
 
 export function submitAnswers(client, answers: ReturnType<typeof createAnswer>[], localId: string = randomUUID()) {
-    return client.call(apiRoutes.submitAssessment, { body: { localId, answers } });
+    return client.callApi(apiRoutes.submitAssessment, { body: { localId, answers } });
 }
 
 /** An organisation with an owner, an employee and the required question "Desk?". */
@@ -60,5 +60,5 @@ export async function createOrganisationWithRisk(server) {
 
 /** Oldest first. */
 export async function listAuditEvents(administrator) {
-    return (await administrator.call(apiRoutes.listAuditEvents)).items.toReversed();
+    return (await administrator.callApi(apiRoutes.listAuditEvents)).items.toReversed();
 }

@@ -11,15 +11,15 @@ async function createFixture() {
     const employee = await addEmployee({ displayName: 'Record Author' });
     const administrator = await addAdministrator();
     const removedAdministrator = await addAdministrator();
-    await owner.call(apiRoutes.removePerson, { params: { id: removedAdministrator.user.id } });
+    await owner.callApi(apiRoutes.removePerson, { params: { id: removedAdministrator.user.id } });
 
     const employeeRecords = await createPersonalRecords(employee, owner, 'employee text');
     const administratorRecords = await createPersonalRecords(administrator, owner, 'administrator text');
     const sharedRecords = {
         removedUser: removedAdministrator.user,
         questionIds: [employeeRecords.question.id, administratorRecords.question.id],
-        invite: await owner.call(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
-        infoPage: await owner.call(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),
+        invite: await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
+        infoPage: await owner.callApi(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),
     };
 
     const { assessment, draft, riskItem, checkIn, supportRequest, user } = employeeRecords;
@@ -59,14 +59,14 @@ let unchangedFixture;
 async function sendAs(callerName: string, route, createRequest) {
     unchangedFixture ??= await createFixture();
     const { client, records, hiddenTexts } = unchangedFixture[callerName];
-    const { status, text } = await client.request(route, createRequest?.(records));
+    const { status, text } = await client.requestRoute(route, createRequest?.(records));
     const isSuccess = status < 300;
     if (isSuccess && route.method !== 'GET' && route.requiredRole !== 'anonymous') unchangedFixture = undefined;
     return { status, leakedTexts: isSuccess ? hiddenTexts.filter(hiddenText => text.includes(hiddenText)) : [] };
 }
 
 it('has a row for every registered route', async () => {
-    const { body } = await server.anonymous.send('GET', '/openapi.json');
+    const { body } = await server.anonymous.sendRequest('GET', '/openapi.json');
 
     const routeNames = Object.values(body.paths).flatMap(path =>
         Object.values(path).map(({ operationId }) => operationId)

@@ -10,7 +10,7 @@ export async function listAllPages(
     const items = [];
     let cursor;
     do {
-        const page = await client.call(route, { params, query: { ...query, cursor, limit: 2 } });
+        const page = await client.callApi(route, { params, query: { ...query, cursor, limit: 2 } });
         items.push(...page.items);
         cursor = page.nextCursor;
     } while (cursor);

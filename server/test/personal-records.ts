@@ -17,28 +17,28 @@ export const QUESTION_INPUT = {
  * `administrator` adds the note `Private note on <text>` to their support request.
  */
 export async function createPersonalRecords(member, administrator, text: string) {
-    const guide = await administrator.call(apiRoutes.createTrainingItem, { body: GUIDE_INPUT });
-    await member.call(apiRoutes.setTrainingCompletion, { params: { id: guide.id }, body: { isCompleted: true } });
+    const guide = await administrator.callApi(apiRoutes.createTrainingItem, { body: GUIDE_INPUT });
+    await member.callApi(apiRoutes.setTrainingCompletion, { params: { id: guide.id }, body: { isCompleted: true } });
 
-    const question = await administrator.call(apiRoutes.createQuestion, { body: QUESTION_INPUT });
+    const question = await administrator.callApi(apiRoutes.createQuestion, { body: QUESTION_INPUT });
     const answers = [{ questionId: question.id, optionId: question.options[0].id }];
-    const assessment = await member.call(apiRoutes.submitAssessment, { body: { localId: 'assessment', answers } });
-    const draft = await member.call(apiRoutes.saveDraft, { body: { localId: 'draft', answers } });
+    const assessment = await member.callApi(apiRoutes.submitAssessment, { body: { localId: 'assessment', answers } });
+    const draft = await member.callApi(apiRoutes.saveDraft, { body: { localId: 'draft', answers } });
 
-    const [riskItem] = (await member.call(apiRoutes.listRiskItems)).items;
-    await member.call(apiRoutes.requestAction, {
+    const [riskItem] = (await member.callApi(apiRoutes.listRiskItems)).items;
+    await member.callApi(apiRoutes.requestAction, {
         params: { id: riskItem.id },
         body: { kind: 'equipment', note: text },
     });
-    const [{ action }] = (await member.call(apiRoutes.listRiskItems)).items;
+    const [{ action }] = (await member.callApi(apiRoutes.listRiskItems)).items;
 
-    const checkIn = await member.call(apiRoutes.createCheckIn, {
+    const checkIn = await member.callApi(apiRoutes.createCheckIn, {
         body: { localId: 'check-in', mood: 2, source: 'manual', note: text },
     });
-    const supportRequest = await member.call(apiRoutes.createSupportRequest, {
+    const supportRequest = await member.callApi(apiRoutes.createSupportRequest, {
         body: { localId: 'request', category: 'workload', urgency: 'urgent', message: text },
     });
-    await administrator.call(apiRoutes.updateSupportRequest, {
+    await administrator.callApi(apiRoutes.updateSupportRequest, {
         params: { id: supportRequest.id },
         body: { adminNote: `Private note on ${text}` },
     });

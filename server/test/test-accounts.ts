@@ -25,7 +25,7 @@ export function createAccountFactory(serverUrl: string, database: Database, cloc
     /** A new session of `user`: a second device, or a replacement after the clock has passed the session's expiry. */
     async function signInAs(user: Pick<User, 'id' | 'email'>) {
         const client = await createSessionClient(user.email, user.id);
-        const me = await client.call(apiRoutes.getMe);
+        const me = await client.callApi(apiRoutes.getMe);
         return { ...client, user: me.user };
     }
 
@@ -54,7 +54,7 @@ export function createAccountFactory(serverUrl: string, database: Database, cloc
 
     async function createOrganisation({ name = 'Example Ltd', timezone = 'Europe/London' } = {}) {
         const client = await signInAsVerified(createTestEmail('owner'));
-        const { organisation, user } = await client.call(apiRoutes.createOrganisation, {
+        const { organisation, user } = await client.callApi(apiRoutes.createOrganisation, {
             body: { name, timezone, displayName: 'Owner' },
         });
         return {

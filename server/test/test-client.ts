@@ -23,7 +23,7 @@ function createPath(route: RouteDefinition, params = {}, query = {}) {
 
 /** Calls a running server over HTTP, as one session or as nobody. */
 export function createTestClient(serverUrl: string, token?: string) {
-    async function send(method: string, path: string, init: { body?: BodyInit; headers?: object } = {}) {
+    async function sendRequest(method: string, path: string, init: { body?: BodyInit; headers?: object } = {}) {
         const headers = { ...(token && { authorization: `Bearer ${token}` }), ...init.headers };
         const response = await fetch(serverUrl + path, { method, headers, body: init.body });
         const bytes = Buffer.from(await response.arrayBuffer());
@@ -33,20 +33,20 @@ export function createTestClient(serverUrl: string, token?: string) {
         return { status: response.status, headers: response.headers, body, text, bytes };
     }
 
-    function request<Route extends RouteDefinition>(
+    function requestRoute<Route extends RouteDefinition>(
         route: Route,
         { params, query, body, bytes, headers }: TestRequest<Route> = {}
     ): Promise<TestResponse<RouteResponse<Route>>> {
         const payload = bytes ?? JSON.stringify(body);
         const contentType = payload !== undefined && { 'content-type': route.bodyType ?? 'application/json' };
-        return send(route.method, createPath(route, params, query), {
+        return sendRequest(route.method, createPath(route, params, query), {
             body: payload,
             headers: { ...contentType, ...headers },
         });
     }
 
-    async function call<Route extends RouteDefinition>(route: Route, testRequest?: TestRequest<Route>) {
-        const { status, body, text } = await request(route, testRequest);
+    async function callApi<Route extends RouteDefinition>(route: Route, testRequest?: TestRequest<Route>) {
+        const { status, body, text } = await requestRoute(route, testRequest);
         if (status >= 300) throw new Error(`${route.method} ${route.path} returned ${status}: ${text}`);
         return body;
     }
@@ -54,10 +54,10 @@ export function createTestClient(serverUrl: string, token?: string) {
     return {
         token,
         /** Returns the response, whatever its status. */
-        request,
+        requestRoute,
         /** Returns the body, and throws unless the status is 2xx. */
-        call,
+        callApi,
         /** Sends a request that the contract cannot express. */
-        send,
+        sendRequest,
     };
 }

@@ -6,7 +6,7 @@ export function createCheckInBody(fields = {}) {
 }
 
 export function createCheckIn(member, fields = {}) {
-    return member.call(apiRoutes.createCheckIn, { body: createCheckInBody(fields) });
+    return member.callApi(apiRoutes.createCheckIn, { body: createCheckInBody(fields) });
 }
 
 export function createSupportBody(fields = {}) {
@@ -14,19 +14,19 @@ export function createSupportBody(fields = {}) {
 }
 
 export function createSupportRequest(member, fields = {}) {
-    return member.call(apiRoutes.createSupportRequest, { body: createSupportBody(fields) });
+    return member.callApi(apiRoutes.createSupportRequest, { body: createSupportBody(fields) });
 }
 
 export function updateSupportRequest(administrator, request, body) {
-    return administrator.call(apiRoutes.updateSupportRequest, { params: { id: request.id }, body });
+    return administrator.callApi(apiRoutes.updateSupportRequest, { params: { id: request.id }, body });
 }
 
 export function removePerson(administrator, member) {
-    return administrator.call(apiRoutes.removePerson, { params: { id: member.user.id } });
+    return administrator.callApi(apiRoutes.removePerson, { params: { id: member.user.id } });
 }
 
 export function changeRole(administrator, member, role) {
-    return administrator.call(apiRoutes.changeRole, { params: { id: member.user.id }, body: { role } });
+    return administrator.callApi(apiRoutes.changeRole, { params: { id: member.user.id }, body: { role } });
 }
 
 /** Adds an optional question with a green, an amber and a red option. Its risks are titled `<section> <colour>`. */
@@ -37,7 +37,9 @@ export function createRatedQuestion(administrator, section = 'desk', severity = 
         severity,
         riskTitle: `${section} ${riskColour}`,
     }));
-    return administrator.call(apiRoutes.createQuestion, { body: { section, text: section, required: false, options } });
+    return administrator.callApi(apiRoutes.createQuestion, {
+        body: { section, text: section, required: false, options },
+    });
 }
 
 /** Each choice is `[question, colour]`, for a question from `createRatedQuestion`. */
@@ -46,9 +48,9 @@ export function submitColours(member, ...choices) {
         questionId: question.id,
         optionId: question.options.find(option => option.riskColour === colour).id,
     }));
-    return member.call(apiRoutes.submitAssessment, { body: { localId: randomUUID(), answers } });
+    return member.callApi(apiRoutes.submitAssessment, { body: { localId: randomUUID(), answers } });
 }
 
 export function setRiskStatus(member, riskItem, status) {
-    return member.call(apiRoutes.updateRiskItem, { params: { id: riskItem.id }, body: { status } });
+    return member.callApi(apiRoutes.updateRiskItem, { params: { id: riskItem.id }, body: { status } });
 }

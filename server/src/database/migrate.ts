@@ -12,8 +12,11 @@ import { CONNECT_TIMEOUT_MS } from './connection-options.ts';
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
     const pool = new pg.Pool({ connectionString: databaseUrl, max: 1, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
     const database = new Kysely({ dialect: new PostgresDialect({ pool }) });
-    const migrationFolder = path.join(import.meta.dirname, 'migrations');
-    const migrator = new Migrator({ db: database, provider: new FileMigrationProvider({ fs, path, migrationFolder }) });
+    const migrationDirectory = path.join(import.meta.dirname, 'migrations');
+    const migrator = new Migrator({
+        db: database,
+        provider: new FileMigrationProvider({ fs, path, migrationFolder: migrationDirectory }),
+    });
     try {
         const { error } = await migrator.migrateToLatest();
         if (error) throw error;

@@ -60,7 +60,7 @@ async function findDifferences() {
 }
 
 async function getLatestAssessment(member) {
-    return (await member.call(apiRoutes.getAssessmentState)).latest;
+    return (await member.callApi(apiRoutes.getAssessmentState)).latest;
 }
 
 async function updateFirstRisk(member, updateRisk) {
@@ -81,23 +81,23 @@ const OPERATIONS = {
         updateFirstRisk(member, risk => setRiskStatus(member, risk, variant ? 'resolved' : 'open')),
     scheduleAction: ({ owner, member, variant }) =>
         updateFirstRisk(member, async risk => {
-            const { id } = await member.call(apiRoutes.requestAction, {
+            const { id } = await member.callApi(apiRoutes.requestAction, {
                 params: { id: risk.id },
                 body: { kind: 'advice' },
             });
             const body = { assigneeId: owner.user.id, dueDate: `2027-03-0${variant + 1}`, isCompleted: variant === 0 };
-            await owner.call(apiRoutes.updateAction, { params: { id }, body });
+            await owner.callApi(apiRoutes.updateAction, { params: { id }, body });
         }),
     signOff: async ({ owner, member }) => {
         const assessment = await getLatestAssessment(member);
-        if (assessment) await owner.call(apiRoutes.signOffAssessment, { params: { id: assessment.id }, body: {} });
+        if (assessment) await owner.callApi(apiRoutes.signOffAssessment, { params: { id: assessment.id }, body: {} });
     },
     requestReassessment: ({ owner, member }) =>
-        owner.call(apiRoutes.requestReassessment, { params: { id: member.user.id } }),
+        owner.callApi(apiRoutes.requestReassessment, { params: { id: member.user.id } }),
     changeRole: ({ owner, member, variant }) => changeRole(owner, member, variant ? 'employee' : 'admin'),
     erase: ({ owner, member, variant }) =>
         variant
-            ? member.call([apiRoutes.deleteMyData, apiRoutes.deleteAccount][variant - 1])
+            ? member.callApi([apiRoutes.deleteMyData, apiRoutes.deleteAccount][variant - 1])
             : removePerson(owner, member),
 };
 
@@ -146,7 +146,7 @@ it('does not make a check-in wait for a transaction that holds its counter', asy
         await sql`select from counters where org_id = ${organisation.id} for update`.execute(transaction);
         await createCheckIn(secondEmployee);
     });
-    expect(await owner.call(apiRoutes.getDashboard)).toMatchObject({ checkedInTodayCount: 2 });
+    expect(await owner.callApi(apiRoutes.getDashboard)).toMatchObject({ checkedInTodayCount: 2 });
 });
 
 it('leaves no counter after the organisation is deleted', async () => {
@@ -154,7 +154,7 @@ it('leaves no counter after the organisation is deleted', async () => {
     const employee = await addEmployee();
     await createCheckIn(employee);
     await submitColours(employee, [await createRatedQuestion(owner), 'red']);
-    await owner.call(apiRoutes.deleteOrganisation, { body: { name: organisation.name } });
+    await owner.callApi(apiRoutes.deleteOrganisation, { body: { name: organisation.name } });
     await server.waitForJobs();
     expect(await database.selectFrom('counters').selectAll().where('orgId', '=', organisation.id).execute()).toEqual(
         []

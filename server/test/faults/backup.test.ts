@@ -19,11 +19,11 @@ const original = await createDeployment(afterAll);
 const restored = await createDeployment(afterAll, { isEmpty: true });
 
 // SMTP is down, so the backup holds an alert that has not been sent.
-original.smtpProxy.cut();
+original.smtpProxy.cutConnections();
 const originalReplica = await original.startReplica();
 const { owner, employee } = await createRouteFixture(originalReplica, 'Zoë 山田 😀');
 await waitForJobs(original.database);
-const personalData = await employee.call(apiRoutes.downloadMyData);
+const personalData = await employee.callApi(apiRoutes.downloadMyData);
 await originalReplica.stop();
 
 // These are the commands of docs/deployment.md.
@@ -43,7 +43,7 @@ it('restores every row of every table', async () => {
 it('signs a member in, and returns their records', async () => {
     const client = await replica.signInByMail(employee.email);
 
-    expect(await client.call(apiRoutes.downloadMyData)).toEqual({ ...personalData, exportedAt: expect.any(String) });
+    expect(await client.callApi(apiRoutes.downloadMyData)).toEqual({ ...personalData, exportedAt: expect.any(String) });
 });
 
 it('keeps existing sessions, and stores new records', async () => {
@@ -51,7 +51,7 @@ it('keeps existing sessions, and stores new records', async () => {
 
     await createCheckIn(client);
 
-    expect((await client.call(apiRoutes.listCheckIns)).items).toHaveLength(2);
+    expect((await client.callApi(apiRoutes.listCheckIns)).items).toHaveLength(2);
 });
 
 it('sends the alert that was pending at the time of the backup', async () => {

@@ -36,7 +36,7 @@ it.each(Object.entries(apiRoutes).map(([routeName, route], index) => ({ routeNam
             // A member would be refused before the organisation's fields are stored.
             const client = routeName === 'createOrganisation' ? await replica.signInAsVerified() : member;
             if (client !== member) checksums = await getChecksums();
-            const { status, body } = await client.request(route, request);
+            const { status, body } = await client.requestRoute(route, request);
 
             const description = `seed ${seed}: ${JSON.stringify(request).slice(0, 500)}`;
             expect.soft(status, description).toBeLessThan(500);

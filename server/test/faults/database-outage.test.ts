@@ -14,22 +14,22 @@ let owner;
 let employee;
 
 beforeEach(async () => {
-    databaseProxy.restore();
-    await waitUntil(async () => (await replica.anonymous.request(apiRoutes.getHealth)).status === 200);
+    databaseProxy.restoreConnections();
+    await waitUntil(async () => (await replica.anonymous.requestRoute(apiRoutes.getHealth)).status === 200);
     const organisation = await replica.createOrganisation();
     owner = organisation.owner;
     employee = await organisation.addEmployee();
 });
 
-const sendRequest = body => employee.request(apiRoutes.createSupportRequest, { body });
+const sendRequest = body => employee.requestRoute(apiRoutes.createSupportRequest, { body });
 const retryRequest = body => waitUntil(async () => (await sendRequest(body)).status < 300, RECOVERY_TIMEOUT_MS);
 
 it('answers 503 with Retry-After while the connections are cut', async () => {
-    databaseProxy.cut();
+    databaseProxy.cutConnections();
 
     const responses = [
-        await replica.anonymous.request(apiRoutes.getHealth),
-        await replica.anonymous.request(apiRoutes.requestCode, { body: { email: employee.email } }),
+        await replica.anonymous.requestRoute(apiRoutes.getHealth),
+        await replica.anonymous.requestRoute(apiRoutes.requestCode, { body: { email: employee.email } }),
         await sendRequest(createSupportBody()),
     ];
 
@@ -50,21 +50,21 @@ it('stores and alerts once when a request that was cut inside its transaction is
             `.execute(transaction);
             return rows.length > 0;
         });
-        databaseProxy.cut();
+        databaseProxy.cutConnections();
         return pendingResponse;
     });
 
-    databaseProxy.restore();
+    databaseProxy.restoreConnections();
     await retryRequest(body);
 
     await mailServer.waitForMailTo(owner.email);
     expect(response).toMatchObject(UNAVAILABLE_RESPONSE);
-    expect((await employee.call(apiRoutes.listSupportRequests)).items).toHaveLength(1);
+    expect((await employee.callApi(apiRoutes.listSupportRequests)).items).toHaveLength(1);
     expect(mailServer.getMailsTo(owner.email)).toHaveLength(1);
 });
 
 it('replaces connections that stop answering without being closed', async () => {
-    const checkHealth = () => replica.anonymous.request(apiRoutes.getHealth);
+    const checkHealth = () => replica.anonymous.requestRoute(apiRoutes.getHealth);
     const checkEveryConnection = () => Promise.all(Array.from({ length: 30 }, checkHealth));
     await checkEveryConnection();
     databaseProxy.stallOpenConnections();

@@ -24,13 +24,13 @@ it('stores each of 1,000 retried items once when one of two replicas is killed',
 
     let responseCount = 0;
     async function sendToKilledReplica({ employee, route, body }) {
-        const response = await employee.request(route, { body }).catch(() => undefined);
+        const response = await employee.requestRoute(route, { body }).catch(() => undefined);
         if (response && ++responseCount === RESPONSE_COUNT_BEFORE_KILL) await killedReplica.stop('SIGKILL');
         return response?.body.id;
     }
     async function retryOnSurvivingReplica({ employee, route, body }) {
         const client = survivingReplica.connectClient(employee);
-        const sendItem = () => client.request(route, { body }).catch(() => undefined);
+        const sendItem = () => client.requestRoute(route, { body }).catch(() => undefined);
         return waitUntil(async () => (await sendItem())?.body.id, RECOVERY_TIMEOUT_MS);
     }
     // Every item is retried, as if each response had been lost, and the retries overlap the first attempts.

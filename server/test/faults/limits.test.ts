@@ -75,7 +75,7 @@ describe('memory stays bounded', () => {
         const { result: statuses, growthMegabytes } = await measureGrowth(async () => {
             const responses = [];
             while (responses.length < 100)
-                responses.push(await replica.anonymous.request(apiRoutes.requestCode, { bytes }));
+                responses.push(await replica.anonymous.requestRoute(apiRoutes.requestCode, { bytes }));
             return responses.map(response => response.status);
         });
 
@@ -85,7 +85,7 @@ describe('memory stays bounded', () => {
 
     it.each(Object.entries(MALFORMED_IMPORTS))('for a 5 MiB import of %s', async (_description, createBytes) => {
         const { result: response, growthMegabytes } = await measureGrowth(() =>
-            owner.request(apiRoutes.importInvites, { bytes: createBytes(), query: { dryRun: true } })
+            owner.requestRoute(apiRoutes.importInvites, { bytes: createBytes(), query: { dryRun: true } })
         );
 
         expect([200, 400, 413]).toContain(response.status);
@@ -94,7 +94,7 @@ describe('memory stays bounded', () => {
 });
 
 describe('while two large imports are in progress', () => {
-    const previewImport = bytes => owner.request(apiRoutes.importInvites, { bytes, query: { dryRun: true } });
+    const previewImport = bytes => owner.requestRoute(apiRoutes.importInvites, { bytes, query: { dryRun: true } });
     const previewLargeImport = () => previewImport('one@example.com'.padEnd(300_000));
 
     /** Returns the two of three simultaneous uploads that are admitted, and the refusal of the other. */

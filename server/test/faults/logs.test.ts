@@ -26,8 +26,9 @@ it('logs no token, code, address, note or message in a run of every route and fa
         for (const routeName of routeNames) {
             const { client, request } = fixture.getValidRequest(routeName);
             const query = { search: `${PRIVATE_TEXT} ${client.email}` };
-            if (request.body) await client.request(apiRoutes[routeName], { ...request, bytes: `{${query.search}` });
-            await client.request(apiRoutes[routeName], { ...request, query });
+            if (request.body)
+                await client.requestRoute(apiRoutes[routeName], { ...request, bytes: `{${query.search}` });
+            await client.requestRoute(apiRoutes[routeName], { ...request, query });
         }
     }
 
@@ -37,15 +38,15 @@ it('logs no token, code, address, note or message in a run of every route and fa
     secrets.push(token);
 
     mailServer.hooks.onRecipient = recipient => Promise.reject(new Error(`<${recipient}> is unknown`));
-    await replica.anonymous.request(apiRoutes.requestCode, { body: { email: employee.email } });
-    await owner.call(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'employee' } });
+    await replica.anonymous.requestRoute(apiRoutes.requestCode, { body: { email: employee.email } });
+    await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'employee' } });
     await createSupportRequest(employee, { message: PRIVATE_TEXT });
     await waitUntil(() => outputLines.some(line => line.includes('support-alert-mail')));
     mailServer.hooks.onRecipient = undefined;
 
-    databaseProxy.cut();
+    databaseProxy.cutConnections();
     await callRoutes(fixture, Object.keys(apiRoutes));
-    databaseProxy.restore();
+    databaseProxy.restoreConnections();
 
     await callRoutes(
         fixture,

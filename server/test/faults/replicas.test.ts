@@ -16,7 +16,7 @@ async function countStatuses(count: number, sendRequest: (replica) => Promise<{ 
     return Object.fromEntries(Object.entries(groups).map(([status, group]) => [status, group.length]));
 }
 
-const verifyCode = (replica, body) => replica.anonymous.request(apiRoutes.verifyCode, { body });
+const verifyCode = (replica, body) => replica.anonymous.requestRoute(apiRoutes.verifyCode, { body });
 const getWrongCode = (code: string) => (code === '000000' ? '111111' : '000000');
 
 it('runs each migration once when two replicas start together on an empty database', async () => {
@@ -38,22 +38,22 @@ it('accepts a sign-in code once', async () => {
 it('accepts an invite once', async () => {
     const { owner } = await replicas[0].createOrganisation();
     const invitee = await replicas[0].signInAsVerified();
-    const invite = await owner.call(apiRoutes.createInvite, { body: { email: invitee.email, role: 'employee' } });
+    const invite = await owner.callApi(apiRoutes.createInvite, { body: { email: invitee.email, role: 'employee' } });
     const body = { inviteCode: invite.code, displayName: 'Employee' };
 
     const statusCounts = await countStatuses(10, replica =>
-        replica.connectClient(invitee).request(apiRoutes.acceptInvite, { body })
+        replica.connectClient(invitee).requestRoute(apiRoutes.acceptInvite, { body })
     );
 
     expect(statusCounts).toEqual({ [apiRoutes.acceptInvite.status]: 1, 410: 9 });
-    expect((await owner.call(apiRoutes.listPeople)).items).toHaveLength(2);
+    expect((await owner.callApi(apiRoutes.listPeople)).items).toHaveLength(2);
 });
 
 it('sends five codes to one address and network', async () => {
     const email = createTestEmail();
 
     const statusCounts = await countStatuses(12, replica =>
-        replica.anonymous.request(apiRoutes.requestCode, { body: { email } })
+        replica.anonymous.requestRoute(apiRoutes.requestCode, { body: { email } })
     );
 
     expect(statusCounts).toEqual({ 204: 5, 429: 7 });

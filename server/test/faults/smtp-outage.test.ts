@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 function restoreSmtp() {
-    smtpProxy.restore();
+    smtpProxy.restoreConnections();
     mailServer.hooks.onRecipient = undefined;
     mailServer.hooks.onMail = undefined;
 }
@@ -29,12 +29,12 @@ afterEach(restoreSmtp);
 const hangForever = () => new Promise(() => undefined);
 
 async function hasUndeliveredAlert() {
-    const { items } = await administrator.call(apiRoutes.listSupportRequests);
+    const { items } = await administrator.callApi(apiRoutes.listSupportRequests);
     return items[0].hasUndeliveredAlert;
 }
 
 it('accepts a request while SMTP refuses connections, shows the alert as undelivered, and delivers it later', async () => {
-    smtpProxy.cut();
+    smtpProxy.cutConnections();
     await createSupportRequest(employee);
     await waitUntil(hasUndeliveredAlert);
 
@@ -47,9 +47,9 @@ it('accepts a request while SMTP refuses connections, shows the alert as undeliv
 });
 
 it('answers a sign-in with 503 while SMTP refuses connections', async () => {
-    smtpProxy.cut();
+    smtpProxy.cutConnections();
 
-    const response = await replica.anonymous.request(apiRoutes.requestCode, { body: { email: employee.email } });
+    const response = await replica.anonymous.requestRoute(apiRoutes.requestCode, { body: { email: employee.email } });
 
     expect(response).toMatchObject({ status: 503, body: { code: 'mail_unavailable' } });
 });
@@ -91,7 +91,7 @@ it('alerts the other administrator when SMTP rejects one, whose alert shows as u
 it('repeats an alert with the same Message-ID when the acceptance of the first is lost', async () => {
     mailServer.hooks.onMail = recipient => {
         if (recipient !== owner.email) return;
-        smtpProxy.cut();
+        smtpProxy.cutConnections();
         restoreSmtp();
     };
 

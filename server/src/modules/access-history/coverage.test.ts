@@ -28,7 +28,7 @@ it("records every response that gives an administrator an employee's text, check
         server.clock.advance({ minutes: 11 });
         const previousCount = await countAccessEvents();
         const [, createRequest] = AUTHORISATION_MATRIX[routeName];
-        const { text } = await owner.request(apiRoutes[routeName], createRequest?.(records));
+        const { text } = await owner.requestRoute(apiRoutes[routeName], createRequest?.(records));
         if (confidentialTexts.some(confidentialText => text.includes(confidentialText))) {
             isRecordedByRoute[routeName] = (await countAccessEvents()) > previousCount;
         }

@@ -15,7 +15,7 @@ function recordAccessBy(administrator, subject, accessType = 'opened') {
     });
 }
 
-const listEvents = async member => (await member.call(apiRoutes.listAccessEvents)).items;
+const listEvents = async member => (await member.callApi(apiRoutes.listAccessEvents)).items;
 
 it('shows the subject alone who accessed what, and when', async () => {
     const { owner, addEmployee } = await server.createOrganisation();

@@ -12,12 +12,15 @@ import { startTestServer } from '../../../test/test-server.ts';
 const server = await startTestServer();
 
 function requestAction(client, { id }) {
-    return client.request(apiRoutes.requestAction, { params: { id }, body: { kind: 'equipment', note: 'A desk' } });
+    return client.requestRoute(apiRoutes.requestAction, {
+        params: { id },
+        body: { kind: 'equipment', note: 'A desk' },
+    });
 }
 
 function updateAction(client, { id }, fields) {
     const body = { assigneeId: null, dueDate: null, isCompleted: false, ...fields };
-    return client.request(apiRoutes.updateAction, { params: { id }, body });
+    return client.requestRoute(apiRoutes.updateAction, { params: { id }, body });
 }
 
 async function createOrganisationWithAction() {
@@ -26,7 +29,7 @@ async function createOrganisationWithAction() {
 }
 
 async function getOwnAction(employee) {
-    return (await employee.call(apiRoutes.listRiskItems)).items[0].action;
+    return (await employee.callApi(apiRoutes.listRiskItems)).items[0].action;
 }
 
 describe('POST /risk-items/:id/action', () => {
@@ -36,7 +39,7 @@ describe('POST /risk-items/:id/action', () => {
         const responses = await Promise.all([1, 2, 3].map(() => requestAction(employee, riskItem)));
 
         expect(responses.map(response => response.status).sort()).toEqual([200, 200, 201]);
-        expect((await owner.call(apiRoutes.listActions)).items).toMatchObject([
+        expect((await owner.callApi(apiRoutes.listActions)).items).toMatchObject([
             { status: 'requested', note: 'A desk', riskTitle: 'Desk red', person: { id: employee.user.id } },
         ]);
     });
@@ -125,9 +128,9 @@ describe('GET /actions', () => {
     it("records the administrator's access to each listed person's risk", async () => {
         const { owner, employee } = await createOrganisationWithAction();
 
-        await owner.call(apiRoutes.listActions);
+        await owner.callApi(apiRoutes.listActions);
 
-        expect((await employee.call(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'risks' }]);
+        expect((await employee.callApi(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'risks' }]);
     });
 
     it('records the access of an update, whose response holds the risk and the note', async () => {
@@ -135,14 +138,14 @@ describe('GET /actions', () => {
 
         await updateAction(owner, action, { isCompleted: true });
 
-        expect((await employee.call(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'risks' }]);
+        expect((await employee.callApi(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'risks' }]);
     });
 
     it('omits the actions of a removed person', async () => {
         const { owner, employee } = await createOrganisationWithAction();
 
-        await owner.call(apiRoutes.removePerson, { params: employee.user });
+        await owner.callApi(apiRoutes.removePerson, { params: employee.user });
 
-        expect((await owner.call(apiRoutes.listActions)).items).toEqual([]);
+        expect((await owner.callApi(apiRoutes.listActions)).items).toEqual([]);
     });
 });

@@ -27,7 +27,7 @@ async function createStaffedOrganisation() {
 
 async function registerPushToken(device) {
     const token = randomUUID();
-    await device.call(apiRoutes.setPushToken, { body: { token } });
+    await device.callApi(apiRoutes.setPushToken, { body: { token } });
     return token;
 }
 
@@ -42,7 +42,8 @@ function rejectMailsTo(...members) {
 }
 
 async function hasUndeliveredAlert(administrator, request) {
-    return (await administrator.call(apiRoutes.getSupportRequest, { params: { id: request.id } })).hasUndeliveredAlert;
+    return (await administrator.callApi(apiRoutes.getSupportRequest, { params: { id: request.id } }))
+        .hasUndeliveredAlert;
 }
 
 async function countPendingJobs(request) {
@@ -57,7 +58,7 @@ describe('alert e-mails', () => {
         const { owner, administrator, employee } = await createStaffedOrganisation();
         const body = createSupportBody();
         const requests = await Promise.all(
-            [1, 2, 3, 4, 5].map(() => employee.call(apiRoutes.createSupportRequest, { body }))
+            [1, 2, 3, 4, 5].map(() => employee.callApi(apiRoutes.createSupportRequest, { body }))
         );
         await server.waitForJobs();
         expect(new Set(requests.map(request => request.id)).size).toBe(1);
@@ -164,7 +165,7 @@ describe('alert e-mails', () => {
         ['the recipient is demoted', ({ owner, administrator }) => changeRole(owner, administrator, 'employee')],
         ['the recipient is removed', ({ owner, administrator }) => removePerson(owner, administrator)],
         ['the request is closed', ({ owner, request }) => updateSupportRequest(owner, request, { status: 'closed' })],
-        ['the author deletes their data', ({ employee }) => employee.call(apiRoutes.deleteMyData)],
+        ['the author deletes their data', ({ employee }) => employee.callApi(apiRoutes.deleteMyData)],
     ])('are not retried after %s', async (_description, makeAlertObsolete) => {
         const { owner, administrator, employee } = await createStaffedOrganisation();
         rejectMailsTo(administrator);
@@ -179,9 +180,9 @@ describe('alert e-mails', () => {
     it('commit with the request or not at all', async () => {
         const { employee } = await createStaffedOrganisation();
         vi.spyOn(server.dependencies.jobQueue, 'insert').mockRejectedValueOnce(new Error('insert failed'));
-        const response = await employee.request(apiRoutes.createSupportRequest, { body: createSupportBody() });
+        const response = await employee.requestRoute(apiRoutes.createSupportRequest, { body: createSupportBody() });
         expect(response.status).toBe(500);
-        expect((await employee.call(apiRoutes.listSupportRequests)).items).toEqual([]);
+        expect((await employee.callApi(apiRoutes.listSupportRequests)).items).toEqual([]);
     });
 });
 
@@ -202,7 +203,7 @@ describe('push alerts', () => {
         const tokens = [await registerPushToken(owner), await registerPushToken(secondDevice)];
         await createSupportRequest(employee);
         await server.waitForJobs();
-        await secondDevice.call(apiRoutes.signOut);
+        await secondDevice.callApi(apiRoutes.signOut);
         await createSupportRequest(employee);
         await server.waitForJobs();
         expect(tokens.map(token => pushSender.getMessagesTo(token).length)).toEqual([2, 1]);

@@ -14,11 +14,11 @@ const EARLIER_TIME = '2027-01-12T09:00:00.000Z';
 const LATER_TIME = '2027-01-12T09:00:01.000Z';
 
 function saveDraft(client, answers, fields = {}) {
-    return client.request(apiRoutes.saveDraft, { body: { localId: 'draft-1', answers, ...fields } });
+    return client.requestRoute(apiRoutes.saveDraft, { body: { localId: 'draft-1', answers, ...fields } });
 }
 
 async function getDraft(client) {
-    return (await client.call(apiRoutes.getAssessmentState)).draft;
+    return (await client.callApi(apiRoutes.getAssessmentState)).draft;
 }
 
 describe('PUT /assessments/draft', () => {
@@ -40,19 +40,19 @@ describe('PUT /assessments/draft', () => {
 
         const { body: draft } = await saveDraft(employee, [createAnswer(question, 'red')]);
 
-        expect((await owner.request(apiRoutes.getAssessment, { params: draft })).status).toBe(404);
-        expect((await owner.request(apiRoutes.downloadAssessmentReport, { params: draft })).status).toBe(404);
-        expect((await owner.request(apiRoutes.signOffAssessment, { params: draft, body: {} })).status).toBe(404);
-        expect((await owner.call(apiRoutes.listPersonAssessments, { params: employee.user })).items).toEqual([]);
+        expect((await owner.requestRoute(apiRoutes.getAssessment, { params: draft })).status).toBe(404);
+        expect((await owner.requestRoute(apiRoutes.downloadAssessmentReport, { params: draft })).status).toBe(404);
+        expect((await owner.requestRoute(apiRoutes.signOffAssessment, { params: draft, body: {} })).status).toBe(404);
+        expect((await owner.callApi(apiRoutes.listPersonAssessments, { params: employee.user })).items).toEqual([]);
     });
 
     it('drops the answers to a retired question and a deleted option, and keeps the valid one', async () => {
         const { owner, employee, question } = await createOrganisationWithQuestion(server);
         const retired = await addQuestion(owner, 'Retired');
         const edited = await addQuestion(owner, 'Edited');
-        await owner.call(apiRoutes.setQuestionRetired, { params: retired, body: { retired: true } });
+        await owner.callApi(apiRoutes.setQuestionRetired, { params: retired, body: { retired: true } });
         const options = edited.options.filter(option => option.riskColour !== 'red');
-        await owner.call(apiRoutes.updateQuestion, { params: edited, body: { ...edited, options } });
+        await owner.callApi(apiRoutes.updateQuestion, { params: edited, body: { ...edited, options } });
         await addQuestion(owner, 'Added');
 
         const { body } = await saveDraft(
@@ -132,13 +132,13 @@ describe('PUT /assessments/draft', () => {
             saveDraft(employee, answers),
         ]);
 
-        const state = await employee.call(apiRoutes.getAssessmentState);
+        const state = await employee.callApi(apiRoutes.getAssessmentState);
         expect(state).toMatchObject({ draft: null, latest: { localId: 'draft-1' } });
     });
 
     it('returns data_deleted for a draft that was queued before the deletion', async () => {
         const { employee, question } = await createOrganisationWithQuestion(server);
-        await employee.call(apiRoutes.deleteMyData);
+        await employee.callApi(apiRoutes.deleteMyData);
 
         const response = await saveDraft(employee, [createAnswer(question, 'red')], { createdAt: EARLIER_TIME });
 

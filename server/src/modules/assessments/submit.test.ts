@@ -13,7 +13,7 @@ import { startTestServer } from '../../../test/test-server.ts';
 const server = await startTestServer();
 
 function requestSubmit(client, answers, localId = 'submission-1') {
-    return client.request(apiRoutes.submitAssessment, { body: { localId, answers } });
+    return client.requestRoute(apiRoutes.submitAssessment, { body: { localId, answers } });
 }
 
 describe('POST /assessments/submit', () => {
@@ -50,7 +50,7 @@ describe('POST /assessments/submit', () => {
         const { body } = await requestSubmit(employee, [createAnswer(question, 'red')]);
 
         expect(body).toEqual({ code: 'answers_incomplete', message: expect.stringContaining(unansweredQuestion.id) });
-        expect((await employee.call(apiRoutes.listAssessments)).items).toEqual([]);
+        expect((await employee.callApi(apiRoutes.listAssessments)).items).toEqual([]);
     });
 
     it('requires at least one answer', async () => {
@@ -64,7 +64,7 @@ describe('POST /assessments/submit', () => {
         const { owner, employee, question } = await createOrganisationWithQuestion(server);
         await addQuestion(owner, 'Optional', { required: false });
         const retired = await addQuestion(owner, 'Retired');
-        await owner.call(apiRoutes.setQuestionRetired, { params: retired, body: { retired: true } });
+        await owner.callApi(apiRoutes.setQuestionRetired, { params: retired, body: { retired: true } });
 
         const assessment = await submitAnswers(employee, [
             createAnswer(question, 'green'),
@@ -78,7 +78,7 @@ describe('POST /assessments/submit', () => {
         const { owner, employee, question } = await createOrganisationWithQuestion(server);
         const edited = await addQuestion(owner, 'Optional', { required: false });
         const options = edited.options.filter(option => option.riskColour !== 'red');
-        await owner.call(apiRoutes.updateQuestion, { params: edited, body: { ...edited, options } });
+        await owner.callApi(apiRoutes.updateQuestion, { params: edited, body: { ...edited, options } });
 
         const response = await requestSubmit(employee, [createAnswer(question, 'green'), createAnswer(edited, 'red')]);
 
@@ -102,7 +102,9 @@ describe('POST /assessments/submit', () => {
 
         const history = await listAllPages(employee, apiRoutes.listAssessments);
         expect(history.map(assessment => assessment.status)).toEqual(['submitted', 'superseded', 'superseded']);
-        expect((await employee.call(apiRoutes.listRiskItems)).items).toMatchObject([{ assessmentId: history[0].id }]);
+        expect((await employee.callApi(apiRoutes.listRiskItems)).items).toMatchObject([
+            { assessmentId: history[0].id },
+        ]);
     });
 
     it('does not resubmit a superseded localId', async () => {
@@ -140,16 +142,19 @@ describe('GET /assessments/:id', () => {
     it('shows the old text and rating after the question is edited', async () => {
         const { owner, employee, question, assessment } = await createOrganisationWithRisk(server);
         const options = question.options.map(option => ({ ...option, label: 'New', riskTitle: 'New', severity: 5 }));
-        await owner.call(apiRoutes.updateQuestion, { params: question, body: { ...question, text: 'New?', options } });
+        await owner.callApi(apiRoutes.updateQuestion, {
+            params: question,
+            body: { ...question, text: 'New?', options },
+        });
 
-        expect(await employee.call(apiRoutes.getAssessment, { params: assessment })).toEqual(assessment);
+        expect(await employee.callApi(apiRoutes.getAssessment, { params: assessment })).toEqual(assessment);
     });
 
     it('keeps the risk items of a superseded assessment', async () => {
         const { employee, question, assessment, riskItem } = await createOrganisationWithRisk(server);
         await submitAnswers(employee, [createAnswer(question, 'green')]);
 
-        const pastAssessment = await employee.call(apiRoutes.getAssessment, { params: assessment });
+        const pastAssessment = await employee.callApi(apiRoutes.getAssessment, { params: assessment });
 
         expect(pastAssessment).toMatchObject({ status: 'superseded', riskItems: [riskItem] });
     });
@@ -157,15 +162,17 @@ describe('GET /assessments/:id', () => {
     it('returns 404 to another employee', async () => {
         const { addEmployee, assessment } = await createOrganisationWithRisk(server);
 
-        expect((await (await addEmployee()).request(apiRoutes.getAssessment, { params: assessment })).status).toBe(404);
+        expect((await (await addEmployee()).requestRoute(apiRoutes.getAssessment, { params: assessment })).status).toBe(
+            404
+        );
     });
 
     it("records an administrator's access, and not the person's own", async () => {
         const { owner, employee, assessment } = await createOrganisationWithRisk(server);
 
-        for (const client of [employee, owner]) await client.call(apiRoutes.getAssessment, { params: assessment });
+        for (const client of [employee, owner]) await client.callApi(apiRoutes.getAssessment, { params: assessment });
 
-        expect((await employee.call(apiRoutes.listAccessEvents)).items).toMatchObject([
+        expect((await employee.callApi(apiRoutes.listAccessEvents)).items).toMatchObject([
             { administratorName: 'Owner', recordType: 'assessment', accessType: 'opened' },
         ]);
     });
@@ -174,7 +181,7 @@ describe('GET /assessments/:id', () => {
 it("lists a person's assessments for an administrator, without the answers", async () => {
     const { owner, employee } = await createOrganisationWithRisk(server);
 
-    const { items } = await owner.call(apiRoutes.listPersonAssessments, { params: employee.user });
+    const { items } = await owner.callApi(apiRoutes.listPersonAssessments, { params: employee.user });
 
     expect(items).toMatchObject([
         { overallLevel: 'red', redCount: 1, amberCount: 0, person: { id: employee.user.id } },

@@ -7,12 +7,12 @@ const server = await startTestServer();
 it('pages through who changed what, newest first', async () => {
     const { owner, addEmployee } = await server.createOrganisation();
     const params = { id: (await addEmployee({ displayName: 'Employee' })).user.id };
-    await owner.call(apiRoutes.importInvites, { bytes: 'one@example.com, two@example.com' });
-    await owner.call(apiRoutes.changeRole, { params, body: { role: 'admin' } });
-    await owner.call(apiRoutes.removePerson, { params });
+    await owner.callApi(apiRoutes.importInvites, { bytes: 'one@example.com, two@example.com' });
+    await owner.callApi(apiRoutes.changeRole, { params, body: { role: 'admin' } });
+    await owner.callApi(apiRoutes.removePerson, { params });
 
-    const firstPage = await owner.call(apiRoutes.listAuditEvents, { query: { limit: 2 } });
-    const secondPage = await owner.call(apiRoutes.listAuditEvents, { query: { cursor: firstPage.nextCursor } });
+    const firstPage = await owner.callApi(apiRoutes.listAuditEvents, { query: { limit: 2 } });
+    const secondPage = await owner.callApi(apiRoutes.listAuditEvents, { query: { cursor: firstPage.nextCursor } });
 
     expect([...firstPage.items, ...secondPage.items]).toMatchObject([
         { type: 'person_removed', actorName: 'Owner', subjectName: 'Employee', detail: null },
@@ -24,21 +24,21 @@ it('pages through who changed what, newest first', async () => {
 it('records nothing for a refused change', async () => {
     const { owner } = await server.createOrganisation();
 
-    await owner.request(apiRoutes.removePerson, { params: { id: owner.user.id } });
+    await owner.requestRoute(apiRoutes.removePerson, { params: { id: owner.user.id } });
 
-    expect((await owner.call(apiRoutes.listAuditEvents)).items).toEqual([]);
+    expect((await owner.callApi(apiRoutes.listAuditEvents)).items).toEqual([]);
 });
 
 it('keeps the events of a deleted account without the name', async () => {
     const { owner, addAdministrator } = await server.createOrganisation();
     const administrator = await addAdministrator();
-    await administrator.call(apiRoutes.updateOrganisation, {
+    await administrator.callApi(apiRoutes.updateOrganisation, {
         body: { name: 'Renamed Ltd', assessmentValidityDays: 30 },
     });
 
-    await administrator.call(apiRoutes.deleteAccount);
+    await administrator.callApi(apiRoutes.deleteAccount);
 
-    expect((await owner.call(apiRoutes.listAuditEvents)).items).toMatchObject([
+    expect((await owner.callApi(apiRoutes.listAuditEvents)).items).toMatchObject([
         { type: 'settings_changed', actorName: null },
     ]);
 });

@@ -10,7 +10,10 @@ const clients = [server.anonymous, createTestClient((await server.startReplica()
 async function countStatuses(count: number, route, getBody, getIpAddress = (_index: number) => '192.0.2.1') {
     const responses = await Promise.all(
         Array.from({ length: count }, (_, index) =>
-            clients[index % 2].request(route, { body: getBody(), headers: { 'x-forwarded-for': getIpAddress(index) } })
+            clients[index % 2].requestRoute(route, {
+                body: getBody(),
+                headers: { 'x-forwarded-for': getIpAddress(index) },
+            })
         )
     );
     const responsesByStatus = Object.groupBy(responses, response => response.status);
@@ -61,11 +64,11 @@ describe('code requests', () => {
         await countStatuses(5, apiRoutes.requestCode, () => request.body);
         server.clock.advance({ minutes: 5 });
 
-        const refusal = await server.anonymous.request(apiRoutes.requestCode, request);
+        const refusal = await server.anonymous.requestRoute(apiRoutes.requestCode, request);
         server.clock.advance({ seconds: 600 });
 
         expect(refusal.headers.get('retry-after')).toBe('600');
-        expect((await server.anonymous.request(apiRoutes.requestCode, request)).status).toBe(204);
+        expect((await server.anonymous.requestRoute(apiRoutes.requestCode, request)).status).toBe(204);
     });
 
     it('does not count requests during an SMTP outage', async () => {
@@ -104,7 +107,7 @@ describe('wrong attempts', () => {
         const { owner } = await server.createOrganisation();
         await countStatuses(21, apiRoutes.verifyCode, () => ({ email: owner.email, code: '000000' }));
 
-        const response = await owner.request(apiRoutes.getMe, { headers: { 'x-forwarded-for': '192.0.2.1' } });
+        const response = await owner.requestRoute(apiRoutes.getMe, { headers: { 'x-forwarded-for': '192.0.2.1' } });
 
         expect(response.status).toBe(200);
     });

@@ -21,7 +21,9 @@ async function listPushTokens(userId: string) {
 
 describe('a session', () => {
     it('is refused for an unknown token', async () => {
-        expect(await createTestClient(server.url, 'unknown').request(apiRoutes.getMe)).toMatchObject(SESSION_EXPIRED);
+        expect(await createTestClient(server.url, 'unknown').requestRoute(apiRoutes.getMe)).toMatchObject(
+            SESSION_EXPIRED
+        );
     });
 
     it('expires after 90 days without use', async () => {
@@ -29,17 +31,17 @@ describe('a session', () => {
 
         server.clock.advance({ days: 90, seconds: 1 });
 
-        expect(await owner.request(apiRoutes.getMe)).toMatchObject(SESSION_EXPIRED);
+        expect(await owner.requestRoute(apiRoutes.getMe)).toMatchObject(SESSION_EXPIRED);
     });
 
     it('is extended by use', async () => {
         const { owner } = await server.createOrganisation();
         server.clock.advance({ days: 89 });
-        await owner.call(apiRoutes.getMe);
+        await owner.callApi(apiRoutes.getMe);
 
         server.clock.advance({ days: 89 });
 
-        expect((await owner.request(apiRoutes.getMe)).status).toBe(200);
+        expect((await owner.requestRoute(apiRoutes.getMe)).status).toBe(200);
     });
 
     it('is not written by a request within an hour of the last write', async () => {
@@ -47,7 +49,7 @@ describe('a session', () => {
         const sessionsBefore = await listSessions(owner.user.id);
         server.clock.advance({ minutes: 59 });
 
-        await owner.call(apiRoutes.getMe);
+        await owner.callApi(apiRoutes.getMe);
 
         expect(await listSessions(owner.user.id)).toEqual(sessionsBefore);
     });
@@ -56,16 +58,16 @@ describe('a session', () => {
         const { owner } = await server.createOrganisation();
         const secondDevice = await server.signInAs(owner.user);
 
-        await owner.call(apiRoutes.signOut);
+        await owner.callApi(apiRoutes.signOut);
 
-        expect(await owner.request(apiRoutes.getMe)).toMatchObject(SESSION_EXPIRED);
-        expect((await secondDevice.request(apiRoutes.getMe)).status).toBe(200);
+        expect(await owner.requestRoute(apiRoutes.getMe)).toMatchObject(SESSION_EXPIRED);
+        expect((await secondDevice.requestRoute(apiRoutes.getMe)).status).toBe(200);
     });
 
     it('cannot reach a member route before it has an organisation', async () => {
         const person = await server.signInAsVerified();
 
-        expect(await person.request(apiRoutes.listAdministrators)).toMatchObject({
+        expect(await person.requestRoute(apiRoutes.listAdministrators)).toMatchObject({
             status: 403,
             body: { code: 'forbidden' },
         });
@@ -77,17 +79,17 @@ describe('PUT /me/push-token', () => {
         const { owner } = await server.createOrganisation();
         const secondDevice = await server.signInAs(owner.user);
 
-        await owner.call(apiRoutes.setPushToken, { body: { token: 'phone' } });
-        await secondDevice.call(apiRoutes.setPushToken, { body: { token: 'tablet' } });
+        await owner.callApi(apiRoutes.setPushToken, { body: { token: 'phone' } });
+        await secondDevice.callApi(apiRoutes.setPushToken, { body: { token: 'tablet' } });
 
         expect(await listPushTokens(owner.user.id)).toEqual(['phone', 'tablet']);
     });
 
     it('clears the token with null', async () => {
         const { owner } = await server.createOrganisation();
-        await owner.call(apiRoutes.setPushToken, { body: { token: 'cleared' } });
+        await owner.callApi(apiRoutes.setPushToken, { body: { token: 'cleared' } });
 
-        await owner.call(apiRoutes.setPushToken, { body: { token: null } });
+        await owner.callApi(apiRoutes.setPushToken, { body: { token: null } });
 
         expect(await listPushTokens(owner.user.id)).toEqual([]);
     });
@@ -95,9 +97,9 @@ describe('PUT /me/push-token', () => {
     it("takes the token from the device's previous user", async () => {
         const { owner, addEmployee } = await server.createOrganisation();
         const employee = await addEmployee();
-        await owner.call(apiRoutes.setPushToken, { body: { token: 'shared' } });
+        await owner.callApi(apiRoutes.setPushToken, { body: { token: 'shared' } });
 
-        await employee.call(apiRoutes.setPushToken, { body: { token: 'shared' } });
+        await employee.callApi(apiRoutes.setPushToken, { body: { token: 'shared' } });
 
         expect(await listPushTokens(owner.user.id)).toEqual([]);
     });

@@ -12,11 +12,11 @@ afterEach(() => {
 });
 
 async function requestCode(email: string) {
-    await server.anonymous.call(apiRoutes.requestCode, { body: { email } });
+    await server.anonymous.callApi(apiRoutes.requestCode, { body: { email } });
     return server.mailer.getLatestSignInCode(email);
 }
 
-const verifyCode = (body, client = server.anonymous) => client.request(apiRoutes.verifyCode, { body });
+const verifyCode = (body, client = server.anonymous) => client.requestRoute(apiRoutes.verifyCode, { body });
 const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
 
 describe('POST /auth/request-code', () => {
@@ -25,7 +25,7 @@ describe('POST /auth/request-code', () => {
         const emails = [owner.email, createTestEmail()];
 
         const responses = await Promise.all(
-            emails.map(email => server.anonymous.request(apiRoutes.requestCode, { body: { email } }))
+            emails.map(email => server.anonymous.requestRoute(apiRoutes.requestCode, { body: { email } }))
         );
 
         const texts = emails.map(email => server.mailer.getMailsTo(email)[0].text.replace(/\d{6}/, ''));
@@ -36,7 +36,7 @@ describe('POST /auth/request-code', () => {
     it('mails the code in the requested language', async () => {
         const email = createTestEmail();
 
-        await server.anonymous.call(apiRoutes.requestCode, { body: { email, language: 'de' } });
+        await server.anonymous.callApi(apiRoutes.requestCode, { body: { email, language: 'de' } });
 
         expect(server.mailer.getMailsTo(email)[0].subject).toBe('Dein Anmeldecode für Nookwell');
     });
@@ -44,7 +44,9 @@ describe('POST /auth/request-code', () => {
     it('returns 503 when the mail cannot be sent', async () => {
         server.mailer.onSend = () => Promise.reject(new Error('Connection refused'));
 
-        const response = await server.anonymous.request(apiRoutes.requestCode, { body: { email: createTestEmail() } });
+        const response = await server.anonymous.requestRoute(apiRoutes.requestCode, {
+            body: { email: createTestEmail() },
+        });
 
         expect(response).toMatchObject({ status: 503, body: { code: 'mail_unavailable' } });
     });
@@ -53,7 +55,9 @@ describe('POST /auth/request-code', () => {
         const refusal = Object.assign(new Error('No such mailbox'), { command: 'RCPT TO', responseCode: 550 });
         server.mailer.onSend = () => Promise.reject(refusal);
 
-        const response = await server.anonymous.request(apiRoutes.requestCode, { body: { email: createTestEmail() } });
+        const response = await server.anonymous.requestRoute(apiRoutes.requestCode, {
+            body: { email: createTestEmail() },
+        });
 
         expect(response).toMatchObject({ status: 400, body: { code: 'email_rejected' } });
     });
@@ -66,7 +70,7 @@ describe('POST /auth/verify', () => {
         const { body } = await verifyCode({ email, code: await requestCode(email) });
 
         expect(body.user).toBeNull();
-        expect(await createTestClient(server.url, body.token).call(apiRoutes.getMe)).toEqual({
+        expect(await createTestClient(server.url, body.token).callApi(apiRoutes.getMe)).toEqual({
             organisation: null,
             user: null,
         });

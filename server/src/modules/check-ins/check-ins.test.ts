@@ -11,7 +11,7 @@ describe('POST /checkins', () => {
     it('stores the check-in', async () => {
         const employee = await addEmployee();
         const body = createCheckInBody({ mood: 2, workingSafely: false, note: 'O\'Brien\'s "desk"\n😟' });
-        const response = await employee.request(apiRoutes.createCheckIn, { body });
+        const response = await employee.requestRoute(apiRoutes.createCheckIn, { body });
         expect(response).toMatchObject({ status: 201, body: { ...body, userId: employee.user.id } });
     });
 
@@ -19,14 +19,17 @@ describe('POST /checkins', () => {
         const employee = await addEmployee();
         const checkIn = await createCheckIn(employee, { mood: 2 });
         const body = createCheckInBody({ localId: checkIn.localId, mood: 5 });
-        expect(await employee.request(apiRoutes.createCheckIn, { body })).toMatchObject({ status: 200, body: checkIn });
+        expect(await employee.requestRoute(apiRoutes.createCheckIn, { body })).toMatchObject({
+            status: 200,
+            body: checkIn,
+        });
     });
 
     it('stores five simultaneous requests with one localId once', async () => {
         const employee = await addEmployee();
         const body = createCheckInBody();
         const responses = await Promise.all(
-            [1, 2, 3, 4, 5].map(() => employee.request(apiRoutes.createCheckIn, { body }))
+            [1, 2, 3, 4, 5].map(() => employee.requestRoute(apiRoutes.createCheckIn, { body }))
         );
         expect(responses.map(response => response.status).sort()).toEqual([200, 200, 200, 200, 201]);
         expect(await listAllPages(employee, apiRoutes.listCheckIns)).toHaveLength(1);
@@ -60,7 +63,7 @@ describe('POST /checkins', () => {
         'returns 400 and stores nothing for invalid input %#',
         async fields => {
             const employee = await addEmployee();
-            const response = await employee.request(apiRoutes.createCheckIn, { body: createCheckInBody(fields) });
+            const response = await employee.requestRoute(apiRoutes.createCheckIn, { body: createCheckInBody(fields) });
             expect(response.body).toMatchObject({
                 code: 'invalid_request',
                 message: expect.stringContaining(Object.keys(fields)[0]),
@@ -71,24 +74,24 @@ describe('POST /checkins', () => {
 
     it('refuses a check-in that was made before "Delete my data"', async () => {
         const employee = await addEmployee();
-        await employee.call(apiRoutes.deleteMyData);
+        await employee.callApi(apiRoutes.deleteMyData);
         const body = createCheckInBody({ createdAt: '2027-01-13T09:00:00Z' });
-        expect((await employee.request(apiRoutes.createCheckIn, { body })).body.code).toBe('data_deleted');
+        expect((await employee.requestRoute(apiRoutes.createCheckIn, { body })).body.code).toBe('data_deleted');
     });
 
     it('accepts a check-in that is made after "Delete my data"', async () => {
         const employee = await addEmployee();
-        await employee.call(apiRoutes.deleteMyData);
-        expect((await employee.request(apiRoutes.createCheckIn, { body: createCheckInBody() })).status).toBe(201);
+        await employee.callApi(apiRoutes.deleteMyData);
+        expect((await employee.requestRoute(apiRoutes.createCheckIn, { body: createCheckInBody() })).status).toBe(201);
     });
 
     it('keeps no earlier check-in that races with "Delete my data"', async () => {
         const employee = await addEmployee();
         const sendCheckIn = () =>
-            employee.request(apiRoutes.createCheckIn, {
+            employee.requestRoute(apiRoutes.createCheckIn, {
                 body: createCheckInBody({ createdAt: '2027-01-13T09:00:00Z' }),
             });
-        await Promise.all([employee.call(apiRoutes.deleteMyData), ...Array.from({ length: 30 }, sendCheckIn)]);
+        await Promise.all([employee.callApi(apiRoutes.deleteMyData), ...Array.from({ length: 30 }, sendCheckIn)]);
         expect(await listAllPages(employee, apiRoutes.listCheckIns)).toEqual([]);
     });
 });
@@ -115,7 +118,7 @@ describe('GET /checkins', () => {
     });
 
     it('returns 400 for a malformed cursor', async () => {
-        expect((await owner.request(apiRoutes.listCheckIns, { query: { cursor: 'x' } })).status).toBe(400);
+        expect((await owner.requestRoute(apiRoutes.listCheckIns, { query: { cursor: 'x' } })).status).toBe(400);
     });
 });
 
@@ -130,7 +133,7 @@ describe('GET /users/:id/checkins', () => {
     it("appears in the person's access history", async () => {
         const employee = await addEmployee();
         await createCheckIn(employee);
-        await owner.call(apiRoutes.listPersonCheckIns, { params: { id: employee.user.id } });
+        await owner.callApi(apiRoutes.listPersonCheckIns, { params: { id: employee.user.id } });
         expect(await listAllPages(employee, apiRoutes.listAccessEvents)).toMatchObject([
             { administratorName: 'Owner', recordType: 'check_ins', accessType: 'opened' },
         ]);
@@ -139,6 +142,6 @@ describe('GET /users/:id/checkins', () => {
     it("returns 404 for another organisation's user", async () => {
         const otherOrganisation = await server.createOrganisation();
         const params = { id: otherOrganisation.owner.user.id };
-        expect((await owner.request(apiRoutes.listPersonCheckIns, { params })).status).toBe(404);
+        expect((await owner.requestRoute(apiRoutes.listPersonCheckIns, { params })).status).toBe(404);
     });
 });

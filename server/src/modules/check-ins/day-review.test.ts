@@ -16,14 +16,14 @@ describe('GET /checkin-days/:date', () => {
         await createCheckIn(employee);
         await createCheckIn(employee);
         const expectedCounts = { employeeCount: 2, checkedInCount: 1, flaggedCount: 0 };
-        expect(await owner.call(apiRoutes.getCheckInDay, { params })).toEqual(expectedCounts);
+        expect(await owner.callApi(apiRoutes.getCheckInDay, { params })).toEqual(expectedCounts);
     });
 
     it("counts an administrator's flagged check-in, but not the administrator", async () => {
         const { owner, addAdministrator } = await server.createOrganisation();
         await createCheckIn(await addAdministrator(), { mood: 1 });
         const expectedCounts = { employeeCount: 0, checkedInCount: 0, flaggedCount: 1 };
-        expect(await owner.call(apiRoutes.getCheckInDay, { params })).toEqual(expectedCounts);
+        expect(await owner.callApi(apiRoutes.getCheckInDay, { params })).toEqual(expectedCounts);
     });
 
     it('counts a check-in made at 23:50 and sent at 08:00 for the earlier day', async () => {
@@ -31,8 +31,8 @@ describe('GET /checkin-days/:date', () => {
         const employee = await addEmployee();
         server.clock.setTime('2027-01-14T08:00:00-05:00');
         await createCheckIn(employee, { createdAt: '2027-01-13T23:50:00-05:00' });
-        const earlierDay = await owner.call(apiRoutes.getCheckInDay, { params });
-        const laterDay = await owner.call(apiRoutes.getCheckInDay, { params: { date: '2027-01-14' } });
+        const earlierDay = await owner.callApi(apiRoutes.getCheckInDay, { params });
+        const laterDay = await owner.callApi(apiRoutes.getCheckInDay, { params: { date: '2027-01-14' } });
         expect([earlierDay.checkedInCount, laterDay.checkedInCount]).toEqual([1, 0]);
     });
 
@@ -42,7 +42,7 @@ describe('GET /checkin-days/:date', () => {
         await createCheckIn(employee, { mood: 1 });
         await removePerson(owner, employee);
         const expectedCounts = { employeeCount: 0, checkedInCount: 0, flaggedCount: 0 };
-        expect(await owner.call(apiRoutes.getCheckInDay, { params })).toEqual(expectedCounts);
+        expect(await owner.callApi(apiRoutes.getCheckInDay, { params })).toEqual(expectedCounts);
     });
 });
 
@@ -64,7 +64,7 @@ describe('GET /checkin-days/:date/checkins', () => {
         const [listedEmployee, unlistedEmployee] = [await addEmployee(), await addEmployee()];
         await createCheckIn(listedEmployee, { mood: 1 });
         await createCheckIn(unlistedEmployee, { mood: 5 });
-        await owner.call(apiRoutes.listDayCheckIns, { params, query: { limit: 1 } });
+        await owner.callApi(apiRoutes.listDayCheckIns, { params, query: { limit: 1 } });
         expect(await listAllPages(listedEmployee, apiRoutes.listAccessEvents)).toMatchObject([
             { recordType: 'check_ins' },
         ]);

@@ -15,12 +15,12 @@ import { startTestServer } from '../../../test/test-server.ts';
 const server = await startTestServer();
 
 async function downloadRows(client, route) {
-    const { text } = await client.request(route);
+    const { text } = await client.requestRoute(route);
     return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
 }
 
 function resolveRisk(employee, { id }, resolvedNote) {
-    return employee.call(apiRoutes.updateRiskItem, { params: { id }, body: { status: 'resolved', resolvedNote } });
+    return employee.callApi(apiRoutes.updateRiskItem, { params: { id }, body: { status: 'resolved', resolvedNote } });
 }
 
 async function createOrganisationWithPeople(personCount) {
@@ -44,14 +44,14 @@ describe.each([
     async function createOrganisationWithRecords() {
         const fixture = await createOrganisationWithRisk(server);
         const guide = await addGuide(fixture.owner);
-        await fixture.employee.call(apiRoutes.setTrainingCompletion, { params: guide, body: { isCompleted: true } });
+        await fixture.employee.callApi(apiRoutes.setTrainingCompletion, { params: guide, body: { isCompleted: true } });
         return fixture;
     }
 
     it("starts with a byte order mark and a header in the caller's language", async () => {
         const administrator = await (await server.createOrganisation()).addAdministrator({ language: 'es' });
 
-        const { text, headers } = await administrator.request(route);
+        const { text, headers } = await administrator.requestRoute(route);
 
         expect(text).toMatch(/^\uFEFF"Nombre","Correo",/);
         expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
@@ -60,10 +60,10 @@ describe.each([
     it('writes an audit event and an entry in the access history', async () => {
         const { owner, employee } = await createOrganisationWithRecords();
 
-        await owner.request(route);
+        await owner.requestRoute(route);
 
         expect((await listAuditEvents(owner)).at(-1)).toMatchObject({ type: expectedAuditType });
-        expect((await employee.call(apiRoutes.listAccessEvents)).items).toMatchObject([
+        expect((await employee.callApi(apiRoutes.listAccessEvents)).items).toMatchObject([
             { recordType: expectedRecordType, accessType: 'exported' },
         ]);
     });
@@ -71,7 +71,7 @@ describe.each([
     it('omits removed people and other organisations', async () => {
         const { owner, employee } = await createOrganisationWithRecords();
         await createOrganisationWithRecords();
-        await owner.call(apiRoutes.removePerson, { params: employee.user });
+        await owner.callApi(apiRoutes.removePerson, { params: employee.user });
 
         const rows = await downloadRows(owner, route);
 
@@ -80,14 +80,14 @@ describe.each([
 
     it('holds no check-in note or support message', async () => {
         const { owner, employee } = await createOrganisationWithRecords();
-        await employee.call(apiRoutes.createCheckIn, {
+        await employee.callApi(apiRoutes.createCheckIn, {
             body: { localId: '1', mood: 1, source: 'manual', note: 'Private' },
         });
-        await employee.call(apiRoutes.createSupportRequest, {
+        await employee.callApi(apiRoutes.createSupportRequest, {
             body: { localId: '2', category: 'other', urgency: 'normal', message: 'Private' },
         });
 
-        const { text } = await owner.request(route);
+        const { text } = await owner.requestRoute(route);
 
         expect(text).toContain(employee.email);
         expect(text).not.toContain('Private');
@@ -97,7 +97,7 @@ describe.each([
 describe('people.csv', () => {
     it("gives each person's assessment status", async () => {
         const { owner, assessment } = await createOrganisationWithRisk(server);
-        await owner.call(apiRoutes.signOffAssessment, { params: assessment, body: {} });
+        await owner.callApi(apiRoutes.signOffAssessment, { params: assessment, body: {} });
 
         expect(await downloadRows(owner, apiRoutes.exportPeople)).toMatchObject([
             {
@@ -151,7 +151,7 @@ describe('risks.csv', () => {
     it('lists only the risks of the latest assessment, with their actions', async () => {
         const { owner, employee, question } = await createOrganisationWithRisk(server);
         const { riskItems } = await submitAnswers(employee, [createAnswer(question, 'amber')]);
-        await employee.call(apiRoutes.requestAction, { params: riskItems[0], body: { kind: 'eye_test' } });
+        await employee.callApi(apiRoutes.requestAction, { params: riskItems[0], body: { kind: 'eye_test' } });
 
         expect(await downloadRows(owner, apiRoutes.exportRisks)).toMatchObject([
             { Risk: 'Desk amber', Colour: 'Amber', Severity: '2', Status: 'Open', 'Help requested': 'Eye test' },
@@ -166,7 +166,10 @@ describe('risks.csv', () => {
         }
         const [riskItem] = (await submitAnswers(employee, answers)).riskItems;
         await resolveRisk(employee, riskItem, 'Private note');
-        await employee.call(apiRoutes.requestAction, { params: riskItem, body: { kind: 'advice', note: 'Private' } });
+        await employee.callApi(apiRoutes.requestAction, {
+            params: riskItem,
+            body: { kind: 'advice', note: 'Private' },
+        });
 
         const rows = await downloadRows(owner, apiRoutes.exportRisks);
 
@@ -181,7 +184,7 @@ describe('risks.csv', () => {
 it("dates a completion in training.csv in the organisation's time zone", async () => {
     const { owner } = await server.createOrganisation({ timezone: 'Pacific/Auckland' });
     const body = { isCompleted: true, createdAt: '2027-01-12T20:00:00Z' };
-    await owner.call(apiRoutes.setTrainingCompletion, { params: await addGuide(owner, 'Desk guide'), body });
+    await owner.callApi(apiRoutes.setTrainingCompletion, { params: await addGuide(owner, 'Desk guide'), body });
 
     expect(await downloadRows(owner, apiRoutes.exportTraining)).toMatchObject([
         { Name: 'Owner', Training: 'Desk guide', Type: 'Guide', Completed: '2027-01-13' },

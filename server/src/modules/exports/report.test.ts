@@ -16,7 +16,7 @@ import { PAGE } from './pdf/theme.ts';
 const server = await startTestServer();
 
 async function downloadReport(client, { id }) {
-    const { bytes } = await client.request(apiRoutes.downloadAssessmentReport, { params: { id } });
+    const { bytes } = await client.requestRoute(apiRoutes.downloadAssessmentReport, { params: { id } });
     return getDocumentProxy(new Uint8Array(bytes));
 }
 
@@ -26,13 +26,16 @@ async function getReportText(client, assessment) {
 }
 
 function resolveRisk(employee, { id }, resolvedNote) {
-    return employee.call(apiRoutes.updateRiskItem, { params: { id }, body: { status: 'resolved', resolvedNote } });
+    return employee.callApi(apiRoutes.updateRiskItem, { params: { id }, body: { status: 'resolved', resolvedNote } });
 }
 
 async function completeAction({ employee, owner }, { id }, note, completionNote) {
-    const action = await employee.call(apiRoutes.requestAction, { params: { id }, body: { kind: 'equipment', note } });
+    const action = await employee.callApi(apiRoutes.requestAction, {
+        params: { id },
+        body: { kind: 'equipment', note },
+    });
     const body = { assigneeId: owner.user.id, dueDate: '2027-02-01', isCompleted: true, completionNote };
-    await owner.call(apiRoutes.updateAction, { params: action, body });
+    await owner.callApi(apiRoutes.updateAction, { params: action, body });
 }
 
 describe('GET /assessments/:id/report.pdf', () => {
@@ -44,8 +47,8 @@ describe('GET /assessments/:id/report.pdf', () => {
         const assessment = await submitAnswers(employee, [createAnswer(question, 'red')]);
         await resolveRisk(employee, assessment.riskItems[0], 'Moved to the table');
         await completeAction({ employee, owner }, assessment.riskItems[0], 'A lamp please', 'Lamp delivered');
-        await employee.call(apiRoutes.setTrainingCompletion, { params: guide, body: { isCompleted: true } });
-        await owner.call(apiRoutes.signOffAssessment, { params: assessment, body: { comment: 'All in order' } });
+        await employee.callApi(apiRoutes.setTrainingCompletion, { params: guide, body: { isCompleted: true } });
+        await owner.callApi(apiRoutes.signOffAssessment, { params: assessment, body: { comment: 'All in order' } });
 
         const text = await getReportText(owner, assessment);
 
@@ -69,7 +72,7 @@ describe('GET /assessments/:id/report.pdf', () => {
     it('says that a sole administrator signed off their own assessment', async () => {
         const { owner, question } = await createOrganisationWithQuestion(server);
         const assessment = await submitAnswers(owner, [createAnswer(question, 'green')]);
-        await owner.call(apiRoutes.signOffAssessment, { params: assessment, body: {} });
+        await owner.callApi(apiRoutes.signOffAssessment, { params: assessment, body: {} });
 
         expect(await getReportText(owner, assessment)).toContain('signed off as the only administrator');
     });
@@ -87,7 +90,7 @@ describe('GET /assessments/:id/report.pdf', () => {
 
         for (const client of [employee, owner]) await downloadReport(client, assessment);
 
-        expect((await employee.call(apiRoutes.listAccessEvents)).items).toMatchObject([{ accessType: 'exported' }]);
+        expect((await employee.callApi(apiRoutes.listAccessEvents)).items).toMatchObject([{ accessType: 'exported' }]);
         expect((await listAuditEvents(owner)).slice(1)).toMatchObject([{ type: 'assessment_exported' }]);
     });
 });
@@ -182,7 +185,7 @@ describe('the wellbeing section', () => {
         const employee = await addEmployee();
         const question = await addQuestion(owner, 'Sleep', { section: 'wellbeing' });
         await submitAnswers(employee, [createAnswer(question, 'red')]);
-        await owner.call(apiRoutes.updateQuestion, { params: question, body: { ...question, section: 'desk' } });
+        await owner.callApi(apiRoutes.updateQuestion, { params: question, body: { ...question, section: 'desk' } });
 
         const assessment = await submitAnswers(employee, [createAnswer(question, 'green')]);
 

@@ -5,11 +5,11 @@ import { startTestServer } from '../../../test/test-server.ts';
 const server = await startTestServer();
 
 function addPage(owner, title) {
-    return owner.call(apiRoutes.createInfoPage, { body: { title, markdown: 'Text' } });
+    return owner.callApi(apiRoutes.createInfoPage, { body: { title, markdown: 'Text' } });
 }
 
 async function listTitles(client) {
-    return (await client.call(apiRoutes.listInfoPages)).items.map(page => page.title);
+    return (await client.callApi(apiRoutes.listInfoPages)).items.map(page => page.title);
 }
 
 describe('info pages', () => {
@@ -17,7 +17,7 @@ describe('info pages', () => {
         const { owner, addEmployee } = await server.createOrganisation();
         const firstPage = await addPage(owner, 'First');
         await addPage(owner, 'Second');
-        await owner.call(apiRoutes.deleteInfoPage, { params: firstPage });
+        await owner.callApi(apiRoutes.deleteInfoPage, { params: firstPage });
 
         const { position } = await addPage(owner, 'Third');
 
@@ -30,16 +30,16 @@ describe('info pages', () => {
         const page = await addPage(owner, 'First');
         const body = { title: 'Expenses', markdown: '# Claims' };
 
-        await owner.call(apiRoutes.updateInfoPage, { params: page, body });
+        await owner.callApi(apiRoutes.updateInfoPage, { params: page, body });
 
-        expect((await owner.call(apiRoutes.listInfoPages)).items).toEqual([{ ...page, ...body }]);
+        expect((await owner.callApi(apiRoutes.listInfoPages)).items).toEqual([{ ...page, ...body }]);
     });
 
     it('reorders the pages', async () => {
         const { owner } = await server.createOrganisation();
         const ids = [(await addPage(owner, 'First')).id, (await addPage(owner, 'Second')).id];
 
-        await owner.call(apiRoutes.reorderInfoPages, { body: { ids: ids.toReversed() } });
+        await owner.callApi(apiRoutes.reorderInfoPages, { body: { ids: ids.toReversed() } });
 
         expect(await listTitles(owner)).toEqual(['Second', 'First']);
     });
@@ -48,7 +48,7 @@ describe('info pages', () => {
         const { owner } = await server.createOrganisation();
         await addPage(owner, 'First');
 
-        expect((await owner.request(apiRoutes.reorderInfoPages, { body: { ids: [] } })).body.code).toBe(
+        expect((await owner.requestRoute(apiRoutes.reorderInfoPages, { body: { ids: [] } })).body.code).toBe(
             'order_outdated'
         );
     });
@@ -57,7 +57,9 @@ describe('info pages', () => {
         const { owner } = await server.createOrganisation();
         for (let index = 0; index < COUNT_LIMITS.infoPages; index++) await addPage(owner, `Page ${index}`);
 
-        const response = await owner.request(apiRoutes.createInfoPage, { body: { title: 'Extra', markdown: 'Text' } });
+        const response = await owner.requestRoute(apiRoutes.createInfoPage, {
+            body: { title: 'Extra', markdown: 'Text' },
+        });
 
         expect(response.body.code).toBe('limit_reached');
     });

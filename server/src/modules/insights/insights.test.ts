@@ -14,12 +14,12 @@ const server = await startTestServer();
 beforeEach(() => server.clock.setTime('2027-01-13T10:00:00Z'));
 
 async function getLatestWeeks(administrator, field, weekCount) {
-    return (await administrator.call(apiRoutes.getInsights)).weeks.slice(-weekCount).map(week => week[field]);
+    return (await administrator.callApi(apiRoutes.getInsights)).weeks.slice(-weekCount).map(week => week[field]);
 }
 
 it('returns 12 weeks up to the current one, and the 12 before them', async () => {
     const { owner } = await server.createOrganisation();
-    const { weeks, previousWeeks } = await owner.call(apiRoutes.getInsights);
+    const { weeks, previousWeeks } = await owner.callApi(apiRoutes.getInsights);
     expect([previousWeeks[0], previousWeeks[11], weeks[0], weeks[11]]).toEqual(
         ['2026-08-03', '2026-10-19', '2026-10-26', '2027-01-11'].map(weekStart => ({
             weekStart,
@@ -35,7 +35,7 @@ it('ranks open risks by the number of people', async () => {
     const [chair, desk] = [await createRatedQuestion(owner, 'chair'), await createRatedQuestion(owner, 'desk')];
     await submitColours(await addEmployee(), [chair, 'red'], [desk, 'amber']);
     await submitColours(await addEmployee(), [chair, 'green'], [desk, 'amber']);
-    expect((await owner.call(apiRoutes.getInsights)).commonRisks).toEqual([
+    expect((await owner.callApi(apiRoutes.getInsights)).commonRisks).toEqual([
         { title: 'desk amber', section: 'desk', colour: 'amber', personCount: 2 },
         { title: 'chair red', section: 'chair', colour: 'red', personCount: 1 },
     ]);

@@ -16,13 +16,18 @@ async function createSender({ sentCount = 0, ipAddress = createIpAddress() } = {
     if (sentCount > 0) {
         await reserveSenderQuota(server.database, { orgId: organisation.id, ipAddress }, sentCount, server.clock.now());
     }
-    const send = (route, request) => owner.request(route, { ...request, headers: { 'x-forwarded-for': ipAddress } });
+    const sendRequest = (route, request) =>
+        owner.requestRoute(route, { ...request, headers: { 'x-forwarded-for': ipAddress } });
     return {
-        invite: (email = createTestEmail()) => send(apiRoutes.createInvite, { body: { email, role: 'employee' } }),
-        resend: invite => send(apiRoutes.resendInvite, { params: { id: invite.id } }),
+        invite: (email = createTestEmail()) =>
+            sendRequest(apiRoutes.createInvite, { body: { email, role: 'employee' } }),
+        resend: invite => sendRequest(apiRoutes.resendInvite, { params: { id: invite.id } }),
         importTwo: (dryRun = false) =>
-            send(apiRoutes.importInvites, { bytes: `${createTestEmail()}\n${createTestEmail()}`, query: { dryRun } }),
-        listInvites: async () => (await owner.call(apiRoutes.listInvites)).items,
+            sendRequest(apiRoutes.importInvites, {
+                bytes: `${createTestEmail()}\n${createTestEmail()}`,
+                query: { dryRun },
+            }),
+        listInvites: async () => (await owner.callApi(apiRoutes.listInvites)).items,
     };
 }
 
@@ -100,7 +105,9 @@ describe('a recipient', () => {
 
         expect(server.mailer.getMailsTo(invitee.email)).toHaveLength(maximum);
         expect(invite.mailStatus).toBe('failed');
-        expect(await invitee.call(apiRoutes.acceptInvite, { body })).toMatchObject({ user: { orgId: invite.orgId } });
+        expect(await invitee.callApi(apiRoutes.acceptInvite, { body })).toMatchObject({
+            user: { orgId: invite.orgId },
+        });
     });
 
     it('is not charged for an attempt that SMTP refused', async () => {

@@ -7,9 +7,9 @@ const server = await startTestServer();
 it('changes only the given profile fields', async () => {
     const { owner } = await server.createOrganisation();
 
-    await owner.call(apiRoutes.updateMe, { body: { displayName: ' Łucja  N. ', muteReminder: true } });
+    await owner.callApi(apiRoutes.updateMe, { body: { displayName: ' Łucja  N. ', muteReminder: true } });
 
-    expect((await owner.call(apiRoutes.getMe)).user).toEqual({
+    expect((await owner.callApi(apiRoutes.getMe)).user).toEqual({
         ...owner.user,
         displayName: 'Łucja N.',
         muteReminder: true,
@@ -19,5 +19,5 @@ it('changes only the given profile fields', async () => {
 it('ignores a role in the profile', async () => {
     const employee = await (await server.createOrganisation()).addEmployee();
 
-    expect(await employee.call(apiRoutes.updateMe, { body: { role: 'admin' } })).toEqual(employee.user);
+    expect(await employee.callApi(apiRoutes.updateMe, { body: { role: 'admin' } })).toEqual(employee.user);
 });

@@ -17,7 +17,7 @@ describe('the owner', () => {
     ])('is told to transfer ownership before %s themselves', async (_action, route, body) => {
         const { owner, organisation } = await server.createOrganisation();
 
-        const response = await owner.request(route, { params: { id: owner.user.id }, body });
+        const response = await owner.requestRoute(route, { params: { id: owner.user.id }, body });
 
         expect(response).toMatchObject({ status: 409, body: { code: 'owner_must_transfer' } });
         expect(await listOwners(organisation.id)).toEqual([owner.user.id]);
@@ -27,9 +27,9 @@ describe('the owner', () => {
         const { owner, addAdministrator } = await server.createOrganisation();
         const administrator = await addAdministrator();
 
-        expect((await administrator.request(apiRoutes.removePerson, { params: { id: owner.user.id } })).status).toBe(
-            409
-        );
+        expect(
+            (await administrator.requestRoute(apiRoutes.removePerson, { params: { id: owner.user.id } })).status
+        ).toBe(409);
     });
 });
 
@@ -38,7 +38,7 @@ describe('POST /orgs/current/transfer', () => {
         const { owner, organisation, addEmployee } = await server.createOrganisation();
         const employee = await addEmployee();
 
-        const { user } = await owner.call(apiRoutes.transferOwnership, { body: { userId: employee.user.id } });
+        const { user } = await owner.callApi(apiRoutes.transferOwnership, { body: { userId: employee.user.id } });
 
         expect(user.role).toBe('admin');
         expect(await listOwners(organisation.id)).toEqual([employee.user.id]);
@@ -49,7 +49,7 @@ describe('POST /orgs/current/transfer', () => {
         const employees = [await addEmployee(), await addEmployee()];
 
         const responses = await Promise.all(
-            employees.map(({ user }) => owner.request(apiRoutes.transferOwnership, { body: { userId: user.id } }))
+            employees.map(({ user }) => owner.requestRoute(apiRoutes.transferOwnership, { body: { userId: user.id } }))
         );
 
         expect(responses.map(response => response.status).sort()).toEqual([200, 403]);
@@ -61,8 +61,8 @@ describe('POST /orgs/current/transfer', () => {
         const employee = await addEmployee();
 
         await Promise.all([
-            owner.request(apiRoutes.transferOwnership, { body: { userId: employee.user.id } }),
-            employee.request(apiRoutes.deleteAccount),
+            owner.requestRoute(apiRoutes.transferOwnership, { body: { userId: employee.user.id } }),
+            employee.requestRoute(apiRoutes.deleteAccount),
         ]);
 
         expect(await listOwners(organisation.id)).toHaveLength(1);
@@ -71,9 +71,9 @@ describe('POST /orgs/current/transfer', () => {
     it('returns 404 for a removed person', async () => {
         const { owner, addEmployee } = await server.createOrganisation();
         const { user } = await addEmployee();
-        await owner.call(apiRoutes.removePerson, { params: { id: user.id } });
+        await owner.callApi(apiRoutes.removePerson, { params: { id: user.id } });
 
-        expect((await owner.request(apiRoutes.transferOwnership, { body: { userId: user.id } })).status).toBe(404);
+        expect((await owner.requestRoute(apiRoutes.transferOwnership, { body: { userId: user.id } })).status).toBe(404);
     });
 });
 
@@ -82,9 +82,12 @@ describe('PATCH /users/:id', () => {
         const { owner, addAdministrator } = await server.createOrganisation();
         const administrator = await addAdministrator();
 
-        await owner.call(apiRoutes.changeRole, { params: { id: administrator.user.id }, body: { role: 'employee' } });
+        await owner.callApi(apiRoutes.changeRole, {
+            params: { id: administrator.user.id },
+            body: { role: 'employee' },
+        });
 
-        expect(await administrator.request(apiRoutes.listInvites)).toMatchObject({
+        expect(await administrator.requestRoute(apiRoutes.listInvites)).toMatchObject({
             status: 403,
             body: { code: 'forbidden' },
         });
@@ -94,7 +97,7 @@ describe('PATCH /users/:id', () => {
         const { owner, addEmployee } = await server.createOrganisation();
         const { user } = await addEmployee();
 
-        const response = await owner.request(apiRoutes.changeRole, {
+        const response = await owner.requestRoute(apiRoutes.changeRole, {
             params: { id: user.id },
             body: { role: 'owner' },
         });
@@ -108,19 +111,22 @@ describe('DELETE /users/:id', () => {
         const { owner, addEmployee } = await server.createOrganisation();
         const employee = await addEmployee();
 
-        await owner.call(apiRoutes.removePerson, { params: { id: employee.user.id } });
+        await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
 
-        expect(await employee.request(apiRoutes.getMe)).toMatchObject({ status: 401, body: { code: 'user_removed' } });
+        expect(await employee.requestRoute(apiRoutes.getMe)).toMatchObject({
+            status: 401,
+            body: { code: 'user_removed' },
+        });
     });
 
     it('lets the address join again as a new user', async () => {
         const { owner, addEmployee } = await server.createOrganisation();
         const { user } = await addEmployee();
-        await owner.call(apiRoutes.removePerson, { params: { id: user.id } });
-        const invite = await owner.call(apiRoutes.createInvite, { body: { email: user.email, role: 'employee' } });
+        await owner.callApi(apiRoutes.removePerson, { params: { id: user.id } });
+        const invite = await owner.callApi(apiRoutes.createInvite, { body: { email: user.email, role: 'employee' } });
         const person = await server.signInAsVerified(user.email);
 
-        const membership = await person.call(apiRoutes.acceptInvite, {
+        const membership = await person.callApi(apiRoutes.acceptInvite, {
             body: { inviteCode: invite.code, displayName: 'Employee' },
         });
 
@@ -131,12 +137,12 @@ describe('DELETE /users/:id', () => {
         const { owner, addAdministrator } = await server.createOrganisation();
         const administrator = await addAdministrator();
         for (const role of ['admin', 'employee']) {
-            await administrator.call(apiRoutes.createInvite, { body: { email: createTestEmail(), role } });
+            await administrator.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role } });
         }
 
-        await owner.call(apiRoutes.removePerson, { params: { id: administrator.user.id } });
+        await owner.callApi(apiRoutes.removePerson, { params: { id: administrator.user.id } });
 
-        expect((await owner.call(apiRoutes.listInvites)).items).toMatchObject([{ role: 'employee' }]);
+        expect((await owner.callApi(apiRoutes.listInvites)).items).toMatchObject([{ role: 'employee' }]);
     });
 });
 
@@ -144,9 +150,9 @@ it('names the active administrators to an employee', async () => {
     const { owner, addEmployee, addAdministrator } = await server.createOrganisation();
     const employee = await addEmployee();
     const administrator = await addAdministrator({ displayName: 'Administrator' });
-    await owner.call(apiRoutes.removePerson, { params: { id: (await addAdministrator()).user.id } });
+    await owner.callApi(apiRoutes.removePerson, { params: { id: (await addAdministrator()).user.id } });
 
-    expect((await employee.call(apiRoutes.listAdministrators)).items).toEqual([
+    expect((await employee.callApi(apiRoutes.listAdministrators)).items).toEqual([
         { id: administrator.user.id, displayName: 'Administrator' },
         { id: owner.user.id, displayName: 'Owner' },
     ]);

@@ -54,7 +54,7 @@ it('omits the items of a removed user', async () => {
 
 it("appears in the person's access history", async () => {
     const { owner, employee } = await createOrganisationWithRisks();
-    await owner.call(apiRoutes.listOpenRisks);
+    await owner.callApi(apiRoutes.listOpenRisks);
     expect(await listAllPages(employee, apiRoutes.listAccessEvents)).toMatchObject([
         { recordType: 'risks', accessType: 'opened' },
     ]);

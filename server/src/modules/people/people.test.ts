@@ -17,7 +17,7 @@ async function listNames(administrator, query = {}) {
 }
 
 function getPerson(administrator, member) {
-    return administrator.call(apiRoutes.getPerson, { params: { id: member.user.id } });
+    return administrator.callApi(apiRoutes.getPerson, { params: { id: member.user.id } });
 }
 
 describe('GET /users', () => {
@@ -63,11 +63,11 @@ describe('filters and counts', async () => {
     await addEmployee({ displayName: 'Unassessed' });
     const relocatedEmployee = await addEmployee({ displayName: 'Relocated' });
     await submitColours(relocatedEmployee, [question, 'amber']);
-    await owner.call(apiRoutes.requestReassessment, { params: { id: relocatedEmployee.user.id } });
+    await owner.callApi(apiRoutes.requestReassessment, { params: { id: relocatedEmployee.user.id } });
     const removedEmployee = await addEmployee({ displayName: 'Removed' });
     await submitColours(removedEmployee, [question, 'red']);
     await removePerson(owner, removedEmployee);
-    await owner.call(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'employee' } });
+    await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'employee' } });
 
     it.each([
         ['all', ['Owner', 'Red', 'Relocated', 'Unassessed']],
@@ -81,7 +81,7 @@ describe('filters and counts', async () => {
 
     it('counts the people of each filter', async () => {
         const expectedCounts = { all: 4, high_risk: 1, due: 2, administrators: 1, removed: 1, invited: 1 };
-        expect(await owner.call(apiRoutes.countPeople)).toEqual(expectedCounts);
+        expect(await owner.callApi(apiRoutes.countPeople)).toEqual(expectedCounts);
     });
 });
 
@@ -104,7 +104,7 @@ describe('GET /users/:id', () => {
         const { owner } = await server.createOrganisation();
         await submitColours(owner, [await createRatedQuestion(owner), 'red']);
         await createCheckIn(owner);
-        await owner.call(apiRoutes.deleteMyData);
+        await owner.callApi(apiRoutes.deleteMyData);
         expect(await getPerson(owner, owner)).toMatchObject({
             overallLevel: null,
             lastAssessmentAt: null,
@@ -114,7 +114,7 @@ describe('GET /users/:id', () => {
 
     it('is due, here and in the filter, once the assessment is older than its validity', async () => {
         const { owner } = await server.createOrganisation();
-        await owner.call(apiRoutes.updateOrganisation, { body: { name: 'Example Ltd', assessmentValidityDays: 1 } });
+        await owner.callApi(apiRoutes.updateOrganisation, { body: { name: 'Example Ltd', assessmentValidityDays: 1 } });
         await submitColours(owner, [await createRatedQuestion(owner), 'green']);
         const getDueState = async () => [
             (await getPerson(owner, owner)).isAssessmentDue,

@@ -13,14 +13,14 @@ async function createEmployeeWithRecords() {
     const text = `text of ${employee.user.displayName}.`;
     const records = await createPersonalRecords(employee, owner, text);
     const { assessment, riskItem } = records;
-    await employee.call(apiRoutes.updateRiskItem, {
+    await employee.callApi(apiRoutes.updateRiskItem, {
         params: { id: riskItem.id },
         body: { status: 'resolved', resolvedNote: text },
     });
-    await owner.call(apiRoutes.getAssessment, { params: { id: assessment.id } });
-    await owner.call(apiRoutes.signOffAssessment, { params: { id: assessment.id }, body: { comment: text } });
-    await owner.call(apiRoutes.downloadAssessmentReport, { params: { id: assessment.id } });
-    await owner.call(apiRoutes.requestReassessment, { params: { id: employee.user.id } });
+    await owner.callApi(apiRoutes.getAssessment, { params: { id: assessment.id } });
+    await owner.callApi(apiRoutes.signOffAssessment, { params: { id: assessment.id }, body: { comment: text } });
+    await owner.callApi(apiRoutes.downloadAssessmentReport, { params: { id: assessment.id } });
+    await owner.callApi(apiRoutes.requestReassessment, { params: { id: employee.user.id } });
     await server.waitForJobs();
     server.clock.advance({ minutes: 1 });
     return { owner, employee, addEmployee, text, records };
@@ -32,7 +32,7 @@ describe('GET /me/data', () => {
     it('holds every kind of record', async () => {
         const { employee, text } = await createEmployeeWithRecords();
 
-        expect(await employee.call(apiRoutes.downloadMyData)).toMatchObject({
+        expect(await employee.callApi(apiRoutes.downloadMyData)).toMatchObject({
             user: { email: employee.email },
             checkIns: [{ mood: 2, note: text }],
             supportRequests: [{ message: text }],
@@ -54,7 +54,7 @@ describe('DELETE /me/data', () => {
         const { assessment, draft, riskItem, action, checkIn, supportRequest } = records;
         expect(await findTables(supportRequest.id)).toContain('pgboss.job');
 
-        await employee.call(apiRoutes.deleteMyData);
+        await employee.callApi(apiRoutes.deleteMyData);
 
         expect(await findTables(text)).toEqual([]);
         for (const { id } of [assessment, draft, riskItem, action, checkIn, supportRequest]) {
@@ -65,7 +65,7 @@ describe('DELETE /me/data', () => {
     it("leaves the user's id only in their account and session", async () => {
         const { employee } = await createEmployeeWithRecords();
 
-        await employee.call(apiRoutes.deleteMyData);
+        await employee.callApi(apiRoutes.deleteMyData);
 
         expect(await findTables(employee.user.id)).toEqual(['sessions', 'users']);
     });
@@ -73,9 +73,9 @@ describe('DELETE /me/data', () => {
     it('clears what the People list showed', async () => {
         const { owner, employee } = await createEmployeeWithRecords();
 
-        await employee.call(apiRoutes.deleteMyData);
+        await employee.callApi(apiRoutes.deleteMyData);
 
-        expect(await owner.call(apiRoutes.getPerson, { params: { id: employee.user.id } })).toMatchObject({
+        expect(await owner.callApi(apiRoutes.getPerson, { params: { id: employee.user.id } })).toMatchObject({
             lastAssessmentAt: null,
             overallLevel: null,
             lastCheckInAt: null,
@@ -85,18 +85,18 @@ describe('DELETE /me/data', () => {
     it("increases the organisation's count", async () => {
         const { owner, employee } = await createEmployeeWithRecords();
 
-        await employee.call(apiRoutes.deleteMyData);
+        await employee.callApi(apiRoutes.deleteMyData);
 
-        expect((await owner.call(apiRoutes.getMe)).organisation.dataDeletionCount).toBe(1);
+        expect((await owner.callApi(apiRoutes.getMe)).organisation.dataDeletionCount).toBe(1);
     });
 
     it("keeps other people's records, the user's notes on them and their pending alerts", async () => {
         const { owner, employee, records } = await createEmployeeWithRecords();
-        const dataBefore = await employee.call(apiRoutes.downloadMyData);
+        const dataBefore = await employee.callApi(apiRoutes.downloadMyData);
 
-        await owner.call(apiRoutes.deleteMyData);
+        await owner.callApi(apiRoutes.deleteMyData);
 
-        expect(await employee.call(apiRoutes.downloadMyData)).toEqual(dataBefore);
+        expect(await employee.callApi(apiRoutes.downloadMyData)).toEqual(dataBefore);
         expect(await findTables(records.supportRequest.id)).toEqual(['admin_notes', 'pgboss.job', 'support_requests']);
     });
 
@@ -118,8 +118,10 @@ describe('DELETE /me/data', () => {
         const { employee, text, records } = await createEmployeeWithRecords();
         const queuedItems = createQueuedItems(records, text);
 
-        await employee.call(apiRoutes.deleteMyData);
-        const responses = await Promise.all(queuedItems.map(([route, request]) => employee.request(route, request)));
+        await employee.callApi(apiRoutes.deleteMyData);
+        const responses = await Promise.all(
+            queuedItems.map(([route, request]) => employee.requestRoute(route, request))
+        );
 
         expect(responses.map(response => response.body.code)).toEqual(queuedItems.map(() => 'data_deleted'));
     });
@@ -128,7 +130,7 @@ describe('DELETE /me/data', () => {
         const { employee, text, records } = await createEmployeeWithRecords();
         const requests = createQueuedItems(records, text).toSpliced(index, 0, [apiRoutes.deleteMyData]);
 
-        const responses = await Promise.all(requests.map(([route, request]) => employee.request(route, request)));
+        const responses = await Promise.all(requests.map(([route, request]) => employee.requestRoute(route, request)));
         await server.waitForJobs();
 
         expect(responses.filter(response => response.status >= 500)).toEqual([]);
@@ -137,7 +139,7 @@ describe('DELETE /me/data', () => {
 
     it('accepts a support request made after it', async () => {
         const { employee } = await createEmployeeWithRecords();
-        await employee.call(apiRoutes.deleteMyData);
+        await employee.callApi(apiRoutes.deleteMyData);
         server.clock.advance({ seconds: 1 });
         const body = {
             localId: 'later',
@@ -146,21 +148,21 @@ describe('DELETE /me/data', () => {
             createdAt: server.clock.now().toISOString(),
         };
 
-        expect((await employee.request(apiRoutes.createSupportRequest, { body })).status).toBe(201);
+        expect((await employee.requestRoute(apiRoutes.createSupportRequest, { body })).status).toBe(201);
     });
 });
 
 describe('a removed person who has joined again', () => {
     async function createRejoinedEmployee() {
         const { owner, employee, addEmployee, text } = await createEmployeeWithRecords();
-        await owner.call(apiRoutes.removePerson, { params: { id: employee.user.id } });
+        await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
         return { employee: await addEmployee({ email: employee.email }), text };
     }
 
     it('deletes the records of their earlier membership with their data', async () => {
         const { employee, text } = await createRejoinedEmployee();
 
-        await employee.call(apiRoutes.deleteMyData);
+        await employee.callApi(apiRoutes.deleteMyData);
 
         expect(await findTables(text)).toEqual([]);
     });
@@ -168,7 +170,7 @@ describe('a removed person who has joined again', () => {
     it('deletes their earlier user with their account', async () => {
         const { employee } = await createRejoinedEmployee();
 
-        await employee.call(apiRoutes.deleteAccount);
+        await employee.callApi(apiRoutes.deleteAccount);
 
         expect(await findTables(employee.email)).not.toContain('users');
     });
@@ -178,16 +180,16 @@ describe('DELETE /users/:id/data', () => {
     it('refuses an active person', async () => {
         const { owner, employee } = await createEmployeeWithRecords();
 
-        const response = await owner.request(apiRoutes.deletePersonData, { params: { id: employee.user.id } });
+        const response = await owner.requestRoute(apiRoutes.deletePersonData, { params: { id: employee.user.id } });
 
         expect(response).toMatchObject({ status: 409, body: { code: 'user_not_removed' } });
     });
 
     it("deletes a removed person's content", async () => {
         const { owner, employee, text } = await createEmployeeWithRecords();
-        await owner.call(apiRoutes.removePerson, { params: { id: employee.user.id } });
+        await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
 
-        await owner.call(apiRoutes.deletePersonData, { params: { id: employee.user.id } });
+        await owner.callApi(apiRoutes.deletePersonData, { params: { id: employee.user.id } });
 
         expect(await findTables(text)).toEqual([]);
     });
@@ -197,7 +199,7 @@ describe('DELETE /me', () => {
     it('leaves neither content, address nor id in any table', async () => {
         const { employee, text } = await createEmployeeWithRecords();
 
-        await employee.call(apiRoutes.deleteAccount);
+        await employee.callApi(apiRoutes.deleteAccount);
 
         for (const value of [text, employee.email, employee.user.id]) expect(await findTables(value)).toEqual([]);
     });
@@ -206,9 +208,9 @@ describe('DELETE /me', () => {
         const { employee } = await createEmployeeWithRecords();
         const secondDevice = await server.signInAs(employee.user);
 
-        await employee.call(apiRoutes.deleteAccount);
+        await employee.callApi(apiRoutes.deleteAccount);
 
-        expect(await secondDevice.request(apiRoutes.getMe)).toMatchObject({
+        expect(await secondDevice.requestRoute(apiRoutes.getMe)).toMatchObject({
             status: 401,
             body: { code: 'user_removed' },
         });

@@ -12,8 +12,8 @@ it.each([
     ['sessions', { days: 90 }],
 ])('keeps %s for %j', async (table, retention) => {
     const { owner } = await server.createOrganisation();
-    await owner.call(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'employee' } });
-    await server.anonymous.call(apiRoutes.requestCode, { body: { email: createTestEmail() } });
+    await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'employee' } });
+    await server.anonymous.callApi(apiRoutes.requestCode, { body: { email: createTestEmail() } });
 
     async function countRowsAfter(duration) {
         server.clock.advance(duration);

@@ -11,8 +11,8 @@ describe.each([
     ['createInfoPage', 'listInfoPages', { title: 'Page', markdown: 'Text' }],
 ])('%s', (createRouteName, listRouteName, fields) => {
     const createRecord = (client, localId) =>
-        client.request(apiRoutes[createRouteName], { body: { ...fields, localId } });
-    const listRecords = async client => (await client.call(apiRoutes[listRouteName])).items;
+        client.requestRoute(apiRoutes[createRouteName], { body: { ...fields, localId } });
+    const listRecords = async client => (await client.callApi(apiRoutes[listRouteName])).items;
 
     it('returns 200 with the stored record for a repeated localId', async () => {
         const { owner } = await server.createOrganisation();

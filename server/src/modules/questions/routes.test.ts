@@ -12,11 +12,11 @@ import { startTestServer } from '../../../test/test-server.ts';
 const server = await startTestServer();
 
 async function listTexts(client, query?) {
-    return (await client.call(apiRoutes.listQuestions, { query })).items.map(question => question.text);
+    return (await client.callApi(apiRoutes.listQuestions, { query })).items.map(question => question.text);
 }
 
 function setRetired(client, { id }, retired) {
-    return client.request(apiRoutes.setQuestionRetired, { params: { id }, body: { retired } });
+    return client.requestRoute(apiRoutes.setQuestionRetired, { params: { id }, body: { retired } });
 }
 
 describe('POST /questions', () => {
@@ -27,10 +27,12 @@ describe('POST /questions', () => {
         await addQuestion(owner, 'Second', { trainingIds: [guide.id] });
         await addQuestion(owner, 'Third');
         const employee = await server.signInAsVerified();
-        const invite = await owner.call(apiRoutes.createInvite, { body: { email: employee.email, role: 'employee' } });
-        await employee.call(apiRoutes.acceptInvite, { body: { inviteCode: invite.code, displayName: 'Employee' } });
+        const invite = await owner.callApi(apiRoutes.createInvite, {
+            body: { email: employee.email, role: 'employee' },
+        });
+        await employee.callApi(apiRoutes.acceptInvite, { body: { inviteCode: invite.code, displayName: 'Employee' } });
 
-        const { items } = await employee.call(apiRoutes.listQuestions);
+        const { items } = await employee.callApi(apiRoutes.listQuestions);
 
         expect(items.map(question => question.text)).toEqual(['First?', 'Second?', 'Third?']);
         expect(items[1].options[2]).toMatchObject({ riskColour: 'red', trainingIds: [guide.id] });
@@ -41,7 +43,7 @@ describe('POST /questions', () => {
         const foreignGuide = await addGuide((await server.createOrganisation()).owner);
 
         const body = createQuestionInput('Desk', { trainingIds: [foreignGuide.id] });
-        const response = await owner.request(apiRoutes.createQuestion, { body });
+        const response = await owner.requestRoute(apiRoutes.createQuestion, { body });
 
         expect(response.body.code).toBe('invalid_training_link');
         expect(await listTexts(owner)).toEqual([]);
@@ -53,7 +55,7 @@ describe('POST /questions', () => {
     ])('returns 400 for %s', async (_name, options) => {
         const { owner } = await server.createOrganisation();
 
-        const response = await owner.request(apiRoutes.createQuestion, {
+        const response = await owner.requestRoute(apiRoutes.createQuestion, {
             body: createQuestionInput('Desk', { options }),
         });
 
@@ -72,7 +74,9 @@ describe('the limit of active questions', () => {
         const owner = await createOrganisationBelowLimit();
 
         const body = createQuestionInput('Last');
-        const responses = await Promise.all([1, 2, 3].map(() => owner.request(apiRoutes.createQuestion, { body })));
+        const responses = await Promise.all(
+            [1, 2, 3].map(() => owner.requestRoute(apiRoutes.createQuestion, { body }))
+        );
 
         expect(responses.map(response => response.status).sort()).toEqual([201, 409, 409]);
     });
@@ -93,12 +97,14 @@ describe('PUT /questions/:id', () => {
         const question = await addQuestion(owner, 'Desk');
         const options = question.options.toReversed();
 
-        await owner.call(apiRoutes.updateQuestion, {
+        await owner.callApi(apiRoutes.updateQuestion, {
             params: question,
             body: { ...question, text: 'Table?', options },
         });
 
-        expect((await owner.call(apiRoutes.listQuestions)).items).toEqual([{ ...question, text: 'Table?', options }]);
+        expect((await owner.callApi(apiRoutes.listQuestions)).items).toEqual([
+            { ...question, text: 'Table?', options },
+        ]);
     });
 
     it('gives a new id to a repeated option and to an option of another question', async () => {
@@ -107,7 +113,7 @@ describe('PUT /questions/:id', () => {
         const [foreignOption] = (await addQuestion(owner, 'Chair')).options;
         const options = [question.options[0], question.options[0], foreignOption];
 
-        const updated = await owner.call(apiRoutes.updateQuestion, {
+        const updated = await owner.callApi(apiRoutes.updateQuestion, {
             params: question,
             body: { ...question, options },
         });
@@ -128,7 +134,7 @@ describe('PATCH /questions/:id', () => {
     it('returns 403 when an employee sets includeRetired', async () => {
         const employee = await (await server.createOrganisation()).addEmployee();
 
-        const response = await employee.request(apiRoutes.listQuestions, { query: { includeRetired: 'true' } });
+        const response = await employee.requestRoute(apiRoutes.listQuestions, { query: { includeRetired: 'true' } });
 
         expect(response.status).toBe(403);
     });
@@ -142,7 +148,7 @@ describe('PUT /questions/order', () => {
         const third = await addQuestion(owner, 'Third');
         await setRetired(owner, second, true);
 
-        await owner.call(apiRoutes.reorderQuestions, { body: { ids: [third.id, first.id] } });
+        await owner.callApi(apiRoutes.reorderQuestions, { body: { ids: [third.id, first.id] } });
 
         await setRetired(owner, second, false);
         expect(await listTexts(owner)).toEqual(['Third?', 'Second?', 'First?']);
@@ -156,7 +162,7 @@ describe('PUT /questions/order', () => {
         const { owner } = await server.createOrganisation();
         const ids = createIds((await addQuestion(owner, 'First')).id, (await addQuestion(owner, 'Second')).id);
 
-        const response = await owner.request(apiRoutes.reorderQuestions, { body: { ids } });
+        const response = await owner.requestRoute(apiRoutes.reorderQuestions, { body: { ids } });
 
         expect(response.body.code).toBe('order_outdated');
     });
@@ -165,9 +171,9 @@ describe('PUT /questions/order', () => {
 it('writes one audit event for each change to the questions', async () => {
     const { owner } = await server.createOrganisation();
     const question = await addQuestion(owner, 'Desk');
-    await owner.call(apiRoutes.updateQuestion, { params: question, body: { ...question, text: 'Table?' } });
+    await owner.callApi(apiRoutes.updateQuestion, { params: question, body: { ...question, text: 'Table?' } });
     for (const retired of [true, true, false]) await setRetired(owner, question, retired);
-    await owner.call(apiRoutes.reorderQuestions, { body: { ids: [question.id] } });
+    await owner.callApi(apiRoutes.reorderQuestions, { body: { ids: [question.id] } });
 
     expect(await listAuditEvents(owner)).toMatchObject([
         { type: 'question_created', actorName: 'Owner', detail: 'Desk?' },

@@ -11,11 +11,11 @@ import { startTestServer } from '../../../test/test-server.ts';
 const server = await startTestServer();
 
 function reportChange(client, createdAt?) {
-    return client.request(apiRoutes.reportWorkspaceChange, { body: { createdAt } });
+    return client.requestRoute(apiRoutes.reportWorkspaceChange, { body: { createdAt } });
 }
 
 async function getReassessment(client) {
-    return (await client.call(apiRoutes.getAssessmentState)).reassessment;
+    return (await client.callApi(apiRoutes.getAssessmentState)).reassessment;
 }
 
 describe('POST /me/reassessment', () => {
@@ -25,7 +25,7 @@ describe('POST /me/reassessment', () => {
         await reportChange(employee);
 
         expect(await getReassessment(employee)).toMatchObject({ reason: 'workspace_changed' });
-        expect((await owner.call(apiRoutes.getPerson, { params: employee.user })).isAssessmentDue).toBe(true);
+        expect((await owner.callApi(apiRoutes.getPerson, { params: employee.user })).isAssessmentDue).toBe(true);
     });
 
     it('is cleared by the next submission', async () => {
@@ -48,7 +48,7 @@ describe('POST /me/reassessment', () => {
 
     it("keeps an administrator's pending request", async () => {
         const { owner, employee } = await createOrganisationWithRisk(server);
-        await owner.call(apiRoutes.requestReassessment, { params: employee.user });
+        await owner.callApi(apiRoutes.requestReassessment, { params: employee.user });
 
         await reportChange(employee);
 
@@ -57,7 +57,7 @@ describe('POST /me/reassessment', () => {
 
     it('returns data_deleted for a report that was queued before the deletion', async () => {
         const { employee } = await createOrganisationWithRisk(server);
-        await employee.call(apiRoutes.deleteMyData);
+        await employee.callApi(apiRoutes.deleteMyData);
 
         expect((await reportChange(employee, '2027-01-12T09:00:00Z')).body.code).toBe('data_deleted');
     });
@@ -67,7 +67,7 @@ describe('POST /users/:id/reassessment', () => {
     it('sends one e-mail and writes one audit event for repeated requests', async () => {
         const { owner, employee } = await createOrganisationWithRisk(server);
 
-        await Promise.all([1, 2].map(() => owner.call(apiRoutes.requestReassessment, { params: employee.user })));
+        await Promise.all([1, 2].map(() => owner.callApi(apiRoutes.requestReassessment, { params: employee.user })));
 
         await server.waitForJobs();
         expect(server.mailer.getMailsTo(employee.email)).toMatchObject([{ subject: 'Please assess your workspace' }]);
@@ -77,8 +77,8 @@ describe('POST /users/:id/reassessment', () => {
 
     it('returns 404 for a removed person', async () => {
         const { owner, employee } = await createOrganisationWithRisk(server);
-        await owner.call(apiRoutes.removePerson, { params: employee.user });
+        await owner.callApi(apiRoutes.removePerson, { params: employee.user });
 
-        expect((await owner.request(apiRoutes.requestReassessment, { params: employee.user })).status).toBe(404);
+        expect((await owner.requestRoute(apiRoutes.requestReassessment, { params: employee.user })).status).toBe(404);
     });
 });

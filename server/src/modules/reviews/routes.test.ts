@@ -13,7 +13,7 @@ import { startTestServer } from '../../../test/test-server.ts';
 const server = await startTestServer();
 
 function signOff(client, { id }, comment?) {
-    return client.request(apiRoutes.signOffAssessment, { params: { id }, body: { comment } });
+    return client.requestRoute(apiRoutes.signOffAssessment, { params: { id }, body: { comment } });
 }
 
 describe('GET /reviews', () => {
@@ -35,15 +35,15 @@ describe('GET /reviews', () => {
 
         await signOff(owner, await submitAnswers(employee, [createAnswer(question, 'green')]));
 
-        expect((await owner.call(apiRoutes.listReviews)).items).toEqual([]);
+        expect((await owner.callApi(apiRoutes.listReviews)).items).toEqual([]);
     });
 
     it('omits the assessment of a removed person', async () => {
         const { owner, employee } = await createOrganisationWithRisk(server);
 
-        await owner.call(apiRoutes.removePerson, { params: employee.user });
+        await owner.callApi(apiRoutes.removePerson, { params: employee.user });
 
-        expect((await owner.call(apiRoutes.listReviews)).items).toEqual([]);
+        expect((await owner.callApi(apiRoutes.listReviews)).items).toEqual([]);
     });
 });
 
@@ -53,7 +53,7 @@ describe('POST /assessments/:id/sign-off', () => {
 
         await signOff(owner, assessment, 'A desk is on its way');
 
-        expect((await employee.call(apiRoutes.getAssessmentState)).latest.signOff).toEqual({
+        expect((await employee.callApi(apiRoutes.getAssessmentState)).latest.signOff).toEqual({
             administratorName: 'Owner',
             comment: 'A desk is on its way',
             signedAt: server.clock.now().toISOString(),

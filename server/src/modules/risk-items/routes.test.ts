@@ -6,7 +6,7 @@ import { startTestServer } from '../../../test/test-server.ts';
 const server = await startTestServer();
 
 function updateRiskItem(client, { id }, body) {
-    return client.request(apiRoutes.updateRiskItem, { params: { id }, body });
+    return client.requestRoute(apiRoutes.updateRiskItem, { params: { id }, body });
 }
 
 describe('PATCH /risk-items/:id', () => {
@@ -16,7 +16,7 @@ describe('PATCH /risk-items/:id', () => {
         await updateRiskItem(employee, riskItem, { status: 'resolved', resolvedNote: 'Moved to the table' });
 
         const resolvedAt = server.clock.now().toISOString();
-        expect((await employee.call(apiRoutes.getAssessmentState)).latest).toMatchObject({
+        expect((await employee.callApi(apiRoutes.getAssessmentState)).latest).toMatchObject({
             overallLevel: 'red',
             score: 4,
             riskItems: [{ status: 'resolved', resolvedNote: 'Moved to the table', resolvedAt }],
@@ -39,7 +39,7 @@ describe('PATCH /risk-items/:id', () => {
 
         await updateRiskItem(employee, riskItem, { status: 'open' });
 
-        expect((await employee.call(apiRoutes.listRiskItems)).items).toEqual([riskItem]);
+        expect((await employee.callApi(apiRoutes.listRiskItems)).items).toEqual([riskItem]);
     });
 
     it('returns assessment_superseded after a newer submission', async () => {

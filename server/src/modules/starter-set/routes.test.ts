@@ -10,35 +10,35 @@ describe('POST /orgs/current/starter-set', () => {
         const { owner } = await server.createOrganisation();
         await addQuestion(owner, 'Own');
 
-        const { questionCount } = await owner.call(apiRoutes.importStarterSet);
+        const { questionCount } = await owner.callApi(apiRoutes.importStarterSet);
 
-        const { items } = await owner.call(apiRoutes.listQuestions);
+        const { items } = await owner.callApi(apiRoutes.listQuestions);
         expect(items).toHaveLength(questionCount + 1);
         expect(items.slice(0, 2).map(item => item.text)).toEqual(['Own?', 'Where do you do most of your work?']);
     });
 
     it('links a risk to a guide that the employee can open', async () => {
         const { owner, addEmployee } = await server.createOrganisation();
-        await owner.call(apiRoutes.importStarterSet);
+        await owner.callApi(apiRoutes.importStarterSet);
         const employee = await addEmployee();
-        const { items } = await employee.call(apiRoutes.listQuestions);
+        const { items } = await employee.callApi(apiRoutes.listQuestions);
         const firstOptions = items.map(({ id, options }) => ({ questionId: id, optionId: options[0].id }));
 
         const { riskItems } = await submitAnswers(employee, firstOptions);
 
         const [id] = riskItems.find(item => item.title === 'Working from a sofa or bed').trainingIds;
-        const guide = await employee.call(apiRoutes.getTrainingItem, { params: { id } });
+        const guide = await employee.callApi(apiRoutes.getTrainingItem, { params: { id } });
         expect(guide.markdown).toContain('## Choose the surface');
     });
 
     it('imports once when requests are simultaneous', async () => {
         const { owner } = await server.createOrganisation();
 
-        const responses = await Promise.all([1, 2, 3].map(() => owner.request(apiRoutes.importStarterSet)));
+        const responses = await Promise.all([1, 2, 3].map(() => owner.requestRoute(apiRoutes.importStarterSet)));
 
         expect(responses.map(response => response.status).sort()).toEqual([201, 409, 409]);
         const { trainingCount } = responses.find(response => response.status === 201).body;
-        expect((await owner.call(apiRoutes.listTraining)).items).toHaveLength(trainingCount);
+        expect((await owner.callApi(apiRoutes.listTraining)).items).toHaveLength(trainingCount);
         expect(await listAuditEvents(owner)).toMatchObject([{ type: 'starter_set_imported' }]);
     });
 
@@ -46,10 +46,10 @@ describe('POST /orgs/current/starter-set', () => {
         const { owner } = await server.createOrganisation();
         await insertQuestions(server, owner.user.orgId, COUNT_LIMITS.activeQuestions - 1);
 
-        const response = await owner.request(apiRoutes.importStarterSet);
+        const response = await owner.requestRoute(apiRoutes.importStarterSet);
 
         expect(response.body.code).toBe('limit_reached');
-        expect((await owner.call(apiRoutes.listTraining)).items).toEqual([]);
-        expect((await owner.call(apiRoutes.getMe)).organisation.isStarterSetImported).toBe(false);
+        expect((await owner.callApi(apiRoutes.listTraining)).items).toEqual([]);
+        expect((await owner.callApi(apiRoutes.getMe)).organisation.isStarterSetImported).toBe(false);
     });
 });

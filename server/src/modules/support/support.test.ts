@@ -23,14 +23,14 @@ describe('POST /support', () => {
     it('stores an open request', async () => {
         const { addEmployee } = await server.createOrganisation();
         const body = createSupportBody({ category: 'mental_health', urgency: 'urgent', message: 'Please call me' });
-        const response = await (await addEmployee()).request(apiRoutes.createSupportRequest, { body });
+        const response = await (await addEmployee()).requestRoute(apiRoutes.createSupportRequest, { body });
         expect(response).toMatchObject({ status: 201, body: { ...body, status: 'open' } });
     });
 
     it('returns 200 with the stored request when a lost response is retried', async () => {
         const { employee, request } = await createOrganisationWithRequest();
         const body = createSupportBody({ localId: request.localId });
-        expect(await employee.request(apiRoutes.createSupportRequest, { body })).toMatchObject({
+        expect(await employee.requestRoute(apiRoutes.createSupportRequest, { body })).toMatchObject({
             status: 200,
             body: request,
         });
@@ -39,7 +39,7 @@ describe('POST /support', () => {
     it('returns 400 for a message of 1,001 characters', async () => {
         const { owner } = await server.createOrganisation();
         const body = createSupportBody({ message: 'x'.repeat(1001) });
-        expect((await owner.request(apiRoutes.createSupportRequest, { body })).status).toBe(400);
+        expect((await owner.requestRoute(apiRoutes.createSupportRequest, { body })).status).toBe(400);
     });
 
     it('accepts 100 requests from one person in a row', async () => {
@@ -50,9 +50,9 @@ describe('POST /support', () => {
 
     it('refuses a request that was made before "Delete my data"', async () => {
         const { owner } = await server.createOrganisation();
-        await owner.call(apiRoutes.deleteMyData);
+        await owner.callApi(apiRoutes.deleteMyData);
         const body = createSupportBody({ createdAt: '2027-01-13T09:00:00Z' });
-        expect((await owner.request(apiRoutes.createSupportRequest, { body })).body.code).toBe('data_deleted');
+        expect((await owner.requestRoute(apiRoutes.createSupportRequest, { body })).body.code).toBe('data_deleted');
     });
 });
 
@@ -113,7 +113,7 @@ describe('GET /support', () => {
         const { owner, addAdministrator } = await server.createOrganisation();
         const administrator = await addAdministrator();
         await changeRole(owner, administrator, 'employee');
-        const response = await administrator.request(apiRoutes.listSupportRequests, { query: { scope: 'queue' } });
+        const response = await administrator.requestRoute(apiRoutes.listSupportRequests, { query: { scope: 'queue' } });
         expect(response).toMatchObject({ status: 403, body: { code: 'forbidden' } });
     });
 
@@ -130,12 +130,12 @@ describe('GET /support', () => {
 describe('GET /support/:id', () => {
     it('gives an administrator the message', async () => {
         const { owner, params } = await createOrganisationWithRequest({ message: 'Confidential' });
-        expect(await owner.call(apiRoutes.getSupportRequest, { params })).toMatchObject({ message: 'Confidential' });
+        expect(await owner.callApi(apiRoutes.getSupportRequest, { params })).toMatchObject({ message: 'Confidential' });
     });
 
     it("appears in the author's access history", async () => {
         const { owner, employee, params } = await createOrganisationWithRequest();
-        await owner.call(apiRoutes.getSupportRequest, { params });
+        await owner.callApi(apiRoutes.getSupportRequest, { params });
         expect(await listAllPages(employee, apiRoutes.listAccessEvents)).toMatchObject([
             { administratorName: 'Owner', recordType: 'support_request', accessType: 'opened' },
         ]);
@@ -143,14 +143,14 @@ describe('GET /support/:id', () => {
 
     it('returns 404 to another employee', async () => {
         const { addEmployee, params } = await createOrganisationWithRequest();
-        expect((await (await addEmployee()).request(apiRoutes.getSupportRequest, { params })).status).toBe(404);
+        expect((await (await addEmployee()).requestRoute(apiRoutes.getSupportRequest, { params })).status).toBe(404);
     });
 
     it.each(['employee', 'admin'])('hides the notes from an author with role %s', async role => {
         const { owner, employee, request, params } = await createOrganisationWithRequest();
         await updateSupportRequest(owner, request, { adminNote: 'Private note' });
         await changeRole(owner, employee, role);
-        expect(await employee.call(apiRoutes.getSupportRequest, { params })).toEqual(request);
+        expect(await employee.callApi(apiRoutes.getSupportRequest, { params })).toEqual(request);
     });
 });
 
@@ -158,7 +158,7 @@ describe('PATCH /support/:id', () => {
     it('shows the acknowledgement to the author', async () => {
         const { owner, employee, request, params } = await createOrganisationWithRequest();
         await updateSupportRequest(owner, request, { status: 'acknowledged' });
-        expect(await employee.call(apiRoutes.getSupportRequest, { params })).toMatchObject({
+        expect(await employee.callApi(apiRoutes.getSupportRequest, { params })).toMatchObject({
             status: 'acknowledged',
             acknowledgedAt: server.clock.now().toISOString(),
         });
@@ -178,7 +178,7 @@ describe('PATCH /support/:id', () => {
     it('does not reopen a closed request', async () => {
         const { owner, request, params } = await createOrganisationWithRequest();
         await updateSupportRequest(owner, request, { status: 'closed' });
-        const response = await owner.request(apiRoutes.updateSupportRequest, {
+        const response = await owner.requestRoute(apiRoutes.updateSupportRequest, {
             params,
             body: { status: 'acknowledged' },
         });
@@ -220,7 +220,10 @@ describe('PATCH /support/:id', () => {
             .insertInto('adminNotes')
             .values(Array(COUNT_LIMITS.notesPerSupportRequest).fill(note))
             .execute();
-        const response = await owner.request(apiRoutes.updateSupportRequest, { params, body: { adminNote: 'Note' } });
+        const response = await owner.requestRoute(apiRoutes.updateSupportRequest, {
+            params,
+            body: { adminNote: 'Note' },
+        });
         expect(response.body.code).toBe('limit_reached');
     });
 
@@ -228,7 +231,10 @@ describe('PATCH /support/:id', () => {
         const { owner, addAdministrator } = await server.createOrganisation();
         await addAdministrator();
         const params = { id: (await createSupportRequest(owner)).id };
-        const response = await owner.request(apiRoutes.updateSupportRequest, { params, body: { status: 'closed' } });
+        const response = await owner.requestRoute(apiRoutes.updateSupportRequest, {
+            params,
+            body: { status: 'closed' },
+        });
         expect(response.body.code).toBe('own_record');
     });
 
@@ -243,7 +249,7 @@ describe('PATCH /support/:id', () => {
         async body => {
             const { owner } = await server.createOrganisation();
             const params = { id: (await createSupportRequest(owner)).id };
-            expect((await owner.request(apiRoutes.updateSupportRequest, { params, body })).body.code).toBe(
+            expect((await owner.requestRoute(apiRoutes.updateSupportRequest, { params, body })).body.code).toBe(
                 'own_record'
             );
         }

@@ -11,11 +11,11 @@ async function createOrganisationWithGuide() {
 }
 
 function setCompletion(client, { id }, body) {
-    return client.request(apiRoutes.setTrainingCompletion, { params: { id }, body });
+    return client.requestRoute(apiRoutes.setTrainingCompletion, { params: { id }, body });
 }
 
 async function getCompletedAt(client) {
-    return (await client.call(apiRoutes.listTraining)).items[0].completedAt;
+    return (await client.callApi(apiRoutes.listTraining)).items[0].completedAt;
 }
 
 describe('training editor', () => {
@@ -23,7 +23,7 @@ describe('training editor', () => {
         const { owner } = await server.createOrganisation();
         for (const title of ['Zoom calls', 'adjusting', 'Écran']) await addGuide(owner, title);
 
-        const { items } = await owner.call(apiRoutes.listTraining);
+        const { items } = await owner.callApi(apiRoutes.listTraining);
 
         expect(items.map(item => item.title)).toEqual(['adjusting', 'Écran', 'Zoom calls']);
     });
@@ -32,9 +32,9 @@ describe('training editor', () => {
         const { owner, guide } = await createOrganisationWithGuide();
         const body = { type: 'video', title: 'Video', videoUrl: 'https://example.com/chair.mp4' };
 
-        await owner.call(apiRoutes.updateTrainingItem, { params: guide, body });
+        await owner.callApi(apiRoutes.updateTrainingItem, { params: guide, body });
 
-        expect(await owner.call(apiRoutes.getTrainingItem, { params: guide })).toMatchObject({
+        expect(await owner.callApi(apiRoutes.getTrainingItem, { params: guide })).toMatchObject({
             ...body,
             markdown: null,
         });
@@ -44,7 +44,7 @@ describe('training editor', () => {
         const { owner } = await server.createOrganisation();
         const body = { type: 'video', title: 'Video', videoUrl: 'http://example.com/chair.mp4' };
 
-        expect((await owner.request(apiRoutes.createTrainingItem, { body })).status).toBe(400);
+        expect((await owner.requestRoute(apiRoutes.createTrainingItem, { body })).status).toBe(400);
     });
 
     it('returns limit_reached for one item too many', async () => {
@@ -53,7 +53,7 @@ describe('training editor', () => {
         const rows = Array(COUNT_LIMITS.trainingItems).fill({ ...body, orgId: organisation.id });
         await server.database.insertInto('trainingItems').values(rows).execute();
 
-        expect((await owner.request(apiRoutes.createTrainingItem, { body })).body.code).toBe('limit_reached');
+        expect((await owner.requestRoute(apiRoutes.createTrainingItem, { body })).body.code).toBe('limit_reached');
     });
 
     it('removes only the deleted item from the links of questions and past risks', async () => {
@@ -62,12 +62,14 @@ describe('training editor', () => {
         const question = await addQuestion(owner, 'Desk', { trainingIds: [guide.id, keptGuide.id] });
         await submitAnswers(employee, [createAnswer(question, 'red')]);
 
-        await owner.call(apiRoutes.deleteTrainingItem, { params: guide });
+        await owner.callApi(apiRoutes.deleteTrainingItem, { params: guide });
 
         const [greenOption, amberOption, redOption] = question.options;
         const expectedOptions = [greenOption, amberOption, { ...redOption, trainingIds: [keptGuide.id] }];
-        expect((await owner.call(apiRoutes.listQuestions)).items[0].options).toEqual(expectedOptions);
-        expect((await employee.call(apiRoutes.listRiskItems)).items).toMatchObject([{ trainingIds: [keptGuide.id] }]);
+        expect((await owner.callApi(apiRoutes.listQuestions)).items[0].options).toEqual(expectedOptions);
+        expect((await employee.callApi(apiRoutes.listRiskItems)).items).toMatchObject([
+            { trainingIds: [keptGuide.id] },
+        ]);
     });
 });
 
@@ -101,7 +103,7 @@ describe('PUT /training/:id/completion', () => {
 
     it('returns data_deleted for a completion that was queued before the deletion', async () => {
         const { employee, guide } = await createOrganisationWithGuide();
-        await employee.call(apiRoutes.deleteMyData);
+        await employee.callApi(apiRoutes.deleteMyData);
 
         const response = await setCompletion(employee, guide, { isCompleted: true, createdAt: '2027-01-01T09:00:00Z' });
 
@@ -114,8 +116,8 @@ it("shows an administrator a person's completions, and records the access", asyn
     const { owner, employee, guide } = await createOrganisationWithGuide();
     await setCompletion(employee, guide, { isCompleted: true });
 
-    const { items } = await owner.call(apiRoutes.listPersonTraining, { params: employee.user });
+    const { items } = await owner.callApi(apiRoutes.listPersonTraining, { params: employee.user });
 
     expect(items).toMatchObject([{ id: guide.id, completedAt: expect.any(String) }]);
-    expect((await employee.call(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'training' }]);
+    expect((await employee.callApi(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'training' }]);
 });

@@ -64,7 +64,7 @@ export async function createDeployment(
         const anonymous = createTestClient(url);
 
         async function requestSignInCode(email: string) {
-            await anonymous.call(apiRoutes.requestCode, { body: { email } });
+            await anonymous.callApi(apiRoutes.requestCode, { body: { email } });
             return mailServer
                 .getMailsTo(email)
                 .map(getMailCode)
@@ -73,7 +73,7 @@ export async function createDeployment(
 
         async function signInByMail(email: string) {
             const code = await requestSignInCode(email);
-            const { token, user } = await anonymous.call(apiRoutes.verifyCode, { body: { email, code } });
+            const { token, user } = await anonymous.callApi(apiRoutes.verifyCode, { body: { email, code } });
             return { ...createTestClient(url, token), email, user };
         }
 

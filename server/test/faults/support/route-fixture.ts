@@ -8,15 +8,15 @@ export async function createRouteFixture(replica, text: string) {
     const { owner, addEmployee } = await replica.createOrganisation();
     const employee = await addEmployee({ displayName: text });
     const removedEmployee = await addEmployee();
-    await owner.call(apiRoutes.removePerson, { params: { id: removedEmployee.user.id } });
+    await owner.callApi(apiRoutes.removePerson, { params: { id: removedEmployee.user.id } });
 
     const personalRecords = await createPersonalRecords(employee, owner, text);
     const records = {
         ...personalRecords,
         removedUser: removedEmployee.user,
         questionIds: [personalRecords.question.id],
-        invite: await owner.call(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
-        infoPage: await owner.call(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),
+        invite: await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
+        infoPage: await owner.callApi(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),
     };
 
     /** Returns the route's request from the authorisation matrix, and a client that is allowed to send it. */

@@ -26,8 +26,8 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
     const url = new URL(targetUrl);
     url.host = `127.0.0.1:${server.address().port}`;
 
-    /** Resets every connection, and each new one until `restore`. */
-    function cut() {
+    /** Resets every connection, and each new one until `restoreConnections`. */
+    function cutConnections() {
         isRefusing = true;
         for (const { client } of connections) client.resetAndDestroy();
     }
@@ -41,7 +41,7 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
         }
     }
 
-    function restore() {
+    function restoreConnections() {
         isRefusing = false;
     }
 
@@ -50,5 +50,5 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
         await once(server.close(), 'close');
     }
 
-    return { url: url.href, cut, stallOpenConnections, restore, stop };
+    return { url: url.href, cutConnections, stallOpenConnections, restoreConnections, stop };
 }

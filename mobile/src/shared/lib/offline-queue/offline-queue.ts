@@ -39,7 +39,7 @@ export async function openOfflineQueue(storage: UserStorage, refreshProfile: () 
             if (kind === 'reminderMute') void refreshProfile();
         },
     });
-    await processor.load();
+    await processor.loadItems();
 }
 
 export function closeOfflineQueue(): void {
@@ -48,21 +48,23 @@ export function closeOfflineQueue(): void {
 }
 
 export async function flushOfflineQueue(): Promise<void> {
-    await processor?.flush();
+    await processor?.flushItems();
 }
 
 /** Adds the item to the store synchronously, persists it, then attempts it. It replaces an item of the same target. */
 export function enqueueItem<Kind extends QueueKind>(kind: Kind, request: QueueRequest<Kind>): Promise<EnqueueResult> {
-    return getProcessor().enqueue(kind, request);
+    return getProcessor().enqueueItem(kind, request);
 }
 
 /** Discards the items of `kind`, or only the one of `targetId`. */
 export function discardItems(kind: QueueKind, targetId?: string): Promise<void> {
-    return getProcessor().discard(item => item.kind === kind && (targetId === undefined || item.targetId === targetId));
+    return getProcessor().discardItems(
+        item => item.kind === kind && (targetId === undefined || item.targetId === targetId)
+    );
 }
 
 export function discardSentItems(): Promise<void> {
-    return getProcessor().discard(item => item.status === 'sent');
+    return getProcessor().discardItems(item => item.status === 'sent');
 }
 
 /** Queues `item` again with the current time, so that the server does not refuse it as older than a deletion. */
@@ -72,7 +74,7 @@ export function requeueItem({ kind, request }: QueueItem): Promise<EnqueueResult
 }
 
 export function clearOfflineQueueAfter(task: () => Promise<void>): Promise<void> {
-    return getProcessor().clearAfter(task, requeueItem);
+    return getProcessor().clearItemsAfter(task, requeueItem);
 }
 
 /** The identity of a new record. */

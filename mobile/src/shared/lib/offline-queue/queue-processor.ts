@@ -94,7 +94,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
     }
 
     /** Never rejects: an unreadable record stays stored, and each later flush tries it again. */
-    async function load(): Promise<void> {
+    async function loadItems(): Promise<void> {
         try {
             const results = await Promise.allSettled((await storage.listNames(RECORD_PREFIX)).map(loadRecord));
             hasUnreadRecords = results.some(result => result.status === 'rejected');
@@ -107,7 +107,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         if (retryTimer !== undefined || state !== 'running') return;
         const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
         retryCount += 1;
-        retryTimer = setTimeout(() => void flush(), delayMs);
+        retryTimer = setTimeout(() => void flushItems(), delayMs);
     }
 
     function cancelRetry(): void {
@@ -155,9 +155,9 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         return result;
     }
 
-    async function flush(): Promise<void> {
+    async function flushItems(): Promise<void> {
         cancelRetry();
-        if (hasUnreadRecords) await load();
+        if (hasUnreadRecords) await loadItems();
         for (const item of getItems().filter(({ status }) => status === 'queued')) {
             if (!item.isPersisted) await persistItem(item);
             await waitWithTimeout(attemptItem(item), FLUSH_STEP_TIMEOUT_MS, 'queued');
@@ -165,7 +165,10 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         if (hasUnreadRecords || getItems().some(({ status }) => status === 'queued')) scheduleRetry();
     }
 
-    async function enqueue<Kind extends QueueKind>(kind: Kind, request: QueueRequest<Kind>): Promise<EnqueueResult> {
+    async function enqueueItem<Kind extends QueueKind>(
+        kind: Kind,
+        request: QueueRequest<Kind>
+    ): Promise<EnqueueResult> {
         const item = {
             kind,
             request,
@@ -190,7 +193,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         return { isPersisted, firstAttempt };
     }
 
-    async function discard(shouldDiscard: (item: QueueItem) => boolean): Promise<void> {
+    async function discardItems(shouldDiscard: (item: QueueItem) => boolean): Promise<void> {
         const items = getItems().filter(shouldDiscard);
         if (items.length === 0) return;
         items.forEach(item => discardedKeys.add(getItemKey(item)));
@@ -202,7 +205,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
      * Runs `task` while no request is in flight. If it succeeds, deletes the items from before the call, unreadable
      * ones too, and passes those that were added meanwhile to `renewItem`.
      */
-    async function clearAfter(
+    async function clearItemsAfter(
         task: () => Promise<void>,
         renewItem: (item: QueueItem) => Promise<unknown>
     ): Promise<void> {
@@ -212,14 +215,14 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         try {
             await Promise.all([...inFlightAttempts.values()].map(({ result }) => result));
             await task();
-            await discard(item => item.enqueuedAt <= lastClearedTime);
+            await discardItems(item => item.enqueuedAt <= lastClearedTime);
             const storedNames = await storage.listNames(RECORD_PREFIX);
             const keptNames = getItems().map(getRecordName);
             await Promise.all(storedNames.filter(name => !keptNames.includes(name)).map(storage.remove));
             await Promise.all(getItems().map(renewItem));
         } finally {
             if (state === 'paused') state = 'running';
-            void flush();
+            void flushItems();
         }
     }
 
@@ -230,7 +233,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         store.setState({ items: [] });
     }
 
-    return { load, flush, enqueue, discard, clearAfter, close };
+    return { loadItems, flushItems, enqueueItem, discardItems, clearItemsAfter, close };
 }
 
 export type QueueProcessor = ReturnType<typeof createQueueProcessor>;

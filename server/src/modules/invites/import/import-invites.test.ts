@@ -14,27 +14,27 @@ const CSV_INVITES = [
 it('stores nothing in a dry run', async () => {
     const { owner } = await server.createOrganisation();
 
-    const preview = await owner.call(apiRoutes.importInvites, { bytes: CSV, query: { dryRun: 'true' } });
+    const preview = await owner.callApi(apiRoutes.importInvites, { bytes: CSV, query: { dryRun: 'true' } });
 
     expect(preview).toEqual({ invited: CSV_INVITES, skipped: [] });
-    expect((await owner.call(apiRoutes.listInvites)).items).toEqual([]);
+    expect((await owner.callApi(apiRoutes.listInvites)).items).toEqual([]);
 });
 
 it('invites nobody twice when two imports run concurrently', async () => {
     const { owner } = await server.createOrganisation();
 
-    const results = await Promise.all([1, 2].map(() => owner.call(apiRoutes.importInvites, { bytes: CSV })));
+    const results = await Promise.all([1, 2].map(() => owner.callApi(apiRoutes.importInvites, { bytes: CSV })));
 
     expect(results.flatMap(result => result.invited)).toEqual(CSV_INVITES);
-    expect((await owner.call(apiRoutes.listInvites)).items).toMatchObject(CSV_INVITES);
+    expect((await owner.callApi(apiRoutes.listInvites)).items).toMatchObject(CSV_INVITES);
 });
 
 it('gives the reason for each skipped row', async () => {
     const { owner } = await server.createOrganisation();
-    await owner.call(apiRoutes.createInvite, { body: { email: 'invited@example.com', role: 'employee' } });
+    await owner.callApi(apiRoutes.createInvite, { body: { email: 'invited@example.com', role: 'employee' } });
     const bytes = ['new@example.com', 'NEW@example.com', owner.email, 'invited@example.com', 'broken@'].join('\n');
 
-    expect((await owner.call(apiRoutes.importInvites, { bytes })).skipped).toEqual([
+    expect((await owner.callApi(apiRoutes.importInvites, { bytes })).skipped).toEqual([
         { rowNumber: 2, reason: 'duplicate' },
         { rowNumber: 3, reason: 'already_member' },
         { rowNumber: 4, reason: 'already_invited' },
@@ -44,10 +44,10 @@ it('gives the reason for each skipped row', async () => {
 
 it('replaces expired invites', async () => {
     const { owner } = await server.createOrganisation();
-    await owner.call(apiRoutes.importInvites, { bytes: CSV });
+    await owner.callApi(apiRoutes.importInvites, { bytes: CSV });
     server.clock.advance({ days: 7 });
 
-    expect((await owner.call(apiRoutes.importInvites, { bytes: CSV })).invited).toEqual(CSV_INVITES);
+    expect((await owner.callApi(apiRoutes.importInvites, { bytes: CSV })).invited).toEqual(CSV_INVITES);
 });
 
 it.each([
@@ -57,7 +57,7 @@ it.each([
 ])('refuses %s', async (_description, request, status, code) => {
     const { owner } = await server.createOrganisation();
 
-    expect(await owner.request(apiRoutes.importInvites, request)).toMatchObject({ status, body: { code } });
+    expect(await owner.requestRoute(apiRoutes.importInvites, request)).toMatchObject({ status, body: { code } });
 });
 
 it('delivers an alert while the mails of 10,000 invites are stalled', async () => {
@@ -66,14 +66,14 @@ it('delivers an alert while the mails of 10,000 invites are stalled', async () =
     const stall = Promise.withResolvers<void>();
     server.mailer.onSend = mail => (mail.to.startsWith('bulk') ? stall.promise : undefined);
     const bytes = Array.from({ length: 10_000 }, (_, index) => `bulk${index}@example.com`).join('\n');
-    await owner.call(apiRoutes.importInvites, { bytes });
+    await owner.callApi(apiRoutes.importInvites, { bytes });
 
-    await employee.call(apiRoutes.createSupportRequest, {
+    await employee.callApi(apiRoutes.createSupportRequest, {
         body: { localId: 'request', category: 'other', urgency: 'urgent' },
     });
     await waitUntil(() => server.mailer.getMailsTo(owner.email).length > 0);
 
-    expect((await owner.call(apiRoutes.getInviteDelivery)).pendingCount).toBe(10_000);
-    await owner.call(apiRoutes.deleteOrganisation, { body: { name: organisation.name } });
+    expect((await owner.callApi(apiRoutes.getInviteDelivery)).pendingCount).toBe(10_000);
+    await owner.callApi(apiRoutes.deleteOrganisation, { body: { name: organisation.name } });
     stall.resolve();
 });
