@@ -17,7 +17,7 @@ export function ShareTile({ title, count, total, onPress }: ShareTileProps) {
     const { formatPercent } = useFormatters();
     const share = calculateShare(count, total);
     const isLargeText = useIsLargeText();
-    const shareText = total > 0 ? formatPercent(share) : '–';
+    const shareText = formatPercent(share);
     const countText = total > 0 ? t('figures.share', { count, total }) : t('figures.noEmployees');
     return (
         <Card
