@@ -54,6 +54,7 @@ export const pageQuerySchema = z.object({
     cursor: z.string().max(2000).optional(),
     limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
+export type PageQuery = z.output<typeof pageQuerySchema>;
 
 /** `nextCursor` is null on the last page, and always for a list that `COUNT_LIMITS` bounds. */
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {

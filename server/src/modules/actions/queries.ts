@@ -5,14 +5,15 @@ import {
     type ActionFilter,
     type ActionSummary,
     type Page,
+    type PageQuery,
 } from '@nookwell/contract';
 import { sql, type InferResult } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../database/connection.ts';
+import { getPage, mapPage, timestampAndIdKeySchema } from '../../database/pagination.ts';
 import { ApiError } from '../../http/errors.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
 
-type PageQuery = { cursor?: string; limit: number };
+const dueDateKeySchema = z.tuple([z.iso.date(), timestampInputSchema, idSchema]);
 
 function selectActions(database: Database) {
     return database
@@ -61,35 +62,25 @@ export async function getActionSummary(database: Database, orgId: string, action
 }
 
 /** Earliest due date first; actions without one come last, oldest first. */
-async function listOpenActions(database: Database, orgId: string, { cursor, limit }: PageQuery, dueBefore?: string) {
-    const sortKey = decodeCursor(cursor, z.tuple([z.iso.date(), timestampInputSchema, idSchema]));
+function listOpenActions(database: Database, orgId: string, pageQuery: PageQuery, dueBefore?: string) {
     let query = selectSummaries(database, orgId).where('completedAt', 'is', null);
     if (dueBefore) query = query.where('dueSortDate', '<', dueBefore);
-    if (sortKey) {
-        query = query.where(eb =>
-            eb(eb.refTuple('dueSortDate', 'actions.createdAt', 'actions.id'), '>', eb.tuple(...sortKey))
-        );
-    }
-    const rows = await query
-        .orderBy('dueSortDate')
-        .orderBy('actions.createdAt')
-        .orderBy('actions.id')
-        .limit(limit + 1)
-        .execute();
-    return createPage(rows, limit, row => [row.dueSortDate, row.createdAt, row.id]);
+    return getPage(query, pageQuery, {
+        columns: ['dueSortDate', 'actions.createdAt', 'actions.id'],
+        direction: 'asc',
+        keySchema: dueDateKeySchema,
+        getKey: row => [row.dueSortDate, row.createdAt, row.id],
+    });
 }
 
 /** Most recently completed first. */
-async function listCompletedActions(database: Database, orgId: string, { cursor, limit }: PageQuery) {
-    const sortKey = decodeCursor(cursor, z.tuple([timestampInputSchema, idSchema]));
-    let query = selectSummaries(database, orgId).where('completedAt', 'is not', null);
-    if (sortKey) query = query.where(eb => eb(eb.refTuple('completedAt', 'actions.id'), '<', eb.tuple(...sortKey)));
-    const rows = await query
-        .orderBy('completedAt', 'desc')
-        .orderBy('actions.id', 'desc')
-        .limit(limit + 1)
-        .execute();
-    return createPage(rows, limit, row => [row.completedAt, row.id]);
+function listCompletedActions(database: Database, orgId: string, pageQuery: PageQuery) {
+    return getPage(selectSummaries(database, orgId).where('completedAt', 'is not', null), pageQuery, {
+        columns: ['completedAt', 'actions.id'],
+        direction: 'desc',
+        keySchema: timestampAndIdKeySchema,
+        getKey: row => [row.completedAt, row.id],
+    });
 }
 
 /** `today` is the date in the organisation's time zone. */
@@ -99,9 +90,9 @@ export async function listActions(
     query: PageQuery & { status: ActionFilter },
     today: string
 ): Promise<Page<ActionSummary>> {
-    const { items, nextCursor } =
+    const page =
         query.status === 'completed'
             ? await listCompletedActions(database, orgId, query)
             : await listOpenActions(database, orgId, query, query.status === 'overdue' ? today : undefined);
-    return { items: items.map(row => convertSummary(row, today)), nextCursor };
+    return mapPage(page, row => convertSummary(row, today));
 }

@@ -1,19 +1,17 @@
 import {
     findImprovements,
     hasRole,
-    idSchema,
-    timestampInputSchema,
     type Assessment,
     type AssessmentDetail,
     type AssessmentSummary,
     type Page,
+    type PageQuery,
 } from '@nookwell/contract';
 import type { InferResult } from 'kysely';
-import * as z from 'zod';
 import type { Database } from '../../database/connection.ts';
+import { getPage, mapPage, timestampAndIdKeySchema } from '../../database/pagination.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
 import { listRiskItems } from '../risk-items/queries.ts';
 
 export function selectSummaries(database: Database) {
@@ -102,17 +100,14 @@ export async function getAssessmentDetail(database: Database, record: Assessment
 export async function listSubmittedAssessments(
     database: Database,
     userId: string,
-    { cursor, limit }: { cursor?: string; limit: number }
+    pageQuery: PageQuery
 ): Promise<Page<AssessmentSummary>> {
-    const sortKey = decodeCursor(cursor, z.tuple([timestampInputSchema, idSchema]));
-    let query = selectSummaries(database).where('userId', '=', userId).where('submittedAt', 'is not', null);
-    if (sortKey) {
-        query = query.where(eb => eb(eb.refTuple('submittedAt', 'assessments.id'), '<', eb.tuple(...sortKey)));
-    }
-    const rows = await query
-        .orderBy('submittedAt', 'desc')
-        .orderBy('assessments.id', 'desc')
-        .limit(limit + 1)
-        .execute();
-    return createPage(rows.map(convertRow), limit, row => [row.submittedAt, row.id]);
+    const query = selectSummaries(database).where('userId', '=', userId).where('submittedAt', 'is not', null);
+    const page = await getPage(query, pageQuery, {
+        columns: ['submittedAt', 'assessments.id'],
+        direction: 'desc',
+        keySchema: timestampAndIdKeySchema,
+        getKey: row => [row.submittedAt, row.id],
+    });
+    return mapPage(page, convertRow);
 }

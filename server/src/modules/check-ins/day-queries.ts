@@ -4,20 +4,18 @@ import {
     idSchema,
     timestampInputSchema,
     type Page,
-    type pageQuerySchema,
+    type PageQuery,
     type PersonReference,
     type ReviewedCheckIn,
 } from '@nookwell/contract';
 import * as z from 'zod';
 import type { Database } from '../../database/connection.ts';
+import { getPage, mapPage } from '../../database/pagination.ts';
 import type { MemberCaller } from '../../http/caller.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
 import { getPageByName } from '../people/page-by-name.ts';
 import { CHECK_IN_COLUMNS } from './queries.ts';
 
-type PageQuery = z.output<typeof pageQuerySchema>;
-
-const dayCursorSchema = z.tuple([z.boolean(), timestampInputSchema, idSchema]);
+const dayKeySchema = z.tuple([z.boolean(), timestampInputSchema, idSchema]);
 
 function getDayEnd(date: string, timezone: string): string {
     return getZonedInstant(addCalendarDays(date, 1), '00:00', timezone).toISOString();
@@ -50,29 +48,22 @@ export async function listDayCheckIns(
     database: Database,
     orgId: string,
     date: string,
-    { cursor, limit }: PageQuery
+    pageQuery: PageQuery
 ): Promise<Page<ReviewedCheckIn>> {
-    const lastKey = decodeCursor(cursor, dayCursorSchema);
-    let query = database
+    const query = database
         .selectFrom('checkIns')
         .innerJoin('users', 'users.id', 'checkIns.userId')
         .select([...CHECK_IN_COLUMNS, 'isFlagged', 'displayName'])
         .where('checkIns.orgId', '=', orgId)
         .where('calendarDate', '=', date)
         .where('removedAt', 'is', null);
-    if (lastKey) {
-        query = query.where(eb =>
-            eb(eb.refTuple('isFlagged', 'checkIns.createdAt', 'checkIns.id'), '<', eb.tuple(...lastKey))
-        );
-    }
-    const rows = await query
-        .orderBy('isFlagged', 'desc')
-        .orderBy('checkIns.createdAt', 'desc')
-        .orderBy('checkIns.id', 'desc')
-        .limit(limit + 1)
-        .execute();
-    const checkIns = rows.map(row => ({ ...row, person: { id: row.userId, displayName: row.displayName } }));
-    return createPage(checkIns, limit, row => [row.isFlagged, row.createdAt, row.id]);
+    const page = await getPage(query, pageQuery, {
+        columns: ['isFlagged', 'checkIns.createdAt', 'checkIns.id'],
+        direction: 'desc',
+        keySchema: dayKeySchema,
+        getKey: row => [row.isFlagged, row.createdAt, row.id],
+    });
+    return mapPage(page, row => ({ ...row, person: { id: row.userId, displayName: row.displayName } }));
 }
 
 export function listDayAbsences(

@@ -1,18 +1,16 @@
 import {
     getCalendarDate,
-    idSchema,
     isCheckInFlagged,
-    timestampInputSchema,
     type CheckIn,
     type checkInInputSchema,
     type Page,
-    type pageQuerySchema,
+    type PageQuery,
 } from '@nookwell/contract';
 import { sql } from 'kysely';
-import * as z from 'zod';
+import type * as z from 'zod';
 import type { Database } from '../../database/connection.ts';
+import { getPage, timestampAndIdKeySchema } from '../../database/pagination.ts';
 import type { MemberCaller } from '../../http/caller.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
 import { capCreatedAt, selectAuthor } from '../../http/queued-item.ts';
 
 export const CHECK_IN_COLUMNS = [
@@ -27,8 +25,6 @@ export const CHECK_IN_COLUMNS = [
     'checkIns.createdAt',
     'checkIns.receivedAt',
 ] as const;
-
-const historyCursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
 /** Returns undefined when `localId` exists or the caller's data was deleted after `createdAt`. */
 export function insertCheckIn(
@@ -69,18 +65,13 @@ export function findCheckIn(database: Database, userId: string, localId: string)
         .executeTakeFirst();
 }
 
-export async function listCheckIns(
-    database: Database,
-    userId: string,
-    { cursor, limit }: z.output<typeof pageQuerySchema>
-): Promise<Page<CheckIn>> {
-    const lastKey = decodeCursor(cursor, historyCursorSchema);
-    let query = database.selectFrom('checkIns').select(CHECK_IN_COLUMNS).where('userId', '=', userId);
-    if (lastKey) query = query.where(eb => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...lastKey)));
-    const rows = await query
-        .orderBy('createdAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(limit + 1)
-        .execute();
-    return createPage(rows, limit, row => [row.createdAt, row.id]);
+/** Newest first. */
+export function listCheckIns(database: Database, userId: string, pageQuery: PageQuery): Promise<Page<CheckIn>> {
+    const query = database.selectFrom('checkIns').select(CHECK_IN_COLUMNS).where('userId', '=', userId);
+    return getPage(query, pageQuery, {
+        columns: ['createdAt', 'id'],
+        direction: 'desc',
+        keySchema: timestampAndIdKeySchema,
+        getKey: row => [row.createdAt, row.id],
+    });
 }

@@ -1,9 +1,9 @@
-import type { Invite, Page, ReceivedInvite, RouteResponse, apiRoutes } from '@nookwell/contract';
+import type { Invite, Page, PageQuery, ReceivedInvite, RouteResponse, apiRoutes } from '@nookwell/contract';
 import { sql, type ExpressionBuilder } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../database/connection.ts';
+import { getPage } from '../../database/pagination.ts';
 import type { DatabaseSchema } from '../../database/schema.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
 
 const MAX_RECEIVED_INVITE_COUNT = 100;
 
@@ -19,7 +19,7 @@ export const INVITE_COLUMNS = [
     'mailStatus',
 ] as const;
 
-const sortKeySchema = z.tuple([z.string()]);
+const emailKeySchema = z.tuple([z.string()]);
 
 /** An unused invite may have expired; it can then be resent, but not accepted. */
 export function isUnused(builder: ExpressionBuilder<DatabaseSchema, 'invites'>) {
@@ -37,23 +37,19 @@ export function selectInviterEmail() {
     )`.as('inviterEmail');
 }
 
-export async function listInvites(
+export function listInvites(
     database: Database,
     orgId: string,
-    { cursor, limit, search }: { cursor?: string; limit: number; search?: string }
+    { search, ...pageQuery }: PageQuery & { search?: string }
 ): Promise<Page<Invite>> {
-    const [afterEmail = ''] = decodeCursor(cursor, sortKeySchema) ?? [];
-    const invites = await database
-        .selectFrom('invites')
-        .select(INVITE_COLUMNS)
-        .where('orgId', '=', orgId)
-        .where(isUnused)
-        .where('email', '>', afterEmail)
-        .$if(Boolean(search), query => query.where(sql`strpos(email, fold_text(${search}) collate "default")`, '>', 0))
-        .orderBy('email')
-        .limit(limit + 1)
-        .execute();
-    return createPage(invites, limit, invite => [invite.email]);
+    let query = database.selectFrom('invites').select(INVITE_COLUMNS).where('orgId', '=', orgId).where(isUnused);
+    if (search) query = query.where(sql`strpos(email, fold_text(${search}) collate "default")`, '>', 0);
+    return getPage(query, pageQuery, {
+        columns: ['email'],
+        direction: 'asc',
+        keySchema: emailKeySchema,
+        getKey: row => [row.email],
+    });
 }
 
 export function listReceivedInvites(database: Database, email: string, now: Date): Promise<ReceivedInvite[]> {

@@ -10,6 +10,7 @@ import {
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection.ts';
+import { mapPage } from '../../database/pagination.ts';
 import type { DatabaseSchema } from '../../database/schema.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
@@ -84,8 +85,7 @@ export async function listPeople(
 ): Promise<Page<Person>> {
     let query = selectPeople(database, caller.orgId).where(getFilterCondition(filter, caller, now));
     for (const word of search?.match(/[^\s,]+/g) ?? []) query = query.where(getSearchCondition(word));
-    const { items, nextCursor } = await getPageByName(query, pageQuery);
-    return { items: items.map(row => createPerson(row, caller, now)), nextCursor };
+    return mapPage(await getPageByName(query, pageQuery), row => createPerson(row, caller, now));
 }
 
 export async function getPerson(database: Database, caller: MemberCaller, userId: string, now: Date): Promise<Person> {

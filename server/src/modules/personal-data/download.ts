@@ -97,6 +97,6 @@ export function collectPersonalData(database: Database, caller: MemberCaller, no
             riskItems: await listRiskItems(transaction, caller),
             actions: await listActions(transaction, caller),
             trainingCompletions: await listTrainingCompletions(transaction, caller),
-            accessHistory: await selectAccessEvents(transaction, caller.userId).execute(),
+            accessHistory: await selectAccessEvents(transaction, caller.userId).orderBy('event.id', 'desc').execute(),
         }));
 }

@@ -1,6 +1,5 @@
 import {
     idSchema,
-    timestampInputSchema,
     type AdminNote,
     type Page,
     type supportQuerySchema,
@@ -9,8 +8,8 @@ import {
 } from '@nookwell/contract';
 import * as z from 'zod';
 import type { Database } from '../../database/connection.ts';
+import { getPage, mapPage, timestampAndIdKeySchema } from '../../database/pagination.ts';
 import type { MemberCaller } from '../../http/caller.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
 
 type SupportQuery = z.output<typeof supportQuerySchema>;
 
@@ -38,8 +37,7 @@ export const QUEUE_RANKS = {
     closed: [4, 4],
 } as const satisfies Record<SupportStatus, [number, number]>;
 
-const historyCursorSchema = z.tuple([timestampInputSchema, idSchema]);
-const queueCursorSchema = z.tuple([z.int(), z.int(), idSchema]);
+const queueKeySchema = z.tuple([z.int(), z.int(), idSchema]);
 
 export function selectOwnRequests(database: Database, userId: string) {
     return database.selectFrom('supportRequests').select(REQUEST_COLUMNS).where('userId', '=', userId);
@@ -78,48 +76,39 @@ function addPerson<Row extends { userId: string; displayName: string; email: str
     return { ...row, person: { id: row.userId, displayName: row.displayName, email: row.email } };
 }
 
-export async function listOwnRequests(
+export function listOwnRequests(
     database: Database,
     userId: string,
-    { status, cursor, limit }: SupportQuery
+    { status, ...pageQuery }: SupportQuery
 ): Promise<Page<SupportRequest>> {
-    const lastKey = decodeCursor(cursor, historyCursorSchema);
     let query = selectOwnRequests(database, userId);
     if (status) query = query.where('status', '=', status);
-    if (lastKey) query = query.where(eb => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...lastKey)));
-    const rows = await query
-        .orderBy('createdAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(limit + 1)
-        .execute();
-    return createPage(rows, limit, row => [row.createdAt, row.id]);
+    return getPage(query, pageQuery, {
+        columns: ['createdAt', 'id'],
+        direction: 'desc',
+        keySchema: timestampAndIdKeySchema,
+        getKey: row => [row.createdAt, row.id],
+    });
 }
 
 /** Every `message` is null: the app polls this list, and only a read that is recorded returns a message. */
 export async function listQueue(
     database: Database,
     caller: MemberCaller,
-    { status, cursor, limit }: SupportQuery
+    { status, ...pageQuery }: SupportQuery
 ): Promise<Page<SupportRequest>> {
-    const lastKey = decodeCursor(cursor, queueCursorSchema);
     let query = selectQueue(database, caller);
     if (status) {
         const [firstRank, lastRank] = QUEUE_RANKS[status];
         query = query.where(eb => eb.between('queueRank', firstRank, lastRank));
     }
-    if (lastKey) {
-        query = query.where(eb =>
-            eb(eb.refTuple('queueRank', 'queuePosition', 'supportRequests.id'), '>', eb.tuple(...lastKey))
-        );
-    }
-    const rows = await query
-        .orderBy('queueRank')
-        .orderBy('queuePosition')
-        .orderBy('supportRequests.id')
-        .limit(limit + 1)
-        .execute();
-    const requests = rows.map(row => ({ ...addPerson(row), message: null }));
-    return createPage(requests, limit, row => [row.queueRank, row.queuePosition, row.id]);
+    const page = await getPage(query, pageQuery, {
+        columns: ['queueRank', 'queuePosition', 'supportRequests.id'],
+        direction: 'asc',
+        keySchema: queueKeySchema,
+        getKey: row => [row.queueRank, row.queuePosition, row.id],
+    });
+    return mapPage(page, row => ({ ...addPerson(row), message: null }));
 }
 
 function listAdminNotes(database: Database, requestId: string): Promise<AdminNote[]> {
