@@ -29,7 +29,7 @@ export const assessmentRoutes = {
     getAssessmentState: {
         method: 'GET',
         path: '/assessments/current',
-        summary: "Get the caller's draft, latest assessment and pending reassessment",
+        summary: "Get the caller's draft, latest assessment, pending reassessment and earlier open actions",
         requiredRole: 'employee',
         status: 200,
         response: assessmentStateSchema,

@@ -8,7 +8,7 @@ import {
     timestampInputSchema,
     timestampSchema,
 } from './common.ts';
-import { riskItemSchema } from './risk.ts';
+import { actionWithRiskSchema, riskItemSchema } from './risk.ts';
 
 const answerSchema = z.object({ questionId: idSchema, optionId: idSchema });
 export type Answer = z.infer<typeof answerSchema>;
@@ -106,4 +106,6 @@ export const assessmentStateSchema = z.object({
     draft: assessmentSchema.nullable(),
     latest: assessmentDetailSchema.nullable(),
     reassessment: reassessmentSchema.nullable(),
+    /** The actions of superseded assessments that are not completed, oldest first. A phone's cache may lack the field. */
+    earlierOpenActions: z.array(actionWithRiskSchema).default([]),
 });

@@ -36,12 +36,16 @@ export const actionUpdateSchema = z.object({
     completionNote: optionalNoteSchema,
 });
 
-/** One row of the Actions list. An action stays listed when its assessment is superseded. */
-export const actionSummarySchema = actionSchema.extend({
-    person: personReferenceSchema,
+export const actionWithRiskSchema = actionSchema.extend({
     assessmentId: z.string(),
     riskTitle: z.string(),
     colour: riskColourSchema,
+});
+export type ActionWithRisk = z.infer<typeof actionWithRiskSchema>;
+
+/** One row of the Actions list. An action stays listed when its assessment is superseded. */
+export const actionSummarySchema = actionWithRiskSchema.extend({
+    person: personReferenceSchema,
     isOverdue: z.boolean(),
 });
 export type ActionSummary = z.infer<typeof actionSummarySchema>;

@@ -1,18 +1,13 @@
 import { apiRoutes } from '@nookwell/contract';
 import { expect, it } from 'vitest';
 import { startTestServer } from '../../../test/test-server.ts';
-import { recordAccess } from './record-access.ts';
+import { recordExport, recordView } from './record-access.ts';
 
 const server = await startTestServer();
 
 function recordAccessBy(administrator, subject, accessType = 'opened') {
-    return recordAccess(server.database, {
-        caller: { userId: administrator.user.id },
-        subjectIds: [subject.user.id],
-        recordType: 'assessment',
-        accessType,
-        createdAt: server.clock.now().toISOString(),
-    });
+    const recordAccess = accessType === 'opened' ? recordView : recordExport;
+    return recordAccess(server, { userId: administrator.user.id }, 'check_ins', [subject.user.id]);
 }
 
 const listEvents = async member => (await member.callApi(apiRoutes.listAccessEvents)).items;

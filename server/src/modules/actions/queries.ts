@@ -4,6 +4,7 @@ import {
     type Action,
     type ActionFilter,
     type ActionSummary,
+    type ActionWithRisk,
     type Page,
     type PageQuery,
 } from '@nookwell/contract';
@@ -42,16 +43,34 @@ function convertAction({ assigneeId, assigneeName, ...fields }: ActionRow): Acti
     return { ...fields, assignee, status: fields.completedAt ? 'completed' : openStatus };
 }
 
+function convertActionWithRisk(row: SummaryRow): ActionWithRisk {
+    return { ...convertAction(row), assessmentId: row.assessmentId, riskTitle: row.riskTitle, colour: row.colour };
+}
+
 function convertSummary(row: SummaryRow, today: string): ActionSummary {
-    const { userId, displayName, assessmentId, riskTitle, colour } = row;
     const isOverdue = row.completedAt === null && row.dueSortDate < today;
-    return { ...convertAction(row), person: { id: userId, displayName }, assessmentId, riskTitle, colour, isOverdue };
+    return { ...convertActionWithRisk(row), person: { id: row.userId, displayName: row.displayName }, isOverdue };
 }
 
 export async function listRiskItemActions(database: Database, riskItems: { id: string }[]): Promise<Action[]> {
     const riskItemIds = riskItems.map(riskItem => riskItem.id);
     const rows = await selectActions(database).where('riskItemId', 'in', riskItemIds).execute();
     return rows.map(convertAction);
+}
+
+/** The user's actions that are not completed and whose assessment is superseded, oldest first. */
+export async function listEarlierOpenActions(
+    database: Database,
+    orgId: string,
+    userId: string
+): Promise<ActionWithRisk[]> {
+    const rows = await selectSummaries(database, orgId)
+        .where('actions.userId', '=', userId)
+        .where('completedAt', 'is', null)
+        .where('droppedAt', 'is not', null)
+        .orderBy('actions.createdAt')
+        .execute();
+    return rows.map(convertActionWithRisk);
 }
 
 export async function getActionSummary(database: Database, orgId: string, actionId: string, today: string) {

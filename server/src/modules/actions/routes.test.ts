@@ -149,3 +149,39 @@ describe('GET /actions', () => {
         expect((await owner.callApi(apiRoutes.listActions)).items).toEqual([]);
     });
 });
+
+describe('earlierOpenActions of GET /assessments/current', () => {
+    async function listEarlierOpenActions(employee) {
+        return (await employee.callApi(apiRoutes.getAssessmentState)).earlierOpenActions;
+    }
+
+    it('omits an action of the latest assessment', async () => {
+        const { employee } = await createOrganisationWithAction();
+
+        expect(await listEarlierOpenActions(employee)).toEqual([]);
+    });
+
+    it('lists an open action after a newer submission', async () => {
+        const { employee, question, riskItem, action } = await createOrganisationWithAction();
+        await submitAnswers(employee, [createAnswer(question, 'green')]);
+
+        expect(await listEarlierOpenActions(employee)).toEqual([
+            { ...action, assessmentId: riskItem.assessmentId, riskTitle: 'Desk red', colour: 'red' },
+        ]);
+    });
+
+    it('omits a completed action', async () => {
+        const { owner, employee, question, action } = await createOrganisationWithAction();
+        await submitAnswers(employee, [createAnswer(question, 'green')]);
+        await updateAction(owner, action, { isCompleted: true });
+
+        expect(await listEarlierOpenActions(employee)).toEqual([]);
+    });
+
+    it("omits another person's action", async () => {
+        const { owner, employee, question } = await createOrganisationWithAction();
+        await submitAnswers(employee, [createAnswer(question, 'green')]);
+
+        expect(await listEarlierOpenActions(owner)).toEqual([]);
+    });
+});

@@ -11,7 +11,8 @@ import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
-import { listAdministratorIds, lockUser } from '../assessments/users.ts';
+import { listAdministrators } from '../members/queries.ts';
+import { lockUser } from '../members/user-state.ts';
 import { assertCurrentRiskItem, lockOwnRiskItem } from '../risk-items/queries.ts';
 import { getActionSummary, listRiskItemActions } from './queries.ts';
 
@@ -38,8 +39,8 @@ export function requestAction(
 }
 
 async function assertAdministrator(database: Database, orgId: string, assigneeId: string): Promise<void> {
-    const administratorIds = await listAdministratorIds(database, orgId);
-    if (!administratorIds.includes(assigneeId)) {
+    const administrators = await listAdministrators(database, orgId);
+    if (!administrators.some(administrator => administrator.id === assigneeId)) {
         throw new ApiError('invalid_request', `assigneeId ${assigneeId} is not an administrator of the organisation`);
     }
 }

@@ -2,7 +2,10 @@ import { apiRoutes } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { registerRoute } from '../../http/register-route.ts';
-import { recordAccess } from '../access-history/record-access.ts';
+import { recordView } from '../access-history/record-access.ts';
+import { listEarlierOpenActions } from '../actions/queries.ts';
+import { getUser } from '../members/queries.ts';
+import { getUserState } from '../members/user-state.ts';
 import { getReassessment } from '../reassessment/queries.ts';
 import {
     findUserAssessments,
@@ -11,17 +14,17 @@ import {
     listSubmittedAssessments,
 } from './queries.ts';
 import { saveDraft, submitAssessment } from './service.ts';
-import { getMember } from './users.ts';
 
 export function registerAssessmentRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
-    const { database, clock } = dependencies;
+    const { database } = dependencies;
 
     registerRoute(app, apiRoutes.getAssessmentState, async ({ caller }) => {
         const { draft, latest } = await findUserAssessments(database, caller.userId);
         return {
             draft: draft ?? null,
             latest: latest ? await getAssessmentDetail(database, latest) : null,
-            reassessment: getReassessment(await getMember(database, caller.orgId, caller.userId)),
+            reassessment: getReassessment(await getUserState(database, caller.orgId, caller.userId)),
+            earlierOpenActions: await listEarlierOpenActions(database, caller.orgId, caller.userId),
         };
     });
 
@@ -38,19 +41,13 @@ export function registerAssessmentRoutes(app: FastifyInstance, dependencies: Ser
     );
 
     registerRoute(app, apiRoutes.listPersonAssessments, async ({ caller, params, query }) => {
-        await getMember(database, caller.orgId, params.id);
-        return listSubmittedAssessments(database, params.id, query);
+        const person = await getUser(database, caller, params.id);
+        return listSubmittedAssessments(database, person.id, query);
     });
 
     registerRoute(app, apiRoutes.getAssessment, async ({ caller, params }) => {
         const record = await getSubmittedAssessment(database, caller, params.id);
-        await recordAccess(database, {
-            caller,
-            subjectIds: [record.userId],
-            recordType: 'assessment',
-            accessType: 'opened',
-            createdAt: clock.now().toISOString(),
-        });
+        await recordView(dependencies, caller, 'assessment', [record.userId]);
         return getAssessmentDetail(database, record);
     });
 }

@@ -14,12 +14,13 @@ import type { DatabaseSchema } from '../../database/schema.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
+import { resolveInputTime } from '../members/queued-input.ts';
+import { lockUser } from '../members/user-state.ts';
 import { listQuestions } from '../questions/queries.ts';
 import { setReassessment } from '../reassessment/queries.ts';
 import { insertRiskItems } from '../risk-items/queries.ts';
 import { findUserAssessments, getSubmittedAssessment, type AssessmentRecord } from './queries.ts';
 import { recordDraftAnswers, recordSubmittedAnswers } from './record-answers.ts';
-import { lockUser, resolveInputTime } from './users.ts';
 
 type AssessmentInput = z.output<typeof assessmentInputSchema>;
 type AssessmentValues = Omit<Insertable<DatabaseSchema['assessments']>, 'startedAt'>;

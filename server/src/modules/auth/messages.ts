@@ -1,4 +1,4 @@
-import { createTranslator } from '../../mail/translator.ts';
+import { createTranslator } from '../../i18n/translator.ts';
 
 export const messages = {
     en: {

@@ -3,6 +3,7 @@ import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Database } from '../../database/connection.ts';
 import type { Counter } from '../rate-limits/counters.ts';
 import { getNetwork } from '../rate-limits/network.ts';
+import { lockEmail } from './lock-email.ts';
 
 /** The maximum number of events within a sliding window. */
 interface RateLimit {
@@ -43,11 +44,6 @@ export function getCounters(limit: RateLimit, { email, ipAddress }: SignInClient
         { name, windowMs, subject: email, maximum: limit.perEmail },
         { name, windowMs, subject: network, maximum: limit.perNetwork },
     ];
-}
-
-/** Serialises everything that signs an address in or links it to a user. */
-export async function lockEmail(transaction: Database, email: string): Promise<void> {
-    await acquireAdvisoryLock(transaction, `email ${email}`);
 }
 
 /** Call before `assertWithinLimits`, so that concurrent requests cannot all pass the same check. */

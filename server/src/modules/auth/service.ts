@@ -6,7 +6,7 @@ import { isRecipientRejected, type Mail } from '../../mail/mailer.ts';
 import { renderMail } from '../../mail/render-mail.ts';
 import { redeemInvite } from '../invites/redeem-invite.ts';
 import { findActiveUser } from '../members/queries.ts';
-import { assertWithinLimits, countEvents, deleteEvents } from '../rate-limits/counters.ts';
+import { assertWithinLimits, recordEvents, deleteEvents } from '../rate-limits/counters.ts';
 import { getMessages } from './messages.ts';
 import {
     CODE_REQUEST_LIMIT,
@@ -45,7 +45,7 @@ export async function sendSignInCode(
         await lockCounters(transaction, client);
         await assertWithinLimits(transaction, [...getCounters(WRONG_ATTEMPT_LIMIT, client), ...counters], now);
         return {
-            eventIds: await countEvents(transaction, counters, now),
+            eventIds: await recordEvents(transaction, counters, now),
             code: await createSignInCode(transaction, client.email, now),
         };
     });
@@ -86,7 +86,7 @@ export async function verifySignInCode(
         await assertWithinLimits(transaction, counters, now);
         if (!(await consumeSignInCode(transaction, email, code, now))) {
             // Throwing here would roll the count back.
-            await countEvents(transaction, counters, now);
+            await recordEvents(transaction, counters, now);
             return undefined;
         }
         const user = await resolveUser(transaction, verification, now);

@@ -11,7 +11,7 @@ import type * as z from 'zod';
 import type { Database } from '../../database/connection.ts';
 import { getPage, timestampAndIdKeySchema } from '../../database/pagination.ts';
 import type { MemberCaller } from '../../http/caller.ts';
-import { capCreatedAt, selectAuthor } from '../../http/queued-item.ts';
+import { capCreatedAt, selectAuthor } from '../members/queued-input.ts';
 
 export const CHECK_IN_COLUMNS = [
     'checkIns.id',

@@ -4,20 +4,17 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
 import { registerRoute } from '../../http/register-route.ts';
-import { recordAccess } from '../access-history/record-access.ts';
-import { getPerson } from '../people/queries.ts';
+import { recordView } from '../access-history/record-access.ts';
+import { getUser } from '../members/queries.ts';
 import { countDay, listDayAbsences, listDayCheckIns } from './day-queries.ts';
 import { findCheckIn, insertCheckIn, listCheckIns } from './queries.ts';
 
-export function registerCheckInRoutes(app: FastifyInstance, { database, clock }: ServerDependencies): void {
-    function recordCheckInAccess(caller: MemberCaller, checkIns: { userId: string }[]) {
-        return recordAccess(database, {
-            caller,
-            subjectIds: checkIns.map(checkIn => checkIn.userId),
-            recordType: 'check_ins',
-            accessType: 'opened',
-            createdAt: clock.now().toISOString(),
-        });
+export function registerCheckInRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
+    const { database, clock } = dependencies;
+
+    function recordCheckInView(caller: MemberCaller, checkIns: { userId: string }[]) {
+        const userIds = checkIns.map(checkIn => checkIn.userId);
+        return recordView(dependencies, caller, 'check_ins', userIds);
     }
 
     registerRoute(app, apiRoutes.createCheckIn, async ({ caller, body, reply }) => {
@@ -33,9 +30,9 @@ export function registerCheckInRoutes(app: FastifyInstance, { database, clock }:
     registerRoute(app, apiRoutes.listCheckIns, ({ caller, query }) => listCheckIns(database, caller.userId, query));
 
     registerRoute(app, apiRoutes.listPersonCheckIns, async ({ caller, params, query }) => {
-        const person = await getPerson(database, caller, params.id, clock.now());
+        const person = await getUser(database, caller, params.id);
         const page = await listCheckIns(database, person.id, query);
-        await recordCheckInAccess(caller, page.items);
+        await recordCheckInView(caller, page.items);
         return page;
     });
 
@@ -43,7 +40,7 @@ export function registerCheckInRoutes(app: FastifyInstance, { database, clock }:
 
     registerRoute(app, apiRoutes.listDayCheckIns, async ({ caller, params, query }) => {
         const page = await listDayCheckIns(database, caller.orgId, params.date, query);
-        await recordCheckInAccess(caller, page.items);
+        await recordCheckInView(caller, page.items);
         return page;
     });
 

@@ -7,7 +7,7 @@ import {
     type RiskItem,
 } from '@nookwell/contract';
 import type { MemberCaller } from '../../http/caller.ts';
-import { formatLongDate } from '../../mail/format-date.ts';
+import { formatLongDate } from '../../i18n/format-date.ts';
 import { getMessages, translateSection, type MessageKey, type Translate } from './messages.ts';
 import type { Badge, Block, Field, ReportContent } from './pdf/report-content.ts';
 import { CONFIDENTIAL_SECTION, type ReportData } from './report-data.ts';

@@ -1,5 +1,5 @@
 import { isStandardSection } from '@nookwell/contract';
-import { createTranslator } from '../../mail/translator.ts';
+import { createTranslator } from '../../i18n/translator.ts';
 import { MESSAGES_DE } from './locales/de.ts';
 import { MESSAGES_EN } from './locales/en.ts';
 import { MESSAGES_ES } from './locales/es.ts';

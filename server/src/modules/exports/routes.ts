@@ -2,7 +2,7 @@ import { apiRoutes } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { registerRoute } from '../../http/register-route.ts';
-import { recordAccess } from '../access-history/record-access.ts';
+import { recordExport } from '../access-history/record-access.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { getUser } from '../members/queries.ts';
 import { composeReport } from './compose-report.ts';
@@ -30,13 +30,7 @@ export function registerExportRoutes(app: FastifyInstance, { database, clock }: 
             const createdAt = now.toISOString();
             await database.transaction().execute(async transaction => {
                 await recordAuditEvent(transaction, { caller, type: 'assessment_exported', subjectId, createdAt });
-                await recordAccess(transaction, {
-                    caller,
-                    subjectIds: [subjectId],
-                    recordType: 'assessment',
-                    accessType: 'exported',
-                    createdAt,
-                });
+                await recordExport({ database: transaction, clock }, caller, 'assessment', [subjectId]);
             });
         }
         reply.header('content-disposition', 'attachment; filename="risk-assessment.pdf"');
@@ -45,12 +39,12 @@ export function registerExportRoutes(app: FastifyInstance, { database, clock }: 
 
     for (const [route, csvExport] of CSV_ROUTES) {
         registerRoute(app, route, async ({ caller, reply }) => {
-            const now = clock.now();
             const { language } = await getUser(database, caller, caller.userId);
-            await recordAuditEvent(database, { caller, type: csvExport.auditEventType, createdAt: now.toISOString() });
+            const createdAt = clock.now().toISOString();
+            await recordAuditEvent(database, { caller, type: csvExport.auditEventType, createdAt });
             reply.type('text/csv; charset=utf-8');
             reply.header('content-disposition', `attachment; filename="${csvExport.fileName}"`);
-            return streamCsv({ database, caller, now }, language, csvExport);
+            return streamCsv({ database, clock, caller }, language, csvExport);
         });
     }
 }

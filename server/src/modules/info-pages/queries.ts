@@ -3,7 +3,12 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
-import { assertCompleteOrder, assertWithinLimit, findIdByLocalId, runContentEdit } from '../questions/content-edit.ts';
+import {
+    assertCompleteOrder,
+    assertWithinLimit,
+    findIdByLocalId,
+    runContentEdit,
+} from '../organisations/content-edit.ts';
 
 type InfoPageInput = Pick<InfoPage, 'title' | 'markdown'>;
 

@@ -5,7 +5,7 @@ import type { Database } from '../../database/connection.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
 import { generateCode } from '../auth/secrets.ts';
-import { isUnused } from './queries.ts';
+import { isUnused, selectUnusedInvites } from './queries.ts';
 
 const INVITE_LIFETIME_HOURS = 7 * 24;
 
@@ -63,11 +63,8 @@ export async function issueInvites(
         .where(isUnused)
         .execute();
 
-    const { unusedCount } = await transaction
-        .selectFrom('invites')
+    const { unusedCount } = await selectUnusedInvites(transaction, caller.orgId)
         .select(({ fn }) => fn.countAll<number>().as('unusedCount'))
-        .where('orgId', '=', caller.orgId)
-        .where(isUnused)
         .executeTakeFirstOrThrow();
     if (unusedCount + recipients.length > COUNT_LIMITS.unusedInvites) {
         throw new ApiError('limit_reached', `an organisation can have ${COUNT_LIMITS.unusedInvites} unused invites`);

@@ -2,7 +2,7 @@ import { INVITE_LINK_PREFIX, type Invite } from '@nookwell/contract';
 import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { defineQueue, enqueueJobs, startWorker } from '../../jobs/job-queue.ts';
-import { formatLongDate } from '../../mail/format-date.ts';
+import { formatLongDate } from '../../i18n/format-date.ts';
 import { isRecipientRejected, type Mail } from '../../mail/mailer.ts';
 import { renderMail } from '../../mail/render-mail.ts';
 import { deleteEvents } from '../rate-limits/counters.ts';

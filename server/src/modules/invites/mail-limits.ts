@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { acquireAdvisoryLock } from '../../database/advisory-lock.ts';
 import type { Database } from '../../database/connection.ts';
-import { assertWithinLimits, countEvents, getRetryAfterMs, type Counter } from '../rate-limits/counters.ts';
+import { assertWithinLimits, recordEvents, getRetryAfterMs, type Counter } from '../rate-limits/counters.ts';
 import { getNetwork } from '../rate-limits/network.ts';
 
 /**
@@ -31,7 +31,7 @@ export async function reserveSenderQuota(
     const counters = [createCounter('organisation', orgId), createCounter('network', network)];
     await acquireAdvisoryLock(transaction, `invite network ${network}`);
     await assertWithinLimits(transaction, counters, now, mailCount);
-    await countEvents(transaction, counters, now, mailCount);
+    await recordEvents(transaction, counters, now, mailCount);
 }
 
 /**
@@ -43,6 +43,6 @@ export function reserveRecipientQuota(database: Database, email: string, now: Da
     return database.transaction().execute(async transaction => {
         await acquireAdvisoryLock(transaction, `invite recipient ${email}`);
         if ((await getRetryAfterMs(transaction, counter, now)) > 0) return null;
-        return countEvents(transaction, [counter], now);
+        return recordEvents(transaction, [counter], now);
     });
 }

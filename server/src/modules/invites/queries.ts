@@ -26,6 +26,10 @@ export function isUnused(builder: ExpressionBuilder<DatabaseSchema, 'invites'>) 
     return builder.and([builder('usedAt', 'is', null), builder('revokedAt', 'is', null)]);
 }
 
+export function selectUnusedInvites(database: Database, orgId: string) {
+    return database.selectFrom('invites').where('orgId', '=', orgId).where(isUnused);
+}
+
 /**
  * Anyone can give an organisation any name, so an invite shows a verified address: the inviter's, or the owner's once
  * the inviter's account is deleted.
@@ -42,7 +46,7 @@ export function listInvites(
     orgId: string,
     { search, ...pageQuery }: PageQuery & { search?: string }
 ): Promise<Page<Invite>> {
-    let query = database.selectFrom('invites').select(INVITE_COLUMNS).where('orgId', '=', orgId).where(isUnused);
+    let query = selectUnusedInvites(database, orgId).select(INVITE_COLUMNS);
     if (search) query = query.where(sql`strpos(email, fold_text(${search}) collate "default")`, '>', 0);
     return getPage(query, pageQuery, {
         columns: ['email'],
@@ -69,14 +73,11 @@ export function countInvitesByMailStatus(
     database: Database,
     orgId: string
 ): Promise<RouteResponse<typeof apiRoutes.getInviteDelivery>> {
-    return database
-        .selectFrom('invites')
+    return selectUnusedInvites(database, orgId)
         .select(({ fn }) => [
             fn.countAll<number>().filterWhere('mailStatus', '=', 'pending').as('pendingCount'),
             fn.countAll<number>().filterWhere('mailStatus', '=', 'sent').as('sentCount'),
             fn.countAll<number>().filterWhere('mailStatus', '=', 'failed').as('failedCount'),
         ])
-        .where('orgId', '=', orgId)
-        .where(isUnused)
         .executeTakeFirstOrThrow();
 }

@@ -2,7 +2,7 @@ import type { apiRoutes, Invite, Membership, ParsedRouteRequest } from '@nookwel
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller, VerifiedCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
-import { lockEmail } from '../auth/rate-limits.ts';
+import { lockEmail } from '../auth/lock-email.ts';
 import { findActiveUser } from '../members/queries.ts';
 import { lockOrganisation } from '../organisations/lock-organisation.ts';
 import { getOrganisation } from '../organisations/queries.ts';

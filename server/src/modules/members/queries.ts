@@ -1,4 +1,4 @@
-import type { User } from '@nookwell/contract';
+import type { PersonReference, User } from '@nookwell/contract';
 import type { Database } from '../../database/connection.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
@@ -16,6 +16,10 @@ export const USER_COLUMNS = [
     'dataDeletedAt',
 ] as const;
 
+export function createUserNotFoundError(userId: string): ApiError {
+    return new ApiError('not_found', `user ${userId} does not exist`);
+}
+
 export function findActiveUser(database: Database, email: string): Promise<User | undefined> {
     return database
         .selectFrom('users')
@@ -32,7 +36,20 @@ export function getUser(database: Database, caller: MemberCaller, userId: string
         .select(USER_COLUMNS)
         .where('id', '=', userId)
         .where('orgId', '=', caller.orgId)
-        .executeTakeFirstOrThrow(() => new ApiError('not_found', `user ${userId} does not exist`));
+        .executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
+}
+
+/** The active administrators, the owner included, by name. */
+export function listAdministrators(database: Database, orgId: string): Promise<PersonReference[]> {
+    return database
+        .selectFrom('users')
+        .select(['id', 'displayName'])
+        .where('orgId', '=', orgId)
+        .where('role', '<>', 'employee')
+        .where('removedAt', 'is', null)
+        .orderBy('displayName')
+        .orderBy('id')
+        .execute();
 }
 
 export function updateUser(
@@ -45,5 +62,5 @@ export function updateUser(
         .set(changes)
         .where('id', '=', userId)
         .returning(USER_COLUMNS)
-        .executeTakeFirstOrThrow(() => new ApiError('not_found', `user ${userId} does not exist`));
+        .executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
 }

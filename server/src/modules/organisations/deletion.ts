@@ -2,15 +2,11 @@ import { sql } from 'kysely';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
-import { defineQueue, deleteJobs, enqueueJobs, startWorker } from '../../jobs/job-queue.ts';
+import { deleteJobs, enqueueJobs } from '../../jobs/job-queue.ts';
 import { endSessions } from '../auth/sessions.ts';
+import { deletionQueue } from './jobs.ts';
 import { lockOrganisation } from './lock-organisation.ts';
 import { getOrganisation } from './queries.ts';
-
-const USERS_PER_BATCH = 100;
-
-// The key is not `orgId`, so that `deleteJobs` spares these jobs.
-const deletionQueue = defineQueue<{ deletedOrgId: string }>('organisation-deletion');
 
 const nameCollator = new Intl.Collator('en', { sensitivity: 'accent' });
 
@@ -47,27 +43,4 @@ export function deleteOrganisation(
 /** Ignores case, and the typographic apostrophe that a phone's keyboard substitutes. */
 function isSameName(name: string, typedName: string): boolean {
     return nameCollator.compare(name.replaceAll('\u2019', "'"), typedName.replaceAll('\u2019', "'")) === 0;
-}
-
-/** Each job deletes one batch of users, with their records, and enqueues the next. */
-export function startOrganisationWorkers(dependencies: ServerDependencies): Promise<void> {
-    const { database, jobQueue } = dependencies;
-    return startWorker(dependencies, deletionQueue, ({ deletedOrgId: orgId }) =>
-        database.transaction().execute(async transaction => {
-            const userIds = transaction
-                .selectFrom('users')
-                .select('id')
-                .where('orgId', '=', orgId)
-                .limit(USERS_PER_BATCH);
-            const { numDeletedRows } = await transaction
-                .deleteFrom('users')
-                .where('id', 'in', userIds)
-                .executeTakeFirst();
-            if (numDeletedRows === BigInt(USERS_PER_BATCH)) {
-                return enqueueJobs(jobQueue, transaction, deletionQueue, [{ data: { deletedOrgId: orgId } }]);
-            }
-            await transaction.deleteFrom('organisations').where('id', '=', orgId).execute();
-            await deleteJobs(transaction, { orgId });
-        })
-    );
 }

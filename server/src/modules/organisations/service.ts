@@ -7,7 +7,7 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller, VerifiedCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
-import { lockEmail } from '../auth/rate-limits.ts';
+import { lockEmail } from '../auth/lock-email.ts';
 import { createMember } from '../members/create-member.ts';
 import { getOrganisation } from './queries.ts';
 

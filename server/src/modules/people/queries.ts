@@ -13,7 +13,8 @@ import type { Database } from '../../database/connection.ts';
 import { mapPage } from '../../database/pagination.ts';
 import type { DatabaseSchema } from '../../database/schema.ts';
 import type { MemberCaller } from '../../http/caller.ts';
-import { ApiError } from '../../http/errors.ts';
+import { selectUnusedInvites } from '../invites/queries.ts';
+import { createUserNotFoundError } from '../members/queries.ts';
 import { getPageByName } from './page-by-name.ts';
 
 type PersonRow = Omit<Person, 'isAssessmentDue'> & { reassessmentRequestedAt: string | null };
@@ -90,19 +91,14 @@ export async function listPeople(
 
 export async function getPerson(database: Database, caller: MemberCaller, userId: string, now: Date): Promise<Person> {
     const row = await selectPeople(database, caller.orgId).where('id', '=', userId).executeTakeFirst();
-    if (!row) throw new ApiError('not_found', `the organisation has no user with id ${userId}`);
+    if (!row) throw createUserNotFoundError(userId);
     return createPerson(row, caller, now);
 }
 
 export async function countPeople(database: Database, caller: MemberCaller, now: Date): Promise<PeopleCounts> {
     const countFilter = (filter: PeopleFilter) =>
         eb.fn.countAll<number>().filterWhere(getFilterCondition(filter, caller, now));
-    const inviteCount = database
-        .selectFrom('invites')
-        .select(eb.fn.countAll<number>().as('count'))
-        .where('orgId', '=', caller.orgId)
-        .where('usedAt', 'is', null)
-        .where('revokedAt', 'is', null);
+    const inviteCount = selectUnusedInvites(database, caller.orgId).select(eb.fn.countAll<number>().as('count'));
     const { highRisk, ...counts } = await database
         .selectFrom('users')
         .select([

@@ -2,7 +2,7 @@ import { COUNT_LIMITS, type Question } from '@nookwell/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { ApiError } from '../../http/errors.ts';
-import { assertWithinLimit } from './content-edit.ts';
+import { assertWithinLimit } from '../organisations/content-edit.ts';
 
 export function listQuestions(database: Database, orgId: string, { includeRetired = false } = {}): Promise<Question[]> {
     return database

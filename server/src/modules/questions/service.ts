@@ -13,7 +13,12 @@ import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
 import { listTrainingIds } from '../training/queries.ts';
-import { assertCompleteOrder, assertWithinLimit, findIdByLocalId, runContentEdit } from './content-edit.ts';
+import {
+    assertCompleteOrder,
+    assertWithinLimit,
+    findIdByLocalId,
+    runContentEdit,
+} from '../organisations/content-edit.ts';
 import { appendQuestions, countQuestions, getQuestion, listQuestions, setQuestionOrders } from './queries.ts';
 
 type QuestionInput = z.output<typeof questionInputSchema>;

@@ -53,7 +53,7 @@ export async function assertWithinLimits(
 }
 
 /** Returns the ids of the new rows, for `deleteEvents`. */
-export async function countEvents(
+export async function recordEvents(
     transaction: Database,
     counters: Counter[],
     now: Date,

@@ -1,7 +1,7 @@
 import { getAssessmentExpiry } from '@nookwell/contract';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { defineQueue, enqueueJobs, scheduleJob, startWorker } from '../../jobs/job-queue.ts';
-import { formatLongDate } from '../../mail/format-date.ts';
+import { formatLongDate } from '../../i18n/format-date.ts';
 import { renderMail } from '../../mail/render-mail.ts';
 import { getMessages } from './messages.ts';
 import { claimReminders, findRecipient, type ReminderType } from './queries.ts';

@@ -3,8 +3,9 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
 import { enqueueJobs } from '../../jobs/job-queue.ts';
-import { lockUser, resolveInputTime } from '../assessments/users.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
+import { resolveInputTime } from '../members/queued-input.ts';
+import { lockUser } from '../members/user-state.ts';
 import { assessmentMailQueue } from './jobs.ts';
 import { getReassessment, setReassessment } from './queries.ts';
 

@@ -2,10 +2,11 @@ import type { AssessmentDetail } from '@nookwell/contract';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
-import { recordAccess } from '../access-history/record-access.ts';
+import { recordView } from '../access-history/record-access.ts';
 import { getAssessmentDetail, getSubmittedAssessment } from '../assessments/queries.ts';
-import { listAdministratorIds, lockUser } from '../assessments/users.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
+import { listAdministrators } from '../members/queries.ts';
+import { lockUser } from '../members/user-state.ts';
 
 export function signOffAssessment(
     { database, clock }: ServerDependencies,
@@ -22,7 +23,7 @@ export function signOffAssessment(
         if (status === 'superseded') {
             throw new ApiError('assessment_superseded', `assessment ${assessmentId} has been superseded`);
         }
-        if (userId === caller.userId && (await listAdministratorIds(transaction, caller.orgId)).length > 1) {
+        if (userId === caller.userId && (await listAdministrators(transaction, caller.orgId)).length > 1) {
             throw new ApiError('own_record', 'only a sole administrator may sign off their own assessment');
         }
 
@@ -33,13 +34,7 @@ export function signOffAssessment(
             .where('id', '=', assessmentId)
             .execute();
         await recordAuditEvent(transaction, { caller, type: 'assessment_signed_off', subjectId: userId, createdAt });
-        await recordAccess(transaction, {
-            caller,
-            subjectIds: [userId],
-            recordType: 'assessment',
-            accessType: 'opened',
-            createdAt,
-        });
+        await recordView({ database: transaction, clock }, caller, 'assessment', [userId]);
         return getAssessmentDetail(transaction, await getSubmittedAssessment(transaction, caller, assessmentId));
     });
 }

@@ -4,7 +4,7 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
-import { runContentEdit } from '../questions/content-edit.ts';
+import { runContentEdit } from '../organisations/content-edit.ts';
 import { appendQuestions } from '../questions/queries.ts';
 import { insertTrainingItems } from '../training/queries.ts';
 import { readTemplateGuides } from './template-guides.ts';

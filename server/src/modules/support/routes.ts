@@ -11,8 +11,8 @@ export function registerSupportRoutes(app: FastifyInstance, dependencies: Server
 
     // This route has no rate limit: nobody may be locked out of asking for support.
     registerRoute(app, apiRoutes.createSupportRequest, async ({ caller, body, reply }) => {
-        const { request, isCreated } = await createSupportRequest(dependencies, caller, body);
-        if (!isCreated) reply.code(200);
+        const { request, isRepeat } = await createSupportRequest(dependencies, caller, body);
+        if (isRepeat) reply.code(200);
         return request;
     });
 

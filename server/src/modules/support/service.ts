@@ -10,8 +10,8 @@ import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
-import { capCreatedAt, selectAuthor } from '../../http/queued-item.ts';
-import { recordAccess } from '../access-history/record-access.ts';
+import { capCreatedAt, selectAuthor } from '../members/queued-input.ts';
+import { recordView } from '../access-history/record-access.ts';
 import { notifyAdmins, selectRecipients } from '../alerts/notify-admins.ts';
 import { getNextReminderAt } from '../alerts/reminders.ts';
 import { findQueuedRequest, REQUEST_COLUMNS, selectOwnRequests } from './queries.ts';
@@ -27,7 +27,7 @@ export function createSupportRequest(
     dependencies: ServerDependencies,
     { orgId, userId }: MemberCaller,
     input: z.output<typeof supportRequestInputSchema>
-): Promise<{ request: SupportRequest; isCreated: boolean }> {
+): Promise<{ request: SupportRequest; isRepeat: boolean }> {
     const now = dependencies.clock.now();
     const createdAt = capCreatedAt(input.createdAt, now);
     const nextReminderAt = input.urgency === 'urgent' ? getNextReminderAt(now, now) : null;
@@ -46,11 +46,11 @@ export function createSupportRequest(
             .executeTakeFirst();
         if (!request) {
             const existingQuery = selectOwnRequests(transaction, userId).where('localId', '=', input.localId);
-            return { request: await existingQuery.executeTakeFirstOrThrow(), isCreated: false };
+            return { request: await existingQuery.executeTakeFirstOrThrow(), isRepeat: true };
         }
 
         await notifyAdmins(dependencies, transaction, request.id, request.urgency);
-        return { request, isCreated: true };
+        return { request, isRepeat: false };
     });
 }
 
@@ -65,13 +65,7 @@ export async function getSupportRequest(
 
     const request = hasRole(caller.role, 'admin') && (await findQueuedRequest(database, caller, requestId));
     if (!request) throw createNotFoundError(requestId);
-    await recordAccess(database, {
-        caller,
-        subjectIds: [request.userId],
-        recordType: 'support_request',
-        accessType: 'opened',
-        createdAt: clock.now().toISOString(),
-    });
+    await recordView({ database, clock }, caller, 'support_request', [request.userId]);
     return request;
 }
 

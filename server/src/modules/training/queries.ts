@@ -1,7 +1,7 @@
 import { COUNT_LIMITS, type TrainingItem, type TrainingSummary } from '@nookwell/contract';
 import type { Database } from '../../database/connection.ts';
 import { ApiError } from '../../http/errors.ts';
-import { assertWithinLimit } from '../questions/content-edit.ts';
+import { assertWithinLimit } from '../organisations/content-edit.ts';
 
 export function listTraining(database: Database, orgId: string, userId: string): Promise<TrainingSummary[]> {
     return database

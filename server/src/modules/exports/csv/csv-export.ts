@@ -2,9 +2,10 @@ import { Readable } from 'node:stream';
 import type { AccessEvent, AuditEventType, Language } from '@nookwell/contract';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
+import type { Clock } from '../../../clock.ts';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
-import { recordAccess } from '../../access-history/record-access.ts';
+import { recordExport } from '../../access-history/record-access.ts';
 import { messages, type MessageKey, type Translate } from '../messages.ts';
 
 const PEOPLE_PER_BATCH = 100;
@@ -12,7 +13,7 @@ const PEOPLE_PER_BATCH = 100;
 // Quoting all text keeps a line feed or semicolon inside its cell, whatever delimiter the spreadsheet expects.
 const CSV_OPTIONS = { escape_formulas: true, quoted_string: true, record_delimiter: 'windows' } as const;
 
-export type ExportContext = { database: Database; caller: MemberCaller; t: Translate; now: Date };
+export type ExportContext = { database: Database; clock: Clock; caller: MemberCaller; t: Translate };
 
 /** `cells` is keyed by the message of the column's header. An omitted cell is empty. */
 export type ExportRow = { userId: string; cells: Partial<Record<MessageKey, string | number | null>> };
@@ -45,7 +46,7 @@ function listPeopleAfter(database: Database, orgId: string, lastEmail: string) {
 }
 
 async function* generateChunks(context: ExportContext, { columns, recordType, listRows }: CsvExport) {
-    const { database, caller, t, now } = context;
+    const { database, caller, t } = context;
     const headerKeys: MessageKey[] = ['field.name', 'field.email', ...columns];
     yield stringify([headerKeys.map(key => t(key))], { ...CSV_OPTIONS, bom: true });
 
@@ -53,13 +54,7 @@ async function* generateChunks(context: ExportContext, { columns, recordType, li
     while (people.length > 0) {
         const userIds = people.map(person => person.id);
         const rowsByUserId = Map.groupBy(await listRows(context, userIds), row => row.userId);
-        await recordAccess(database, {
-            caller,
-            subjectIds: [...rowsByUserId.keys()],
-            recordType,
-            accessType: 'exported',
-            createdAt: now.toISOString(),
-        });
+        await recordExport(context, caller, recordType, [...rowsByUserId.keys()]);
         const records = people.flatMap(({ id, displayName, email }) =>
             (rowsByUserId.get(id) ?? []).map(({ cells }) => [displayName, email, ...columns.map(key => cells[key])])
         );

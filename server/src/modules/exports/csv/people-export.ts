@@ -8,7 +8,7 @@ function countOpenRisks(colour: RiskColour) {
     )`;
 }
 
-async function listPeopleRows({ database, caller, t, now }: ExportContext, userIds: string[]): Promise<ExportRow[]> {
+async function listPeopleRows({ database, clock, caller, t }: ExportContext, userIds: string[]): Promise<ExportRow[]> {
     const { timezone, assessmentValidityDays } = caller;
     const people = await database
         .selectFrom('users')
@@ -30,7 +30,7 @@ async function listPeopleRows({ database, caller, t, now }: ExportContext, userI
 
     return people.map(({ id, submittedAt, overallLevel, ...person }) => {
         const isReassessmentRequested = person.reassessmentReason !== null;
-        const isDue = isAssessmentDue({ submittedAt, assessmentValidityDays, isReassessmentRequested }, now);
+        const isDue = isAssessmentDue({ submittedAt, assessmentValidityDays, isReassessmentRequested }, clock.now());
         const expiry = submittedAt && getAssessmentExpiry(submittedAt, assessmentValidityDays);
         const cells = {
             'field.role': t(`role.${person.role}`),

@@ -7,17 +7,14 @@ import { lockOrganisation } from '../../organisations/lock-organisation.ts';
 import { issueInvites } from '../issue-invites.ts';
 import { enqueueInviteMails } from '../jobs.ts';
 import type { InviteSender } from '../mail-limits.ts';
-import { isUnused } from '../queries.ts';
+import { selectUnusedInvites } from '../queries.ts';
 import type { ImportEntry } from './entries.ts';
 
 /** Maps each address that needs no invite to the reason. An expired invite is no reason. */
 async function getSkipReasons(database: Database, orgId: string, now: Date): Promise<Map<string, SkipReason>> {
     // Invites are read first, so that one accepted meanwhile appears in at least one of the two results.
-    const invites = await database
-        .selectFrom('invites')
+    const invites = await selectUnusedInvites(database, orgId)
         .select('email')
-        .where('orgId', '=', orgId)
-        .where(isUnused)
         .where('expiresAt', '>', now.toISOString())
         .execute();
     const members = await database

@@ -1,7 +1,7 @@
 import type { Database } from '../../database/connection.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
-import { lockOrganisation } from '../organisations/lock-organisation.ts';
+import { lockOrganisation } from './lock-organisation.ts';
 
 /** Runs `edit` in a transaction that excludes the organisation's other edits, so counts and orders stay valid. */
 export function runContentEdit<Result>(
