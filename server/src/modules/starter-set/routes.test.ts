@@ -31,6 +31,35 @@ describe('POST /orgs/current/starter-set', () => {
         expect(guide.markdown).toContain('## Choose the surface');
     });
 
+    it.each([
+        ['de', 'Wo arbeitest du die meiste Zeit?'],
+        ['es', '¿Dónde trabajas la mayor parte del tiempo?'],
+    ])('imports the questions in the language of the caller: %s', async (language, expectedText) => {
+        const { owner, addAdministrator } = await server.createOrganisation();
+        const administrator = await addAdministrator({ language });
+
+        await administrator.callApi(apiRoutes.importStarterSet);
+
+        expect((await owner.callApi(apiRoutes.listQuestions)).items[0].text).toBe(expectedText);
+    });
+
+    it.each([
+        ['de', 'Schreibtisch, Tastatur und Maus einrichten', '## Wähle die Arbeitsfläche'],
+        ['es', 'Prepara la mesa, el teclado y el ratón', '## Elige la superficie'],
+    ])('links guides in the language of the caller: %s', async (language, expectedTitle, expectedHeading) => {
+        const { owner } = await server.createOrganisation();
+        await owner.callApi(apiRoutes.updateMe, { body: { language } });
+
+        await owner.callApi(apiRoutes.importStarterSet);
+
+        const { items } = await owner.callApi(apiRoutes.listQuestions);
+        const [id] = items[0].options[0].trainingIds;
+        expect(await owner.callApi(apiRoutes.getTrainingItem, { params: { id } })).toMatchObject({
+            title: expectedTitle,
+            markdown: expect.stringContaining(expectedHeading),
+        });
+    });
+
     it('imports once when requests are simultaneous', async () => {
         const { owner } = await server.createOrganisation();
 

@@ -4,12 +4,13 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
 import { recordAuditEvent } from '../audit/record-audit-event.ts';
+import { getUser } from '../members/queries.ts';
 import { runContentEdit } from '../organisations/content-edit.ts';
 import { appendQuestions } from '../questions/queries.ts';
 import { insertTrainingItems } from '../training/queries.ts';
 import { readTemplateGuides } from './template-guides.ts';
 import type { TemplateQuestion } from './template-question.ts';
-import { TEMPLATE_QUESTIONS } from './template-questions.ts';
+import { translateQuestions } from './translate-questions.ts';
 
 function createOption(option: TemplateQuestion['options'][number], guides: { id: string; name: string }[]): Option {
     const id = randomUUID();
@@ -18,9 +19,10 @@ function createOption(option: TemplateQuestion['options'][number], guides: { id:
     return { ...fields, id, trainingIds: guideNames.map(name => guides.find(guide => guide.name === name)!.id) };
 }
 
-/** Adds the template after any questions that the organisation already has. */
+/** Adds the template, in the caller's language, after any questions that the organisation already has. */
 export async function importStarterSet({ database, clock }: ServerDependencies, caller: MemberCaller) {
-    const guides = (await readTemplateGuides()).map(guide => ({ ...guide, id: randomUUID() }));
+    const { language } = await getUser(database, caller, caller.userId);
+    const guides = (await readTemplateGuides(language)).map(guide => ({ ...guide, id: randomUUID() }));
     const trainingItems = guides.map(({ id, title, markdown, durationMin }) => ({
         id,
         type: 'guide' as const,
@@ -30,7 +32,7 @@ export async function importStarterSet({ database, clock }: ServerDependencies, 
         durationMin,
     }));
     const createdAt = clock.now().toISOString();
-    const questions = TEMPLATE_QUESTIONS.map(({ section, text, isOptional, options }) => ({
+    const questions = (await translateQuestions(language)).map(({ section, text, isOptional, options }) => ({
         section,
         text,
         required: !isOptional,

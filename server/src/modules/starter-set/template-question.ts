@@ -11,5 +11,8 @@ type RiskOption = {
     guideNames: GuideName[];
 };
 
-/** The index of the green option varies between questions, so that the order does not reveal the colour. */
+/**
+ * The index of the green option varies between questions, so that the order does not reveal the colour. Each text is
+ * also its own key in `translations/<language>/<section>.json`.
+ */
 export type TemplateQuestion = { text: string; isOptional?: true; options: (GreenOption | RiskOption)[] };
