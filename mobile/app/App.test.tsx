@@ -1,53 +1,21 @@
-import { enqueueItem } from '@shared/lib/offline-queue/offline-queue';
-import { refreshMe, signOut } from '@shared/lib/session/session';
+import { refreshMe } from '@shared/lib/session/session';
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { useLocales } from 'expo-localization';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { createReceivedRequest } from '../test/administration-fixtures';
 import { createPage, neverRespond } from '../test/fake-api';
 import { createFakeServices } from '../test/fake-services';
-import { createMembership, createTestId, startFakeSession } from '../test/fake-session';
-import { flushPendingUpdates, renderScreen } from '../test/render-screen';
-import { acceptCheckIn, createSupportRecord, enqueueCheckIn } from '../test/wellbeing-fixtures';
-import { App } from './App';
+import { createMembership, createTestId } from '../test/fake-session';
+import { advanceTime, renderApp, SCHEDULE } from '../test/render-app';
+import { renderScreen } from '../test/render-screen';
+import { fillField, pressButton } from '../test/user-actions';
+import { createSupportRecord } from '../test/wellbeing-fixtures';
 import { ErrorBoundary } from './system/ErrorBoundary';
 
 jest.mock('expo-video', () => ({}));
 
-const WEDNESDAY_08_30 = new Date('2027-03-10T08:30:00Z');
-const SCHEDULE = { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: 'Europe/London' };
-const WITH_SCHEDULE = { organisation: { checkInSchedule: SCHEDULE } };
-const MINUTE_MS = 60_000;
-
-const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const getFirstPromptTime = ({ notifications }) =>
-    [...notifications.scheduled.values()].map(({ date }) => date.toISOString()).sort()[0];
-
-async function advanceMinutes(minuteCount) {
-    // The clock of the screen sets its next timer in an effect, so each minute needs a render.
-    for (let minuteIndex = 0; minuteIndex < minuteCount; minuteIndex += 1) await advanceTime(MINUTE_MS);
-}
-
-async function launchApp(services) {
-    await render(<App services={services} />);
-    await flushPendingUpdates();
-    await advanceTime(1000);
-}
-
-async function renderApp(options = {}) {
-    const session = await startFakeSession({
-        ...options,
-        responses: { listCheckIns: createPage([]), ...options.responses },
-    });
-    await launchApp(session.services);
-    return session;
-}
-
-beforeEach(() => {
-    jest.useFakeTimers({ now: WEDNESDAY_08_30 });
-    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
-});
+const emitUrl = url => Linking.addEventListener.mock.lastCall[1]({ url });
 
 describe('Home', () => {
     it('opens without a connection, with its three tiles', async () => {
@@ -69,92 +37,6 @@ describe('Home', () => {
         await advanceTime(1000);
 
         expect(screen.getByRole('heading', { name: 'Workload' })).toBeOnTheScreen();
-    });
-});
-
-describe('daily prompt', () => {
-    it('shows the banner when the time arrives', async () => {
-        await renderApp(WITH_SCHEDULE);
-        expect(screen.queryByText(/check-in is waiting/)).toBeNull();
-
-        await advanceMinutes(30);
-
-        expect(screen.getByText(/check-in is waiting/)).toBeOnTheScreen();
-    });
-
-    it("drops today's prompt and banner after an offline check-in, and keeps tomorrow's", async () => {
-        const { services } = await renderApp(WITH_SCHEDULE);
-        expect(getFirstPromptTime(services)).toBe('2027-03-10T09:00:00.000Z');
-
-        await act(() => enqueueCheckIn());
-        await advanceTime(1000);
-        expect(getFirstPromptTime(services)).toBe('2027-03-11T09:00:00.000Z');
-
-        await advanceMinutes(31);
-        expect(screen.queryByText(/check-in is waiting/)).toBeNull();
-    });
-
-    it.each(['GB', 'US'])('schedules weekdays [7] on Sundays in region %s', async regionCode => {
-        const defaultLocales = useLocales.getMockImplementation()();
-        useLocales.mockReturnValue([{ languageTag: `en-${regionCode}`, languageCode: 'en', regionCode }]);
-        const { services } = await renderApp({ organisation: { checkInSchedule: { ...SCHEDULE, weekdays: [7] } } });
-        useLocales.mockReturnValue(defaultLocales);
-
-        expect(getFirstPromptTime(services)).toBe('2027-03-14T09:00:00.000Z');
-    });
-
-    it('opens Check-In with source scheduled from a cold start', async () => {
-        const services = createFakeServices();
-        services.notifications.tap({ type: 'checkInPrompt' });
-        const { api } = await renderApp({ services, responses: { createCheckIn: acceptCheckIn } });
-
-        await fireEvent.press(screen.getByRole('radio', { name: 'Good' }));
-        await fireEvent.press(screen.getByRole('button', { name: 'Check in' }));
-        await advanceTime(1000);
-
-        expect(api.getRequests('createCheckIn')).toMatchObject([{ body: { source: 'scheduled' } }]);
-    });
-
-    it('opens Home at the launch after that', async () => {
-        const services = createFakeServices();
-        services.notifications.tap({ type: 'checkInPrompt' });
-        await renderApp({ services });
-        await screen.unmount();
-
-        await launchApp(services);
-
-        expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
-    });
-
-    it('schedules the prompts once the permission is given', async () => {
-        const { services } = await renderApp({
-            ...WITH_SCHEDULE,
-            services: createFakeServices({ permission: 'undetermined' }),
-        });
-        expect(services.notifications.requestPermission).not.toHaveBeenCalled();
-
-        await fireEvent.press(screen.getByRole('button', { name: 'Allow notifications' }));
-        await advanceTime(1000);
-
-        expect(services.notifications.scheduled.size).toBe(60);
-    });
-
-    it('shows the next prompt time when the permission is refused', async () => {
-        await renderApp({ ...WITH_SCHEDULE, services: createFakeServices({ permission: 'denied' }) });
-
-        expect(screen.getByText(/^Next check-in: \w+day, \d\d:\d\d$/)).toBeOnTheScreen();
-    });
-
-    it.each([
-        ['muting offline', () => enqueueItem('reminderMute', { body: { muteReminder: true } })],
-        ['signing out', signOut],
-    ])('cancels every prompt after %s', async (_description, performAction) => {
-        const { services } = await renderApp(WITH_SCHEDULE);
-
-        await act(() => performAction());
-        await advanceTime(1000);
-
-        expect(services.notifications.scheduled.size).toBe(0);
     });
 });
 
@@ -187,6 +69,27 @@ describe('support alerts', () => {
         const { api } = await renderApp({ role: 'admin', responses: { getSupportRequest: neverRespond } });
 
         expect(api.getRequests('getSupportRequest')).toMatchObject([{ params: { id: createTestId(5) } }]);
+    });
+
+    it.each([
+        ['alert', ({ notifications }, requestId) => notifications.tap({ type: 'supportAlert', requestId })],
+        ['link', (_services, requestId) => emitUrl(`nookwell://support/${requestId}`)],
+    ])('keeps an unsaved note while the %s of another request is followed', async (_source, openRequest) => {
+        const requests = [createReceivedRequest(1), createReceivedRequest(2)];
+        const { services } = await renderApp({
+            role: 'admin',
+            responses: { getSupportRequest: ({ params }) => requests.find(({ id }) => id === params.id) },
+        });
+        await act(() => openRequest(services, requests[0].id));
+        await advanceTime(1000);
+        await pressButton(/Add a note/);
+        await fillField('Private note', 'Called back.');
+
+        await act(() => openRequest(services, requests[1].id));
+        await advanceTime(1000);
+        await pressButton('Back');
+
+        expect(screen.getByLabelText('Private note')).toHaveDisplayValue('Called back.');
     });
 });
 

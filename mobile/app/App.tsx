@@ -1,3 +1,4 @@
+import { schedulePromptNotifications } from '@shared/lib/prompt-scheduler';
 import '../global.css';
 
 import { useSession } from '@shared/hooks/session';
@@ -21,6 +22,11 @@ export function App({ services }: { services: DeviceServices }) {
     useEffect(() => {
         if (isReady) hideSplashScreen();
     }, [isReady]);
+
+    // Not an unmount cleanup: that also runs after a rendering error, and when Android destroys the activity.
+    useEffect(() => {
+        if (status === 'signedOut') void schedulePromptNotifications(services.notifications, null);
+    }, [status, services]);
 
     if (!isReady) return null;
     return (

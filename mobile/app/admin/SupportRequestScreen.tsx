@@ -2,5 +2,5 @@ import type { ScreenProps } from '@shared/config/navigation';
 import { SupportRequestDetail } from '@widgets/support-queue/SupportRequestDetail';
 
 export function SupportRequestScreen({ route }: ScreenProps<'SupportRequest'>) {
-    return <SupportRequestDetail key={route.params.requestId} requestId={route.params.requestId} />;
+    return <SupportRequestDetail requestId={route.params.requestId} />;
 }

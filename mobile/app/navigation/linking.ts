@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getActionFromState, StackActions, type LinkingOptions } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import type { RootStackParamList } from '@shared/config/navigation';
 import type { SessionState } from '@shared/lib/session/session-store';
@@ -17,6 +17,14 @@ function getConfig(status: SessionState['status'], isAdministrator: boolean): Ro
     return undefined;
 }
 
+/** The default action would replace a request that is already open, together with its unsaved note. */
+function getLinkAction(...[state, config]: Parameters<typeof getActionFromState>) {
+    const route = state.routes.at(-1);
+    return route?.name === 'SupportRequest'
+        ? StackActions.push(route.name, route.params)
+        : getActionFromState(state, config);
+}
+
 /** E-mails link to `nookwell://join/CODE` and `nookwell://support/ID`. Any other link only opens the app. */
 export function getLinkingOptions(status: SessionState['status'], isAdministrator: boolean): RootLinkingOptions {
     const config = getConfig(status, isAdministrator);
@@ -24,6 +32,8 @@ export function getLinkingOptions(status: SessionState['status'], isAdministrato
         prefixes: ['nookwell://'],
         config,
         enabled: config !== undefined,
+        // @ts-expect-error The container dispatches any action, but types the option with the default's return type.
+        getActionFromState: getLinkAction,
         getInitialURL: () => waitWithTimeout(Linking.getInitialURL(), INITIAL_URL_TIMEOUT_MS, null),
     };
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useDeviceServices } from '@shared/context/device-services';
 import { useAssessmentSummary } from '@shared/hooks/assessment/use-assessment-summary';
 import { useInfoPages } from '@shared/hooks/info/use-info-pages';
@@ -19,8 +19,12 @@ function useNotificationNavigation(): void {
     useEffect(
         () =>
             notifications.onTap(payload => {
-                if (payload.type === 'checkInPrompt') navigation.navigate('CheckIn', { source: 'scheduled' });
-                else if (isAdministrator) navigation.navigate('SupportRequest', { requestId: payload.requestId });
+                if (payload.type === 'checkInPrompt') {
+                    navigation.navigate('CheckIn', { source: 'scheduled', promptTappedAt: Date.now() });
+                } else if (isAdministrator) {
+                    // `navigate` would replace a request that is already open, together with its unsaved note.
+                    navigation.dispatch(StackActions.push('SupportRequest', { requestId: payload.requestId }));
+                }
             }),
         [navigation, notifications, isAdministrator]
     );

@@ -44,7 +44,7 @@ export type RootStackParamList = {
     DeleteData: undefined;
     DeleteAccount: undefined;
 
-    CheckIn: { source: CheckInSource; editLocalId?: string };
+    CheckIn: { source: CheckInSource; editLocalId?: string; promptTappedAt?: number };
     CheckInHistory: undefined;
     SupportForm: { editLocalId?: string } | undefined;
     SupportTracking: undefined;

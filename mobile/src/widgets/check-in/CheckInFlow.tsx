@@ -7,11 +7,25 @@ import { useState } from 'react';
 
 import { CheckInConfirmation } from './CheckInConfirmation';
 
-/** `editLocalId` names a rejected check-in, which the new submission replaces in the queue. */
-export function CheckInFlow({ source, editLocalId }: { source: CheckInSource; editLocalId?: string }) {
-    const [localId] = useState(() => editLocalId ?? createLocalId());
+interface CheckInFlowProps {
+    source: CheckInSource;
+    /** A rejected check-in, which the new submission replaces in the queue. */
+    editLocalId?: string;
+    /** Changes with each tap on the daily prompt. A tap replaces a confirmation with a new form, and keeps an open form. */
+    promptTappedAt?: number;
+}
+
+export function CheckInFlow({ source, editLocalId, promptTappedAt }: CheckInFlowProps) {
+    const [localId, setLocalId] = useState(() => editLocalId ?? createLocalId());
     const [isSubmitted, setIsSubmitted] = useState(false);
+    const [previousTappedAt, setPreviousTappedAt] = useState(promptTappedAt);
     const item = useQueueItem('checkIn', localId);
+
+    if (promptTappedAt !== previousTappedAt) {
+        setPreviousTappedAt(promptTappedAt);
+        if (isSubmitted) setLocalId(createLocalId());
+        setIsSubmitted(false);
+    }
 
     function submitCheckIn(values: CheckInValues) {
         void enqueueItem('checkIn', { body: { ...values, ...createQueueStamp(), localId, source } });

@@ -36,7 +36,4 @@ export function usePromptScheduling(): void {
         reschedule();
         return subscribeToResume(reschedule);
     }, [notifications, permission, isMuted, schedule, lastCheckInAt, t]);
-
-    // A signed-out phone shows no prompts.
-    useEffect(() => () => void schedulePromptNotifications(notifications, null), [notifications]);
 }
