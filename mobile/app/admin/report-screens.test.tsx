@@ -45,6 +45,26 @@ describe('check-in review', () => {
         expect(screen.getByText('Employee 3')).toBeOnTheScreen();
     });
 
+    test('keeps the controls mounted when the list changes', async () => {
+        await renderReview();
+        const dayInput = screen.getByLabelText('Day');
+
+        await pressButton('Previous day');
+        await fireEvent.press(screen.getByRole('radio', { name: 'Not checked in' }));
+        await flushPendingUpdates();
+
+        expect(dayInput).toBeOnTheScreen();
+    });
+
+    test('fetches no check-ins while the absences are shown', async () => {
+        const { api } = await renderReview();
+        await fireEvent.press(screen.getByRole('radio', { name: 'Not checked in' }));
+
+        await pressButton('Previous day');
+
+        expect(api.getRequests('listDayCheckIns')).toHaveLength(1);
+    });
+
     test('loads the previous day', async () => {
         const { api } = await renderReview();
 
@@ -96,16 +116,32 @@ describe('open risks', () => {
 });
 
 describe('insights', () => {
-    function renderInsights(weekFields, commonRisks = []) {
+    function renderInsights(weekFields, { commonRisks = [], organisation } = {}) {
         const getInsights = { commonRisks, weeks: createTrendWeeks(weekFields), previousWeeks: createTrendWeeks() };
-        return renderScreen(InsightsScreen, { role: 'admin', responses: { getInsights } });
+        return renderScreen(InsightsScreen, { role: 'admin', organisation, responses: { getInsights } });
     }
 
     test('gives each chart a text equivalent', async () => {
         await renderInsights({ openRiskCount: 12, checkInRate: 0.8, averageMood: 3.64 });
 
-        for (const label of [/^Open risks\..*: 12,/, /^Check-in rate\..*: 80%,/, /^Average mood\..*: 3\.6,/])
+        for (const label of [/^Open risks\..*: 12,/, /^Check-in rate\..*: 80%,/, /^Average mood\..*: 3\.6$/])
             expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    });
+
+    test('gives no value to the weeks before the organisation was created', async () => {
+        // 23:30 UTC on a Sunday is Monday 28 December in Berlin.
+        const checkInSchedule = { enabled: false, time: '09:00', weekdays: [1], timezone: 'Europe/Berlin' };
+        const organisation = { createdAt: '2026-12-27T23:30:00.000Z', checkInSchedule };
+
+        await renderInsights({ openRiskCount: 12 }, { organisation });
+
+        expect(screen.getByLabelText(/^Open risks\..*21 Dec[^:]*: no data[^.]*\. 28 Dec[^:]*: 12/i)).toBeOnTheScreen();
+    });
+
+    test("shows no figure for last week in the organisation's first week", async () => {
+        await renderInsights({ openRiskCount: 12 }, { organisation: { createdAt: '2027-01-06T09:00:00.000Z' } });
+
+        expect(screen.queryByText(/^Last week/)).toBeNull();
     });
 
     test('says that the mood of a small group is withheld', async () => {
@@ -115,7 +151,10 @@ describe('insights', () => {
     });
 
     test('counts the people with a common risk', async () => {
-        await renderInsights({}, [{ title: 'Glare', section: 'lighting', colour: 'amber', personCount: 9 }]);
+        await renderInsights(
+            {},
+            { commonRisks: [{ title: 'Glare', section: 'lighting', colour: 'amber', personCount: 9 }] }
+        );
 
         expect(screen.getByText('9 people · Lighting')).toBeOnTheScreen();
     });

@@ -1,5 +1,6 @@
-import { TREND_WEEK_COUNT, type Insights, type TrendWeek } from '@nookwell/contract';
+import { getCalendarDate, getWeekStart, TREND_WEEK_COUNT, type Insights, type TrendWeek } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useMe } from '@shared/hooks/session';
 import { Card, LineChart, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,8 +36,14 @@ export function TrendCard({
 }: TrendCardProps) {
     const { t } = useTranslation('reports');
     const { formatShortDate } = useFormatters();
-    const values = weeks.map(week => week[metric]);
-    const previousValues = previousWeeks.map(week => week[metric]);
+    const { createdAt, checkInSchedule } = useMe().organisation;
+    const firstWeekStart = getWeekStart(getCalendarDate(createdAt, checkInSchedule.timezone));
+    // The API reports 0 for the weeks before the organisation was created.
+    const getValue = (week: TrendWeek) => (week.weekStart < firstWeekStart ? null : week[metric]);
+    const values = weeks.map(getValue);
+    const previousValues = previousWeeks.map(getValue);
+    const hasPreviousValues = previousValues.some(value => value !== null);
+    const isFirstWeek = weeks.at(-1)?.weekStart === firstWeekStart;
     const formatWeek = (value: number | null = null) => (value === null ? t('insights.withheld') : formatValue(value));
 
     return (
@@ -50,9 +57,11 @@ export function TrendCard({
                     <Text variant="caption" tone="muted" className="grow">
                         {t('insights.thisWeek')}
                     </Text>
-                    <Text variant="caption" tone="muted">
-                        {t('insights.lastWeek', { value: formatWeek(values.at(-2)) })}
-                    </Text>
+                    {!isFirstWeek && (
+                        <Text variant="caption" tone="muted">
+                            {t('insights.lastWeek', { value: formatWeek(values.at(-2)) })}
+                        </Text>
+                    )}
                 </View>
             </View>
             {[...values, ...previousValues].some(value => value !== null) && (
@@ -61,7 +70,7 @@ export function TrendCard({
                         label={title}
                         labels={weeks.map(week => formatShortDate(week.weekStart))}
                         values={values}
-                        previousValues={previousValues}
+                        previousValues={hasPreviousValues ? previousValues : undefined}
                         formatValue={formatValue}
                         {...bounds}
                     />
@@ -70,7 +79,7 @@ export function TrendCard({
                             label={t('insights.currentPeriod', { count: TREND_WEEK_COUNT })}
                             lineClassName="h-[3px] w-4 rounded-full bg-foreground"
                         />
-                        {previousValues.some(value => value !== null) && (
+                        {hasPreviousValues && (
                             <LegendEntry
                                 label={t('insights.previousPeriod', { count: TREND_WEEK_COUNT })}
                                 lineClassName="h-0.5 w-4 rounded-full bg-muted-foreground opacity-50"

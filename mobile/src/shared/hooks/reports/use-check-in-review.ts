@@ -8,16 +8,16 @@ export function useCheckInDay(date: string) {
 }
 
 /** Each fetch enters the access history of the people on the page, so it runs only while the screen is on top. */
-export function useDayCheckIns(date: string) {
+export function useDayCheckIns(date: string, isEnabled: boolean) {
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listDayCheckIns, { params: { date } }),
-        enabled: useIsFocused(),
+        enabled: useIsFocused() && isEnabled,
     });
 }
 
-export function useDayAbsences(date: string) {
+export function useDayAbsences(date: string, isEnabled: boolean) {
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listDayAbsences, { params: { date } }),
-        enabled: useIsFocused(),
+        enabled: useIsFocused() && isEnabled,
     });
 }
