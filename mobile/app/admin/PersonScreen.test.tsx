@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { createPerson, createReviewedCheckIn, getMinutesAgo } from '../../test/administration-fixtures';
 import { createApiError, createPage } from '../../test/fake-api';
 import { createMembership, createTestId } from '../../test/fake-session';
@@ -7,6 +8,8 @@ import { fillField, pressButton } from '../../test/user-actions';
 import { PersonCheckInsScreen } from './PersonCheckInsScreen';
 import { PersonScreen } from './PersonScreen';
 import { PersonTrainingScreen } from './PersonTrainingScreen';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const person = createPerson(1);
 const guide = {
@@ -31,6 +34,15 @@ function renderPerson(responses = {}, { role = 'admin', component = PersonScreen
         },
     });
 }
+
+test('labels and copies a long e-mail address without its line break characters', async () => {
+    const email = 'first.middle.surname.finance@mail.department.example.com';
+    await renderPerson({ getPerson: { ...person, email } });
+
+    await pressButton(email);
+
+    expect(setStringAsync).toHaveBeenCalledWith(email);
+});
 
 test('loads no record that enters the access history', async () => {
     const { api } = await renderPerson();

@@ -3,6 +3,7 @@ import type { Person } from '@nookwell/contract';
 import { Avatar, Badge, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CopyableEmail } from './CopyableEmail';
 import { useActivityLabels } from './use-activity-labels';
 
 export function PersonProfile({ person }: { person: Person }) {
@@ -15,9 +16,7 @@ export function PersonProfile({ person }: { person: Person }) {
                 <Text variant="subheading" className="text-center">
                     {person.displayName}
                 </Text>
-                <Text selectable variant="caption" tone="muted" className="text-center">
-                    {person.email}
-                </Text>
+                <CopyableEmail email={person.email} />
             </View>
             <View className="flex-row flex-wrap justify-center gap-1.5 self-stretch">
                 {removalLabel ? (

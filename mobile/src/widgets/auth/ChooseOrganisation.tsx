@@ -1,6 +1,7 @@
 import { CrisisLinesLink } from '@features/auth/CrisisLinesLink';
 import { useNavigation } from '@react-navigation/native';
 import { useReceivedInvites } from '@shared/hooks/auth/use-received-invites';
+import { formatEmail } from '@shared/lib/format-email';
 import { signOut } from '@shared/lib/session/session';
 import { Avatar, Banner, Button, Introduction, Row, RowGroup, Screen, SkeletonRows } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ export function ChooseOrganisation() {
                             title={invite.organisationName}
                             subtitle={[
                                 t(`choose.invitedAs.${invite.role}`),
-                                t('choose.invitedBy', { email: invite.inviterEmail }),
+                                t('choose.invitedBy', { email: formatEmail(invite.inviterEmail) }),
                             ].join('\n')}
                             onPress={() => navigation.navigate('Join', { inviteCode: invite.code })}
                         />
