@@ -96,6 +96,11 @@ export function createAction(fields = {}) {
     };
 }
 
+/** An open action of a superseded assessment. */
+export function createEarlierAction(fields = {}) {
+    return createAction({ riskTitle: 'Earlier risk', colour: 'amber', assessmentId: createTestId(399), ...fields });
+}
+
 /** A submitted assessment with an answer for each of `riskItems`, and the green answer "Fine 9". */
 export function createAssessment(riskItems = [createRiskItem(1)], fields = {}) {
     const riskAnswers = riskItems.map(({ questionId, title, colour }) =>

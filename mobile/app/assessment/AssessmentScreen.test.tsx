@@ -1,3 +1,5 @@
+import { queryClient } from '@shared/api/queries';
+import { assessmentStateQuery } from '@shared/hooks/assessment/use-assessment-state';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import {
@@ -6,6 +8,7 @@ import {
     createAssessment,
     createAssessmentResponses,
     createDraft,
+    createEarlierAction,
     createQuestion,
 } from '../../test/assessment-fixtures';
 import { createApiError, createPage, neverRespond } from '../../test/fake-api';
@@ -186,13 +189,27 @@ test('reloads the questions when a submission finds them changed', async () => {
     expect(screen.getByRole('button', { name: '1 question still needs an answer' })).toBeOnTheScreen();
 });
 
-test('opens the risk assessment after a submission', async () => {
-    const submitAssessment = ({ body }) => createAssessment([], { localId: body.localId });
-    const { navigatedRoutes } = await renderFlow({ draft: COMPLETE_DRAFT }, { submitAssessment });
+describe('after a submission', () => {
+    const latest = createAssessment([], { localId: COMPLETE_DRAFT.localId });
 
-    await pressButton('Submit');
+    test('opens the risk assessment without waiting for the refetched state', async () => {
+        const { api, navigatedRoutes } = await renderFlow({ draft: COMPLETE_DRAFT }, { submitAssessment: latest });
+        api.setResponses({ getAssessmentState: neverRespond });
 
-    expect(navigatedRoutes).toMatchObject([RESULT_ROUTE]);
+        await pressButton('Submit');
+
+        expect(navigatedRoutes).toMatchObject([RESULT_ROUTE]);
+    });
+
+    test('loads the open actions of the superseded assessment', async () => {
+        const earlierOpenActions = [createEarlierAction()];
+        const { api } = await renderFlow({ draft: COMPLETE_DRAFT }, { submitAssessment: latest });
+        api.setResponses(createAssessmentResponses({ questions: QUESTIONS, latest, earlierOpenActions }));
+
+        await pressButton('Submit');
+
+        expect(queryClient.getQueryData(assessmentStateQuery.queryKey)).toMatchObject({ earlierOpenActions });
+    });
 });
 
 test('keeps the answers when a submission fails', async () => {

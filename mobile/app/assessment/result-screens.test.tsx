@@ -6,6 +6,7 @@ import {
     createAction,
     createAssessment,
     createAssessmentResponses,
+    createEarlierAction,
     createRiskItem,
     GUIDE,
 } from '../../test/assessment-fixtures';
@@ -207,4 +208,18 @@ test('AssessmentHistoryScreen opens a past assessment', async () => {
     await pressButton(/1 red/);
 
     expect(navigatedRoutes).toEqual([{ name: 'AssessmentDetail', params: { assessmentId: assessment.id } }]);
+});
+
+test.each([
+    ['My Workplace', MyWorkplaceScreen],
+    ['the risk assessment', RiskAssessmentScreen],
+])('%s links an open action of a superseded assessment to that assessment', async (_name, Screen) => {
+    const action = createEarlierAction();
+    const { navigatedRoutes } = await renderScreen(Screen, {
+        responses: createAssessmentResponses({ latest: createAssessment(), earlierOpenActions: [action] }),
+    });
+
+    await pressButton(/Earlier risk\s+Requested/);
+
+    expect(navigatedRoutes).toEqual([{ name: 'AssessmentDetail', params: { assessmentId: action.assessmentId } }]);
 });

@@ -1,25 +1,18 @@
 import type { Action } from '@nookwell/contract';
-import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { Badge, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useActionStatusText } from './use-action-status-text';
 
 const STATUSES = ['requested', 'assigned', 'completed'] as const;
 
 /** A request for help, and how far the employer has got with it. */
 export function ActionProgress({ action, isQueued = false }: { action: Action; isQueued?: boolean }) {
     const { t } = useTranslation('assessment');
-    const { formatDate } = useFormatters();
-    const { kind, note, status, assignee, dueDate, completedAt, completionNote, createdAt } = action;
+    const statusText = useActionStatusText(action);
+    const { kind, note, status, completedAt, completionNote } = action;
     const reachedIndex = isQueued ? -1 : STATUSES.indexOf(status);
-
-    const details = [
-        t(`action.status.${status}`),
-        assignee?.displayName,
-        completedAt ? formatDate(completedAt) : dueDate && t('action.due', { date: formatDate(dueDate) }),
-        status === 'requested' && !dueDate && formatDate(createdAt),
-    ].filter(Boolean);
 
     return (
         <View accessible className="gap-2.5">
@@ -48,7 +41,7 @@ export function ActionProgress({ action, isQueued = false }: { action: Action; i
                 <Badge tone="warning" icon="wifi-off" label={t('willSend')} />
             ) : (
                 <Text variant="caption" tone="muted">
-                    {details.join(' · ')}
+                    {statusText}
                 </Text>
             )}
             {completedAt !== null && completionNote !== null && <Text variant="caption">{completionNote}</Text>}

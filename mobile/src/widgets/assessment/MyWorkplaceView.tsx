@@ -15,6 +15,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssessmentLinks } from './AssessmentLinks';
+import { EarlierActions } from './EarlierActions';
 
 const refreshAssessment = () => refetchStaleRoutes(apiRoutes.getAssessmentState);
 
@@ -55,6 +56,7 @@ export function MyWorkplaceView() {
                     onPress={() => navigation.navigate('RiskAssessment')}
                 />
             </RowGroup>
+            <EarlierActions actions={query.data?.earlierOpenActions} />
         </>
     );
 

@@ -13,6 +13,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssessmentLinks } from './AssessmentLinks';
+import { EarlierActions } from './EarlierActions';
 import { OwnRiskCard } from './OwnRiskCard';
 
 /** Items that were resolved before the screen opened come last. One resolved on the screen does not move. */
@@ -40,6 +41,7 @@ export function RiskAssessmentView() {
     );
     const footer = assessment && (
         <>
+            <EarlierActions actions={query.data?.earlierOpenActions} />
             <AssessmentLinks assessment={assessment} isDue={dueReason !== null} />
             {assessment.score > 0 && (
                 <Text variant="footnote" tone="muted" className="px-4.5">

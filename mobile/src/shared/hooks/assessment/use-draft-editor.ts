@@ -23,14 +23,20 @@ async function submitDraft(body: DraftBody): Promise<void> {
     try {
         const latest = await callApi(apiRoutes.submitAssessment, { body });
         await queryClient.cancelQueries(assessmentStateQuery);
-        queryClient.setQueryData(assessmentStateQuery.queryKey, { draft: null, latest, reassessment: null });
+        queryClient.setQueryData(assessmentStateQuery.queryKey, state => ({
+            draft: null,
+            latest,
+            reassessment: null,
+            earlierOpenActions: state?.earlierOpenActions ?? [],
+        }));
     } catch (error) {
         if (isOutdatedQuestionsError(error)) await invalidateRoutes(apiRoutes.listQuestions);
         // The server may have committed although its response was lost.
         else void invalidateRoutes(apiRoutes.getAssessmentState);
         throw error;
     }
-    void invalidateRoutes(apiRoutes.listAssessments, apiRoutes.getAssessment);
+    // The refetched state adds the open actions of the superseded assessment to earlierOpenActions.
+    void invalidateRoutes(apiRoutes.getAssessmentState, apiRoutes.listAssessments, apiRoutes.getAssessment);
     await Promise.all([discardItems('assessmentDraft'), discardItems('reassessment')]);
 }
 

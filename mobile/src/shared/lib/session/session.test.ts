@@ -1,8 +1,11 @@
-import { apiRoutes } from '@nookwell/contract';
+import { apiRoutes, assessmentDetailSchema } from '@nookwell/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { callApi, NetworkError } from '@shared/api/http-client';
 import { createApiListQuery, createApiQuery, queryClient } from '@shared/api/queries';
+import { assessmentStateQuery } from '@shared/hooks/assessment/use-assessment-state';
+import { openUserStorage } from '@shared/lib/storage/user-storage';
 
+import { createAssessment } from '../../../../test/assessment-fixtures';
 import { createApiError, createPage } from '../../../../test/fake-api';
 import { createFakeServices } from '../../../../test/fake-services';
 import { createMembership, startFakeSession } from '../../../../test/fake-session';
@@ -88,6 +91,19 @@ describe('stored data', () => {
 
         expect(queryClient.getQueryData(ownCheckInsQuery.queryKey).pages).toEqual([LIST_RESPONSES.listCheckIns]);
         expect(queryClient.getQueryData(supportQueueQuery.queryKey)).toBeUndefined();
+    });
+
+    it('restores an assessment state of version 1.0.0, which lacks earlierOpenActions', async () => {
+        const { services, me } = await startFakeSession();
+        const data = { draft: null, latest: assessmentDetailSchema.parse(createAssessment()), reassessment: null };
+        const queryKey = ['/assessments/current', 'single', { params: {}, query: {} }];
+        await openUserStorage(me.user.id, services.secureStorage).write('query-cache', [
+            { queryKey, data, updatedAt: 1 },
+        ]);
+
+        await restoreSession(services.secureStorage);
+
+        expect(queryClient.getQueryData(assessmentStateQuery.queryKey)).toEqual({ ...data, earlierOpenActions: [] });
     });
 
     it('drops a stored query that no longer matches its schema', async () => {
