@@ -1,5 +1,6 @@
 import { checkInScheduleInputSchema, getIsoWeekday, getPromptTimes, type CheckInSchedule } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useLanguage } from '@shared/hooks/locale/use-language';
 import { getTimeZoneCity } from '@shared/lib/time-zones';
 import { Banner } from '@shared/ui';
 import { useState } from 'react';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 /** States the first prompt of an unsaved schedule, and its local time when the phone's clock differs. */
 export function PromptPreview({ schedule }: { schedule: CheckInSchedule }) {
     const { t } = useTranslation('manage');
+    const language = useLanguage();
     const { formatClockTime, formatTime, formatWeekday } = useFormatters();
     const [now] = useState(() => new Date());
     const isValid = checkInScheduleInputSchema.safeParse(schedule).success;
@@ -23,7 +25,7 @@ export function PromptPreview({ schedule }: { schedule: CheckInSchedule }) {
             message={
                 localTime === time
                     ? t('schedule.muteHint')
-                    : t('schedule.localTime', { city: getTimeZoneCity(schedule.timezone), localTime })
+                    : t('schedule.localTime', { city: getTimeZoneCity(schedule.timezone, language), localTime })
             }
         />
     );

@@ -3,6 +3,7 @@ import { checkInScheduleInputSchema } from '@nookwell/contract';
 import { useDeviceServices } from '@shared/context/device-services';
 import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
 import { useEditorForm } from '@shared/hooks/editors/use-editor-form';
+import { useLanguage } from '@shared/hooks/locale/use-language';
 import { useSaveSchedule } from '@shared/hooks/manage/use-organisation-mutations';
 import { useMe } from '@shared/hooks/session';
 import { getTimeZoneCity } from '@shared/lib/time-zones';
@@ -19,6 +20,7 @@ const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function ScheduleForm() {
     const { t } = useTranslation('manage');
+    const language = useLanguage();
     const { DateTimeInput } = useDeviceServices();
     const { checkInSchedule } = useMe().organisation;
     const form = useEditorForm(checkInScheduleInputSchema, checkInSchedule, {
@@ -68,7 +70,7 @@ export function ScheduleForm() {
                 )}
                 <Row
                     title={t('schedule.timeZone')}
-                    value={getTimeZoneCity(timezone)}
+                    value={getTimeZoneCity(timezone, language)}
                     onPress={() => setIsSheetOpen(true)}
                 />
             </RowGroup>

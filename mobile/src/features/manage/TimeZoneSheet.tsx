@@ -1,3 +1,4 @@
+import { useLanguage } from '@shared/hooks/locale/use-language';
 import { getTimeZoneCity, getTimeZoneCountry, resolveTimeZone, searchTimeZones } from '@shared/lib/time-zones';
 import { Choice, ChoiceGroup, Hint, SearchField, Sheet } from '@shared/ui';
 import { getCalendars } from 'expo-localization';
@@ -15,12 +16,13 @@ interface TimeZoneChoicesProps {
 
 function TimeZoneChoices({ value, onSelect }: TimeZoneChoicesProps) {
     const { t } = useTranslation('manage');
+    const language = useLanguage();
     const [searchText, setSearchText] = useState('');
     const deviceZone = getCalendars()[0].timeZone;
     const names =
         searchText.trim() === ''
             ? [...new Set([value, deviceZone ?? value, ...SUGGESTED_ZONES])]
-            : searchTimeZones(searchText);
+            : searchTimeZones(searchText, language);
 
     return (
         <>
@@ -32,8 +34,10 @@ function TimeZoneChoices({ value, onSelect }: TimeZoneChoicesProps) {
                     {names.slice(0, MAX_VISIBLE_ZONES).map(name => (
                         <Choice
                             key={name}
-                            label={getTimeZoneCity(name)}
-                            description={name === deviceZone ? t('timeZone.device') : getTimeZoneCountry(name)}
+                            label={getTimeZoneCity(name, language)}
+                            description={
+                                name === deviceZone ? t('timeZone.device') : getTimeZoneCountry(name, language)
+                            }
                             isSelected={name === value}
                             onPress={() => onSelect(name)}
                         />

@@ -1,6 +1,7 @@
 import { getPromptTimes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useLanguage } from '@shared/hooks/locale/use-language';
 import { useIsAdministrator, useIsReminderMuted, useMe } from '@shared/hooks/session';
 import { enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { getTimeZoneCity } from '@shared/lib/time-zones';
@@ -9,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 export function ReminderRows() {
     const { t } = useTranslation('settings');
+    const language = useLanguage();
     const navigation = useNavigation();
     const { formatClockTime, formatTime, formatWeekdays } = useFormatters();
     const schedule = useMe().organisation.checkInSchedule;
@@ -28,7 +30,7 @@ export function ReminderRows() {
     const localTime = formatTime(nextPrompt.promptAt);
     const subtitleLines = [formatWeekdays(schedule.weekdays)];
     if (localTime !== scheduledTime)
-        subtitleLines.push(t('reminder.localTime', { city: getTimeZoneCity(schedule.timezone), localTime }));
+        subtitleLines.push(t('reminder.localTime', { city: getTimeZoneCity(schedule.timezone, language), localTime }));
 
     return (
         <RowGroup title={t('reminder.title')} footer={t('reminder.footer')}>

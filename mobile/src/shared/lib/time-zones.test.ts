@@ -1,4 +1,4 @@
-import { resolveTimeZone, searchTimeZones } from './time-zones';
+import { getTimeZoneCity, getTimeZoneCountry, resolveTimeZone, searchTimeZones } from './time-zones';
 
 test.each([
     ['london', 'Europe/London'],
@@ -10,11 +10,31 @@ test.each([
     ['Calcutta', 'Asia/Kolkata'],
     ['utc', 'UTC'],
 ])('ranks the expected zone first for "%s"', (searchText, expectedName) => {
-    expect(searchTimeZones(searchText)[0]).toBe(expectedName);
+    expect(searchTimeZones(searchText, 'en')[0]).toBe(expectedName);
+});
+
+test.each([
+    ['de', 'Wien', 'Europe/Vienna'],
+    ['de', 'Vienna', 'Europe/Vienna'],
+    ['de', 'München', 'Europe/Berlin'],
+    ['de', 'osterreich', 'Europe/Vienna'],
+    ['es', 'Nueva York', 'America/New_York'],
+    ['es', 'Alemania', 'Europe/Berlin'],
+])('in language %s, ranks the expected zone first for "%s"', (language, searchText, expectedName) => {
+    expect(searchTimeZones(searchText, language)[0]).toBe(expectedName);
+});
+
+test.each([
+    ['en', 'Europe/Vienna', ['Vienna', 'Austria']],
+    ['de', 'Europe/Vienna', ['Wien', 'Österreich']],
+    ['de', 'America/Lima', ['Lima', 'Peru']],
+    ['es', 'Europe/London', ['Londres', 'Reino Unido']],
+])('in language %s, names the city and country of %s', (language, name, expectedNames) => {
+    expect([getTimeZoneCity(name, language), getTimeZoneCountry(name, language)]).toEqual(expectedNames);
 });
 
 test('returns no zone for unknown text', () => {
-    expect(searchTimeZones('Atlantis')).toEqual([]);
+    expect(searchTimeZones('Atlantis', 'en')).toEqual([]);
 });
 
 describe('resolveTimeZone', () => {

@@ -1,9 +1,21 @@
+import type { Language } from '@shared/config/i18n/resources';
+import { TIME_ZONE_NAMES } from '@shared/config/i18n/time-zone-names';
 import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 import { matchesSearchText, normaliseSearchText } from './search-text';
 
-/** `America/New_York` becomes `New York`. */
-export function getTimeZoneCity(name: string): string {
-    return name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
+type TimeZone = (typeof rawTimeZones)[number];
+
+function translateCity(city: string, language: Language): string {
+    return TIME_ZONE_NAMES[language].cities[city] ?? city;
+}
+
+function translateCountry({ countryCode, countryName }: TimeZone, language: Language): string {
+    return TIME_ZONE_NAMES[language].countries[countryCode] ?? countryName;
+}
+
+/** `America/New_York` becomes `New York`, or `Nueva York` in Spanish. */
+export function getTimeZoneCity(name: string, language: Language): string {
+    return translateCity(name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' '), language);
 }
 
 function isTimeZoneSupported(name: string): boolean {
@@ -25,32 +37,42 @@ export function resolveTimeZone(name: string): string {
     return aliases.find(isTimeZoneSupported) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-export function getTimeZoneCountry(name: string): string | undefined {
-    return (rawTimeZones.find(zone => zone.name === name) ?? rawTimeZones.find(zone => zone.group.includes(name)))
-        ?.countryName;
+export function getTimeZoneCountry(name: string, language: Language): string | undefined {
+    const timeZone =
+        rawTimeZones.find(zone => zone.name === name) ?? rawTimeZones.find(zone => zone.group.includes(name));
+    return timeZone && translateCountry(timeZone, language);
+}
+
+function getSearchTerms(zone: TimeZone, language: Language): string[] {
+    return [
+        zone.name,
+        zone.countryName,
+        zone.alternativeName,
+        zone.abbreviation,
+        ...zone.group,
+        ...zone.mainCities,
+        translateCountry(zone, language),
+        ...zone.group.map(name => getTimeZoneCity(name, language)),
+        ...zone.mainCities.map(city => translateCity(city, language)),
+    ];
 }
 
 /**
- * Returns the IANA names of the zones whose name, alias, country, main city or abbreviation matches `searchText`.
- * Zones whose own city starts with `searchText` come first; the rest are in alphabetical order.
+ * Returns the IANA names of the zones whose name, alias, country, main city or abbreviation matches `searchText`, in
+ * English or in `language`. Zones whose own city starts with `searchText` come first; the rest are in alphabetical order.
  */
-export function searchTimeZones(searchText: string): string[] {
+export function searchTimeZones(searchText: string, language: Language): string[] {
     const names = rawTimeZones
-        .filter(zone => {
-            const terms = [
-                zone.name,
-                ...zone.group,
-                ...zone.mainCities,
-                zone.countryName,
-                zone.alternativeName,
-                zone.abbreviation,
-            ];
-            return matchesSearchText(terms.join(' '), searchText);
-        })
+        .filter(zone => matchesSearchText(getSearchTerms(zone, language).join(' '), searchText))
         .map(zone => zone.name);
     if (matchesSearchText('UTC', searchText)) names.push('UTC');
 
     const prefix = normaliseSearchText(searchText);
-    const getRank = (name: string) => (normaliseSearchText(getTimeZoneCity(name)).startsWith(prefix) ? 0 : 1);
-    return names.sort((a, b) => getRank(a) - getRank(b) || (getTimeZoneCity(a) < getTimeZoneCity(b) ? -1 : 1));
+    return names
+        .map(name => {
+            const city = normaliseSearchText(getTimeZoneCity(name, language));
+            return { name, city, rank: city.startsWith(prefix) ? 0 : 1 };
+        })
+        .sort((a, b) => a.rank - b.rank || (a.city < b.city ? -1 : 1))
+        .map(({ name }) => name);
 }

@@ -3,6 +3,7 @@ import { TimeZoneSheet } from '@features/manage/TimeZoneSheet';
 import { organisationInputSchema, TEXT_LIMITS } from '@nookwell/contract';
 import { useCreateOrganisation } from '@shared/hooks/auth/use-auth-mutations';
 import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
+import { useLanguage } from '@shared/hooks/locale/use-language';
 import { getTimeZoneCity } from '@shared/lib/time-zones';
 import {
     Button,
@@ -22,6 +23,7 @@ import { useTranslation } from 'react-i18next';
 
 export function CreateOrganisation() {
     const { t } = useTranslation('auth');
+    const language = useLanguage();
     const [{ timeZone }] = useCalendars();
     const form = useSchemaForm(
         organisationInputSchema,
@@ -70,7 +72,7 @@ export function CreateOrganisation() {
                 <Row
                     icon="globe"
                     title={t('create.timezone')}
-                    value={getTimeZoneCity(timezone.field.value)}
+                    value={getTimeZoneCity(timezone.field.value, language)}
                     onPress={() => setIsTimeZoneSheetOpen(true)}
                 />
             </RowGroup>
