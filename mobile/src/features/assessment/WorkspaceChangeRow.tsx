@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeviceServices } from '@shared/context/device-services';
 import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { createQueueStamp } from '@shared/lib/offline-queue/offline-queue';
 import { Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 /** Makes the assessment due, and opens it. */
 export function WorkspaceChangeRow() {
-    const { t } = useTranslation(['assessment', 'common']);
+    const { t } = useTranslation('assessment');
     const navigation = useNavigation();
-    const { dialog } = useDeviceServices();
+    const requestConfirmation = useConfirmation();
     const enqueueChange = useEnqueueChange();
 
     async function reportChange() {
-        const isConfirmed = await dialog.confirm({
+        const isConfirmed = await requestConfirmation({
             title: t('workspaceChange.confirmTitle'),
             message: t('workspaceChange.confirmMessage'),
             confirmLabel: t('workspaceChange.confirm'),
-            cancelLabel: t('common:actions.cancel'),
         });
         if (!isConfirmed) return;
         void enqueueChange('reassessment', { body: { createdAt: createQueueStamp().createdAt } });

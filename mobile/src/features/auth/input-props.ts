@@ -12,6 +12,3 @@ export const INVITE_CODE_INPUT_PROPS = {
     autoCapitalize: 'characters',
     autoCorrect: false,
 } as const;
-
-/** The return key moves on to the next field, and the keyboard stays open. */
-export const NEXT_FIELD_PROPS = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;

@@ -1,6 +1,7 @@
 import { checkInInputSchema, TEXT_LIMITS, type CheckInInput } from '@nookwell/contract';
 import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
-import { Button, FieldError, FormTextField, Hint, Screen, SegmentedControl, Text, useSchemaForm } from '@shared/ui';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
+import { Button, FieldError, FormTextField, Hint, Screen, SegmentedControl, Text } from '@shared/ui';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

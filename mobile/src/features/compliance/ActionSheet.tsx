@@ -8,6 +8,7 @@ import {
 } from '@nookwell/contract';
 import { useDeviceServices } from '@shared/context/device-services';
 import { useUpdateAction } from '@shared/hooks/compliance/use-compliance';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useMe } from '@shared/hooks/session';
 import { useAdministrators } from '@shared/hooks/support/use-administrators';
@@ -15,6 +16,7 @@ import {
     Card,
     Chips,
     ErrorNotice,
+    FormSheet,
     FormTextField,
     Hint,
     Row,
@@ -23,9 +25,7 @@ import {
     showToast,
     SwitchRow,
     Text,
-    useSchemaForm,
 } from '@shared/ui';
-import { FormSheet } from '@shared/ui/form-sheet';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 

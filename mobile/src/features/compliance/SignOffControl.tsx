@@ -1,10 +1,10 @@
 import { apiRoutes, TEXT_LIMITS, type AssessmentDetail } from '@nookwell/contract';
 import { useSignOff } from '@shared/hooks/compliance/use-compliance';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useMe } from '@shared/hooks/session';
 import { useAdministrators } from '@shared/hooks/support/use-administrators';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
-import { Button, FormTextField, Hint, showToast, Text, useSchemaForm } from '@shared/ui';
-import { FormSheet } from '@shared/ui/form-sheet';
+import { Button, FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 export function SignOffSheet({ assessment, onClose }: { assessment: AssessmentDetail; onClose: () => void }) {

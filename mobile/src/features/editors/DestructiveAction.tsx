@@ -1,6 +1,5 @@
-import { useDeviceServices } from '@shared/context/device-services';
-import { Button, ErrorNotice, type IconName } from '@shared/ui';
-import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '@shared/hooks/use-confirmation';
+import { MutationButton, type IconName } from '@shared/ui';
 import { View } from 'react-native';
 
 interface DestructiveActionProps {
@@ -19,24 +18,15 @@ export function DestructiveAction({
     onConfirm,
     mutation,
 }: DestructiveActionProps) {
-    const { t } = useTranslation();
-    const { dialog } = useDeviceServices();
+    const requestConfirmation = useConfirmation();
 
-    async function requestConfirmation() {
-        if (await dialog.confirm({ ...confirmation, cancelLabel: t('actions.cancel'), isDestructive: true }))
-            onConfirm();
+    async function handlePress() {
+        if (await requestConfirmation({ ...confirmation, isDestructive: true })) onConfirm();
     }
 
     return (
         <View className="mt-3 gap-3">
-            <ErrorNotice error={mutation.error} />
-            <Button
-                variant="dangerSoft"
-                icon={icon}
-                label={label}
-                isLoading={mutation.isPending}
-                onPress={requestConfirmation}
-            />
+            <MutationButton mutation={mutation} variant="dangerSoft" icon={icon} label={label} onPress={handlePress} />
         </View>
     );
 }

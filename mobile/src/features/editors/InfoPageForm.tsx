@@ -2,6 +2,7 @@ import { infoPageInputSchema, TEXT_LIMITS, type InfoPage } from '@nookwell/contr
 import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
 import { useEditorForm } from '@shared/hooks/editors/use-editor-form';
 import { useDeleteInfoPage, useSaveInfoPage } from '@shared/hooks/editors/use-info-page-mutations';
+import { getNextFieldProps } from '@shared/lib/get-next-field-props';
 import { FormTextField } from '@shared/ui';
 import { MarkdownView } from '@shared/ui/markdown-view';
 import { useMemo } from 'react';
@@ -52,9 +53,7 @@ export function InfoPageForm({ page }: { page?: InfoPage }) {
                 name="title"
                 label={t('titleField')}
                 maxCharacters={TEXT_LIMITS.title}
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => form.setFocus('markdown')}
+                {...getNextFieldProps(form, 'markdown')}
             />
             <MarkdownField control={form.control} name="markdown" label={t('info.markdown')} />
             {page && <DeletePageAction page={page} onDeleted={() => closeEditor(t('info.deleted'))} />}

@@ -1,5 +1,5 @@
 import { COUNT_LIMITS } from '@nookwell/contract';
-import { useDeviceServices } from '@shared/context/device-services';
+import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { Button, Hint, SectionHeading } from '@shared/ui';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ const MIN_OPTION_COUNT = 2;
 
 export function OptionList({ form }: { form: QuestionFormApi }) {
     const { t } = useTranslation(['editors', 'common']);
-    const { dialog } = useDeviceServices();
+    const requestConfirmation = useConfirmation();
     const { fields, append, move, remove } = useFieldArray({ control: form.control, name: 'options' });
 
     async function removeOption(index: number) {
@@ -20,11 +20,10 @@ export function OptionList({ form }: { form: QuestionFormApi }) {
         const isBlank = !label && !riskTitle && !advice;
         const isConfirmed =
             isBlank ||
-            (await dialog.confirm({
+            (await requestConfirmation({
                 title: t('option.removeTitle'),
                 message: t('option.removeMessage'),
                 confirmLabel: t('common:actions.remove'),
-                cancelLabel: t('common:actions.cancel'),
                 isDestructive: true,
             }));
         if (isConfirmed) remove(index);

@@ -1,5 +1,5 @@
 import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
-import { Button, ErrorNotice, Screen } from '@shared/ui';
+import { MutationButton, Screen } from '@shared/ui';
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,15 +21,12 @@ export function OrderScreen({ ids, isDirty, reorderMutation, subheader, children
             body="fixed"
             subheader={subheader}
             footer={
-                <>
-                    <ErrorNotice error={reorderMutation.error} />
-                    <Button
-                        label={t('order.save')}
-                        disabled={!isDirty}
-                        isLoading={reorderMutation.isPending}
-                        onPress={() => reorderMutation.mutate(ids, { onSuccess: () => closeEditor(t('order.saved')) })}
-                    />
-                </>
+                <MutationButton
+                    mutation={reorderMutation}
+                    label={t('order.save')}
+                    disabled={!isDirty}
+                    onPress={() => reorderMutation.mutate(ids, { onSuccess: () => closeEditor(t('order.saved')) })}
+                />
             }
         >
             {children}

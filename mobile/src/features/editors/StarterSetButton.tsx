@@ -1,5 +1,5 @@
 import { useImportStarterSet } from '@shared/hooks/editors/use-question-mutations';
-import { Button, ErrorNotice, showToast } from '@shared/ui';
+import { MutationButton, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 export function StarterSetButton({ variant }: { variant: 'primary' | 'surface' }) {
@@ -16,14 +16,6 @@ export function StarterSetButton({ variant }: { variant: 'primary' | 'surface' }
     }
 
     return (
-        <>
-            <ErrorNotice error={mutation.error} />
-            <Button
-                variant={variant}
-                label={t('starterSet.use')}
-                isLoading={mutation.isPending}
-                onPress={importStarterSet}
-            />
-        </>
+        <MutationButton mutation={mutation} variant={variant} label={t('starterSet.use')} onPress={importStarterSet} />
     );
 }

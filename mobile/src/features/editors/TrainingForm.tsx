@@ -4,6 +4,7 @@ import { useAllQuestions } from '@shared/hooks/editors/use-all-questions';
 import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
 import { useEditorForm } from '@shared/hooks/editors/use-editor-form';
 import { useDeleteTrainingItem, useSaveTrainingItem } from '@shared/hooks/editors/use-training-mutations';
+import { getNextFieldProps } from '@shared/lib/get-next-field-props';
 import { Banner, Chips, FormTextField } from '@shared/ui';
 import { MarkdownView } from '@shared/ui/markdown-view';
 import { useMemo } from 'react';
@@ -80,9 +81,7 @@ export function TrainingForm({ item }: { item?: TrainingItem }) {
                 name="title"
                 label={t('titleField')}
                 maxCharacters={TEXT_LIMITS.title}
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => form.setFocus(type === 'video' ? 'videoUrl' : 'markdown')}
+                {...getNextFieldProps(form, type === 'video' ? 'videoUrl' : 'markdown')}
             />
             {type === 'video' ? (
                 <>

@@ -5,6 +5,7 @@ import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
 import { useEditorForm } from '@shared/hooks/editors/use-editor-form';
 import { useSaveOrganisation } from '@shared/hooks/manage/use-organisation-mutations';
 import { useMe } from '@shared/hooks/session';
+import { getNextFieldProps } from '@shared/lib/get-next-field-props';
 import { parseIntegerInput } from '@shared/lib/parse-integer-input';
 import { FormTextField, Row, RowGroup, SectionHeading, Text } from '@shared/ui';
 import { useMemo } from 'react';
@@ -76,9 +77,7 @@ export function OrganisationForm() {
                 placeholder={t('organisation.contactNameExample')}
                 maxCharacters={TEXT_LIMITS.contact}
                 autoComplete="off"
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => form.setFocus('supportContactPhone')}
+                {...getNextFieldProps(form, 'supportContactPhone')}
             />
             <FormTextField
                 control={control}
@@ -86,9 +85,7 @@ export function OrganisationForm() {
                 label={t('organisation.contactPhone')}
                 inputMode="tel"
                 autoComplete="off"
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => form.setFocus('supportResponseHours')}
+                {...getNextFieldProps(form, 'supportResponseHours')}
             />
             <FormTextField
                 control={control}

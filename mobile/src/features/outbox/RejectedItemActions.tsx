@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeviceServices } from '@shared/context/device-services';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
+import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { discardItems, requeueItem } from '@shared/lib/offline-queue/offline-queue';
 import { getRejectionError, type QueueItem } from '@shared/lib/offline-queue/queue-item';
 import { Button, Text } from '@shared/ui';
@@ -11,7 +11,7 @@ import { View } from 'react-native';
 export function RejectedItemActions({ item }: { item: QueueItem }) {
     const { t } = useTranslation(['home', 'common']);
     const navigation = useNavigation();
-    const { dialog } = useDeviceServices();
+    const requestConfirmation = useConfirmation();
     const getErrorMessage = useErrorMessage();
     const hasForm = ['checkIn', 'supportRequest', 'assessmentDraft'].includes(item.kind);
 
@@ -28,11 +28,10 @@ export function RejectedItemActions({ item }: { item: QueueItem }) {
     }
 
     async function discardItem() {
-        const isConfirmed = await dialog.confirm({
+        const isConfirmed = await requestConfirmation({
             title: t('outbox.discardTitle'),
             message: t('outbox.discardMessage'),
             confirmLabel: t('common:actions.discard'),
-            cancelLabel: t('common:actions.cancel'),
             isDestructive: true,
         });
         if (isConfirmed) await discardItems(item.kind, item.targetId);

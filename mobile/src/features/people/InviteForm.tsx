@@ -1,24 +1,15 @@
 import { RoleChoices } from '@entities/people/RoleChoices';
 import { inviteInputSchema, type GrantableRole, type Invite } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
-import { ApiError } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/http-client';
 import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useCreateInvite } from '@shared/hooks/people/use-invites';
-import {
-    Button,
-    ErrorNotice,
-    FormTextField,
-    Row,
-    RowGroup,
-    Screen,
-    SectionHeading,
-    Text,
-    useSchemaForm,
-} from '@shared/ui';
+import { Button, ErrorNotice, FormTextField, Row, RowGroup, Screen, SectionHeading, Text } from '@shared/ui';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-const isAlreadyMember = (error: unknown) => error instanceof ApiError && error.code === 'already_member';
+const isAlreadyMember = (error: unknown) => hasErrorCode(error, 'already_member');
 
 export function InviteForm({
     initialRole,

@@ -1,14 +1,14 @@
 import { getInviteStatus, InviteRow } from '@entities/people/InviteRow';
 import type { Invite } from '@nookwell/contract';
-import { useDeviceServices } from '@shared/context/device-services';
 import { useResendInvite, useRevokeInvite } from '@shared/hooks/people/use-invites';
+import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { Banner, Button, ErrorNotice, RowGroup, Sheet, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { InviteCodeCard } from './InviteCodeCard';
 
 export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
-    const { t } = useTranslation(['people', 'common']);
-    const { dialog } = useDeviceServices();
+    const { t } = useTranslation('people');
+    const requestConfirmation = useConfirmation();
     const resend = useResendInvite();
     const revoke = useRevokeInvite();
     const status = getInviteStatus(invite);
@@ -24,11 +24,10 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
     }
 
     async function revokeInvite() {
-        const isConfirmed = await dialog.confirm({
+        const isConfirmed = await requestConfirmation({
             title: t('invite.revokeTitle'),
             message: t('invite.revokeMessage', { email: invite.email }),
             confirmLabel: t('invite.revokeConfirm'),
-            cancelLabel: t('common:actions.cancel'),
             isDestructive: true,
         });
         if (!isConfirmed) return;

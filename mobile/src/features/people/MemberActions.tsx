@@ -1,5 +1,4 @@
 import type { Person } from '@nookwell/contract';
-import { useDeviceServices } from '@shared/context/device-services';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
 import {
     useRemovePerson,
@@ -8,6 +7,7 @@ import {
 } from '@shared/hooks/people/use-person-mutations';
 import { useMe } from '@shared/hooks/session';
 import { useTheme } from '@shared/hooks/theme/use-theme';
+import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { Row, RowGroup, showToast, type IconName } from '@shared/ui';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -23,17 +23,16 @@ interface ConfirmedActionRowProps {
 }
 
 function ConfirmedActionRow({ action, icon, name, mutation }: ConfirmedActionRowProps) {
-    const { t } = useTranslation(['people', 'common']);
-    const { dialog } = useDeviceServices();
+    const { t } = useTranslation('people');
+    const requestConfirmation = useConfirmation();
     const { colours } = useTheme();
     const getErrorMessage = useErrorMessage();
 
     async function handlePress() {
-        const isConfirmed = await dialog.confirm({
+        const isConfirmed = await requestConfirmation({
             title: t(`${action}.title`, { name }),
             message: t(`${action}.message`),
             confirmLabel: t(`${action}.confirm`),
-            cancelLabel: t('common:actions.cancel'),
             isDestructive: action !== 'reassess',
         });
         if (!isConfirmed) return;

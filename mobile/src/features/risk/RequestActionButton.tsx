@@ -1,17 +1,7 @@
 import { ACTION_KINDS, actionInputSchema, TEXT_LIMITS, type RiskItem } from '@nookwell/contract';
 import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
-import {
-    Button,
-    Choice,
-    ChoiceGroup,
-    FieldError,
-    FormTextField,
-    Hint,
-    showToast,
-    Text,
-    useSchemaForm,
-} from '@shared/ui';
-import { FormSheet } from '@shared/ui/form-sheet';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
+import { Button, Choice, ChoiceGroup, FieldError, FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,9 +1,9 @@
 import { riskItemUpdateSchema, TEXT_LIMITS, type RiskItem } from '@nookwell/contract';
-import { useDeviceServices } from '@shared/context/device-services';
 import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
+import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
-import { Button, FormTextField, Hint, showToast, Text, useSchemaForm } from '@shared/ui';
-import { FormSheet } from '@shared/ui/form-sheet';
+import { Button, FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,8 +44,8 @@ function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () =
 
 /** Resolves an open risk item with a note, or reopens a resolved one. */
 export function ResolveButton({ riskItem, isOnCard = false }: { riskItem: RiskItem; isOnCard?: boolean }) {
-    const { t } = useTranslation(['assessment', 'common']);
-    const { dialog } = useDeviceServices();
+    const { t } = useTranslation('assessment');
+    const requestConfirmation = useConfirmation();
     const enqueueChange = useEnqueueChange();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const isOpen = riskItem.status === 'open';
@@ -53,11 +53,10 @@ export function ResolveButton({ riskItem, isOnCard = false }: { riskItem: RiskIt
     const undoVariant = isOnCard ? 'surface' : 'secondary';
 
     function confirmNoteDeletion(): Promise<boolean> {
-        return dialog.confirm({
+        return requestConfirmation({
             title: t('risk.undoTitle'),
             message: t('risk.undoMessage'),
             confirmLabel: t('risk.reopen'),
-            cancelLabel: t('common:actions.cancel'),
             isDestructive: true,
         });
     }

@@ -1,8 +1,8 @@
 import { profileUpdateSchema, TEXT_LIMITS } from '@nookwell/contract';
-import { useDiscardConfirmation } from '@shared/hooks/forms/use-discard-guard';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useMe } from '@shared/hooks/session';
 import { useUpdateProfile } from '@shared/hooks/settings/use-account-mutations';
-import { Button, ErrorNotice, FormTextField, Sheet, showToast, useSchemaForm } from '@shared/ui';
+import { FormSheet, FormTextField, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 const displayNameSchema = profileUpdateSchema.pick({ displayName: true }).required();
@@ -11,29 +11,24 @@ const displayNameSchema = profileUpdateSchema.pick({ displayName: true }).requir
 export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
     const { t } = useTranslation(['settings', 'common']);
     const form = useSchemaForm(displayNameSchema, { displayName: useMe().user.displayName });
-    const { isDirty } = form.formState;
     const updateProfile = useUpdateProfile();
-    const confirmDiscard = useDiscardConfirmation();
 
     function handleSuccess() {
         showToast(t('name.saved'));
         onClose();
     }
 
-    async function handleClose() {
-        if (!isDirty || (await confirmDiscard())) onClose();
-    }
-
     const submitForm = form.handleSubmit(values => updateProfile.mutate(values, { onSuccess: handleSuccess }));
 
     return (
-        <Sheet
-            isOpen
+        <FormSheet
             title={t('name.title')}
-            onClose={handleClose}
-            footer={
-                <Button label={t('common:actions.save')} isLoading={updateProfile.isPending} onPress={submitForm} />
-            }
+            submitLabel={t('common:actions.save')}
+            isDirty={form.formState.isDirty}
+            isPending={updateProfile.isPending}
+            error={updateProfile.error}
+            onSubmit={submitForm}
+            onClose={onClose}
         >
             <FormTextField
                 autoFocus
@@ -47,7 +42,6 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
                 enterKeyHint="done"
                 onSubmitEditing={() => submitForm()}
             />
-            <ErrorNotice error={updateProfile.error} />
-        </Sheet>
+        </FormSheet>
     );
 }

@@ -1,12 +1,12 @@
-import { useDeviceServices } from '@shared/context/device-services';
 import { useUnsentItems } from '@shared/hooks/offline-queue';
+import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { signOut } from '@shared/lib/session/session';
 import { Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 export function SignOutRow() {
-    const { t } = useTranslation(['settings', 'common']);
-    const { dialog } = useDeviceServices();
+    const { t } = useTranslation('settings');
+    const requestConfirmation = useConfirmation();
     const unsentItems = useUnsentItems();
 
     function getWarning(): string {
@@ -18,11 +18,10 @@ export function SignOutRow() {
     }
 
     async function confirmSignOut() {
-        const isConfirmed = await dialog.confirm({
+        const isConfirmed = await requestConfirmation({
             title: t('signOut.question'),
             message: getWarning(),
             confirmLabel: t(unsentItems.length > 0 ? 'signOut.confirmUnsent' : 'signOut.title'),
-            cancelLabel: t('common:actions.cancel'),
             isDestructive: unsentItems.length > 0,
         });
         if (isConfirmed) await signOut();

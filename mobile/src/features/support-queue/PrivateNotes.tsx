@@ -1,9 +1,9 @@
 import { adminNoteTextSchema, TEXT_LIMITS, type AdminNote, type SupportRequest } from '@nookwell/contract';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useUpdateSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
 import { createLocalId } from '@shared/lib/local-id';
-import { FormTextField, Hint, Row, RowGroup, showToast, Text, useSchemaForm } from '@shared/ui';
-import { FormSheet } from '@shared/ui/form-sheet';
+import { FormSheet, FormTextField, Hint, Row, RowGroup, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,13 +1,13 @@
 import type { SupportRequest } from '@nookwell/contract';
-import { useDeviceServices } from '@shared/context/device-services';
 import { useUpdateSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
+import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { Button, ErrorNotice, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 /** Acknowledge and Close, for a request that is not closed. */
 export function RequestActions({ request }: { request: SupportRequest }) {
-    const { t } = useTranslation(['supportQueue', 'common']);
-    const { dialog } = useDeviceServices();
+    const { t } = useTranslation('supportQueue');
+    const requestConfirmation = useConfirmation();
     const update = useUpdateSupportRequest(request.id);
     const pendingStatus = update.isPending ? update.variables.status : undefined;
 
@@ -16,11 +16,10 @@ export function RequestActions({ request }: { request: SupportRequest }) {
     }
 
     async function closeRequest() {
-        const isConfirmed = await dialog.confirm({
+        const isConfirmed = await requestConfirmation({
             title: t('close.title'),
             message: t('close.message', { name: request.person?.displayName }),
             confirmLabel: t('close.action'),
-            cancelLabel: t('common:actions.cancel'),
             isDestructive: true,
         });
         if (!isConfirmed) return;

@@ -26,6 +26,10 @@ export class ApiError extends Error {
     }
 }
 
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+    return error instanceof ApiError && codes.includes(error.code);
+}
+
 /** The request failed, timed out, or was answered by something other than the API, such as a proxy. */
 export class NetworkError extends Error {
     constructor(message = 'The API did not answer') {

@@ -1,7 +1,7 @@
 import type { Page, RouteDefinition, RouteResponse } from '@nookwell/contract';
 import { infiniteQueryOptions, QueryCache, QueryClient, queryOptions, type InfiniteData } from '@tanstack/react-query';
 
-import { ApiError, callRoute, type ApiArguments, type UntypedRequest } from './http-client';
+import { callRoute, hasErrorCode, type ApiArguments, type UntypedRequest } from './http-client';
 
 const STALE_TIME_MS = 10_000;
 
@@ -9,7 +9,7 @@ export const queryClient = new QueryClient({
     queryCache: new QueryCache({
         // A failed refetch keeps its data, which would leave a deleted record readable.
         onError(error, query) {
-            if (error instanceof ApiError && error.code === 'not_found') query.setState({ data: undefined });
+            if (hasErrorCode(error, 'not_found')) query.setState({ data: undefined });
         },
     }),
     defaultOptions: {

@@ -30,7 +30,7 @@ interface BaseButtonProps {
     className?: string;
 }
 
-interface ButtonProps extends BaseButtonProps {
+export interface ButtonProps extends BaseButtonProps {
     icon?: IconName;
     trailingIcon?: IconName;
     /** Replaces `label` as the accessible name, and must contain it. */

@@ -1,4 +1,3 @@
-export { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 export { Avatar } from './avatar';
 export { Badge } from './badge';
 export { Banner } from './banner';
@@ -10,11 +9,13 @@ export { EmptyState } from './empty-state';
 export { ErrorNotice } from './error-notice';
 export { FadeIn } from './fade-in';
 export { FieldError } from './field-error';
+export { FormSheet } from './form-sheet';
 export { FormTextField } from './form-text-field';
 export { Hint } from './hint';
 export { Icon, type IconName } from './icon';
 export { Introduction } from './introduction';
 export { LineChart } from './line-chart';
+export { MutationButton } from './mutation-button';
 export { ProgressBar } from './progress-bar';
 export { QueryList } from './query-list';
 export { QueryView } from './query-view';

@@ -2,7 +2,7 @@ import { CodeInput } from '@features/auth/CodeInput';
 import { findSignInCode } from '@features/auth/parse-code-input';
 import { ResendCodeButton } from '@features/auth/ResendCodeButton';
 import { SIGN_IN_CODE_LENGTH } from '@nookwell/contract';
-import { ApiError } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/http-client';
 import { useVerifyCode } from '@shared/hooks/auth/use-auth-mutations';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
 import { formatEmail } from '@shared/lib/format-email';
@@ -24,8 +24,9 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
     const [isInviteDropped, setIsInviteDropped] = useState(false);
     const activeInvite = isInviteDropped ? undefined : invite;
 
-    const errorCode = verifyCode.error instanceof ApiError ? verifyCode.error.code : undefined;
-    const isInviteRejected = errorCode === 'invite_invalid' || errorCode === 'already_member';
+    const { error } = verifyCode;
+    const isCodeRejected = hasErrorCode(error, 'invalid_code');
+    const isInviteRejected = hasErrorCode(error, 'invite_invalid', 'already_member');
 
     function handleChange(nextCode: string) {
         if (verifyCode.isPending || nextCode === code) return;
@@ -68,7 +69,7 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
             />
             <CodeInput
                 code={code}
-                error={errorCode === 'invalid_code' ? getErrorMessage(verifyCode.error) : undefined}
+                error={isCodeRejected ? getErrorMessage(error) : undefined}
                 onChange={handleChange}
             />
             {isInviteRejected ? (
@@ -76,11 +77,11 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
                     isAlert
                     tone="danger"
                     icon="alert-circle"
-                    title={getErrorMessage(verifyCode.error)}
-                    message={t(errorCode === 'invite_invalid' ? 'invite.invalidHelp' : 'invite.memberHelp')}
+                    title={getErrorMessage(error)}
+                    message={t(hasErrorCode(error, 'invite_invalid') ? 'invite.invalidHelp' : 'invite.memberHelp')}
                 />
             ) : (
-                errorCode !== 'invalid_code' && <ErrorNotice error={verifyCode.error} />
+                !isCodeRejected && <ErrorNotice error={error} />
             )}
             <Button
                 variant="secondary"

@@ -1,21 +1,13 @@
-import { NAME_INPUT_PROPS, NEXT_FIELD_PROPS } from '@features/auth/input-props';
+import { NAME_INPUT_PROPS } from '@features/auth/input-props';
 import { TimeZoneSheet } from '@features/manage/TimeZoneSheet';
 import { organisationInputSchema, TEXT_LIMITS } from '@nookwell/contract';
 import { useCreateOrganisation } from '@shared/hooks/auth/use-auth-mutations';
 import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useLanguage } from '@shared/hooks/locale/use-language';
+import { getNextFieldProps } from '@shared/lib/get-next-field-props';
 import { getTimeZoneCity } from '@shared/lib/time-zones';
-import {
-    Button,
-    ErrorNotice,
-    FieldError,
-    FormTextField,
-    Introduction,
-    Row,
-    RowGroup,
-    Screen,
-    useSchemaForm,
-} from '@shared/ui';
+import { FieldError, FormTextField, Introduction, MutationButton, Row, RowGroup, Screen } from '@shared/ui';
 import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -41,12 +33,7 @@ export function CreateOrganisation() {
 
     return (
         <Screen
-            footer={
-                <>
-                    <ErrorNotice error={createOrganisation.error} />
-                    <Button label={t('create.submit')} isLoading={createOrganisation.isPending} onPress={submitForm} />
-                </>
-            }
+            footer={<MutationButton mutation={createOrganisation} label={t('create.submit')} onPress={submitForm} />}
         >
             <Introduction illustration="organisation" title={t('create.title')} message={t('create.message')} />
             <FormTextField
@@ -56,8 +43,7 @@ export function CreateOrganisation() {
                 maxCharacters={TEXT_LIMITS.name}
                 autoComplete="organization"
                 autoCapitalize="words"
-                onSubmitEditing={() => form.setFocus('displayName')}
-                {...NEXT_FIELD_PROPS}
+                {...getNextFieldProps(form, 'displayName')}
             />
             <FormTextField
                 control={form.control}

@@ -1,13 +1,10 @@
-import {
-    EMAIL_INPUT_PROPS,
-    INVITE_CODE_INPUT_PROPS,
-    NAME_INPUT_PROPS,
-    NEXT_FIELD_PROPS,
-} from '@features/auth/input-props';
+import { EMAIL_INPUT_PROPS, INVITE_CODE_INPUT_PROPS, NAME_INPUT_PROPS } from '@features/auth/input-props';
 import { emailSchema, inviteAcceptanceSchema, TEXT_LIMITS } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useRequestCode } from '@shared/hooks/auth/use-auth-mutations';
-import { Button, ErrorNotice, FormTextField, Introduction, Screen, useSchemaForm } from '@shared/ui';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
+import { getNextFieldProps } from '@shared/lib/get-next-field-props';
+import { FormTextField, Introduction, MutationButton, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 const inviteEntrySchema = inviteAcceptanceSchema.omit({ language: true }).extend({ email: emailSchema });
@@ -29,31 +26,22 @@ export function InviteEntry({ inviteCode = '' }: { inviteCode?: string }) {
     });
 
     return (
-        <Screen
-            footer={
-                <>
-                    <ErrorNotice error={requestCode.error} />
-                    <Button label={t('signIn.submit')} isLoading={requestCode.isPending} onPress={submitForm} />
-                </>
-            }
-        >
+        <Screen footer={<MutationButton mutation={requestCode} label={t('signIn.submit')} onPress={submitForm} />}>
             <Introduction illustration="people" title={t('invite.title')} message={t('invite.message')} />
             <FormTextField
                 control={form.control}
                 name="inviteCode"
                 label={t('fields.inviteCode')}
-                onSubmitEditing={() => form.setFocus('email')}
+                {...getNextFieldProps(form, 'email')}
                 {...INVITE_CODE_INPUT_PROPS}
-                {...NEXT_FIELD_PROPS}
             />
             <FormTextField
                 control={form.control}
                 name="email"
                 label={t('fields.email')}
                 hint={t('invite.emailHint')}
-                onSubmitEditing={() => form.setFocus('displayName')}
+                {...getNextFieldProps(form, 'displayName')}
                 {...EMAIL_INPUT_PROPS}
-                {...NEXT_FIELD_PROPS}
             />
             <FormTextField
                 control={form.control}

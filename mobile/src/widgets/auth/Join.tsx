@@ -1,11 +1,13 @@
-import { INVITE_CODE_INPUT_PROPS, NAME_INPUT_PROPS, NEXT_FIELD_PROPS } from '@features/auth/input-props';
+import { INVITE_CODE_INPUT_PROPS, NAME_INPUT_PROPS } from '@features/auth/input-props';
 import { inviteAcceptanceSchema, TEXT_LIMITS } from '@nookwell/contract';
-import { ApiError } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/http-client';
 import { useAcceptInvite } from '@shared/hooks/auth/use-auth-mutations';
 import { useReceivedInvites } from '@shared/hooks/auth/use-received-invites';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { formatEmail } from '@shared/lib/format-email';
-import { Banner, Button, ErrorNotice, FormTextField, Introduction, Screen, useSchemaForm } from '@shared/ui';
+import { getNextFieldProps } from '@shared/lib/get-next-field-props';
+import { Banner, Button, ErrorNotice, FormTextField, Introduction, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 /** Joining with an address that is already verified. */
@@ -29,7 +31,7 @@ export function Join({ inviteCode = '' }: { inviteCode?: string }) {
         <Screen
             footer={
                 <>
-                    {error instanceof ApiError && error.code === 'invite_invalid' ? (
+                    {hasErrorCode(error, 'invite_invalid') ? (
                         <Banner
                             isAlert
                             tone="danger"
@@ -58,9 +60,8 @@ export function Join({ inviteCode = '' }: { inviteCode?: string }) {
                     control={form.control}
                     name="inviteCode"
                     label={t('fields.inviteCode')}
-                    onSubmitEditing={() => form.setFocus('displayName')}
+                    {...getNextFieldProps(form, 'displayName')}
                     {...INVITE_CODE_INPUT_PROPS}
-                    {...NEXT_FIELD_PROPS}
                 />
             )}
             <FormTextField

@@ -4,7 +4,8 @@ import { SessionEndNotice } from '@features/auth/SessionEndNotice';
 import { codeRequestSchema } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useRequestCode } from '@shared/hooks/auth/use-auth-mutations';
-import { Button, ErrorNotice, FormTextField, Introduction, Screen, Text, useSchemaForm } from '@shared/ui';
+import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
+import { Button, FormTextField, Introduction, MutationButton, Screen, Text } from '@shared/ui';
 import { Illustration, LogoMark } from '@shared/ui/illustrations';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -42,8 +43,7 @@ export function SignIn() {
                 onSubmitEditing={() => submitForm()}
                 {...EMAIL_INPUT_PROPS}
             />
-            <ErrorNotice error={requestCode.error} />
-            <Button label={t('signIn.submit')} isLoading={requestCode.isPending} onPress={submitForm} />
+            <MutationButton mutation={requestCode} label={t('signIn.submit')} onPress={submitForm} />
             <Button
                 variant="ghost"
                 size="small"

@@ -2,7 +2,7 @@ import { TRAINING_ICONS, useTrainingDescription } from '@entities/training/use-t
 import { CompletionControl } from '@features/training/CompletionControl';
 import { TrainingVideo } from '@features/training/TrainingVideo';
 import type { TrainingItem } from '@nookwell/contract';
-import { ApiError } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/http-client';
 import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
 import { useTrainingItem, useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { announceMessage } from '@shared/lib/accessibility';
@@ -41,7 +41,7 @@ export function TrainingItemView({ trainingId }: { trainingId: string }) {
         announceMessage(t('completed'));
     }
 
-    if (query.error instanceof ApiError && query.error.code === 'not_found') {
+    if (hasErrorCode(query.error, 'not_found')) {
         return (
             <Screen title={t('title')}>
                 <EmptyState illustration="training" title={t('missing.title')} message={t('missing.message')} />

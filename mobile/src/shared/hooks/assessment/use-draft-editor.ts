@@ -1,5 +1,5 @@
 import { apiRoutes, filterValidAnswers, type Answer, type Question } from '@nookwell/contract';
-import { ApiError, callApi } from '@shared/api/http-client';
+import { callApi, hasErrorCode } from '@shared/api/http-client';
 import { invalidateRoutes, queryClient } from '@shared/api/queries';
 import { useRejectedItems } from '@shared/hooks/offline-queue';
 import { createLocalId } from '@shared/lib/local-id';
@@ -16,7 +16,7 @@ interface DraftContent {
 type DraftBody = DraftContent & { createdAt: string };
 
 export function isOutdatedQuestionsError(error: unknown): boolean {
-    return error instanceof ApiError && (error.code === 'invalid_answer' || error.code === 'answers_incomplete');
+    return hasErrorCode(error, 'invalid_answer', 'answers_incomplete');
 }
 
 async function submitDraft(body: DraftBody): Promise<void> {

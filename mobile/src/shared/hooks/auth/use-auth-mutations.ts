@@ -1,12 +1,12 @@
 import { apiRoutes, type RouteRequest } from '@nookwell/contract';
-import { ApiError, callApi } from '@shared/api/http-client';
+import { callApi, hasErrorCode } from '@shared/api/http-client';
 import { useLanguage } from '@shared/hooks/locale/use-language';
 import { refreshMe, startSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
 
 /** `already_member` follows an earlier attempt whose response was lost, so the session catches up. */
 async function recoverMembership(error: unknown, options?: { hasJustJoined: boolean }): Promise<void> {
-    if (error instanceof ApiError && error.code === 'already_member') await refreshMe(options);
+    if (hasErrorCode(error, 'already_member')) await refreshMe(options);
 }
 
 export function useRequestCode() {

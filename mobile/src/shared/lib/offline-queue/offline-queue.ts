@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { ApiError, callRoute } from '@shared/api/http-client';
+import { callRoute, hasErrorCode } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
 import { createLocalId } from '@shared/lib/local-id';
 import { useSessionStore } from '@shared/lib/session/session-store';
@@ -25,7 +25,7 @@ export async function openOfflineQueue(storage: UserStorage, refreshProfile: () 
             return await callRoute(QUEUE_KINDS[item.kind].route, item.request);
         } catch (error) {
             // The data was deleted on another phone. `createQueueStamp` needs dataDeletedAt to date a resend after it.
-            if (error instanceof ApiError && error.code === 'data_deleted') await refreshProfile();
+            if (hasErrorCode(error, 'data_deleted')) await refreshProfile();
             throw error;
         }
     }
