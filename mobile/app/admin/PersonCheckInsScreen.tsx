@@ -1,5 +1,5 @@
 import type { ScreenProps } from '@shared/config/navigation';
-import { PersonCheckIns } from '@widgets/people/PersonRecords';
+import { PersonCheckIns } from '@widgets/people/PersonCheckIns';
 
 export function PersonCheckInsScreen({ route }: ScreenProps<'PersonCheckIns'>) {
     return <PersonCheckIns userId={route.params.userId} />;

@@ -1,5 +1,5 @@
 import type { ScreenProps } from '@shared/config/navigation';
-import { PersonTraining } from '@widgets/people/PersonRecords';
+import { PersonTraining } from '@widgets/people/PersonTraining';
 
 export function PersonTrainingScreen({ route }: ScreenProps<'PersonTraining'>) {
     return <PersonTraining userId={route.params.userId} />;

@@ -1,5 +1,5 @@
-import { InfoPageList } from '@widgets/editors/InfoPageList';
+import { EditableInfoPageList } from '@widgets/editors/EditableInfoPageList';
 
 export function InfoPagesScreen() {
-    return <InfoPageList />;
+    return <EditableInfoPageList />;
 }

@@ -11,7 +11,7 @@ import { InformationScreen } from '../tabs/InformationScreen';
 import { MyWorkplaceScreen } from '../tabs/MyWorkplaceScreen';
 import { TrainingScreen } from '../tabs/TrainingScreen';
 import { adminScreens } from './admin-screens';
-import { assessmentScreens, complianceScreens } from './assessment-screens';
+import { assessmentScreens } from './assessment-screens';
 import { signedOutScreens, verifiedScreens } from './auth-screens';
 import { getLinkingOptions } from './linking';
 import { manageScreens } from './manage-screens';
@@ -50,7 +50,6 @@ export function RootNavigator() {
                     <>
                         <Stack.Screen name="AdminTabs" component={AdminTabs} />
                         {adminScreens}
-                        {complianceScreens}
                         {manageScreens}
                     </>
                 )}

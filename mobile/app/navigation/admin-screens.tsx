@@ -9,6 +9,8 @@ import { PersonScreen } from '../admin/PersonScreen';
 import { PersonCheckInsScreen } from '../admin/PersonCheckInsScreen';
 import { PersonTrainingScreen } from '../admin/PersonTrainingScreen';
 import { SupportRequestScreen } from '../admin/SupportRequestScreen';
+import { ActionsScreen } from '../compliance/ActionsScreen';
+import { ReviewQueueScreen } from '../compliance/ReviewQueueScreen';
 import { Stack } from './stack';
 
 export const adminScreens = (
@@ -19,6 +21,8 @@ export const adminScreens = (
         <Stack.Screen name="PersonTraining" component={PersonTrainingScreen} />
         <Stack.Screen name="InvitePerson" component={InvitePersonScreen} />
         <Stack.Screen name="BulkInvite" component={BulkInviteScreen} />
+        <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
+        <Stack.Screen name="Actions" component={ActionsScreen} />
         <Stack.Screen name="CheckInReview" component={CheckInReviewScreen} />
         <Stack.Screen name="OpenRisks" component={OpenRisksScreen} />
         <Stack.Screen name="Insights" component={InsightsScreen} />

@@ -3,8 +3,6 @@ import { AssessmentHistoryScreen } from '../assessment/AssessmentHistoryScreen';
 import { AssessmentScreen } from '../assessment/AssessmentScreen';
 import { RiskAssessmentScreen } from '../assessment/RiskAssessmentScreen';
 import { RiskItemScreen } from '../assessment/RiskItemScreen';
-import { ActionsScreen } from '../compliance/ActionsScreen';
-import { ReviewQueueScreen } from '../compliance/ReviewQueueScreen';
 import { InfoPageScreen } from '../info/InfoPageScreen';
 import { TrainingItemScreen } from '../training/TrainingItemScreen';
 import { Stack } from './stack';
@@ -23,12 +21,5 @@ export const assessmentScreens = (
             options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="InfoPage" component={InfoPageScreen} />
-    </Stack.Group>
-);
-
-export const complianceScreens = (
-    <Stack.Group>
-        <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
-        <Stack.Screen name="Actions" component={ActionsScreen} />
     </Stack.Group>
 );

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { AdminTabParamList, EmployeeTabParamList } from '@shared/config/navigation';
-import { useOpenSupportCount } from '@shared/hooks/support-queue/use-open-support-count';
+import { useOpenSupportRequests } from '@shared/hooks/support-queue/use-open-support-requests';
 
 import { DashboardScreen } from '../tabs/DashboardScreen';
 import { HomeScreen } from '../tabs/HomeScreen';
@@ -32,7 +32,7 @@ export function EmployeeTabs() {
 }
 
 export function AdminTabs() {
-    const openSupportCount = useOpenSupportCount();
+    const openSupportCount = useOpenSupportRequests().data?.items.length ?? 0;
     return (
         <AdminTab.Navigator {...NAVIGATOR_PROPS}>
             <AdminTab.Screen name="Dashboard" component={DashboardScreen} />

@@ -1,4 +1,4 @@
-import { createTelephoneUrl } from '@shared/hooks/support/use-crisis-lines';
+import { createTelephoneUrl } from '@shared/hooks/support/use-phone-call';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 import { Linking } from 'react-native';

@@ -1,5 +1,6 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
 import { RiskLevelBadge } from '@entities/risk/RiskBadges';
+import { useRiskCountText } from '@entities/risk/use-risk-count-text';
 import type { AssessmentSummary } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { Row } from '@shared/ui';
@@ -15,20 +16,17 @@ interface AssessmentRowProps {
 export function AssessmentRow({ assessment, showsPerson = false, onPress }: AssessmentRowProps) {
     const { t } = useTranslation('assessment');
     const { formatDate, formatDay } = useFormatters();
-    const { person, redCount, amberCount, overallLevel, signOff } = assessment;
+    const { person, overallLevel, signOff } = assessment;
     const submittedAt = assessment.submittedAt ?? assessment.startedAt;
 
-    const counts = [
-        redCount > 0 && t('summary.redCount', { count: redCount }),
-        amberCount > 0 && t('summary.amberCount', { count: amberCount }),
-    ].filter(Boolean);
+    const countText = useRiskCountText(assessment);
     const details = [showsPerson && formatDay(submittedAt), signOff && t('signOff.title')].filter(Boolean);
 
     return (
         <Row
             leading={showsPerson && <RowAvatar name={person.displayName} />}
             title={showsPerson ? person.displayName : formatDate(submittedAt)}
-            subtitle={[counts.join(' · ') || t('summary.noRisks'), details.join(' · ')].filter(Boolean).join('\n')}
+            subtitle={[countText || t('summary.noRisks'), details.join(' · ')].filter(Boolean).join('\n')}
             trailing={overallLevel && <RiskLevelBadge level={overallLevel} isShort />}
             hasChevron={!showsPerson}
             onPress={onPress}

@@ -1,7 +1,7 @@
+import { useRiskCountText } from '@entities/risk/use-risk-count-text';
 import type { Dashboard } from '@nookwell/contract';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
 import { SpringPressable, Text } from '@shared/ui';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 interface SectionRiskBarProps {
@@ -16,14 +16,8 @@ export function SectionRiskBar({
     maximumCount,
     onPress,
 }: SectionRiskBarProps) {
-    const { t } = useTranslation('assessment');
     const name = useSectionName()(section);
-    const countText = [
-        redCount > 0 && t('summary.redCount', { count: redCount }),
-        amberCount > 0 && t('summary.amberCount', { count: amberCount }),
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    const countText = useRiskCountText({ redCount, amberCount });
     return (
         <SpringPressable label={`${name} ${countText}`} onPress={onPress} className="gap-1.5 py-2">
             <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -1,7 +1,8 @@
 import type { TrainingSummary } from '@nookwell/contract';
 import { Icon, Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-import { TRAINING_ICONS, useTrainingDescription } from './use-training-description';
+import { TRAINING_ICONS } from './training-icons';
+import { useTrainingDescription } from './use-training-description';
 
 export function TrainingRow({ item, onPress }: { item: TrainingSummary; onPress?: () => void }) {
     const { t } = useTranslation('training');

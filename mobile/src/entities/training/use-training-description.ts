@@ -1,8 +1,6 @@
 import type { TrainingItem } from '@nookwell/contract';
 import { useTranslation } from 'react-i18next';
 
-export const TRAINING_ICONS = { guide: 'book-open', video: 'play-circle' } as const;
-
 /** The type and the duration, such as "Guide · 3 min". */
 export function useTrainingDescription({ type, durationMin }: Pick<TrainingItem, 'type' | 'durationMin'>): string {
     const { t } = useTranslation('training');

@@ -24,7 +24,7 @@ export function CheckInForm({ initialValues, onSubmit }: CheckInFormProps) {
         workingSafely: initialValues?.workingSafely ?? null,
         note: initialValues?.note ?? '',
     });
-    // Only typed text is worth a question; a face takes one tap to choose again.
+    // Only the note is guarded: the other fields take one tap to set again.
     useDiscardGuard(formState.dirtyFields.note === true);
 
     const safetyOptions = [

@@ -1,6 +1,7 @@
 import { MoodFace } from '@entities/check-in/MoodFace';
 import { getMoodKey } from '@entities/check-in/moods';
 import { addCalendarDays, getCalendarDate, getWeekStart } from '@nookwell/contract';
+import { ISO_WEEKDAYS } from '@shared/constants/weekdays';
 import type { CheckInEntry } from '@shared/hooks/check-in/use-check-ins';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useMe } from '@shared/hooks/session';
@@ -10,7 +11,6 @@ import { Icon, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const WORKDAY_COUNT = 5;
 
 /** Monday to Friday, with the weekend when one of its days is today, is scheduled or has a check-in. */

@@ -33,7 +33,7 @@ export function SetupChecklist({ setup }: { setup: Setup }) {
     const doneCount = STEPS.filter(step => setup[step]).length;
     if (doneCount === STEPS.length) return null;
 
-    const openStep: Record<keyof Setup, () => void> = {
+    const handlersByStep: Record<keyof Setup, () => void> = {
         hasQuestions: () => navigation.navigate('Questions'),
         hasInvitedPeople: () => navigation.navigate('InvitePerson'),
         hasSecondAdministrator: () => navigation.navigate('InvitePerson', { role: 'admin' }),
@@ -56,7 +56,7 @@ export function SetupChecklist({ setup }: { setup: Setup }) {
                     <StarterSetButton variant="primary" />
                 ) : (
                     !setup.hasInvitedPeople && (
-                        <Button icon="user-plus" label={t('setup.invite')} onPress={openStep.hasInvitedPeople} />
+                        <Button icon="user-plus" label={t('setup.invite')} onPress={handlersByStep.hasInvitedPeople} />
                     )
                 )}
             </View>
@@ -66,7 +66,7 @@ export function SetupChecklist({ setup }: { setup: Setup }) {
                     title={t(`setup.${step}.title`)}
                     subtitle={setup[step] ? t('setup.done') : t(`setup.${step}.subtitle`)}
                     leading={<StepMarker isDone={setup[step]} />}
-                    onPress={setup[step] ? undefined : openStep[step]}
+                    onPress={setup[step] ? undefined : handlersByStep[step]}
                 />
             ))}
         </View>

@@ -10,7 +10,7 @@ interface DestructiveActionProps {
     mutation: { isPending: boolean; error: unknown };
 }
 
-/** The last button of an editor, which asks before it acts. */
+/** The last button of an editor, with a confirmation dialog. */
 export function DestructiveAction({
     label,
     icon = 'trash-2',

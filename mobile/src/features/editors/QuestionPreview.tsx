@@ -1,6 +1,7 @@
 import { QuestionView } from '@entities/assessment/QuestionView';
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import { SeverityBars } from '@entities/risk/SeverityBars';
+import { TRAINING_ICONS } from '@entities/training/training-icons';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { Card, Hint, Icon, SectionHeading, Text } from '@shared/ui';
 import { useState } from 'react';
@@ -25,7 +26,7 @@ function OptionResult({ option }: { option: OptionValues }) {
             {riskColour !== 'green' &&
                 linkedItems.map(item => (
                     <View key={item.id} className="flex-row items-center gap-3 rounded-input bg-background p-4">
-                        <Icon name={item.type === 'video' ? 'play-circle' : 'book-open'} />
+                        <Icon name={TRAINING_ICONS[item.type]} />
                         <Text variant="label" className="flex-1">
                             {item.title}
                         </Text>

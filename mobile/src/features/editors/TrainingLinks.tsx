@@ -1,3 +1,4 @@
+import { TRAINING_ICONS } from '@entities/training/training-icons';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { Button, Icon, IconButton, Text } from '@shared/ui';
 import { useState } from 'react';
@@ -26,7 +27,7 @@ export function TrainingLinks({ trainingIds, onChange }: TrainingLinksProps) {
                 const title = item?.title ?? t(library.data ? 'links.deleted' : 'links.title');
                 return (
                     <View key={id} className="min-h-14 flex-row items-center gap-3 rounded-input bg-card pl-4 pr-1.5">
-                        <Icon name={item?.type === 'video' ? 'play-circle' : 'book-open'} />
+                        <Icon name={TRAINING_ICONS[item?.type ?? 'guide']} />
                         <Text variant="label" className="flex-1 py-2">
                             {title}
                         </Text>

@@ -1,10 +1,10 @@
+import { ISO_WEEKDAYS } from '@shared/constants/weekdays';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { SpringPressable, Text } from '@shared/ui';
 import { useWindowDimensions, View } from 'react-native';
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 // Seven touch targets of 44, and the two gutters.
 const MIN_SINGLE_ROW_WIDTH = 340;
 

@@ -12,7 +12,7 @@ function RequestActionSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose
     const form = useSchemaForm(actionInputSchema, { kind: undefined, note: '' });
     const { field: kindField, fieldState: kindState } = useController({ control: form.control, name: 'kind' });
 
-    const submit = form.handleSubmit(body => {
+    const submitForm = form.handleSubmit(body => {
         void enqueueChange('actionRequest', { params: { id: riskItem.id }, body });
         showToast(t('action.requested'));
         onClose();
@@ -23,7 +23,7 @@ function RequestActionSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose
             title={t('action.question')}
             submitLabel={t('action.send')}
             isDirty={form.formState.dirtyFields.note === true}
-            onSubmit={submit}
+            onSubmit={submitForm}
             onClose={onClose}
         >
             <Text tone="muted" className="px-1">

@@ -12,7 +12,7 @@ function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () =
     const enqueueChange = useEnqueueChange();
     const form = useSchemaForm(riskItemUpdateSchema, { status: 'resolved', resolvedNote: '' });
 
-    const submit = form.handleSubmit(body => {
+    const submitForm = form.handleSubmit(body => {
         void enqueueChange('riskItemUpdate', { params: { id: riskItem.id }, body });
         triggerSuccessHaptic();
         showToast(t('risk.markedResolved'));
@@ -24,7 +24,7 @@ function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () =
             title={t('risk.resolve')}
             submitLabel={t('common:actions.save')}
             isDirty={form.formState.isDirty}
-            onSubmit={submit}
+            onSubmit={submitForm}
             onClose={onClose}
         >
             <Text tone="muted" className="px-1">

@@ -1,4 +1,5 @@
-import { useCrisisLines, usePhoneCall } from '@shared/hooks/support/use-crisis-lines';
+import { useCrisisLines } from '@shared/hooks/support/use-crisis-lines';
+import { usePhoneCall } from '@shared/hooks/support/use-phone-call';
 import { Banner } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 

@@ -1,5 +1,5 @@
 import type { Organisation } from '@nookwell/contract';
-import { usePhoneCall } from '@shared/hooks/support/use-crisis-lines';
+import { usePhoneCall } from '@shared/hooks/support/use-phone-call';
 import { Icon, Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

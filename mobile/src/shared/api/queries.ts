@@ -56,6 +56,11 @@ export function createApiQuery<Route extends RouteDefinition>(
     });
 }
 
+/** The `select` option for a route that returns its whole list as one page. */
+export function selectItems<Item>({ items }: Page<Item>): Item[] {
+    return items;
+}
+
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
     return data.pages.flatMap(page => page.items);
 }

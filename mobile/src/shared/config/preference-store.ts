@@ -20,7 +20,7 @@ const storage: PersistStorage<Preferences> = {
     removeItem: name => AsyncStorage.removeItem(name),
 };
 
-/** Preferences of the device. They hold no personal data and outlive a sign-out. */
+/** Preferences of the device. They hold no personal data and persist after a sign-out. */
 export const usePreferenceStore = create<Preferences>()(
     persist((): Preferences => ({ theme: 'system', language: 'system' }), {
         name: 'nookwell.preferences',

@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-const subscribe = (listener: () => void) => onlineManager.subscribe(listener);
+const subscribeToOnlineState = (listener: () => void) => onlineManager.subscribe(listener);
 const getIsOnline = () => onlineManager.isOnline();
 
 export function useIsOnline(): boolean {
-    return useSyncExternalStore(subscribe, getIsOnline);
+    return useSyncExternalStore(subscribeToOnlineState, getIsOnline);
 }

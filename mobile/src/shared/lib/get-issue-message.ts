@@ -6,7 +6,7 @@ function isBlank(input: unknown): boolean {
 }
 
 /**
- * Words a zod issue about a field whose value is `input`. `formatMessage` replaces the generic text for a pattern or
+ * Translates a zod issue of a field whose value is `input`. `formatMessage` replaces the generic text for a pattern or
  * a refinement, whose rule the issue does not describe.
  */
 export function getIssueMessage(issue: z.core.$ZodIssue, input: unknown, t: TFunction, formatMessage?: string): string {

@@ -12,11 +12,11 @@ export interface StateLayoutProps {
     children?: ReactNode;
 }
 
-export function StateLayout({ picture, title, message, children }: StateLayoutProps & { picture: ReactNode }) {
+export function StateLayout({ graphic, title, message, children }: StateLayoutProps & { graphic: ReactNode }) {
     const isLargeText = useIsLargeText();
     return (
         <View className={mergeClassNames('grow justify-center gap-6 pt-4', isLargeText ? 'px-0 pb-4' : 'px-4 pb-12')}>
-            {picture}
+            {graphic}
             <View className="gap-2">
                 <Text variant="subheading" className="text-center">
                     {title}
@@ -33,5 +33,5 @@ export function StateLayout({ picture, title, message, children }: StateLayoutPr
 }
 
 export function EmptyState({ illustration, ...props }: StateLayoutProps & { illustration: IllustrationName }) {
-    return <StateLayout picture={<Illustration name={illustration} />} {...props} />;
+    return <StateLayout graphic={<Illustration name={illustration} />} {...props} />;
 }

@@ -11,7 +11,7 @@ interface HintProps {
     onPress?: () => void;
 }
 
-/** A quiet centred line, such as who can read a form. */
+/** A centred line of muted text, such as who can read a form. */
 export function Hint({ text, icon = 'lock', onPress }: HintProps) {
     const content = (
         <>

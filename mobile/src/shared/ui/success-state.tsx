@@ -58,5 +58,5 @@ function AnimatedTick() {
 
 export function SuccessState(props: StateLayoutProps) {
     useAnnouncement(props.title);
-    return <StateLayout picture={<AnimatedTick />} {...props} />;
+    return <StateLayout graphic={<AnimatedTick />} {...props} />;
 }

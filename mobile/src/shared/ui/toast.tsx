@@ -16,7 +16,7 @@ interface ToastContent {
 
 const useToastStore = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
 
-/** Shows and announces `message` on the focused screen. It outlasts a navigation. */
+/** Shows and announces `message` on the focused screen. It persists across a navigation. */
 export function showToast(message: string, tone: ToastContent['tone'] = 'success'): void {
     useToastStore.setState({ toast: { message, tone } });
     announceMessage(message);

@@ -1,12 +1,10 @@
 import { useTheme } from '@shared/hooks/theme/use-theme';
-import { useIsOnline } from '@shared/hooks/network';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 /** Returns a pull-to-refresh control that spins for a pull only, not for a background refetch. */
 export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
     const { colours } = useTheme();
-    const isOnline = useIsOnline();
     const [isRefreshing, setIsRefreshing] = useState(false);
     if (!onRefresh) return undefined;
 
@@ -19,10 +17,9 @@ export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
         }
     }
 
-    // An offline refetch is paused and does not settle until the connection returns.
     return (
         <RefreshControl
-            refreshing={isRefreshing && isOnline}
+            refreshing={isRefreshing}
             onRefresh={handleRefresh}
             tintColor={colours.mutedForeground}
             colors={[colours.foreground]}

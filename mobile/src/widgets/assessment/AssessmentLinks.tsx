@@ -6,7 +6,7 @@ import { useMe } from '@shared/hooks/session';
 import { Row, RowGroup } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-/** The ways on from the user's latest assessment: its answers, the history and a reassessment. */
+/** Links from the user's latest assessment to its answers, the history and a reassessment. */
 export function AssessmentLinks({ assessment, isDue }: { assessment: Assessment; isDue: boolean }) {
     const { t } = useTranslation('assessment');
     const navigation = useNavigation();

@@ -41,7 +41,7 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
 
     function submitAnswers() {
         pinPosition();
-        editor.submit();
+        editor.submitAnswers();
     }
 
     function openStep(stepIndex: number) {

@@ -17,7 +17,7 @@ export function QuestionStepView({ step: { question, option, changeReason }, onA
     const { t } = useTranslation('assessment');
     const headingRef = useInitialFocus();
 
-    // The notice outlasts the answer, so that the options do not move under the finger.
+    // The notice stays after an answer, so that the options do not shift during a press.
     const [noticeReason, setNoticeReason] = useState(changeReason);
     if (changeReason && !noticeReason) setNoticeReason(changeReason);
 

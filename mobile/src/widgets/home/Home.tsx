@@ -24,7 +24,7 @@ function refreshHome() {
     return Promise.all([synchroniseSession(), queryClient.refetchQueries({ type: 'active' })]);
 }
 
-/** Picks up a new role or schedule too, which no other response reveals. */
+/** Also refetches the membership, which is the only response with the role and the schedule. */
 function refreshSummaries() {
     refetchStaleRoutes(apiRoutes.getAssessmentState, apiRoutes.listQuestions);
     void refreshMe();
@@ -36,7 +36,7 @@ function ActiveRequestCard({ request }: { request: TrackedRequest }) {
     const { formatDateTime } = useFormatters();
     const { status, createdAt } = request;
 
-    // Home can be seen over a shoulder, so the card leaves out the category.
+    // The category is omitted, because bystanders can see Home.
     return (
         <SummaryCard
             title={t('request')}

@@ -65,7 +65,7 @@ function AdministratorRows() {
     );
 }
 
-/** `isIntroduction` is the showing that follows joining an organisation. */
+/** `isIntroduction` is true when the screen opens automatically after joining an organisation. */
 export function WhoSeesWhat({ isIntroduction = false }: { isIntroduction?: boolean }) {
     const { t } = useTranslation('privacy');
     const navigation = useNavigation();

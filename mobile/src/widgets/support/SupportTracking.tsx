@@ -17,7 +17,7 @@ export function SupportTracking() {
     const { isSoleAdministrator } = useSupportReaders();
     const openForm = () => navigation.navigate('SupportForm');
 
-    // The crisis lines follow the current requests, so that a long history never pushes them out of reach.
+    // The crisis lines follow the current requests, so that a long history never moves them off the screen.
     const currentRequests = requests.filter((request, index) => index === 0 || request.status !== 'closed');
     const earlierRequests = requests.filter(request => !currentRequests.includes(request));
 

@@ -1,10 +1,11 @@
+import { UrgentBadge } from '@entities/support-queue/RequestBadges';
 import { TrackingBadge } from '@entities/support/TrackingBadge';
 import { TrackingTimeline } from '@entities/support/TrackingTimeline';
 import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
 import { CloseOwnRequestButton } from '@features/support/CloseOwnRequestButton';
 import type { TrackedRequest } from '@shared/hooks/support/use-own-support-requests';
 import { getGroupProps } from '@shared/lib/accessibility';
-import { Badge, Card, Text } from '@shared/ui';
+import { Card, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,9 +29,7 @@ export function TrackingCard({ request, canClose }: { request: TrackedRequest; c
                             <TrackingBadge status={status} />
                         </View>
                     )}
-                    {!isUnsent && urgency === 'urgent' && (
-                        <Badge tone="danger" icon="alert-octagon" label={t('urgency.urgent')} />
-                    )}
+                    {!isUnsent && urgency === 'urgent' && <UrgentBadge />}
                 </View>
                 {isQueued && (
                     <View className="-mt-1.5 gap-1">

@@ -1,4 +1,5 @@
-import { TRAINING_ICONS, useTrainingDescription } from '@entities/training/use-training-description';
+import { TRAINING_ICONS } from '@entities/training/training-icons';
+import { useTrainingDescription } from '@entities/training/use-training-description';
 import { CompletionControl } from '@features/training/CompletionControl';
 import { TrainingVideo } from '@features/training/TrainingVideo';
 import type { TrainingItem } from '@nookwell/contract';

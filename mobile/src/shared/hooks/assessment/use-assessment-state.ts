@@ -2,8 +2,8 @@ import { apiRoutes, isAssessmentDue, type Answer, type AssessmentDetail } from '
 import { createApiQuery } from '@shared/api/queries';
 import { usePendingItems } from '@shared/hooks/offline-queue';
 import { useMe } from '@shared/hooks/session';
-import { applyPendingChanges, isAwaitingRetry, type LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes';
-import type { QueueItem } from '@shared/lib/offline-queue/queue-item';
+import { applyPendingChanges, type LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes';
+import { isAwaitingRetry, type QueueItem } from '@shared/lib/offline-queue/queue-item';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 

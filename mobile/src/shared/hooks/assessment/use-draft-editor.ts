@@ -73,7 +73,7 @@ export function useDraftEditor(questions: readonly Question[]) {
         startedAt: draft?.startedAt,
         saveStatus: isSaveRejected ? 'failed' : content && saveStatus,
         setAnswer,
-        submit: () => submission.mutate(applyAnswers(answers)),
+        submitAnswers: () => submission.mutate(applyAnswers(answers)),
         isSubmitting: submission.isPending,
         submitError: submission.error,
         isSubmitted: editedContent !== null && editedContent.localId === submittedLocalId,

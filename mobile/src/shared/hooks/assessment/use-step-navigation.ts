@@ -23,8 +23,8 @@ export function useStepNavigation(steps: readonly QuestionStep[]) {
     const nextIndex = isSequential ? index + 1 : findPendingIndex(steps, index + 1, passedQuestionIds);
     const previousQuestionId = steps[index - 1]?.question.id;
 
-    function goToIndex(targetIndex: number, keepsSequence = isSequential): void {
-        setPosition({ questionId: steps[targetIndex]?.question.id ?? null, isSequential: keepsSequence });
+    function goToIndex(targetIndex: number, isTargetSequential = isSequential): void {
+        setPosition({ questionId: steps[targetIndex]?.question.id ?? null, isSequential: isTargetSequential });
     }
 
     function goNext(): void {

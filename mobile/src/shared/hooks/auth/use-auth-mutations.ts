@@ -4,7 +4,7 @@ import { useLanguage } from '@shared/hooks/locale/use-language';
 import { refreshMe, startSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
 
-/** `already_member` follows an earlier attempt whose response was lost, so the session catches up. */
+/** `already_member` follows an earlier attempt whose response was lost, so the membership is refetched. */
 async function recoverMembership(error: unknown, options?: { hasJustJoined: boolean }): Promise<void> {
     if (hasErrorCode(error, 'already_member')) await refreshMe(options);
 }

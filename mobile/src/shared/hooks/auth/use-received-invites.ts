@@ -1,7 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
-import { createApiQuery } from '@shared/api/queries';
+import { createApiQuery, selectItems } from '@shared/api/queries';
 import { useQuery } from '@tanstack/react-query';
 
 export function useReceivedInvites() {
-    return useQuery({ ...createApiQuery(apiRoutes.listReceivedInvites), select: page => page.items });
+    return useQuery({ ...createApiQuery(apiRoutes.listReceivedInvites), select: selectItems });
 }

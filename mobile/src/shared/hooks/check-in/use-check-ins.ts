@@ -13,7 +13,7 @@ export type CheckInEntry = Pick<CheckIn, 'localId' | 'mood' | 'workingSafely' | 
     deliveryStatus: DeliveryStatus;
 };
 
-function toEntry(item: QueueItem<'checkIn'>): CheckInEntry {
+function convertQueueItem(item: QueueItem<'checkIn'>): CheckInEntry {
     const { localId, mood, workingSafely = null, note = null, createdAt } = item.request.body;
     return {
         localId,
@@ -40,7 +40,7 @@ export function useCheckIns() {
     const checkIns = useMemo(() => {
         const storedEntries = (records ?? []).map((record): CheckInEntry => ({ ...record, deliveryStatus: 'sent' }));
         const storedLocalIds = new Set(storedEntries.map(entry => entry.localId));
-        const pendingEntries = pendingItems.filter(item => !storedLocalIds.has(item.targetId)).map(toEntry);
+        const pendingEntries = pendingItems.filter(item => !storedLocalIds.has(item.targetId)).map(convertQueueItem);
         return [...pendingEntries, ...storedEntries].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
     }, [records, pendingItems]);
 

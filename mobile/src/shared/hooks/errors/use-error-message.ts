@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 const MAX_RETRY_MINUTES = 90;
 
-/** Returns a function that words any thrown value for the user. The API's own message is never shown. */
+/** Returns a function that maps any thrown value to translated text. The API's own message is never shown. */
 export function useErrorMessage(): (error: unknown) => string {
     const { t } = useTranslation('errors');
     return useCallback(

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
 /**
- * A react-hook-form form that validates with a contract schema and words its issues for the user.
+ * A react-hook-form form that validates with a contract schema and translates its issues.
  * `formatMessages` holds the text for a failed pattern or refinement, by the last segment of the field's path.
  */
 export function useSchemaForm<Input extends FieldValues, Output>(

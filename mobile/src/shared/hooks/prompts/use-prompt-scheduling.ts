@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNotificationPermission } from './use-notification-permission';
 
-/** Keeps the phone's pending prompts in step with the schedule, the user's check-ins and the language. */
+/** Synchronises the phone's pending prompts with the schedule, the user's check-ins and the language. */
 export function usePromptScheduling(): void {
     const { t } = useTranslation('prompts');
     const { notifications } = useDeviceServices();
@@ -30,10 +30,10 @@ export function usePromptScheduling(): void {
         const plan = { schedule, lastCheckInAt, title: t('notification.title'), body: t('notification.body') };
         const isActive = permission === 'granted' && !isMuted;
         // After a failure the banner on Home still shows the prompt, and the next resume schedules again.
-        const reschedule = () =>
+        const reschedulePrompts = () =>
             void schedulePromptNotifications(notifications, isActive ? plan : null).catch(() => undefined);
 
-        reschedule();
-        return subscribeToResume(reschedule);
+        reschedulePrompts();
+        return subscribeToResume(reschedulePrompts);
     }, [notifications, permission, isMuted, schedule, lastCheckInAt, t]);
 }

@@ -18,12 +18,12 @@ export interface TrackedRequest extends Pick<
     queueItem?: QueueItem<'supportRequest'>;
 }
 
-function trackRecord(record: SupportRequest): TrackedRequest {
+function convertRecord(record: SupportRequest): TrackedRequest {
     const { localId, category, urgency, message, createdAt, status } = record;
     return { localId, category, urgency, message, createdAt, record, status: status === 'open' ? 'sent' : status };
 }
 
-function trackQueueItem(queueItem: QueueItem<'supportRequest'>): TrackedRequest {
+function convertQueueItem(queueItem: QueueItem<'supportRequest'>): TrackedRequest {
     const {
         message = null,
         createdAt = new Date(queueItem.enqueuedAt).toISOString(),
@@ -50,7 +50,7 @@ export function useOwnSupportRequests(pollIntervalMs: number) {
     const requests = useMemo(() => {
         const storedLocalIds = new Set(records?.map(record => record.localId));
         const queueItems = [...pendingItems, ...rejectedItems].filter(item => !storedLocalIds.has(item.targetId));
-        return [...queueItems.map(trackQueueItem), ...(records ?? []).map(trackRecord)].sort(
+        return [...queueItems.map(convertQueueItem), ...(records ?? []).map(convertRecord)].sort(
             (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)
         );
     }, [records, pendingItems, rejectedItems]);

@@ -1,11 +1,10 @@
-import { apiRoutes, type Page, type TrainingSummary } from '@nookwell/contract';
-import { createApiQuery, queryClient } from '@shared/api/queries';
+import { apiRoutes, type TrainingSummary } from '@nookwell/contract';
+import { createApiQuery, queryClient, selectItems } from '@shared/api/queries';
 import { usePendingItems } from '@shared/hooks/offline-queue';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 const libraryQuery = createApiQuery(apiRoutes.listTraining, {}, { isPersisted: true });
-const selectItems = ({ items }: Page<TrainingSummary>) => items;
 
 function createTrainingItemQuery(id: string) {
     return createApiQuery(apiRoutes.getTrainingItem, { params: { id } }, { isPersisted: true });

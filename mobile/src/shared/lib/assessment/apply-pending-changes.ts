@@ -1,5 +1,5 @@
 import type { Action, RiskItem } from '@nookwell/contract';
-import type { QueueItem } from '@shared/lib/offline-queue/queue-item';
+import { isAwaitingRetry, type QueueItem } from '@shared/lib/offline-queue/queue-item';
 
 /** A risk item with the changes that the server has not yet returned. */
 export interface LocalRiskItem extends RiskItem {
@@ -38,11 +38,6 @@ function applyUpdate(riskItem: LocalRiskItem, update: QueueItem<'riskItemUpdate'
 function applyActionRequest(riskItem: LocalRiskItem, request: QueueItem<'actionRequest'> | undefined): LocalRiskItem {
     if (!request || riskItem.action) return riskItem;
     return { ...riskItem, action: createLocalAction(request), isActionQueued: isAwaitingRetry(request) };
-}
-
-/** True once the first attempt has failed, so that a request in flight shows no offline state. */
-export function isAwaitingRetry(item: QueueItem): boolean {
-    return item.status === 'queued' && !item.isFirstAttemptPending;
 }
 
 export function applyPendingChanges(

@@ -15,7 +15,7 @@ const payloadSchema: z.ZodType<NotificationPayload> = z.union([
     z.object({ type: z.literal('supportAlert').default('supportAlert'), requestId: z.string() }),
 ]);
 
-function toPermission(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
+function convertPermissionStatus(status: Notifications.NotificationPermissionsStatus): NotificationPermission {
     if (status.granted) return 'granted';
     return status.canAskAgain ? 'undetermined' : 'denied';
 }
@@ -47,9 +47,9 @@ export function createNativeNotificationScheduler(): NotificationScheduler {
             });
         },
 
-        getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+        getPermission: async () => convertPermissionStatus(await Notifications.getPermissionsAsync()),
 
-        requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+        requestPermission: async () => convertPermissionStatus(await Notifications.requestPermissionsAsync()),
 
         openSettings: () => Linking.openSettings(),
 

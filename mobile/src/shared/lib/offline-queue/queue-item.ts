@@ -10,7 +10,7 @@ import * as z from 'zod';
 
 import { ApiError, type UntypedRequest } from '@shared/api/http-client';
 
-const RISK_ROUTES = [apiRoutes.getAssessmentState, apiRoutes.getAssessment, apiRoutes.listRiskItems];
+const RISK_ROUTES = [apiRoutes.getAssessmentState, apiRoutes.getAssessment];
 
 /**
  * `target` says which items replace each other: the newest one wins per `localId`, per `params.id` or per user.
@@ -65,6 +65,11 @@ export type DeliveryStatus = QueueItemStatus | 'sending';
 
 export function getDeliveryStatus({ status, isFirstAttemptPending }: QueueItemState): DeliveryStatus {
     return status === 'queued' && isFirstAttemptPending ? 'sending' : status;
+}
+
+/** True once the first attempt has failed, so that a request in flight shows no offline state. */
+export function isAwaitingRetry(item: QueueItemState): boolean {
+    return getDeliveryStatus(item) === 'queued';
 }
 
 export function getRejectionError({ errorCode }: QueueItemState): ApiError | null {

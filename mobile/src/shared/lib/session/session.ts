@@ -167,7 +167,7 @@ function handleRefusal(error: ApiError): void {
     else if (error.code === 'forbidden') void refreshMe();
 }
 
-/** Catches up with the server after a start, a reconnect or a return to the foreground. */
+/** Sends queued changes and refetches the membership after a start, a reconnect or a return to the foreground. */
 export async function synchroniseSession(): Promise<void> {
     await Promise.allSettled([flushOfflineQueue(), refreshMe(), revokeAbandonedTokens()]);
 }

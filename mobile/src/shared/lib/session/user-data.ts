@@ -17,7 +17,7 @@ export async function openUserData(userId: string, secureStorage: SecureStorage,
     return {
         userId,
 
-        // The membership is a cache of GET /me, so a storage failure only costs an offline start.
+        // The membership is a cache of GET /me, so a storage failure only prevents an offline start.
         readMembership: () => storage.read(MEMBERSHIP_RECORD_NAME, membershipSchema).catch(() => null),
         saveMembership: (membership: Membership) =>
             storage.write(MEMBERSHIP_RECORD_NAME, membership).catch(() => undefined),

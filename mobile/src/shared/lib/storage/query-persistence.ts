@@ -82,7 +82,7 @@ export function startQueryPersistence(storage: UserStorage): () => void {
         if (!hasChanged || !isPersisted(event.query)) return;
         saveTimer ??= setTimeout(() => {
             saveTimer = undefined;
-            // A failed save costs only offline reading, and the next change saves again.
+            // A failed save affects only offline reading, and the next change saves again.
             saveQueryCache(storage).catch(() => undefined);
         }, SAVE_DELAY_MS);
     });

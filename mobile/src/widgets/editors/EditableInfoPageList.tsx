@@ -4,7 +4,7 @@ import { Button, EmptyState, QueryList, Row, Screen, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { ListToolbar } from './ListToolbar';
 
-export function InfoPageList() {
+export function EditableInfoPageList() {
     const { t } = useTranslation('editors');
     const navigation = useNavigation();
     const query = useInfoPages();

@@ -2,9 +2,8 @@ import { apiRoutes, TEXT_LIMITS, type AssessmentDetail } from '@nookwell/contrac
 import { useSignOff } from '@shared/hooks/compliance/use-compliance';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useMe } from '@shared/hooks/session';
-import { useAdministrators } from '@shared/hooks/support/use-administrators';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
-import { Button, FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
+import { FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 export function SignOffSheet({ assessment, onClose }: { assessment: AssessmentDetail; onClose: () => void }) {
@@ -43,13 +42,4 @@ export function SignOffSheet({ assessment, onClose }: { assessment: AssessmentDe
             {!isOwn && <Hint icon="eye" text={t('signOff.commentReader', { name })} />}
         </FormSheet>
     );
-}
-
-/** Only a sole administrator may sign off their own assessment. */
-export function SignOffButton({ assessment, onPress }: { assessment: AssessmentDetail; onPress: () => void }) {
-    const { t } = useTranslation('compliance');
-    const isOwn = useMe().user.id === assessment.userId;
-    const administratorCount = useAdministrators().data?.items.length ?? 1;
-    if (isOwn && administratorCount > 1) return <Hint icon="info" text={t('signOff.ownAssessment')} />;
-    return <Button icon="user-check" label={t('signOff.action')} onPress={onPress} />;
 }

@@ -1,0 +1,14 @@
+import { type AssessmentDetail } from '@nookwell/contract';
+import { useMe } from '@shared/hooks/session';
+import { useAdministrators } from '@shared/hooks/support/use-administrators';
+import { Button, Hint } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+
+/** Only a sole administrator may sign off their own assessment. */
+export function SignOffButton({ assessment, onPress }: { assessment: AssessmentDetail; onPress: () => void }) {
+    const { t } = useTranslation('compliance');
+    const isOwn = useMe().user.id === assessment.userId;
+    const administratorCount = useAdministrators().data?.items.length ?? 1;
+    if (isOwn && administratorCount > 1) return <Hint icon="info" text={t('signOff.ownAssessment')} />;
+    return <Button icon="user-check" label={t('signOff.action')} onPress={onPress} />;
+}

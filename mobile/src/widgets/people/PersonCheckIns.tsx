@@ -1,0 +1,35 @@
+import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
+import { useNavigation } from '@react-navigation/native';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { usePersonCheckIns } from '@shared/hooks/people/use-people';
+import { Button, EmptyState, QueryList, Screen } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { PersonCaption } from './PersonCaption';
+
+export function PersonCheckIns({ userId }: { userId: string }) {
+    const { t } = useTranslation('people');
+    const navigation = useNavigation();
+    const { formatDay } = useFormatters();
+    const query = usePersonCheckIns(userId);
+    return (
+        <Screen title={t('person.checkIns')} body="fixed" subheader={<PersonCaption userId={userId} />}>
+            <QueryList
+                query={query}
+                renderItem={checkIn => <ReviewedCheckInRow checkIn={checkIn} title={formatDay(checkIn.createdAt)} />}
+                empty={
+                    <EmptyState
+                        illustration="checkIns"
+                        title={t('person.noCheckInsTitle')}
+                        message={t('person.noCheckInsMessage')}
+                    >
+                        <Button
+                            variant="secondary"
+                            label={t('person.editSchedule')}
+                            onPress={() => navigation.navigate('ScheduleEditor')}
+                        />
+                    </EmptyState>
+                }
+            />
+        </Screen>
+    );
+}
