@@ -1,8 +1,6 @@
 import type { DeviceServices } from '@shared/lib/device/types';
 import type { ComponentType } from 'react';
 
-export const DEV_API_PORT = 3000;
-
 export interface DevEnvironment {
     apiUrl: string;
     services: DeviceServices;

@@ -1,7 +1,8 @@
 import { createNativeServices } from '@shared/lib/device/native-services';
 import Constants from 'expo-constants';
 
-import { DEV_API_PORT, type DevEnvironment } from './dev-environment';
+import { DEV_API_PORT } from '../api-port';
+import type { DevEnvironment } from './dev-environment';
 import { createFakePushGateway } from './fakes/fake-push-gateway';
 
 export function createPhoneEnvironment(): DevEnvironment {

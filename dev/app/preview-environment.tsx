@@ -2,7 +2,8 @@ import type { Language } from '@nookwell/contract';
 import { updatePreferences } from '@shared/config/preference-store';
 import { startSession } from '@shared/lib/session/session';
 
-import { DEV_API_PORT, type DevEnvironment } from './dev-environment';
+import { DEV_API_PORT } from '../api-port';
+import type { DevEnvironment } from './dev-environment';
 import { FakeDateTimeInput } from './fakes/FakeDateTimeInput';
 import { FakeDialogHost } from './fakes/FakeDialogHost';
 import { FakeNotificationHost } from './fakes/FakeNotificationHost';

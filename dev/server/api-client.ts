@@ -8,7 +8,7 @@ import {
 } from '@nookwell/contract';
 import type { DevServer } from './dev-server.ts';
 
-export type CallApi = <Route extends RouteDefinition>(
+type CallApi = <Route extends RouteDefinition>(
     route: Route,
     request?: Partial<RouteRequest<Route>>
 ) => Promise<RouteResponse<Route>>;

@@ -50,11 +50,7 @@ export async function startDevServer({ databaseName, port, host, clock, isPersis
 
     return {
         url: server.url,
-        dependencies: server.dependencies,
-        database: server.dependencies.database,
         mailer,
-        mails: mailer.mails,
-        pushSender,
         async stop(): Promise<void> {
             await server.stop();
             if (!isPersistent) await dropDatabase(databaseName);

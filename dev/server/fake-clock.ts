@@ -1,7 +1,8 @@
+import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
 import type { Clock } from '../../server/src/clock.ts';
 
-/** Stands still until it is set or advanced. pg-boss keeps its own, real time. */
+/** Returns a constant time until it is set or advanced. pg-boss still uses the real time. */
 export class FakeClock implements Clock {
     #time: Date;
 
@@ -17,7 +18,7 @@ export class FakeClock implements Clock {
         this.#time = new Date(time);
     }
 
-    advance(duration: Parameters<typeof milliseconds>[0]): void {
+    advance(duration: Duration): void {
         this.#time = new Date(this.#time.getTime() + milliseconds(duration));
     }
 }

@@ -4,27 +4,13 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { parseArgs, styleText } from 'node:util';
 import type { Mail } from '../../server/src/mail/mailer.ts';
-import { dropDatabase, hasDatabase, renameDatabase } from './databases.ts';
+import { DEV_API_PORT } from '../api-port.ts';
+import { DEV_DATABASE_NAME, prepareDevDatabase } from './dev-database.ts';
 import { startDevServer } from './dev-server.ts';
 import { getMailCode } from './fake-mailer.ts';
-import { seedDevData } from './seed.ts';
 import { TEST_LOGINS } from './test-logins.ts';
 
-const DATABASE_NAME = 'nookwell_dev';
-const API_PORT = 3000;
 const EXPO_PORT = 8081;
-
-async function prepareDatabase(shouldReset: boolean): Promise<void> {
-    if (shouldReset) await dropDatabase(DATABASE_NAME);
-    if (await hasDatabase(DATABASE_NAME)) return;
-
-    console.log(`Creating and seeding database ${DATABASE_NAME}…`);
-    const seedDatabaseName = `${DATABASE_NAME}_seed`;
-    // Seeding under another name keeps an interrupted seed from passing as the developer's data.
-    await dropDatabase(seedDatabaseName);
-    await seedDevData(seedDatabaseName);
-    await renameDatabase(seedDatabaseName, DATABASE_NAME);
-}
 
 function printMail(mail: Mail): void {
     const code = getMailCode(mail);
@@ -32,14 +18,14 @@ function printMail(mail: Mail): void {
 }
 
 function printInstructions(): void {
-    console.log(`\nAPI      http://localhost:${API_PORT} (OpenAPI at /openapi.json)`);
+    console.log(`\nAPI      http://localhost:${DEV_API_PORT} (OpenAPI at /openapi.json)`);
     console.log(`Preview  http://localhost:${EXPO_PORT}`);
     console.log('\nTest logins (each sign-in code is printed here):');
     for (const { role, email } of TEST_LOGINS) console.log(`  ${role.padEnd(14)} ${email}`);
     console.log('\nData is kept between runs; `npm run dev -- --reset` seeds it afresh.\n');
 }
 
-/** Resolves to Expo's exit code. Expo owns the terminal, and prints the QR code. */
+/** Resolves to Expo's exit code. Expo inherits stdio, and prints the QR code. */
 async function runExpo(): Promise<number> {
     const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
     const expo = spawn(process.execPath, [expoCliPath, 'start', '--port', String(EXPO_PORT)], {
@@ -53,12 +39,12 @@ async function runExpo(): Promise<number> {
 
 try {
     const { values } = parseArgs({ options: { reset: { type: 'boolean', default: false } } });
-    await prepareDatabase(values.reset);
+    await prepareDevDatabase(values.reset);
     // A phone reaches the API over the local network.
     const server = await startDevServer({
-        databaseName: DATABASE_NAME,
+        databaseName: DEV_DATABASE_NAME,
         host: '0.0.0.0',
-        port: API_PORT,
+        port: DEV_API_PORT,
         isPersistent: true,
     });
     server.mailer.onSend = printMail;

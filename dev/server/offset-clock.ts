@@ -2,7 +2,7 @@ import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
 import type { Clock } from '../../server/src/clock.ts';
 
-/** Runs with the system clock, except while history is being written. */
+/** Returns the system time, with an offset only during `runInPast`. */
 export class OffsetClock implements Clock {
     #offsetMs = 0;
 

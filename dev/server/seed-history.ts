@@ -1,10 +1,11 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { addCalendarDays, apiRoutes, type Question, type SupportRequestInput } from '@nookwell/contract';
 import { isWeekend } from 'date-fns/isWeekend';
 import { subDays } from 'date-fns/subDays';
 import type { Member } from './api-client.ts';
 import type { OffsetClock } from './offset-clock.ts';
 import type { SeededOrganisation } from './seed.ts';
+import { getSeededFraction, selectSeededItem } from './seeded-random.ts';
 
 /** Shorter than the 90 days after which an unused session expires. */
 export const HISTORY_DAY_COUNT = 84;
@@ -12,22 +13,14 @@ export const HISTORY_DAY_COUNT = 84;
 /** The last employees have joined and done nothing yet. */
 const NEW_EMPLOYEE_COUNT = 3;
 const RECENT_DAY_COUNT = 14;
+const RISK_PROBABILITIES = [0.2, 0.08, 0, 0.12, 0.05];
 const MOODS = [2, 3, 3, 3, 4, 4, 4, 4, 4, 5, 5, 5];
 const CHECK_IN_NOTES = ['Busy day, but going well.', 'My back is sore again.', 'The new lamp helps a lot.'];
 
-/** A number from 0 to 1 that is the same on every run for the same `keys`. */
-function getSeededFraction(...keys: (string | number)[]): number {
-    return hash('sha256', keys.join(), 'buffer').readUInt32BE() / 2 ** 32;
-}
-
-function selectSeededItem<Item>(items: readonly Item[], ...keys: (string | number)[]): Item {
-    return items[Math.floor(getSeededFraction(...keys) * items.length)]!;
-}
-
-async function submitAssessment(employee: Member, questions: Question[], riskShare: number) {
+async function submitAssessment(employee: Member, questions: Question[], riskProbability: number) {
     const name = employee.user.displayName;
     const answers = questions.map(({ id, text, options }) => {
-        const hasRisk = getSeededFraction(name, text) < riskShare;
+        const hasRisk = getSeededFraction(name, text) < riskProbability;
         const candidates = options.filter(option => (option.riskColour !== 'green') === hasRisk);
         return { questionId: id, optionId: selectSeededItem(candidates, 'option', name, text).id };
     });
@@ -35,8 +28,8 @@ async function submitAssessment(employee: Member, questions: Question[], riskSha
 }
 
 async function seedAssessment(employee: Member, index: number, administrator: Member, questions: Question[]) {
-    const riskShare = [0.2, 0.08, 0, 0.12, 0.05][index % 5]!;
-    const { id, riskItems, submittedAt } = await submitAssessment(employee, questions, riskShare);
+    const riskProbability = RISK_PROBABILITIES[index % RISK_PROBABILITIES.length]!;
+    const { id, riskItems, submittedAt } = await submitAssessment(employee, questions, riskProbability);
     const [firstRisk, secondRisk] = riskItems.filter(riskItem => riskItem.colour === 'amber');
     if (firstRisk) {
         await employee.callApi(apiRoutes.updateRiskItem, {
@@ -74,40 +67,53 @@ async function seedAssessment(employee: Member, index: number, administrator: Me
 
 async function seedCheckIns(employee: Member): Promise<void> {
     const name = employee.user.displayName;
-    for (let dayIndex = HISTORY_DAY_COUNT; dayIndex >= 0; dayIndex -= 1) {
-        const createdAt = subDays(new Date(), dayIndex);
-        const attendance = dayIndex < RECENT_DAY_COUNT ? 0.8 : 0.25;
-        if ((dayIndex > 0 && isWeekend(createdAt)) || getSeededFraction(name, dayIndex) > attendance) continue;
-        const hasNote = getSeededFraction('note', name, dayIndex) < 0.15;
+    for (let ageDays = HISTORY_DAY_COUNT; ageDays >= 0; ageDays -= 1) {
+        const createdAt = subDays(new Date(), ageDays);
+        const checkInProbability = ageDays < RECENT_DAY_COUNT ? 0.8 : 0.25;
+        if ((ageDays > 0 && isWeekend(createdAt)) || getSeededFraction(name, ageDays) > checkInProbability) continue;
+        const hasNote = getSeededFraction('note', name, ageDays) < 0.15;
         await employee.callApi(apiRoutes.createCheckIn, {
             body: {
                 localId: randomUUID(),
                 source: 'scheduled',
-                mood: selectSeededItem(MOODS, 'mood', name, dayIndex),
-                workingSafely: getSeededFraction('safety', name, dayIndex) > 0.03,
-                note: hasNote ? selectSeededItem(CHECK_IN_NOTES, 'text', name, dayIndex) : null,
+                mood: selectSeededItem(MOODS, 'mood', name, ageDays),
+                workingSafely: getSeededFraction('safety', name, ageDays) > 0.03,
+                note: hasNote ? selectSeededItem(CHECK_IN_NOTES, 'text', name, ageDays) : null,
                 createdAt: createdAt.toISOString(),
             },
         });
     }
 }
 
-type SeededRequest = Omit<SupportRequestInput, 'localId'> & { minutes: number; status?: 'acknowledged' | 'closed' };
+type SeededSupportRequest = Omit<SupportRequestInput, 'localId'> & {
+    ageMinutes: number;
+    status?: 'acknowledged' | 'closed';
+};
 
-const SUPPORT_REQUESTS: SeededRequest[] = [
+const SUPPORT_REQUESTS: SeededSupportRequest[] = [
     {
-        minutes: 1500,
+        ageMinutes: 1500,
         category: 'workload',
         urgency: 'normal',
         message: 'Could we talk this week?',
         status: 'acknowledged',
     },
-    { minutes: 4, category: 'mental_health', urgency: 'urgent', message: 'I am not coping and need to talk today.' },
-    { minutes: 130, category: 'workload', urgency: 'normal', message: 'I have worked late every day this month.' },
-    { minutes: 9000, category: 'physical_safety', urgency: 'urgent', message: 'My charger sparked.', status: 'closed' },
+    { ageMinutes: 4, category: 'mental_health', urgency: 'urgent', message: 'I am not coping and need to talk today.' },
+    { ageMinutes: 130, category: 'workload', urgency: 'normal', message: 'I have worked late every day this month.' },
+    {
+        ageMinutes: 9000,
+        category: 'physical_safety',
+        urgency: 'urgent',
+        message: 'My charger sparked.',
+        status: 'closed',
+    },
 ];
 
-async function seedSupportRequest(employee: Member, administrator: Member, request: SeededRequest): Promise<void> {
+async function seedSupportRequest(
+    employee: Member,
+    administrator: Member,
+    request: SeededSupportRequest
+): Promise<void> {
     const { category, urgency, message, status } = request;
     const { id } = await employee.callApi(apiRoutes.createSupportRequest, {
         body: { localId: randomUUID(), category, urgency, message },
@@ -130,7 +136,7 @@ export async function seedHistory({ administrator, employees }: SeededOrganisati
         await clock.runInPast({ days: 2 + index * 3 }, () => seedAssessment(employee, index, administrator, questions));
     }
     for (const [index, request] of SUPPORT_REQUESTS.entries()) {
-        await clock.runInPast({ minutes: request.minutes }, () =>
+        await clock.runInPast({ minutes: request.ageMinutes }, () =>
             seedSupportRequest(employees[index]!, administrator, request)
         );
     }

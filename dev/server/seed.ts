@@ -1,11 +1,10 @@
 import { apiRoutes } from '@nookwell/contract';
 import { addMember, createOrganisation, type Member } from './api-client.ts';
-import { startDevServer, type DevServer } from './dev-server.ts';
-import { OffsetClock } from './offset-clock.ts';
+import type { DevServer } from './dev-server.ts';
+import type { OffsetClock } from './offset-clock.ts';
 import { HISTORY_DAY_COUNT, seedHistory } from './seed-history.ts';
-import { TEST_EMAIL_DOMAIN } from './test-logins.ts';
 
-const EMPLOYEE_COUNT = 30;
+export const EMPLOYEE_COUNT = 30;
 
 const INFO_PAGES = [
     {
@@ -26,14 +25,15 @@ const INFO_PAGES = [
 ];
 
 async function seedContent(owner: Member): Promise<void> {
+    const { name, assessmentValidityDays, checkInSchedule } = (await owner.callApi(apiRoutes.getMe)).organisation!;
     await owner.callApi(apiRoutes.importStarterSet);
     await owner.callApi(apiRoutes.updateSchedule, {
-        body: { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: 'Europe/London' },
+        body: { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: checkInSchedule.timezone },
     });
     await owner.callApi(apiRoutes.updateOrganisation, {
         body: {
-            name: 'Example Ltd',
-            assessmentValidityDays: 365,
+            name,
+            assessmentValidityDays,
             supportContactName: 'People team',
             supportContactPhone: '020 7946 0000',
             supportResponseHours: 'Weekdays, 09:00 to 17:00',
@@ -74,14 +74,4 @@ export async function seedOrganisation(server: DevServer, clock: OffsetClock, em
         });
     }
     return organisation;
-}
-
-export async function seedDevData(databaseName: string): Promise<void> {
-    const clock = new OffsetClock();
-    const server = await startDevServer({ databaseName, host: '127.0.0.1', port: 0, clock, isPersistent: true });
-    try {
-        await seedOrganisation(server, clock, TEST_EMAIL_DOMAIN);
-    } finally {
-        await server.stop();
-    }
 }

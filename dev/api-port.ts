@@ -1,0 +1,1 @@
+export const DEV_API_PORT = 3000;
