@@ -1,17 +1,25 @@
+import DataLoader from 'dataloader';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { InferResult } from 'kysely';
+import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/errors.ts';
 import { hashSecret } from './secrets.ts';
 import { SESSION_IDLE_TIMEOUT_MS } from './sessions.ts';
 
-/** Returns the function that resolves a token to its caller. It runs on every request, so its SQL is compiled once. */
-export function createSessionLookup({ database, clock }: ServerDependencies) {
-    const sessionQuery = database
+const MAX_BATCH_SIZE = 100;
+
+/**
+ * Requests that arrive in one turn of the event loop share one query, which saves a round trip for each under load.
+ * Nothing is cached, so a sign-out, a removal or a role change applies to the next request.
+ */
+function createSessionLoader(database: Database) {
+    const compiledQuery = database
         .selectFrom('sessions')
         .leftJoin('users', 'users.id', 'sessions.userId')
         .leftJoin('organisations', 'organisations.id', 'users.orgId')
         .select([
+            'sessions.tokenHash',
             'sessions.id as sessionId',
             'sessions.email',
             'sessions.userId',
@@ -23,15 +31,24 @@ export function createSessionLookup({ database, clock }: ServerDependencies) {
             'organisations.timezone',
             'organisations.assessmentValidityDays',
         ])
-        .where('sessions.tokenHash', '=', hashSecret(''))
+        .where(eb => eb('sessions.tokenHash', '=', eb.fn.any(eb.val<Buffer[]>([]))))
         .compile();
+    type Session = InferResult<typeof compiledQuery>[number];
+
+    async function findSessions(tokenHashes: readonly Buffer[]): Promise<(Session | undefined)[]> {
+        const { rows } = await database.executeQuery<Session>({ ...compiledQuery, parameters: [tokenHashes] });
+        return tokenHashes.map(tokenHash => rows.find(row => row.tokenHash.equals(tokenHash)));
+    }
+
+    return new DataLoader(findSessions, { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate });
+}
+
+/** Returns the function that resolves a token to its caller. */
+export function createSessionLookup({ database, clock }: ServerDependencies) {
+    const sessionLoader = createSessionLoader(database);
 
     return async function getCaller(token: string) {
-        const { rows } = await database.executeQuery<InferResult<typeof sessionQuery>[number]>({
-            ...sessionQuery,
-            parameters: [hashSecret(token)],
-        });
-        const session = rows[0];
+        const session = await sessionLoader.load(hashSecret(token));
         if (!session) throw new ApiError('session_expired', 'the token is unknown or revoked');
 
         const { email, removedAt, lastUsedAt, ...caller } = session;

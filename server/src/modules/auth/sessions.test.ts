@@ -2,6 +2,7 @@ import { apiRoutes } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
 import { createTestClient } from '../../../test/test-client.ts';
 import { startTestServer } from '../../../test/test-server.ts';
+import { createSessionLookup } from './session-lookup.ts';
 
 const server = await startTestServer();
 
@@ -24,6 +25,23 @@ describe('a session', () => {
         expect(await createTestClient(server.url, 'unknown').requestRoute(apiRoutes.getMe)).toMatchObject(
             SESSION_EXPIRED
         );
+    });
+
+    it('identifies its own user among lookups that share a query', async () => {
+        const { owner, addEmployee } = await server.createOrganisation();
+        const employee = await addEmployee();
+        const getCaller = createSessionLookup(server);
+
+        const results = await Promise.allSettled(
+            [employee.token, 'unknown', owner.token, employee.token].map(getCaller)
+        );
+
+        expect(results).toMatchObject([
+            { value: { userId: employee.user.id, role: 'employee' } },
+            { reason: { code: 'session_expired' } },
+            { value: { userId: owner.user.id, role: 'owner' } },
+            { value: { userId: employee.user.id, role: 'employee' } },
+        ]);
     });
 
     it('expires after 90 days without use', async () => {

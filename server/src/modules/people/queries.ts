@@ -1,6 +1,5 @@
 import {
     getAssessmentCutoff,
-    isAssessmentDue,
     type Page,
     type PeopleCounts,
     type PeopleFilter,
@@ -10,14 +9,11 @@ import {
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../database/connection.ts';
-import { mapPage } from '../../database/pagination.ts';
 import type { DatabaseSchema } from '../../database/schema.ts';
 import type { MemberCaller } from '../../http/caller.ts';
 import { selectUnusedInvites } from '../invites/queries.ts';
 import { createUserNotFoundError } from '../members/queries.ts';
 import { getPageByName } from './page-by-name.ts';
-
-type PersonRow = Omit<Person, 'isAssessmentDue'> & { reassessmentRequestedAt: string | null };
 
 const eb = expressionBuilder<DatabaseSchema, 'users'>();
 
@@ -49,7 +45,7 @@ function getSearchCondition(word: string): Expression<SqlBool> {
     return sql`search_text like '%' || ${escapedWord} || '%' escape '!'`;
 }
 
-function selectPeople(database: Database, orgId: string) {
+function selectPeople(database: Database, caller: MemberCaller, now: Date) {
     return database
         .selectFrom('users')
         .select([
@@ -63,36 +59,32 @@ function selectPeople(database: Database, orgId: string) {
             'lastAssessmentAt',
             'overallLevel',
             'lastCheckInAt',
-            'reassessmentRequestedAt',
         ])
-        .where('orgId', '=', orgId);
-}
-
-function createPerson(row: PersonRow, { assessmentValidityDays }: MemberCaller, now: Date): Person {
-    const status = {
-        submittedAt: row.lastAssessmentAt,
-        assessmentValidityDays,
-        isReassessmentRequested: row.reassessmentRequestedAt !== null,
-    };
-    return { ...row, isAssessmentDue: row.removedAt === null && isAssessmentDue(status, now) };
+        .select(
+            eb
+                .parens(getFilterCondition('due', caller, now))
+                .$castTo<boolean>()
+                .as('isAssessmentDue')
+        )
+        .where('orgId', '=', caller.orgId);
 }
 
 /** Every word of `search` must match, in any order. */
-export async function listPeople(
+export function listPeople(
     database: Database,
     caller: MemberCaller,
     { filter, search, ...pageQuery }: z.output<typeof peopleQuerySchema>,
     now: Date
 ): Promise<Page<Person>> {
-    let query = selectPeople(database, caller.orgId).where(getFilterCondition(filter, caller, now));
+    let query = selectPeople(database, caller, now).where(getFilterCondition(filter, caller, now));
     for (const word of search?.match(/[^\s,]+/g) ?? []) query = query.where(getSearchCondition(word));
-    return mapPage(await getPageByName(query, pageQuery), row => createPerson(row, caller, now));
+    return getPageByName(query, pageQuery);
 }
 
-export async function getPerson(database: Database, caller: MemberCaller, userId: string, now: Date): Promise<Person> {
-    const row = await selectPeople(database, caller.orgId).where('id', '=', userId).executeTakeFirst();
-    if (!row) throw createUserNotFoundError(userId);
-    return createPerson(row, caller, now);
+export function getPerson(database: Database, caller: MemberCaller, userId: string, now: Date): Promise<Person> {
+    return selectPeople(database, caller, now)
+        .where('id', '=', userId)
+        .executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
 }
 
 export async function countPeople(database: Database, caller: MemberCaller, now: Date): Promise<PeopleCounts> {
