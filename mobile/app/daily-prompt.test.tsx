@@ -1,6 +1,6 @@
 import { enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { signOut } from '@shared/lib/session/session';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 
 import { createFakeServices } from '../test/fake-services';

@@ -105,9 +105,9 @@ export function createDashboard(fields = {}) {
     };
 }
 
-export function createTrendWeeks(fields = {}) {
+export function createTrendWeeks(firstWeekStart: string, fields = {}) {
     return Array.from({ length: TREND_WEEK_COUNT }, (_value, index) => ({
-        weekStart: addCalendarDays('2026-10-19', index * 7),
+        weekStart: addCalendarDays(firstWeekStart, index * 7),
         openRiskCount: 0,
         checkInRate: 0,
         averageMood: null,

@@ -117,7 +117,11 @@ describe('open risks', () => {
 
 describe('insights', () => {
     function renderInsights(weekFields, { commonRisks = [], organisation } = {}) {
-        const getInsights = { commonRisks, weeks: createTrendWeeks(weekFields), previousWeeks: createTrendWeeks() };
+        const getInsights = {
+            commonRisks,
+            weeks: createTrendWeeks('2026-10-19', weekFields),
+            previousWeeks: createTrendWeeks('2026-07-27'),
+        };
         return renderScreen(InsightsScreen, { role: 'admin', organisation, responses: { getInsights } });
     }
 
@@ -128,20 +132,21 @@ describe('insights', () => {
             expect(screen.getByLabelText(label)).toBeOnTheScreen();
     });
 
-    test('gives no value to the weeks before the organisation was created', async () => {
+    test('starts a chart in the week in which the organisation was created', async () => {
         // 23:30 UTC on a Sunday is Monday 28 December in Berlin.
         const checkInSchedule = { enabled: false, time: '09:00', weekdays: [1], timezone: 'Europe/Berlin' };
         const organisation = { createdAt: '2026-12-27T23:30:00.000Z', checkInSchedule };
 
         await renderInsights({ openRiskCount: 12 }, { organisation });
 
-        expect(screen.getByLabelText(/^Open risks\..*21 Dec[^:]*: no data[^.]*\. 28 Dec[^:]*: 12/i)).toBeOnTheScreen();
+        expect(screen.getByLabelText(/^Open risks\. 28 Dec[^:]*: 12\. 4 Jan[^:]*: 12$/)).toBeOnTheScreen();
     });
 
-    test("shows no figure for last week in the organisation's first week", async () => {
+    test("shows neither a chart nor last week's figure in the organisation's first week", async () => {
         await renderInsights({ openRiskCount: 12 }, { organisation: { createdAt: '2027-01-06T09:00:00.000Z' } });
 
         expect(screen.queryByText(/^Last week/)).toBeNull();
+        expect(screen.queryByRole('img')).toBeNull();
     });
 
     test('says that the mood of a small group is withheld', async () => {

@@ -39,11 +39,13 @@ export function TrendCard({
     const { createdAt, checkInSchedule } = useMe().organisation;
     const firstWeekStart = getWeekStart(getCalendarDate(createdAt, checkInSchedule.timezone));
     // The API reports 0 for the weeks before the organisation was created.
-    const getValue = (week: TrendWeek) => (week.weekStart < firstWeekStart ? null : week[metric]);
-    const values = weeks.map(getValue);
-    const previousValues = previousWeeks.map(getValue);
-    const hasPreviousValues = previousValues.some(value => value !== null);
-    const isFirstWeek = weeks.at(-1)?.weekStart === firstWeekStart;
+    const isMeasured = (week: TrendWeek) => week.weekStart >= firstWeekStart;
+    const measuredWeeks = weeks.filter(isMeasured);
+    const values = measuredWeeks.map(week => week[metric]);
+    const previousValues = previousWeeks.map(week => (isMeasured(week) ? week[metric] : null));
+    const hasLastWeek = values.length > 1;
+    const hasPreviousLine = previousValues.filter(value => value !== null).length > 1;
+    const hasChart = hasLastWeek && (hasPreviousLine || values.some(value => value !== null));
     const formatWeek = (value: number | null = null) => (value === null ? t('insights.withheld') : formatValue(value));
 
     return (
@@ -57,29 +59,29 @@ export function TrendCard({
                     <Text variant="caption" tone="muted" className="grow">
                         {t('insights.thisWeek')}
                     </Text>
-                    {!isFirstWeek && (
+                    {hasLastWeek && (
                         <Text variant="caption" tone="muted">
                             {t('insights.lastWeek', { value: formatWeek(values.at(-2)) })}
                         </Text>
                     )}
                 </View>
             </View>
-            {[...values, ...previousValues].some(value => value !== null) && (
+            {hasChart && (
                 <>
                     <LineChart
                         label={title}
-                        labels={weeks.map(week => formatShortDate(week.weekStart))}
+                        labels={measuredWeeks.map(week => formatShortDate(week.weekStart))}
                         values={values}
-                        previousValues={hasPreviousValues ? previousValues : undefined}
+                        previousValues={hasPreviousLine ? previousValues : undefined}
                         formatValue={formatValue}
                         {...bounds}
                     />
                     <View className="flex-row flex-wrap gap-x-4">
                         <LegendEntry
-                            label={t('insights.currentPeriod', { count: TREND_WEEK_COUNT })}
+                            label={t('insights.currentPeriod', { count: values.length })}
                             lineClassName="h-[3px] w-4 rounded-full bg-foreground"
                         />
-                        {hasPreviousValues && (
+                        {hasPreviousLine && (
                             <LegendEntry
                                 label={t('insights.previousPeriod', { count: TREND_WEEK_COUNT })}
                                 lineClassName="h-0.5 w-4 rounded-full bg-muted-foreground opacity-50"
