@@ -157,3 +157,19 @@ test('follows a request for help through assignment and sign-off to a PDF', asyn
     await pressButtons(page, 'Share as PDF');
     expect((await download).suggestedFilename()).toMatch(/^assessment-\d{4}-\d\d-\d\d\.pdf$/);
 });
+
+test('keeps an open request for help on My Workplace after a reassessment', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    const [{ id }] = (await submitLabels(employee)).riskItems;
+    await employee.callApi(apiRoutes.requestAction, { params: { id }, body: { kind: 'equipment' } });
+    const page = await openApp(employee);
+
+    await pressButtons(page, /^Start assessment/);
+    await answerQuestions(page, ['At eye level', 'On every floor', 'All day']);
+    await pressButtons(page, /^Submit$/);
+    await page.getByRole('heading', { name: 'Risk assessment' }).waitFor();
+    await pressButtons(page, /^Back$/);
+    await openTab(page, 'My Workplace');
+
+    await expect(page.getByRole('button', { name: /^Equipment request.*Requested/ })).toBeVisible();
+});

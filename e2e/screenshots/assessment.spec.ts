@@ -149,3 +149,25 @@ test('before the first assessment', async ({ openApp, owner, employee }) => {
     await page.getByText('How is your workspace?').waitFor();
     await captureScreen(page, 'assessment/workplace-empty');
 });
+
+test('open actions of an earlier assessment', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    const [firstRisk, secondRisk] = (await submitLabels(employee)).riskItems;
+    await employee.callApi(apiRoutes.requestAction, { params: { id: firstRisk.id }, body: { kind: 'equipment' } });
+    const { id } = await employee.callApi(apiRoutes.requestAction, {
+        params: { id: secondRisk.id },
+        body: { kind: 'eye_test' },
+    });
+    await owner.callApi(apiRoutes.updateAction, {
+        params: { id },
+        body: { assigneeId: owner.user.id, dueDate: null, isCompleted: false },
+    });
+    await submitLabels(employee, ['At eye level', 'On every floor', 'Not really']);
+    const page = await openApp(employee);
+
+    await openTab(page, 'My Workplace');
+    await page.getByRole('button', { name: /^Equipment request/ }).waitFor();
+    await captureScreen(page, 'assessment/workplace-earlier-actions');
+    await pressButtons(page, /^Risk assessment/);
+    await captureScreen(page, 'assessment/result-earlier-actions', { height: 1100 });
+});

@@ -1,4 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
+import { addMember as addMemberWithEmail } from '../../dev/server/api-client.ts';
 import { chooseInviteFile, confirmDialog, openPerson, openTab, pressButtons } from '../support/administration.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
@@ -114,4 +115,13 @@ test('people query states', async ({ openApp, owner, employee }) => {
     await captureQueryStates(page, 'people/person', apiRoutes.getPerson, () =>
         openPerson(page, employee.user.displayName)
     );
+});
+
+test('person with a long e-mail address', async ({ openApp, server, owner }) => {
+    const email = 'employee.one.accounts.payable.department@northern-region.offices.example.com';
+    await addMemberWithEmail(server, owner, { email, role: 'employee', displayName: 'Employee 1' });
+    const page = await openApp(owner);
+    await openPerson(page, 'Employee 1');
+    await page.getByRole('button', { name: email }).waitFor();
+    await captureScreen(page, 'people/person-long-email');
 });

@@ -1,8 +1,9 @@
 import { apiRoutes } from '@nookwell/contract';
+import { addMember as addMemberWithEmail, createOrganisation } from '../../dev/server/api-client.ts';
 import { createCheckIn, openTab, pressButtons } from '../support/administration.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
-import { test } from '../support/fixtures.ts';
+import { expect, test } from '../support/fixtures.ts';
 import { failRoute } from '../support/network.ts';
 
 test('check-in review', async ({ openApp, owner, employee, addMember }) => {
@@ -18,6 +19,10 @@ test('check-in review', async ({ openApp, owner, employee, addMember }) => {
     await pressButtons(page, 'Checked in today');
     await page.getByText('Low mood').waitFor();
     await captureScreen(page, 'reports/check-ins', { height: 1000 });
+
+    await page.evaluate(() => window.nookwellPreview.setFontScale(2));
+    await page.getByText('People can see when you open').scrollIntoViewIfNeeded();
+    await expect(page.getByRole('button', { name: 'Previous day' })).not.toBeInViewport();
 
     await page.getByRole('radio', { name: 'Not checked in' }).click();
     await page.getByRole('button', { name: 'Employee 4' }).waitFor();
@@ -73,6 +78,18 @@ test('insights of a small team', async ({ openApp, owner, employee }) => {
     await pressButtons(page, 'Insights');
     await page.getByText('Withheld', { exact: true }).waitFor();
     await captureScreen(page, 'reports/insights-withheld', { height: 1000 });
+});
+
+test('insights of a new organisation', async ({ openApp, server, serverClock, createEmail }) => {
+    const owner = await serverClock.runInPast({ days: 21 }, () =>
+        createOrganisation(server, createEmail('owner'), 'Owner')
+    );
+    const invite = { email: createEmail('Employee 1'), role: 'employee', displayName: 'Employee 1' };
+    await createCheckIn(await addMemberWithEmail(server, owner, invite));
+    const page = await openApp(owner);
+    await pressButtons(page, 'Insights');
+    await page.getByText('Last 4 weeks').first().waitFor();
+    await captureScreen(page, 'reports/insights-new-organisation');
 });
 
 test('exports', async ({ openApp, owner }) => {
