@@ -1,0 +1,36 @@
+import { once } from 'node:events';
+import { parentPort } from 'node:worker_threads';
+import { systemClock } from './clock.ts';
+import { parseEnvironment } from './environment.ts';
+import { createLogger } from './logger.ts';
+import { createSmtpMailer } from './mail/mailer.ts';
+import { startServer } from './server.ts';
+
+/** Serves until main.ts forwards a signal. */
+async function runServer(): Promise<void> {
+    const environment = parseEnvironment(process.env);
+    const logger = createLogger();
+    const server = await startServer({
+        databaseUrl: environment.DATABASE_URL,
+        mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+        clock: systemClock,
+        logger,
+        host: environment.HOST,
+        port: environment.PORT,
+        trustedProxies: environment.TRUST_PROXY,
+    });
+    logger.info({ url: server.url }, 'Server started');
+
+    const [signal] = await once(parentPort!, 'message');
+    logger.info({ signal }, 'Server stopping');
+    await server.stop();
+}
+
+try {
+    await runServer();
+    process.exit(0);
+} catch (error) {
+    // A refused connection to a dual-stack host is an AggregateError with an empty message.
+    console.error(error instanceof AggregateError ? error.errors.join('; ') : String(error));
+    process.exit(1);
+}
