@@ -5,10 +5,10 @@ import { createApiListQuery, createApiQuery, queryClient } from '@shared/api/que
 import { assessmentStateQuery } from '@shared/hooks/assessment/use-assessment-state';
 import { openUserStorage } from '@shared/lib/storage/user-storage';
 
-import { createAssessment } from '../../../../test/assessment-fixtures';
+import { createAssessment, GUIDE } from '../../../../test/assessment-fixtures';
 import { createApiError, createPage } from '../../../../test/fake-api';
 import { createFakeServices } from '../../../../test/fake-services';
-import { createMembership, startFakeSession } from '../../../../test/fake-session';
+import { createMembership, createTestId, startFakeSession } from '../../../../test/fake-session';
 import { createCheckInRecord, createSupportRecord, enqueueSupportRequest } from '../../../../test/wellbeing-fixtures';
 import { deleteUserData, refreshMe, restoreSession, signOut, startSession, synchroniseSession } from './session';
 import { useSessionStore } from './session-store';
@@ -91,6 +91,23 @@ describe('stored data', () => {
 
         expect(queryClient.getQueryData(ownCheckInsQuery.queryKey).pages).toEqual([LIST_RESPONSES.listCheckIns]);
         expect(queryClient.getQueryData(supportQueueQuery.queryKey)).toBeUndefined();
+    });
+
+    it("keeps the user's records when newer guides overfill the cache", async () => {
+        const getTrainingItem = ({ params }) => ({ ...GUIDE, id: params.id, markdown: 'a'.repeat(20_000) });
+        const checkIns = Array.from({ length: 100 }, () => createCheckInRecord({ note: 'a'.repeat(500) }));
+        const responses = { ...LIST_RESPONSES, listCheckIns: createPage(checkIns), getTrainingItem };
+        const { services } = await startFakeSession({ responses });
+        await cacheLists();
+        for (let guideIndex = 0; guideIndex < 80; guideIndex += 1) {
+            const request = { params: { id: createTestId(guideIndex) } };
+            await queryClient.fetchQuery(createApiQuery(apiRoutes.getTrainingItem, request, { isPersisted: true }));
+        }
+        await advanceTime(1000);
+
+        await restoreSession(services.secureStorage);
+
+        expect(queryClient.getQueryData(ownCheckInsQuery.queryKey)?.pages[0].items).toHaveLength(100);
     });
 
     it('restores an assessment state of version 1.0.0, which lacks earlierOpenActions', async () => {

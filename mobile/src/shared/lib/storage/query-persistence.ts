@@ -31,13 +31,19 @@ function parseStoredData({ queryKey: [path, shape], data }: StoredQuery): unknow
     return (shape === 'pages' ? pagesSchema : schema).safeParse(data).data;
 }
 
-/** The most recently updated queries that fit into one record. */
+/** Guides come last, so that they never displace the questions or the user's records. Otherwise, newest first. */
+function comparePriority(first: Query, second: Query): number {
+    const getRank = ({ queryKey }: Query) => Number(queryKey[0] === apiRoutes.getTrainingItem.path);
+    return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
+
+/** The queries of the highest priority that fit into one record. */
 function selectStoredQueries(): StoredQuery[] {
     const queries = queryClient.getQueryCache().findAll({ predicate: isPersisted });
     const storedQueries: StoredQuery[] = [];
     let totalByteCount = 0;
 
-    for (const { queryKey, state } of queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
+    for (const { queryKey, state } of queries.sort(comparePriority)) {
         const [path, shape, request] = queryKey as ApiQueryKey;
         const storedQuery: StoredQuery = {
             queryKey: [path, shape, { ...request }],
