@@ -10,7 +10,6 @@ import {
     submitLabels,
     submitOptions,
 } from '../support/assessment.ts';
-import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { test } from '../support/fixtures.ts';
 import { failRoute, holdRoute } from '../support/network.ts';
@@ -115,9 +114,7 @@ test('result', async ({ openApp, owner, employee, serverClock }) => {
     await pressButtons(page, 'Your answers');
     await captureScreen(page, 'assessment/detail-answers');
     await pressButtons(page, /^Back$/);
-    await captureQueryStates(page, 'assessment/history', apiRoutes.listAssessments, () =>
-        pressButtons(page, 'Past assessments')
-    );
+    await pressButtons(page, 'Past assessments');
     await page.getByRole('button', { name: /Signed off/ }).waitFor();
     await captureScreen(page, 'assessment/history');
     await page.getByRole('button', { name: /amber/ }).last().click();

@@ -1,6 +1,6 @@
 import { apiRoutes } from '@nookwell/contract';
 import { openTab, pressButtons } from '../support/administration.ts';
-import { createThreeQuestions } from '../support/assessment.ts';
+import { createThreeQuestions, submitLabels } from '../support/assessment.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -12,6 +12,7 @@ const EMPLOYEE_SCREENS = [
     { name: 'assessment/workplace', route: apiRoutes.getAssessmentState, tab: 'My Workplace' },
     { name: 'assessment/flow', route: apiRoutes.listQuestions, buttons: [/^Start assessment/] },
     { name: 'training/library', route: apiRoutes.listTraining, tab: 'Training' },
+    { name: 'training/guide', route: apiRoutes.getTrainingItem, tab: 'Training', buttons: [/^Fire safety/] },
     { name: 'info/list', route: apiRoutes.listInfoPages, tab: 'Information' },
     { name: 'privacy/access-history', route: apiRoutes.listAccessEvents, buttons: ['Settings', 'Access history'] },
 ];
@@ -54,3 +55,14 @@ for (const screen of [...EMPLOYEE_SCREENS, ...OWNER_SCREENS]) {
         });
     });
 }
+
+test('query states of assessment/history', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    await submitLabels(employee);
+    const page = await openApp();
+    await captureQueryStates(page, 'assessment/history', apiRoutes.listAssessments, async () => {
+        await page.evaluate(token => window.nookwellPreview.startSession(token), employee.token);
+        await openTab(page, 'My Workplace');
+        await pressButtons(page, 'Past assessments');
+    });
+});

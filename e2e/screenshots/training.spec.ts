@@ -1,14 +1,6 @@
 import { apiRoutes } from '@nookwell/contract';
 import { openTab, pressButtons } from '../support/administration.ts';
-import {
-    createGuide,
-    createQuestion,
-    createVideo,
-    serveVideo,
-    submitLabels,
-    submitOptions,
-} from '../support/assessment.ts';
-import { captureQueryStates } from '../support/capture-query-states.ts';
+import { createQuestion, createVideo, serveVideo, submitLabels, submitOptions } from '../support/assessment.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -42,15 +34,6 @@ test('library and guide', async ({ openApp, owner, employee }) => {
     await captureScreen(page, 'training/guide-completed');
     await pressButtons(page, /^Back$/);
     await captureScreen(page, 'training/library');
-});
-
-test('guide states', async ({ openApp, owner, employee }) => {
-    await createGuide(owner);
-    const page = await openApp(employee);
-    await openTab(page, 'Training');
-    await captureQueryStates(page, 'training/guide', apiRoutes.getTrainingItem, () =>
-        pressButtons(page, /^Fire safety/)
-    );
 });
 
 test('videos', async ({ openApp, owner, employee }) => {

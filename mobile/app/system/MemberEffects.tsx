@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useDeviceServices } from '@shared/context/device-services';
+import { useAssessmentHistory } from '@shared/hooks/assessment/use-assessment-history';
 import { useAssessmentSummary } from '@shared/hooks/assessment/use-assessment-summary';
 import { useInfoPages } from '@shared/hooks/info/use-info-pages';
 import { usePromptScheduling } from '@shared/hooks/prompts/use-prompt-scheduling';
@@ -7,7 +8,7 @@ import { usePushAlerts } from '@shared/hooks/push/use-push-alerts';
 import { useIsAdministrator } from '@shared/hooks/session';
 import { useMailLanguageSync } from '@shared/hooks/settings/use-mail-language-sync';
 import { useAdministrators } from '@shared/hooks/support/use-administrators';
-import { useTrainingLibrary } from '@shared/hooks/training/use-training';
+import { useGuidePrefetch } from '@shared/hooks/training/use-training';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { useEffect } from 'react';
 
@@ -44,9 +45,10 @@ function usePrivacyIntroduction(): void {
 /** Keeps the content in the cache that screens need offline before their first visit. */
 function useOfflineContent(): void {
     useAdministrators();
+    useAssessmentHistory();
     useAssessmentSummary();
+    useGuidePrefetch();
     useInfoPages();
-    useTrainingLibrary();
 }
 
 /** What runs for a member whichever screen is open. */

@@ -1,22 +1,16 @@
 import { TrainingRow } from '@entities/training/TrainingRow';
-import { apiRoutes, sortWorkplaceItems, type RiskItem, type TrainingSummary } from '@nookwell/contract';
+import { apiRoutes, type TrainingSummary } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { refetchStaleRoutes } from '@shared/api/queries';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { useIsAdministrator } from '@shared/hooks/session';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { useRefreshOnReturn } from '@shared/hooks/use-refresh-on-return';
+import { findRecommendedItems } from '@shared/lib/assessment/recommended-training';
 import { Button, Card, EmptyState, ProgressBar, QueryList, Screen, SectionHeading, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 const refreshLibrary = () => refetchStaleRoutes(apiRoutes.listTraining);
-
-/** The training of the open risk items, that of the most serious first. */
-function findRecommendedItems(library: readonly TrainingSummary[], riskItems: readonly RiskItem[]): TrainingSummary[] {
-    const openRiskItems = sortWorkplaceItems(riskItems.filter(({ status }) => status === 'open'));
-    const trainingIds = new Set(openRiskItems.flatMap(riskItem => riskItem.trainingIds));
-    return [...trainingIds].flatMap(trainingId => library.find(({ id }) => id === trainingId) ?? []);
-}
 
 function CompletionCard({ library }: { library: readonly TrainingSummary[] }) {
     const { t } = useTranslation('training');

@@ -1,8 +1,13 @@
 import { apiRoutes, type TrainingSummary } from '@nookwell/contract';
 import { createApiQuery, queryClient, selectItems } from '@shared/api/queries';
+import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { usePendingItems } from '@shared/hooks/offline-queue';
+import { findRecommendedItems } from '@shared/lib/assessment/recommended-training';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+
+/** A full library is 10 MB of text, which is more than the phone's cache holds. */
+const MAX_PREFETCHED_GUIDE_COUNT = 20;
 
 const libraryQuery = createApiQuery(apiRoutes.listTraining, {}, { isPersisted: true });
 
@@ -49,4 +54,19 @@ export function useLinkedTraining(trainingIds: readonly string[]): TrainingSumma
     }, [items]);
 
     return items;
+}
+
+/** Caches the guides at the top of the Training tab. Each is fetched once, and again whenever it is opened. */
+export function useGuidePrefetch(): void {
+    const library = useTrainingLibrary().data;
+    const riskItems = useLatestAssessment().assessment?.riskItems;
+
+    useEffect(() => {
+        if (!library) return;
+        const items = new Set([...findRecommendedItems(library, riskItems ?? []), ...library]);
+        const guides = [...items].filter(({ type }) => type === 'guide');
+        for (const { id } of guides.slice(0, MAX_PREFETCHED_GUIDE_COUNT)) {
+            void queryClient.prefetchQuery({ ...createTrainingItemQuery(id), staleTime: 'static' });
+        }
+    }, [library, riskItems]);
 }

@@ -1,0 +1,67 @@
+import { NetworkError } from '@shared/api/http-client';
+import { restoreSession } from '@shared/lib/session/session';
+import { cleanup, fireEvent, screen } from '@testing-library/react-native';
+
+import { createAssessment, createAssessmentResponses, createRiskItem, GUIDE } from '../test/assessment-fixtures';
+import { createPage } from '../test/fake-api';
+import { createTestId } from '../test/fake-session';
+import { advanceTime, launchApp, renderApp } from '../test/render-app';
+
+jest.mock('expo-video', () => ({}));
+
+const LONG_LIBRARY = Array.from({ length: 30 }, (_, index) => ({ ...GUIDE, id: createTestId(500 + index) }));
+
+const getFetchedGuideIds = api => api.getRequests('getTrainingItem').map(({ params }) => params.id);
+
+async function pressControl(control) {
+    await fireEvent.press(control);
+    await advanceTime(1000);
+}
+
+test('opens an unread guide without a connection', async () => {
+    const { api } = await renderApp({ responses: createAssessmentResponses({ training: [GUIDE] }) });
+    api.setResponses({ getTrainingItem: new NetworkError() });
+
+    await pressControl(screen.getByLabelText('Training'));
+    await pressControl(screen.getByText('Fire safety'));
+
+    expect(screen.getByText(GUIDE.markdown)).toBeOnTheScreen();
+});
+
+test('prefetches only 20 guides of a long library', async () => {
+    const { api } = await renderApp({ responses: createAssessmentResponses({ training: LONG_LIBRARY }) });
+
+    expect(getFetchedGuideIds(api)).toEqual(LONG_LIBRARY.slice(0, 20).map(({ id }) => id));
+});
+
+test('prefetches the guide of an open risk from the end of a long library', async () => {
+    const lastGuideId = LONG_LIBRARY.at(-1).id;
+    const latest = createAssessment([createRiskItem(1, { trainingIds: [lastGuideId] })]);
+
+    const { api } = await renderApp({ responses: createAssessmentResponses({ latest, training: LONG_LIBRARY }) });
+
+    expect(getFetchedGuideIds(api)).toContain(lastGuideId);
+});
+
+test('does not prefetch a cached guide again after a restart', async () => {
+    const { api, services } = await renderApp({ responses: createAssessmentResponses({ training: [GUIDE] }) });
+    await advanceTime(1000);
+    await cleanup();
+
+    await restoreSession(services.secureStorage);
+    await launchApp(services);
+
+    expect(getFetchedGuideIds(api)).toEqual([GUIDE.id]);
+});
+
+test('lists past assessments on a first visit without a connection', async () => {
+    const latest = createAssessment();
+    const responses = { ...createAssessmentResponses({ latest }), listAssessments: createPage([latest]) };
+    const { api } = await renderApp({ responses });
+    api.setResponses({ listAssessments: new NetworkError() });
+
+    await pressControl(screen.getByLabelText('My Workplace'));
+    await pressControl(screen.getByText('Past assessments'));
+
+    expect(screen.getByRole('button', { name: /1 red/ })).toBeOnTheScreen();
+});
