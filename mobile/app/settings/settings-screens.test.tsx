@@ -2,6 +2,7 @@ import { updatePreferences } from '@shared/config/preference-store';
 import { createQueueStamp, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createApiError } from '../../test/fake-api';
 import { createMembership } from '../../test/fake-session';
 import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
 import { fillField, pressButton } from '../../test/user-actions';
@@ -53,6 +54,22 @@ describe('Settings', () => {
         await fillField('Your name', 'Employee 2');
         await pressButton('Save');
         expect(screen.getByText('Employee 2')).toBeOnTheScreen();
+    });
+
+    it('changes the display name without a connection', async () => {
+        await renderScreen(SettingsScreen, { isOnline: false });
+        await pressButton(/Change your name/);
+        await fillField('Your name', 'Employee 2');
+        await pressButton('Save');
+        expect(screen.getByText('Employee 2')).toBeOnTheScreen();
+    });
+
+    it('restores the display name when the server refuses the new one', async () => {
+        await renderScreen(SettingsScreen, { responses: { updateMe: createApiError('invalid_request') } });
+        await pressButton(/Change your name/);
+        await fillField('Your name', 'Employee 2');
+        await pressButton('Save');
+        expect(screen.getByText('Employee 1')).toBeOnTheScreen();
     });
 
     it('warns about an unsent support request before signing out', async () => {

@@ -1,7 +1,7 @@
 import { profileUpdateSchema, TEXT_LIMITS } from '@nookwell/contract';
+import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
-import { useMe } from '@shared/hooks/session';
-import { useUpdateProfile } from '@shared/hooks/settings/use-account-mutations';
+import { useDisplayName } from '@shared/hooks/session';
 import { FormSheet, FormTextField, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
@@ -10,23 +10,20 @@ const displayNameSchema = profileUpdateSchema.pick({ displayName: true }).requir
 /** Mounted only while it is open, so that the form starts from the current name. */
 export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
     const { t } = useTranslation(['settings', 'common']);
-    const form = useSchemaForm(displayNameSchema, { displayName: useMe().user.displayName });
-    const updateProfile = useUpdateProfile();
+    const form = useSchemaForm(displayNameSchema, { displayName: useDisplayName() });
+    const enqueueChange = useEnqueueChange();
 
-    function handleSuccess() {
+    const submitForm = form.handleSubmit(body => {
+        void enqueueChange('nameChange', { body });
         showToast(t('name.saved'));
         onClose();
-    }
-
-    const submitForm = form.handleSubmit(values => updateProfile.mutate(values, { onSuccess: handleSuccess }));
+    });
 
     return (
         <FormSheet
             title={t('name.title')}
             submitLabel={t('common:actions.save')}
             isDirty={form.formState.isDirty}
-            isPending={updateProfile.isPending}
-            error={updateProfile.error}
             onSubmit={submitForm}
             onClose={onClose}
         >

@@ -1,5 +1,5 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
-import { useMe } from '@shared/hooks/session';
+import { useDisplayName, useMe } from '@shared/hooks/session';
 import { formatEmail } from '@shared/lib/format-email';
 import { Row, RowGroup } from '@shared/ui';
 import { useState } from 'react';
@@ -9,13 +9,14 @@ import { DisplayNameSheet } from './DisplayNameSheet';
 export function ProfileRow() {
     const { t } = useTranslation(['settings', 'common']);
     const { user, organisation } = useMe();
+    const displayName = useDisplayName();
     const [isEditing, setIsEditing] = useState(false);
     return (
         <>
             <RowGroup>
                 <Row
-                    leading={<RowAvatar name={user.displayName} />}
-                    title={user.displayName}
+                    leading={<RowAvatar name={displayName} />}
+                    title={displayName}
                     subtitle={`${formatEmail(user.email)}\n${t(`common:roles.${user.role}`)} · ${organisation.name}`}
                 />
                 <Row icon="edit-2" title={t('name.title')} onPress={() => setIsEditing(true)} />

@@ -33,3 +33,11 @@ export function useIsReminderMuted(): boolean {
     const [pendingItem] = usePendingItems('reminderMute', meUpdatedAt);
     return pendingItem?.request.body.muteReminder ?? user.muteReminder;
 }
+
+/** `user.displayName`, or the change to it that is still in the offline queue. */
+export function useDisplayName(): string {
+    const { user } = useMe();
+    const meUpdatedAt = useSessionStore(state => state.meUpdatedAt);
+    const [pendingItem] = usePendingItems('nameChange', meUpdatedAt);
+    return pendingItem?.request.body.displayName ?? user.displayName;
+}

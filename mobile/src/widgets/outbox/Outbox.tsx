@@ -14,6 +14,7 @@ const CONTENT_STYLE = { flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBott
 function getTypedText({ kind, request }: QueueItem): string | null | undefined {
     if (kind === 'checkIn' || kind === 'actionRequest') return request.body.note;
     if (kind === 'supportRequest') return request.body.message;
+    if (kind === 'nameChange') return request.body.displayName;
     return kind === 'riskItemUpdate' ? request.body.resolvedNote : null;
 }
 

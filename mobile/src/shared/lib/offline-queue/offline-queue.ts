@@ -36,7 +36,7 @@ export async function openOfflineQueue(storage: UserStorage, refreshProfile: () 
         sendItem,
         onSent({ kind }) {
             void invalidateRoutes(...QUEUE_KINDS[kind].staleRoutes);
-            if (kind === 'reminderMute') void refreshProfile();
+            if (kind === 'nameChange' || kind === 'reminderMute') void refreshProfile();
         },
     });
     await processor.loadItems();

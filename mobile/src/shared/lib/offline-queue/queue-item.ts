@@ -32,6 +32,7 @@ export const QUEUE_KINDS = {
         target: 'user',
         staleRoutes: [apiRoutes.getAssessmentState],
     },
+    nameChange: { route: apiRoutes.updateMe, target: 'user', staleRoutes: [] },
     reminderMute: { route: apiRoutes.updateMe, target: 'user', staleRoutes: [] },
 } satisfies Record<
     string,
