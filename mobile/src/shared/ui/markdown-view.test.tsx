@@ -13,6 +13,12 @@ test('shows HTML as text', async () => {
     expect(screen.getByText('<b onclick="run()">Bold</b>')).toBeOnTheScreen();
 });
 
+test('shows every paragraph of a long text', async () => {
+    await renderMarkdown('A paragraph\n\n'.repeat(100));
+
+    expect(screen.getAllByText('A paragraph')).toHaveLength(100);
+});
+
 test.each([
     ['https://example.com/a', 'https://example.com/a'],
     ['HTTPS://example.com/A', 'https://example.com/A'],

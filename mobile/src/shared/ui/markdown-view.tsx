@@ -1,6 +1,6 @@
 import { useOpenUrl } from '@shared/hooks/use-open-url';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { Text as InlineText, Platform, View } from 'react-native';
 import Markdown, {
     MarkdownIt,
@@ -12,6 +12,8 @@ import { MarkdownImage } from './markdown-image';
 import { Text } from './text';
 
 const ALLOWED_LINK_PATTERN = /^(https:\/\/|mailto:|tel:)/i;
+/** More than one screen holds. */
+const INITIAL_BLOCK_COUNT = 20;
 const CODE_STYLE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
 
 // Without typographer, "(c)" in a policy stays as it was written.
@@ -27,6 +29,12 @@ function MarkdownLink({ url, children }: { url: string; children: ReactNode }) {
             {children}
         </InlineText>
     );
+}
+
+/** Shows the start of a long text at once, and renders the rest in the background. */
+function MarkdownBody({ blocks }: { blocks: ReactNode[] }) {
+    const blockCount = useDeferredValue(Infinity, INITIAL_BLOCK_COUNT);
+    return <View className="gap-3">{blocks.slice(0, blockCount)}</View>;
 }
 
 function createBlockRule(className: string): RenderFunction {
@@ -93,7 +101,7 @@ function renderCodeBlock(node: ASTNode) {
 
 const RENDER_RULES: RenderRules = {
     ...Object.fromEntries([1, 2, 3, 4, 5, 6].map(level => [`heading${level}`, createBlockRule('gap-1')])),
-    body: createBlockRule('gap-3'),
+    body: (node, children) => <MarkdownBody key={node.key} blocks={children} />,
     paragraph: createBlockRule('gap-0'),
     blockquote: createBlockRule('gap-2 rounded-input bg-card px-4.5 py-3.5'),
     bullet_list: createBlockRule('gap-2'),
