@@ -1,35 +1,19 @@
-import {
-    apiRoutes,
-    type GrantableRole,
-    type RouteDefinition,
-    type RouteRequest,
-    type RouteResponse,
-    type User,
-} from '@nookwell/contract';
+import { apiRoutes, type GrantableRole, type RouteDefinition, type RouteResponse, type User } from '@nookwell/contract';
 import type { DevServer } from './dev-server.ts';
+import { createRequest, type RequestParts } from './http-request.ts';
 
 type CallApi = <Route extends RouteDefinition>(
     route: Route,
-    request?: Partial<RouteRequest<Route>>
+    request?: RequestParts<Route>
 ) => Promise<RouteResponse<Route>>;
 
 export type Member = { email: string; token: string; user: User; callApi: CallApi };
 
-type RequestParts = { params?: Record<string, string>; query?: Record<string, string>; body?: unknown };
-
 /** Calls the JSON routes of a dev server over HTTP, and throws for an error status. */
-function createApiCaller(server: DevServer, token?: string): CallApi {
+function createApiCaller(server: DevServer, token: string | null): CallApi {
     return async (route, request) => {
-        const { params, query, body } = (request ?? {}) as RequestParts;
-        const path = route.path.replace(/:(\w+)/g, (_match, name: string) => String(params?.[name]));
-        const response = await fetch(`${server.url}${path}?${new URLSearchParams(query)}`, {
-            method: route.method,
-            headers: {
-                ...(token && { authorization: `Bearer ${token}` }),
-                ...(body !== undefined && { 'content-type': 'application/json' }),
-            },
-            body: JSON.stringify(body),
-        });
+        const { path, ...init } = createRequest(token, route, request);
+        const response = await fetch(server.url + path, init);
         if (!response.ok) {
             throw new Error(`${route.method} ${path} returned ${response.status}: ${await response.text()}`);
         }
@@ -39,7 +23,7 @@ function createApiCaller(server: DevServer, token?: string): CallApi {
 
 /** Signs in with the code from the captured mail. */
 export async function signIn(server: DevServer, email: string) {
-    const callAnonymously = createApiCaller(server);
+    const callAnonymously = createApiCaller(server, null);
     await callAnonymously(apiRoutes.requestCode, { body: { email } });
     const code = String(server.mailer.getLatestSignInCode(email));
     const { token } = await callAnonymously(apiRoutes.verifyCode, { body: { email, code } });

@@ -1,4 +1,5 @@
-import type { RouteDefinition, RouteRequest, RouteResponse } from '@nookwell/contract';
+import type { RouteDefinition, RouteResponse } from '@nookwell/contract';
+import { createRequest, type RequestParts } from '../../dev/server/http-request.ts';
 
 export interface TestResponse<Body = unknown> {
     status: number;
@@ -9,17 +10,7 @@ export interface TestResponse<Body = unknown> {
     bytes: Buffer;
 }
 
-type TestRequest<Route extends RouteDefinition> = Partial<RouteRequest<Route>> & {
-    /** The body of a route that takes a file. */
-    bytes?: string | Buffer;
-    headers?: Record<string, string>;
-};
-
-function createPath(route: RouteDefinition, params = {}, query = {}) {
-    const path = route.path.replace(/:(\w+)/g, (_match, name) => encodeURIComponent(params[name]));
-    const search = new URLSearchParams(Object.entries<string>(query).filter(([, value]) => value !== undefined));
-    return search.size > 0 ? `${path}?${search}` : path;
-}
+type TestRequest<Route extends RouteDefinition> = RequestParts<Route> & { headers?: Record<string, string> };
 
 /** Calls a running server over HTTP, as one session or as nobody. */
 export function createTestClient(serverUrl: string, token?: string) {
@@ -35,14 +26,10 @@ export function createTestClient(serverUrl: string, token?: string) {
 
     function requestRoute<Route extends RouteDefinition>(
         route: Route,
-        { params, query, body, bytes, headers }: TestRequest<Route> = {}
+        testRequest: TestRequest<Route> = {}
     ): Promise<TestResponse<RouteResponse<Route>>> {
-        const payload = bytes ?? JSON.stringify(body);
-        const contentType = payload !== undefined && { 'content-type': route.bodyType ?? 'application/json' };
-        return sendRequest(route.method, createPath(route, params, query), {
-            body: payload,
-            headers: { ...contentType, ...headers },
-        });
+        const { method, path, headers, body } = createRequest(null, route, testRequest);
+return sendRequest(method, path, { body, headers: { ...headers, ...testRequest.headers } });
     }
 
     async function callApi<Route extends RouteDefinition>(route: Route, testRequest?: TestRequest<Route>) {
