@@ -21,7 +21,7 @@ export const userSchema = z.object({
     email: z.string(),
     displayName: z.string(),
     role: roleSchema,
-    /** The language of the user's e-mails. */
+    /** The language of the user's e-mails and exports, and of a starter set that they import. */
     language: languageSchema,
     muteReminder: z.boolean(),
     createdAt: timestampSchema,
