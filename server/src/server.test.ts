@@ -19,21 +19,30 @@ it.each([
     expect(rows).toEqual([{ createdAt: expectedTimestamp }]);
 });
 
+/** Sends a sign-in code and an invite, which both fail with an SMTP error that quotes the returned address. */
+async function failMailsToNewAddress() {
+    const { owner } = await server.createOrganisation();
+    const email = createTestEmail();
+    server.mailer.onSend = () => Promise.reject(Object.assign(new Error(`<${email}> is busy`), { code: 'EMESSAGE' }));
+    await server.anonymous.requestRoute(apiRoutes.requestCode, { body: { email } });
+    await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
+    await server.waitForJobs();
+    server.mailer.onSend = undefined;
+    return email;
+}
+
+it('stores no SMTP error message with a failed job', async () => {
+    await failMailsToNewAddress();
+
+    expect(await findTablesContaining(server.database, 'is busy')).toEqual([]);
+});
+
 describe('logs', () => {
     it('hold the SMTP error code but not the address that the error quotes', async () => {
-        const { owner } = await server.createOrganisation();
-        const email = createTestEmail();
-        server.mailer.onSend = () =>
-            Promise.reject(Object.assign(new Error(`<${email}> is busy`), { code: 'EMESSAGE' }));
-
-        await server.anonymous.requestRoute(apiRoutes.requestCode, { body: { email } });
-        await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
-        await server.waitForJobs();
-        server.mailer.onSend = undefined;
+        const email = await failMailsToNewAddress();
 
         expect(server.logLines.filter(line => line.includes('EMESSAGE')).length).toBeGreaterThanOrEqual(2);
         expect(server.logLines.join()).not.toContain(email);
-        expect(await findTablesContaining(server.database, 'is busy')).toEqual([]);
     });
 
     it('hold no value of a PostgreSQL error', async () => {

@@ -44,6 +44,10 @@ export function submitAnswers(client, answers: ReturnType<typeof createAnswer>[]
     return client.callApi(apiRoutes.submitAssessment, { body: { localId, answers } });
 }
 
+export function resolveRisk(employee, { id }, resolvedNote: string) {
+    return employee.callApi(apiRoutes.updateRiskItem, { params: { id }, body: { status: 'resolved', resolvedNote } });
+}
+
 /** An organisation with an owner, an employee and the required question "Desk?". */
 export async function createOrganisationWithQuestion(server) {
     const organisation = await server.createOrganisation();

@@ -46,12 +46,18 @@ it('signs a member in, and returns their records', async () => {
     expect(await client.callApi(apiRoutes.downloadMyData)).toEqual({ ...personalData, exportedAt: expect.any(String) });
 });
 
-it('keeps existing sessions, and stores new records', async () => {
-    const client = replica.connectClient(employee);
+it('keeps existing sessions', async () => {
+    expect(await replica.connectClient(employee).callApi(apiRoutes.getMe)).toMatchObject({
+        user: { id: employee.user.id },
+    });
+});
 
-    await createCheckIn(client);
+it('stores new records', async () => {
+    const client = replica.connectClient(owner);
 
-    expect((await client.callApi(apiRoutes.listCheckIns)).items).toHaveLength(2);
+    const checkIn = await createCheckIn(client);
+
+    expect((await client.callApi(apiRoutes.listCheckIns)).items).toEqual([checkIn]);
 });
 
 it('sends the alert that was pending at the time of the backup', async () => {

@@ -9,7 +9,7 @@ import { createDeployment } from './support/deployment.ts';
 import { MALFORMED_IMPORTS } from './support/malformed-imports.ts';
 
 // V8 collects garbage lazily, so a process that retains nothing can still grow by half of this.
-const MAX_GROWTH_MEGABYTES = 200;
+const MAX_GROWTH_MEGABYTES = 120;
 
 const { startReplica } = await createDeployment(afterAll);
 const replica = await startReplica();
@@ -83,12 +83,12 @@ describe('memory stays bounded', () => {
         expect(growthMegabytes).toBeLessThan(MAX_GROWTH_MEGABYTES);
     });
 
-    it.each(Object.entries(MALFORMED_IMPORTS))('for a 5 MiB import of %s', async (_description, createBytes) => {
+    it.each(MALFORMED_IMPORTS)('for a 5 MiB import of %s', async (_description, expectedOutcome, createBytes) => {
         const { result: response, growthMegabytes } = await measureGrowth(() =>
             owner.requestRoute(apiRoutes.importInvites, { bytes: createBytes(), query: { dryRun: true } })
         );
 
-        expect([200, 400, 413]).toContain(response.status);
+        expect(response.status === 200 ? 'preview' : response.body.code).toBe(expectedOutcome);
         expect(growthMegabytes).toBeLessThan(MAX_GROWTH_MEGABYTES);
     });
 });

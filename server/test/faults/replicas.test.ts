@@ -77,6 +77,16 @@ it('allows twenty wrong attempts for one address and network', async () => {
     expect(statusCounts).toEqual({ 400: 20, 429: 10 });
 });
 
-it('exits with code 0 on SIGTERM', async () => {
-    expect(await Promise.all(replicas.map(replica => replica.stop('SIGTERM')))).toEqual([0, 0]);
+it.each(['SIGTERM', 'SIGINT'])('exits with code 0 on %s', async signal => {
+    const replica = await startReplica();
+
+    expect(await replica.stop(signal)).toBe(0);
+});
+
+it('logs that it stops', async () => {
+    const replica = await startReplica();
+
+    await replica.stop();
+
+    expect(JSON.parse(outputLines.at(-1))).toMatchObject({ msg: 'Server stopping', signal: 'SIGTERM' });
 });

@@ -33,7 +33,15 @@ async function hasUndeliveredAlert() {
     return items[0].hasUndeliveredAlert;
 }
 
-it('accepts a request while SMTP refuses connections, shows the alert as undelivered, and delivers it later', async () => {
+it('accepts a request while SMTP refuses connections, and shows its alert as undelivered', async () => {
+    smtpProxy.cutConnections();
+
+    await createSupportRequest(employee);
+
+    expect(await waitUntil(hasUndeliveredAlert)).toBe(true);
+});
+
+it('delivers an undelivered alert once when SMTP is back', async () => {
     smtpProxy.cutConnections();
     await createSupportRequest(employee);
     await waitUntil(hasUndeliveredAlert);

@@ -62,7 +62,15 @@ describe('PUT /actions/:id', () => {
         expect(await getOwnAction(employee)).toMatchObject(expectedAction);
     });
 
-    it('shows the employee the completion, and keeps completedAt on a later edit', async () => {
+    it('shows the employee the completion', async () => {
+        const { owner, employee, action } = await createOrganisationWithAction();
+
+        await updateAction(owner, action, { isCompleted: true, completionNote: 'Sent' });
+
+        expect(await getOwnAction(employee)).toMatchObject({ status: 'completed', completionNote: 'Sent' });
+    });
+
+    it('keeps completedAt on a later edit', async () => {
         const { owner, employee, action } = await createOrganisationWithAction();
         const completedAt = server.clock.now().toISOString();
         await updateAction(owner, action, { isCompleted: true });
@@ -70,11 +78,7 @@ describe('PUT /actions/:id', () => {
 
         await updateAction(owner, action, { isCompleted: true, completionNote: 'Sent' });
 
-        expect(await getOwnAction(employee)).toMatchObject({
-            status: 'completed',
-            completedAt,
-            completionNote: 'Sent',
-        });
+        expect(await getOwnAction(employee)).toMatchObject({ completedAt, completionNote: 'Sent' });
     });
 
     it("returns 400 when the assignee is an employee or another organisation's administrator", async () => {

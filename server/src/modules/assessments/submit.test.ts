@@ -60,9 +60,15 @@ describe('POST /assessments/submit', () => {
         expect((await requestSubmit(owner, [])).body.code).toBe('answers_incomplete');
     });
 
-    it('needs no answer to an optional question, and drops the answer to a retired one', async () => {
+    it('needs no answer to an optional question', async () => {
         const { owner, employee, question } = await createOrganisationWithQuestion(server);
         await addQuestion(owner, 'Optional', { required: false });
+
+        expect((await requestSubmit(employee, [createAnswer(question, 'green')])).status).toBe(201);
+    });
+
+    it('drops the answer to a retired question', async () => {
+        const { owner, employee, question } = await createOrganisationWithQuestion(server);
         const retired = await addQuestion(owner, 'Retired');
         await owner.callApi(apiRoutes.setQuestionRetired, { params: retired, body: { retired: true } });
 
@@ -93,6 +99,7 @@ describe('POST /assessments/submit', () => {
 
         expect(responses.map(response => response.status).sort()).toEqual([200, 200, 200, 200, 201]);
         expect(new Set(responses.map(response => response.text)).size).toBe(1);
+        expect(await listAllPages(employee, apiRoutes.listAssessments)).toHaveLength(1);
     });
 
     it('leaves one current assessment after simultaneous requests with different localIds', async () => {

@@ -8,6 +8,7 @@ import {
     createOrganisationWithQuestion,
     createOrganisationWithRisk,
     listAuditEvents,
+    resolveRisk,
     submitAnswers,
 } from '../../../test/assessment-fixtures.ts';
 import { startTestServer } from '../../../test/test-server.ts';
@@ -17,10 +18,6 @@ const server = await startTestServer();
 async function downloadRows(client, route) {
     const { text } = await client.requestRoute(route);
     return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
-}
-
-function resolveRisk(employee, { id }, resolvedNote) {
-    return employee.callApi(apiRoutes.updateRiskItem, { params: { id }, body: { status: 'resolved', resolvedNote } });
 }
 
 async function createOrganisationWithPeople(personCount) {
@@ -57,12 +54,19 @@ describe.each([
         expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
     });
 
-    it('writes an audit event and an entry in the access history', async () => {
-        const { owner, employee } = await createOrganisationWithRecords();
+    it('writes an audit event', async () => {
+        const { owner } = await createOrganisationWithRecords();
 
         await owner.requestRoute(route);
 
         expect((await listAuditEvents(owner)).at(-1)).toMatchObject({ type: expectedAuditType });
+    });
+
+    it('writes an entry in the access history', async () => {
+        const { owner, employee } = await createOrganisationWithRecords();
+
+        await owner.requestRoute(route);
+
         expect((await employee.callApi(apiRoutes.listAccessEvents)).items).toMatchObject([
             { recordType: expectedRecordType, accessType: 'exported' },
         ]);

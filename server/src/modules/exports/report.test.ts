@@ -8,6 +8,7 @@ import {
     createOrganisationWithQuestion,
     createOrganisationWithRisk,
     listAuditEvents,
+    resolveRisk,
     submitAnswers,
 } from '../../../test/assessment-fixtures.ts';
 import { startTestServer } from '../../../test/test-server.ts';
@@ -23,10 +24,6 @@ async function downloadReport(client, { id }) {
 async function getReportText(client, assessment) {
     const { text } = await extractText(await downloadReport(client, assessment), { mergePages: true });
     return text.replace(/\s+/g, ' ');
-}
-
-function resolveRisk(employee, { id }, resolvedNote) {
-    return employee.callApi(apiRoutes.updateRiskItem, { params: { id }, body: { status: 'resolved', resolvedNote } });
 }
 
 async function completeAction({ employee, owner }, { id }, note, completionNote) {

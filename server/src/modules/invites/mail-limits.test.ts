@@ -34,8 +34,10 @@ async function createSender({ sentCount = 0, ipAddress = createIpAddress() } = {
 describe('an organisation', () => {
     const maximum = DAILY_INVITE_MAIL_LIMITS.organisation;
 
-    it('can invite 10,000 people twice in a day', () => {
-        expect(maximum).toBeGreaterThanOrEqual(20_000);
+    it('can invite 10,000 people twice in a day', async () => {
+        const sender = await createSender({ sentCount: 2 * 10_000 - 1 });
+
+        expect((await sender.invite()).status).toBe(201);
     });
 
     it('can neither invite, resend nor import past its limit', async () => {
@@ -96,15 +98,23 @@ describe('a recipient', () => {
         return sender;
     }
 
-    it('gets no e-mail past the limit from any organisation, and can still join', async () => {
+    it('gets no e-mail past the limit from any organisation', async () => {
+        const email = createTestEmail();
+        await inviteRepeatedly(email, maximum);
+
+        const [invite] = await (await inviteRepeatedly(email, 1)).listInvites();
+
+        expect(server.mailer.getMailsTo(email)).toHaveLength(maximum);
+        expect(invite.mailStatus).toBe('failed');
+    });
+
+    it('can still join past the limit', async () => {
         const invitee = await server.signInAsVerified();
         await inviteRepeatedly(invitee.email, maximum);
 
         const [invite] = await (await inviteRepeatedly(invitee.email, 1)).listInvites();
         const body = { inviteCode: invite.code, displayName: 'Employee' };
 
-        expect(server.mailer.getMailsTo(invitee.email)).toHaveLength(maximum);
-        expect(invite.mailStatus).toBe('failed');
         expect(await invitee.callApi(apiRoutes.acceptInvite, { body })).toMatchObject({
             user: { orgId: invite.orgId },
         });

@@ -10,16 +10,25 @@ function updateRiskItem(client, { id }, body) {
 }
 
 describe('PATCH /risk-items/:id', () => {
-    it('resolves the item with a note, and keeps the level and score', async () => {
+    it('resolves the item with a note', async () => {
         const { employee, riskItem } = await createOrganisationWithRisk(server);
 
         await updateRiskItem(employee, riskItem, { status: 'resolved', resolvedNote: 'Moved to the table' });
 
         const resolvedAt = server.clock.now().toISOString();
         expect((await employee.callApi(apiRoutes.getAssessmentState)).latest).toMatchObject({
+            riskItems: [{ status: 'resolved', resolvedNote: 'Moved to the table', resolvedAt }],
+        });
+    });
+
+    it("keeps the assessment's level and score", async () => {
+        const { employee, riskItem } = await createOrganisationWithRisk(server);
+
+        await updateRiskItem(employee, riskItem, { status: 'resolved' });
+
+        expect((await employee.callApi(apiRoutes.getAssessmentState)).latest).toMatchObject({
             overallLevel: 'red',
             score: 4,
-            riskItems: [{ status: 'resolved', resolvedNote: 'Moved to the table', resolvedAt }],
         });
     });
 

@@ -112,12 +112,19 @@ describe('PUT /training/:id/completion', () => {
     });
 });
 
-it("shows an administrator a person's completions, and records the access", async () => {
+it("shows an administrator a person's completions", async () => {
     const { owner, employee, guide } = await createOrganisationWithGuide();
     await setCompletion(employee, guide, { isCompleted: true });
 
     const { items } = await owner.callApi(apiRoutes.listPersonTraining, { params: employee.user });
 
     expect(items).toMatchObject([{ id: guide.id, completedAt: expect.any(String) }]);
+});
+
+it("records an administrator's access to a person's completions", async () => {
+    const { owner, employee } = await createOrganisationWithGuide();
+
+    await owner.callApi(apiRoutes.listPersonTraining, { params: employee.user });
+
     expect((await employee.callApi(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'training' }]);
 });
