@@ -1,4 +1,6 @@
+import { apiRoutes } from '@nookwell/contract';
 import { NetworkError } from '@shared/api/http-client';
+import { queryClient } from '@shared/api/queries';
 import { restoreSession } from '@shared/lib/session/session';
 import { cleanup, fireEvent, screen } from '@testing-library/react-native';
 
@@ -6,6 +8,8 @@ import { createAssessment, createAssessmentResponses, createRiskItem, GUIDE } fr
 import { createPage } from '../test/fake-api';
 import { createTestId } from '../test/fake-session';
 import { advanceTime, launchApp, renderApp } from '../test/render-app';
+import { renderScreen } from '../test/render-screen';
+import { AssessmentDetailScreen } from './assessment/AssessmentDetailScreen';
 
 jest.mock('expo-video', () => ({}));
 
@@ -64,4 +68,73 @@ test('lists past assessments on a first visit without a connection', async () =>
     await pressControl(screen.getByText('Past assessments'));
 
     expect(screen.getByRole('button', { name: /1 red/ })).toBeOnTheScreen();
+});
+
+test('opens an earlier assessment on a first visit without a connection', async () => {
+    const latest = createAssessment();
+    const earlier = createAssessment([], { id: createTestId(401), status: 'superseded', redCount: 0 });
+    const history = { listAssessments: createPage([latest, earlier]), getAssessment: earlier };
+    const { api } = await renderApp({ responses: { ...createAssessmentResponses({ latest }), ...history } });
+    api.setResponses({ getAssessment: new NetworkError() });
+
+    await pressControl(screen.getByLabelText('My Workplace'));
+    await pressControl(screen.getByText('Past assessments'));
+    await pressControl(screen.getByText('No risks'));
+
+    expect(screen.getByText('A newer assessment has replaced this one.')).toBeOnTheScreen();
+});
+
+test.each([
+    ["stores an administrator's own assessment", [createAssessment()], 1],
+    ["does not store another person's assessment", [], 0],
+])('%s', async (_title, ownAssessments, expectedCount) => {
+    const assessment = createAssessment();
+    const { services } = await renderScreen(AssessmentDetailScreen, {
+        role: 'admin',
+        params: { assessmentId: assessment.id },
+        responses: {
+            ...createAssessmentResponses(),
+            listAssessments: createPage(ownAssessments),
+            getAssessment: assessment,
+        },
+    });
+    await advanceTime(1000);
+    await cleanup();
+
+    await restoreSession(services.secureStorage);
+
+    expect(queryClient.getQueriesData({ queryKey: [apiRoutes.getAssessment.path] })).toHaveLength(expectedCount);
+});
+
+describe('the access history', () => {
+    const event = {
+        id: '1',
+        administratorName: 'Administrator 1',
+        recordType: 'check_ins',
+        accessType: 'opened',
+        createdAt: '2026-01-05T09:00:00.000Z',
+    };
+
+    async function openAccessHistory() {
+        await pressControl(screen.getByLabelText('Settings'));
+        await pressControl(screen.getByText('Access history'));
+    }
+
+    it('opens on a first visit without a connection', async () => {
+        const { api } = await renderApp({ responses: { listAccessEvents: createPage([event]) } });
+        api.setResponses({ listAccessEvents: new NetworkError() });
+
+        await openAccessHistory();
+
+        expect(screen.getByText('Opened your check-ins')).toBeOnTheScreen();
+    });
+
+    it('shows an access that is newer than the cache', async () => {
+        const { api } = await renderApp({ responses: { listAccessEvents: createPage([]) } });
+        api.setResponses({ listAccessEvents: createPage([event]) });
+
+        await openAccessHistory();
+
+        expect(screen.getByText('Opened your check-ins')).toBeOnTheScreen();
+    });
 });

@@ -1,8 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useDeviceServices } from '@shared/context/device-services';
-import { useAssessmentHistory } from '@shared/hooks/assessment/use-assessment-history';
+import { useAssessmentHistoryPrefetch } from '@shared/hooks/assessment/use-assessment-detail';
 import { useAssessmentSummary } from '@shared/hooks/assessment/use-assessment-summary';
 import { useInfoPages } from '@shared/hooks/info/use-info-pages';
+import { useAccessEvents } from '@shared/hooks/privacy/use-access-events';
 import { usePromptScheduling } from '@shared/hooks/prompts/use-prompt-scheduling';
 import { usePushAlerts } from '@shared/hooks/push/use-push-alerts';
 import { useIsAdministrator } from '@shared/hooks/session';
@@ -44,8 +45,9 @@ function usePrivacyIntroduction(): void {
 
 /** Keeps the content in the cache that screens need offline before their first visit. */
 function useOfflineContent(): void {
+    useAccessEvents();
     useAdministrators();
-    useAssessmentHistory();
+    useAssessmentHistoryPrefetch();
     useAssessmentSummary();
     useGuidePrefetch();
     useInfoPages();

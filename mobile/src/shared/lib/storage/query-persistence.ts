@@ -31,9 +31,9 @@ function parseStoredData({ queryKey: [path, shape], data }: StoredQuery): unknow
     return (shape === 'pages' ? pagesSchema : schema).safeParse(data).data;
 }
 
-/** Guides come last, so that they never displace the questions or the user's records. Otherwise, newest first. */
+/** Queries by id, such as guides, come last, so that they never displace a tab's data. Otherwise, newest first. */
 function comparePriority(first: Query, second: Query): number {
-    const getRank = ({ queryKey }: Query) => Number(queryKey[0] === apiRoutes.getTrainingItem.path);
+    const getRank = ({ queryKey }: Query) => Number((queryKey as ApiQueryKey)[2].params?.id !== undefined);
     return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
 }
 
