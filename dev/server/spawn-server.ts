@@ -63,11 +63,11 @@ export function spawnServer({ databaseUrl, smtpUrl, nodeFlags = [], onOutputLine
     }
 
     /** Resolves with the exit code, or with null if the signal ended the process. */
-    async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+    async function stopProcess(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
         child.kill(signal);
         const [exitCode] = await closed;
         return exitCode;
     }
 
-    return { waitForUrl, getResidentMegabytes, measureMemory, stop };
+    return { waitForUrl, getResidentMegabytes, measureMemory, stop: stopProcess };
 }

@@ -39,7 +39,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const dependencies = { database, jobQueue, mailer, pushSender, clock, logger };
     const app = await createApp(dependencies, options);
 
-    async function stop(): Promise<void> {
+    async function stopServer(): Promise<void> {
         const timeout = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
         await app.close();
         clearTimeout(timeout);
@@ -50,9 +50,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     try {
         await jobQueue.start();
         for (const startWorkers of workerModules) await startWorkers(dependencies);
-        return { url: await app.listen({ host, port }), dependencies, stop };
+        return { url: await app.listen({ host, port }), dependencies, stop: stopServer };
     } catch (error) {
-        await stop();
+        await stopServer();
         throw error;
     }
 }

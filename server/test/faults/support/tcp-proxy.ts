@@ -45,10 +45,10 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
         isRefusing = false;
     }
 
-    async function stop() {
+    async function stopProxy() {
         for (const { client } of connections) client.destroy();
         await once(server.close(), 'close');
     }
 
-    return { url: url.href, cutConnections, stallOpenConnections, restoreConnections, stop };
+    return { url: url.href, cutConnections, stallOpenConnections, restoreConnections, stop: stopProxy };
 }

@@ -227,13 +227,13 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
     }
 
     /** Stops all sending and writing. Stored items remain for the user's next session. */
-    function close(): void {
+    function closeProcessor(): void {
         state = 'closed';
         cancelRetry();
         store.setState({ items: [] });
     }
 
-    return { loadItems, flushItems, enqueueItem, discardItems, clearItemsAfter, close };
+    return { loadItems, flushItems, enqueueItem, discardItems, clearItemsAfter, close: closeProcessor };
 }
 
 export type QueueProcessor = ReturnType<typeof createQueueProcessor>;
