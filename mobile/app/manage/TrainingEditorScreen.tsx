@@ -1,12 +1,12 @@
 import { TrainingForm } from '@features/editors/TrainingForm';
 import { RecordLoader } from '@features/editors/RecordLoader';
 import type { ScreenProps } from '@shared/config/navigation';
-import { useTrainingItem } from '@shared/hooks/training/use-training';
+import { useEditableTrainingItem } from '@shared/hooks/editors/use-editable-training-item';
 import { useTranslation } from 'react-i18next';
 
 function SavedTrainingForm({ trainingId }: { trainingId: string }) {
     const { t } = useTranslation('editors');
-    const query = useTrainingItem(trainingId);
+    const query = useEditableTrainingItem(trainingId);
     return (
         <RecordLoader title={t('training.editTitle')} query={query} record={query.data}>
             {item => <TrainingForm item={item} />}

@@ -1,3 +1,5 @@
+import { apiRoutes } from '@nookwell/contract';
+import { createApiQuery, queryClient } from '@shared/api/queries';
 import { screen } from '@testing-library/react-native';
 import { createEditorQuestion, GUIDE, pressChoice } from '../../test/editor-fixtures';
 import { createPage } from '../../test/fake-api';
@@ -7,10 +9,11 @@ import { fillField, pressButton } from '../../test/user-actions';
 import { TrainingEditorScreen } from './TrainingEditorScreen';
 import { TrainingListScreen } from './TrainingListScreen';
 
-function renderEditor(params?) {
+function renderEditor(params?, beforeRender?) {
     return renderScreen(TrainingEditorScreen, {
         role: 'admin',
         params,
+        beforeRender,
         responses: {
             getTrainingItem: GUIDE,
             createTrainingItem: GUIDE,
@@ -100,6 +103,16 @@ describe('TrainingEditorScreen', () => {
         await pressChoice('radio', 'Guide');
 
         expect(screen.getByDisplayValue(GUIDE.markdown)).toBeOnTheScreen();
+    });
+
+    test("does not open on the reader's cached copy", async () => {
+        const { queryKey } = createApiQuery(apiRoutes.getTrainingItem, { params: { id: GUIDE.id } });
+
+        await renderEditor({ trainingId: GUIDE.id }, () =>
+            queryClient.setQueryData(queryKey, { ...GUIDE, title: 'Outdated' })
+        );
+
+        expect(screen.getByLabelText('Title')).toHaveDisplayValue(GUIDE.title);
     });
 
     test('offers no change of type for a saved item', async () => {
