@@ -1,8 +1,8 @@
-import { confirmDialog, openTab, pressButtons } from './support/administration.ts';
+import { openManageEntry } from './support/administration.ts';
 import { answerQuestions, createThreeQuestions, MIXED_LABELS } from './support/assessment.ts';
+import { confirmDialog, dismissAlert, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { clickButton, openManageEntry } from './support/manage.ts';
-import { dismissAlert, fillUrgentRequest, sendUrgentRequest } from './support/wellbeing.ts';
+import { fillUrgentRequest, sendUrgentRequest } from './support/wellbeing.ts';
 
 test("an administrator's own request reaches only the other administrator's queue", async ({
     openApp,
@@ -16,7 +16,7 @@ test("an administrator's own request reaches only the other administrator's queu
     await expect(page.getByRole('group', { name: 'Mental health: Sent' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Close request' })).toHaveCount(0);
 
-    await clickButton(page, 'Back');
+    await pressExactButton(page, 'Back');
     await openTab(page, 'Support');
     const ownerPage = await openApp(owner);
 
@@ -29,11 +29,11 @@ test('a sole administrator is told that nobody receives their request, and close
     await openTab(page, 'My home');
     await fillUrgentRequest(page);
     await expect(page.getByText('Nobody else will receive this')).toBeVisible();
-    await clickButton(page, 'Send request');
+    await pressExactButton(page, 'Send request');
     await expect(page.getByRole('alertdialog')).toContainText('nobody else has received it');
     await dismissAlert(page);
 
-    await clickButton(page, 'Close request');
+    await pressExactButton(page, 'Close request');
     await confirmDialog(page, 'Close request');
 
     await expect(page.getByRole('group', { name: 'Mental health: Closed' })).toBeVisible();
@@ -45,15 +45,15 @@ test('a sole administrator assesses their workspace and signs it off', async ({ 
     await openTab(page, 'My home');
     await pressButtons(page, /^Start assessment/);
     await answerQuestions(page, MIXED_LABELS);
-    await clickButton(page, 'Submit');
+    await pressExactButton(page, 'Submit');
     await expect(page.getByRole('heading', { name: 'Risk assessment' })).toBeVisible();
-    await clickButton(page, 'Back');
+    await pressExactButton(page, 'Back');
 
     await openManageEntry(page, 'Reviews');
     await pressButtons(page, /^Owner/, /^Sign off$/);
-    await clickButton(page.getByRole('dialog'), 'Sign off');
+    await pressExactButton(page.getByRole('dialog'), 'Sign off');
 
     await expect(page.getByText('Signed off by its author, as the only administrator.')).toBeVisible();
-    await clickButton(page, 'Back');
+    await pressExactButton(page, 'Back');
     await expect(page.getByText('Nothing to review')).toBeVisible();
 });

@@ -1,5 +1,4 @@
 import { apiRoutes } from '@nookwell/contract';
-import { confirmDialog, openTab, pressButtons } from './support/administration.ts';
 import {
     answerQuestions,
     createQuestion,
@@ -9,6 +8,7 @@ import {
     openRiskAssessment,
     submitLabels,
 } from './support/assessment.ts';
+import { confirmDialog, openTab, pressButtons } from './support/controls.ts';
 import { expect, test, waitForApp } from './support/fixtures.ts';
 import { failRoute } from './support/network.ts';
 

@@ -1,4 +1,4 @@
-import { pressButtons } from './support/administration.ts';
+import { pressButtons } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 /** The slider has no role, so its points are found from the faces that lie under its track. */

@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
+import { openManageEntry } from './support/administration.ts';
+import { getTextbox, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { clickButton, getTextbox, openManageEntry } from './support/manage.ts';
 import { dropNextResponse } from './support/network.ts';
 
 async function createQuestions(owner, texts, trainingIds = []) {
@@ -20,7 +21,7 @@ async function listQuestionTexts(owner) {
 test('imports the starter set from the empty question list', async ({ owner, openApp }) => {
     const page = await openApp(owner);
     await openManageEntry(page, 'Questions');
-    await clickButton(page, 'Use the starter set');
+    await pressExactButton(page, 'Use the starter set');
 
     await expect(page.getByRole('heading', { name: 'Desk', exact: true })).toBeVisible();
     await expect(page.getByText(/\d+ questions and \d+ guides added/)).toBeVisible();
@@ -30,14 +31,14 @@ test('reorders questions by dragging', async ({ owner, openApp }) => {
     await createQuestions(owner, ['First', 'Second', 'Third']);
     const page = await openApp(owner);
     await openManageEntry(page, 'Questions');
-    await clickButton(page, 'Reorder');
+    await pressExactButton(page, 'Reorder');
 
     const targetBox = await page.getByTestId('drag-handle-2').boundingBox();
     await page.getByTestId('drag-handle-0').hover();
     await page.mouse.down();
     await page.mouse.move(targetBox.x + targetBox.width / 2, targetBox.y + targetBox.height * 0.8, { steps: 30 });
     await page.mouse.up();
-    await clickButton(page, 'Save order');
+    await pressExactButton(page, 'Save order');
 
     await expect.poll(() => listQuestionTexts(owner)).toEqual(['Second', 'Third', 'First']);
 });
@@ -47,13 +48,13 @@ test('retires a question and restores it', async ({ owner, openApp }) => {
     const page = await openApp(owner);
     await openManageEntry(page, 'Questions');
     await page.getByRole('button', { name: /^First/ }).click();
-    await clickButton(page, 'Retire question');
-    await clickButton(page.getByRole('alertdialog'), 'Retire');
+    await pressExactButton(page, 'Retire question');
+    await pressExactButton(page.getByRole('alertdialog'), 'Retire');
     await page.getByRole('radio', { name: 'Retired 1' }).click();
     expect(await listQuestionTexts(owner)).toEqual(['Second']);
 
     await page.getByRole('button', { name: /^First/ }).click();
-    await clickButton(page, 'Restore');
+    await pressExactButton(page, 'Restore');
     await expect(page.getByText('2 questions', { exact: true })).toBeVisible();
 });
 
@@ -65,15 +66,15 @@ test('saves a question after its linked guide is deleted', async ({ owner, openA
     const page = await openApp(owner);
     await openManageEntry(page, 'Training');
     await page.getByRole('button', { name: /^A steady desk/ }).click();
-    await clickButton(page, 'Delete guide');
-    await clickButton(page.getByRole('alertdialog'), 'Delete');
+    await pressExactButton(page, 'Delete guide');
+    await pressExactButton(page.getByRole('alertdialog'), 'Delete');
     await expect(page.getByText('No training yet')).toBeVisible();
-    await clickButton(page, 'Back');
+    await pressExactButton(page, 'Back');
 
     await openManageEntry(page, 'Questions');
     await page.getByRole('button', { name: /^First/ }).click();
     await getTextbox(page, 'Question').fill('Edited');
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await expect(page.getByRole('button', { name: /^Edited/ })).toBeVisible();
 });
 
@@ -85,14 +86,14 @@ test('shows an employee the information pages in the order that the owner set', 
     const page = await openApp(owner);
     await openManageEntry(page, 'Information pages');
     for (const title of ['Page 1', 'Page 2']) {
-        await clickButton(page, 'Write a page');
+        await pressExactButton(page, 'Write a page');
         await getTextbox(page, 'Title').fill(title);
         await getTextbox(page, 'Page text').fill('Text');
-        await clickButton(page, 'Save');
+        await pressExactButton(page, 'Save');
     }
-    await clickButton(page, 'Reorder');
-    await clickButton(page, 'Move up: Page 2');
-    await clickButton(page, 'Save order');
+    await pressExactButton(page, 'Reorder');
+    await pressExactButton(page, 'Move up: Page 2');
+    await pressExactButton(page, 'Save order');
     await expect(page.getByText('Order saved')).toBeVisible();
 
     const employeePage = await openApp(employee);
@@ -107,11 +108,11 @@ test('keeps an offline edit and saves it after the reconnection', async ({ owner
     await page.getByRole('button', { name: /^First/ }).click();
     await getTextbox(page, 'Question').fill('Edited');
     await page.context().setOffline(true);
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await expect(page.getByText("We couldn't reach Nookwell")).toBeVisible();
 
     await page.context().setOffline(false);
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await expect.poll(() => listQuestionTexts(owner)).toEqual(['Edited']);
 });
 
@@ -122,14 +123,14 @@ test('stores one guide, with the later edit, when Save is repeated after a lost 
     const page = await openApp(owner);
     await dropNextResponse(page, apiRoutes.createTrainingItem);
     await openManageEntry(page, 'Training');
-    await clickButton(page, 'Add training');
+    await pressExactButton(page, 'Add training');
     await getTextbox(page, 'Title').fill('First title');
     await getTextbox(page, 'Guide text').fill('Text');
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await expect(page.getByText("We couldn't reach Nookwell")).toBeVisible();
 
     await getTextbox(page, 'Title').fill('Second title');
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
 
     await expect(page.getByRole('button', { name: /^(First|Second) title/ })).toContainText(['Second title']);
     expect((await owner.callApi(apiRoutes.listTraining)).items).toMatchObject([{ title: 'Second title' }]);

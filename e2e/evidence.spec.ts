@@ -1,14 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
-import {
-    chooseInviteFile,
-    createSmokeAlarmQuestion,
-    openPerson,
-    openTab,
-    pressButtons,
-} from './support/administration.ts';
+import { chooseInviteFile, openManageEntry, openPerson } from './support/administration.ts';
+import { createSmokeAlarmQuestion } from './support/assessment.ts';
+import { getTextbox, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { clickButton, getTextbox, openManageEntry } from './support/manage.ts';
 import { signInThroughScreens } from './support/sign-in.ts';
 
 const ACTION_NOTE = 'Please send me an alarm.';
@@ -38,7 +33,7 @@ test('goes from a CSV of invites, through an assessment, an action and its sign-
         await signInThroughScreens(page, server, email);
         await pressButtons(page, 'Join as an employee');
         await getTextbox(page, 'Your name').fill('Employee 1');
-        await clickButton(page, 'Join');
+        await pressExactButton(page, 'Join');
         await pressButtons(page, 'Got it', /^Start assessment/);
         await page.getByRole('radio', { name: 'There is none' }).click();
         await pressButtons(page, 'Review', 'Submit', 'I need help with this');
@@ -56,9 +51,9 @@ test('goes from a CSV of invites, through an assessment, an action and its sign-
         await pressButtons(ownerPage, 'No working smoke alarm');
         await ownerPage.getByRole('switch', { name: 'Completed' }).click();
         await getTextbox(ownerPage, 'What was done? (optional)').fill(COMPLETION_NOTE);
-        await clickButton(ownerPage, 'Save');
+        await pressExactButton(ownerPage, 'Save');
         await expect(ownerPage.getByText('No open actions')).toBeVisible();
-        await clickButton(ownerPage, 'Back');
+        await pressExactButton(ownerPage, 'Back');
     });
 
     await test.step('the owner signs the assessment off', async () => {
@@ -66,9 +61,9 @@ test('goes from a CSV of invites, through an assessment, an action and its sign-
         await ownerPage.getByRole('radio', { name: 'All' }).click();
         await openPerson(ownerPage, 'Employee 1');
         await pressButtons(ownerPage, '1 red');
-        await clickButton(ownerPage, 'Sign off');
+        await pressExactButton(ownerPage, 'Sign off');
         await getTextbox(ownerPage, 'Comment (optional)').fill(SIGN_OFF_COMMENT);
-        await clickButton(ownerPage.getByRole('dialog'), 'Sign off');
+        await pressExactButton(ownerPage.getByRole('dialog'), 'Sign off');
         await expect(ownerPage.getByText('Assessment signed off')).toBeVisible();
     });
 

@@ -1,9 +1,8 @@
 import { getMailCode } from '../dev/server/fake-mailer.ts';
 import { TEMPLATE_QUESTIONS } from '../server/src/modules/starter-set/template-questions.ts';
-import { openTab, pressButtons } from './support/administration.ts';
 import { getRiskCard, pressNext } from './support/assessment.ts';
+import { getTextbox, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { clickButton, getTextbox } from './support/manage.ts';
 import { signInThroughScreens } from './support/sign-in.ts';
 
 const RED_RISK = 'No working smoke alarm';
@@ -32,31 +31,31 @@ test('goes from a new organisation to a resolved risk, through the screens alone
         await pressButtons(ownerPage, 'Create an organisation');
         await getTextbox(ownerPage, 'Organisation name').fill('Example Ltd');
         await getTextbox(ownerPage, 'Your name').fill('Owner');
-        await clickButton(ownerPage, 'Create organisation');
+        await pressExactButton(ownerPage, 'Create organisation');
         await expect(ownerPage.getByRole('heading', { name: 'Set up Example Ltd' })).toBeVisible();
     });
 
     await test.step('the owner imports the starter set', async () => {
-        await clickButton(ownerPage, 'Use the starter set');
+        await pressExactButton(ownerPage, 'Use the starter set');
         await expect(ownerPage.getByText('1 of 5 done')).toBeVisible();
     });
 
     await test.step('the owner invites an employee', async () => {
-        await clickButton(ownerPage, 'Invite people');
+        await pressExactButton(ownerPage, 'Invite people');
         await getTextbox(ownerPage, 'E-mail address').fill(employeeEmail);
-        await clickButton(ownerPage, 'Send invite');
-        await clickButton(ownerPage, 'Done');
+        await pressExactButton(ownerPage, 'Send invite');
+        await pressExactButton(ownerPage, 'Done');
         await expect(ownerPage.getByText('2 of 5 done')).toBeVisible();
     });
 
     await test.step('the employee joins with the code from the e-mail', async () => {
         await expect.poll(() => server.mailer.getMailsTo(employeeEmail)).toHaveLength(1);
         const [inviteMail] = server.mailer.getMailsTo(employeeEmail);
-        await clickButton(page, 'I have an invite code');
+        await pressExactButton(page, 'I have an invite code');
         await getTextbox(page, 'Invite code').fill(getMailCode(inviteMail));
         await getTextbox(page, 'Your name').fill('Employee 1');
         await signInThroughScreens(page, server, employeeEmail);
-        await clickButton(page, 'Got it');
+        await pressExactButton(page, 'Got it');
         await expect(page.getByRole('button', { name: /^Your workplace/ })).toContainText('Assessment due');
     });
 
@@ -69,7 +68,7 @@ test('goes from a new organisation to a resolved risk, through the screens alone
                 .click();
             await pressNext(page);
         }
-        await clickButton(page, 'Submit');
+        await pressExactButton(page, 'Submit');
     });
 
     await test.step('the employee reads the risk assessment', async () => {
@@ -82,17 +81,17 @@ test('goes from a new organisation to a resolved risk, through the screens alone
     await test.step('the employee opens the linked guide', async () => {
         await pressButtons(getRiskCard(page, RED_RISK), GUIDE_TITLE);
         await expect(page.getByRole('heading', { name: 'Smoke alarms', exact: true })).toBeVisible();
-        await clickButton(page, 'Back');
+        await pressExactButton(page, 'Back');
     });
 
     await test.step('the employee resolves the red risk', async () => {
-        await clickButton(page, `Mark as resolved: ${RED_RISK}`);
+        await pressExactButton(page, `Mark as resolved: ${RED_RISK}`);
         await page.getByLabel('What did you change?').fill('Fitted two alarms');
         const resolution = page.waitForResponse(response => response.request().method() === 'PATCH' && response.ok());
-        await clickButton(page, 'Save');
+        await pressExactButton(page, 'Save');
         await expect(getRiskCard(page, RED_RISK)).toContainText(/Resolved.*Fitted two alarms/);
         await resolution;
-        await clickButton(page, 'Back');
+        await pressExactButton(page, 'Back');
         await expect(page.getByRole('button', { name: /^Your workplace/ })).toContainText('1 thing to fix');
     });
 

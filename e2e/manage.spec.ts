@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
+import { openManageEntry } from './support/administration.ts';
+import { getTextbox, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { clickButton, getTextbox, openManageEntry } from './support/manage.ts';
 
 test('saves the daily schedule', async ({ owner, openApp }) => {
     const page = await openApp(owner);
@@ -11,7 +12,7 @@ test('saves the daily schedule', async ({ owner, openApp }) => {
     await page.getByRole('button', { name: 'Time zone' }).click();
     await page.getByRole('searchbox').fill('Barcelona');
     await page.getByRole('radio', { name: 'Madrid' }).click();
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
 
     await expect(page.getByRole('button', { name: /^Daily check-in.*8:30/ })).toBeVisible();
     const { organisation } = await owner.callApi(apiRoutes.getMe);
@@ -29,7 +30,7 @@ test('shows the saved support contact and response hours to an employee', async 
     await getTextbox(page, 'Name or team').fill('People team');
     await getTextbox(page, 'Phone number').fill('020 7946 0000');
     await getTextbox(page, 'When requests are answered').fill('Weekdays until 17:00');
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await expect(page.getByText('Settings saved')).toBeVisible();
 
     const employeePage = await openApp(employee);
@@ -43,9 +44,9 @@ test('shows the saved support contact and response hours to an employee', async 
 test('ends every session when the owner deletes the organisation', async ({ owner, employee, openApp }) => {
     const page = await openApp(owner);
     await openManageEntry(page, 'Organisation');
-    await clickButton(page, 'Delete organisation');
+    await pressExactButton(page, 'Delete organisation');
     await page.getByRole('textbox', { name: 'to confirm' }).fill('example ltd');
-    await clickButton(page, 'Delete for good');
+    await pressExactButton(page, 'Delete for good');
 
     await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
     await expect(employee.callApi(apiRoutes.getMe)).rejects.toThrow('401');

@@ -1,7 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
-import { pressButtons } from './support/administration.ts';
+import { dismissAlert, pressButtons } from './support/controls.ts';
 import { expect, test, waitForApp } from './support/fixtures.ts';
-import { dismissAlert, QUEUED_REQUEST_TEXT, sendUrgentRequest } from './support/wellbeing.ts';
+import { QUEUED_REQUEST_TEXT, sendUrgentRequest } from './support/wellbeing.ts';
 
 const listOwnRequests = async member => (await member.callApi(apiRoutes.listSupportRequests)).items;
 

@@ -1,17 +1,9 @@
 import { apiRoutes } from '@nookwell/contract';
-import {
-    chooseInviteFile,
-    confirmDialog,
-    createCheckIn,
-    createSmokeAlarmQuestion,
-    openPerson,
-    openTab,
-    pressButtons,
-    submitRedAssessment,
-} from './support/administration.ts';
+import { chooseInviteFile, openPerson } from './support/administration.ts';
+import { createSmokeAlarmQuestion, submitRedAssessment } from './support/assessment.ts';
+import { confirmDialog, getTextbox, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { clickButton, getTextbox } from './support/manage.ts';
-import { createSupportRequest } from './support/wellbeing.ts';
+import { createCheckIn, createSupportRequest } from './support/wellbeing.ts';
 
 test('finds a person whatever the accents', async ({ openApp, owner, addMember }) => {
     await addMember('Employée Zulu');
@@ -93,7 +85,7 @@ test('moves a demoted administrator to the employee screens on their next reques
     await openPerson(ownerPage, 'Administrator 2');
     await pressButtons(ownerPage, /^Role/);
     await ownerPage.getByRole('radio', { name: /^Employee/ }).click();
-    await clickButton(ownerPage, 'Save');
+    await pressExactButton(ownerPage, 'Save');
     await expect(ownerPage.getByText('Role changed')).toBeVisible();
 
     await openTab(administratorPage, 'People');

@@ -1,12 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import {
-    createCheckIn,
-    createSmokeAlarmQuestion,
-    pressButtons,
-    submitRedAssessment,
-} from './support/administration.ts';
+import { openManageEntry } from './support/administration.ts';
+import { createSmokeAlarmQuestion, submitRedAssessment } from './support/assessment.ts';
+import { pressButtons } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { openManageEntry } from './support/manage.ts';
+import { createCheckIn } from './support/wellbeing.ts';
 
 test('opens the check-in review from the dashboard, flagged check-ins first', async ({
     openApp,

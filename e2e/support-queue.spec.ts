@@ -1,7 +1,6 @@
 import { apiRoutes } from '@nookwell/contract';
-import { confirmDialog, openTab, pressButtons } from './support/administration.ts';
+import { confirmDialog, getTextbox, openTab, pressButtons } from './support/controls.ts';
 import { expect, test, waitForApp } from './support/fixtures.ts';
-import { getTextbox } from './support/manage.ts';
 import { failRoute } from './support/network.ts';
 import { createSupportRequest } from './support/wellbeing.ts';
 

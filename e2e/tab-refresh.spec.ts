@@ -1,6 +1,6 @@
 import { apiRoutes } from '@nookwell/contract';
-import { openTab } from './support/administration.ts';
 import { createGuide, createThreeQuestions, submitLabels } from './support/assessment.ts';
+import { openTab } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const STALE_AGE_MS = 11_000;

@@ -1,5 +1,4 @@
 import { apiRoutes } from '@nookwell/contract';
-import { openTab, pressButtons } from './support/administration.ts';
 import {
     createGuide,
     createThreeQuestions,
@@ -8,6 +7,7 @@ import {
     serveVideo,
     submitLabels,
 } from './support/assessment.ts';
+import { openTab, pressButtons } from './support/controls.ts';
 import { expect, test, waitForApp } from './support/fixtures.ts';
 
 /** Restarts the app with the API unreachable. The preview's own files still have to load. */

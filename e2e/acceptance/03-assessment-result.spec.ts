@@ -1,6 +1,6 @@
 import { apiRoutes } from '@nookwell/contract';
-import { openTab, pressButtons } from '../support/administration.ts';
 import { answerQuestions, createThreeQuestions, MIXED_LABELS } from '../support/assessment.ts';
+import { openTab, pressButtons } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('an amber, a red and a green answer give a red result with two risk items, red first', async ({

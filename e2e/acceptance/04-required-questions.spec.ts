@@ -1,5 +1,5 @@
-import { pressButtons } from '../support/administration.ts';
 import { answerQuestions, createThreeQuestions, pressNext } from '../support/assessment.ts';
+import { pressButtons } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('Submit stays disabled until the third required question is answered', async ({ openApp, owner, employee }) => {

@@ -1,6 +1,6 @@
 import { apiRoutes } from '@nookwell/contract';
-import { openTab, pressButtons } from '../support/administration.ts';
 import { createThreeQuestions, getRiskCard, openRiskAssessment, submitLabels } from '../support/assessment.ts';
+import { openTab, pressButtons } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('a resolved red item shows as resolved, and People keeps the assessment level', async ({

@@ -1,5 +1,6 @@
+import { dismissAlert } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { dismissAlert, fillUrgentRequest } from '../support/wellbeing.ts';
+import { fillUrgentRequest } from '../support/wellbeing.ts';
 
 const ALERT_TIMEOUT_MS = 30_000;
 

@@ -1,5 +1,6 @@
+import { dismissAlert } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { dismissAlert, sendUrgentRequest } from '../support/wellbeing.ts';
+import { sendUrgentRequest } from '../support/wellbeing.ts';
 
 test('the tracking card shows "Acknowledged" after an administrator acknowledges', async ({
     owner,

@@ -1,20 +1,14 @@
 import { apiRoutes } from '@nookwell/contract';
-import {
-    confirmDialog,
-    createCheckIn,
-    createSmokeAlarmQuestion,
-    openTab,
-    pressButtons,
-    submitRedAssessment,
-} from '../support/administration.ts';
+import { createSmokeAlarmQuestion, submitRedAssessment } from '../support/assessment.ts';
+import { confirmDialog, openTab, pressButtons } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { signInThroughScreens } from '../support/sign-in.ts';
-import { createSupportRequest } from '../support/wellbeing.ts';
+import { createCheckIn, createSupportRequest } from '../support/wellbeing.ts';
 
 const CHECK_IN_NOTE = 'I slept badly.';
 const RISK_TITLE = 'No working smoke alarm';
 
-test("10. employee B signs in on employee A's phone and sees none of A's records", async ({
+test("employee B signs in on employee A's phone and sees none of A's records", async ({
     openApp,
     server,
     owner,

@@ -1,5 +1,4 @@
 import { apiRoutes } from '@nookwell/contract';
-import { openTab, pressButtons } from '../support/administration.ts';
 import {
     answerQuestions,
     createQuestion,
@@ -11,6 +10,7 @@ import {
     submitOptions,
 } from '../support/assessment.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { failRoute, holdRoute } from '../support/network.ts';
 

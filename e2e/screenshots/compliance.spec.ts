@@ -1,8 +1,8 @@
 import { apiRoutes } from '@nookwell/contract';
-import { openTab, pressButtons } from '../support/administration.ts';
 import { createThreeQuestions, submitLabels } from '../support/assessment.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { failRoute } from '../support/network.ts';
 

@@ -1,5 +1,5 @@
-import { pressButtons } from '../support/administration.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 
 test('filled dashboard', async ({ openApp, seededOrganisation }) => {

@@ -1,7 +1,8 @@
 import { apiRoutes } from '@nookwell/contract';
+import { getAnswerGroup, openManageEntry } from '../support/administration.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { getTextbox, pressExactButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { clickButton, getAnswerGroup, getTextbox, openManageEntry } from '../support/manage.ts';
 import { failRoute, holdRoute } from '../support/network.ts';
 
 const LONG_TITLE = 'How to order a chair, a monitor or other equipment, and how to return it when you leave';
@@ -11,11 +12,11 @@ test('question list states', async ({ owner, openApp }) => {
     await openManageEntry(page, 'Questions');
     await page.getByText('No questions yet').waitFor();
     await captureScreen(page, 'editors/questions-empty');
-    await clickButton(page, 'Use the starter set');
+    await pressExactButton(page, 'Use the starter set');
     await page.getByText(/guides added/).waitFor();
     await captureScreen(page, 'editors/questions');
 
-    await clickButton(page, 'Reorder');
+    await pressExactButton(page, 'Reorder');
     await captureScreen(page, 'editors/order-sections');
     await page.getByRole('radio', { name: 'Desk' }).click();
     await page.getByRole('button', { name: 'Move down' }).first().click();
@@ -25,14 +26,14 @@ test('question list states', async ({ owner, openApp }) => {
 test('new question', async ({ owner, openApp }) => {
     const page = await openApp(owner);
     await openManageEntry(page, 'Questions');
-    await clickButton(page, 'Write a question');
+    await pressExactButton(page, 'Write a question');
     await captureScreen(page, 'editors/question-new');
     await page.getByRole('button', { name: /^Section/ }).click();
     await captureScreen(page, 'editors/section-sheet');
     await page.getByRole('radio', { name: 'Chair' }).click();
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await captureScreen(page, 'editors/question-invalid', { height: 1700 });
-    await clickButton(page, 'Link training');
+    await pressExactButton(page, 'Link training');
     await captureScreen(page, 'editors/link-sheet-empty');
 });
 
@@ -48,9 +49,9 @@ test('saved question', async ({ owner, openApp }) => {
         .getByRole('button')
         .click();
     await captureScreen(page, 'editors/question-answer', { height: 1600 });
-    await clickButton(page, 'Link training');
+    await pressExactButton(page, 'Link training');
     await captureScreen(page, 'editors/link-sheet');
-    await clickButton(page, 'Done');
+    await pressExactButton(page, 'Done');
 
     await page.getByRole('radio', { name: 'Preview' }).click();
     await page.getByRole('radio', { name: question.options[riskIndex].label }).click();
@@ -68,7 +69,7 @@ test('retired question', async ({ owner, openApp }) => {
     await page.getByRole('radio', { name: 'Retired 1' }).click();
     await page.getByRole('button', { name: question.text }).click();
     await failRoute(page, apiRoutes.updateQuestion);
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await expect(page.getByText('went wrong on our side')).toBeVisible();
     await captureScreen(page, 'editors/question-retired-save-error');
 });
@@ -78,14 +79,14 @@ test('new training', async ({ owner, openApp }) => {
     await openManageEntry(page, 'Training');
     await page.getByText('No training yet').waitFor();
     await captureScreen(page, 'editors/training-empty');
-    await clickButton(page, 'Add training');
+    await pressExactButton(page, 'Add training');
     await page.getByRole('radio', { name: 'Video' }).click();
     await getTextbox(page, 'Title').fill('Setting up your chair');
     await getTextbox(page, 'Video link').fill('https://example.com/watch?v=chair');
     await captureScreen(page, 'editors/video-web-page');
     await page.getByRole('radio', { name: 'Preview' }).click();
     await holdRoute(page, apiRoutes.createTrainingItem);
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await captureScreen(page, 'editors/video-preview-pending');
 });
 
@@ -111,13 +112,13 @@ test('information pages', async ({ owner, openApp }) => {
     for (const title of ['Home working policy', LONG_TITLE]) {
         await owner.callApi(apiRoutes.createInfoPage, { body: { title, markdown: 'Text' } });
     }
-    await clickButton(page, 'Write a page');
+    await pressExactButton(page, 'Write a page');
     await getTextbox(page, 'Title').fill('Useful contacts');
     await getTextbox(page, 'Page text').fill('## IT help\n\nWrite to **it@example.com** on weekdays.');
     await captureScreen(page, 'editors/page');
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await page.getByText('3 pages').waitFor();
     await captureScreen(page, 'editors/pages');
-    await clickButton(page, 'Reorder');
+    await pressExactButton(page, 'Reorder');
     await captureScreen(page, 'editors/order-pages');
 });

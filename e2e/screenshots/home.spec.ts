@@ -1,8 +1,9 @@
 import { apiRoutes } from '@nookwell/contract';
 import { captureScreen } from '../support/capture-screen.ts';
+import { dismissAlert } from '../support/controls.ts';
 import { expect, test, waitForApp } from '../support/fixtures.ts';
 import { failRoute, holdRoute } from '../support/network.ts';
-import { checkIn, createSupportRequest, dismissAlert, sendUrgentRequest, setSchedule } from '../support/wellbeing.ts';
+import { checkIn, createSupportRequest, sendUrgentRequest, setSchedule } from '../support/wellbeing.ts';
 
 async function setNotificationPermission(page, permission) {
     await page.evaluate(value => window.nookwellPreview.setNotificationPermission(value), permission);

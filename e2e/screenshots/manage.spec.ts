@@ -1,6 +1,7 @@
+import { openManageEntry } from '../support/administration.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { getTextbox, pressExactButton } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
-import { clickButton, getTextbox, openManageEntry } from '../support/manage.ts';
 
 test('manage tab', async ({ seededOrganisation, openApp }) => {
     const page = await openApp(seededOrganisation.owner);
@@ -27,8 +28,8 @@ test('organisation settings', async ({ owner, openApp }) => {
     await captureScreen(page, 'manage/organisation');
     await getTextbox(page, 'Days an assessment stays current').fill('0');
     await getTextbox(page, 'Phone number').fill('ask reception');
-    await clickButton(page, 'Save');
+    await pressExactButton(page, 'Save');
     await captureScreen(page, 'manage/organisation-invalid');
-    await clickButton(page, 'Delete organisation');
+    await pressExactButton(page, 'Delete organisation');
     await captureScreen(page, 'manage/delete-organisation');
 });

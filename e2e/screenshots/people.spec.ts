@@ -1,8 +1,9 @@
 import { apiRoutes } from '@nookwell/contract';
 import { addMember as addMemberWithEmail } from '../../dev/server/api-client.ts';
-import { chooseInviteFile, confirmDialog, openPerson, openTab, pressButtons } from '../support/administration.ts';
+import { chooseInviteFile, openPerson } from '../support/administration.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { confirmDialog, openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { holdRoute } from '../support/network.ts';
 

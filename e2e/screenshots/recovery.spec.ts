@@ -1,11 +1,11 @@
 import { apiRoutes } from '@nookwell/contract';
-import { confirmDialog, openTab, pressButtons } from '../support/administration.ts';
 import { createGuide } from '../support/assessment.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { confirmDialog, dismissAlert, openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { failRoute } from '../support/network.ts';
-import { dismissAlert, sendUrgentRequest } from '../support/wellbeing.ts';
+import { sendUrgentRequest } from '../support/wellbeing.ts';
 
 test('render error', async ({ openApp, employee }) => {
     const page = await openApp(employee);

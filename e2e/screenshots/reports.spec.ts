@@ -1,10 +1,11 @@
 import { apiRoutes } from '@nookwell/contract';
 import { addMember as addMemberWithEmail, createOrganisation } from '../../dev/server/api-client.ts';
-import { createCheckIn, openTab, pressButtons } from '../support/administration.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { openTab, pressButtons } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRoute } from '../support/network.ts';
+import { createCheckIn } from '../support/wellbeing.ts';
 
 test('check-in review', async ({ openApp, owner, employee, addMember }) => {
     await createCheckIn(employee, {

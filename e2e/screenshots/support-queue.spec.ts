@@ -1,7 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
-import { confirmDialog, openTab, pressButtons } from '../support/administration.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { confirmDialog, openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { failRoute, holdRoute } from '../support/network.ts';
 import { createSupportRequest } from '../support/wellbeing.ts';

@@ -1,8 +1,9 @@
 import { apiRoutes } from '@nookwell/contract';
 import { captureScreen } from '../support/capture-screen.ts';
+import { dismissAlert } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRoute } from '../support/network.ts';
-import { createSupportRequest, dismissAlert, fillUrgentRequest, sendUrgentRequest } from '../support/wellbeing.ts';
+import { createSupportRequest, fillUrgentRequest, sendUrgentRequest } from '../support/wellbeing.ts';
 
 test('support form, confirmation and tracking', async ({ owner, employee, addMember, openApp }) => {
     await addMember('Administrator', 'admin');

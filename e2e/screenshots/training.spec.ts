@@ -1,7 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
-import { openTab, pressButtons } from '../support/administration.ts';
 import { createQuestion, createVideo, serveVideo, submitLabels, submitOptions } from '../support/assessment.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 
 const POLICY_MARKDOWN = [

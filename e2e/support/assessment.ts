@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { apiRoutes } from '@nookwell/contract';
-import { pressButtons } from './administration.ts';
+import { pressButtons } from './controls.ts';
 
 const VIDEO_URL = 'https://media.example.com/cables.webm';
 
@@ -99,4 +99,27 @@ export async function serveVideo(page) {
         return [...new Uint8Array(await (await recording).arrayBuffer())];
     });
     await page.route(VIDEO_URL, route => route.fulfill({ contentType: 'video/webm', body: Buffer.from(bytes) }));
+}
+
+export function createSmokeAlarmQuestion(administrator) {
+    const options = [
+        { label: 'Yes, on every floor', riskColour: 'green', severity: 1 },
+        {
+            label: 'There is none',
+            riskColour: 'red',
+            severity: 5,
+            riskTitle: 'No working smoke alarm',
+            advice: 'Fit one today.',
+        },
+    ];
+    return administrator.callApi(apiRoutes.createQuestion, {
+        body: { section: 'fire', text: 'Do you have a working smoke alarm?', required: true, options },
+    });
+}
+
+export function submitRedAssessment(member, question) {
+    const { id: optionId } = question.options.find(option => option.riskColour === 'red');
+    return member.callApi(apiRoutes.submitAssessment, {
+        body: { localId: randomUUID(), answers: [{ questionId: question.id, optionId }] },
+    });
 }

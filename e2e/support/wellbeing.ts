@@ -35,6 +35,8 @@ export async function sendUrgentRequest(page) {
     await page.getByRole('button', { name: 'Send request' }).click();
 }
 
-export function dismissAlert(page) {
-    return page.getByRole('alertdialog').getByRole('button', { name: 'OK' }).click();
+export function createCheckIn(member, fields = {}) {
+    return member.callApi(apiRoutes.createCheckIn, {
+        body: { localId: randomUUID(), mood: 4, source: 'manual', ...fields },
+    });
 }
