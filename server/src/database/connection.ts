@@ -1,7 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type KyselyConfig } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { CallbackClient } from './callback-client.ts';
 import { getConnectionOptions, STATEMENT_TIMEOUT_MS } from './connection-options.ts';
 import type { DatabaseSchema } from './schema.ts';
 
@@ -26,7 +25,6 @@ typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
 export function connectDatabase(databaseUrl: string, logger: Logger, log?: KyselyConfig['log']): Database {
     const pool = new pg.Pool({
         ...getConnectionOptions(databaseUrl),
-        Client: CallbackClient,
         max: POOL_SIZE,
         types: typeParsers,
         // JIT compilation takes longer than any of the API's queries.
