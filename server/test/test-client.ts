@@ -29,7 +29,7 @@ export function createTestClient(serverUrl: string, token?: string) {
         testRequest: TestRequest<Route> = {}
     ): Promise<TestResponse<RouteResponse<Route>>> {
         const { method, path, headers, body } = createRequest(null, route, testRequest);
-return sendRequest(method, path, { body, headers: { ...headers, ...testRequest.headers } });
+        return sendRequest(method, path, { body, headers: { ...headers, ...testRequest.headers } });
     }
 
     async function callApi<Route extends RouteDefinition>(route: Route, testRequest?: TestRequest<Route>) {
