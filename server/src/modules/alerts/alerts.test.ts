@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { apiRoutes } from '@nookwell/contract';
 import { sql } from 'kysely';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startTestServer } from '../../../test/test-server.ts';
 import { waitUntil } from '../../../test/wait-until.ts';
 import {
@@ -125,40 +125,61 @@ describe('alert e-mails', () => {
         await server.waitForJobs();
     });
 
-    /** Returns the ids of the requests that `createRequests` makes while SMTP hangs, in the order of their alerts. */
-    async function getAlertOrder(owner, createRequests) {
-        const { promise: hungDelivery, resolve: releaseDelivery } = Promise.withResolvers();
-        mailer.onSend = () => hungDelivery;
-        await createRequests();
-        releaseDelivery();
-        await server.waitForJobs();
-        return mailer.getMailsTo(owner.email).map(mail => /support\/([\w-]+)/.exec(mail.text)[1]);
+    /** Makes the matching deliveries hang, and returns the function that releases each, in the order of the attempts. */
+    function hangDeliveries(shouldHang) {
+        const releases = [];
+        mailer.onSend = mail => (shouldHang(mail) ? new Promise(resolve => releases.push(resolve)) : undefined);
+        onTestFinished(() => {
+            for (const releaseDelivery of releases) releaseDelivery();
+            return server.waitForJobs();
+        });
+        return releases;
     }
 
-    it('send an urgent alert before the normal ones that are waiting', async () => {
+    const getRequestId = mail => /support\/([\w-]+)/.exec(mail.text)?.[1];
+    const listAlertedIds = member => mailer.getMailsTo(member.email).map(getRequestId);
+
+    it("send an urgent alert while the recipient's normal ones hang", async () => {
         const { owner, addEmployee } = await server.createOrganisation();
-        let urgentRequest;
+        hangDeliveries(mail => mail.subject === 'New support request');
+        for (let index = 0; index < 4; index++) await createSupportRequest(await addEmployee());
 
-        const requestIds = await getAlertOrder(owner, async () => {
-            for (let index = 0; index < 4; index++) await createSupportRequest(await addEmployee());
-            urgentRequest = await createSupportRequest(await addEmployee(), { urgency: 'urgent' });
-        });
+        const urgentRequest = await createSupportRequest(await addEmployee(), { urgency: 'urgent' });
 
-        expect(requestIds.slice(0, 2)).toContain(urgentRequest.id);
+        await waitUntil(() => listAlertedIds(owner).length > 0);
+        expect(listAlertedIds(owner)).toEqual([urgentRequest.id]);
     });
 
-    it("send a person's alert before those of an author's sixth and later requests of an hour", async () => {
+    it("send a person's alert while those of an author's sixth and later requests of an hour hang", async () => {
         const { owner, addEmployee } = await server.createOrganisation();
         const frequentAuthor = await addEmployee();
-        let request;
+        for (let index = 0; index < 5; index++) await createSupportRequest(frequentAuthor);
+        await server.waitForJobs();
+        const releases = hangDeliveries(() => releases.length === 0);
+        for (let index = 0; index < 3; index++) await createSupportRequest(frequentAuthor);
+        await waitUntil(() => releases.length === 1);
 
-        const requestIds = await getAlertOrder(owner, async () => {
-            for (let index = 0; index < 12; index++) await createSupportRequest(frequentAuthor, { urgency: 'urgent' });
-            request = await createSupportRequest(await addEmployee());
-        });
+        const request = await createSupportRequest(await addEmployee());
 
-        expect(requestIds).toHaveLength(13);
-        expect(requestIds.indexOf(request.id)).toBe(5);
+        await waitUntil(() => listAlertedIds(owner).length > 5);
+        expect(listAlertedIds(owner).slice(5)).toEqual([request.id]);
+    });
+
+    it('send an urgent alert before an older normal one when every worker is busy', async () => {
+        const workerCount = 10;
+        const busyOrganisation = await server.createOrganisation();
+        for (let index = 1; index < workerCount; index++) await busyOrganisation.addAdministrator();
+        const { owner, addEmployee } = await server.createOrganisation();
+        const releases = hangDeliveries(mail => mail.to !== owner.email);
+        await createSupportRequest(await busyOrganisation.addEmployee());
+        await waitUntil(() => releases.length === workerCount);
+        const normalRequest = await createSupportRequest(await addEmployee());
+        const urgentRequest = await createSupportRequest(await addEmployee(), { urgency: 'urgent' });
+
+        releases[0]();
+
+        await waitUntil(() => listAlertedIds(owner).length === 2);
+        expect(listAlertedIds(owner)).toEqual([urgentRequest.id, normalRequest.id]);
     });
 
     it.each([

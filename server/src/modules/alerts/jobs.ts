@@ -4,7 +4,7 @@ import { sendMailAlert, sendPushAlert } from './delivery.ts';
 import { mailAlertQueue, pushAlertQueue } from './queues.ts';
 import { sendDueReminders } from './reminders.ts';
 
-// A job's group is its recipient. A recipient whose delivery hangs holds one worker, and the rest serve the others.
+// A job's group is its recipient and priority. A delivery that hangs holds one worker, and the rest serve other groups.
 const WORKER_OPTIONS = { concurrency: 10, groupConcurrency: 1 };
 
 export async function startAlertWorkers(dependencies: ServerDependencies): Promise<void> {

@@ -23,7 +23,8 @@ function createJob<Payload extends AlertJob>(data: Payload, priority: number) {
     return {
         data,
         priority,
-        group: { id: data.recipientId },
+        // Workers that fetch at the same moment race for a group, so a group must not mix priorities.
+        group: { id: `${data.recipientId} ${priority}` },
         ...(data.isReminder && { retryLimit: REMINDER_RETRY_LIMIT }),
     };
 }
