@@ -56,7 +56,12 @@ export function MyWorkplaceView() {
                     onPress={() => navigation.navigate('RiskAssessment')}
                 />
             </RowGroup>
+        </>
+    );
+    const footer = isOverview && (
+        <>
             <EarlierActions actions={query.data?.earlierOpenActions} />
+            <AssessmentLinks assessment={assessment} isDue={dueReason !== null} />
         </>
     );
 
@@ -86,7 +91,7 @@ export function MyWorkplaceView() {
                     </View>
                 )}
                 header={header}
-                footer={isOverview && <AssessmentLinks assessment={assessment} isDue={dueReason !== null} />}
+                footer={footer}
                 empty={empty}
             />
         </Screen>
