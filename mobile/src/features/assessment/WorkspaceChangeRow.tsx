@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { createQueueStamp } from '@shared/lib/offline-queue/offline-queue';
 import { Row } from '@shared/ui';

@@ -1,5 +1,5 @@
 import { ACTION_KINDS, actionInputSchema, TEXT_LIMITS, type RiskItem } from '@nookwell/contract';
-import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { Button, Choice, ChoiceGroup, FieldError, FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
 import { useState } from 'react';

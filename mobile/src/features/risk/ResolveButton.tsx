@@ -1,5 +1,5 @@
 import { riskItemUpdateSchema, TEXT_LIMITS, type RiskItem } from '@nookwell/contract';
-import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';

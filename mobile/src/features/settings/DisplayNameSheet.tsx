@@ -1,5 +1,5 @@
 import { profileUpdateSchema, TEXT_LIMITS } from '@nookwell/contract';
-import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useDisplayName } from '@shared/hooks/session';
 import { FormSheet, FormTextField, showToast } from '@shared/ui';

@@ -4,7 +4,7 @@ import { CompletionControl } from '@features/training/CompletionControl';
 import { TrainingVideo } from '@features/training/TrainingVideo';
 import type { TrainingItem } from '@nookwell/contract';
 import { hasErrorCode } from '@shared/api/http-client';
-import { useEnqueueChange } from '@shared/hooks/assessment/use-enqueue-change';
+import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useTrainingItem, useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { announceMessage } from '@shared/lib/accessibility';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
