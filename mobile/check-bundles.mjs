@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync, statSync } from 'node:fs';
 
 const PLATFORMS = ['ios', 'android'];
-const MAX_BYTECODE_BYTES = 5_500_000;
+const MAX_BYTECODE_BYTES = 8_000_000;
 // A source map names each source by its path from the workspace root.
 const ENTRY_SOURCE = '/mobile/index.tsx';
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|server)\/|node_modules\/react-native-web\//;

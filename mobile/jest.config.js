@@ -1,6 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ADDITIONAL_TRANSFORMED_MODULES = 'nativewind|@miblanchard|uuid|fast-check|pure-rand|yoga-layout';
+const ADDITIONAL_TRANSFORMED_MODULES =
+    'nativewind|@miblanchard|uuid|fast-check|pure-rand|yoga-layout|d3-shape|d3-path|p-limit|yocto-queue|p-timeout';
 
 function createProject(platform) {
     return {

@@ -1,5 +1,3 @@
-import { createInstance } from 'i18next';
-
 import { resolveLanguage } from './resolve-language';
 import { resources } from './resources';
 
@@ -39,19 +37,30 @@ it('has no empty message', () => {
     expect(flattenMessages(resources).filter(([, text]) => text.trim() === '')).toEqual([]);
 });
 
-it.each(Object.keys(resources))('selects the plural forms of %s without Intl.PluralRules', async language => {
-    const counts = [0, 1, 1.5, 2, 11, 21, 101];
-    const expectedForms = counts.map(count => new Intl.PluralRules(language).select(count));
-    const pluralRulesSpy = jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
-        throw new TypeError('Intl.PluralRules is not a constructor');
+describe('on an engine without Intl.PluralRules', () => {
+    const NativePluralRules = Intl.PluralRules;
+
+    beforeEach(() => {
+        delete Intl.PluralRules;
     });
 
-    const translation = { form_one: 'one', form_other: 'other' };
-    const t = await createInstance().init({ lng: language, resources: { [language]: { translation } } });
-    const forms = counts.map(count => t('form', { count }));
-    pluralRulesSpy.mockRestore();
+    afterEach(() => {
+        Intl.PluralRules = NativePluralRules;
+    });
 
-    expect(forms).toEqual(expectedForms);
+    // Without the polyfill, i18next knows only `one` and `other`. Polish needs more forms, so it detects that.
+    it.each([...Object.keys(resources), 'pl'])('selects the plural forms of %s', language => {
+        const counts = [0, 1, 1.5, 2, 11, 21, 101];
+        const expectedForms = counts.map(count => new NativePluralRules(language).select(count));
+        let i18n;
+        jest.isolateModules(() => ({ i18n } = jest.requireActual('./index')));
+        const messages = { form_one: 'one', form_few: 'few', form_many: 'many', form_other: 'other' };
+        i18n.addResources(language, 'test', messages);
+
+        const forms = counts.map(count => i18n.t('test:form', { count, lng: language }));
+
+        expect(forms).toEqual(expectedForms);
+    });
 });
 
 describe('resolveLanguage', () => {
