@@ -5,6 +5,9 @@ import typescriptEslint from 'typescript-eslint';
 /** A layer of the app imports only the layers after it. */
 const APP_LAYERS = ['app', 'widgets', 'features', 'entities', 'shared'];
 
+/** A domain of the server imports only the domains of later rows. */
+const SERVER_DOMAIN_ROWS = [['reports', 'privacy'], ['assessments', 'wellbeing'], ['content'], ['accounts'], ['audit']];
+
 function restrictWorkspaces(workspaces) {
     return {
         regex: `^(@nookwell/|(\\.\\./)+)(${workspaces.join('|')})(/|$)`,
@@ -42,6 +45,26 @@ const layerConfigs = APP_LAYERS.slice(1).map((layer, index) => {
     );
 });
 
+const serverPatterns = [restrictWorkspaces(['mobile', 'dev']), libraryIndexPattern];
+
+const domainConfigs = SERVER_DOMAIN_ROWS.flatMap((domains, rowIndex) =>
+    domains.map(domain => {
+        const restrictedDomains = SERVER_DOMAIN_ROWS.slice(0, rowIndex + 1)
+            .flat()
+            .filter(name => name !== domain);
+        return restrictImports(
+            [`server/src/modules/${domain}/**`],
+            [
+                ...serverPatterns,
+                {
+                    regex: `^(\\.\\./)+(modules/)?(${restrictedDomains.join('|')})/`,
+                    message: `The ${domain} domain must not import ${restrictedDomains.join(', ')}.`,
+                },
+            ]
+        );
+    })
+);
+
 export default defineConfig(
     globalIgnores(['**/dist', '**/.expo', 'screenshots', '**/test-results', 'mobile/ios', 'mobile/android']),
     {
@@ -73,7 +96,8 @@ export default defineConfig(
     },
     { files: ['mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
     restrictImports(['contract/**'], [restrictWorkspaces(['mobile', 'server', 'dev']), libraryIndexPattern]),
-    restrictImports(['server/**'], [restrictWorkspaces(['mobile', 'dev']), libraryIndexPattern]),
+    restrictImports(['server/**'], serverPatterns),
+    domainConfigs,
     restrictImports(['server/test/**', 'server/**/*.test.ts'], [restrictWorkspaces(['mobile'])]),
     restrictImports(['mobile/**'], mobilePatterns),
     layerConfigs

@@ -1,5 +1,5 @@
 import { getMailCode } from '../dev/server/fake-mailer.ts';
-import { TEMPLATE_QUESTIONS } from '../server/src/modules/starter-set/template-questions.ts';
+import { TEMPLATE_QUESTIONS } from '../server/src/modules/content/starter-set/template-questions.ts';
 import { getRiskCard, pressNext } from './support/assessment.ts';
 import { getTextbox, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';

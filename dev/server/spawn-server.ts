@@ -4,8 +4,10 @@ import { createInterface } from 'node:readline';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import rootPackage from '../../package.json' with { type: 'json' };
 
-const SERVER_ENTRY = fileURLToPath(new URL('../../server/src/main.ts', import.meta.url));
+const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const [, ...START_ARGUMENTS] = rootPackage.scripts.start.split(' ');
 const MEMORY_SAMPLE_INTERVAL_MS = 100;
 
 interface SpawnOptions {
@@ -16,9 +18,10 @@ interface SpawnOptions {
     onOutputLine?: (line: string) => void;
 }
 
-/** Runs the production entry in a process of its own, on a free loopback port. */
+/** Runs the command of `npm start` in a process of its own, on a free loopback port. */
 export function spawnServer({ databaseUrl, smtpUrl, nodeFlags = [], onOutputLine }: SpawnOptions) {
-    const child = spawn(process.execPath, [...nodeFlags, SERVER_ENTRY], {
+    const child = spawn(process.execPath, [...nodeFlags, ...START_ARGUMENTS], {
+        cwd: ROOT_DIRECTORY,
         env: { DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl, MAIL_FROM: 'nookwell@example.com', PORT: '0' },
     });
     const killChild = () => child.kill('SIGKILL');

@@ -16,7 +16,7 @@ describe('bad input', () => {
         ['deep nesting', `{"other":${createNestedArray(100_000)}}`, 400, 'invalid_request'],
         ['too many values', JSON.stringify({ other: Array(20_000).fill(0) }), 413, 'payload_too_large'],
         ['too many bytes', JSON.stringify({ displayName: 'a'.repeat(300_000) }), 413, 'payload_too_large'],
-    ])('refuses %s', async (_description, bytes, status, code) => {
+    ])('rejects %s', async (_description, bytes, status, code) => {
         expect(await owner.requestRoute(apiRoutes.updateMe, { bytes })).toMatchObject({ status, body: { code } });
     });
 
@@ -51,7 +51,7 @@ describe('bad input', () => {
             'invalid_request',
         ],
         ['an unknown path', '/unknown', 404, 'not_found'],
-    ])('refuses %s', async (_description, path, status, code) => {
+    ])('rejects %s', async (_description, path, status, code) => {
         expect(await owner.sendRequest('GET', path)).toMatchObject({ status, body: { code } });
     });
 });

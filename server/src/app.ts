@@ -1,9 +1,10 @@
+import helmet from '@fastify/helmet';
 import { fastify, type FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import type { ServerDependencies } from './dependencies.ts';
 import { registerAuthorisation } from './http/authorisation.ts';
 import { createErrorHandler, handleClientError } from './http/error-handler.ts';
 import { ApiError } from './http/errors.ts';
+import { registerHealthRoute } from './http/health.ts';
 import { registerOpenApi } from './http/openapi.ts';
 import { compileSerializer, compileValidator } from './http/validation.ts';
 import { routeModules } from './modules/index.ts';
@@ -17,19 +18,6 @@ export interface AppOptions {
     /** Registers an entry point's own plugins and hooks, before those of the API. */
     configureApp?: (app: FastifyInstance) => Promise<void>;
 }
-
-// @fastify/helmet rebuilds this middleware for every request. The omitted headers concern only HTML documents.
-const setSecurityHeaders = helmet({
-    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
-    crossOriginOpenerPolicy: false,
-    originAgentCluster: false,
-    referrerPolicy: false,
-    xDnsPrefetchControl: false,
-    xDownloadOptions: false,
-    xFrameOptions: false,
-    xPermittedCrossDomainPolicies: false,
-    xXssProtection: false,
-});
 
 export async function createApp(dependencies: ServerDependencies, options: AppOptions): Promise<FastifyInstance> {
     const handleError = createErrorHandler(dependencies.logger);
@@ -54,12 +42,18 @@ export async function createApp(dependencies: ServerDependencies, options: AppOp
     });
     await options.configureApp?.(app);
 
-    app.addHook('onRequest', (request, reply, done) => {
+    await app.register(helmet, {
+        contentSecurityPolicy: {
+            useDefaults: false,
+            directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+        },
+    });
+    app.addHook('onRequest', async (_request, reply) => {
         reply.header('cache-control', 'no-store');
-        setSecurityHeaders(request.raw, reply.raw, () => done());
     });
     registerAuthorisation(app, dependencies);
     await registerOpenApi(app);
+    registerHealthRoute(app, dependencies);
     for (const registerRoutes of routeModules) registerRoutes(app, dependencies);
     return app;
 }

@@ -31,6 +31,6 @@ it('reads TRUST_PROXY as a list of addresses and ranges', () => {
     expect(environment.TRUST_PROXY).toEqual(['127.0.0.1', '10.0.0.0/8']);
 });
 
-it('refuses TRUST_PROXY=true, which would let any client choose its address', () => {
+it('rejects TRUST_PROXY=true, which would let any client choose its address', () => {
     expect(() => parseEnvironment({ ...REQUIRED_VARIABLES, TRUST_PROXY: 'true' })).toThrow('TRUST_PROXY must be');
 });

@@ -1,12 +1,35 @@
-import { Worker } from 'node:worker_threads';
+import { once } from 'node:events';
+import { systemClock } from './clock.ts';
+import { parseEnvironment } from './environment.ts';
+import { createLogger } from './logger.ts';
+import { createSmtpMailer } from './mail/mailer.ts';
+import { startServer } from './server.ts';
 
-// The server runs in a worker because Node takes heap limits only there. V8's defaults follow the host's memory: on a
-// large host the young generation grows to 128 MB, and the old one to four times its live data between collections.
-const serverThread = new Worker(new URL('server-thread.ts', import.meta.url), {
-    resourceLimits: { maxYoungGenerationSizeMb: 48, maxOldGenerationSizeMb: 1024 },
-});
+async function runServer(): Promise<void> {
+    const environment = parseEnvironment(process.env);
+    const logger = createLogger();
+    const server = await startServer({
+        databaseUrl: environment.DATABASE_URL,
+        mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+        clock: systemClock,
+        logger,
+        host: environment.HOST,
+        port: environment.PORT,
+        trustedProxies: environment.TRUST_PROXY,
+    });
+    const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+    logger.info({ url: server.url }, 'Server started');
 
-serverThread.on('exit', exitCode => (process.exitCode = exitCode));
+    const [signal] = await stopSignal;
+    logger.info({ signal }, 'Server stopping');
+    await server.stop();
+}
 
-// Only the main thread receives signals.
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => serverThread.postMessage(signal));
+try {
+    await runServer();
+    process.exit(0);
+} catch (error) {
+    // A failed connection to a dual-stack host is an AggregateError with an empty message.
+    console.error(error instanceof AggregateError ? error.errors.join('; ') : String(error));
+    process.exit(1);
+}

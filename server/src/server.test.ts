@@ -74,7 +74,7 @@ it('finishes a request in progress before it stops', async () => {
     expect((await response).status).toBe(204);
 });
 
-it('returns 503 while the database refuses connections, and then recovers', async () => {
+it('returns 503 while the database rejects connections, and then recovers', async () => {
     const { owner } = await server.createOrganisation();
     await queryServer(`alter database ${server.databaseName} allow_connections false`);
     await queryServer('select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1', [

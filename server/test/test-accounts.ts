@@ -1,7 +1,7 @@
 import { apiRoutes, type Language, type Role, type User } from '@nookwell/contract';
 import type { Clock } from '../src/clock.ts';
 import type { Database } from '../src/database/connection.ts';
-import { createSession } from '../src/modules/auth/sessions.ts';
+import { createSession } from '../src/modules/accounts/sign-in/sessions.ts';
 import { createTestClient } from './test-client.ts';
 
 let emailCount = 0;

@@ -4,7 +4,7 @@ import { createRequest, type RequestParts } from '../../dev/server/http-request.
 export interface TestResponse<Body = unknown> {
     status: number;
     headers: Headers;
-    /** Parsed JSON; for a refusal, `{ code, message }`. */
+    /** Parsed JSON; for a rejection, `{ code, message }`. */
     body: Body;
     text: string;
     bytes: Buffer;

@@ -4,11 +4,6 @@ export function getAssessmentExpiry(submittedAt: string, assessmentValidityDays:
     return new Date(Date.parse(submittedAt) + assessmentValidityDays * millisecondsInDay);
 }
 
-/** An assessment submitted before this instant has expired at `now`. */
-export function getAssessmentCutoff(assessmentValidityDays: number, now: Date): Date {
-    return new Date(now.getTime() - assessmentValidityDays * millisecondsInDay);
-}
-
 type AssessmentStatus = {
     submittedAt: string | null;
     assessmentValidityDays: number;

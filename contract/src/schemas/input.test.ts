@@ -64,7 +64,7 @@ describe('text limits', () => {
         expect(checkInInputSchema.parse({ ...checkIn, note }).note).toBe(note);
     });
 
-    it('refuses text past the limit and names the limit', () => {
+    it('rejects text past the limit and names the limit', () => {
         const { error } = checkInInputSchema.safeParse({ ...checkIn, note: 'a'.repeat(501) });
         expect(error.issues).toMatchObject([{ code: 'too_big', maximum: 500, path: ['note'] }]);
     });

@@ -26,7 +26,7 @@ export const userSchema = z.object({
     muteReminder: z.boolean(),
     createdAt: timestampSchema,
     removedAt: timestampSchema.nullable(),
-    /** A check-in, request or draft with an earlier `createdAt` is refused with `data_deleted`. */
+    /** A check-in, request or draft with an earlier `createdAt` is rejected with `data_deleted`. */
     dataDeletedAt: timestampSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;

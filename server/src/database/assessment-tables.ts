@@ -69,7 +69,6 @@ interface AssessmentsTable {
     signOffComment: string | null;
     expiryReminderSentAt: string | null;
     overdueReminderSentAt: string | null;
-    isUserRemoved: GeneratedAlways<boolean>;
 }
 
 interface RiskItemsTable {
@@ -88,8 +87,8 @@ interface RiskItemsTable {
     resolvedNote: string | null;
     createdAt: string;
     resolvedAt: string | null;
-    /** When the assessment was superseded or the user removed. Null for a current item. */
-    droppedAt: GeneratedAlways<string | null>;
+    /** That of the assessment, repeated here for the indexes of open items. */
+    supersededAt: string | null;
 }
 
 interface ActionsTable {
@@ -106,7 +105,6 @@ interface ActionsTable {
     completionNote: string | null;
     createdAt: string;
     completedAt: string | null;
-    isUserRemoved: GeneratedAlways<boolean>;
 }
 
 export interface AssessmentTables {

@@ -9,14 +9,8 @@ export type Database = Kysely<DatabaseSchema>;
 
 const POOL_SIZE = 10;
 
-/** Converts PostgreSQL's UTC output, such as `2027-01-10 16:04:34.5+00`, to the format of `Date.toISOString`. */
-function parseTimestamp(text: string): string {
-    const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
-    return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
-}
-
 const typeParsers = new pg.TypeOverrides();
-typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
+typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text).toISOString());
 typeParsers.setTypeParser(pg.types.builtins.DATE, String);
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);

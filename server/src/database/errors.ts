@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 // SQLSTATE classes: connection, transaction rollback, resources, operator intervention.
-// 3D000 and 55000 are the answers of a database that is being restored or refuses connections.
+// 3D000 and 55000 are the answers of a database that is being restored or rejects connections.
 const TRANSIENT_SQLSTATE = /^(08|40|53|57|3D000|55000|25P03|25006)/;
 const SOCKET_ERROR_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // node-postgres raises these without a code.

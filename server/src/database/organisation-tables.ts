@@ -85,35 +85,10 @@ interface AccessEventsTable {
     createdAt: string;
 }
 
-/** What a metric counts, and what its `key` holds. Removed users and their records are never counted. */
-type CounterMetric =
-    /** Users with the employee role; the key is empty. */
-    | 'employees'
-    /** Employees, by `lastCheckInDate`. */
-    | 'last_check_ins'
-    /** Employees with no pending reassessment, by the UTC date of `lastAssessmentAt`. */
-    | 'last_assessments'
-    /** Submitted assessments with no sign-off; the key is empty. */
-    | 'pending_reviews'
-    /** Open items of submitted assessments, by section. */
-    | 'open_red_risks'
-    | 'open_amber_risks'
-    /** Actions that are not completed, by due date. */
-    | 'open_actions';
-
-/** A count is the sum of `value` over the rows of one organisation, metric and key. */
-interface CountersTable {
-    orgId: GeneratedAlways<string>;
-    metric: GeneratedAlways<CounterMetric>;
-    key: GeneratedAlways<string>;
-    value: GeneratedAlways<number>;
-}
-
 export interface OrganisationTables {
     organisations: OrganisationsTable;
     users: UsersTable;
     invites: InvitesTable;
     auditEvents: AuditEventsTable;
     accessEvents: AccessEventsTable;
-    counters: CountersTable;
 }

@@ -3,5 +3,5 @@ import type { AuthenticationTables } from './authentication-tables.ts';
 import type { OrganisationTables } from './organisation-tables.ts';
 import type { WellbeingTables } from './wellbeing-tables.ts';
 
-/** Timestamps are ISO strings and dates are `YYYY-MM-DD`. Triggers maintain the `GeneratedAlways` columns. */
+/** Timestamps are ISO strings and dates are `YYYY-MM-DD`. PostgreSQL maintains the `GeneratedAlways` columns. */
 export interface DatabaseSchema extends AuthenticationTables, OrganisationTables, AssessmentTables, WellbeingTables {}

@@ -43,7 +43,7 @@ interface SupportRequestsTable {
     closedAt: string | null;
     /** Null for a normal request, and after the last reminder. It applies only while the request is open. */
     nextReminderAt: string | null;
-    /** 0 and 1 are open, 2 and 3 acknowledged, urgent before normal; 4 is closed. */
+    /** Sorts by status, and unclosed requests then by urgency. */
     queueRank: GeneratedAlways<number>;
     /** `createdAt` in epoch milliseconds, negated once closed. */
     queuePosition: GeneratedAlways<number>;

@@ -1,7 +1,7 @@
 import { hasRole, type RequiredRole } from '@nookwell/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerDependencies } from '../dependencies.ts';
-import { createSessionLookup } from '../modules/auth/session-lookup.ts';
+import { createSessionLookup } from '../modules/accounts/sign-in/session-lookup.ts';
 import type { VerifiedCaller } from './caller.ts';
 import { ApiError } from './errors.ts';
 

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@nookwell/contract';
 
-/** An expected refusal. The contract's `ERROR_STATUSES` is the catalogue of codes and their HTTP statuses. */
+/** An expected rejection. The contract's `ERROR_STATUSES` is the catalogue of codes and their HTTP statuses. */
 export class ApiError extends Error {
     readonly code: ErrorCode;
     readonly retryAfterSeconds?: number;

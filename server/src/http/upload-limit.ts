@@ -6,7 +6,7 @@ const RETRY_AFTER_SECONDS = 5;
 
 /**
  * Returns a hook that bounds the memory of request bodies: a process handles `MAX_UPLOAD_COUNT` that may be larger
- * than `thresholdBytes` at a time, and refuses another before reading it.
+ * than `thresholdBytes` at a time, and rejects another before reading it.
  */
 export function createUploadLimit(thresholdBytes: number): onRequestAsyncHookHandler {
     let uploadCount = 0;

@@ -20,7 +20,7 @@ async function startSmtpServer(options = {}) {
         },
         onData: (stream, _session, callback) => stream.on('end', callback).resume(),
     });
-    // A client that refuses the certificate resets the connection.
+    // A client that rejects the certificate resets the connection.
     smtpServer.on('error', () => undefined);
     await new Promise(resolve => smtpServer.listen(0, '127.0.0.1', resolve));
     onTestFinished(() => new Promise(resolve => smtpServer.close(resolve)));

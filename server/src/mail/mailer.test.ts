@@ -43,7 +43,7 @@ it('keeps a line break in the subject from starting a header', async () => {
     expect(deliveries.at(-1).source).toContain('\r\nSubject: Join Bcc: other@example.com\r\n');
 });
 
-it('rejects when the server refuses the recipient', async () => {
+it('throws when the server rejects the recipient', async () => {
     await expect(mailer.send(createMail({ to: 'unknown@example.com' }))).rejects.toMatchObject({ code: 'EENVELOPE' });
 });
 

@@ -38,7 +38,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     };
 }
 
-/** Whether the SMTP server refused the recipient permanently, so that a retry cannot succeed. */
+/** Whether the SMTP server rejected the recipient permanently, so that a retry cannot succeed. */
 export function isRecipientRejected(error: unknown): boolean {
     const { command, responseCode = 0 } = error as NodemailerError;
     return command === 'RCPT TO' && responseCode >= 500;

@@ -1,59 +1,51 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../dependencies.ts';
-import { registerAccessHistoryRoutes } from './access-history/routes.ts';
-import { registerActionRoutes } from './actions/routes.ts';
-import { startAlertWorkers } from './alerts/jobs.ts';
-import { registerAssessmentRoutes } from './assessments/routes.ts';
-import { registerAuditRoutes } from './audit/routes.ts';
-import { registerAuthRoutes } from './auth/routes.ts';
-import { registerCheckInRoutes } from './check-ins/routes.ts';
-import { registerDashboardRoutes } from './dashboard/routes.ts';
-import { registerExportRoutes } from './exports/routes.ts';
-import { registerHealthRoutes } from './health/routes.ts';
-import { registerInfoPageRoutes } from './info-pages/routes.ts';
-import { registerInsightsRoutes } from './insights/routes.ts';
-import { startInviteWorkers } from './invites/jobs.ts';
-import { registerInviteRoutes } from './invites/routes.ts';
-import { registerMeRoutes } from './me/routes.ts';
-import { registerMemberRoutes } from './members/routes.ts';
-import { registerOpenRiskRoutes } from './open-risks/routes.ts';
-import { startOrganisationWorkers } from './organisations/jobs.ts';
-import { registerOrganisationRoutes } from './organisations/routes.ts';
-import { registerPeopleRoutes } from './people/routes.ts';
-import { registerPersonalDataRoutes } from './personal-data/routes.ts';
-import { startPurgeWorkers } from './purge/jobs.ts';
-import { registerQuestionRoutes } from './questions/routes.ts';
-import { startReassessmentWorkers } from './reassessment/jobs.ts';
-import { registerReassessmentRoutes } from './reassessment/routes.ts';
-import { registerReviewRoutes } from './reviews/routes.ts';
-import { registerRiskItemRoutes } from './risk-items/routes.ts';
-import { registerStarterSetRoutes } from './starter-set/routes.ts';
-import { registerSupportRoutes } from './support/routes.ts';
-import { registerTrainingRoutes } from './training/routes.ts';
+import { startInviteWorkers } from './accounts/invites/jobs.ts';
+import { registerInviteRoutes } from './accounts/invites/routes.ts';
+import { registerMemberRoutes } from './accounts/members/routes.ts';
+import { startOrganisationWorkers } from './accounts/organisations/jobs.ts';
+import { registerOrganisationRoutes } from './accounts/organisations/routes.ts';
+import { startPurgeWorkers } from './accounts/purge/jobs.ts';
+import { registerSignInRoutes } from './accounts/sign-in/routes.ts';
+import { registerActionRoutes } from './assessments/actions/routes.ts';
+import { startReassessmentWorkers } from './assessments/reassessment/jobs.ts';
+import { registerReassessmentRoutes } from './assessments/reassessment/routes.ts';
+import { registerReviewRoutes } from './assessments/reviews/routes.ts';
+import { registerRiskRoutes } from './assessments/risks/routes.ts';
+import { registerAssessmentRoutes } from './assessments/submissions/routes.ts';
+import { registerAccessHistoryRoutes } from './audit/access-history/routes.ts';
+import { registerAuditRoutes } from './audit/audit-log/routes.ts';
+import { registerInfoPageRoutes } from './content/info-pages/routes.ts';
+import { registerQuestionRoutes } from './content/questions/routes.ts';
+import { registerStarterSetRoutes } from './content/starter-set/routes.ts';
+import { registerTrainingRoutes } from './content/training/routes.ts';
+import { registerPersonalDataRoutes } from './privacy/routes.ts';
+import { registerDashboardRoutes } from './reports/dashboard/routes.ts';
+import { registerExportRoutes } from './reports/exports/routes.ts';
+import { registerInsightsRoutes } from './reports/insights/routes.ts';
+import { startAlertWorkers } from './wellbeing/alerts/jobs.ts';
+import { registerCheckInRoutes } from './wellbeing/check-ins/routes.ts';
+import { registerSupportRoutes } from './wellbeing/support/routes.ts';
 
 export const routeModules: ((app: FastifyInstance, dependencies: ServerDependencies) => void)[] = [
     registerAccessHistoryRoutes,
     registerActionRoutes,
     registerAssessmentRoutes,
     registerAuditRoutes,
-    registerAuthRoutes,
+    registerSignInRoutes,
     registerCheckInRoutes,
     registerDashboardRoutes,
     registerExportRoutes,
-    registerHealthRoutes,
     registerInfoPageRoutes,
     registerInsightsRoutes,
     registerInviteRoutes,
-    registerMeRoutes,
     registerMemberRoutes,
-    registerOpenRiskRoutes,
     registerOrganisationRoutes,
-    registerPeopleRoutes,
     registerPersonalDataRoutes,
     registerQuestionRoutes,
     registerReassessmentRoutes,
     registerReviewRoutes,
-    registerRiskItemRoutes,
+    registerRiskRoutes,
     registerStarterSetRoutes,
     registerSupportRoutes,
     registerTrainingRoutes,

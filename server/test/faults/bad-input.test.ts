@@ -14,7 +14,7 @@ const { database, startReplica } = await createDeployment(afterAll);
 const replica = await startReplica();
 // An hourly job must not change a row between two checksums.
 await sql`delete from pgboss.schedule`.execute(database);
-// A refused sign-in counts as an attempt.
+// A rejected sign-in counts as an attempt.
 const getChecksums = await createChecksumReader(database, ['rate_limit_events', 'sign_in_codes']);
 
 let unchangedFixture;
@@ -33,7 +33,7 @@ it.each(Object.entries(apiRoutes).map(([routeName, route], index) => ({ routeNam
         let checksums = await getSettledChecksums();
 
         for (const request of await generateRequests(route, validRequest, seed, REQUEST_COUNT_PER_FIELD)) {
-            // A member would be refused before the organisation's fields are stored.
+            // A member would be rejected before the organisation's fields are stored.
             const client = routeName === 'createOrganisation' ? await replica.signInAsVerified() : member;
             if (client !== member) checksums = await getChecksums();
             const { status, body } = await client.requestRoute(route, request);

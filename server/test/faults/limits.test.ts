@@ -4,7 +4,6 @@ import { json } from 'node:stream/consumers';
 import { apiRoutes } from '@nookwell/contract';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createTestEmail } from '../test-accounts.ts';
-import { waitUntil } from '../wait-until.ts';
 import { createDeployment } from './support/deployment.ts';
 import { MALFORMED_IMPORTS } from './support/malformed-imports.ts';
 
@@ -46,13 +45,13 @@ async function measureGrowth<Result>(task: () => Promise<Result>) {
 }
 
 describe('an oversized body', () => {
-    it.each(['createSupportRequest', 'importInvites'])('is refused by %s from its headers alone', async routeName => {
+    it.each(['createSupportRequest', 'importInvites'])('is rejected by %s from its headers alone', async routeName => {
         const upload = startUpload(apiRoutes[routeName], { 'content-length': 2 ** 30 });
 
         expect(await readResponse(upload)).toEqual({ status: 413, code: 'payload_too_large' });
     });
 
-    it('is refused at the first byte past the limit when it has no Content-Length', async () => {
+    it('is rejected at the first byte past the limit when it has no Content-Length', async () => {
         const upload = startUpload(apiRoutes.createSupportRequest, {}, Buffer.alloc(256 * 1024 + 1));
 
         expect(await readResponse(upload)).toEqual({ status: 413, code: 'payload_too_large' });
@@ -97,21 +96,26 @@ describe('while two large imports are in progress', () => {
     const previewImport = bytes => owner.requestRoute(apiRoutes.importInvites, { bytes, query: { dryRun: true } });
     const previewLargeImport = () => previewImport('one@example.com'.padEnd(300_000));
 
-    /** Returns the two of three simultaneous uploads that are admitted, and the refusal of the other. */
+    /** Returns the two of three simultaneous uploads that are admitted, and the rejection of the other. */
     async function startThreeUploads() {
         const uploads = Array.from({ length: 3 }, () =>
             startUpload(apiRoutes.importInvites, { 'content-length': 2 ** 20 })
         );
-        return { uploads, refusal: await Promise.race(uploads.map(readResponse)) };
+        return { uploads, rejection: await Promise.race(uploads.map(readResponse)) };
     }
 
-    it('a third is refused before its body is read, until one of them ends', async () => {
-        const { uploads, refusal } = await startThreeUploads();
+    it('a third is rejected before its body is read', async () => {
+        const { rejection } = await startThreeUploads();
+
+        expect(rejection).toEqual({ status: 429, code: 'rate_limited' });
+    });
+
+    it('another is accepted once they end', async () => {
+        const { uploads } = await startThreeUploads();
 
         for (const upload of uploads) upload.destroy();
 
-        expect(refusal).toEqual({ status: 429, code: 'rate_limited' });
-        await waitUntil(async () => (await previewLargeImport()).status === 200);
+        await expect.poll(async () => (await previewLargeImport()).status, { timeout: 30_000 }).toBe(200);
     });
 
     it('a small import succeeds', async () => {

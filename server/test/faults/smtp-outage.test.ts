@@ -26,14 +26,14 @@ function restoreSmtp() {
 
 afterEach(restoreSmtp);
 
-const hangForever = () => new Promise(() => undefined);
+const createPendingPromise = () => new Promise(() => undefined);
 
 async function hasUndeliveredAlert() {
     const { items } = await administrator.callApi(apiRoutes.listSupportRequests);
     return items[0].hasUndeliveredAlert;
 }
 
-it('accepts a request while SMTP refuses connections, and shows its alert as undelivered', async () => {
+it('accepts a request while SMTP rejects connections, and shows its alert as undelivered', async () => {
     smtpProxy.cutConnections();
 
     await createSupportRequest(employee);
@@ -54,7 +54,7 @@ it('delivers an undelivered alert once when SMTP is back', async () => {
     expect([owner, administrator].map(({ email }) => mailServer.getMailsTo(email).length)).toEqual([1, 1]);
 });
 
-it('answers a sign-in with 503 while SMTP refuses connections', async () => {
+it('answers a sign-in with 503 while SMTP rejects connections', async () => {
     smtpProxy.cutConnections();
 
     const response = await replica.anonymous.requestRoute(apiRoutes.requestCode, { body: { email: employee.email } });
@@ -70,7 +70,7 @@ it('alerts the other administrator while SMTP hangs on one, whose alert then sho
         if (recipient !== owner.email) return ownerAttempt.promise;
         hungAttemptCount++;
         ownerAttempt.resolve();
-        return hangForever();
+        return createPendingPromise();
     };
 
     await createSupportRequest(employee);

@@ -19,7 +19,7 @@ export const RECOVERY_TIMEOUT_MS = 180_000;
 
 async function startMailServer() {
     const mails: { to: string; text: string }[] = [];
-    /** A test sets these to delay or refuse; see `startSmtpSink`. */
+    /** A test sets these to delay or reject; see `startSmtpSink`. */
     const hooks: { onRecipient?(recipient: string): unknown; onMail?(recipient: string): unknown } = {};
     const sink = await startSmtpSink({
         onRecipient: async recipient => void (await hooks.onRecipient?.(recipient)),

@@ -6,10 +6,10 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
     const target = new URL(targetUrl);
     const connections = new Set<{ client: Socket; upstream: Socket }>();
     const stalledClients = new Set<Socket>();
-    let isRefusing = false;
+    let isRejecting = false;
 
     const server = createServer({ noDelay: true }, client => {
-        if (isRefusing) return client.resetAndDestroy();
+        if (isRejecting) return client.resetAndDestroy();
         const upstream = connect({ host: target.hostname, port: Number(target.port || defaultPort), noDelay: true });
         const connection = { client, upstream };
         connections.add(connection);
@@ -28,7 +28,7 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
 
     /** Resets every connection, and each new one until `restoreConnections`. */
     function cutConnections() {
-        isRefusing = true;
+        isRejecting = true;
         for (const { client } of connections) client.resetAndDestroy();
     }
 
@@ -42,7 +42,7 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
     }
 
     function restoreConnections() {
-        isRefusing = false;
+        isRejecting = false;
     }
 
     async function stopProxy() {

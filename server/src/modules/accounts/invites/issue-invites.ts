@@ -1,0 +1,73 @@
+import { COUNT_LIMITS, INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, type GrantableRole } from '@nookwell/contract';
+import { addHours } from 'date-fns/addHours';
+import { sql } from 'kysely';
+import type { Database } from '../../../database/connection.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+import { ApiError } from '../../../http/errors.ts';
+import { generateCode } from '../sign-in/secrets.ts';
+import { isUnused, selectUnusedInvites } from './queries.ts';
+
+const INVITE_LIFETIME_HOURS = 7 * 24;
+
+export interface Recipient {
+    email: string;
+    role: GrantableRole;
+}
+
+export function getInviteExpiry(now: Date): string {
+    return addHours(now, INVITE_LIFETIME_HOURS).toISOString();
+}
+
+/** The invites are in the caller's language. Returns their ids. */
+async function insertInvites(
+    transaction: Database,
+    caller: MemberCaller,
+    recipients: Recipient[],
+    now: Date
+): Promise<string[]> {
+    const rows = recipients.map(({ email, role }) => ({
+        email,
+        role,
+        code: generateCode(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH),
+    }));
+    const { rows: invites } = await sql<{ id: string; email: string }>`
+        insert into invites (org_id, code, email, role, language, invited_by, created_at, expires_at)
+        select inviter.org_id, recipient.code, recipient.email, recipient.role, inviter.language, inviter.id,
+            ${now.toISOString()}, ${getInviteExpiry(now)}
+        from json_to_recordset(${JSON.stringify(rows)}) as recipient (email text, role user_role, code text)
+        join users as inviter on inviter.id = ${caller.userId}
+        on conflict (code) do nothing
+        returning id, email
+    `.execute(transaction);
+
+    // A recipient whose random code was taken gets another.
+    const invitedEmails = new Set(invites.map(invite => invite.email));
+    const remainingRecipients = recipients.filter(recipient => !invitedEmails.has(recipient.email));
+    const otherIds =
+        remainingRecipients.length > 0 ? await insertInvites(transaction, caller, remainingRecipients, now) : [];
+    return [...invites.map(invite => invite.id), ...otherIds];
+}
+
+/** Replaces any unused invite of each recipient, and returns the new ids. Requires `lockOrganisation`. */
+export async function issueInvites(
+    transaction: Database,
+    caller: MemberCaller,
+    recipients: Recipient[],
+    now: Date
+): Promise<string[]> {
+    await transaction
+        .updateTable('invites')
+        .set({ revokedAt: now.toISOString() })
+        .where('orgId', '=', caller.orgId)
+        .where('email', 'in', sql<string>`(select unnest(${recipients.map(recipient => recipient.email)}::text[]))`)
+        .where(isUnused)
+        .execute();
+
+    const { unusedCount } = await selectUnusedInvites(transaction, caller.orgId)
+        .select(({ fn }) => fn.countAll<number>().as('unusedCount'))
+        .executeTakeFirstOrThrow();
+    if (unusedCount + recipients.length > COUNT_LIMITS.unusedInvites) {
+        throw new ApiError('limit_reached', `an organisation can have ${COUNT_LIMITS.unusedInvites} unused invites`);
+    }
+    return insertInvites(transaction, caller, recipients, now);
+}

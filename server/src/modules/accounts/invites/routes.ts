@@ -1,0 +1,40 @@
+import { apiRoutes } from '@nookwell/contract';
+import type { FastifyInstance } from 'fastify';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import { registerRoute } from '../../../http/register-route.ts';
+import { importInvites, previewImport } from './import/import-invites.ts';
+import { parseUpload } from './import/parse-upload.ts';
+import { countInvitesByMailStatus, listInvites, listReceivedInvites } from './queries.ts';
+import { acceptInvite, createInvite, resendInvite, revokeInvite } from './service.ts';
+
+export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
+    const { database, clock } = dependencies;
+
+    registerRoute(app, apiRoutes.listInvites, ({ caller, query }) => listInvites(database, caller.orgId, query));
+
+    registerRoute(app, apiRoutes.createInvite, ({ caller, body, reply }) =>
+        createInvite(dependencies, { ...caller, ipAddress: reply.request.ip }, body)
+    );
+
+    registerRoute(app, apiRoutes.resendInvite, ({ caller, params, reply }) =>
+        resendInvite(dependencies, { ...caller, ipAddress: reply.request.ip }, params.id)
+    );
+
+    registerRoute(app, apiRoutes.revokeInvite, ({ caller, params }) => revokeInvite(dependencies, caller, params.id));
+
+    registerRoute(app, apiRoutes.getInviteDelivery, ({ caller }) => countInvitesByMailStatus(database, caller.orgId));
+
+    registerRoute(app, apiRoutes.importInvites, async ({ caller, query, body, reply }) => {
+        const entries = await parseUpload(body);
+        return query.dryRun
+            ? previewImport(database, caller.orgId, entries, clock.now())
+            : importInvites(dependencies, { ...caller, ipAddress: reply.request.ip }, entries);
+    });
+
+    registerRoute(app, apiRoutes.listReceivedInvites, async ({ caller }) => ({
+        items: await listReceivedInvites(database, caller.email, clock.now()),
+        nextCursor: null,
+    }));
+
+    registerRoute(app, apiRoutes.acceptInvite, ({ caller, body }) => acceptInvite(dependencies, caller, body));
+}

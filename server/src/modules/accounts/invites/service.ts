@@ -1,0 +1,86 @@
+import type { apiRoutes, Invite, Membership, ParsedRouteRequest } from '@nookwell/contract';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import type { MemberCaller, VerifiedCaller } from '../../../http/caller.ts';
+import { ApiError } from '../../../http/errors.ts';
+import { lockEmail } from '../sign-in/lock-email.ts';
+import { findActiveUser } from '../members/queries.ts';
+import { lockOrganisation } from '../organisations/lock-organisation.ts';
+import { getOrganisation } from '../organisations/queries.ts';
+import { getInviteExpiry, issueInvites, type Recipient } from './issue-invites.ts';
+import { enqueueInviteMails } from './jobs.ts';
+import type { InviteSender } from './mail-limits.ts';
+import { INVITE_COLUMNS, isUnused } from './queries.ts';
+import { redeemInvite } from './redeem-invite.ts';
+
+function createNotFoundError(inviteId: string): ApiError {
+    return new ApiError('not_found', `invite ${inviteId} does not exist, or is used or revoked`);
+}
+
+/** Membership of another organisation is not revealed: that address is invited like any other. */
+export function createInvite(
+    dependencies: ServerDependencies,
+    caller: MemberCaller & InviteSender,
+    recipient: Recipient
+): Promise<Invite> {
+    return dependencies.database.transaction().execute(async transaction => {
+        await lockOrganisation(transaction, caller, 'admin');
+        if ((await findActiveUser(transaction, recipient.email))?.orgId === caller.orgId) {
+            throw new ApiError('already_member', 'the address belongs to a member of the organisation');
+        }
+        const inviteIds = await issueInvites(transaction, caller, [recipient], dependencies.clock.now());
+        await enqueueInviteMails(dependencies, transaction, caller, inviteIds);
+        return transaction
+            .selectFrom('invites')
+            .select(INVITE_COLUMNS)
+            .where('id', 'in', inviteIds)
+            .executeTakeFirstOrThrow();
+    });
+}
+
+/** Keeps the code, which the administrator may already have shared. */
+export function resendInvite(
+    dependencies: ServerDependencies,
+    caller: MemberCaller & InviteSender,
+    inviteId: string
+): Promise<Invite> {
+    return dependencies.database.transaction().execute(async transaction => {
+        await lockOrganisation(transaction, caller, 'admin');
+        const invite = await transaction
+            .updateTable('invites')
+            .set({ expiresAt: getInviteExpiry(dependencies.clock.now()), mailStatus: 'pending' })
+            .where('id', '=', inviteId)
+            .where('orgId', '=', caller.orgId)
+            .where(isUnused)
+            .returning(INVITE_COLUMNS)
+            .executeTakeFirstOrThrow(() => createNotFoundError(inviteId));
+        await enqueueInviteMails(dependencies, transaction, caller, [inviteId]);
+        return invite;
+    });
+}
+
+export async function revokeInvite(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    inviteId: string
+): Promise<void> {
+    await database
+        .updateTable('invites')
+        .set({ revokedAt: clock.now().toISOString() })
+        .where('id', '=', inviteId)
+        .where('orgId', '=', caller.orgId)
+        .where(isUnused)
+        .returning('id')
+        .executeTakeFirstOrThrow(() => createNotFoundError(inviteId));
+}
+
+export function acceptInvite(
+    { database, clock }: ServerDependencies,
+    { email }: VerifiedCaller,
+    acceptance: ParsedRouteRequest<typeof apiRoutes.acceptInvite>['body']
+): Promise<Membership> {
+    return database.transaction().execute(async transaction => {
+        await lockEmail(transaction, email);
+        const user = await redeemInvite(transaction, { email, ...acceptance }, clock.now());
+        return { organisation: await getOrganisation(transaction, user.orgId), user };
+    });
+}

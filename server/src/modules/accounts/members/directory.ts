@@ -1,0 +1,93 @@
+import type { Page, PeopleCounts, PeopleFilter, peopleQuerySchema, Person } from '@nookwell/contract';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
+import type * as z from 'zod';
+import type { Database } from '../../../database/connection.ts';
+import type { DatabaseSchema } from '../../../database/schema.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+import { selectUnusedInvites } from '../invites/queries.ts';
+import { isAssessmentDue } from './assessment-due.ts';
+import { createUserNotFoundError } from './queries.ts';
+import { getPageByName } from './page-by-name.ts';
+
+const eb = expressionBuilder<DatabaseSchema, 'users'>();
+const isActive = eb('removedAt', 'is', null);
+
+function getFilterCondition(filter: PeopleFilter, caller: MemberCaller, now: Date): Expression<SqlBool> {
+    switch (filter) {
+        case 'all':
+            return isActive;
+        case 'high_risk':
+            return isActive.and('overallLevel', '=', 'red');
+        case 'due':
+            return isActive.and(isAssessmentDue(caller.assessmentValidityDays, now));
+        case 'administrators':
+            return isActive.and('role', '<>', 'employee');
+        case 'removed':
+            return eb('removedAt', 'is not', null);
+    }
+}
+
+/** Escapes after folding, which can turn a full-width character into a LIKE wildcard. */
+function getSearchCondition(word: string): Expression<SqlBool> {
+    const escapedWord = sql`replace(replace(replace(fold_text(${word}), '!', '!!'), '%', '!%'), '_', '!_')`;
+    return sql`search_text like '%' || ${escapedWord} || '%' escape '!'`;
+}
+
+function selectPeople(database: Database, caller: MemberCaller, now: Date) {
+    return database
+        .selectFrom('users')
+        .select([
+            'id',
+            'orgId',
+            'email',
+            'displayName',
+            'role',
+            'createdAt',
+            'removedAt',
+            'lastAssessmentAt',
+            'overallLevel',
+            'lastCheckInAt',
+        ])
+        .select(
+            isActive.and(isAssessmentDue(caller.assessmentValidityDays, now)).$castTo<boolean>().as('isAssessmentDue')
+        )
+        .where('orgId', '=', caller.orgId);
+}
+
+/** Every word of `search` must match, in any order. */
+export function listPeople(
+    database: Database,
+    caller: MemberCaller,
+    { filter, search, ...pageQuery }: z.output<typeof peopleQuerySchema>,
+    now: Date
+): Promise<Page<Person>> {
+    let query = selectPeople(database, caller, now).where(getFilterCondition(filter, caller, now));
+    for (const word of search?.match(/[^\s,]+/g) ?? []) query = query.where(getSearchCondition(word));
+    return getPageByName(query, pageQuery);
+}
+
+export function getPerson(database: Database, caller: MemberCaller, userId: string, now: Date): Promise<Person> {
+    return selectPeople(database, caller, now)
+        .where('id', '=', userId)
+        .executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
+}
+
+export async function countPeople(database: Database, caller: MemberCaller, now: Date): Promise<PeopleCounts> {
+    const countFilter = (filter: PeopleFilter) =>
+        eb.fn.countAll<number>().filterWhere(getFilterCondition(filter, caller, now));
+    const inviteCount = selectUnusedInvites(database, caller.orgId).select(eb.fn.countAll<number>().as('count'));
+    const { highRisk, ...counts } = await database
+        .selectFrom('users')
+        .select([
+            countFilter('all').as('all'),
+            countFilter('high_risk').as('highRisk'),
+            countFilter('due').as('due'),
+            countFilter('administrators').as('administrators'),
+            countFilter('removed').as('removed'),
+            inviteCount.as('invited'),
+        ])
+        .where('orgId', '=', caller.orgId)
+        .$narrowType<{ invited: number }>()
+        .executeTakeFirstOrThrow();
+    return { ...counts, high_risk: highRisk };
+}

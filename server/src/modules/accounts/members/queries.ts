@@ -1,0 +1,75 @@
+import type { PersonReference, User } from '@nookwell/contract';
+import type { Database } from '../../../database/connection.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+import { ApiError } from '../../../http/errors.ts';
+
+export const USER_COLUMNS = [
+    'id',
+    'orgId',
+    'email',
+    'displayName',
+    'role',
+    'language',
+    'muteReminder',
+    'createdAt',
+    'removedAt',
+    'dataDeletedAt',
+] as const;
+
+export function createUserNotFoundError(userId: string): ApiError {
+    return new ApiError('not_found', `user ${userId} does not exist`);
+}
+
+export function findActiveUser(database: Database, email: string): Promise<User | undefined> {
+    return database
+        .selectFrom('users')
+        .select(USER_COLUMNS)
+        .where('email', '=', email)
+        .where('removedAt', 'is', null)
+        .executeTakeFirst();
+}
+
+/** Returns an active or removed user of the caller's organisation. */
+export function getUser(database: Database, caller: MemberCaller, userId: string): Promise<User> {
+    return database
+        .selectFrom('users')
+        .select(USER_COLUMNS)
+        .where('id', '=', userId)
+        .where('orgId', '=', caller.orgId)
+        .executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
+}
+
+/** The active users with the employee role, whom every rate counts. */
+export function selectEmployees(database: Database, orgId: string) {
+    return database
+        .selectFrom('users')
+        .where('users.orgId', '=', orgId)
+        .where('role', '=', 'employee')
+        .where('removedAt', 'is', null);
+}
+
+/** The active administrators, the owner included, by name. */
+export function listAdministrators(database: Database, orgId: string): Promise<PersonReference[]> {
+    return database
+        .selectFrom('users')
+        .select(['id', 'displayName'])
+        .where('orgId', '=', orgId)
+        .where('role', '<>', 'employee')
+        .where('removedAt', 'is', null)
+        .orderBy('displayName')
+        .orderBy('id')
+        .execute();
+}
+
+export function updateUser(
+    database: Database,
+    userId: string,
+    changes: Partial<Pick<User, 'displayName' | 'language' | 'muteReminder' | 'role' | 'removedAt'>>
+): Promise<User> {
+    return database
+        .updateTable('users')
+        .set(changes)
+        .where('id', '=', userId)
+        .returning(USER_COLUMNS)
+        .executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
+}

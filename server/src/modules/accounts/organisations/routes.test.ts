@@ -1,0 +1,148 @@
+import { apiRoutes } from '@nookwell/contract';
+import { describe, expect, it } from 'vitest';
+import { findTablesContaining } from '../../../../test/find-tables.ts';
+import { createPersonalRecords } from '../../../../test/personal-records.ts';
+import { createTestEmail, startTestServer } from '../../../../test/test-server.ts';
+
+const server = await startTestServer();
+
+const NEW_ORGANISATION = { name: 'Example Ltd', timezone: 'Europe/London', displayName: 'Owner' };
+
+describe('POST /orgs', () => {
+    it('makes the caller the owner, with the same token', async () => {
+        const person = await server.signInAsVerified();
+
+        const response = await person.requestRoute(apiRoutes.createOrganisation, { body: NEW_ORGANISATION });
+
+        expect(response).toMatchObject({ status: 201, body: { user: { email: person.email, role: 'owner' } } });
+        expect(await person.callApi(apiRoutes.getMe)).toEqual(response.body);
+    });
+
+    it("links the address's other devices", async () => {
+        const person = await server.signInAsVerified();
+        const secondDevice = await server.signInAsVerified(person.email);
+
+        const membership = await person.callApi(apiRoutes.createOrganisation, { body: NEW_ORGANISATION });
+
+        expect(await secondDevice.callApi(apiRoutes.getMe)).toEqual(membership);
+    });
+
+    it('creates one organisation for a double tap', async () => {
+        const person = await server.signInAsVerified();
+        const body = { ...NEW_ORGANISATION, name: 'Double Tap Ltd' };
+
+        const responses = await Promise.all(
+            [1, 2].map(() => person.requestRoute(apiRoutes.createOrganisation, { body }))
+        );
+
+        expect(responses.map(response => response.status).sort()).toEqual([201, 409]);
+        expect(
+            await server.database.selectFrom('organisations').select('id').where('name', '=', body.name).execute()
+        ).toHaveLength(1);
+    });
+});
+
+describe('settings', () => {
+    it('shows changed settings to employees', async () => {
+        const { owner, addEmployee } = await server.createOrganisation();
+        const employee = await addEmployee();
+        const body = { name: 'Renamed Ltd', assessmentValidityDays: 180, supportContactPhone: '+44 20 7946 0000' };
+
+        await owner.callApi(apiRoutes.updateOrganisation, { body });
+
+        expect((await employee.callApi(apiRoutes.getMe)).organisation).toMatchObject(body);
+    });
+
+    it('stores the schedule', async () => {
+        const { owner } = await server.createOrganisation();
+        const body = { enabled: true, time: '08:30', weekdays: [1, 7], timezone: 'Asia/Calcutta' };
+
+        expect((await owner.callApi(apiRoutes.updateSchedule, { body })).checkInSchedule).toEqual(body);
+    });
+
+    it.each([{ time: '24:00' }, { weekdays: [0] }, { timezone: 'Europe/Nowhere' }])(
+        'rejects a schedule with %j',
+        async field => {
+            const { owner } = await server.createOrganisation();
+            const body = { enabled: true, time: '08:30', weekdays: [1], timezone: 'UTC', ...field };
+
+            const response = await owner.requestRoute(apiRoutes.updateSchedule, { body });
+
+            expect(response).toMatchObject({
+                status: 400,
+                body: { message: expect.stringContaining(Object.keys(field)[0]) },
+            });
+        }
+    );
+});
+
+describe('DELETE /orgs/current', () => {
+    it('rejects another name', async () => {
+        const { owner } = await server.createOrganisation();
+
+        const response = await owner.requestRoute(apiRoutes.deleteOrganisation, { body: { name: 'Other Ltd' } });
+
+        expect(response).toMatchObject({ status: 400, body: { code: 'confirmation_mismatch' } });
+    });
+
+    it('accepts the name as a phone types it', async () => {
+        const { owner } = await server.createOrganisation({ name: "Owner's Ltd" });
+
+        expect(
+            (await owner.requestRoute(apiRoutes.deleteOrganisation, { body: { name: 'owner’s ltd ' } })).status
+        ).toBe(204);
+    });
+
+    it('tells every device to erase its data', async () => {
+        const { owner, organisation, addEmployee } = await server.createOrganisation();
+        const employee = await addEmployee();
+
+        await owner.callApi(apiRoutes.deleteOrganisation, { body: { name: organisation.name } });
+        await server.waitForJobs();
+
+        expect(await employee.requestRoute(apiRoutes.getMe)).toMatchObject({
+            status: 401,
+            body: { code: 'user_removed' },
+        });
+    });
+
+    it('leaves nothing but the id in its own finished job', async () => {
+        const { owner, organisation, addEmployee } = await server.createOrganisation({ name: 'Deleted Ltd' });
+        const employee = await addEmployee();
+        await createPersonalRecords(employee, owner, 'deleted content');
+        await owner.callApi(apiRoutes.createInvite, { body: { email: 'deleted@example.com', role: 'employee' } });
+
+        await owner.callApi(apiRoutes.deleteOrganisation, { body: { name: organisation.name } });
+        await server.waitForJobs();
+
+        for (const text of [
+            'Deleted Ltd',
+            'deleted content',
+            'deleted@example.com',
+            employee.email,
+            employee.user.id,
+        ]) {
+            expect(await findTablesContaining(server.database, text)).toEqual([]);
+        }
+        expect(await findTablesContaining(server.database, organisation.id)).toEqual(['pgboss.job']);
+    });
+
+    it('deletes an organisation of several batches, and no other', async () => {
+        const other = await server.createOrganisation();
+        const { owner, organisation } = await server.createOrganisation();
+        const employee = {
+            orgId: organisation.id,
+            displayName: 'Employee',
+            role: 'employee',
+            createdAt: organisation.createdAt,
+        };
+        const employees = Array.from({ length: 250 }, () => ({ ...employee, email: createTestEmail() }));
+        await server.database.insertInto('users').values(employees).execute();
+
+        await owner.callApi(apiRoutes.deleteOrganisation, { body: { name: organisation.name } });
+        await server.waitForJobs();
+
+        expect(await findTablesContaining(server.database, organisation.id)).toEqual(['pgboss.job']);
+        expect((await other.owner.callApi(apiRoutes.getMe)).organisation).toEqual(other.organisation);
+    });
+});

@@ -1,0 +1,55 @@
+import type { apiRoutes, Membership, Organisation, ParsedRouteRequest } from '@nookwell/contract';
+import { sql, type Updateable } from 'kysely';
+import type { Database } from '../../../database/connection.ts';
+import { isDataException } from '../../../database/errors.ts';
+import type { DatabaseSchema } from '../../../database/schema.ts';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import type { MemberCaller, VerifiedCaller } from '../../../http/caller.ts';
+import { ApiError } from '../../../http/errors.ts';
+import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
+import { lockEmail } from '../sign-in/lock-email.ts';
+import { createMember } from '../members/create-member.ts';
+import { getOrganisation } from './queries.ts';
+
+/** The contract checks the name against Node's time zone data, which can differ from PostgreSQL's. */
+async function assertTimeZoneKnown(database: Database, timezone: string): Promise<void> {
+    try {
+        await sql`select now() at time zone ${timezone}`.execute(database);
+    } catch (error) {
+        if (!isDataException(error)) throw error;
+        throw new ApiError('invalid_request', `timezone ${timezone} is unknown to the database`);
+    }
+}
+
+export function createOrganisation(
+    { database, clock }: ServerDependencies,
+    { email }: VerifiedCaller,
+    { name, timezone, displayName, language }: ParsedRouteRequest<typeof apiRoutes.createOrganisation>['body']
+): Promise<Membership> {
+    const createdAt = clock.now().toISOString();
+    return database.transaction().execute(async transaction => {
+        await assertTimeZoneKnown(transaction, timezone);
+        await lockEmail(transaction, email);
+        const { id: orgId } = await transaction
+            .insertInto('organisations')
+            .values({ name, timezone, createdAt })
+            .returning('id')
+            .executeTakeFirstOrThrow();
+        const user = await createMember(transaction, { orgId, email, displayName, role: 'owner', language, createdAt });
+        return { organisation: await getOrganisation(transaction, orgId), user };
+    });
+}
+
+export function updateOrganisation(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    auditEventType: 'settings_changed' | 'schedule_changed',
+    changes: Updateable<DatabaseSchema['organisations']>
+): Promise<Organisation> {
+    return database.transaction().execute(async transaction => {
+        if (changes.timezone) await assertTimeZoneKnown(transaction, changes.timezone);
+        await transaction.updateTable('organisations').set(changes).where('id', '=', caller.orgId).execute();
+        await recordAuditEvent(transaction, { caller, type: auditEventType, createdAt: clock.now().toISOString() });
+        return getOrganisation(transaction, caller.orgId);
+    });
+}

@@ -1,0 +1,41 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Database } from '../../../database/connection.ts';
+import { generateSessionToken, hashSecret } from './secrets.ts';
+
+export const SESSION_IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
+
+/** Returns the token; only its hash is stored. */
+export async function createSession(
+    database: Database,
+    { email, userId, createdAt }: { email: string; userId: string | null; createdAt: string }
+): Promise<string> {
+    const token = generateSessionToken();
+    await database
+        .insertInto('sessions')
+        .values({ tokenHash: hashSecret(token), email, userId, createdAt, lastUsedAt: createdAt })
+        .execute();
+    return token;
+}
+
+/** Makes the next request of each device fail with `user_removed`, on which the app erases its local data. */
+export async function endSessions(transaction: Database, owner: { userId: string } | { orgId: string }): Promise<void> {
+    const userIds =
+        'userId' in owner
+            ? [owner.userId]
+            : transaction.selectFrom('users').select('id').where('orgId', '=', owner.orgId);
+    await transaction
+        .updateTable('sessions')
+        .set({ email: null, userId: null, pushToken: null })
+        .where('userId', 'in', userIds)
+        .execute();
+}
+
+/** A device has one token, so any other session that holds it has lost the device without signing out. */
+export async function setPushToken(database: Database, sessionId: string, pushToken: string | null): Promise<void> {
+    await database
+        .updateTable('sessions')
+        .set(builder => ({ pushToken: builder.case().when('id', '=', sessionId).then(pushToken).end() }))
+        .where(builder => builder.or([builder('id', '=', sessionId), builder('pushToken', '=', pushToken)]))
+        .where('email', 'is not', null)
+        .execute();
+}

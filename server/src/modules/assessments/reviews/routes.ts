@@ -1,0 +1,16 @@
+import { apiRoutes } from '@nookwell/contract';
+import type { FastifyInstance } from 'fastify';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import { registerRoute } from '../../../http/register-route.ts';
+import { listPendingReviews } from './queries.ts';
+import { signOffAssessment } from './service.ts';
+
+export function registerReviewRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
+    registerRoute(app, apiRoutes.listReviews, ({ caller, query }) =>
+        listPendingReviews(dependencies.database, caller.orgId, query)
+    );
+
+    registerRoute(app, apiRoutes.signOffAssessment, ({ caller, params, body }) =>
+        signOffAssessment(dependencies, caller, params.id, body.comment)
+    );
+}

@@ -1,0 +1,75 @@
+import { sortWorkplaceItems, type RecordedAnswer, type RiskItem } from '@nookwell/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../../database/connection.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+import { ApiError } from '../../../http/errors.ts';
+import { listRiskItemActions } from '../actions/queries.ts';
+
+/** The stored ids without those of training that has since been deleted. */
+const existingTrainingIds = sql<string[]>`array(
+    select links.id from unnest(risk_items.training_ids) with ordinality as links (id, index)
+    where exists (select from training_items where training_items.id = links.id) order by links.index
+)`;
+
+function selectRiskItems(database: Database) {
+    return database
+        .selectFrom('riskItems')
+        .select(['id', 'assessmentId', 'userId', 'questionId', 'section', 'title', 'colour', 'severity', 'advice'])
+        .select(['status', 'resolvedNote', 'resolvedAt', existingTrainingIds.as('trainingIds')]);
+}
+
+async function attachActions(database: Database, rows: Omit<RiskItem, 'action'>[]): Promise<RiskItem[]> {
+    if (rows.length === 0) return [];
+    const actions = await listRiskItemActions(database, rows);
+    return sortWorkplaceItems(rows).map(row => ({
+        ...row,
+        action: actions.find(action => action.riskItemId === row.id) ?? null,
+    }));
+}
+
+export async function listRiskItems(database: Database, assessmentId: string): Promise<RiskItem[]> {
+    return attachActions(database, await selectRiskItems(database).where('assessmentId', '=', assessmentId).execute());
+}
+
+export async function listCurrentRiskItems(database: Database, { orgId, userId }: MemberCaller): Promise<RiskItem[]> {
+    const rows = await selectRiskItems(database)
+        .where('orgId', '=', orgId)
+        .where('userId', '=', userId)
+        .where('supersededAt', 'is', null)
+        .execute();
+    return attachActions(database, rows);
+}
+
+/** Inserts one item for each amber or red answer. */
+export async function insertRiskItems(
+    transaction: Database,
+    sharedValues: { orgId: string; userId: string; assessmentId: string; createdAt: string },
+    answers: RecordedAnswer[]
+): Promise<void> {
+    const rows = answers
+        .filter(answer => answer.colour !== 'green')
+        .map(({ questionId, section, title, colour, severity, advice, trainingIds }) => ({
+            ...sharedValues,
+            questionId,
+            section,
+            title,
+            colour,
+            severity,
+            advice,
+            trainingIds,
+        }));
+    if (rows.length > 0) await transaction.insertInto('riskItems').values(rows).execute();
+}
+
+export function lockOwnRiskItem(transaction: Database, userId: string, riskItemId: string) {
+    return selectRiskItems(transaction)
+        .select('supersededAt')
+        .where('id', '=', riskItemId)
+        .where('userId', '=', userId)
+        .forNoKeyUpdate()
+        .executeTakeFirstOrThrow(() => new ApiError('not_found', `risk item ${riskItemId} does not exist`));
+}
+
+export function assertCurrentRiskItem({ id, supersededAt }: { id: string; supersededAt: string | null }): void {
+    if (supersededAt) throw new ApiError('assessment_superseded', `risk item ${id} belongs to a superseded assessment`);
+}

@@ -1,0 +1,53 @@
+import { apiRoutes } from '@nookwell/contract';
+import type { FastifyInstance } from 'fastify';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import { registerRoute } from '../../../http/register-route.ts';
+import { recordView } from '../../audit/access-history/record-access.ts';
+import { listEarlierOpenActions } from '../actions/queries.ts';
+import { getUser } from '../../accounts/members/queries.ts';
+import { getUserState } from '../../accounts/members/user-state.ts';
+import { getReassessment } from '../reassessment/queries.ts';
+import {
+    findUserAssessments,
+    getAssessmentDetail,
+    getSubmittedAssessment,
+    listSubmittedAssessments,
+} from './queries.ts';
+import { saveDraft, submitAssessment } from './service.ts';
+
+export function registerAssessmentRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
+    const { database } = dependencies;
+
+    registerRoute(app, apiRoutes.getAssessmentState, async ({ caller }) => {
+        const { draft, latest } = await findUserAssessments(database, caller.userId);
+        return {
+            draft: draft ?? null,
+            latest: latest ? await getAssessmentDetail(database, latest) : null,
+            reassessment: getReassessment(await getUserState(database, caller.orgId, caller.userId)),
+            earlierOpenActions: await listEarlierOpenActions(database, caller.orgId, caller.userId),
+        };
+    });
+
+    registerRoute(app, apiRoutes.saveDraft, ({ caller, body }) => saveDraft(dependencies, caller, body));
+
+    registerRoute(app, apiRoutes.submitAssessment, async ({ caller, body, reply }) => {
+        const { record, isRepeat } = await submitAssessment(dependencies, caller, body);
+        if (isRepeat) reply.code(200);
+        return getAssessmentDetail(database, record);
+    });
+
+    registerRoute(app, apiRoutes.listAssessments, ({ caller, query }) =>
+        listSubmittedAssessments(database, caller.userId, query)
+    );
+
+    registerRoute(app, apiRoutes.listPersonAssessments, async ({ caller, params, query }) => {
+        const person = await getUser(database, caller, params.id);
+        return listSubmittedAssessments(database, person.id, query);
+    });
+
+    registerRoute(app, apiRoutes.getAssessment, async ({ caller, params }) => {
+        const record = await getSubmittedAssessment(database, caller, params.id);
+        await recordView(dependencies, caller, 'assessment', [record.userId]);
+        return getAssessmentDetail(database, record);
+    });
+}

@@ -1,0 +1,21 @@
+import type { AuditEventType } from '@nookwell/contract';
+import type { Database } from '../../../database/connection.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+
+interface AuditEventInput {
+    caller: MemberCaller;
+    type: AuditEventType;
+    /** The user whom the action concerns. */
+    subjectId?: string;
+    /** A role, a question's text or a count; never personal content. */
+    detail?: string;
+    createdAt: string;
+}
+
+/** Call it in the transaction of the change that it records. */
+export async function recordAuditEvent(transaction: Database, { caller, ...event }: AuditEventInput): Promise<void> {
+    await transaction
+        .insertInto('auditEvents')
+        .values({ orgId: caller.orgId, actorId: caller.userId, ...event })
+        .execute();
+}

@@ -1,0 +1,66 @@
+import { apiRoutes, COUNT_LIMITS } from '@nookwell/contract';
+import { describe, expect, it } from 'vitest';
+import { startTestServer } from '../../../../test/test-server.ts';
+
+const server = await startTestServer();
+
+function addPage(owner, title) {
+    return owner.callApi(apiRoutes.createInfoPage, { body: { title, markdown: 'Text' } });
+}
+
+async function listTitles(client) {
+    return (await client.callApi(apiRoutes.listInfoPages)).items.map(page => page.title);
+}
+
+describe('info pages', () => {
+    it('adds a page last, also after a deletion', async () => {
+        const { owner, addEmployee } = await server.createOrganisation();
+        const firstPage = await addPage(owner, 'First');
+        await addPage(owner, 'Second');
+        await owner.callApi(apiRoutes.deleteInfoPage, { params: firstPage });
+
+        const { position } = await addPage(owner, 'Third');
+
+        expect(position).toBe(2);
+        expect(await listTitles(await addEmployee())).toEqual(['Second', 'Third']);
+    });
+
+    it('replaces the title and markdown of a page', async () => {
+        const { owner } = await server.createOrganisation();
+        const page = await addPage(owner, 'First');
+        const body = { title: 'Expenses', markdown: '# Claims' };
+
+        await owner.callApi(apiRoutes.updateInfoPage, { params: page, body });
+
+        expect((await owner.callApi(apiRoutes.listInfoPages)).items).toEqual([{ ...page, ...body }]);
+    });
+
+    it('reorders the pages', async () => {
+        const { owner } = await server.createOrganisation();
+        const ids = [(await addPage(owner, 'First')).id, (await addPage(owner, 'Second')).id];
+
+        await owner.callApi(apiRoutes.reorderInfoPages, { body: { ids: ids.toReversed() } });
+
+        expect(await listTitles(owner)).toEqual(['Second', 'First']);
+    });
+
+    it('returns order_outdated when ids omits a page', async () => {
+        const { owner } = await server.createOrganisation();
+        await addPage(owner, 'First');
+
+        expect((await owner.requestRoute(apiRoutes.reorderInfoPages, { body: { ids: [] } })).body.code).toBe(
+            'order_outdated'
+        );
+    });
+
+    it('returns limit_reached for one page too many', async () => {
+        const { owner } = await server.createOrganisation();
+        for (let index = 0; index < COUNT_LIMITS.infoPages; index++) await addPage(owner, `Page ${index}`);
+
+        const response = await owner.requestRoute(apiRoutes.createInfoPage, {
+            body: { title: 'Extra', markdown: 'Text' },
+        });
+
+        expect(response.body.code).toBe('limit_reached');
+    });
+});

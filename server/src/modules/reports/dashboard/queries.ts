@@ -1,0 +1,100 @@
+import { getCalendarDate, type Dashboard } from '@nookwell/contract';
+import { expressionBuilder } from 'kysely';
+import type { Database } from '../../../database/connection.ts';
+import type { DatabaseSchema } from '../../../database/schema.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+import { ApiError } from '../../../http/errors.ts';
+import { isAssessmentDue } from '../../accounts/members/assessment-due.ts';
+import { selectEmployees } from '../../accounts/members/queries.ts';
+import { selectOpenActions } from '../../assessments/actions/queries.ts';
+import { selectPendingReviews } from '../../assessments/reviews/queries.ts';
+import { selectOpenRisks } from '../../assessments/risks/open-risks.ts';
+import { selectQueue } from '../../wellbeing/support/queries.ts';
+
+const rowCount = expressionBuilder<DatabaseSchema, keyof DatabaseSchema>().fn.countAll<number>();
+
+function countEmployees(database: Database, caller: MemberCaller, now: Date) {
+    const isDue = isAssessmentDue(caller.assessmentValidityDays, now);
+    return selectEmployees(database, caller.orgId)
+        .select(eb => [
+            rowCount.as('employeeCount'),
+            rowCount
+                .filterWhere('lastCheckInDate', '>=', getCalendarDate(now, caller.timezone))
+                .as('checkedInTodayCount'),
+            rowCount.filterWhere(eb.not(isDue)).as('currentAssessmentCount'),
+        ])
+        .executeTakeFirstOrThrow();
+}
+
+function countOpenRisksBySection(database: Database, orgId: string) {
+    return selectOpenRisks(database, orgId)
+        .select([
+            'section',
+            rowCount.filterWhere('colour', '=', 'red').as('redCount'),
+            rowCount.filterWhere('colour', '=', 'amber').as('amberCount'),
+        ])
+        .groupBy('section')
+        .orderBy('redCount', 'desc')
+        .orderBy('amberCount', 'desc')
+        .orderBy('section')
+        .execute();
+}
+
+function countOpenRequests(database: Database, caller: MemberCaller) {
+    return selectQueue(database, caller)
+        .select([
+            rowCount.as('openRequestCount'),
+            rowCount.filterWhere('urgency', '=', 'urgent').as('openUrgentRequestCount'),
+        ])
+        .where('status', '=', 'open')
+        .executeTakeFirstOrThrow();
+}
+
+function getSetup(database: Database, orgId: string): Promise<Dashboard['setup']> {
+    const members = database.selectFrom('users').where('orgId', '=', orgId).where('removedAt', 'is', null);
+    const invites = database.selectFrom('invites').where('orgId', '=', orgId).where('revokedAt', 'is', null);
+    const questions = database.selectFrom('questions').where('orgId', '=', orgId).where('retired', '=', false);
+    return database
+        .selectFrom('organisations')
+        .select(({ eb, exists, or }) => [
+            exists(questions).as('hasQuestions'),
+            // Invites are purged, so a second member also shows that someone was invited.
+            or([exists(invites), exists(members.where('role', '<>', 'owner'))]).as('hasInvitedPeople'),
+            exists(members.where('role', '=', 'admin')).as('hasSecondAdministrator'),
+            'scheduleEnabled as hasSchedule',
+            or([eb('supportContactName', 'is not', null), eb('supportContactPhone', 'is not', null)]).as(
+                'hasSupportContact'
+            ),
+        ])
+        .where('id', '=', orgId)
+        .$castTo<Dashboard['setup']>()
+        .executeTakeFirstOrThrow(() => new ApiError('not_found', `organisation ${orgId} has been deleted`));
+}
+
+export async function getDashboard(database: Database, caller: MemberCaller, now: Date): Promise<Dashboard> {
+    const { orgId } = caller;
+    const [employeeCounts, openRisksBySection, requestCounts, reviewCounts, actionCounts, setup] = await Promise.all([
+        countEmployees(database, caller, now),
+        countOpenRisksBySection(database, orgId),
+        countOpenRequests(database, caller),
+        selectPendingReviews(database, orgId)
+            .clearSelect()
+            .select(rowCount.as('pendingReviewCount'))
+            .executeTakeFirstOrThrow(),
+        selectOpenActions(database, orgId, getCalendarDate(now, caller.timezone))
+            .clearSelect()
+            .select(rowCount.as('overdueActionCount'))
+            .executeTakeFirstOrThrow(),
+        getSetup(database, orgId),
+    ]);
+    const openRedCount = openRisksBySection.reduce((redCount, section) => redCount + section.redCount, 0);
+    return {
+        ...employeeCounts,
+        ...requestCounts,
+        ...reviewCounts,
+        ...actionCounts,
+        openRisksBySection,
+        openRedCount,
+        setup,
+    };
+}

@@ -1,0 +1,177 @@
+import {
+    getAssessmentExpiry,
+    groupQuestionsBySection,
+    RISK_COLOURS,
+    type Language,
+    type RiskColour,
+    type RiskItem,
+} from '@nookwell/contract';
+import type { MemberCaller } from '../../../http/caller.ts';
+import { formatLongDate } from '../../../i18n/format-date.ts';
+import { getMessages, translateSection, type MessageKey, type Translate } from './messages.ts';
+import type { Badge, Block, Field, ReportContent } from './pdf/report-content.ts';
+import { CONFIDENTIAL_SECTION, type ReportData } from './report-data.ts';
+
+type ReportContext = ReportData & {
+    t: Translate;
+    language: Language;
+    assessmentValidityDays: number;
+    now: Date;
+    formatDate: (instant: Date | string) => string;
+};
+
+function createBadge(t: Translate, colour: RiskColour): Badge {
+    return { text: t(`colour.${colour}`), colour };
+}
+
+/** Omits the fields that have no value. */
+function createFields(t: Translate, values: Partial<Record<MessageKey, string | false | null>>): Field[] {
+    return Object.entries(values).flatMap(([key, value]) => (value ? [{ label: t(key as MessageKey), value }] : []));
+}
+
+function composeSummary(context: ReportContext): Block[] {
+    const { t, formatDate, assessment, riskCount, now } = context;
+    const colour = assessment.overallLevel ?? 'green';
+    const submittedAt = assessment.submittedAt ?? assessment.startedAt;
+    const expiry = getAssessmentExpiry(submittedAt, context.assessmentValidityDays);
+    const isSuperseded = assessment.status === 'superseded';
+    const resolvedShare = t('report.fraction', { part: context.resolvedRiskCount, whole: riskCount });
+    const tiles = [
+        { label: t('field.level'), value: t(`level.${colour}`), colour },
+        { label: t('field.score'), value: String(assessment.score) },
+        { label: t('field.resolvedRisks'), value: riskCount > 0 ? resolvedShare : t('report.none') },
+    ];
+    const fields = createFields(t, {
+        'field.organisation': context.organisationName,
+        'field.submitted': formatDate(submittedAt),
+        'field.status': isSuperseded && t('report.superseded'),
+        [expiry < now ? 'field.expired' : 'field.validUntil']: !isSuperseded && formatDate(expiry),
+        'report.copy': t(context.isOwnCopy ? 'report.ownCopy' : 'report.employerCopy', { date: formatDate(now) }),
+    });
+    return [
+        { type: 'tiles', tiles },
+        { type: 'fields', fields },
+    ];
+}
+
+function composeSignOff({ t, formatDate, assessment: { signOff } }: ReportContext): Block[] {
+    const heading: Block = { type: 'heading', text: t('report.signOff') };
+    if (!signOff) return [heading, { type: 'paragraph', text: t('report.notSigned') }];
+    const { administratorName: name, comment, isSelfSigned } = signOff;
+    const date = formatDate(signOff.signedAt);
+    const title = name ? t('report.signedBy', { name }) : t('report.signedByDeletedUser');
+    const caption = isSelfSigned ? t('report.selfSigned', { date }) : date;
+    return [heading, { type: 'card', title, caption, fields: createFields(t, { 'field.comment': comment }) }];
+}
+
+function composeRiskCard({ t, formatDate, language, training }: ReportContext, riskItem: RiskItem): Block {
+    const { title, section, colour, severity, status, resolvedAt, action } = riskItem;
+    const linkedTraining = training.filter(item => riskItem.trainingIds.includes(item.id));
+    return {
+        type: 'card',
+        title,
+        caption: [translateSection(t, section), t('report.severity', { severity }), t(`status.${status}`)].join(' · '),
+        badge: createBadge(t, colour),
+        fields: createFields(t, {
+            'field.advice': riskItem.advice,
+            'field.training': linkedTraining.map(item => item.title).join('\n'),
+            'field.action': action && `${t(`kind.${action.kind}`)}, ${formatDate(action.createdAt)}`,
+            'field.actionNote': action?.note,
+            'field.assignee': action?.assignee?.displayName,
+            // A calendar date parses as midnight UTC.
+            'field.dueDate': action?.dueDate && formatLongDate(action.dueDate, language, 'UTC'),
+            'field.actionCompleted': action?.completedAt && formatDate(action.completedAt),
+            'field.completionNote': action?.completionNote,
+            'field.resolved': resolvedAt && formatDate(resolvedAt),
+            'field.resolvedNote': riskItem.resolvedNote,
+        }),
+    };
+}
+
+function composeRisks(context: ReportContext): Block[] {
+    const { t, assessment } = context;
+    const heading: Block = { type: 'heading', text: t('report.risks') };
+    if (assessment.riskItems.length === 0) return [heading, { type: 'paragraph', text: t('report.noRisks') }];
+    return [heading, ...assessment.riskItems.map(riskItem => composeRiskCard(context, riskItem))];
+}
+
+function composeWithheldCounts({ t, withheldColours }: ReportContext): Block[] {
+    if (withheldColours.length === 0) return [];
+    const tiles = RISK_COLOURS.map(colour => ({
+        label: t(`colour.${colour}`),
+        value: String(withheldColours.filter(withheldColour => withheldColour === colour).length),
+        colour,
+    }));
+    return [
+        { type: 'heading', text: translateSection(t, CONFIDENTIAL_SECTION) },
+        { type: 'tiles', tiles },
+        { type: 'paragraph', text: t('report.wellbeingWithheld') },
+    ];
+}
+
+function composeComparison({ t, formatDate, assessment: { comparison, score } }: ReportContext): Block[] {
+    if (!comparison) return [];
+    const { previousScore, previousSubmittedAt, improvements } = comparison;
+    const rows = improvements.map(({ title, previousColour, colour }): Block => ({
+        type: 'row',
+        text: title,
+        value: t('report.improved', { colour: t(`colour.${previousColour}`) }),
+        badge: createBadge(t, colour),
+    }));
+    const scoreChange = t('report.scoreChange', { previousScore, score, date: formatDate(previousSubmittedAt) });
+    return [{ type: 'heading', text: t('report.improvements') }, { type: 'paragraph', text: scoreChange }, ...rows];
+}
+
+function composeTraining({ t, formatDate, training }: ReportContext): Block[] {
+    if (training.length === 0) return [];
+    const rows = training.map(({ title, completedAt }): Block => ({
+        type: 'row',
+        text: title,
+        value: completedAt
+            ? t('report.trainingCompleted', { date: formatDate(completedAt) })
+            : t('report.trainingOpen'),
+    }));
+    return [{ type: 'heading', text: t('field.training') }, ...rows];
+}
+
+function composeAnswers({ t, assessment }: ReportContext): Block[] {
+    const blocks = groupQuestionsBySection(assessment.answers).flatMap(({ section, questions }): Block[] => [
+        { type: 'subheading', text: translateSection(t, section) },
+        ...questions.map(({ questionText, optionLabel, colour }) => ({
+            type: 'row' as const,
+            text: questionText,
+            value: optionLabel,
+            badge: createBadge(t, colour),
+        })),
+    ]);
+    return blocks.length > 0 ? [{ type: 'heading', text: t('report.answers') }, ...blocks] : [];
+}
+
+/** Labels and dates are in `language`; what the organisation and the person wrote is as they wrote it. */
+export function composeReport(data: ReportData, caller: MemberCaller, language: Language, now: Date): ReportContent {
+    const t = getMessages(language);
+    const context: ReportContext = {
+        ...data,
+        t,
+        language,
+        now,
+        assessmentValidityDays: caller.assessmentValidityDays,
+        formatDate: instant => formatLongDate(instant, language, caller.timezone),
+    };
+    return {
+        language,
+        title: t('report.title'),
+        subtitle: data.assessment.person.displayName,
+        footer: t('report.footer', { id: data.assessment.id }),
+        blocks: [
+            ...composeSummary(context),
+            ...composeSignOff(context),
+            ...composeRisks(context),
+            ...composeWithheldCounts(context),
+            ...composeComparison(context),
+            ...composeTraining(context),
+            ...composeAnswers(context),
+            { type: 'paragraph', text: t('report.method') },
+        ],
+    };
+}

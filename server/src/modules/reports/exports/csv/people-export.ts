@@ -1,0 +1,72 @@
+import { getAssessmentExpiry, getCalendarDate, type RiskColour } from '@nookwell/contract';
+import { sql } from 'kysely';
+import { isAssessmentDue } from '../../../accounts/members/assessment-due.ts';
+import { selectCalendarDate, type CsvExport, type ExportContext, type ExportRow } from './csv-export.ts';
+
+function countOpenRisks(colour: RiskColour) {
+    return sql<number>`(
+        select count(*) from risk_items where assessment_id = assessments.id and status = 'open' and colour = ${colour}
+    )`;
+}
+
+async function listPeopleRows({ database, clock, caller, t }: ExportContext, userIds: string[]): Promise<ExportRow[]> {
+    const { timezone, assessmentValidityDays } = caller;
+    const people = await database
+        .selectFrom('users')
+        .leftJoin('assessments', join => join.onRef('userId', '=', 'users.id').on('status', '=', sql.lit('submitted')))
+        .leftJoin('users as signers', 'signers.id', 'assessments.signedOffBy')
+        .select(['users.id', 'users.role', 'submittedAt', 'assessments.overallLevel'])
+        .select([
+            'score',
+            isAssessmentDue(assessmentValidityDays, clock.now()).as('isDue'),
+            'signers.displayName as signerName',
+            selectCalendarDate('users.createdAt', timezone).as('joinedDate'),
+            selectCalendarDate('users.lastCheckInAt', timezone).as('lastCheckInDate'),
+            selectCalendarDate('submittedAt', timezone).as('submittedDate'),
+            selectCalendarDate('signedOffAt', timezone).as('signedOffDate'),
+            countOpenRisks('red').as('openRedCount'),
+            countOpenRisks('amber').as('openAmberCount'),
+        ])
+        .where('users.id', 'in', userIds)
+        .execute();
+
+    return people.map(({ id, submittedAt, overallLevel, ...person }) => {
+        const expiry = submittedAt && getAssessmentExpiry(submittedAt, assessmentValidityDays);
+        const cells = {
+            'field.role': t(`role.${person.role}`),
+            'field.joined': person.joinedDate,
+            'field.assessment': t(person.isDue ? 'status.due' : 'status.current'),
+            'field.submitted': person.submittedDate,
+            'field.validUntil': expiry && getCalendarDate(expiry, timezone),
+            'field.level': overallLevel && t(`colour.${overallLevel}`),
+            'field.score': person.score,
+            'field.openRed': submittedAt && person.openRedCount,
+            'field.openAmber': submittedAt && person.openAmberCount,
+            'field.signedOff': person.signedOffDate,
+            'field.signedOffBy': person.signerName,
+            'field.lastCheckIn': person.lastCheckInDate,
+        };
+        return { userId: id, cells };
+    });
+}
+
+export const peopleExport: CsvExport = {
+    fileName: 'people.csv',
+    auditEventType: 'people_exported',
+    recordType: 'people_list',
+    columns: [
+        'field.role',
+        'field.joined',
+        'field.assessment',
+        'field.submitted',
+        'field.validUntil',
+        'field.level',
+        'field.score',
+        'field.openRed',
+        'field.openAmber',
+        'field.signedOff',
+        'field.signedOffBy',
+        'field.lastCheckIn',
+    ],
+    listRows: listPeopleRows,
+};

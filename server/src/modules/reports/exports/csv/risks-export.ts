@@ -1,0 +1,99 @@
+import type { RiskItem } from '@nookwell/contract';
+import { translateSection, type Translate } from '../messages.ts';
+import { CONFIDENTIAL_SECTION } from '../report-data.ts';
+import { selectCalendarDate, type CsvExport, type ExportContext, type ExportRow } from './csv-export.ts';
+
+type SharedFields = Pick<RiskItem, 'section' | 'colour' | 'status'> & { submittedDate: string | null };
+
+function selectCurrentRisks({ database, caller }: ExportContext, userIds: string[]) {
+    return database
+        .selectFrom('riskItems')
+        .select(['riskItems.userId', 'section', 'colour', 'status'])
+        .select(selectCalendarDate('riskItems.createdAt', caller.timezone).as('submittedDate'))
+        .where('riskItems.orgId', '=', caller.orgId)
+        .where('riskItems.userId', 'in', userIds)
+        .where('supersededAt', 'is', null)
+        .orderBy('colour');
+}
+
+function createSharedCells(t: Translate, { submittedDate, section, colour, status }: SharedFields) {
+    return {
+        'field.submitted': submittedDate,
+        'field.section': translateSection(t, section),
+        'field.colour': t(`colour.${colour}`),
+        'field.status': t(`status.${status}`),
+    };
+}
+
+async function listDetailedRows(context: ExportContext, userIds: string[]): Promise<ExportRow[]> {
+    const { t, caller } = context;
+    const risks = await selectCurrentRisks(context, userIds)
+        .leftJoin('actions', 'actions.riskItemId', 'riskItems.id')
+        .leftJoin('users as assignees', 'assignees.id', 'actions.assigneeId')
+        .select(['title', 'severity', 'resolvedNote', 'kind', 'note', 'dueDate', 'completionNote', 'displayName'])
+        .select(selectCalendarDate('resolvedAt', caller.timezone).as('resolvedDate'))
+        .select(selectCalendarDate('completedAt', caller.timezone).as('completedDate'))
+        .where('section', '<>', CONFIDENTIAL_SECTION)
+        .orderBy('severity', 'desc')
+        .orderBy('title')
+        .execute();
+    return risks.map(risk => ({
+        userId: risk.userId,
+        cells: {
+            ...createSharedCells(t, risk),
+            'field.risk': risk.title,
+            'field.count': 1,
+            'field.severity': risk.severity,
+            'field.resolved': risk.resolvedDate,
+            'field.resolvedNote': risk.resolvedNote,
+            'field.action': risk.kind && t(`kind.${risk.kind}`),
+            'field.actionNote': risk.note,
+            'field.assignee': risk.displayName,
+            'field.dueDate': risk.dueDate,
+            'field.actionCompleted': risk.completedDate,
+            'field.completionNote': risk.completionNote,
+        },
+    }));
+}
+
+/** One row per person, colour and status of the confidential section. */
+async function listCountRows(context: ExportContext, userIds: string[]): Promise<ExportRow[]> {
+    const { t } = context;
+    const groups = await selectCurrentRisks(context, userIds)
+        .select(({ fn }) => fn.countAll<number>().as('riskCount'))
+        .where('section', '=', CONFIDENTIAL_SECTION)
+        .groupBy(['userId', 'createdAt', 'section', 'colour', 'status'])
+        .orderBy('status')
+        .execute();
+    return groups.map(group => ({
+        userId: group.userId,
+        cells: { ...createSharedCells(t, group), 'field.risk': t('withheldRisk'), 'field.count': group.riskCount },
+    }));
+}
+
+export const risksExport: CsvExport = {
+    fileName: 'risks.csv',
+    auditEventType: 'risks_exported',
+    recordType: 'risks',
+    columns: [
+        'field.submitted',
+        'field.section',
+        'field.risk',
+        'field.count',
+        'field.colour',
+        'field.severity',
+        'field.status',
+        'field.resolved',
+        'field.resolvedNote',
+        'field.action',
+        'field.actionNote',
+        'field.assignee',
+        'field.dueDate',
+        'field.actionCompleted',
+        'field.completionNote',
+    ],
+    listRows: async (context, userIds) => [
+        ...(await listDetailedRows(context, userIds)),
+        ...(await listCountRows(context, userIds)),
+    ],
+};

@@ -1,0 +1,50 @@
+import { apiRoutes } from '@nookwell/contract';
+import type { FastifyInstance } from 'fastify';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import { registerRoute } from '../../../http/register-route.ts';
+import { recordExport } from '../../audit/access-history/record-access.ts';
+import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
+import { getUser } from '../../accounts/members/queries.ts';
+import { composeReport } from './compose-report.ts';
+import { streamCsv } from './csv/csv-export.ts';
+import { peopleExport } from './csv/people-export.ts';
+import { risksExport } from './csv/risks-export.ts';
+import { trainingExport } from './csv/training-export.ts';
+import { renderReport } from './pdf/render-report.ts';
+import { getReportData } from './report-data.ts';
+
+const CSV_ROUTES = [
+    [apiRoutes.exportPeople, peopleExport],
+    [apiRoutes.exportRisks, risksExport],
+    [apiRoutes.exportTraining, trainingExport],
+] as const;
+
+export function registerExportRoutes(app: FastifyInstance, { database, clock }: ServerDependencies): void {
+    registerRoute(app, apiRoutes.downloadAssessmentReport, async ({ caller, params, reply }) => {
+        const now = clock.now();
+        const data = await getReportData(database, caller, params.id);
+        const { language } = await getUser(database, caller, caller.userId);
+        const pdf = await renderReport(composeReport(data, caller, language, now));
+        if (!data.isOwnCopy) {
+            const subjectId = data.assessment.userId;
+            const createdAt = now.toISOString();
+            await database.transaction().execute(async transaction => {
+                await recordAuditEvent(transaction, { caller, type: 'assessment_exported', subjectId, createdAt });
+                await recordExport({ database: transaction, clock }, caller, 'assessment', [subjectId]);
+            });
+        }
+        reply.header('content-disposition', 'attachment; filename="risk-assessment.pdf"');
+        return pdf;
+    });
+
+    for (const [route, csvExport] of CSV_ROUTES) {
+        registerRoute(app, route, async ({ caller, reply }) => {
+            const { language } = await getUser(database, caller, caller.userId);
+            const createdAt = clock.now().toISOString();
+            await recordAuditEvent(database, { caller, type: csvExport.auditEventType, createdAt });
+            reply.type('text/csv; charset=utf-8');
+            reply.header('content-disposition', `attachment; filename="${csvExport.fileName}"`);
+            return streamCsv({ database, clock, caller }, language, csvExport);
+        });
+    }
+}

@@ -1,0 +1,34 @@
+import { getCalendarDate, isCheckInFlagged, type CheckIn, type checkInInputSchema } from '@nookwell/contract';
+import type * as z from 'zod';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+import { resolveInputTime } from '../../accounts/members/queued-input.ts';
+import { lockUser } from '../../accounts/members/user-state.ts';
+import { CHECK_IN_COLUMNS, getCheckIn } from './queries.ts';
+
+/** A repeated `localId` returns the stored check-in. */
+export function createCheckIn(
+    { database, clock }: ServerDependencies,
+    { orgId, userId, timezone }: MemberCaller,
+    input: z.output<typeof checkInInputSchema>
+): Promise<{ checkIn: CheckIn; isRepeat: boolean }> {
+    const now = clock.now();
+    return database.transaction().execute(async transaction => {
+        const createdAt = resolveInputTime(input.createdAt, await lockUser(transaction, orgId, userId), now);
+        const checkIn = await transaction
+            .insertInto('checkIns')
+            .values({
+                ...input,
+                orgId,
+                userId,
+                createdAt,
+                receivedAt: now.toISOString(),
+                calendarDate: getCalendarDate(createdAt, timezone),
+                isFlagged: isCheckInFlagged(input),
+            })
+            .onConflict(conflict => conflict.columns(['userId', 'localId']).doNothing())
+            .returning(CHECK_IN_COLUMNS)
+            .executeTakeFirst();
+        return { checkIn: checkIn ?? (await getCheckIn(transaction, userId, input.localId)), isRepeat: !checkIn };
+    });
+}

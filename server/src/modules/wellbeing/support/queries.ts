@@ -1,0 +1,118 @@
+import { idSchema, type AdminNote, type Page, type supportQuerySchema, type SupportRequest } from '@nookwell/contract';
+import * as z from 'zod';
+import type { Database } from '../../../database/connection.ts';
+import { getPage, mapPage, timestampAndIdKeySchema } from '../../../database/pagination.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+
+type SupportQuery = z.output<typeof supportQuerySchema>;
+
+/** The fields that a request's author sees. */
+export const REQUEST_COLUMNS = [
+    'supportRequests.id',
+    'supportRequests.orgId',
+    'supportRequests.userId',
+    'supportRequests.localId',
+    'supportRequests.category',
+    'supportRequests.urgency',
+    'supportRequests.message',
+    'supportRequests.status',
+    'supportRequests.createdAt',
+    'supportRequests.receivedAt',
+    'supportRequests.acknowledgedBy',
+    'supportRequests.acknowledgedAt',
+    'supportRequests.closedAt',
+] as const;
+
+const queueKeySchema = z.tuple([z.int(), z.int(), idSchema]);
+
+export function selectOwnRequests(database: Database, userId: string) {
+    return database.selectFrom('supportRequests').select(REQUEST_COLUMNS).where('userId', '=', userId);
+}
+
+/** Selects the requests that an administrator reads: other people's, those of removed users included. */
+export function selectQueue(database: Database, { orgId, userId }: MemberCaller) {
+    return database
+        .selectFrom('supportRequests')
+        .where('supportRequests.orgId', '=', orgId)
+        .where('supportRequests.userId', '<>', userId);
+}
+
+function selectQueueRows(database: Database, caller: MemberCaller) {
+    return selectQueue(database, caller)
+        .innerJoin('users as author', 'author.id', 'supportRequests.userId')
+        .select([...REQUEST_COLUMNS, 'queueRank', 'queuePosition', 'author.displayName', 'author.email'])
+        .select(eb => [
+            eb
+                .selectFrom('users')
+                .select('users.displayName')
+                .whereRef('users.id', '=', 'acknowledgedBy')
+                .as('acknowledgedByName'),
+            eb
+                .and([
+                    eb('status', '<>', 'closed'),
+                    eb.exists(
+                        eb
+                            .selectFrom('undeliveredAlerts')
+                            .select('requestId')
+                            .whereRef('requestId', '=', 'supportRequests.id')
+                    ),
+                ])
+                .$castTo<boolean>()
+                .as('hasUndeliveredAlert'),
+        ]);
+}
+
+function addPerson<Row extends { userId: string; displayName: string; email: string }>(row: Row) {
+    return { ...row, person: { id: row.userId, displayName: row.displayName, email: row.email } };
+}
+
+export function listOwnRequests(
+    database: Database,
+    userId: string,
+    { status, ...pageQuery }: SupportQuery
+): Promise<Page<SupportRequest>> {
+    let query = selectOwnRequests(database, userId);
+    if (status) query = query.where('status', '=', status);
+    return getPage(query, pageQuery, {
+        columns: ['createdAt', 'id'],
+        direction: 'desc',
+        keySchema: timestampAndIdKeySchema,
+        getKey: row => [row.createdAt, row.id],
+    });
+}
+
+/** Every `message` is null: the app polls this list, and only a read that is recorded returns a message. */
+export async function listQueue(
+    database: Database,
+    caller: MemberCaller,
+    { status, ...pageQuery }: SupportQuery
+): Promise<Page<SupportRequest>> {
+    let query = selectQueueRows(database, caller);
+    if (status) query = query.where('status', '=', status);
+    const page = await getPage(query, pageQuery, {
+        columns: ['queueRank', 'queuePosition', 'supportRequests.id'],
+        direction: 'asc',
+        keySchema: queueKeySchema,
+        getKey: row => [row.queueRank, row.queuePosition, row.id],
+    });
+    return mapPage(page, row => ({ ...addPerson(row), message: null }));
+}
+
+function listAdminNotes(database: Database, requestId: string): Promise<AdminNote[]> {
+    return database
+        .selectFrom('adminNotes')
+        .leftJoin('users', 'users.id', 'authorId')
+        .select(['users.displayName as by', 'text', 'adminNotes.createdAt as at'])
+        .where('requestId', '=', requestId)
+        .orderBy('adminNotes.id')
+        .execute();
+}
+
+export async function findRequestForAdministrator(
+    database: Database,
+    caller: MemberCaller,
+    requestId: string
+): Promise<SupportRequest | undefined> {
+    const row = await selectQueueRows(database, caller).where('supportRequests.id', '=', requestId).executeTakeFirst();
+    return row && { ...addPerson(row), adminNotes: await listAdminNotes(database, requestId) };
+}

@@ -1,0 +1,125 @@
+import {
+    COUNT_LIMITS,
+    hasRole,
+    type SupportRequest,
+    type supportRequestInputSchema,
+    type supportUpdateSchema,
+} from '@nookwell/contract';
+import type * as z from 'zod';
+import type { Database } from '../../../database/connection.ts';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+import { ApiError } from '../../../http/errors.ts';
+import { resolveInputTime } from '../../accounts/members/queued-input.ts';
+import { lockUser } from '../../accounts/members/user-state.ts';
+import { recordView } from '../../audit/access-history/record-access.ts';
+import { notifyAdmins, selectRecipients } from '../alerts/notify-admins.ts';
+import { getNextReminderAt } from '../alerts/reminders.ts';
+import { findRequestForAdministrator, REQUEST_COLUMNS, selectOwnRequests } from './queries.ts';
+
+type SupportUpdate = z.output<typeof supportUpdateSchema>;
+
+function createNotFoundError(requestId: string): ApiError {
+    return new ApiError('not_found', `the caller can read no support request with id ${requestId}`);
+}
+
+/** Stores the request and its alerts in one transaction. A repeated `localId` returns the stored request. */
+export function createSupportRequest(
+    dependencies: ServerDependencies,
+    { orgId, userId }: MemberCaller,
+    input: z.output<typeof supportRequestInputSchema>
+): Promise<{ request: SupportRequest; isRepeat: boolean }> {
+    const now = dependencies.clock.now();
+    const nextReminderAt = input.urgency === 'urgent' ? getNextReminderAt(now, now) : null;
+
+    return dependencies.database.transaction().execute(async transaction => {
+        const createdAt = resolveInputTime(input.createdAt, await lockUser(transaction, orgId, userId), now);
+        const request = await transaction
+            .insertInto('supportRequests')
+            .values({ ...input, orgId, userId, createdAt, receivedAt: now.toISOString(), nextReminderAt })
+            .onConflict(conflict => conflict.columns(['userId', 'localId']).doNothing())
+            .returning(REQUEST_COLUMNS)
+            .executeTakeFirst();
+        if (!request) {
+            const existingQuery = selectOwnRequests(transaction, userId).where('localId', '=', input.localId);
+            return { request: await existingQuery.executeTakeFirstOrThrow(), isRepeat: true };
+        }
+
+        await notifyAdmins(dependencies, transaction, request.id, request.urgency);
+        return { request, isRepeat: false };
+    });
+}
+
+/** The author gets the author's view, whatever their role. An administrator's read is recorded. */
+export async function getSupportRequest(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    requestId: string
+): Promise<SupportRequest> {
+    const ownRequest = await selectOwnRequests(database, caller.userId).where('id', '=', requestId).executeTakeFirst();
+    if (ownRequest) return ownRequest;
+
+    const request = hasRole(caller.role, 'admin') && (await findRequestForAdministrator(database, caller, requestId));
+    if (!request) throw createNotFoundError(requestId);
+    await recordView({ database, clock }, caller, 'support_request', [request.userId]);
+    return request;
+}
+
+async function assertAuthorMayUpdate(transaction: Database, requestId: string, update: SupportUpdate): Promise<void> {
+    const recipient = await selectRecipients(transaction, requestId).select('users.id').limit(1).executeTakeFirst();
+    if (recipient || update.status !== 'closed' || update.adminNote !== undefined) {
+        throw new ApiError('own_record', 'only a sole administrator may update their own request, and only to closed');
+    }
+}
+
+async function addAdminNote(
+    transaction: Database,
+    note: { requestId: string; authorId: string; localId: string | undefined; text: string; createdAt: string }
+): Promise<void> {
+    const storedNotes = await transaction
+        .selectFrom('adminNotes')
+        .select(['localId', 'text'])
+        .where('requestId', '=', note.requestId)
+        .execute();
+    if (storedNotes.some(({ localId, text }) => localId === note.localId && text === note.text)) return;
+    if (storedNotes.length >= COUNT_LIMITS.notesPerSupportRequest) {
+        throw new ApiError('limit_reached', `a request has at most ${COUNT_LIMITS.notesPerSupportRequest} notes`);
+    }
+    await transaction.insertInto('adminNotes').values(note).execute();
+}
+
+/** The first acknowledgement and the first closure win; a repeat changes nothing. A closed request still takes notes. */
+export function updateSupportRequest(
+    { database, clock }: ServerDependencies,
+    { orgId, userId }: MemberCaller,
+    requestId: string,
+    update: SupportUpdate
+): Promise<void> {
+    const now = clock.now().toISOString();
+    return database.transaction().execute(async transaction => {
+        const request = await transaction
+            .selectFrom('supportRequests')
+            .select(['userId', 'status'])
+            .where('id', '=', requestId)
+            .where('orgId', '=', orgId)
+            .forNoKeyUpdate()
+            .executeTakeFirst();
+        if (!request) throw createNotFoundError(requestId);
+        if (request.userId === userId) await assertAuthorMayUpdate(transaction, requestId, update);
+
+        if (update.status && update.status !== request.status) {
+            if (request.status === 'closed') throw new ApiError('request_closed', 'a closed request does not reopen');
+            const fields =
+                update.status === 'closed' ? { closedAt: now } : { acknowledgedBy: userId, acknowledgedAt: now };
+            await transaction
+                .updateTable('supportRequests')
+                .set({ status: update.status, ...fields })
+                .where('id', '=', requestId)
+                .execute();
+        }
+        if (update.adminNote !== undefined) {
+            const { localId, adminNote: text } = update;
+            await addAdminNote(transaction, { requestId, authorId: userId, localId, text, createdAt: now });
+        }
+    });
+}
