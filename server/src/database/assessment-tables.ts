@@ -1,52 +1,5 @@
-import type {
-    ActionKind,
-    Assessment,
-    Option,
-    RecordedAnswer,
-    RiskColour,
-    RiskItem,
-    TrainingItem,
-} from '@nookwell/contract';
+import type { ActionKind, Assessment, RecordedAnswer, RiskColour, RiskItem } from '@nookwell/contract';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
-
-interface QuestionsTable {
-    id: Generated<string>;
-    orgId: string;
-    section: string;
-    text: string;
-    order: number;
-    required: boolean;
-    retired: Generated<boolean>;
-    options: JSONColumnType<Option[]>;
-    createdAt: Generated<string>;
-    localId: string | null;
-}
-
-interface TrainingItemsTable {
-    id: Generated<string>;
-    orgId: string;
-    type: TrainingItem['type'];
-    title: string;
-    videoUrl: string | null;
-    markdown: string | null;
-    durationMin: number | null;
-    localId: string | null;
-}
-
-interface TrainingCompletionsTable {
-    userId: string;
-    trainingId: string;
-    completedAt: string;
-}
-
-interface InfoPagesTable {
-    id: Generated<string>;
-    orgId: string;
-    title: string;
-    markdown: string;
-    position: number;
-    localId: string | null;
-}
 
 interface AssessmentsTable {
     id: Generated<string>;
@@ -108,10 +61,6 @@ interface ActionsTable {
 }
 
 export interface AssessmentTables {
-    questions: QuestionsTable;
-    trainingItems: TrainingItemsTable;
-    trainingCompletions: TrainingCompletionsTable;
-    infoPages: InfoPagesTable;
     assessments: AssessmentsTable;
     riskItems: RiskItemsTable;
     actions: ActionsTable;

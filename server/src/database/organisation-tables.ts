@@ -1,13 +1,4 @@
-import type {
-    AccessEvent,
-    AuditEventType,
-    GrantableRole,
-    Invite,
-    Language,
-    Reassessment,
-    RiskColour,
-    Role,
-} from '@nookwell/contract';
+import type { GrantableRole, Invite, Language, Reassessment, RiskColour, Role } from '@nookwell/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 interface OrganisationsTable {
@@ -66,29 +57,8 @@ interface InvitesTable {
     revokedAt: string | null;
 }
 
-interface AuditEventsTable {
-    id: GeneratedAlways<number>;
-    orgId: string;
-    type: AuditEventType;
-    actorId: string | null;
-    subjectId: string | null;
-    detail: string | null;
-    createdAt: string;
-}
-
-interface AccessEventsTable {
-    id: GeneratedAlways<number>;
-    subjectId: string;
-    administratorId: string | null;
-    recordType: AccessEvent['recordType'];
-    accessType: AccessEvent['accessType'];
-    createdAt: string;
-}
-
 export interface OrganisationTables {
     organisations: OrganisationsTable;
     users: UsersTable;
     invites: InvitesTable;
-    auditEvents: AuditEventsTable;
-    accessEvents: AccessEventsTable;
 }

@@ -55,11 +55,13 @@ function listAssessments(database: Database, { userId }: MemberCaller) {
 function listRiskItems(database: Database, { orgId, userId }: MemberCaller) {
     return database
         .selectFrom('riskItems')
-        .select(['id', 'assessmentId', 'section', 'title', 'colour', 'severity', 'advice'])
-        .select(['status', 'resolvedNote', 'createdAt', 'resolvedAt'])
-        .where('orgId', '=', orgId)
+        .innerJoin('questions', 'questions.id', 'riskItems.questionId')
+        .select(['riskItems.id', 'assessmentId', 'riskItems.section', 'title', 'colour', 'severity', 'advice'])
+        .select(['status', 'resolvedNote', 'riskItems.createdAt', 'resolvedAt'])
+        .where('riskItems.orgId', '=', orgId)
         .where('userId', '=', userId)
-        .orderBy('createdAt')
+        .orderBy('riskItems.createdAt')
+        .orderBy('questions.order')
         .execute();
 }
 
