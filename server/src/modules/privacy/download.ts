@@ -55,13 +55,11 @@ function listAssessments(database: Database, { userId }: MemberCaller) {
 function listRiskItems(database: Database, { orgId, userId }: MemberCaller) {
     return database
         .selectFrom('riskItems')
-        .innerJoin('questions', 'questions.id', 'riskItems.questionId')
-        .select(['riskItems.id', 'assessmentId', 'riskItems.section', 'title', 'colour', 'severity', 'advice'])
-        .select(['status', 'resolvedNote', 'riskItems.createdAt', 'resolvedAt'])
-        .where('riskItems.orgId', '=', orgId)
+        .select(['id', 'assessmentId', 'section', 'title', 'colour', 'severity', 'advice'])
+        .select(['status', 'resolvedNote', 'createdAt', 'resolvedAt'])
+        .where('orgId', '=', orgId)
         .where('userId', '=', userId)
-        .orderBy('riskItems.createdAt')
-        .orderBy('questions.order')
+        .orderBy('createdAt')
         .execute();
 }
 
