@@ -1,11 +1,12 @@
 import { apiRoutes, ERROR_STATUSES, type ErrorCode, type RouteDefinition, type RouteName } from '@nookwell/contract';
-import { ApiError, httpClient, type UntypedRequest } from '@shared/api/http-client';
+import { ApiError } from '@shared/api/errors';
+import { httpClient, type UntypedRequest } from '@shared/api/http-client';
 import type { InternalAxiosRequestConfig } from 'axios';
 
-/** A response body, an error to answer with, or a function of the request that returns either. */
+/** A response body, an error to respond with, or a function of the request that returns either. */
 export type FakeResponses = Partial<Record<RouteName, unknown>>;
 
-/** An answer that does not come from the API, such as a proxy's page. */
+/** A response that does not come from the API, such as a proxy's page. */
 export class RawResponse {
     constructor(
         readonly status: number,

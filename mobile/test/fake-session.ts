@@ -57,7 +57,7 @@ export interface SessionOptions {
     organisation?: Partial<Organisation>;
     responses?: FakeResponses;
     services?: ReturnType<typeof createFakeServices>;
-    /** Sets what `useIsOnline` reports. Requests fail or succeed as `responses` says. */
+    /** Sets what `useIsOnline` reports. Requests fail or succeed according to `responses`. */
     isOnline?: boolean;
 }
 

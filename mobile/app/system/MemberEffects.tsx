@@ -43,7 +43,7 @@ function usePrivacyIntroduction(): void {
     }, [navigation, hasJustJoined]);
 }
 
-/** Keeps the content in the cache that screens need offline before their first visit. */
+/** Prefetches the queries that screens need offline before their first mount. */
 function useOfflineContent(): void {
     useAccessEvents();
     useAdministrators();
@@ -53,7 +53,7 @@ function useOfflineContent(): void {
     useInfoPages();
 }
 
-/** What runs for a member whichever screen is open. */
+/** Runs the effects of a member's session, independently of the focused screen. */
 export function MemberEffects() {
     usePromptScheduling();
     usePushAlerts();

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** A failure of the whole app. It needs no navigator, and lists the crisis lines. */
+/** The view for an app-level error. It needs no navigator, and lists the crisis lines. */
 export function RecoveryView({ title, message, children }: { title: string; message: string; children: ReactNode }) {
     const insets = useSafeAreaInsets();
     return (

@@ -1,6 +1,7 @@
 import { useDeviceServices } from '@shared/context/device-services';
 import { useSessionStore } from '@shared/lib/session/session-store';
-import { refreshMe, restoreSession } from '@shared/lib/session/session';
+import { refreshMe } from '@shared/lib/session/membership';
+import { restoreSession } from '@shared/lib/session/session';
 import { Button } from '@shared/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';

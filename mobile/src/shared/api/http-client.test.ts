@@ -3,7 +3,8 @@ import { parseApiUrl } from '@shared/config/api-url';
 
 import { createApiError, createPage, RawResponse } from '../../../test/fake-api';
 import { startFakeSession } from '../../../test/fake-session';
-import { callApi, downloadFile, httpClient, NetworkError } from './http-client';
+import { NetworkError } from './errors';
+import { callApi, downloadFile, httpClient } from './http-client';
 
 describe('callApi', () => {
     it('sends the path parameters, the query and the token', async () => {
@@ -33,7 +34,7 @@ describe('callApi', () => {
     });
 
     it.each([
-        ['a success that breaks the schema', 'listCheckIns', new RawResponse(200, { items: 'none' })],
+        ['a 200 that does not match the schema', 'listCheckIns', new RawResponse(200, { items: 'none' })],
         ['a 200 page where 204 is expected', 'deleteMyData', new RawResponse(200, '<html></html>')],
         ["a 401 without the API's body", 'listCheckIns', new RawResponse(401, 'Proxy authentication')],
     ])('treats %s as a network failure', async (_description, routeName, response) => {
@@ -62,7 +63,7 @@ describe('parseApiUrl', () => {
         expect(parseApiUrl(' https://api.example.com/nookwell/ ')).toBe('https://api.example.com/nookwell');
     });
 
-    it.each([undefined, '', 'http://api.example.com', 'api.example.com', 'https://'])('refuses %p', value => {
+    it.each([undefined, '', 'http://api.example.com', 'api.example.com', 'https://'])('rejects %p', value => {
         expect(() => parseApiUrl(value)).toThrow('EXPO_PUBLIC_API_URL must be an https URL');
     });
 });

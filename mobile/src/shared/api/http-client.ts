@@ -1,42 +1,12 @@
-import {
-    errorBodySchema,
-    type ErrorCode,
-    type RouteDefinition,
-    type RouteRequest,
-    type RouteResponse,
-} from '@nookwell/contract';
-import { create as createAxios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { RouteDefinition, RouteRequest, RouteResponse } from '@nookwell/contract';
+import { create as createAxios, type AxiosRequestConfig } from 'axios';
+
+import { getSessionToken, reportTokenRejection } from './authentication';
+import { createResponseError, NetworkError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 /** The timeout covers the whole transfer, and an export or an invite import can be several megabytes. */
 const FILE_TRANSFER_TIMEOUT_MS = 120_000;
-
-/** The API answered with an error. */
-export class ApiError extends Error {
-    readonly status: number;
-    readonly code: ErrorCode;
-    readonly retryAfterSeconds: number | null;
-
-    constructor(status: number, code: ErrorCode, message: string = code, retryAfterSeconds: number | null = null) {
-        super(message);
-        this.name = 'ApiError';
-        this.status = status;
-        this.code = code;
-        this.retryAfterSeconds = retryAfterSeconds;
-    }
-}
-
-export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
-    return error instanceof ApiError && codes.includes(error.code);
-}
-
-/** The request failed, timed out, or was answered by something other than the API, such as a proxy. */
-export class NetworkError extends Error {
-    constructor(message = 'The API did not answer') {
-        super(message);
-        this.name = 'NetworkError';
-    }
-}
 
 /** `RouteRequest`, with `query` optional when all of its fields are. */
 type ApiRequest<Route extends RouteDefinition> =
@@ -64,37 +34,10 @@ interface CallOptions {
     token?: string;
 }
 
-interface Authentication {
-    getToken(): string | null;
-    /** Called when the API answers 401 or 403 to a request that carried the current token. */
-    onRefusal(error: ApiError): void;
-}
-
 export const httpClient = createAxios({ timeout: REQUEST_TIMEOUT_MS, validateStatus: () => true });
 
-let authentication: Authentication | undefined;
-
-export function setAuthentication(value: Authentication): void {
-    authentication = value;
-}
-
-function parseBinaryJson(data: ArrayBuffer): unknown {
-    try {
-        return JSON.parse(new TextDecoder().decode(data));
-    } catch {
-        return undefined;
-    }
-}
-
-function createResponseError(route: RouteDefinition, response: AxiosResponse): ApiError | NetworkError {
-    const body = errorBodySchema.safeParse(route.fileType ? parseBinaryJson(response.data) : response.data).data;
-    if (!body)
-        return new NetworkError(`${route.method} ${route.path} returned ${response.status} without an error body`);
-    return new ApiError(response.status, body.code, body.message, Number(response.headers['retry-after']) || null);
-}
-
 async function sendRequest(route: RouteDefinition, request: UntypedRequest, options: CallOptions) {
-    const token = route.requiredRole === 'anonymous' ? null : (options.token ?? authentication?.getToken());
+    const token = route.requiredRole === 'anonymous' ? null : (options.token ?? getSessionToken());
     const config: AxiosRequestConfig = {
         method: route.method,
         url: route.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(request.params?.[name] ?? '')),
@@ -111,15 +54,14 @@ async function sendRequest(route: RouteDefinition, request: UntypedRequest, opti
         signal: options.signal,
     };
 
-    // The axios error is dropped, because it holds the token and the request body.
+    // The axios error is not rethrown, because it holds the token and the request body.
     const response = await httpClient.request(config).catch((error: Error) => {
         throw new NetworkError(`${route.method} ${route.path} failed: ${error.message}`);
     });
     if (response.status >= 200 && response.status < 300) return response;
 
     const error = createResponseError(route, response);
-    const isRefusal = error instanceof ApiError && (error.status === 401 || error.status === 403);
-    if (isRefusal && token && token === authentication?.getToken()) authentication.onRefusal(error);
+    if (token) reportTokenRejection(token, error);
     throw error;
 }
 

@@ -1,7 +1,8 @@
 import type { Page, RouteDefinition, RouteResponse } from '@nookwell/contract';
 import { infiniteQueryOptions, QueryCache, QueryClient, queryOptions, type InfiniteData } from '@tanstack/react-query';
 
-import { callRoute, hasErrorCode, type ApiArguments, type UntypedRequest } from './http-client';
+import { hasErrorCode } from './errors';
+import { callRoute, type ApiArguments, type UntypedRequest } from './http-client';
 
 const STALE_TIME_MS = 10_000;
 

@@ -9,7 +9,7 @@ function useQueueItems(isIncluded: (item: QueueItem) => boolean): QueueItem[] {
 
 /**
  * The items to overlay on a query's data, oldest first: queued ones, and those sent since `dataUpdatedAt`.
- * A sent item drops out in the render that receives the refetched data, so the screen does not flicker.
+ * A sent item is excluded in the render that receives the refetched data, so the screen does not flicker.
  */
 export function usePendingItems<Kind extends QueueKind>(kind: Kind, dataUpdatedAt: number): QueueItem<Kind>[] {
     const isPending = ({ status, sentAt }: QueueItem) =>

@@ -3,7 +3,7 @@ import type { QueueKind, QueueRequest } from '@shared/lib/offline-queue/queue-it
 import { showToast } from '@shared/ui/toast';
 import { useTranslation } from 'react-i18next';
 
-/** Returns a function that queues a change, and tells the user when its first attempt did not keep it. */
+/** Returns a function that queues a change, and shows a toast when it was rejected, or neither sent nor persisted. */
 export function useEnqueueChange() {
     const { t } = useTranslation('assessment');
     return async <Kind extends QueueKind>(kind: Kind, request: QueueRequest<Kind>): Promise<void> => {

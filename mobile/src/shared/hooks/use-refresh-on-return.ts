@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
 /**
- * Calls `refresh` each time the screen comes back to the top. A tab stays mounted, so its queries would otherwise
+ * Calls `refresh` each time the screen regains focus. A tab stays mounted, so its queries would otherwise
  * miss other people's changes until the app resumes. `refresh` must be stable.
  */
 export function useRefreshOnReturn(refresh: () => unknown): void {

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-/** Feeds connectivity and foreground state into TanStack Query, which is the app's one source for both. */
+/** Reports connectivity and foreground state to TanStack Query, which is the app's one source for both. */
 export function connectAppEvents(healthUrl: string): void {
     // Without reachabilityUrl, NetInfo probes a third-party host.
     NetInfo.configure({
@@ -12,7 +12,7 @@ export function connectAppEvents(healthUrl: string): void {
     });
     onlineManager.setEventListener(setOnline =>
         NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-            // isInternetReachable is null while a probe is in flight; the previous value stands until it ends.
+            // isInternetReachable is null while a probe is in flight; the previous value is kept until it ends.
             if (isConnected === false) setOnline(false);
             else if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
         })

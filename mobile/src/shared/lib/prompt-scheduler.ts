@@ -1,7 +1,7 @@
 import { getCalendarDate, getPromptTimes, type CheckInSchedule } from '@nookwell/contract';
+import pLimit from 'p-limit';
 
 import type { NotificationScheduler } from './device/types';
-import { createSerialExecutor } from './serial-executor';
 
 const PROMPT_ID_PREFIX = 'check-in-prompt-';
 
@@ -12,13 +12,13 @@ interface PromptPlan {
     body: string;
 }
 
-const runSerially = createSerialExecutor();
+const runSerially = pLimit(1);
 
 async function replacePrompts(notifications: NotificationScheduler, plan: PromptPlan | null): Promise<void> {
     const prompts = plan ? getPromptTimes(plan.schedule, new Date(), plan.lastCheckInAt) : [];
     const expectedIds = new Set(prompts.map(({ date }) => PROMPT_ID_PREFIX + date));
 
-    // Obsolete prompts go first, because iOS silently drops pending notifications past 64.
+    // Obsolete prompts are cancelled first, because iOS keeps at most 64 pending notifications.
     for (const id of await notifications.getScheduledIds()) {
         if (id.startsWith(PROMPT_ID_PREFIX) && !expectedIds.has(id)) await notifications.cancel(id);
     }

@@ -18,7 +18,7 @@ export function useAssessmentDetail(id: string): QueryState<LocalAssessment> {
     const { query: stateQuery, assessment: latest } = useLatestAssessment();
     const isLatest = latest?.id === id;
     const isOwn = useAssessmentHistory().data?.some(assessment => assessment.id === id) ?? false;
-    // Each fetch enters the author's access history, so it runs only while the screen is on top.
+    // Each fetch is logged in the author's access history, so it runs only while the screen is focused.
     const isEnabled = useIsFocused() && !isLatest;
     const query = useQuery({ ...createAssessmentQuery(id, { isOwn }), enabled: isEnabled });
     const { error, isFetching, refetch } = isLatest ? stateQuery : query;

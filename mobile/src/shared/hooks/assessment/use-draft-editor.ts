@@ -1,9 +1,10 @@
 import { apiRoutes, filterValidAnswers, type Answer, type Question } from '@nookwell/contract';
-import { callApi, hasErrorCode } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/errors';
+import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes, queryClient } from '@shared/api/queries';
 import { useRejectedItems } from '@shared/hooks/offline-queue';
 import { createLocalId } from '@shared/lib/local-id';
-import { createQueueStamp, discardItems, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
+import { getCreationTimestamp, discardItems, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { assessmentStateQuery, useAssessmentDraft } from './use-assessment-state';
@@ -40,10 +41,10 @@ async function submitDraft(body: DraftBody): Promise<void> {
     await Promise.all([discardItems('assessmentDraft'), discardItems('reassessment')]);
 }
 
-/** Edits the user's draft, or starts one. Each change is queued at once. */
+/** Edits the user's draft, or starts one. Each change is queued immediately. */
 export function useDraftEditor(questions: readonly Question[]) {
     const { draft, submittedLocalId, saveStatus } = useAssessmentDraft();
-    // Unlike the saved draft, this keeps answers that became invalid, so that the flow can say what changed.
+    // Unlike the saved draft, this keeps answers that became invalid, so that the flow can show what changed.
     const [editedContent, setEditedContent] = useState<DraftContent | null>(null);
     const isSaveRejected = useRejectedItems('assessmentDraft').length > 0 && editedContent !== null;
     const submission = useMutation({ mutationFn: submitDraft });
@@ -57,7 +58,7 @@ export function useDraftEditor(questions: readonly Question[]) {
         return {
             localId,
             answers: filterValidAnswers(questions, nextAnswers),
-            createdAt: createQueueStamp().createdAt,
+            createdAt: getCreationTimestamp(),
         };
     }
 

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 interface Position {
-    /** Null for the review. An id stays right when questions are added or reordered; an index would not. */
+    /** Null for the review. Unlike an index, an id stays valid when questions are added or reordered. */
     questionId: string | null;
     /** After Back, Next visits every question. Otherwise it skips those that need no answer. */
     isSequential: boolean;
@@ -12,7 +12,7 @@ interface Position {
 
 /** The current step of the flow. The index `steps.length` is the review. */
 export function useStepNavigation(steps: readonly QuestionStep[]) {
-    // Until the user acts, the position follows the draft, which may still be arriving from another device.
+    // Until the user acts, the position follows the draft, which a refetch may still change.
     const [position, setPosition] = useState<Position | null>(null);
     const [passedQuestionIds, setPassedQuestionIds] = useState<string[]>([]);
 
@@ -27,14 +27,14 @@ export function useStepNavigation(steps: readonly QuestionStep[]) {
         setPosition({ questionId: steps[targetIndex]?.question.id ?? null, isSequential: isTargetSequential });
     }
 
-    function goNext(): void {
+    function goToNextStep(): void {
         const questionId = steps[index]?.question.id;
         if (questionId) setPassedQuestionIds([...passedQuestionIds, questionId]);
         goToIndex(nextIndex);
     }
 
     /** Returns false on the first question, where Android back closes the flow. */
-    const goBack = useCallback(() => {
+    const goToPreviousStep = useCallback(() => {
         if (previousQuestionId) setPosition({ questionId: previousQuestionId, isSequential: true });
         return previousQuestionId !== undefined;
     }, [previousQuestionId]);
@@ -42,18 +42,18 @@ export function useStepNavigation(steps: readonly QuestionStep[]) {
     useFocusEffect(
         useCallback(() => {
             if (Platform.OS !== 'android') return undefined;
-            const subscription = BackHandler.addEventListener('hardwareBackPress', goBack);
+            const subscription = BackHandler.addEventListener('hardwareBackPress', goToPreviousStep);
             return () => subscription.remove();
-        }, [goBack])
+        }, [goToPreviousStep])
     );
 
     return {
         index,
         isReviewNext: nextIndex === steps.length,
-        goBack,
-        goNext,
+        goToPreviousStep,
+        goToNextStep,
         jumpToIndex: (targetIndex: number) => goToIndex(targetIndex, false),
         /** Keeps the flow on this step while its answer changes. */
-        pinPosition: () => goToIndex(index),
+        lockCurrentStep: () => goToIndex(index),
     };
 }

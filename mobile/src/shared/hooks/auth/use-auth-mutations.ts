@@ -1,7 +1,9 @@
 import { apiRoutes, type RouteRequest } from '@nookwell/contract';
-import { callApi, hasErrorCode } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/errors';
+import { callApi } from '@shared/api/http-client';
 import { useLanguage } from '@shared/hooks/locale/use-language';
-import { refreshMe, startSession } from '@shared/lib/session/session';
+import { refreshMe } from '@shared/lib/session/membership';
+import { startSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
 
 /** `already_member` follows an earlier attempt whose response was lost, so the membership is refetched. */

@@ -12,7 +12,7 @@ export function useReviewQueue() {
     return useInfiniteQuery(createApiListQuery(apiRoutes.listReviews));
 }
 
-/** Each fetch enters the access history of the people on the page, so it runs only while the screen is on top. */
+/** Each fetch is logged in the listed people's access history, so it runs only while the screen is focused. */
 export function useActions(status: ActionFilter) {
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listActions, { query: { status } }),
@@ -24,7 +24,7 @@ export function useSignOff(id: string) {
     return useMutation({
         mutationFn: (body: RouteRequest<typeof apiRoutes.signOffAssessment>['body']) =>
             callApi(apiRoutes.signOffAssessment, { params: { id }, body }),
-        // Also after a refusal, which means that another administrator or a newer assessment came first.
+        // Also after a rejection, which means that the assessment is already signed off or superseded.
         onSettled: () =>
             void invalidateRoutes(
                 ...ASSESSMENT_ROUTES,

@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
-/** Almost every edit changes a figure, so the data is refetched whenever its screen comes to the top. */
+/** Almost every edit changes a figure, so the data is refetched whenever its screen gains focus. */
 export function useDashboard() {
     return useQuery({
         ...createApiQuery(apiRoutes.getDashboard),

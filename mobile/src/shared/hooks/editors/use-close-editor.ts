@@ -5,9 +5,9 @@ import { showToast } from '@shared/ui';
 /** Guards unsaved edits, and returns the function that leaves the screen with a toast after a successful write. */
 export function useCloseEditor(isDirty: boolean): (toastMessage: string) => void {
     const navigation = useNavigation();
-    const { allowLeave } = useDiscardGuard(isDirty);
+    const { disableGuard } = useDiscardGuard(isDirty);
     return toastMessage => {
-        allowLeave();
+        disableGuard();
         navigation.goBack();
         showToast(toastMessage);
     };

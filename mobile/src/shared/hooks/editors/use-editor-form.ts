@@ -4,7 +4,7 @@ import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
 
 /**
- * A schema form that follows `savedValues` until the first edit, so that a form opened on cached data does not
+ * A schema form that resets to `savedValues` until the first edit, so that a form opened on cached data does not
  * overwrite a newer record. `savedValues` must be memoised.
  */
 export function useEditorForm<Input extends FieldValues, Output>(

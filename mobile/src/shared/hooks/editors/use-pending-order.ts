@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 /**
- * Holds an unsaved order over `savedItems`. Items that a refetch adds go last, and those that it removes drop out,
- * so the order survives another administrator's change.
+ * Applies an unsaved order to `savedItems`. Items that a refetch adds are appended and those that it removes are
+ * omitted, so the order stays valid after another administrator's change.
  */
 export function usePendingOrder<Item extends { id: string }>(savedItems: readonly Item[]) {
     const [pendingIds, setPendingIds] = useState<string[]>([]);

@@ -1,7 +1,7 @@
 import { apiRoutes, type Question, type QuestionInput } from '@nookwell/contract';
 import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
-import { refreshMe } from '@shared/lib/session/session';
+import { refreshMe } from '@shared/lib/session/membership';
 import { useMutation } from '@tanstack/react-query';
 import { useSaveRecord } from './use-save-record';
 

@@ -1,5 +1,5 @@
 import { ERROR_STATUSES } from '@nookwell/contract';
-import { ApiError } from '@shared/api/http-client';
+import { ApiError } from '@shared/api/errors';
 import { resources } from '@shared/config/i18n/resources';
 import { renderHook } from '@testing-library/react-native';
 import { useErrorMessage } from './use-error-message';
@@ -12,7 +12,7 @@ it.each([
     [20, 'Too many attempts. Try again in a minute.'],
     [841, 'Too many attempts. Try again in 15 minutes.'],
     [80_000, 'Too many attempts. Try again in 23 hours.'],
-])('words a Retry-After of %i seconds', async (retryAfterSeconds, expectedMessage) => {
+])('formats a Retry-After of %i seconds', async (retryAfterSeconds, expectedMessage) => {
     const { result } = await renderHook(useErrorMessage);
     expect(result.current(new ApiError(429, 'rate_limited', 'rate_limited', retryAfterSeconds))).toBe(expectedMessage);
 });

@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '@shared/api/http-client';
+import { ApiError, NetworkError } from '@shared/api/errors';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -19,19 +19,19 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
 
 /**
  * Asks before the header button, Android back or the iOS swipe removes a screen while `isDirty` is true.
- * Call `allowLeave` before navigating away after a save.
+ * Call `disableGuard` before navigating away after a save.
  */
-export function useDiscardGuard(isDirty: boolean): { allowLeave: () => void } {
+export function useDiscardGuard(isDirty: boolean): { disableGuard: () => void } {
     const navigation = useNavigation();
     const confirmDiscard = useDiscardConfirmation();
-    const isLeaveAllowed = useRef(false);
+    const isGuardDisabled = useRef(false);
 
     usePreventRemove(isDirty, async ({ data }) => {
-        if (isLeaveAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+        if (isGuardDisabled.current || (await confirmDiscard())) navigation.dispatch(data.action);
     });
 
-    const allowLeave = useCallback(() => {
-        isLeaveAllowed.current = true;
+    const disableGuard = useCallback(() => {
+        isGuardDisabled.current = true;
     }, []);
-    return { allowLeave };
+    return { disableGuard };
 }

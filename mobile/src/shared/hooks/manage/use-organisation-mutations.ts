@@ -1,7 +1,8 @@
 import { apiRoutes, type CheckInSchedule, type organisationSettingsSchema } from '@nookwell/contract';
 import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
-import { eraseSession, refreshMe } from '@shared/lib/session/session';
+import { refreshMe } from '@shared/lib/session/membership';
+import { eraseSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
 import type * as z from 'zod';
 

@@ -56,7 +56,7 @@ export function previewInvites(bytes: Uint8Array) {
     return importInvites(bytes, true);
 }
 
-/** Holds `initialPreview` until the list is pulled to refresh. */
+/** Returns `initialPreview` until `refetch` is called. */
 export function useInvitePreview(bytes: Uint8Array, initialPreview: InviteImportResult) {
     return useQuery({
         queryKey: [apiRoutes.importInvites.path],

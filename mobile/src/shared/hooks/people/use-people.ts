@@ -28,7 +28,7 @@ export function usePersonAssessments(userId: string) {
     });
 }
 
-/** Each fetch enters the person's access history, so it runs only while the screen is on top. */
+/** Each fetch is logged in the person's access history, so it runs only while the screen is focused. */
 export function usePersonTraining(userId: string) {
     return useQuery({
         ...createApiQuery(apiRoutes.listPersonTraining, { params: { id: userId } }),
@@ -37,7 +37,7 @@ export function usePersonTraining(userId: string) {
     });
 }
 
-/** Each fetch enters the person's access history, so it runs only while the screen is on top. */
+/** Each fetch is logged in the person's access history, so it runs only while the screen is focused. */
 export function usePersonCheckIns(userId: string) {
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listPersonCheckIns, { params: { id: userId } }),

@@ -1,7 +1,7 @@
 import { apiRoutes, type GrantableRole } from '@nookwell/contract';
 import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes, queryClient } from '@shared/api/queries';
-import { refreshMe } from '@shared/lib/session/session';
+import { refreshMe } from '@shared/lib/session/membership';
 import { useMutation } from '@tanstack/react-query';
 
 function invalidatePeople(): Promise<void> {

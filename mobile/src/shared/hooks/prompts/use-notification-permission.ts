@@ -9,7 +9,7 @@ export function useNotificationPermission() {
     const { notifications } = useDeviceServices();
     const { data: permission } = useQuery({ queryKey: QUERY_KEY, queryFn: () => notifications.getPermission() });
 
-    /** After a refusal the system does not ask again, so this opens the phone's settings instead. */
+    /** The system does not prompt again once `permission` is `denied`, so this then opens the phone's settings. */
     async function requestPermission(): Promise<void> {
         if (permission === 'denied') await notifications.openSettings();
         else queryClient.setQueryData(QUERY_KEY, await notifications.requestPermission());

@@ -7,7 +7,7 @@ export function useCheckInDay(date: string) {
     return useQuery({ ...createApiQuery(apiRoutes.getCheckInDay, { params: { date } }), enabled: useIsFocused() });
 }
 
-/** Each fetch enters the access history of the people on the page, so it runs only while the screen is on top. */
+/** Each fetch is logged in the listed people's access history, so it runs only while the screen is focused. */
 export function useDayCheckIns(date: string, isEnabled: boolean) {
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listDayCheckIns, { params: { date } }),

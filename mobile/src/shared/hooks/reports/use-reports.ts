@@ -5,7 +5,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 export type OpenRiskFilter = Pick<RouteRequest<typeof apiRoutes.listOpenRisks>['query'], 'colour' | 'section'>;
 
-/** Each fetch enters the access history of the people on the page, so it runs only while the screen is on top. */
+/** Each fetch is logged in the listed people's access history, so it runs only while the screen is focused. */
 export function useOpenRisks(filter: OpenRiskFilter) {
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listOpenRisks, { query: filter }),

@@ -1,7 +1,9 @@
 import { apiRoutes, type RouteRequest } from '@nookwell/contract';
 import { callApi, downloadFile } from '@shared/api/http-client';
 import { useDeviceServices } from '@shared/context/device-services';
-import { deleteUserData, eraseSession, refreshMe } from '@shared/lib/session/session';
+import { deleteUserData } from '@shared/lib/session/data-deletion';
+import { refreshMe } from '@shared/lib/session/membership';
+import { eraseSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
 
 export function useUpdateProfile() {

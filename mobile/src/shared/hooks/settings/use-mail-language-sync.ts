@@ -11,7 +11,7 @@ export function useMailLanguageSync(): void {
     const userId = useSessionStore(state => state.me?.user.id);
     const { mutate } = useUpdateProfile();
 
-    // The stored language is not a dependency: two phones in different languages would overwrite each other forever.
+    // The stored language is not a dependency: two phones in different languages would overwrite it in an infinite loop.
     useEffect(() => {
         if (isOnline && userId && useSessionStore.getState().me?.user.language !== language) mutate({ language });
     }, [isOnline, language, mutate, userId]);

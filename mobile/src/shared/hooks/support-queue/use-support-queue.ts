@@ -18,7 +18,7 @@ export function useSupportQueue(status: SupportStatus) {
     });
 }
 
-/** Each fetch enters the author's access history, so it runs only while the screen is on top, and never on a timer. */
+/** Each fetch is logged in the author's access history, so it runs only while the screen is focused, and never polls. */
 export function useSupportRequest(requestId: string) {
     // Without gcTime 0, a cached copy would still open after the author has deleted their data.
     return useQuery({ ...createRequestQuery(requestId), enabled: useIsFocused(), gcTime: 0 });
@@ -33,7 +33,7 @@ export function useUpdateSupportRequest(requestId: string) {
             await queryClient.cancelQueries({ queryKey });
             queryClient.setQueryData(queryKey, request);
         },
-        // A refusal usually means that another administrator has closed the request.
+        // A rejection usually means that another administrator has closed the request.
         onError: () => void invalidateRoutes(apiRoutes.getSupportRequest),
         onSettled: () => void invalidateRoutes(apiRoutes.listSupportRequests, apiRoutes.getDashboard),
     });

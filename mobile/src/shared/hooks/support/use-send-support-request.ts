@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSupportReaders } from './use-support-readers';
 
-/** Returns a function that queues a request and shows the one confirmation, which says what really happened. */
+/** Returns a function that queues a request and shows the one confirmation, which states the result of the first attempt. */
 export function useSendSupportRequest(): (body: SupportRequestInput) => Promise<void> {
     const { t } = useTranslation(['support', 'home']);
     const { dialog } = useDeviceServices();

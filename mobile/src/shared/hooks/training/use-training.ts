@@ -39,7 +39,7 @@ export function useTrainingItem(id: string) {
     return useQuery(createTrainingItemQuery(id));
 }
 
-/** The items of `trainingIds` that still exist. Their guides are cached, so that they open at once and offline. */
+/** The items of `trainingIds` that still exist. Their guides are cached, so that they open immediately and offline. */
 export function useLinkedTraining(trainingIds: readonly string[]): TrainingSummary[] {
     const library = useTrainingLibrary().data;
     const items = useMemo(

@@ -1,4 +1,4 @@
-import { NetworkError } from '@shared/api/http-client';
+import { NetworkError } from '@shared/api/errors';
 import { restoreSession, signOut, startSession, synchroniseSession } from '@shared/lib/session/session';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import * as fc from 'fast-check';
@@ -17,20 +17,20 @@ import { enqueueItem } from './offline-queue';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-const timeOut = () => new Promise(resolve => setTimeout(resolve, REQUEST_TIMEOUT_MS, new NetworkError()));
+const simulateTimeout = () => new Promise(resolve => setTimeout(resolve, REQUEST_TIMEOUT_MS, new NetworkError()));
 
 /** Each behaviour receives a function that commits the request and returns its record. */
 const SERVER_BEHAVIOURS = {
     accept: commit => commit(),
     loseResponse: commit => commit() && new NetworkError(),
-    commitThenTimeOut: commit => commit() && timeOut(),
-    timeOut,
+    commitThenTimeOut: commit => commit() && simulateTimeout(),
+    timeOut: simulateTimeout,
     offline: () => new NetworkError(),
     fail: () => createApiError('internal_error'),
     rateLimit: () => createApiError('rate_limited'),
     expireSession: () => createApiError('session_expired'),
     captivePortal: () => new RawResponse(200, '<html></html>'),
-    proxyRefusal: () => new RawResponse(403, 'Forbidden'),
+    proxyRejection: () => new RawResponse(403, 'Forbidden'),
 };
 
 /** Deduplicates on localId as the API does, follows `behaviourNames` in order, and accepts everything afterwards. */
@@ -63,7 +63,7 @@ async function advanceTimeAndSignIn(durationMs) {
     }
 }
 
-it('stores every accepted item exactly once, and the newest draft, whatever fails', async () => {
+it('stores every accepted item exactly once, and the newest draft, for any sequence of failures', async () => {
     jest.useFakeTimers();
     const stepArbitrary = fc.record({
         action: fc.constantFrom('checkIn', 'supportRequest', 'draft', 'restart', 'reconnect'),

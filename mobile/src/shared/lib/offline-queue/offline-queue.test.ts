@@ -1,7 +1,9 @@
+import { TEXT_LIMITS } from '@nookwell/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { NetworkError } from '@shared/api/http-client';
+import { NetworkError } from '@shared/api/errors';
 import { restoreSession, signOut, startSession } from '@shared/lib/session/session';
 import { useSessionStore } from '@shared/lib/session/session-store';
+import { openUserStorage } from '@shared/lib/storage/user-storage';
 
 import { createApiError, neverRespond, RawResponse } from '../../../../test/fake-api';
 import { createMembership, createTestId, startFakeSession } from '../../../../test/fake-session';
@@ -60,7 +62,7 @@ describe('sending', () => {
         expect(createCheckIn.mock.calls.map(([{ body }]) => body.localId)).toEqual(['first', 'second', 'third']);
     });
 
-    it('sends the request behind an item that always gets 500', async () => {
+    it('sends a request queued after an item that always receives 500', async () => {
         const { api } = await startFakeSession({ responses: { createCheckIn: createApiError('internal_error') } });
         await enqueueCheckIn();
         await getFirstAttempt(enqueueSupportRequest());
@@ -71,7 +73,7 @@ describe('sending', () => {
         expect(getQueueStatuses()).toEqual(['queued', 'sent']);
     });
 
-    it('sends a new support request at once while an older item hangs', async () => {
+    it('sends a new support request immediately while an older request is pending', async () => {
         await startFakeSession({
             responses: { createCheckIn: neverRespond, createSupportRequest: acceptSupportRequest },
         });
@@ -80,7 +82,7 @@ describe('sending', () => {
         expect(await getFirstAttempt(enqueueSupportRequest())).toBe('sent');
     });
 
-    it('moves on from a hung item during a flush', async () => {
+    it('sends the next item of a flush after one times out', async () => {
         const { api } = await startFakeSession({ responses: { createCheckIn: neverRespond } });
         await enqueueCheckIn();
         await getFirstAttempt(enqueueSupportRequest());
@@ -104,7 +106,7 @@ describe('sending', () => {
         expect(saveDraft.mock.calls.map(([{ body }]) => body.answers[0].optionId)).toEqual([createTestId(11)]);
     });
 
-    it('holds a draft back while the one that it replaces is in flight', async () => {
+    it('defers a draft while the one that it replaces is in flight', async () => {
         const { api } = await startFakeSession({ responses: { saveDraft: neverRespond } });
         await enqueueDraft(10);
         await advanceTime();
@@ -120,7 +122,7 @@ describe('responses', () => {
     it.each([
         ['200 with an HTML page', new RawResponse(200, '<html>Sign in to the Wi-Fi</html>')],
         ['403 from a proxy', new RawResponse(403, 'Forbidden')],
-        ['404 with a foreign JSON body', new RawResponse(404, { code: 'NoSuchKey', message: 'Not found' })],
+        ['404 with a JSON body of another service', new RawResponse(404, { code: 'NoSuchKey', message: 'Not found' })],
         ['408', createApiError('request_timeout')],
         ['429', createApiError('rate_limited')],
         ['503', createApiError('service_unavailable')],
@@ -152,7 +154,7 @@ describe('responses', () => {
 });
 
 describe('sessions', () => {
-    it('sends an item at the next start when the app is killed after the tap', async () => {
+    it('sends an item at the next start when the app terminates during its first attempt', async () => {
         const { api, services } = await startFakeSession({ responses: { createSupportRequest: neverRespond } });
         await enqueueSupportRequest();
         await advanceTime();
@@ -164,7 +166,7 @@ describe('sessions', () => {
         expect(getQueueStatuses()).toEqual(['sent']);
     });
 
-    it('sends a request that got 429 and then 401 after the same user signs in', async () => {
+    it('sends a request that received 429 and then 401 after the same user signs in', async () => {
         const createSupportRequest = jest
             .fn(acceptSupportRequest)
             .mockReturnValueOnce(createApiError('rate_limited'))
@@ -198,6 +200,44 @@ describe('sessions', () => {
     });
 });
 
+describe('stored items', () => {
+    // The route's current limit is below this length, as it would be after a release that lowers the limit.
+    const overlongMessage = 'a'.repeat(TEXT_LIMITS.supportMessage + 1);
+
+    it("loads a support request that exceeds the route's current limit", async () => {
+        const { services } = await startFakeSession();
+        await getFirstAttempt(enqueueSupportRequest({ message: overlongMessage }));
+
+        await restoreSession(services.secureStorage);
+
+        expect(useOfflineQueueStore.getState().items).toMatchObject([
+            { status: 'queued', request: { body: { message: overlongMessage } } },
+        ]);
+    });
+
+    it('loads a rejected item whose errorCode the API no longer defines', async () => {
+        const { services, me } = await startFakeSession();
+        await getFirstAttempt(enqueueSupportRequest({ localId: 'one' }));
+        const storedItem = { ...useOfflineQueueStore.getState().items[0], status: 'rejected', errorCode: 'retired' };
+        await openUserStorage(me.user.id, services.secureStorage).write('queue/supportRequest/one', storedItem);
+
+        await restoreSession(services.secureStorage);
+
+        expect(useOfflineQueueStore.getState().items).toMatchObject([
+            { status: 'rejected', errorCode: 'invalid_request' },
+        ]);
+    });
+
+    it('does not load an item that does not match its format', async () => {
+        const { services } = await startFakeSession();
+        await getFirstAttempt(enqueueSupportRequest({ message: 42 }));
+
+        await restoreSession(services.secureStorage);
+
+        expect(getQueueStatuses()).toEqual([]);
+    });
+});
+
 describe('storage failures', () => {
     it('attempts and reports an item that could not be persisted', async () => {
         await startFakeSession({ responses: { createSupportRequest: acceptSupportRequest } });
@@ -208,7 +248,7 @@ describe('storage failures', () => {
         expect([isPersisted, await firstAttempt]).toEqual([false, 'sent']);
     });
 
-    it('persists such an item at the next flush', async () => {
+    it('retries a failed write at the next flush', async () => {
         await startFakeSession();
         jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
         await getFirstAttempt(enqueueSupportRequest());
@@ -218,7 +258,7 @@ describe('storage failures', () => {
         expect(await getStoredQueueKeys()).toHaveLength(1);
     });
 
-    it('recovers an item that was unreadable at the start, beside a newer one', async () => {
+    it('recovers an item that was unreadable at start-up, and keeps a newer one', async () => {
         const { api, services } = await startFakeSession();
         await getFirstAttempt(enqueueSupportRequest());
         const readItem = services.secureStorage.getItem.getMockImplementation();

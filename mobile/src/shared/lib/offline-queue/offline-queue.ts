@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import { callRoute, hasErrorCode } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/errors';
+import { callRoute } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
-import { createLocalId } from '@shared/lib/local-id';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import type { UserStorage } from '@shared/lib/storage/user-storage';
 
@@ -24,7 +24,7 @@ export async function openOfflineQueue(storage: UserStorage, refreshProfile: () 
         try {
             return await callRoute(QUEUE_KINDS[item.kind].route, item.request);
         } catch (error) {
-            // The data was deleted on another phone. `createQueueStamp` needs dataDeletedAt to date a resend after it.
+            // The data was deleted on another phone, and `getCreationTimestamp` needs the new dataDeletedAt.
             if (hasErrorCode(error, 'data_deleted')) await refreshProfile();
             throw error;
         }
@@ -67,9 +67,9 @@ export function discardSentItems(): Promise<void> {
     return getProcessor().discardItems(item => item.status === 'sent');
 }
 
-/** Queues `item` again with the current time, so that the server does not refuse it as older than a deletion. */
+/** Queues `item` again with the current time, so that the server does not reject it as older than dataDeletedAt. */
 export function requeueItem({ kind, request }: QueueItem): Promise<EnqueueResult> {
-    const changes = 'createdAt' in request.body && { createdAt: createQueueStamp().createdAt };
+    const changes = 'createdAt' in request.body && { createdAt: getCreationTimestamp() };
     return enqueueItem(kind, { ...request, body: { ...request.body, ...changes } } as typeof request);
 }
 
@@ -77,10 +77,10 @@ export function clearOfflineQueueAfter(task: () => Promise<void>): Promise<void>
     return getProcessor().clearItemsAfter(task, requeueItem);
 }
 
-/** The identity of a new record. */
-export function createQueueStamp(): { localId: string; createdAt: string } {
-    // The server refuses a createdAt before dataDeletedAt, which a phone with a slow clock would otherwise produce.
+/** The `createdAt` of a new request: the current time, or just after dataDeletedAt if the phone's clock is earlier. */
+export function getCreationTimestamp(): string {
     const dataDeletedAt = useSessionStore.getState().me?.user.dataDeletedAt;
+    // The server rejects a createdAt before dataDeletedAt.
     const earliestTime = dataDeletedAt ? Date.parse(dataDeletedAt) + 1 : 0;
-    return { localId: createLocalId(), createdAt: new Date(Math.max(Date.now(), earliestTime)).toISOString() };
+    return new Date(Math.max(Date.now(), earliestTime)).toISOString();
 }

@@ -1,19 +1,13 @@
-import {
-    apiRoutes,
-    ERROR_STATUSES,
-    errorBodySchema,
-    type ErrorCode,
-    type RouteDefinition,
-    type RouteRequest,
-} from '@nookwell/contract';
+import { apiRoutes, ERROR_STATUSES, type ErrorCode, type RouteDefinition, type RouteRequest } from '@nookwell/contract';
 import * as z from 'zod';
 
-import { ApiError, type UntypedRequest } from '@shared/api/http-client';
+import { ApiError } from '@shared/api/errors';
+import { type UntypedRequest } from '@shared/api/http-client';
 
 const RISK_ROUTES = [apiRoutes.getAssessmentState, apiRoutes.getAssessment];
 
 /**
- * `target` says which items replace each other: the newest one wins per `localId`, per `params.id` or per user.
+ * `target` selects which items replace each other: only the newest is kept per `localId`, per `params.id` or per user.
  * `staleRoutes` are invalidated once an item is sent.
  */
 export const QUEUE_KINDS = {
@@ -53,7 +47,7 @@ export interface QueueItemState {
     status: QueueItemStatus;
     sentAt: number | null;
     errorCode: ErrorCode | null;
-    /** False when writing the item to storage failed, so that it would not survive a restart. */
+    /** False when writing the item to storage failed, so that a restart would lose it. */
     isPersisted: boolean;
     isFirstAttemptPending: boolean;
 }
@@ -91,16 +85,3 @@ export function getTargetId(kind: QueueKind, request: UntypedRequest): string {
 export function getItemKey(item: { kind: QueueKind; targetId: string }): string {
     return `${item.kind}/${item.targetId}`;
 }
-
-export const storedQueueItemSchema = z
-    .object({
-        kind: z.enum(Object.keys(QUEUE_KINDS) as QueueKind[]),
-        request: z.object({ params: z.unknown().optional(), body: z.unknown() }),
-        targetId: z.string(),
-        enqueuedAt: z.number(),
-        status: z.enum(['queued', 'sent', 'rejected']),
-        sentAt: z.number().nullable(),
-        errorCode: errorBodySchema.shape.code.nullable(),
-    })
-    .refine(({ kind, request }) => QUEUE_KINDS[kind].route.body.safeParse(request.body).success)
-    .transform(item => ({ ...item, isPersisted: true, isFirstAttemptPending: false }) as QueueItem);

@@ -1,28 +1,28 @@
 import { millisecondsInWeek } from 'date-fns/constants';
+import pTimeout from 'p-timeout';
 import type { StoreApi } from 'zustand';
 
-import { ApiError } from '@shared/api/http-client';
+import { ApiError } from '@shared/api/errors';
 import type { UserStorage } from '@shared/lib/storage/user-storage';
-import { waitWithTimeout } from '@shared/lib/wait-with-timeout';
 
 import {
     getItemKey,
     getLocalId,
     getTargetId,
-    storedQueueItemSchema,
     type QueueItem,
     type QueueItemState,
     type QueueItemStatus,
     type QueueKind,
     type QueueRequest,
 } from './queue-item';
+import { STORED_QUEUE_ITEM_SCHEMAS, type StoredQueueItem } from './stored-queue-item';
 
 const RECORD_PREFIX = 'queue/';
 const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 30_000;
-/** How long a flush waits for one item before it starts the next, so that a hung request blocks nothing. */
+/** After this timeout a flush starts the next item, so that a pending request blocks no other. */
 const FLUSH_STEP_TIMEOUT_MS = 1000;
-/** After this long, a first attempt is reported as queued, although it may still succeed. */
+/** After this timeout a first attempt is reported as queued, although it may still succeed. */
 const FIRST_ATTEMPT_TIMEOUT_MS = 4000;
 const SENT_ITEM_RETENTION_MS = millisecondsInWeek;
 /** These concern the session or the server's load, not the item. */
@@ -76,7 +76,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
     async function persistItem(item: QueueItem): Promise<boolean> {
         const currentItem = findCurrentItem(item);
         if (!currentItem) return false;
-        const isPersisted = await storage.write(getRecordName(item), currentItem).then(
+        const isPersisted = await storage.write(getRecordName(item), currentItem satisfies StoredQueueItem).then(
             () => true,
             () => false
         );
@@ -85,15 +85,15 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
     }
 
     async function loadRecord(name: string): Promise<void> {
-        const item = await storage.read(name, storedQueueItemSchema);
+        const item = await storage.read(name, STORED_QUEUE_ITEM_SCHEMAS);
         if (!item || state === 'closed' || discardedKeys.has(getItemKey(item))) return;
         if (getItems().some(other => getItemKey(other) === getItemKey(item))) return;
 
         if (item.sentAt !== null && Date.now() - item.sentAt > SENT_ITEM_RETENTION_MS) await storage.remove(name);
-        else putItem(item);
+        else putItem({ ...item, isPersisted: true, isFirstAttemptPending: false });
     }
 
-    /** Never rejects: an unreadable record stays stored, and each later flush tries it again. */
+    /** Never rejects: an unreadable record stays stored, and each later flush retries it. */
     async function loadItems(): Promise<void> {
         try {
             const results = await Promise.allSettled((await storage.listNames(RECORD_PREFIX)).map(loadRecord));
@@ -155,12 +155,17 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         return result;
     }
 
+    /** Resolves to `queued` when the attempt is still pending after `timeoutMs`. The attempt continues. */
+    function attemptItemWithTimeout(item: QueueItem, timeoutMs: number): Promise<QueueItemStatus> {
+        return pTimeout(attemptItem(item), { milliseconds: timeoutMs, fallback: () => 'queued' as const });
+    }
+
     async function flushItems(): Promise<void> {
         cancelRetry();
         if (hasUnreadRecords) await loadItems();
         for (const item of getItems().filter(({ status }) => status === 'queued')) {
             if (!item.isPersisted) await persistItem(item);
-            await waitWithTimeout(attemptItem(item), FLUSH_STEP_TIMEOUT_MS, 'queued');
+            await attemptItemWithTimeout(item, FLUSH_STEP_TIMEOUT_MS);
         }
         if (hasUnreadRecords || getItems().some(({ status }) => status === 'queued')) scheduleRetry();
     }
@@ -187,7 +192,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         if (hasOlderItems || hasUnreadRecords) scheduleRetry();
 
         const isPersisted = await persistItem(item);
-        const firstAttempt = waitWithTimeout(attemptItem(item), FIRST_ATTEMPT_TIMEOUT_MS, 'queued').finally(() =>
+        const firstAttempt = attemptItemWithTimeout(item, FIRST_ATTEMPT_TIMEOUT_MS).finally(() =>
             updateItem(item, { isFirstAttemptPending: false })
         );
         return { isPersisted, firstAttempt };
@@ -203,11 +208,11 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
 
     /**
      * Runs `task` while no request is in flight. If it succeeds, deletes the items from before the call, unreadable
-     * ones too, and passes those that were added meanwhile to `renewItem`.
+     * ones too, and passes those that were added meanwhile to `requeueItem`.
      */
     async function clearItemsAfter(
         task: () => Promise<void>,
-        renewItem: (item: QueueItem) => Promise<unknown>
+        requeueItem: (item: QueueItem) => Promise<unknown>
     ): Promise<void> {
         const lastClearedTime = Math.max(lastEnqueuedAt, Date.now());
         lastEnqueuedAt = lastClearedTime;
@@ -219,7 +224,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
             const storedNames = await storage.listNames(RECORD_PREFIX);
             const keptNames = getItems().map(getRecordName);
             await Promise.all(storedNames.filter(name => !keptNames.includes(name)).map(storage.remove));
-            await Promise.all(getItems().map(renewItem));
+            await Promise.all(getItems().map(requeueItem));
         } finally {
             if (state === 'paused') state = 'running';
             void flushItems();

@@ -1,46 +1,38 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 
-import type { SecureStorage } from '@shared/lib/device/types';
+import { getSecureStorage } from './session-store';
 
 const INSTALLATION_MARKER_KEY = 'nookwell.installed';
 const CREDENTIALS_KEY = 'credentials';
 const FORMAT_VERSION = 1;
 /** Keeps the record under the 2 KB that secure storage allows. */
-const MAX_ABANDONED_TOKEN_COUNT = 10;
+const MAX_UNREVOKED_TOKEN_COUNT = 10;
 
-const credentialsSchema = z.object({
-    version: z.literal(FORMAT_VERSION),
-    session: z.object({ token: z.string(), userId: z.string().nullable() }).nullable(),
-    /** Tokens of signed-out sessions that the server has not revoked yet. */
-    abandonedTokens: z.array(z.string()),
-});
-type Credentials = Omit<z.infer<typeof credentialsSchema>, 'version'>;
+// Format 1 stores `unrevokedTokens`, the tokens of signed-out sessions, under the key `abandonedTokens`.
+const credentialsSchema = z
+    .object({
+        version: z.literal(FORMAT_VERSION),
+        session: z.object({ token: z.string(), userId: z.string().nullable() }).nullable(),
+        abandonedTokens: z.array(z.string()),
+    })
+    .transform(({ session, abandonedTokens }) => ({ session, unrevokedTokens: abandonedTokens }))
+    .catch({ session: null, unrevokedTokens: [] });
+type Credentials = z.output<typeof credentialsSchema>;
 
-const EMPTY_CREDENTIALS: Credentials = { session: null, abandonedTokens: [] };
-
-export async function readCredentials(secureStorage: SecureStorage): Promise<Credentials> {
-    // The iOS keychain survives an uninstall, and AsyncStorage does not.
+export async function readCredentials(): Promise<Credentials> {
+    // The iOS keychain persists after an uninstall, and AsyncStorage does not.
     if ((await AsyncStorage.getItem(INSTALLATION_MARKER_KEY)) === null) {
-        await secureStorage.removeItem(CREDENTIALS_KEY);
+        await getSecureStorage().removeItem(CREDENTIALS_KEY);
         await AsyncStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
     }
-    const json = await secureStorage.getItem(CREDENTIALS_KEY);
-    return json === null
-        ? EMPTY_CREDENTIALS
-        : (credentialsSchema.safeParse(JSON.parse(json)).data ?? EMPTY_CREDENTIALS);
+    return credentialsSchema.parse(JSON.parse((await getSecureStorage().getItem(CREDENTIALS_KEY)) ?? 'null'));
 }
 
-export async function updateCredentials(
-    secureStorage: SecureStorage,
-    getChanges: (credentials: Credentials) => Partial<Credentials>
-): Promise<void> {
-    const credentials = await readCredentials(secureStorage);
-    const { session, abandonedTokens } = { ...credentials, ...getChanges(credentials) };
-    const record = {
-        version: FORMAT_VERSION,
-        session,
-        abandonedTokens: abandonedTokens.slice(-MAX_ABANDONED_TOKEN_COUNT),
-    };
-    await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(record));
+export async function updateCredentials(getChanges: (credentials: Credentials) => Partial<Credentials>): Promise<void> {
+    const credentials = await readCredentials();
+    const { session, unrevokedTokens } = { ...credentials, ...getChanges(credentials) };
+    const abandonedTokens = unrevokedTokens.slice(-MAX_UNREVOKED_TOKEN_COUNT);
+    const record = { version: FORMAT_VERSION, session, abandonedTokens };
+    await getSecureStorage().setItem(CREDENTIALS_KEY, JSON.stringify(record));
 }

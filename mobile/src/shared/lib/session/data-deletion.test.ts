@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { NetworkError } from '@shared/api/http-client';
-import { createQueueStamp } from '@shared/lib/offline-queue/offline-queue';
+import { NetworkError } from '@shared/api/errors';
+import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 
 import { createApiError } from '../../../../test/fake-api';
 import { createMembership, startFakeSession } from '../../../../test/fake-session';
@@ -10,7 +10,8 @@ import {
     enqueueSupportRequest,
     getQueueStatuses,
 } from '../../../../test/wellbeing-fixtures';
-import { deleteUserData, restoreSession } from './session';
+import { deleteUserData } from './data-deletion';
+import { restoreSession } from './session';
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 const getFirstAttempt = async enqueueResult => (await enqueueResult).firstAttempt;
@@ -83,13 +84,13 @@ describe('deleting my data', () => {
 
         expect(await getFirstAttempt(enqueueSupportRequest())).toBe('rejected');
 
-        expect(createQueueStamp().createdAt).toBe('2027-03-01T09:05:00.001Z');
+        expect(getCreationTimestamp()).toBe('2027-03-01T09:05:00.001Z');
     });
 
-    it('dates a new item after the deletion when the clock of the phone is behind', async () => {
+    it('dates a new item after the deletion when the phone's clock is earlier', async () => {
         jest.setSystemTime(new Date('2027-03-01T09:00:00Z'));
         await startFakeSession({ user: { dataDeletedAt: '2027-03-01T09:05:00.000Z' } });
 
-        expect(createQueueStamp().createdAt).toBe('2027-03-01T09:05:00.001Z');
+        expect(getCreationTimestamp()).toBe('2027-03-01T09:05:00.001Z');
     });
 });

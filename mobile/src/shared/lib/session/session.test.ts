@@ -1,6 +1,7 @@
 import { apiRoutes, assessmentDetailSchema } from '@nookwell/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { callApi, NetworkError } from '@shared/api/http-client';
+import { NetworkError } from '@shared/api/errors';
+import { callApi } from '@shared/api/http-client';
 import { createApiListQuery, createApiQuery, queryClient } from '@shared/api/queries';
 import { assessmentStateQuery } from '@shared/hooks/assessment/use-assessment-state';
 import { openUserStorage } from '@shared/lib/storage/user-storage';
@@ -10,7 +11,9 @@ import { createApiError, createPage } from '../../../../test/fake-api';
 import { createFakeServices } from '../../../../test/fake-services';
 import { createMembership, createTestId, startFakeSession } from '../../../../test/fake-session';
 import { createCheckInRecord, createSupportRecord, enqueueSupportRequest } from '../../../../test/wellbeing-fixtures';
-import { deleteUserData, refreshMe, restoreSession, signOut, startSession, synchroniseSession } from './session';
+import { deleteUserData } from './data-deletion';
+import { refreshMe } from './membership';
+import { restoreSession, signOut, startSession, synchroniseSession } from './session';
 import { useSessionStore } from './session-store';
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
@@ -53,7 +56,7 @@ describe('starting', () => {
         expect(useSessionStore.getState().status).toBe('member');
     });
 
-    it('ignores a token that survived an uninstall', async () => {
+    it('ignores a token that the keychain kept after an uninstall', async () => {
         const { services } = await startFakeSession();
         await AsyncStorage.clear();
 
@@ -72,8 +75,25 @@ describe('starting', () => {
     });
 });
 
+describe('refreshing', () => {
+    it('ignores a response of GET /me that arrives after that of a later request', async () => {
+        const { api, me } = await startFakeSession();
+        const { promise: earlierResponse, resolve: respond } = Promise.withResolvers();
+        api.setResponses({ getMe: () => earlierResponse });
+        const earlierRefresh = refreshMe();
+        await advanceTime(1);
+        api.setResponses({ getMe: createMembership({ displayName: 'New name' }) });
+        await refreshMe();
+
+        respond(me);
+        await earlierRefresh;
+
+        expect(useSessionStore.getState().me.user.displayName).toBe('New name');
+    });
+});
+
 describe('stored data', () => {
-    it('holds neither the token nor any text in the clear', async () => {
+    it('holds neither the token nor any text as plaintext', async () => {
         await startFakeSession();
         await enqueueSupportRequest({ message: 'Confidential' });
 
@@ -93,7 +113,7 @@ describe('stored data', () => {
         expect(queryClient.getQueryData(supportQueueQuery.queryKey)).toBeUndefined();
     });
 
-    it("keeps the user's records when newer guides overfill the cache", async () => {
+    it("keeps the user's records when newer guides exceed the cache limit", async () => {
         const getTrainingItem = ({ params }) => ({ ...GUIDE, id: params.id, markdown: 'a'.repeat(20_000) });
         const checkIns = Array.from({ length: 100 }, () => createCheckInRecord({ note: 'a'.repeat(500) }));
         const responses = { ...LIST_RESPONSES, listCheckIns: createPage(checkIns), getTrainingItem };
@@ -123,7 +143,7 @@ describe('stored data', () => {
         expect(queryClient.getQueryData(assessmentStateQuery.queryKey)).toEqual({ ...data, earlierOpenActions: [] });
     });
 
-    it('drops a stored query that no longer matches its schema', async () => {
+    it('ignores a stored query that no longer matches its schema', async () => {
         const { services } = await startFakeSession({ responses: LIST_RESPONSES });
         await cacheLists();
         queryClient.setQueryData(ownCheckInsQuery.queryKey, {
@@ -197,7 +217,7 @@ describe('ending', () => {
         expect(useSessionStore.getState().status).toBe('member');
     });
 
-    it("follows a demotion after a 403, and drops other people's data", async () => {
+    it("applies a demotion after a 403, and removes other people's data", async () => {
         const { api } = await startFakeSession({ role: 'admin', responses: LIST_RESPONSES });
         await cacheLists();
         api.setResponses({ getDashboard: createApiError('forbidden'), getMe: createMembership({ role: 'employee' }) });

@@ -1,3 +1,4 @@
+// TanStack's persister is not used: it has no size limit, eviction order or per-query validation.
 import { apiRoutes, type RouteDefinition } from '@nookwell/contract';
 import type { Query } from '@tanstack/react-query';
 import * as z from 'zod';
@@ -31,7 +32,7 @@ function parseStoredData({ queryKey: [path, shape], data }: StoredQuery): unknow
     return (shape === 'pages' ? pagesSchema : schema).safeParse(data).data;
 }
 
-/** Queries by id, such as guides, come last, so that they never displace a tab's data. Otherwise, newest first. */
+/** Queries by id, such as guides, sort last, so that they never evict a tab's data. Ties sort newest first. */
 function comparePriority(first: Query, second: Query): number {
     const getRank = ({ queryKey }: Query) => Number((queryKey as ApiQueryKey)[2].params?.id !== undefined);
     return getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
@@ -60,7 +61,7 @@ function selectStoredQueries(): StoredQuery[] {
 
 /** An unreadable cache is ignored, because the server holds everything in it. */
 export async function restoreQueryCache(storage: UserStorage): Promise<void> {
-    const storedQueries = await storage.read(RECORD_NAME, z.array(storedQuerySchema)).catch(() => null);
+    const storedQueries = await storage.read(RECORD_NAME, { 1: z.array(storedQuerySchema) }).catch(() => null);
     for (const storedQuery of storedQueries ?? []) {
         const data = parseStoredData(storedQuery);
         if (data === undefined) continue;

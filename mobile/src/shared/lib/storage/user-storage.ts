@@ -1,19 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 
 import type { SecureStorage } from '@shared/lib/device/types';
-import { createSerialExecutor } from '@shared/lib/serial-executor';
 
-/** A change to the shape of a stored record increments this and adds a migration to `read`. */
-const FORMAT_VERSION = 1;
+/** A change to the shape of a record increments this, and adds the new version to `envelopeSchema`. */
+const CURRENT_FORMAT_VERSION = 1;
 
-const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
+const envelopeSchema = z.object({ version: z.literal([1]), value: z.unknown() });
+
+/** One schema per format version. The schema of an earlier version migrates its value to the current shape. */
+type RecordSchemas<Value> = Record<z.infer<typeof envelopeSchema>['version'], z.ZodType<Value>>;
 
 /** One user's records, encrypted with AES-GCM. Operations run in call order. */
 export interface UserStorage {
     /** Resolves to `null` for a missing record. Throws for an unreadable or invalid one, and leaves it stored. */
-    read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null>;
+    read<Value>(name: string, schemas: RecordSchemas<Value>): Promise<Value | null>;
     write(name: string, value: unknown): Promise<void>;
     remove(name: string): Promise<void>;
     listNames(namePrefix: string): Promise<string[]>;
@@ -22,7 +25,7 @@ export interface UserStorage {
 }
 
 // Shared by all instances, so that a new session's reads follow the previous session's last writes.
-const runSerially = createSerialExecutor();
+const runSerially = pLimit(1);
 
 export function openUserStorage(userId: string, secureStorage: SecureStorage): UserStorage {
     const recordPrefix = `user/${userId}/`;
@@ -49,18 +52,19 @@ export function openUserStorage(userId: string, secureStorage: SecureStorage): U
     }
 
     return {
-        read: (name, schema) =>
+        read: (name, schemas) =>
             runSerially(async () => {
                 const ciphertext = await AsyncStorage.getItem(recordPrefix + name);
                 if (ciphertext === null) return null;
                 const bytes = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), await getEncryptionKey());
-                return schema.parse(envelopeSchema.parse(JSON.parse(new TextDecoder().decode(bytes))).value);
+                const { version, value } = envelopeSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+return schemas[version].parse(value);
             }),
 
         write: (name, value) =>
             runSerially(async () => {
                 if (isErased) throw new Error(`Cannot write record ${name}: the storage was erased`);
-                const bytes = new TextEncoder().encode(JSON.stringify({ version: FORMAT_VERSION, value }));
+                const bytes = new TextEncoder().encode(JSON.stringify({ version: CURRENT_FORMAT_VERSION, value }));
                 const sealedData = await aesEncryptAsync(bytes, await getEncryptionKey());
                 await AsyncStorage.setItem(recordPrefix + name, await sealedData.combined('base64'));
             }),
