@@ -1,4 +1,4 @@
-import { refreshMe } from '@shared/lib/session/session';
+import { refreshMe } from '@shared/lib/session/membership';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';

@@ -1,5 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
-import { NetworkError } from '@shared/api/http-client';
+import { NetworkError } from '@shared/api/errors';
 import { queryClient } from '@shared/api/queries';
 import { restoreSession } from '@shared/lib/session/session';
 import { cleanup, fireEvent, screen } from '@testing-library/react-native';

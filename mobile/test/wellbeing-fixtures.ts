@@ -1,4 +1,5 @@
-import { createQueueStamp, enqueueItem, useOfflineQueueStore } from '@shared/lib/offline-queue/offline-queue';
+import { createLocalId } from '@shared/lib/local-id';
+import { getCreationTimestamp, enqueueItem, useOfflineQueueStore } from '@shared/lib/offline-queue/offline-queue';
 
 import { createTestId } from './fake-session';
 
@@ -38,13 +39,21 @@ export const acceptDraft = ({ body }: Request) => createDraftRecord(body);
 
 /** Resolves once the item is persisted. */
 export function enqueueCheckIn(body: object = {}) {
-    return enqueueItem('checkIn', { body: { ...createQueueStamp(), mood: 4, source: 'manual', ...body } });
+    return enqueueItem('checkIn', {
+        body: { localId: createLocalId(), createdAt: getCreationTimestamp(), mood: 4, source: 'manual', ...body },
+    });
 }
 
 /** Resolves once the item is persisted. */
 export function enqueueSupportRequest(body: object = {}) {
     return enqueueItem('supportRequest', {
-        body: { ...createQueueStamp(), category: 'mental_health', urgency: 'urgent', ...body },
+        body: {
+            localId: createLocalId(),
+            createdAt: getCreationTimestamp(),
+            category: 'mental_health',
+            urgency: 'urgent',
+            ...body,
+        },
     });
 }
 

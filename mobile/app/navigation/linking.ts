@@ -1,8 +1,8 @@
 import { getActionFromState, StackActions, type LinkingOptions } from '@react-navigation/native';
+import pTimeout from 'p-timeout';
 import { Linking } from 'react-native';
 import type { RootStackParamList } from '@shared/config/navigation';
 import type { SessionState } from '@shared/lib/session/session-store';
-import { waitWithTimeout } from '@shared/lib/wait-with-timeout';
 
 const INVITE_PATH = 'join/:inviteCode?';
 // React Navigation drops the launch URL after 150 ms, which a cold start on a slow phone can exceed.
@@ -34,6 +34,7 @@ export function getLinkingOptions(status: SessionState['status'], isAdministrato
         enabled: config !== undefined,
         // @ts-expect-error The container dispatches any action, but types the option with the default's return type.
         getActionFromState: getLinkAction,
-        getInitialURL: () => waitWithTimeout(Linking.getInitialURL(), INITIAL_URL_TIMEOUT_MS, null),
+        getInitialURL: () =>
+            pTimeout(Linking.getInitialURL(), { milliseconds: INITIAL_URL_TIMEOUT_MS, fallback: () => null }),
     };
 }

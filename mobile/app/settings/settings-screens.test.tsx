@@ -1,5 +1,6 @@
 import { updatePreferences } from '@shared/config/preference-store';
-import { createQueueStamp, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
+import { createLocalId } from '@shared/lib/local-id';
+import { getCreationTimestamp, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createApiError } from '../../test/fake-api';
@@ -75,7 +76,10 @@ describe('Settings', () => {
     it('warns about an unsent support request before signing out', async () => {
         const body = { category: 'other', urgency: 'urgent' };
         const { services } = await renderScreen(SettingsScreen, {
-            beforeRender: () => enqueueItem('supportRequest', { body: { ...createQueueStamp(), ...body } }),
+            beforeRender: () =>
+                enqueueItem('supportRequest', {
+                    body: { localId: createLocalId(), createdAt: getCreationTimestamp(), ...body },
+                }),
         });
         services.dialog.confirm.mockResolvedValue(false);
         await pressButton(/Sign out/);

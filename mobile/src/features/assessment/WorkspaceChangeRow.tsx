@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
-import { createQueueStamp } from '@shared/lib/offline-queue/offline-queue';
+import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 import { Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ export function WorkspaceChangeRow() {
             confirmLabel: t('workspaceChange.confirm'),
         });
         if (!isConfirmed) return;
-        void enqueueChange('reassessment', { body: { createdAt: createQueueStamp().createdAt } });
+        void enqueueChange('reassessment', { body: { createdAt: getCreationTimestamp() } });
         navigation.navigate('Assessment');
     }
 

@@ -1,7 +1,7 @@
 import { RoleChoices } from '@entities/people/RoleChoices';
 import { inviteInputSchema, type GrantableRole, type Invite } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
-import { hasErrorCode } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/errors';
 import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useCreateInvite } from '@shared/hooks/people/use-invites';

@@ -1,4 +1,4 @@
-import { NetworkError } from '@shared/api/http-client';
+import { NetworkError } from '@shared/api/errors';
 import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { QueryList } from './query-list';

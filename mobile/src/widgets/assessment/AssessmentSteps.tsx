@@ -24,7 +24,8 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
     const getSectionName = useSectionName();
     const editor = useDraftEditor(questions);
     const steps = createQuestionSteps(questions, editor.answers, editor.startedAt);
-    const { index, isReviewNext, goBack, goNext, jumpToIndex, pinPosition } = useStepNavigation(steps);
+    const { index, isReviewNext, goToPreviousStep, goToNextStep, jumpToIndex, lockCurrentStep } =
+        useStepNavigation(steps);
     const step = steps[index];
     const total = steps.length;
     const answeredCount = steps.filter(({ option }) => option).length;
@@ -35,12 +36,12 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
     // A stable callback keeps the memoised question from rendering again for each change of the save status.
     const handleAnswer = useLatestCallback((optionId: string | null) => {
         if (!step) return;
-        pinPosition();
+        lockCurrentStep();
         editor.setAnswer(step.question.id, optionId);
     });
 
     function submitAnswers() {
-        pinPosition();
+        lockCurrentStep();
         editor.submitAnswers();
     }
 
@@ -68,18 +69,18 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
                 icon="arrow-left"
                 label={t('flow.previous')}
                 disabled={index === 0}
-                onPress={goBack}
+                onPress={goToPreviousStep}
             />
             <Button
                 className="shrink"
                 variant={step.option ? 'primary' : 'secondary'}
                 trailingIcon="arrow-right"
                 label={isReviewNext ? t('flow.review') : t('common:actions.next')}
-                onPress={goNext}
+                onPress={goToNextStep}
             />
         </View>
     ) : (
-        <SubmitFooter editor={editor} onSubmit={submitAnswers} canSubmit={canSubmit} onBack={goBack} />
+        <SubmitFooter editor={editor} onSubmit={submitAnswers} canSubmit={canSubmit} onBack={goToPreviousStep} />
     );
 
     return (

@@ -2,7 +2,7 @@ import { CodeInput } from '@features/auth/CodeInput';
 import { findSignInCode } from '@features/auth/parse-code-input';
 import { ResendCodeButton } from '@features/auth/ResendCodeButton';
 import { SIGN_IN_CODE_LENGTH } from '@nookwell/contract';
-import { hasErrorCode } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/errors';
 import { useVerifyCode } from '@shared/hooks/auth/use-auth-mutations';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
 import { formatEmail } from '@shared/lib/format-email';

@@ -1,6 +1,6 @@
 import { INVITE_CODE_INPUT_PROPS, NAME_INPUT_PROPS } from '@features/auth/input-props';
 import { inviteAcceptanceSchema, TEXT_LIMITS } from '@nookwell/contract';
-import { hasErrorCode } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/errors';
 import { useAcceptInvite } from '@shared/hooks/auth/use-auth-mutations';
 import { useReceivedInvites } from '@shared/hooks/auth/use-received-invites';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';

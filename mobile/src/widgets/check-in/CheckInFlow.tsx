@@ -2,7 +2,7 @@ import { CheckInForm, type CheckInValues } from '@features/check-in/CheckInForm'
 import type { CheckInSource } from '@nookwell/contract';
 import { useQueueItem } from '@shared/hooks/offline-queue';
 import { createLocalId } from '@shared/lib/local-id';
-import { createQueueStamp, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
+import { getCreationTimestamp, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { useState } from 'react';
 
 import { CheckInConfirmation } from './CheckInConfirmation';
@@ -28,7 +28,7 @@ export function CheckInFlow({ source, editLocalId, promptTappedAt }: CheckInFlow
     }
 
     function submitCheckIn(values: CheckInValues) {
-        void enqueueItem('checkIn', { body: { ...values, ...createQueueStamp(), localId, source } });
+        void enqueueItem('checkIn', { body: { ...values, createdAt: getCreationTimestamp(), localId, source } });
         setIsSubmitted(true);
     }
 

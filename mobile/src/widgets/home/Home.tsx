@@ -10,7 +10,8 @@ import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useIsAdministrator } from '@shared/hooks/session';
 import { useOwnSupportRequests, type TrackedRequest } from '@shared/hooks/support/use-own-support-requests';
 import { useRefreshOnReturn } from '@shared/hooks/use-refresh-on-return';
-import { refreshMe, synchroniseSession } from '@shared/lib/session/session';
+import { refreshMe } from '@shared/lib/session/membership';
+import { synchroniseSession } from '@shared/lib/session/session';
 import { FadeIn, Row, RowGroup, Screen, Skeleton } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 

@@ -5,7 +5,7 @@ import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useMe } from '@shared/hooks/session';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
-import { refreshMe } from '@shared/lib/session/session';
+import { refreshMe } from '@shared/lib/session/membership';
 import { Badge, Card, FadeIn, Icon, Row, RowGroup, Screen, Text, type IconName } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -4,7 +4,7 @@ import { ProfileRow } from '@features/settings/ProfileRow';
 import { ReminderRows } from '@features/settings/ReminderRows';
 import { SignOutRow } from '@features/settings/SignOutRow';
 import { useNavigation } from '@react-navigation/native';
-import { refreshMe } from '@shared/lib/session/session';
+import { refreshMe } from '@shared/lib/session/membership';
 import { Row, RowGroup, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 

@@ -10,7 +10,8 @@ import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useQueueItem } from '@shared/hooks/offline-queue';
 import { useSendSupportRequest } from '@shared/hooks/support/use-send-support-request';
 import { useSupportReaders } from '@shared/hooks/support/use-support-readers';
-import { createQueueStamp } from '@shared/lib/offline-queue/offline-queue';
+import { createLocalId } from '@shared/lib/local-id';
+import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 import { Banner, Button, FieldError, FormTextField, Screen, SegmentedControl, Text } from '@shared/ui';
 import { useRef } from 'react';
 import { Controller } from 'react-hook-form';
@@ -31,16 +32,19 @@ export function SupportForm({ editLocalId }: { editLocalId?: string }) {
         urgency: rejectedBody?.urgency ?? 'normal',
         message: rejectedBody?.message ?? '',
     });
-    const { allowLeave } = useDiscardGuard(formState.dirtyFields.message === true);
+    const { disableGuard } = useDiscardGuard(formState.dirtyFields.message === true);
     // A second tap can arrive before the render that disables the button.
     const hasSubmitted = useRef(false);
 
     function submitRequest(values: z.output<typeof formSchema>) {
         if (hasSubmitted.current) return;
         hasSubmitted.current = true;
-        const stamp = createQueueStamp();
-        void sendSupportRequest({ ...values, ...stamp, localId: editLocalId ?? stamp.localId });
-        allowLeave();
+        void sendSupportRequest({
+            ...values,
+            localId: editLocalId ?? createLocalId(),
+            createdAt: getCreationTimestamp(),
+        });
+        disableGuard();
         navigation.dispatch(StackActions.popTo('SupportTracking'));
     }
 

@@ -3,12 +3,12 @@ import { useTrainingDescription } from '@entities/training/use-training-descript
 import { CompletionControl } from '@features/training/CompletionControl';
 import { TrainingVideo } from '@features/training/TrainingVideo';
 import type { TrainingItem } from '@nookwell/contract';
-import { hasErrorCode } from '@shared/api/http-client';
+import { hasErrorCode } from '@shared/api/errors';
 import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useTrainingItem, useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { announceMessage } from '@shared/lib/accessibility';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
-import { createQueueStamp } from '@shared/lib/offline-queue/offline-queue';
+import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 import { Badge, EmptyState, QueryView, Screen, SkeletonParagraphs, Text } from '@shared/ui';
 import { MarkdownView } from '@shared/ui/markdown-view';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,7 @@ export function TrainingItemView({ trainingId }: { trainingId: string }) {
     const item = query.data ?? summary;
 
     function setCompletion(isCompleted: boolean) {
-        const body = { isCompleted, createdAt: createQueueStamp().createdAt };
+        const body = { isCompleted, createdAt: getCreationTimestamp() };
         void enqueueChange('trainingCompletion', { params: { id: trainingId }, body });
         if (!isCompleted) return;
         triggerSuccessHaptic();

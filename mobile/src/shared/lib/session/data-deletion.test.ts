@@ -87,7 +87,7 @@ describe('deleting my data', () => {
         expect(getCreationTimestamp()).toBe('2027-03-01T09:05:00.001Z');
     });
 
-    it('dates a new item after the deletion when the phone's clock is earlier', async () => {
+    it('dates a new item after the deletion when the device clock is earlier', async () => {
         jest.setSystemTime(new Date('2027-03-01T09:00:00Z'));
         await startFakeSession({ user: { dataDeletedAt: '2027-03-01T09:05:00.000Z' } });
 

@@ -47,7 +47,12 @@ export const SIGNED_OUT_STATE: Omit<SessionState, 'secureStorage' | 'userData'> 
     hasJustJoined: false,
 };
 
-export const useSessionStore = create<SessionState>(() => ({ ...SIGNED_OUT_STATE, status: 'loading', secureStorage: null, userData: null }));
+export const useSessionStore = create<SessionState>(() => ({
+    ...SIGNED_OUT_STATE,
+    status: 'loading',
+    secureStorage: null,
+    userData: null,
+}));
 
 /** Runs session changes one at a time, so that one user's data is closed before the next user's is opened. */
 export const runTransition = pLimit(1);

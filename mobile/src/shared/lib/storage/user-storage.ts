@@ -58,7 +58,7 @@ export function openUserStorage(userId: string, secureStorage: SecureStorage): U
                 if (ciphertext === null) return null;
                 const bytes = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), await getEncryptionKey());
                 const { version, value } = envelopeSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
-return schemas[version].parse(value);
+                return schemas[version].parse(value);
             }),
 
         write: (name, value) =>
