@@ -10,6 +10,8 @@ function createProject(platform) {
         resolver: 'react-native-reanimated/jest/resolver',
         setupFiles: ['react-native-gesture-handler/jestSetup'],
         setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+        // The preset transforms no .mjs file, and d3 ships only those.
+        transform: { '\\.mjs$': 'babel-jest' },
         transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
             pattern.replace('(?!(', `(?!(${ADDITIONAL_TRANSFORMED_MODULES}|`)
         ),

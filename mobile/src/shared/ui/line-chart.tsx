@@ -1,6 +1,6 @@
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useTheme } from '@shared/hooks/theme/use-theme';
-import { createLinePath } from '@shared/lib/create-line-path';
+import { createLinePath, type Point } from '@shared/lib/create-line-path';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -47,10 +47,10 @@ export function LineChart({
         maximum ?? Math.max(minimum + 1, ...[...values, ...previousValues].filter(value => value !== null));
     const stepWidth = (width - 2 * PLOT_INSET) / Math.max(labels.length - 1, 1);
 
-    function getPoint(value: number | null, index: number) {
+    function getPoint(value: number | null, index: number): Point | null {
         if (value === null) return null;
         const ratio = (value - minimum) / (upperBound - minimum);
-        return { x: PLOT_INSET + index * stepWidth, y: PLOT_INSET + (1 - ratio) * (CHART_HEIGHT - 2 * PLOT_INSET) };
+        return [PLOT_INSET + index * stepWidth, PLOT_INSET + (1 - ratio) * (CHART_HEIGHT - 2 * PLOT_INSET)];
     }
 
     function formatPoint(value: number | null | undefined): string {
@@ -94,7 +94,7 @@ export function LineChart({
                                 strokeWidth={2}
                             />
                             <Path d={createLinePath(points)} stroke={colours.foreground} strokeWidth={3} />
-                            {markers.map(({ x, y }) => (
+                            {markers.map(([x, y]) => (
                                 <Circle key={x} cx={x} cy={y} r={3.5} fill={colours.foreground} />
                             ))}
                         </Svg>
