@@ -2,20 +2,17 @@ import { RowAvatar } from '@entities/people/RowAvatar';
 import type { SupportRequest } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
+import { getElapsedTime } from '@shared/lib/elapsed-time';
 import { Row } from '@shared/ui';
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { RequestStatusBadge, UrgentBadge } from './RequestBadges';
 
 function useAgeLabel(createdAt: string): string {
     const { t } = useTranslation('supportQueue');
     const { formatShortDate } = useFormatters();
-    const minuteCount = differenceInMinutes(useCurrentTime(), createdAt);
-    if (minuteCount < 1) return t('age.now');
-    if (minuteCount < minutesInHour) return t('age.minutes', { count: minuteCount });
-    if (minuteCount < minutesInDay) return t('age.hours', { count: Math.floor(minuteCount / minutesInHour) });
-    return formatShortDate(createdAt);
+    const { unit, count } = getElapsedTime(createdAt, useCurrentTime());
+    if (count < 1) return t('age.now');
+    return unit === 'days' ? formatShortDate(createdAt) : t(`age.${unit}`, { count });
 }
 
 export function SupportQueueRow({ request, onPress }: { request: SupportRequest; onPress: () => void }) {

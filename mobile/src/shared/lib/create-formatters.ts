@@ -1,11 +1,10 @@
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { parseISO } from 'date-fns/parseISO';
 import { setISODay } from 'date-fns/setISODay';
 import type { TFunction } from 'i18next';
+import type { ElapsedTime } from './elapsed-time';
 
 /** A `Date`, an ISO timestamp, or `YYYY-MM-DD`, which is read as a local calendar day. */
 type DateInput = Date | string;
@@ -56,13 +55,6 @@ export function createFormatters(languageTag: string, t: TFunction) {
         return sortedWeekdays.map(weekday => formatWeekday(weekday)).join(', ');
     }
 
-    function formatElapsed(value: DateInput): string {
-        const minuteCount = differenceInMinutes(new Date(), parseDate(value));
-        if (minuteCount < minutesInHour) return t('dates.minutes', { count: minuteCount });
-        if (minuteCount < minutesInDay) return t('dates.hours', { count: Math.floor(minuteCount / minutesInHour) });
-        return t('dates.days', { count: Math.floor(minuteCount / minutesInDay) });
-    }
-
     return {
         formatDate,
         formatShortDate,
@@ -71,7 +63,7 @@ export function createFormatters(languageTag: string, t: TFunction) {
         formatWeekday,
         formatWeekdays,
         formatDateTime: (value: DateInput) => `${formatDay(value)}, ${formatTime(value)}`,
-        formatElapsed,
+        formatElapsedTime: ({ unit, count }: ElapsedTime) => t(`dates.${unit}`, { count }),
         /** Formats `HH:mm` without a time zone conversion. */
         formatClockTime: (time: string) => formatTime(`2000-01-01T${time}`),
         formatNumber: (value: number, maximumFractionDigits = 0) =>

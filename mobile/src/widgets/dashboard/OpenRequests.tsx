@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { useAnnouncement } from '@shared/lib/accessibility';
+import { getElapsedTime } from '@shared/lib/elapsed-time';
 import { Banner, Row, RowGroup } from '@shared/ui';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 
 const MAX_ROW_COUNT = 3;
@@ -20,15 +20,15 @@ function UrgentBanner({
     onPress: () => void;
 }) {
     const { t } = useTranslation('dashboard');
-    const { formatElapsed } = useFormatters();
-    const minuteCount = differenceInMinutes(useCurrentTime(), oldestRequest.createdAt);
+    const { formatElapsedTime } = useFormatters();
+    const elapsedTime = getElapsedTime(oldestRequest.createdAt, useCurrentTime());
     const title = t('urgent.title', { count });
     // The message changes every minute, so only the title is announced.
     useAnnouncement(title);
     const message =
-        minuteCount < 1
+        elapsedTime.count < 1
             ? t('urgent.justArrived')
-            : t('urgent.waiting', { duration: formatElapsed(oldestRequest.createdAt) });
+            : t('urgent.waiting', { duration: formatElapsedTime(elapsedTime) });
     return <Banner tone="urgent" icon="alert-octagon" title={title} message={message} onPress={onPress} />;
 }
 
