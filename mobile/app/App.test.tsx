@@ -118,11 +118,16 @@ describe('shell', () => {
         expect(screen.getByRole('button', { name: /^I need support/ })).toBeOnTheScreen();
     });
 
-    it('offers a retry and the crisis lines when the user cannot be loaded', async () => {
-        const { api, me } = await renderApp({ responses: { getMe: new Error('No connection') } });
-        expect(screen.getByText('Samaritans')).toBeOnTheScreen();
-        api.setResponses({ getMe: me });
+    it('shows the crisis lines when the user cannot be loaded', async () => {
+        await renderApp({ responses: { getMe: new Error('No connection') } });
 
+        expect(screen.getByText('Samaritans')).toBeOnTheScreen();
+    });
+
+    it('opens Home after a retry when the user could not be loaded', async () => {
+        const { api, me } = await renderApp({ responses: { getMe: new Error('No connection') } });
+
+        api.setResponses({ getMe: me });
         await fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
         await advanceTime(1000);
 

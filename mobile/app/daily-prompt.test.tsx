@@ -9,14 +9,14 @@ import { acceptCheckIn, enqueueCheckIn } from '../test/wellbeing-fixtures';
 
 jest.mock('expo-video', () => ({}));
 
-const WITH_SCHEDULE = { organisation: { checkInSchedule: SCHEDULE } };
+const SCHEDULE_OPTIONS = { organisation: { checkInSchedule: SCHEDULE } };
 const MINUTE_MS = 60_000;
 
 const getFirstPromptTime = ({ notifications }) =>
     [...notifications.scheduled.values()].map(({ date }) => date.toISOString()).sort()[0];
 
 async function advanceMinutes(minuteCount) {
-    // The clock of the screen sets its next timer in an effect, so each minute needs a render.
+    // useCurrentTime sets its next timer in an effect, so each minute needs a render.
     for (let minuteIndex = 0; minuteIndex < minuteCount; minuteIndex += 1) await advanceTime(MINUTE_MS);
 }
 
@@ -33,7 +33,7 @@ async function submitCheckIn() {
 
 describe('daily prompt', () => {
     it('shows the banner when the time arrives', async () => {
-        await renderApp(WITH_SCHEDULE);
+        await renderApp(SCHEDULE_OPTIONS);
         expect(screen.queryByText(/check-in is waiting/)).toBeNull();
 
         await advanceMinutes(30);
@@ -41,15 +41,23 @@ describe('daily prompt', () => {
         expect(screen.getByText(/check-in is waiting/)).toBeOnTheScreen();
     });
 
-    it("drops today's prompt and banner after an offline check-in, and keeps tomorrow's", async () => {
-        const { services } = await renderApp(WITH_SCHEDULE);
+    it("cancels only today's prompt after an offline check-in", async () => {
+        const { services } = await renderApp(SCHEDULE_OPTIONS);
         expect(getFirstPromptTime(services)).toBe('2027-03-10T09:00:00.000Z');
 
         await act(() => enqueueCheckIn());
         await advanceTime(1000);
-        expect(getFirstPromptTime(services)).toBe('2027-03-11T09:00:00.000Z');
 
+        expect(getFirstPromptTime(services)).toBe('2027-03-11T09:00:00.000Z');
+    });
+
+    it('shows no banner after an offline check-in', async () => {
+        await renderApp(SCHEDULE_OPTIONS);
+
+        await act(() => enqueueCheckIn());
+        await advanceTime(1000);
         await advanceMinutes(31);
+
         expect(screen.queryByText(/check-in is waiting/)).toBeNull();
     });
 
@@ -72,7 +80,7 @@ describe('daily prompt', () => {
         expect(api.getRequests('createCheckIn')).toMatchObject([{ body: { source: 'scheduled' } }]);
     });
 
-    it('opens Home at the launch after that', async () => {
+    it('opens Home at the next launch after a cold-start tap', async () => {
         const services = createFakeServices();
         services.notifications.tap({ type: 'checkInPrompt' });
         await renderApp({ services });
@@ -105,7 +113,7 @@ describe('daily prompt', () => {
     });
 
     it('keeps the prompts when the app unmounts during a session', async () => {
-        const { services } = await renderApp(WITH_SCHEDULE);
+        const { services } = await renderApp(SCHEDULE_OPTIONS);
 
         await screen.unmount();
         await advanceTime(1000);
@@ -115,7 +123,7 @@ describe('daily prompt', () => {
 
     it('schedules the prompts once the permission is given', async () => {
         const { services } = await renderApp({
-            ...WITH_SCHEDULE,
+            ...SCHEDULE_OPTIONS,
             services: createFakeServices({ permission: 'undetermined' }),
         });
         expect(services.notifications.requestPermission).not.toHaveBeenCalled();
@@ -126,8 +134,8 @@ describe('daily prompt', () => {
         expect(services.notifications.scheduled.size).toBe(60);
     });
 
-    it('shows the next prompt time when the permission is refused', async () => {
-        await renderApp({ ...WITH_SCHEDULE, services: createFakeServices({ permission: 'denied' }) });
+    it('shows the next prompt time when the permission is denied', async () => {
+        await renderApp({ ...SCHEDULE_OPTIONS, services: createFakeServices({ permission: 'denied' }) });
 
         expect(screen.getByText(/^Next check-in: \w+day, \d\d:\d\d$/)).toBeOnTheScreen();
     });
@@ -136,7 +144,7 @@ describe('daily prompt', () => {
         ['muting offline', () => enqueueItem('reminderMute', { body: { muteReminder: true } })],
         ['signing out', signOut],
     ])('cancels every prompt after %s', async (_description, performAction) => {
-        const { services } = await renderApp(WITH_SCHEDULE);
+        const { services } = await renderApp(SCHEDULE_OPTIONS);
 
         await act(() => performAction());
         await advanceTime(1000);

@@ -13,7 +13,7 @@ import { AssessmentDetailScreen } from './assessment/AssessmentDetailScreen';
 
 jest.mock('expo-video', () => ({}));
 
-const LONG_LIBRARY = Array.from({ length: 30 }, (_, index) => ({ ...GUIDE, id: createTestId(500 + index) }));
+const LARGE_LIBRARY = Array.from({ length: 30 }, (_, index) => ({ ...GUIDE, id: createTestId(500 + index) }));
 
 const getFetchedGuideIds = api => api.getRequests('getTrainingItem').map(({ params }) => params.id);
 
@@ -32,17 +32,17 @@ test('opens an unread guide without a connection', async () => {
     expect(screen.getByText(GUIDE.markdown)).toBeOnTheScreen();
 });
 
-test('prefetches only 20 guides of a long library', async () => {
-    const { api } = await renderApp({ responses: createAssessmentResponses({ training: LONG_LIBRARY }) });
+test('prefetches only 20 guides of a large library', async () => {
+    const { api } = await renderApp({ responses: createAssessmentResponses({ training: LARGE_LIBRARY }) });
 
-    expect(getFetchedGuideIds(api)).toEqual(LONG_LIBRARY.slice(0, 20).map(({ id }) => id));
+    expect(getFetchedGuideIds(api)).toEqual(LARGE_LIBRARY.slice(0, 20).map(({ id }) => id));
 });
 
-test('prefetches the guide of an open risk from the end of a long library', async () => {
-    const lastGuideId = LONG_LIBRARY.at(-1).id;
+test('prefetches the guide of an open risk from the end of a large library', async () => {
+    const lastGuideId = LARGE_LIBRARY.at(-1).id;
     const latest = createAssessment([createRiskItem(1, { trainingIds: [lastGuideId] })]);
 
-    const { api } = await renderApp({ responses: createAssessmentResponses({ latest, training: LONG_LIBRARY }) });
+    const { api } = await renderApp({ responses: createAssessmentResponses({ latest, training: LARGE_LIBRARY }) });
 
     expect(getFetchedGuideIds(api)).toContain(lastGuideId);
 });
@@ -72,9 +72,12 @@ test('lists past assessments on a first visit without a connection', async () =>
 
 test('opens an earlier assessment on a first visit without a connection', async () => {
     const latest = createAssessment();
-    const earlier = createAssessment([], { id: createTestId(401), status: 'superseded', redCount: 0 });
-    const history = { listAssessments: createPage([latest, earlier]), getAssessment: earlier };
-    const { api } = await renderApp({ responses: { ...createAssessmentResponses({ latest }), ...history } });
+    const earlierAssessment = createAssessment([], { id: createTestId(401), status: 'superseded', redCount: 0 });
+    const historyResponses = {
+        listAssessments: createPage([latest, earlierAssessment]),
+        getAssessment: earlierAssessment,
+    };
+    const { api } = await renderApp({ responses: { ...createAssessmentResponses({ latest }), ...historyResponses } });
     api.setResponses({ getAssessment: new NetworkError() });
 
     await pressControl(screen.getByLabelText('My Workplace'));

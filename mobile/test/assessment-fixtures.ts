@@ -18,25 +18,25 @@ export const GUIDE = {
 };
 
 /** "Question N", with the options "Yes N" (green) and "No N" (red). */
-export function createQuestion(number: number, fields = {}) {
+export function createQuestion(questionNumber: number, fields = {}) {
     const option = { severity: 1, riskTitle: null, advice: null, trainingIds: [] };
     return {
-        id: createTestId(number),
+        id: createTestId(questionNumber),
         orgId: organisation.id,
         section: 'desk',
-        text: `Question ${number}?`,
-        order: number,
+        text: `Question ${questionNumber}?`,
+        order: questionNumber,
         required: true,
         retired: false,
         createdAt: '2026-01-05T09:00:00.000Z',
         options: [
-            { ...option, id: createTestId(100 + number), label: `Yes ${number}`, riskColour: 'green' },
+            { ...option, id: createTestId(100 + questionNumber), label: `Yes ${questionNumber}`, riskColour: 'green' },
             {
                 ...option,
-                id: createTestId(200 + number),
-                label: `No ${number}`,
+                id: createTestId(200 + questionNumber),
+                label: `No ${questionNumber}`,
                 riskColour: 'red',
-                riskTitle: `Risk ${number}`,
+                riskTitle: `Risk ${questionNumber}`,
             },
         ],
         ...fields,
@@ -44,14 +44,14 @@ export function createQuestion(number: number, fields = {}) {
 }
 
 /** The answer "Yes N" to `createQuestion(N)`. */
-export function createAnswer(number: number, fields = {}) {
+export function createAnswer(questionNumber: number, fields = {}) {
     return {
-        questionId: createTestId(number),
-        optionId: createTestId(100 + number),
+        questionId: createTestId(questionNumber),
+        optionId: createTestId(100 + questionNumber),
         section: 'desk',
-        questionText: `Question ${number}?`,
-        optionLabel: `Yes ${number}`,
-        title: `Fine ${number}`,
+        questionText: `Question ${questionNumber}?`,
+        optionLabel: `Yes ${questionNumber}`,
+        title: `Fine ${questionNumber}`,
         colour: 'green',
         severity: 1,
         advice: '',
@@ -60,17 +60,17 @@ export function createAnswer(number: number, fields = {}) {
     };
 }
 
-export function createRiskItem(number: number, fields = {}) {
+export function createRiskItem(questionNumber: number, fields = {}) {
     return {
-        id: createTestId(300 + number),
+        id: createTestId(300 + questionNumber),
         assessmentId: createTestId(400),
         userId: user.id,
-        questionId: createTestId(number),
+        questionId: createTestId(questionNumber),
         section: 'fire',
-        title: `Risk ${number}`,
+        title: `Risk ${questionNumber}`,
         colour: 'red',
         severity: 5,
-        advice: `Advice ${number}`,
+        advice: `Advice ${questionNumber}`,
         trainingIds: [],
         status: 'open',
         resolvedNote: null,

@@ -13,7 +13,7 @@ const ALIGNMENTS = { center: Align.Center, 'flex-start': Align.FlexStart, 'flex-
 const SIZE_PROPERTY = /^(width|height|(min|max)(Width|Height)|flex(Grow|Shrink|Basis)?)$/;
 const EDGE_PROPERTY = /^(margin|padding)(.*)$/;
 
-const capitalise = (name: string) => name[0].toUpperCase() + name.slice(1);
+const capitaliseName = (name: string) => name[0].toUpperCase() + name.slice(1);
 const getText = element => (typeof element === 'string' ? element : element.children.map(getText).join(''));
 
 let css: string;
@@ -35,8 +35,8 @@ export function registerNativeStyles() {
 function applyStyle(node, style) {
     for (const [name, value] of Object.entries(style)) {
         const [, edgeProperty, edge] = EDGE_PROPERTY.exec(name) ?? [];
-        if (edgeProperty) node[`set${capitalise(edgeProperty)}`](Edge[edge || 'All'], value);
-        else if (SIZE_PROPERTY.test(name)) node[`set${capitalise(name)}`](value);
+        if (edgeProperty) node[`set${capitaliseName(edgeProperty)}`](Edge[edge || 'All'], value);
+        else if (SIZE_PROPERTY.test(name)) node[`set${capitaliseName(name)}`](value);
     }
     if (style.flexDirection === 'row') node.setFlexDirection(FlexDirection.Row);
     if (style.flexWrap === 'wrap') node.setFlexWrap(Wrap.Wrap);

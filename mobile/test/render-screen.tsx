@@ -9,14 +9,14 @@ import { startFakeSession, type SessionOptions } from './fake-session';
 const Stack = createNativeStackNavigator();
 const PreviousScreen = () => null;
 
-/** Lets the responses that are already due, and the renders that they cause, complete. */
+/** Flushes the pending responses and the renders that they cause. */
 export async function flushPendingUpdates(): Promise<void> {
-    const { setTimeout: waitRealTime } = jest.requireActual('node:timers/promises');
+    const { setTimeout: waitForRealTimeout } = jest.requireActual('node:timers/promises');
     await act(async () => {
         // TanStack Query notifies its observers from a zero-delay timer.
-        for (let turnIndex = 0; turnIndex < 3; turnIndex += 1) {
+        for (let iterationIndex = 0; iterationIndex < 3; iterationIndex += 1) {
             if ('clock' in setTimeout) await jest.advanceTimersByTimeAsync(0);
-            await waitRealTime(0);
+            await waitForRealTimeout(0);
         }
     });
 }

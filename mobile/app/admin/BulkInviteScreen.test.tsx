@@ -6,9 +6,9 @@ import { renderScreen } from '../../test/render-screen';
 import { fillField, pressButton } from '../../test/user-actions';
 import { BulkInviteScreen } from './BulkInviteScreen';
 
-const createInvited = count =>
+const createInvitedRows = count =>
     Array.from({ length: count }, (_value, index) => ({ email: `invited${index}@example.com`, role: 'employee' }));
-const importInvites = { invited: createInvited(3), skipped: [{ rowNumber: 4, reason: 'already_member' }] };
+const importInvites = { invited: createInvitedRows(3), skipped: [{ rowNumber: 4, reason: 'already_member' }] };
 
 function renderBulkInvite(responses = {}) {
     return renderScreen(BulkInviteScreen, { role: 'admin', responses: { importInvites, ...responses } });
@@ -39,7 +39,10 @@ test('gives the reason for a skipped row', async () => {
 
 test('lists administrators before employees', async () => {
     await renderBulkInvite({
-        importInvites: { invited: [...createInvited(100), { email: 'admin@example.com', role: 'admin' }], skipped: [] },
+        importInvites: {
+            invited: [...createInvitedRows(100), { email: 'admin@example.com', role: 'admin' }],
+            skipped: [],
+        },
     });
 
     await previewPastedList();
@@ -48,7 +51,7 @@ test('lists administrators before employees', async () => {
 });
 
 test('mounts only the visible rows of a preview of 10,000', async () => {
-    await renderBulkInvite({ importInvites: { invited: createInvited(10_000), skipped: [] } });
+    await renderBulkInvite({ importInvites: { invited: createInvitedRows(10_000), skipped: [] } });
 
     await previewPastedList();
 

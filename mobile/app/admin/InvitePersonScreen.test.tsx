@@ -36,7 +36,7 @@ test('preselects the role of the route', async () => {
     expect(api.getRequests('createInvite')).toMatchObject([{ body: { role: 'admin' } }]);
 });
 
-test('refuses an invalid address', async () => {
+test('rejects an invalid address', async () => {
     const { api } = await sendInvite('invited1');
 
     expect(screen.getByText(/Enter an e-mail address/)).toBeOnTheScreen();

@@ -44,7 +44,7 @@ test('labels and copies a long e-mail address without its line break characters'
     expect(setStringAsync).toHaveBeenCalledWith(email);
 });
 
-test('loads no record that enters the access history', async () => {
+test('loads no record that creates an access event', async () => {
     const { api } = await renderPerson();
 
     expect(screen.getByText('No assessment yet')).toBeOnTheScreen();
@@ -79,14 +79,15 @@ test('keeps a person when the removal is cancelled', async () => {
     await pressButton(/Remove from organisation/);
 
     expect(api.getRequests('removePerson')).toEqual([]);
+    expect(services.dialog.confirm).toHaveBeenCalledTimes(1);
 });
 
-test('shows why a removal was refused', async () => {
+test('shows why a removal was rejected', async () => {
     await renderPerson({ removePerson: createApiError('owner_must_transfer') });
 
     await pressButton(/Remove from organisation/);
 
-    expect(screen.getByText(/transfer/i)).toBeOnTheScreen();
+    expect(screen.getByText('An organisation always needs an owner. Transfer ownership first.')).toBeOnTheScreen();
 });
 
 test('offers neither removal nor a role change for the owner', async () => {

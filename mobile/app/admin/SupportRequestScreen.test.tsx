@@ -32,6 +32,7 @@ test('keeps the request open when closing is cancelled', async () => {
     await pressButton('Close request');
 
     expect(api.getRequests('updateSupportRequest')).toEqual([]);
+    expect(services.dialog.confirm).toHaveBeenCalledTimes(1);
 });
 
 test('shows the closed state when another administrator closed the request first', async () => {
@@ -67,9 +68,10 @@ test('keeps the text of a note that failed to save', async () => {
     await pressButton('Save note');
 
     expect(screen.getByLabelText('Private note')).toHaveDisplayValue('Called back.');
+    expect(screen.getByText(/couldn't reach Nookwell/)).toBeOnTheScreen();
 });
 
-test('refuses a note of 1,001 characters', async () => {
+test('rejects a note of 1,001 characters', async () => {
     const { api } = await renderRequest();
 
     await pressButton(/Add a note/);
@@ -106,7 +108,7 @@ test('repeats the localId of a note that failed to save', async () => {
     expect(secondRequest.body).toEqual(firstRequest.body);
 });
 
-test('drops the message when a refetch finds the request deleted', async () => {
+test('removes the message when a refetch finds the request deleted', async () => {
     const { api } = await renderRequest({ updateSupportRequest: createApiError('not_found') });
     api.setResponses({ getSupportRequest: createApiError('not_found') });
 

@@ -149,7 +149,7 @@ describe('insights', () => {
         expect(screen.queryByRole('img')).toBeNull();
     });
 
-    test('says that the mood of a small group is withheld', async () => {
+    test('marks the mood of a small group as withheld', async () => {
         await renderInsights({ checkInRate: 1 });
 
         expect(screen.getByText('Withheld')).toBeOnTheScreen();

@@ -26,8 +26,8 @@ jest.mock('@shared/ui/choice', () => {
     return { ...choice, ChoiceGroup };
 });
 
-const QUESTIONS = [1, 2, 3].map(number => createQuestion(number));
-const COMPLETE_DRAFT = createDraft([1, 2, 3].map(number => createAnswer(number)));
+const QUESTIONS = [1, 2, 3].map(questionNumber => createQuestion(questionNumber));
+const COMPLETE_DRAFT = createDraft([1, 2, 3].map(questionNumber => createAnswer(questionNumber)));
 const RESULT_ROUTE = { name: 'RiskAssessment' };
 
 function renderFlow(state = {}, responses = {}, options = {}) {
@@ -37,7 +37,7 @@ function renderFlow(state = {}, responses = {}, options = {}) {
     });
 }
 
-test('tells an employee when there are no questions', async () => {
+test('shows an employee the empty state without questions', async () => {
     await renderFlow({ questions: [] });
 
     expect(screen.getByText('Your employer has not set up the assessment yet')).toBeOnTheScreen();
@@ -52,7 +52,7 @@ test('offers an administrator to set up the questions', async () => {
     expect(navigatedRoutes).toMatchObject([{ name: 'Questions' }]);
 });
 
-test('takes no answer while it is unknown whether a draft exists', async () => {
+test('shows no options when the assessment state fails to load', async () => {
     await renderFlow({}, { getAssessmentState: createApiError('internal_error') });
 
     expect(screen.queryByRole('radio')).toBeNull();
@@ -82,7 +82,7 @@ test('saves each tap under one localId', async () => {
     expect(new Set(bodies.map(body => body.localId)).size).toBe(1);
 });
 
-test('says that an unsent answer is saved on the phone', async () => {
+test('shows the local save status of an unsent answer', async () => {
     await renderFlow();
 
     await chooseOption('Yes 1');
@@ -90,7 +90,7 @@ test('says that an unsent answer is saved on the phone', async () => {
     expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
 });
 
-test('keeps an answer that the server refused to save, and says so', async () => {
+test('keeps a rejected answer selected, marked as unsaved', async () => {
     await renderFlow({}, { saveDraft: createApiError('assessment_superseded') });
 
     await chooseOption('Yes 1');

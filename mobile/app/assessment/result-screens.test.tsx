@@ -58,13 +58,19 @@ describe('RiskAssessmentScreen', () => {
         expect(navigatedRoutes).toEqual([{ name: 'TrainingItem', params: { trainingId: GUIDE.id } }]);
     });
 
-    test('shows a risk as resolved before the server replies, and keeps the level', async () => {
+    test('shows a risk as resolved before the server replies', async () => {
         await renderResult(RiskAssessmentScreen, undefined, { updateRiskItem: neverRespond });
-
         await resolveRisk('Fitted an alarm');
 
         expect(screen.getByText('Fitted an alarm')).toBeOnTheScreen();
         expect(screen.getByText('Everything is resolved')).toBeOnTheScreen();
+    });
+
+    test('keeps the overall level after a resolution', async () => {
+        await renderResult(RiskAssessmentScreen, undefined, { updateRiskItem: neverRespond });
+        await resolveRisk('Fitted an alarm');
+
+        expect(screen.getByRole('button', { name: 'Undo: Risk 1' })).toBeOnTheScreen();
         expect(screen.getByText('High risk')).toBeOnTheScreen();
     });
 
@@ -77,7 +83,7 @@ describe('RiskAssessmentScreen', () => {
         expect(api.getRequests('updateRiskItem')).toEqual([]);
     });
 
-    test('shows the risk as open again when the server refuses the resolution', async () => {
+    test('shows the risk as open again when the server rejects the resolution', async () => {
         await renderResult(RiskAssessmentScreen, undefined, {
             updateRiskItem: createApiError('assessment_superseded'),
         });
@@ -121,11 +127,16 @@ describe('RiskAssessmentScreen', () => {
     });
 
     test('makes the assessment due without a connection when the workspace has changed', async () => {
-        const { navigatedRoutes } = await renderResult(RiskAssessmentScreen);
-
+        await renderResult(RiskAssessmentScreen);
         await pressButton(/My workspace has changed/);
 
         expect(screen.getByText('Assessment due')).toBeOnTheScreen();
+    });
+
+    test('opens the assessment when the workspace has changed', async () => {
+        const { navigatedRoutes } = await renderResult(RiskAssessmentScreen);
+        await pressButton(/My workspace has changed/);
+
         expect(navigatedRoutes).toMatchObject([{ name: 'Assessment' }]);
     });
 });

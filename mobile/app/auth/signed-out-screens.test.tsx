@@ -40,7 +40,7 @@ describe('SignIn', () => {
         expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(email);
     });
 
-    it('says that items are waiting after an expired session', async () => {
+    it('shows the unsent item count after an expired session', async () => {
         await renderSignIn({
             beforeRender: () => useSessionStore.setState({ endReason: 'expired', unsentItemCount: 2 }),
         });
@@ -93,7 +93,7 @@ describe('CodeEntry', () => {
 });
 
 describe('InviteEntry', () => {
-    it('carries the invite of the link to code entry', async () => {
+    it('passes the invite of the link to code entry', async () => {
         const { navigatedRoutes } = await renderScreen(InviteEntryScreen, {
             role: 'signedOut',
             params: { inviteCode: 'abcd-2345' },

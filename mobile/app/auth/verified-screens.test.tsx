@@ -18,7 +18,7 @@ const invite = {
 const listReceivedInvites = createPage([invite]);
 
 describe('ChooseOrganisation', () => {
-    it('opens Join for a waiting invite', async () => {
+    it('opens Join for a pending invite', async () => {
         const { navigatedRoutes } = await renderScreen(ChooseOrganisationScreen, {
             role: 'verified',
             responses: { listReceivedInvites },
@@ -97,12 +97,14 @@ describe('CreateOrganisation', () => {
         await fillField('Organisation name', 'Example Ltd');
         await pressButton('Back');
         expect(isScreenOpen()).toBe(true);
+        expect(services.dialog.confirm).toHaveBeenCalledTimes(1);
     });
 
     it('closes when the person discards their edits', async () => {
-        const { isScreenOpen } = await renderScreen(CreateOrganisationScreen, { role: 'verified' });
+        const { services, isScreenOpen } = await renderScreen(CreateOrganisationScreen, { role: 'verified' });
         await fillField('Organisation name', 'Example Ltd');
         await pressButton('Back');
         expect(isScreenOpen()).toBe(false);
+        expect(services.dialog.confirm).toHaveBeenCalledTimes(1);
     });
 });

@@ -18,13 +18,19 @@ async function submitCheckIn({ mood, note }) {
 }
 
 describe('Check-In', () => {
-    it('preselects no mood, and asks for one', async () => {
+    it('preselects no mood', async () => {
         await renderCheckIn();
 
+        expect(screen.getByRole('radio', { name: 'Okay' })).toBeOnTheScreen();
+        expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+    });
+
+    it('rejects a check-in without a mood', async () => {
+        await renderCheckIn();
         await submitCheckIn({});
 
-        expect(screen.queryByRole('radio', { checked: true })).toBeNull();
         expect(screen.getByText('Choose the face that fits best.')).toBeOnTheScreen();
+        expect(getQueueStatuses()).toEqual([]);
     });
 
     it('sends the answers with the source of the route', async () => {
@@ -48,7 +54,7 @@ describe('Check-In', () => {
         expect(screen.getByText('Sending…')).toBeOnTheScreen();
     });
 
-    it('says that it is queued without a connection', async () => {
+    it('shows the queued status without a connection', async () => {
         await renderCheckIn();
 
         await submitCheckIn({ mood: 'Good' });
@@ -56,7 +62,7 @@ describe('Check-In', () => {
         expect(screen.getByText('Queued')).toBeOnTheScreen();
     });
 
-    it('refuses a note of 501 characters and keeps it', async () => {
+    it('rejects a note of 501 characters and keeps it', async () => {
         await renderCheckIn();
 
         await submitCheckIn({ mood: 'Good', note: 'a'.repeat(501) });
@@ -78,7 +84,7 @@ describe('Check-In', () => {
         expect(screen.queryAllByRole('button', { name: 'I need support' })).toHaveLength(expectedCount);
     });
 
-    it('returns to the form with the note after a refusal', async () => {
+    it('returns to the form with the note after a rejection', async () => {
         await renderCheckIn(createApiError('invalid_request'));
         await submitCheckIn({ mood: 'Good', note: 'My note' });
 

@@ -15,10 +15,10 @@ import { ActionsScreen } from './ActionsScreen';
 import { ReviewQueueScreen } from './ReviewQueueScreen';
 
 const ADMINISTRATOR = { id: createMembership().user.id, displayName: 'Administrator' };
-const COLLEAGUE = { id: createTestId(2), displayName: 'Employee 2' };
-const ASSESSMENT = createAssessment(undefined, { userId: COLLEAGUE.id, person: COLLEAGUE });
+const OTHER_USER = { id: createTestId(2), displayName: 'Employee 2' };
+const ASSESSMENT = createAssessment(undefined, { userId: OTHER_USER.id, person: OTHER_USER });
 const ACTION = createAction({
-    person: COLLEAGUE,
+    person: OTHER_USER,
     assessmentId: ASSESSMENT.id,
     riskTitle: 'Risk 1',
     colour: 'red',
@@ -40,7 +40,7 @@ function renderCompliance(Screen, responses = {}, role = 'admin') {
     });
 }
 
-async function signOff(comment) {
+async function submitSignOff(comment) {
     await pressButton('Sign off');
     await fillField(/Comment/, comment);
     await fireEvent.press(screen.getAllByRole('button', { name: 'Sign off' })[0]);
@@ -62,7 +62,7 @@ test.each([ReviewQueueScreen, AssessmentDetailScreen, ActionsScreen])(
 
         const queries = queryClient
             .getQueryCache()
-            .findAll({ predicate: query => JSON.stringify(query.state.data ?? null).includes(COLLEAGUE.displayName) });
+            .findAll({ predicate: query => JSON.stringify(query.state.data ?? null).includes(OTHER_USER.displayName) });
         expect(queries.map(query => Boolean(query.meta?.isPersisted))).toEqual([false]);
     }
 );
@@ -78,7 +78,7 @@ test('lists the answers of an assessment', async () => {
 test('signs off with a comment', async () => {
     const { api } = await renderCompliance(AssessmentDetailScreen, { signOffAssessment: ASSESSMENT });
 
-    await signOff(' Thank you ');
+    await submitSignOff(' Thank you ');
 
     expect(api.getRequests('signOffAssessment')).toMatchObject([{ body: { comment: 'Thank you' } }]);
 });
@@ -86,15 +86,27 @@ test('signs off with a comment', async () => {
 test('keeps the comment when a sign-off fails', async () => {
     await renderCompliance(AssessmentDetailScreen, { signOffAssessment: createApiError('already_signed_off') });
 
-    await signOff('Thank you');
+    await submitSignOff('Thank you');
 
     expect(screen.getByText('This assessment has already been signed off.')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Thank you')).toBeOnTheScreen();
 });
 
 test('lets a sole administrator sign off their own assessment', async () => {
-    await renderCompliance(AssessmentDetailScreen, { getAssessment: createAssessment() });
+    const assessment = createAssessment();
+    const { api } = await renderCompliance(AssessmentDetailScreen, {
+        getAssessment: assessment,
+        signOffAssessment: assessment,
+    });
+    await submitSignOff('Reviewed');
 
+    expect(api.getRequests('signOffAssessment')).toMatchObject([
+        { params: { id: assessment.id }, body: { comment: 'Reviewed' } },
+    ]);
+});
+
+test('warns a sole administrator that a sign-off of their own assessment is marked', async () => {
+    await renderCompliance(AssessmentDetailScreen, { getAssessment: createAssessment() });
     await pressButton('Sign off');
 
     expect(screen.getByText(/The record will say so/)).toBeOnTheScreen();
@@ -103,10 +115,11 @@ test('lets a sole administrator sign off their own assessment', async () => {
 test('offers no sign-off of their own assessment to one of two administrators', async () => {
     await renderCompliance(AssessmentDetailScreen, {
         getAssessment: createAssessment(),
-        listAdministrators: createPage([ADMINISTRATOR, COLLEAGUE]),
+        listAdministrators: createPage([ADMINISTRATOR, OTHER_USER]),
     });
 
     expect(screen.queryByRole('button', { name: 'Sign off' })).toBeNull();
+    expect(screen.getByText('Another administrator signs off your own assessment')).toBeOnTheScreen();
 });
 
 test('offers no sign-off to an employee', async () => {

@@ -40,7 +40,7 @@ test('renders the Markdown of a page', async () => {
     expect(screen.getByRole('heading', { name: 'First steps' })).toBeOnTheScreen();
 });
 
-test('says when a page has been deleted', async () => {
+test('shows a notice for a deleted page', async () => {
     await renderScreen(InfoPageScreen, { params: { pageId: createTestId(2) }, responses });
 
     expect(screen.getByText('This page has been removed')).toBeOnTheScreen();

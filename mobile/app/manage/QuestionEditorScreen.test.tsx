@@ -147,14 +147,16 @@ test('stays open when discarding the edits is declined', async () => {
     await pressButton('Back');
 
     expect(isScreenOpen()).toBe(true);
+    expect(services.dialog.confirm).toHaveBeenCalledTimes(1);
 });
 
 test('closes an unedited question without a confirmation', async () => {
-    const { services } = await renderEditor({ questionId: QUESTION.id });
+    const { services, isScreenOpen } = await renderEditor({ questionId: QUESTION.id });
     await pressButton(/^No/);
     await pressButton('Back');
 
     expect(services.dialog.confirm).not.toHaveBeenCalled();
+    expect(isScreenOpen()).toBe(false);
 });
 
 test('shows a newer version of an unedited question', async () => {
@@ -187,6 +189,7 @@ test('does not retire a question when the confirmation is declined', async () =>
     await pressButton('Retire question');
 
     expect(api.getRequests('setQuestionRetired')).toEqual([]);
+    expect(services.dialog.confirm).toHaveBeenCalledTimes(1);
 });
 
 test('restores a retired question', async () => {

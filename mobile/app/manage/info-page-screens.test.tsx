@@ -9,7 +9,7 @@ import { InfoPagesScreen } from './InfoPagesScreen';
 
 const PAGES = [createEditorPage(1), createEditorPage(2)];
 
-function renderWithPages(Screen, pages, params?) {
+function renderPageScreen(Screen, pages, params?) {
     return renderScreen(Screen, {
         role: 'owner',
         params,
@@ -23,21 +23,21 @@ function renderWithPages(Screen, pages, params?) {
 }
 
 test('opens the editor from the empty state', async () => {
-    const { navigatedRoutes } = await renderWithPages(InfoPagesScreen, []);
+    const { navigatedRoutes } = await renderPageScreen(InfoPagesScreen, []);
     await pressButton('Write a page');
 
     expect(navigatedRoutes).toEqual([{ name: 'InfoPageEditor' }]);
 });
 
 test('opens the editor of a listed page', async () => {
-    const { navigatedRoutes } = await renderWithPages(InfoPagesScreen, PAGES);
+    const { navigatedRoutes } = await renderPageScreen(InfoPagesScreen, PAGES);
     await pressButton(/Page 2/);
 
     expect(navigatedRoutes).toEqual([{ name: 'InfoPageEditor', params: { pageId: PAGES[1].id } }]);
 });
 
 test('saves the text that the toolbar formatted', async () => {
-    const { api } = await renderWithPages(InfoPageEditorScreen, PAGES, { pageId: PAGES[0].id });
+    const { api } = await renderPageScreen(InfoPageEditorScreen, PAGES, { pageId: PAGES[0].id });
     await pressButton('Heading');
     await pressButton('Save');
 
@@ -45,7 +45,7 @@ test('saves the text that the toolbar formatted', async () => {
 });
 
 test('rejects text over the limit without truncating it', async () => {
-    const { api } = await renderWithPages(InfoPageEditorScreen, PAGES, { pageId: PAGES[0].id });
+    const { api } = await renderPageScreen(InfoPageEditorScreen, PAGES, { pageId: PAGES[0].id });
     await fillField('Page text', 'a'.repeat(20_001));
     await pressButton('Save');
 
@@ -54,7 +54,7 @@ test('rejects text over the limit without truncating it', async () => {
 });
 
 test('closes the editor after deleting its page', async () => {
-    const { api, isScreenOpen } = await renderWithPages(InfoPageEditorScreen, PAGES, { pageId: PAGES[0].id });
+    const { api, isScreenOpen } = await renderPageScreen(InfoPageEditorScreen, PAGES, { pageId: PAGES[0].id });
     api.setResponses({ listInfoPages: createPage([PAGES[1]]) });
     await pressButton('Delete page');
 
@@ -63,7 +63,7 @@ test('closes the editor after deleting its page', async () => {
 });
 
 test('saves a new page order', async () => {
-    const { api } = await renderWithPages(InfoPageOrderScreen, PAGES);
+    const { api } = await renderPageScreen(InfoPageOrderScreen, PAGES);
     await pressButton('Move down: Page 1');
     await pressButton('Save order');
 
@@ -72,7 +72,7 @@ test('saves a new page order', async () => {
 
 describe('a new page whose first save fails', () => {
     async function renderFailedSave() {
-        const { api } = await renderWithPages(InfoPageEditorScreen, []);
+        const { api } = await renderPageScreen(InfoPageEditorScreen, []);
         await fillField('Title', 'Page 1');
         await fillField('Page text', 'Text');
         await pressButton('Save');

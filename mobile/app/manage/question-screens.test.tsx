@@ -14,7 +14,7 @@ const QUESTIONS = [
     createEditorQuestion(4, { section: 'desk', retired: true }),
 ];
 
-function renderWithQuestions(Screen, questions, options = {}) {
+function renderQuestionScreen(Screen, questions, options = {}) {
     return renderScreen(Screen, {
         role: 'admin',
         responses: { listQuestions: createPage(questions), reorderQuestions: undefined },
@@ -26,20 +26,20 @@ const getQuestionTexts = () => screen.getAllByText(/^Question \d/).map(element =
 
 describe('QuestionsScreen', () => {
     test('lists the active questions in assessment order', async () => {
-        await renderWithQuestions(QuestionsScreen, QUESTIONS);
+        await renderQuestionScreen(QuestionsScreen, QUESTIONS);
 
         expect(getQuestionTexts()).toEqual(['Question 1', 'Question 3', 'Question 2']);
     });
 
     test('lists the retired questions under their filter', async () => {
-        await renderWithQuestions(QuestionsScreen, QUESTIONS);
+        await renderQuestionScreen(QuestionsScreen, QUESTIONS);
         await pressChoice('radio', 'Retired 1');
 
         expect(getQuestionTexts()).toEqual(['Question 4']);
     });
 
     test('imports the starter set from the empty state', async () => {
-        const { api } = await renderWithQuestions(QuestionsScreen, []);
+        const { api } = await renderQuestionScreen(QuestionsScreen, []);
         api.setResponses({
             importStarterSet: { questionCount: 3, trainingCount: 2 },
             listQuestions: createPage(QUESTIONS),
@@ -50,15 +50,16 @@ describe('QuestionsScreen', () => {
     });
 
     test('does not offer the starter set after its import', async () => {
-        await renderWithQuestions(QuestionsScreen, QUESTIONS, { organisation: { isStarterSetImported: true } });
+        await renderQuestionScreen(QuestionsScreen, QUESTIONS, { organisation: { isStarterSetImported: true } });
 
         expect(screen.queryByText('Use the starter set')).toBeNull();
+        expect(getQuestionTexts()).toHaveLength(3);
     });
 });
 
 describe('QuestionOrderScreen', () => {
     test('moves a section with all its active questions', async () => {
-        const { api } = await renderWithQuestions(QuestionOrderScreen, QUESTIONS);
+        const { api } = await renderQuestionScreen(QuestionOrderScreen, QUESTIONS);
         await pressButton('Move down: Desk');
         await pressButton('Save order');
 
@@ -66,7 +67,7 @@ describe('QuestionOrderScreen', () => {
     });
 
     test('moves a question within its section', async () => {
-        const { api } = await renderWithQuestions(QuestionOrderScreen, QUESTIONS);
+        const { api } = await renderQuestionScreen(QuestionOrderScreen, QUESTIONS);
         await pressChoice('radio', 'Desk');
         await pressButton('Move up: Question 3');
         await pressButton('Save order');
@@ -75,7 +76,7 @@ describe('QuestionOrderScreen', () => {
     });
 
     test('keeps the unsaved order and adds the new question after order_outdated', async () => {
-        const { api } = await renderWithQuestions(QuestionOrderScreen, QUESTIONS);
+        const { api } = await renderQuestionScreen(QuestionOrderScreen, QUESTIONS);
         await pressButton('Move down: Desk');
         api.setResponses({
             reorderQuestions: createApiError('order_outdated'),

@@ -89,11 +89,12 @@ describe('TrainingEditorScreen', () => {
     });
 
     test('rejects a fractional duration', async () => {
-        await renderEditor({ trainingId: GUIDE.id });
+        const { api } = await renderEditor({ trainingId: GUIDE.id });
         await fillField('Minutes it takes (optional)', '2,5');
         await pressButton('Save');
 
         expect(screen.getByText('Enter a whole number.')).toBeOnTheScreen();
+        expect(api.getRequests('updateTrainingItem')).toEqual([]);
     });
 
     test('keeps the guide text across a change of type', async () => {
@@ -119,6 +120,7 @@ describe('TrainingEditorScreen', () => {
         await renderEditor({ trainingId: GUIDE.id });
 
         expect(screen.queryByRole('radio', { name: 'Video' })).toBeNull();
+        expect(screen.getByLabelText('Title')).toHaveDisplayValue(GUIDE.title);
     });
 
     test('previews the unsaved Markdown', async () => {

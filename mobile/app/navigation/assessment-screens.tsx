@@ -14,7 +14,7 @@ export const assessmentScreens = (
         <Stack.Screen name="RiskItem" component={RiskItemScreen} />
         <Stack.Screen name="AssessmentHistory" component={AssessmentHistoryScreen} />
         <Stack.Screen name="AssessmentDetail" component={AssessmentDetailScreen} />
-        {/* A back swipe from anywhere on the screen would compete with the video's seek bar. */}
+        {/* A back swipe from anywhere on the screen would conflict with the video's seek bar. */}
         <Stack.Screen
             name="TrainingItem"
             component={TrainingItemScreen}

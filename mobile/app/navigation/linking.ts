@@ -5,12 +5,12 @@ import type { RootStackParamList } from '@shared/config/navigation';
 import type { SessionState } from '@shared/lib/session/session-store';
 
 const INVITE_PATH = 'join/:inviteCode?';
-// React Navigation drops the launch URL after 150 ms, which a cold start on a slow phone can exceed.
+// React Navigation discards the launch URL after 150 ms, which a cold start on a slow phone can exceed.
 const INITIAL_URL_TIMEOUT_MS = 2000;
 
 type RootLinkingOptions = LinkingOptions<RootStackParamList>;
 
-function getConfig(status: SessionState['status'], isAdministrator: boolean): RootLinkingOptions['config'] {
+function getLinkingConfig(status: SessionState['status'], isAdministrator: boolean): RootLinkingOptions['config'] {
     if (status === 'signedOut') return { initialRouteName: 'SignIn', screens: { InviteEntry: INVITE_PATH } };
     if (status === 'verified') return { initialRouteName: 'ChooseOrganisation', screens: { Join: INVITE_PATH } };
     if (isAdministrator) return { initialRouteName: 'AdminTabs', screens: { SupportRequest: 'support/:requestId' } };
@@ -27,7 +27,7 @@ function getLinkAction(...[state, config]: Parameters<typeof getActionFromState>
 
 /** E-mails link to `nookwell://join/CODE` and `nookwell://support/ID`. Any other link only opens the app. */
 export function getLinkingOptions(status: SessionState['status'], isAdministrator: boolean): RootLinkingOptions {
-    const config = getConfig(status, isAdministrator);
+    const config = getLinkingConfig(status, isAdministrator);
     return {
         prefixes: ['nookwell://'],
         config,

@@ -3,7 +3,7 @@ import { FONT_FAMILIES } from '@shared/constants/font-families';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { useMemo } from 'react';
 
-// The family carries the weight; another fontWeight makes Android fall back to the system font.
+// Each font family has one fixed weight; another fontWeight makes Android fall back to the system font.
 const FONTS: Theme['fonts'] = {
     regular: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' },
     medium: { fontFamily: FONT_FAMILIES.semibold, fontWeight: 'normal' },

@@ -7,7 +7,7 @@ import { Stack } from './stack';
 
 export const wellbeingScreens = (
     <Stack.Group>
-        {/* A back swipe from anywhere on the screen would compete with the mood slider. */}
+        {/* A back swipe from anywhere on the screen would conflict with the mood slider. */}
         <Stack.Screen name="CheckIn" component={CheckInScreen} options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="CheckInHistory" component={CheckInHistoryScreen} />
         <Stack.Screen name="SupportForm" component={SupportFormScreen} />

@@ -39,7 +39,7 @@ describe('Settings', () => {
         expect(screen.getByRole('switch', { name: 'Mute the reminder' })).toBeChecked();
     });
 
-    it('switches the language at once', async () => {
+    it('applies a language change immediately', async () => {
         await renderScreen(SettingsScreen);
         await pressButton(/Language/);
         await fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
@@ -55,6 +55,7 @@ describe('Settings', () => {
         await fillField('Your name', 'Employee 2');
         await pressButton('Save');
         expect(screen.getByText('Employee 2')).toBeOnTheScreen();
+        expect(api.getRequests('updateMe')).toMatchObject([{ body: { displayName: 'Employee 2' } }]);
     });
 
     it('changes the display name without a connection', async () => {
@@ -65,12 +66,16 @@ describe('Settings', () => {
         expect(screen.getByText('Employee 2')).toBeOnTheScreen();
     });
 
-    it('restores the display name when the server refuses the new one', async () => {
-        await renderScreen(SettingsScreen, { responses: { updateMe: createApiError('invalid_request') } });
+    it('restores the display name when the server rejects the new one', async () => {
+        const { api } = await renderScreen(SettingsScreen, {
+            responses: { updateMe: createApiError('invalid_request') },
+        });
         await pressButton(/Change your name/);
         await fillField('Your name', 'Employee 2');
         await pressButton('Save');
         expect(screen.getByText('Employee 1')).toBeOnTheScreen();
+        expect(api.getRequests('updateMe')).toMatchObject([{ body: { displayName: 'Employee 2' } }]);
+        expect(screen.queryByText('Employee 2')).toBeNull();
     });
 
     it('warns about an unsent support request before signing out', async () => {
@@ -88,9 +93,10 @@ describe('Settings', () => {
     });
 
     it('signs out after a confirmation', async () => {
-        await renderScreen(SettingsScreen);
+        const { services } = await renderScreen(SettingsScreen);
         await pressButton(/Sign out/);
         expect(useSessionStore.getState().status).toBe('signedOut');
+        expect(services.dialog.confirm).toHaveBeenCalledTimes(1);
     });
 
     it('shares the downloaded data as a JSON file', async () => {
@@ -110,10 +116,11 @@ describe('DeleteData', () => {
     });
 
     it('accepts the phrase in any case and with a trailing space', async () => {
-        await renderScreen(DeleteDataScreen, { responses: { deleteMyData: undefined } });
+        const { api } = await renderScreen(DeleteDataScreen, { responses: { deleteMyData: undefined } });
         await fillField(CONFIRMATION_LABEL, 'Delete ');
         await pressButton('Delete my data');
         expect(screen.getByText('Your data has been deleted')).toBeOnTheScreen();
+        expect(api.getRequests('deleteMyData')).toHaveLength(1);
     });
 
     it('shows a failed deletion', async () => {
@@ -126,10 +133,11 @@ describe('DeleteData', () => {
 
 describe('DeleteAccount', () => {
     it('ends the session after the deletion', async () => {
-        await renderScreen(DeleteAccountScreen, { responses: { deleteAccount: undefined } });
+        const { api } = await renderScreen(DeleteAccountScreen, { responses: { deleteAccount: undefined } });
         await fillField(CONFIRMATION_LABEL, 'delete');
         await pressButton('Delete my account');
         expect(useSessionStore.getState().status).toBe('signedOut');
+        expect(api.getRequests('deleteAccount')).toHaveLength(1);
     });
 
     it('tells the owner to transfer ownership first', async () => {

@@ -22,7 +22,7 @@ const ADMINISTRATORS = createPage([
     { id: createTestId(11), displayName: 'Administrator' },
     { id: createTestId(12), displayName: 'Owner' },
 ]);
-const ONLY_SELF = createPage([createMembership().user]);
+const SOLE_ADMINISTRATOR_PAGE = createPage([createMembership().user]);
 
 const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const attemptRequest = async body => (await enqueueSupportRequest(body)).firstAttempt;
@@ -92,7 +92,7 @@ describe('I need support', () => {
         ]);
     });
 
-    it('shows no second alert when the queued request goes out', async () => {
+    it('shows no second alert when the queued request is sent', async () => {
         const { api, services } = await renderForm(createApiError('internal_error'));
         await sendRequest();
 
@@ -103,7 +103,7 @@ describe('I need support', () => {
         expect(services.dialog.alert).toHaveBeenCalledTimes(1);
     });
 
-    it('says that a sign-in is needed when the session has expired', async () => {
+    it('asks for a sign-in when the session has expired', async () => {
         const { services } = await renderForm(createApiError('session_expired'));
 
         await sendRequest();
@@ -113,7 +113,7 @@ describe('I need support', () => {
         ]);
     });
 
-    it('refuses a message of 1,001 characters and keeps it', async () => {
+    it('rejects a message of 1,001 characters and keeps it', async () => {
         await renderForm(acceptSupportRequest);
         await fireEvent.changeText(screen.getByLabelText('Tell us more (optional)'), 'a'.repeat(1001));
 
@@ -123,10 +123,10 @@ describe('I need support', () => {
         expect(screen.getByDisplayValue('a'.repeat(1001))).toBeOnTheScreen();
     });
 
-    it('replaces a refused request with its edited version', async () => {
+    it('replaces a rejected request with its edited version', async () => {
         const { api } = await renderForm(createApiError('invalid_request'), {
-            params: { editLocalId: 'refused' },
-            beforeRender: () => attemptRequest({ localId: 'refused', message: 'My words' }),
+            params: { editLocalId: 'rejected' },
+            beforeRender: () => attemptRequest({ localId: 'rejected', message: 'My words' }),
         });
         api.setResponses({ createSupportRequest: acceptSupportRequest });
 
@@ -140,7 +140,10 @@ describe('I need support', () => {
     });
 
     it('tells a sole administrator that nobody else will receive it, with the crisis lines', async () => {
-        await renderScreen(SupportFormScreen, { role: 'owner', responses: { listAdministrators: ONLY_SELF } });
+        await renderScreen(SupportFormScreen, {
+            role: 'owner',
+            responses: { listAdministrators: SOLE_ADMINISTRATOR_PAGE },
+        });
 
         expect(screen.getByText('Nobody else will receive this')).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: /^Call Samaritans/ })).toBeOnTheScreen();
@@ -172,7 +175,7 @@ describe('tracking', () => {
         const { api } = await renderScreen(SupportTrackingScreen, {
             role: 'owner',
             responses: {
-                listAdministrators: ONLY_SELF,
+                listAdministrators: SOLE_ADMINISTRATOR_PAGE,
                 listSupportRequests: createPage([record]),
                 updateSupportRequest: record,
             },
@@ -188,30 +191,32 @@ describe('tracking', () => {
 });
 
 describe('outbox', () => {
-    const renderWithRefusedRequest = () =>
+    const renderRejectedRequest = () =>
         renderScreen(OutboxScreen, {
             responses: { createSupportRequest: createApiError('invalid_request') },
-            beforeRender: () => attemptRequest({ localId: 'refused', message: 'My words' }),
+            beforeRender: () => attemptRequest({ localId: 'rejected', message: 'My words' }),
         });
 
-    it('opens the form of a refused request', async () => {
-        const { navigatedRoutes } = await renderWithRefusedRequest();
+    it('opens the form of a rejected request', async () => {
+        const { navigatedRoutes } = await renderRejectedRequest();
 
         await fireEvent.press(screen.getByRole('button', { name: 'Edit and resend' }));
 
-        expect(navigatedRoutes).toEqual([{ name: 'SupportForm', params: { editLocalId: 'refused' } }]);
+        expect(navigatedRoutes).toEqual([{ name: 'SupportForm', params: { editLocalId: 'rejected' } }]);
     });
 
-    it('keeps a refused request when discarding is cancelled', async () => {
-        const { services } = await renderWithRefusedRequest();
+    it('keeps a rejected request when discarding is cancelled', async () => {
+        const { services } = await renderRejectedRequest();
         services.dialog.confirm.mockResolvedValue(false);
 
         await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+        await flushPendingUpdates();
 
         expect(screen.getByText('My words')).toBeOnTheScreen();
+        expect(services.dialog.confirm).toHaveBeenCalledTimes(1);
     });
 
-    it('says so when sending on request fails', async () => {
+    it('shows a toast when a manual flush fails', async () => {
         await renderScreen(OutboxScreen, { beforeRender: attemptRequest });
 
         await fireEvent.press(screen.getByRole('button', { name: 'Try sending now' }));
@@ -220,7 +225,7 @@ describe('outbox', () => {
         expect(screen.getByText('Not sent yet. Nookwell keeps trying.')).toBeOnTheScreen();
     });
 
-    it('sends queued items on request', async () => {
+    it('sends queued items on a manual flush', async () => {
         const { api } = await renderScreen(OutboxScreen, { beforeRender: attemptRequest });
         api.setResponses({ createSupportRequest: acceptSupportRequest });
 
@@ -267,7 +272,7 @@ describe('crisis lines', () => {
         );
     });
 
-    it('leaves the trunk prefix out of an international number', () => {
+    it('omits the trunk prefix from an international number', () => {
         expect(createTelephoneUrl('+44 (0)20 7946-0000')).toBe('tel:+442079460000');
     });
 });

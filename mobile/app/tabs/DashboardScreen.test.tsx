@@ -68,7 +68,7 @@ test.each([
     ['Screen 6 red · 22 amber', { name: 'OpenRisks', params: { section: 'screen' } }],
     [/Awaiting sign-off\s*7/, { name: 'ReviewQueue' }],
     [/Overdue actions.*2/, { name: 'Actions', params: { status: 'overdue' } }],
-])('opens the list behind %s', async (buttonName, expectedRoute) => {
+])('opens the list of %s', async (buttonName, expectedRoute) => {
     const { navigatedRoutes } = await renderDashboard();
 
     await pressButton(buttonName);
@@ -88,6 +88,7 @@ test('hides the checklist when every step is done', async () => {
     await renderDashboard();
 
     expect(screen.queryByText('Set up Example Ltd')).toBeNull();
+    expect(screen.getByText('Checked in today')).toBeOnTheScreen();
 });
 
 describe('polling', () => {

@@ -108,4 +108,5 @@ test('keeps an invite when the revocation is cancelled', async () => {
     await pressButton('Revoke invite');
 
     expect(api.getRequests('revokeInvite')).toEqual([]);
+    expect(services.dialog.confirm).toHaveBeenCalledTimes(1);
 });

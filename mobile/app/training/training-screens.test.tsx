@@ -98,7 +98,7 @@ test('shows an item as completed before the server replies', async () => {
     expect(screen.getByText(/^Completed \d/)).toBeOnTheScreen();
 });
 
-test('says when an item has been deleted', async () => {
+test('shows a notice for a deleted item', async () => {
     await renderItem(GUIDE, { getTrainingItem: createApiError('not_found') });
 
     expect(screen.getByText('This training has been removed')).toBeOnTheScreen();

@@ -23,12 +23,12 @@ export function ActionCard({ action, onPress }: { action: ActionSummary; onPress
     }
 
     const scheduleBadge = getScheduleBadge();
-    const request = `${person.displayName} · ${t(`assessment:action.kind.${kind}`)}`;
-    const assignment = assignee ? t('actions.assignedTo', { name: assignee.displayName }) : t('actions.unassigned');
-    const label = [t(`assessment:colour.${colour}`), scheduleBadge?.label, riskTitle, request, assignment];
+    const requestText = `${person.displayName} · ${t(`assessment:action.kind.${kind}`)}`;
+    const assignmentText = assignee ? t('actions.assignedTo', { name: assignee.displayName }) : t('actions.unassigned');
+    const labelParts = [t(`assessment:colour.${colour}`), scheduleBadge?.label, riskTitle, requestText, assignmentText];
 
     return (
-        <Card label={label.filter(Boolean).join(', ')} onPress={onPress} className="flex-row items-center gap-3">
+        <Card label={labelParts.filter(Boolean).join(', ')} onPress={onPress} className="flex-row items-center gap-3">
             <View className="flex-1 gap-2.5">
                 <View className="flex-row flex-wrap gap-1.5">
                     <RiskColourBadge colour={colour} />
@@ -37,7 +37,7 @@ export function ActionCard({ action, onPress }: { action: ActionSummary; onPress
                 <View>
                     <Text variant="title">{riskTitle}</Text>
                     <Text variant="caption" tone="muted">
-                        {`${request}\n${assignment}`}
+                        {`${requestText}\n${assignmentText}`}
                     </Text>
                 </View>
             </View>

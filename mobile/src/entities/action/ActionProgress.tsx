@@ -7,12 +7,12 @@ import { useActionStatusText } from './use-action-status-text';
 
 const STATUSES = ['requested', 'assigned', 'completed'] as const;
 
-/** A request for help, and how far the employer has got with it. */
+/** An action with its note and its progress through `STATUSES`. */
 export function ActionProgress({ action, isQueued = false }: { action: Action; isQueued?: boolean }) {
     const { t } = useTranslation('assessment');
     const statusText = useActionStatusText(action);
     const { kind, note, status, completedAt, completionNote } = action;
-    const reachedIndex = isQueued ? -1 : STATUSES.indexOf(status);
+    const statusIndex = isQueued ? -1 : STATUSES.indexOf(status);
 
     return (
         <View accessible className="gap-2.5">
@@ -32,7 +32,7 @@ export function ActionProgress({ action, isQueued = false }: { action: Action; i
                         key={stepStatus}
                         className={mergeClassNames(
                             'h-1.5 flex-1 rounded-full',
-                            index <= reachedIndex ? 'bg-foreground' : 'bg-muted'
+                            index <= statusIndex ? 'bg-foreground' : 'bg-muted'
                         )}
                     />
                 ))}

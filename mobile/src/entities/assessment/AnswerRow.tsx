@@ -15,7 +15,7 @@ interface AnswerRowProps {
     onPress?: () => void;
 }
 
-/** A question in small type above its answer. */
+/** Renders `questionText` as a caption above `answerText`. */
 export function AnswerRow({ questionText, answerText, answerTone, badge, trailing, onPress }: AnswerRowProps) {
     const isLargeText = useIsLargeText();
     const content = (

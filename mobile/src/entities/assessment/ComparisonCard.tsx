@@ -20,7 +20,7 @@ function ImprovementRow({ improvement: { title, previousColour, colour } }: { im
     );
 }
 
-/** What improved since the previous assessment. It starts collapsed, so that the open risks stay in view. */
+/** Lists `comparison.improvements`. It is initially collapsed, so that the open risks stay in the viewport. */
 export function ComparisonCard({ assessment: { comparison, score } }: { assessment: AssessmentDetail }) {
     const { t } = useTranslation('assessment');
     const { formatDate } = useFormatters();

@@ -5,7 +5,7 @@ import { memo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-/** In a lower window the drawing shrinks, and with large text it is omitted, so that the options stay in view. */
+/** Below this window height the drawing shrinks, so that the options stay in the viewport. Large text omits it. */
 const MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING = 760;
 
 interface QuestionViewProps {
@@ -15,7 +15,7 @@ interface QuestionViewProps {
     headingRef?: ComponentProps<typeof Text>['ref'];
 }
 
-/** One question. Nothing in it reveals the risk colour of an option. */
+/** Renders `question` without the risk colours of its options. */
 export const QuestionView = memo(function QuestionView({
     question,
     selectedOptionId,
@@ -23,9 +23,9 @@ export const QuestionView = memo(function QuestionView({
     headingRef,
 }: QuestionViewProps) {
     const { t } = useTranslation('assessment');
-    const isLowWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING;
+    const isShortWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING;
     const isLargeText = useIsLargeText();
-    const isCompact = isLowWindow || question.options.length > 4;
+    const isCompact = isShortWindow || question.options.length > 4;
 
     return (
         <View className="gap-4">

@@ -10,7 +10,7 @@ import { RiskRing } from './RiskRing';
 
 interface ResultCardProps {
     assessment: AssessmentDetail;
-    /** A record states what was found; otherwise the headline tells its author what to do next. */
+    /** When true, the headline is the risk count instead of the next step. */
     isRecord?: boolean;
 }
 
@@ -20,7 +20,7 @@ export function ResultCard({ assessment, isRecord = false }: ResultCardProps) {
     const isLargeText = useIsLargeText();
     const { riskItems, overallLevel, score, submittedAt, startedAt } = assessment;
     const counts = countOpenItems(assessment);
-    const unbreakableDate = formatDate(submittedAt ?? startedAt).replaceAll(' ', '\u00A0');
+    const nonBreakingDate = formatDate(submittedAt ?? startedAt).replaceAll(' ', '\u00A0');
 
     function getHeadline(): string {
         if (riskItems.length === 0) return t('result.noRisks');
@@ -36,7 +36,7 @@ export function ResultCard({ assessment, isRecord = false }: ResultCardProps) {
                 {overallLevel && <RiskLevelBadge level={overallLevel} />}
                 <Text variant="title">{getHeadline()}</Text>
                 <Text variant="caption" tone="muted">
-                    {t('result.scoreAndDate', { score, date: unbreakableDate })}
+                    {t('result.scoreAndDate', { score, date: nonBreakingDate })}
                 </Text>
             </View>
         </Card>

@@ -26,11 +26,11 @@ function getArcs(counts: Record<RiskColour, number>) {
     }));
 }
 
-/** The share of each colour, around the number of open items. */
+/** A donut chart of `counts`, with the open item count in its centre. */
 export function RiskRing({ counts, caption }: { counts: Record<RiskColour, number>; caption: string }) {
     const { t } = useTranslation('assessment');
     const { colours } = useTheme();
-    const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+    const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
     const isLargeText = useIsLargeText();
     const openCount = counts.red + counts.amber;
 
@@ -41,7 +41,7 @@ export function RiskRing({ counts, caption }: { counts: Record<RiskColour, numbe
             aria-label={t('result.ring', { redCount: counts.red, amberCount: counts.amber, greenCount: counts.green })}
             className={mergeClassNames(
                 'items-center justify-center',
-                isNarrow ? 'size-[5.25rem]' : 'size-[6.5rem]',
+                isNarrowWindow ? 'size-[5.25rem]' : 'size-[6.5rem]',
                 isLargeText && 'size-36'
             )}
         >

@@ -18,11 +18,11 @@ interface MoodFaceProps {
     mood: number | null;
     size?: number;
     colour?: ColourToken;
-    /** In points, whatever the size. */
+    /** In points, independent of `size`. */
     strokeWidth?: number;
 }
 
-/** Decorative: the mood's word carries the meaning. */
+/** Decorative: the caller renders the mood's label. */
 export function MoodFace({ mood, size = 32, colour = 'foreground', strokeWidth = 1.6 }: MoodFaceProps) {
     const { colours } = useTheme();
     return (

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 interface SectionRiskBarProps {
     risks: Dashboard['openRisksBySection'][number];
-    /** The number of risks that fills the bar. */
+    /** The risk count at which the bar has its full width. */
     maximumCount: number;
     onPress: () => void;
 }

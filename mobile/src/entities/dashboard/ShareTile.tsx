@@ -8,17 +8,17 @@ import { View } from 'react-native';
 interface ShareTileProps {
     title: string;
     count: number;
-    total: number;
+    totalCount: number;
     onPress: () => void;
 }
 
-export function ShareTile({ title, count, total, onPress }: ShareTileProps) {
+export function ShareTile({ title, count, totalCount, onPress }: ShareTileProps) {
     const { t } = useTranslation('dashboard');
     const { formatPercent } = useFormatters();
-    const share = calculateShare(count, total);
+    const share = calculateShare(count, totalCount);
     const isLargeText = useIsLargeText();
     const shareText = formatPercent(share);
-    const countText = total > 0 ? t('figures.share', { count, total }) : t('figures.noEmployees');
+    const countText = totalCount > 0 ? t('figures.share', { count, totalCount }) : t('figures.noEmployees');
     return (
         <Card
             label={`${title} ${shareText} ${countText}`}

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_WINDOW_WIDTH = 360;
 
-/** An avatar that is omitted where the row's text needs the width. */
+/** Renders nothing with large text or below `MIN_WINDOW_WIDTH`. */
 export function RowAvatar({ name }: { name: string }) {
     const isLargeText = useIsLargeText();
     const { width } = useWindowDimensions();

@@ -36,7 +36,7 @@ export function AuditEventRow({ event }: { event: AuditEvent }) {
     }
 
     const subject = [event.subjectName, event.detail && formatDetail(event.detail)].filter(Boolean).join(' · ');
-    const byline = t('audit.byline', {
+    const actorText = t('audit.byline', {
         name: event.actorName ?? t('audit.formerMember'),
         time: formatTime(event.createdAt),
     });
@@ -44,7 +44,7 @@ export function AuditEventRow({ event }: { event: AuditEvent }) {
         <Row
             icon={EVENT_ICONS[event.type]}
             title={t(`audit.type.${event.type}`)}
-            subtitle={subject ? `${subject}\n${byline}` : byline}
+            subtitle={subject ? `${subject}\n${actorText}` : actorText}
         />
     );
 }

@@ -12,7 +12,7 @@ interface ReviewedCheckInRowProps {
     onPress?: () => void;
 }
 
-/** Someone else's check-in, with its note and the reasons for which it is flagged. */
+/** Another user's check-in, with its note and the reasons for which it is flagged. */
 export function ReviewedCheckInRow({
     checkIn: { mood, workingSafely, note, createdAt },
     title,

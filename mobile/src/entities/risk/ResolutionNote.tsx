@@ -4,7 +4,7 @@ import { Badge, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-/** When and how a risk item was resolved, and whether that change still waits for a connection. */
+/** Shows `resolvedAt` and `resolvedNote`, and a badge while the update is in the offline queue. */
 export function ResolutionNote({
     riskItem: { resolvedAt, resolvedNote, isUpdateQueued },
 }: {

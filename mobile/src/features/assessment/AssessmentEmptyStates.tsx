@@ -25,7 +25,7 @@ interface NotAssessedStateProps {
     message?: string;
 }
 
-/** Invites a user who has submitted nothing to start or continue. */
+/** The empty state without a submitted assessment. Its button opens a new or existing draft. */
 export function NotAssessedState({ illustration = 'workplace', title, message }: NotAssessedStateProps) {
     const { t } = useTranslation('assessment');
     const navigation = useNavigation();

@@ -3,7 +3,7 @@ import type { DueReason } from '@shared/hooks/assessment/use-assessment-state';
 import { Banner } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-/** Says why a submitted assessment has to be repeated, and opens the new one. */
+/** Shows the `dueReason` of a submitted assessment. A press opens the Assessment screen. */
 export function DueBanner({ dueReason }: { dueReason: DueReason | null }) {
     const { t } = useTranslation('assessment');
     const navigation = useNavigation();

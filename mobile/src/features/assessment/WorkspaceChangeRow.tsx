@@ -5,7 +5,7 @@ import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 import { Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-/** Makes the assessment due, and opens it. */
+/** Enqueues a reassessment request, and opens the Assessment screen. */
 export function WorkspaceChangeRow() {
     const { t } = useTranslation('assessment');
     const navigation = useNavigation();

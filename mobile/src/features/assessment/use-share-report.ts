@@ -7,7 +7,7 @@ import { showToast } from '@shared/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-/** Returns the header action that hands the PDF of `assessment` to the share sheet. */
+/** Returns the header action that passes the PDF of `assessment` to the share sheet. */
 export function useShareReport(assessment: Assessment | null | undefined) {
     const { t } = useTranslation('assessment');
     const { files } = useDeviceServices();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 const COOLDOWN_SECONDS = 30;
 
-/** Counts against a deadline, because timers stop while the person is in their mail app. */
+/** Derives `remainingSeconds` from `startTime`, because timers are suspended while the app is in the background. */
 function useCooldown() {
     const [startTime, setStartTime] = useState(Date.now);
     const [currentTime, setCurrentTime] = useState(startTime);

@@ -2,7 +2,7 @@ import { useSession } from '@shared/hooks/session';
 import { Banner } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-/** Says why the server ended the previous session. */
+/** Shows the `endReason` of the previous session. */
 export function SessionEndNotice() {
     const { t } = useTranslation('auth');
     const { endReason, unsentItemCount } = useSession();

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 const MIN_POINT_COUNT = 2;
 
-/** One point for each recent day that has a check-in. Renders nothing until there is a line to draw. */
+/** One point for each recent day that has a check-in. Renders nothing below `MIN_POINT_COUNT`. */
 export function MoodChart({ checkIns }: { checkIns: readonly CheckInEntry[] }) {
     const { t } = useTranslation('checkIn');
     const { formatShortDate } = useFormatters();

@@ -41,7 +41,7 @@ export function MoodPicker({ value, onChange }: MoodPickerProps) {
                     {hasValue ? t(getMoodKey(value)) : t('form.chooseMood')}
                 </Text>
             </View>
-            {/* The slider has no accessibility props, so the faces below carry the roles. */}
+            {/* The slider has no accessibility props, so the radio roles are on the buttons below. */}
             <View aria-hidden testID="mood-slider" className="px-1.5">
                 <Slider
                     minimumValue={1}

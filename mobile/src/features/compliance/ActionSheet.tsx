@@ -49,7 +49,7 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
     const { DateTimeInput } = useDeviceServices();
     const { timezone } = useMe().organisation.checkInSchedule;
     const administratorsQuery = useAdministrators();
-    const update = useUpdateAction(action.id);
+    const updateMutation = useUpdateAction(action.id);
 
     const { control, formState, handleSubmit } = useSchemaForm(actionUpdateSchema, {
         assigneeId: action.assignee?.id ?? null,
@@ -57,9 +57,9 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
         isCompleted: action.status === 'completed',
         completionNote: action.completionNote ?? '',
     });
-    const { field: assigneeId } = useController({ control, name: 'assigneeId' });
-    const { field: dueDate } = useController({ control, name: 'dueDate' });
-    const { field: isCompleted } = useController({ control, name: 'isCompleted' });
+    const { field: assigneeField } = useController({ control, name: 'assigneeId' });
+    const { field: dueDateField } = useController({ control, name: 'dueDate' });
+    const { field: completionField } = useController({ control, name: 'isCompleted' });
 
     // The current assignee is listed first, also when they are no longer an administrator.
     const otherAdministrators = administratorsQuery.data?.items.filter(({ id }) => id !== action.assignee?.id) ?? [];
@@ -78,9 +78,9 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
             title={t(`assessment:action.heading.${action.kind}`)}
             submitLabel={t('common:actions.save')}
             isDirty={formState.isDirty}
-            isPending={update.isPending}
-            error={update.error}
-            onSubmit={handleSubmit(body => update.mutate(body, { onSuccess: handleSuccess }))}
+            isPending={updateMutation.isPending}
+            error={updateMutation.error}
+            onSubmit={handleSubmit(body => updateMutation.mutate(body, { onSuccess: handleSuccess }))}
             onClose={onClose}
         >
             <Card className="gap-1">
@@ -94,8 +94,8 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
             <Chips<string | null>
                 label={t('editor.assignee')}
                 options={[{ value: null, label: t('editor.nobody') }, ...assigneeOptions]}
-                value={assigneeId.value}
-                onChange={assigneeId.onChange}
+                value={assigneeField.value}
+                onChange={assigneeField.onChange}
             />
             {!administratorsQuery.data && (
                 <ErrorNotice error={administratorsQuery.error} onRetry={administratorsQuery.refetch} />
@@ -103,29 +103,29 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
             <RowGroup>
                 <SwitchRow
                     title={t('editor.hasDueDate')}
-                    value={dueDate.value !== null}
-                    onValueChange={hasDueDate => dueDate.onChange(hasDueDate ? defaultDueDate : null)}
+                    value={dueDateField.value !== null}
+                    onValueChange={hasDueDate => dueDateField.onChange(hasDueDate ? defaultDueDate : null)}
                 />
-                {dueDate.value !== null && (
+                {dueDateField.value !== null && (
                     <Row
                         title={t('editor.dueDate')}
                         trailing={
                             <DateTimeInput
                                 mode="date"
                                 label={t('editor.dueDate')}
-                                value={dueDate.value}
-                                onChange={dueDate.onChange}
+                                value={dueDateField.value}
+                                onChange={dueDateField.onChange}
                             />
                         }
                     />
                 )}
                 <SwitchRow
                     title={t('editor.isCompleted')}
-                    value={isCompleted.value}
-                    onValueChange={isCompleted.onChange}
+                    value={completionField.value}
+                    onValueChange={completionField.onChange}
                 />
             </RowGroup>
-            {(isCompleted.value || formState.errors.completionNote) && (
+            {(completionField.value || formState.errors.completionNote) && (
                 <FormTextField
                     control={control}
                     name="completionNote"

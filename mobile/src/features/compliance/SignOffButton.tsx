@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 /** Only a sole administrator may sign off their own assessment. */
 export function SignOffButton({ assessment, onPress }: { assessment: AssessmentDetail; onPress: () => void }) {
     const { t } = useTranslation('compliance');
-    const isOwn = useMe().user.id === assessment.userId;
+    const isOwnAssessment = useMe().user.id === assessment.userId;
     const administratorCount = useAdministrators().data?.items.length ?? 1;
-    if (isOwn && administratorCount > 1) return <Hint icon="info" text={t('signOff.ownAssessment')} />;
+    if (isOwnAssessment && administratorCount > 1) return <Hint icon="info" text={t('signOff.ownAssessment')} />;
     return <Button icon="user-check" label={t('signOff.action')} onPress={onPress} />;
 }

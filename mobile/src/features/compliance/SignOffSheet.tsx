@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 export function SignOffSheet({ assessment, onClose }: { assessment: AssessmentDetail; onClose: () => void }) {
     const { t } = useTranslation('compliance');
-    const isOwn = useMe().user.id === assessment.userId;
-    const signOff = useSignOff(assessment.id);
+    const isOwnAssessment = useMe().user.id === assessment.userId;
+    const signOffMutation = useSignOff(assessment.id);
     const form = useSchemaForm(apiRoutes.signOffAssessment.body, { comment: '' });
     const name = assessment.person.displayName;
 
@@ -24,13 +24,13 @@ export function SignOffSheet({ assessment, onClose }: { assessment: AssessmentDe
             title={t('signOff.title')}
             submitLabel={t('signOff.action')}
             isDirty={form.formState.isDirty}
-            isPending={signOff.isPending}
-            error={signOff.error}
-            onSubmit={form.handleSubmit(body => signOff.mutate(body, { onSuccess: handleSuccess }))}
+            isPending={signOffMutation.isPending}
+            error={signOffMutation.error}
+            onSubmit={form.handleSubmit(body => signOffMutation.mutate(body, { onSuccess: handleSuccess }))}
             onClose={onClose}
         >
             <Text tone="muted" className="px-1">
-                {isOwn ? t('signOff.selfMessage') : t('signOff.message', { name })}
+                {isOwnAssessment ? t('signOff.selfMessage') : t('signOff.message', { name })}
             </Text>
             <FormTextField
                 control={form.control}
@@ -39,7 +39,7 @@ export function SignOffSheet({ assessment, onClose }: { assessment: AssessmentDe
                 multiline
                 maxCharacters={TEXT_LIMITS.note}
             />
-            {!isOwn && <Hint icon="eye" text={t('signOff.commentReader', { name })} />}
+            {!isOwnAssessment && <Hint icon="eye" text={t('signOff.commentReader', { name })} />}
         </FormSheet>
     );
 }

@@ -40,7 +40,7 @@ export function SetupChecklist({ setup }: { setup: Setup }) {
         hasSchedule: () => navigation.navigate('ScheduleEditor'),
         hasSupportContact: () => navigation.navigate('OrganisationSettings'),
     };
-    const progressText = t('setup.progress', { count: doneCount, total: STEPS.length });
+    const progressText = t('setup.progress', { count: doneCount, totalCount: STEPS.length });
 
     return (
         <View className="rounded-card bg-card pb-1.5">

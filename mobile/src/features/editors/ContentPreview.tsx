@@ -7,7 +7,7 @@ export function EmptyPreview() {
     return <EmptyState illustration="search" title={t('emptyPreview.title')} message={t('emptyPreview.message')} />;
 }
 
-/** A guide, video or page under its title. Without `children` there is nothing to preview. */
+/** A guide, video or page under its title. Without `children` it renders `EmptyPreview`. */
 export function ContentPreview({ title, children }: { title: string; children: ReactNode }) {
     if (!children) return <EmptyPreview />;
     return (

@@ -17,7 +17,7 @@ export function MoveButtons({ name, index, itemCount, onMove }: MoveButtonsProps
 
     function moveItem(toIndex: number) {
         onMove(index, toIndex);
-        announceMessage(t('order.moved', { position: toIndex + 1, total: itemCount }));
+        announceMessage(t('order.moved', { position: toIndex + 1, totalCount: itemCount }));
     }
 
     return (

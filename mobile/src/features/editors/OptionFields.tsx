@@ -65,7 +65,7 @@ export function OptionFields({ form: { control, setValue, clearErrors }, index, 
                 maxCharacters={TEXT_LIMITS.title}
                 enterKeyHint="done"
             />
-            {/* A green answer needs neither, but what it already holds stays editable, since it is saved too. */}
+            {/* A green option shows `advice` and `trainingIds` only when set, because they are still saved. */}
             {(isRisk || Boolean(option.advice)) && (
                 <FormTextField
                     multiline

@@ -11,7 +11,7 @@ interface RecordLoaderProps<Item> {
     children: (record: Item) => ReactNode;
 }
 
-/** Shows the state of `query` until `record` exists. A record that disappears later keeps its editor and the edits. */
+/** Shows the state of `query` until `record` exists. If `record` becomes undefined later, `children` stay mounted. */
 export function RecordLoader<Item>({ title, query, record, children }: RecordLoaderProps<Item>) {
     const { t } = useTranslation('editors');
     const [latestRecord, setLatestRecord] = useState(record);

@@ -76,7 +76,7 @@ function ReorderRow({
 
 export function ReorderList({ items, onMove }: ReorderListProps) {
     const { t } = useTranslation('editors');
-    // The horizontal activation offset leaves the iOS back swipe to the navigator.
+    // `activeOffsetX` lets the navigator's iOS back swipe activate first.
     const panGesture = useMemo(() => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]), []);
     return (
         <ReorderableList

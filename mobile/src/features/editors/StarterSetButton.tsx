@@ -6,7 +6,7 @@ export function StarterSetButton({ variant }: { variant: 'primary' | 'surface' }
     const { t } = useTranslation('editors');
     const mutation = useImportStarterSet();
 
-    // The import unmounts this button, which would drop an onSuccess callback of `mutate`.
+    // The import unmounts this button, after which `mutate` would not call its `onSuccess`.
     function importStarterSet() {
         mutation.mutateAsync().then(
             counts => showToast(t('starterSet.imported', counts)),

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-// A sheet does not virtualise its rows, so the search reaches the rest of a long library.
+// A sheet does not virtualise its rows. Items past this limit are found by search.
 const MAX_VISIBLE_ITEMS = 30;
 
 interface TrainingChoicesProps {
@@ -19,12 +19,14 @@ function TrainingChoices({ items, trainingIds, onToggle }: TrainingChoicesProps 
     const { t } = useTranslation('editors');
     const [searchText, setSearchText] = useState('');
     const matches = items.filter(item => matchesSearchText(item.title, searchText));
-    const isFull = trainingIds.length >= COUNT_LIMITS.trainingItemsPerOption;
+    const isAtLimit = trainingIds.length >= COUNT_LIMITS.trainingItemsPerOption;
 
     return (
         <>
             <SearchField label={t('training.search')} value={searchText} onChangeText={setSearchText} />
-            {isFull && <Hint icon="info" text={t('links.limit', { maximum: COUNT_LIMITS.trainingItemsPerOption })} />}
+            {isAtLimit && (
+                <Hint icon="info" text={t('links.limit', { maximum: COUNT_LIMITS.trainingItemsPerOption })} />
+            )}
             <ChoiceGroup type="checkbox" label={t('links.title')}>
                 {matches.slice(0, MAX_VISIBLE_ITEMS).map(({ id, title, type }) => (
                     <Choice
@@ -33,7 +35,7 @@ function TrainingChoices({ items, trainingIds, onToggle }: TrainingChoicesProps 
                         label={title}
                         description={t(`training.types.${type}`)}
                         isSelected={trainingIds.includes(id)}
-                        disabled={isFull && !trainingIds.includes(id)}
+                        disabled={isAtLimit && !trainingIds.includes(id)}
                         onPress={() => onToggle(id)}
                     />
                 ))}

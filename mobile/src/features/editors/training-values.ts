@@ -2,7 +2,7 @@ import { trainingInputSchema, type TrainingInput, type TrainingItem } from '@noo
 import { parseIntegerInput } from '@shared/lib/parse-integer-input';
 import * as z from 'zod';
 
-/** Holds the fields of both types, so that switching the type loses no text. */
+/** Includes the fields of both types, so that a change of `type` preserves their values. */
 export function createTrainingValues(item: TrainingItem | undefined) {
     return {
         type: item?.type ?? 'guide',

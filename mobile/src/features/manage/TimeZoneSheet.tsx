@@ -5,7 +5,7 @@ import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-// A sheet does not virtualise its rows, so a longer search text reaches the remaining zones.
+// A sheet does not virtualise its rows. Zones past this limit are found by a longer search text.
 const MAX_VISIBLE_ZONES = 30;
 const SUGGESTED_ZONES = ['Europe/London', 'Europe/Berlin', 'Europe/Madrid', 'America/New_York', 'UTC'];
 

@@ -4,7 +4,7 @@ import { getDeliveryStatus } from '@shared/lib/offline-queue/queue-item';
 import { Banner } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-/** Stays hidden during a first attempt, which normally succeeds. */
+/** Renders nothing during an item's first delivery attempt, which normally succeeds. */
 export function OutboxBanner() {
     const { t } = useTranslation('home');
     const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { Button, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-/** Why the server refused `item`, and what the user can do about it. */
+/** Shows the rejection error of `item`, with its resend and discard actions. */
 export function RejectedItemActions({ item }: { item: QueueItem }) {
     const { t } = useTranslation(['home', 'common']);
     const navigation = useNavigation();

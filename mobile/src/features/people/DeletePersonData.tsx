@@ -9,10 +9,10 @@ export function DeletePersonData({ person }: { person: Person }) {
     const { t } = useTranslation('people');
     const navigation = useNavigation();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const deleteData = useDeletePersonData(person.id);
+    const deleteMutation = useDeletePersonData(person.id);
 
     function confirmDeletion() {
-        deleteData.mutate(undefined, {
+        deleteMutation.mutate(undefined, {
             onSuccess() {
                 setIsSheetOpen(false);
                 // The screens below this one can show the deleted records.
@@ -41,8 +41,8 @@ export function DeletePersonData({ person }: { person: Person }) {
                     phrase={t('deleteData.phrase')}
                     submitLabel={t('deleteData.confirm')}
                     onConfirm={confirmDeletion}
-                    isPending={deleteData.isPending}
-                    error={deleteData.error}
+                    isPending={deleteMutation.isPending}
+                    error={deleteMutation.error}
                 />
             </Sheet>
         </>

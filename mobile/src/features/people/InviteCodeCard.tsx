@@ -18,8 +18,8 @@ export function InviteCodeCard({ invite: { code, email, expiresAt } }: { invite:
         code,
         link: INVITE_LINK_PREFIX + code,
     });
-    const share = useMutation({ mutationFn: () => Share.share({ message }) });
-    const copy = useMutation({
+    const shareMutation = useMutation({ mutationFn: () => Share.share({ message }) });
+    const copyMutation = useMutation({
         mutationFn: () => setStringAsync(code),
         onSuccess: () => announceMessage(t('invite.copied')),
     });
@@ -44,18 +44,18 @@ export function InviteCodeCard({ invite: { code, email, expiresAt } }: { invite:
                     variant="surface"
                     icon="share"
                     label={t('invite.share')}
-                    onPress={() => share.mutate()}
+                    onPress={() => shareMutation.mutate()}
                 />
                 <Button
                     className="grow"
                     size="small"
                     variant="surface"
-                    icon={copy.data ? 'check' : 'copy'}
-                    label={t(copy.data ? 'invite.copied' : 'invite.copy')}
-                    onPress={() => copy.mutate()}
+                    icon={copyMutation.data ? 'check' : 'copy'}
+                    label={t(copyMutation.data ? 'invite.copied' : 'invite.copy')}
+                    onPress={() => copyMutation.mutate()}
                 />
             </View>
-            <FieldError message={share.isError || copy.isError ? t('invite.shareFailed') : undefined} />
+            <FieldError message={shareMutation.isError || copyMutation.isError ? t('invite.shareFailed') : undefined} />
         </Card>
     );
 }

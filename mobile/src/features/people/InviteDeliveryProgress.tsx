@@ -3,14 +3,14 @@ import { useInviteDelivery } from '@shared/hooks/people/use-invites';
 import { Banner, Button, EmptyState, ErrorNotice, ProgressBar, Screen, SuccessState, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-/** Follows the e-mails of an import that has just created `invitedCount` invites. */
+/** Polls the e-mail delivery status of an import that created `invitedCount` invites. */
 export function InviteDeliveryProgress({ invitedCount }: { invitedCount: number }) {
     const { t } = useTranslation('people');
     const navigation = useNavigation();
     const { data: delivery, error } = useInviteDelivery();
     // The counts cover every unused invite of the organisation, not only this import.
     const processedCount = delivery ? Math.max(0, invitedCount - delivery.pendingCount) : 0;
-    const progressText = t('bulk.progress', { count: processedCount, total: invitedCount });
+    const progressText = t('bulk.progress', { count: processedCount, totalCount: invitedCount });
     const openInvites = () =>
         navigation.navigate('AdminTabs', { screen: 'People', params: { filter: 'invited' } }, { pop: true });
 
@@ -25,7 +25,7 @@ export function InviteDeliveryProgress({ invitedCount }: { invitedCount: number 
                     <ErrorNotice error={error} />
                 </EmptyState>
             ) : (
-                // Repeating an import whose response was lost invites nobody.
+                // `invitedCount` is 0 when an import is retried after a lost response.
                 <SuccessState
                     title={
                         invitedCount > 0

@@ -9,7 +9,7 @@ import { Button, ErrorNotice, FormTextField, Row, RowGroup, Screen, SectionHeadi
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-const isAlreadyMember = (error: unknown) => hasErrorCode(error, 'already_member');
+const isAlreadyMemberError = (error: unknown) => hasErrorCode(error, 'already_member');
 
 export function InviteForm({
     initialRole,
@@ -22,14 +22,15 @@ export function InviteForm({
     const navigation = useNavigation();
     const form = useSchemaForm(inviteInputSchema, { email: '', role: initialRole });
     const { field: roleField } = useController({ control: form.control, name: 'role' });
-    const createInvite = useCreateInvite();
+    const inviteMutation = useCreateInvite();
     useDiscardGuard(Boolean(form.formState.dirtyFields.email));
 
     const sendInvite = form.handleSubmit(body => {
-        if (createInvite.isPending) return;
-        createInvite.mutate(body, {
+        if (inviteMutation.isPending) return;
+        inviteMutation.mutate(body, {
             onSuccess: onInvited,
-            onError: error => isAlreadyMember(error) && form.setError('email', { message: t('invite.alreadyMember') }),
+            onError: error =>
+                isAlreadyMemberError(error) && form.setError('email', { message: t('invite.alreadyMember') }),
         });
     });
 
@@ -38,8 +39,8 @@ export function InviteForm({
             title={t('invite.title')}
             footer={
                 <>
-                    <ErrorNotice error={isAlreadyMember(createInvite.error) ? null : createInvite.error} />
-                    <Button label={t('invite.send')} isLoading={createInvite.isPending} onPress={sendInvite} />
+                    <ErrorNotice error={isAlreadyMemberError(inviteMutation.error) ? null : inviteMutation.error} />
+                    <Button label={t('invite.send')} isLoading={inviteMutation.isPending} onPress={sendInvite} />
                 </>
             }
         >

@@ -44,16 +44,16 @@ export function InviteListPreview({ list, onBack, onImported }: InviteListPrevie
     const query = useInvitePreview(list.bytes, list.preview);
     const { invited, skipped } = query.data;
     const [tab, setTab] = useState<keyof InviteImportResult>(invited.length > 0 ? 'invited' : 'skipped');
-    const importInvites = useImportInvites();
+    const importMutation = useImportInvites();
     // Administrators come first, so that they can be checked in a long list.
-    const sortedInvited = useMemo(
+    const sortedInvitedRows = useMemo(
         () => [...invited].sort((first, second) => Number(second.role === 'admin') - Number(first.role === 'admin')),
         [invited]
     );
     const administratorCount = invited.filter(({ role }) => role === 'admin').length;
-    const rows: PreviewRow[] = tab === 'invited' ? sortedInvited : skipped;
+    const rows: PreviewRow[] = tab === 'invited' ? sortedInvitedRows : skipped;
     const sendInvites = () =>
-        importInvites.mutate(list.bytes, { onSuccess: result => onImported(result.invited.length) });
+        importMutation.mutate(list.bytes, { onSuccess: result => onImported(result.invited.length) });
 
     return (
         <Screen
@@ -73,11 +73,11 @@ export function InviteListPreview({ list, onBack, onImported }: InviteListPrevie
             }
             footer={
                 <>
-                    <ErrorNotice error={importInvites.error} />
+                    <ErrorNotice error={importMutation.error} />
                     {invited.length > 0 ? (
                         <Button
                             label={t('bulk.send', { count: invited.length })}
-                            isLoading={importInvites.isPending}
+                            isLoading={importMutation.isPending}
                             onPress={sendInvites}
                         />
                     ) : (

@@ -9,8 +9,8 @@ import { InviteCodeCard } from './InviteCodeCard';
 export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () => void }) {
     const { t } = useTranslation('people');
     const requestConfirmation = useConfirmation();
-    const resend = useResendInvite();
-    const revoke = useRevokeInvite();
+    const resendMutation = useResendInvite();
+    const revokeMutation = useRevokeInvite();
     const status = getInviteStatus(invite);
 
     function closeWithToast(message: string) {
@@ -19,8 +19,8 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
     }
 
     function resendInvite() {
-        revoke.reset();
-        resend.mutate(invite.id, { onSuccess: () => closeWithToast(t('invite.resendSuccess')) });
+        revokeMutation.reset();
+        resendMutation.mutate(invite.id, { onSuccess: () => closeWithToast(t('invite.resendSuccess')) });
     }
 
     async function revokeInvite() {
@@ -31,8 +31,8 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
             isDestructive: true,
         });
         if (!isConfirmed) return;
-        resend.reset();
-        revoke.mutate(invite.id, { onSuccess: () => closeWithToast(t('invite.revokeSuccess')) });
+        resendMutation.reset();
+        revokeMutation.mutate(invite.id, { onSuccess: () => closeWithToast(t('invite.revokeSuccess')) });
     }
 
     return (
@@ -46,19 +46,19 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
             ) : (
                 <InviteCodeCard invite={invite} />
             )}
-            <ErrorNotice error={resend.error ?? revoke.error} />
+            <ErrorNotice error={resendMutation.error ?? revokeMutation.error} />
             <Button
                 icon="send"
                 label={t('invite.resend')}
-                isLoading={resend.isPending}
-                disabled={revoke.isPending}
+                isLoading={resendMutation.isPending}
+                disabled={revokeMutation.isPending}
                 onPress={resendInvite}
             />
             <Button
                 variant="dangerSoft"
                 label={t('invite.revoke')}
-                isLoading={revoke.isPending}
-                disabled={resend.isPending}
+                isLoading={revokeMutation.isPending}
+                disabled={resendMutation.isPending}
                 onPress={revokeInvite}
             />
         </Sheet>

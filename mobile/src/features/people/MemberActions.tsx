@@ -57,14 +57,14 @@ function ConfirmedActionRow({ action, icon, name, mutation }: ConfirmedActionRow
     );
 }
 
-/** What an administrator can do to an active member. */
+/** The administrator's actions for an active member. */
 export function MemberActions({ person }: { person: Person }) {
     const { t } = useTranslation(['people', 'common']);
     const { user } = useMe();
     const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
-    const reassessment = useRequestReassessment(person.id);
-    const transfer = useTransferOwnership(person.id);
-    const removal = useRemovePerson(person.id);
+    const reassessmentMutation = useRequestReassessment(person.id);
+    const transferMutation = useTransferOwnership(person.id);
+    const removalMutation = useRemovePerson(person.id);
     const { role, displayName: name } = person;
     const isSelf = user.id === person.id;
     const isOwner = role === 'owner';
@@ -79,13 +79,18 @@ export function MemberActions({ person }: { person: Person }) {
                     onPress={isOwner ? undefined : () => setIsRoleSheetOpen(true)}
                 />
                 {!isSelf && !person.isAssessmentDue && (
-                    <ConfirmedActionRow action="reassess" icon="refresh-cw" name={name} mutation={reassessment} />
+                    <ConfirmedActionRow
+                        action="reassess"
+                        icon="refresh-cw"
+                        name={name}
+                        mutation={reassessmentMutation}
+                    />
                 )}
                 {user.role === 'owner' && !isOwner && (
-                    <ConfirmedActionRow action="transfer" icon="key" name={name} mutation={transfer} />
+                    <ConfirmedActionRow action="transfer" icon="key" name={name} mutation={transferMutation} />
                 )}
                 {!isSelf && !isOwner && (
-                    <ConfirmedActionRow action="remove" icon="user-x" name={name} mutation={removal} />
+                    <ConfirmedActionRow action="remove" icon="user-x" name={name} mutation={removalMutation} />
                 )}
             </RowGroup>
             {isRoleSheetOpen && !isOwner && (

@@ -17,11 +17,11 @@ export function RoleSheet({
 }) {
     const { t } = useTranslation(['people', 'common']);
     const [role, setRole] = useState(currentRole);
-    const changeRole = useChangeRole(userId);
+    const roleMutation = useChangeRole(userId);
     const isSelfDemotion = useMe().user.id === userId && role === 'employee';
 
     function saveRole() {
-        changeRole.mutate(role, {
+        roleMutation.mutate(role, {
             onSuccess() {
                 onClose();
                 showToast(t('role.success'));
@@ -37,7 +37,7 @@ export function RoleSheet({
             footer={
                 <Button
                     label={t('common:actions.save')}
-                    isLoading={changeRole.isPending}
+                    isLoading={roleMutation.isPending}
                     disabled={role === currentRole}
                     onPress={saveRole}
                 />
@@ -45,7 +45,7 @@ export function RoleSheet({
         >
             <RoleChoices value={role} onChange={setRole} />
             {isSelfDemotion && <Banner isAlert tone="warning" icon="alert-triangle" title={t('role.selfWarning')} />}
-            <ErrorNotice error={changeRole.error} />
+            <ErrorNotice error={roleMutation.error} />
         </Sheet>
     );
 }

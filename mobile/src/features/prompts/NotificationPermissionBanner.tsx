@@ -2,7 +2,7 @@ import { useNotificationPermission } from '@shared/hooks/prompts/use-notificatio
 import { Banner } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-/** Asks an administrator to allow support alerts, and says what still reaches them after a refusal. */
+/** Requests the permission for support alerts. When it is denied, lists the remaining alert channels. */
 export function NotificationPermissionBanner() {
     const { t } = useTranslation('prompts');
     const { permission, requestPermission } = useNotificationPermission();

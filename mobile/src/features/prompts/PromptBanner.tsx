@@ -8,7 +8,7 @@ import { Banner } from '@shared/ui';
 import { getISODay } from 'date-fns/getISODay';
 import { useTranslation } from 'react-i18next';
 
-/** The prompt that is due, or else the next one when no notification will announce it. Times are the phone's. */
+/** Shows the due prompt, or else the next one if notifications are not permitted. Times are in the device's zone. */
 export function PromptBanner({ lastCheckInAt }: { lastCheckInAt: string | null }) {
     const { t } = useTranslation('prompts');
     const navigation = useNavigation();

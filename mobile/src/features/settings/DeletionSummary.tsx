@@ -2,7 +2,7 @@ import { Row, RowGroup } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { DownloadDataRow } from './DownloadDataRow';
 
-/** What a deletion removes and what it retains, with the data download. */
+/** Lists the data that the deletion of `scope` removes and retains, with the data download. */
 export function DeletionSummary({ scope }: { scope: 'deleteData' | 'deleteAccount' }) {
     const { t } = useTranslation('settings');
     return (

@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 export function DownloadDataRow() {
     const { t } = useTranslation('settings');
     const getErrorMessage = useErrorMessage();
-    const download = useDownloadMyData();
+    const downloadMutation = useDownloadMyData();
     return (
         <Row
             icon="download"
             title={t('download.title')}
-            subtitle={t(download.isPending ? 'download.pending' : 'download.hint')}
+            subtitle={t(downloadMutation.isPending ? 'download.pending' : 'download.hint')}
             hasChevron={false}
-            disabled={download.isPending}
+            disabled={downloadMutation.isPending}
             onPress={() =>
-                download.mutate(undefined, { onError: error => showToast(getErrorMessage(error), 'danger') })
+                downloadMutation.mutate(undefined, { onError: error => showToast(getErrorMessage(error), 'danger') })
             }
         />
     );

@@ -3,7 +3,7 @@ import { Choice, ChoiceGroup, Row, RowGroup, Sheet, type IconName } from '@share
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-// Each language is named in itself, so that it can be found from any other.
+// Endonyms, so that they are readable whichever language is active.
 const LANGUAGE_NAMES = { en: 'English', de: 'Deutsch', es: 'Español' };
 
 interface PickerRowProps<Value extends string> {

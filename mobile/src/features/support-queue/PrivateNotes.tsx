@@ -28,11 +28,11 @@ function NoteRow({ note }: { note: AdminNote }) {
 function NoteSheet({ requestId, hint, onClose }: { requestId: string; hint: string; onClose: () => void }) {
     const { t } = useTranslation('supportQueue');
     const form = useSchemaForm(noteFormSchema, { adminNote: '' });
-    const update = useUpdateSupportRequest(requestId);
+    const updateMutation = useUpdateSupportRequest(requestId);
     const [localId] = useState(createLocalId);
 
     const saveNote = form.handleSubmit(body =>
-        update.mutate(
+        updateMutation.mutate(
             { ...body, localId },
             {
                 onSuccess() {
@@ -48,8 +48,8 @@ function NoteSheet({ requestId, hint, onClose }: { requestId: string; hint: stri
             title={t('notes.add')}
             submitLabel={t('notes.save')}
             isDirty={form.formState.isDirty}
-            isPending={update.isPending}
-            error={update.error}
+            isPending={updateMutation.isPending}
+            error={updateMutation.error}
             onSubmit={saveNote}
             onClose={onClose}
         >

@@ -8,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 export function RequestActions({ request }: { request: SupportRequest }) {
     const { t } = useTranslation('supportQueue');
     const requestConfirmation = useConfirmation();
-    const update = useUpdateSupportRequest(request.id);
-    const pendingStatus = update.isPending ? update.variables.status : undefined;
+    const updateMutation = useUpdateSupportRequest(request.id);
+    const pendingStatus = updateMutation.isPending ? updateMutation.variables.status : undefined;
 
     function acknowledgeRequest() {
-        update.mutate({ status: 'acknowledged' }, { onSuccess: () => showToast(t('acknowledge.success')) });
+        updateMutation.mutate({ status: 'acknowledged' }, { onSuccess: () => showToast(t('acknowledge.success')) });
     }
 
     async function closeRequest() {
@@ -23,8 +23,9 @@ export function RequestActions({ request }: { request: SupportRequest }) {
             isDestructive: true,
         });
         if (!isConfirmed) return;
-        // Success unmounts this component, which drops the callbacks of `mutate`. A failure is in `update.error`.
-        update.mutateAsync({ status: 'closed' }).then(
+        // Success unmounts this component, after which `mutate` would not call its callbacks.
+        // `updateMutation.error` holds a failure.
+        updateMutation.mutateAsync({ status: 'closed' }).then(
             () => showToast(t('close.success')),
             () => undefined
         );
@@ -32,13 +33,13 @@ export function RequestActions({ request }: { request: SupportRequest }) {
 
     return (
         <>
-            <ErrorNotice error={update.error} />
+            <ErrorNotice error={updateMutation.error} />
             {request.status === 'open' && (
                 <Button
                     icon="check"
                     label={t('acknowledge.action')}
                     isLoading={pendingStatus === 'acknowledged'}
-                    disabled={update.isPending}
+                    disabled={updateMutation.isPending}
                     onPress={acknowledgeRequest}
                 />
             )}
@@ -47,7 +48,7 @@ export function RequestActions({ request }: { request: SupportRequest }) {
                 size={request.status === 'open' ? 'small' : 'large'}
                 label={t('close.action')}
                 isLoading={pendingStatus === 'closed'}
-                disabled={update.isPending}
+                disabled={updateMutation.isPending}
                 onPress={closeRequest}
             />
         </>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 export function CloseOwnRequestButton({ requestId }: { requestId: string }) {
     const { t } = useTranslation('support');
     const requestConfirmation = useConfirmation();
-    const closeRequest = useCloseOwnSupportRequest();
+    const closeMutation = useCloseOwnSupportRequest();
 
     async function handlePress() {
         const isConfirmed = await requestConfirmation({
@@ -14,12 +14,12 @@ export function CloseOwnRequestButton({ requestId }: { requestId: string }) {
             message: t('tracking.closeMessage'),
             confirmLabel: t('tracking.close'),
         });
-        if (isConfirmed) closeRequest.mutate(requestId);
+        if (isConfirmed) closeMutation.mutate(requestId);
     }
 
     return (
         <MutationButton
-            mutation={closeRequest}
+            mutation={closeMutation}
             size="small"
             variant="surface"
             label={t('tracking.close')}

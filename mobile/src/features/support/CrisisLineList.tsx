@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmployerContactRow, hasSupportContact, PhoneRow } from './phone-rows';
 
-/** Needs no connection, session or navigator. A member also sees their employer's own contact. */
+/** Requires no connection, session or navigator. A member also sees their employer's own contact. */
 export function CrisisLineList({ hasTitle = true }: { hasTitle?: boolean }) {
     const { t } = useTranslation('support');
     const crisisLines = useCrisisLines();

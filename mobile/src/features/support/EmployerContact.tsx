@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmployerContactRow, hasSupportContact } from './phone-rows';
 
-/** Whichever of the support contact and the response hours the employer has set. */
+/** Shows the organisation's support contact and `supportResponseHours`, where they are set. */
 export function EmployerContact() {
     const { t } = useTranslation('support');
     const { organisation } = useMe();

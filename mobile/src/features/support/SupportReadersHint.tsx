@@ -3,7 +3,7 @@ import { Avatar, Hint, Row, RowGroup, Sheet } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** Names up to two administrators in the line itself, and all of them in a sheet. */
+/** Shows up to two names of `readers` inline, and all of them in a sheet. */
 export function SupportReadersHint({ readers }: { readers: PersonReference[] | undefined }) {
     const { t } = useTranslation('support');
     const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -11,7 +11,7 @@ export function SupportReadersHint({ readers }: { readers: PersonReference[] | u
 
     const [first = '', second] = readers.map(reader => reader.displayName);
     const names = second === undefined ? first : t('readers.pair', { first, second });
-    const text = readers.length > 2 ? t('readers.many', { total: readers.length }) : t('readers.named', { names });
+    const text = readers.length > 2 ? t('readers.many', { totalCount: readers.length }) : t('readers.named', { names });
 
     return (
         <>

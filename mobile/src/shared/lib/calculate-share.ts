@@ -1,8 +1,8 @@
-const SMALLEST_SHARE = 0.01;
+const MIN_SHARE = 0.01;
 
-/** `count / total`, or 0 when `total` is 0. As a whole percentage, it reads 0% only for none and 100% only for all. */
-export function calculateShare(count: number, total: number): number {
-    if (count === 0 || total === 0) return 0;
-    if (count >= total) return 1;
-    return Math.min(Math.max(count / total, SMALLEST_SHARE), 1 - SMALLEST_SHARE);
+/** `count / totalCount`, or 0 when `totalCount` is 0. Clamped, so that a partial share never rounds to 0% or 100%. */
+export function calculateShare(count: number, totalCount: number): number {
+    if (count === 0 || totalCount === 0) return 0;
+    if (count >= totalCount) return 1;
+    return Math.min(Math.max(count / totalCount, MIN_SHARE), 1 - MIN_SHARE);
 }

@@ -1,9 +1,9 @@
 const ZERO_WIDTH_SPACE = '\u200B';
 /** A longer local part or domain may not fit on one line. */
-const MAX_UNBROKEN_LENGTH = 20;
+const MAX_SEGMENT_LENGTH = 20;
 
-function addBreaksBeforeDots(part: string): string {
-    return part.length > MAX_UNBROKEN_LENGTH ? part.replaceAll('.', `${ZERO_WIDTH_SPACE}.`) : part;
+function insertBreaksBeforeDots(part: string): string {
+    return part.length > MAX_SEGMENT_LENGTH ? part.replaceAll('.', `${ZERO_WIDTH_SPACE}.`) : part;
 }
 
 /**
@@ -11,5 +11,5 @@ function addBreaksBeforeDots(part: string): string {
  * The result is for display only: it is not a valid address.
  */
 export function formatEmail(email: string): string {
-    return email.split('@').map(addBreaksBeforeDots).join(`${ZERO_WIDTH_SPACE}@`);
+    return email.split('@').map(insertBreaksBeforeDots).join(`${ZERO_WIDTH_SPACE}@`);
 }

@@ -73,6 +73,6 @@ export function searchTimeZones(searchText: string, language: Language): string[
             const city = normaliseSearchText(getTimeZoneCity(name, language));
             return { name, city, rank: city.startsWith(prefix) ? 0 : 1 };
         })
-        .sort((a, b) => a.rank - b.rank || (a.city < b.city ? -1 : 1))
+        .sort((first, second) => first.rank - second.rank || (first.city < second.city ? -1 : 1))
         .map(({ name }) => name);
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from './text';
 
-/** A number of up to two digits stays whole, so that "Employee 10" differs from "Employee 1". */
+/** A number of up to two digits is not abbreviated, so that "Employee 10" differs from "Employee 1". */
 function abbreviateWord(word: string): string {
     return /^\d{1,2}$/.test(word) ? word : (Array.from(word)[0] ?? '');
 }

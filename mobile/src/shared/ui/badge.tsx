@@ -12,7 +12,7 @@ interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
     const { className, textTone } = STATUS_TONES[tone];
-    // The outer row keeps the pill at its own width in a column, and centred in a row.
+    // The outer row keeps the badge at its intrinsic width in a column, and centred in a row.
     return (
         <View className="max-w-full flex-row items-center">
             <View

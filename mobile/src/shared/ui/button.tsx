@@ -54,9 +54,9 @@ export function Button({
     accessibilityLabel,
     className,
 }: ButtonProps) {
-    const isDimmed = disabled && !isLoading;
-    const appearance = isDimmed ? DISABLED_VARIANT : VARIANTS[variant];
-    // Large text needs the icon's width to stay on one line.
+    const hasDisabledStyle = disabled && !isLoading;
+    const appearance = hasDisabledStyle ? DISABLED_VARIANT : VARIANTS[variant];
+    // Large text omits the leading icon, so that `label` fits on one line.
     const leadingIcon = useIsLargeText() ? undefined : icon;
     const iconSize = size === 'large' ? 20 : 17;
     return (

@@ -56,7 +56,7 @@ interface ChipsProps<Value> {
     onChange: (value: Value) => void;
 }
 
-/** A single-choice filter. It scrolls sideways, over the screen's gutter, and keeps the selected chip in view. */
+/** A single-choice filter. It scrolls horizontally, across the screen's padding, to the selected chip. */
 export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Value>) {
     const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
     const [offsetsByKey, setOffsetsByKey] = useState<Record<string, number>>({});

@@ -8,9 +8,9 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated';
 
-const STAGGER_MS = 50;
+const STAGGER_DELAY_MS = 50;
 const MAX_STAGGER_INDEX = 6;
-const RISE_DISTANCE = 10;
+const INITIAL_OFFSET_Y = 10;
 
 interface FadeInProps {
     /** The position among siblings, which staggers the start. */
@@ -23,12 +23,14 @@ interface FadeInProps {
 export function FadeIn({ index = 0, className, children }: FadeInProps) {
     const progress = useSharedValue(useReducedMotion() ? 1 : 0);
     useEffect(() => {
-        progress.set(withDelay(Math.min(index, MAX_STAGGER_INDEX) * STAGGER_MS, withTiming(1, { duration: 260 })));
+        progress.set(
+            withDelay(Math.min(index, MAX_STAGGER_INDEX) * STAGGER_DELAY_MS, withTiming(1, { duration: 260 }))
+        );
     }, [index, progress]);
     const animatedStyle = useAnimatedStyle(() => ({
         flexGrow: 1,
         opacity: progress.get(),
-        transform: [{ translateY: (1 - progress.get()) * RISE_DISTANCE }],
+        transform: [{ translateY: (1 - progress.get()) * INITIAL_OFFSET_Y }],
     }));
     return (
         <View className={className}>

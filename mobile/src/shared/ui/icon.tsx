@@ -14,7 +14,7 @@ interface IconProps {
     tone?: TextTone;
 }
 
-/** Decorative: the text or label beside it carries the meaning. A small icon grows with the text size. */
+/** Decorative: the adjacent text or label is the accessible name. A small icon grows with the text size. */
 export function Icon({ name, size = 20, tone = 'default' }: IconProps) {
     const { colours } = useTheme();
     const scale = Math.min(useWindowDimensions().fontScale, MAX_ICON_SCALE);

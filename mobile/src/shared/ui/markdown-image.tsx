@@ -6,7 +6,7 @@ import { Text } from './text';
 
 const DEFAULT_ASPECT_RATIO = 16 / 9;
 
-/** Requests the image only after a tap, because the request tells its host that this person read the page. */
+/** Requests the image only after a tap, because the request discloses the page view to the host of `url`. */
 export function MarkdownImage({ url, description }: { url: string; description: string }) {
     const { t } = useTranslation('info');
     const [status, setStatus] = useState<'hidden' | 'shown' | 'failed'>('hidden');

@@ -34,10 +34,11 @@ test.each([
 });
 
 test.each(['http://example.com', 'javascript:run()', 'nookwell://join/ABCD2345', 'sms:123', '/relative'])(
-    'makes no link of %s',
+    'renders %s without a link',
     async url => {
         await renderMarkdown(`[Contact](${url})`);
 
+        expect(screen.getByText(/Contact/)).toBeOnTheScreen();
         expect(screen.queryByRole('link')).toBeNull();
     }
 );

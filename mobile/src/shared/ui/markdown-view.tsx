@@ -12,11 +12,11 @@ import { MarkdownImage } from './markdown-image';
 import { Text } from './text';
 
 const ALLOWED_LINK_PATTERN = /^(https:\/\/|mailto:|tel:)/i;
-/** More than one screen holds. */
+/** Exceeds the number of blocks that fit in the viewport. */
 const INITIAL_BLOCK_COUNT = 20;
 const CODE_STYLE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
 
-// Without typographer, "(c)" in a policy stays as it was written.
+// `typographer` would replace text such as "(c)" with a symbol.
 const markdownParser = MarkdownIt({ html: false, linkify: true, typographer: false });
 
 function MarkdownLink({ url, children }: { url: string; children: ReactNode }) {
@@ -31,7 +31,7 @@ function MarkdownLink({ url, children }: { url: string; children: ReactNode }) {
     );
 }
 
-/** Shows the start of a long text at once, and renders the rest in the background. */
+/** Renders `INITIAL_BLOCK_COUNT` blocks synchronously, and the rest in a deferred render. */
 function MarkdownBody({ blocks }: { blocks: ReactNode[] }) {
     const blockCount = useDeferredValue(Infinity, INITIAL_BLOCK_COUNT);
     return <View className="gap-3">{blocks.slice(0, blockCount)}</View>;

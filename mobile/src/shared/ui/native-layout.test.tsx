@@ -7,7 +7,7 @@ import { Button, IconButton } from './button';
 import { SegmentedControl } from './segmented-control';
 import { ThemeScope } from './theme-scope';
 
-async function renderInGutter(content) {
+async function renderWithNativeStyles(content) {
     registerNativeStyles();
     await render(
         <ThemeScope>
@@ -17,7 +17,7 @@ async function renderInGutter(content) {
 }
 
 it('keeps the height of a centred button', async () => {
-    await renderInGutter(
+    await renderWithNativeStyles(
         <View className="items-center">
             <Button label="Next" onPress={jest.fn()} />
         </View>
@@ -28,21 +28,23 @@ it('keeps the height of a centred button', async () => {
 
 it("keeps the height of a banner's wrapped action", async () => {
     const action = { label: 'Allow notifications now', onPress: jest.fn() };
-    await renderInGutter(<Banner icon="bell" title="Title" message={'Message '.repeat(20)} action={action} />);
+    await renderWithNativeStyles(<Banner icon="bell" title="Title" message={'Message '.repeat(20)} action={action} />);
 
     expect(await calculateSizes(screen.getByRole('button'))).toMatchObject([{ height: 44 }]);
 });
 
 it('fills an icon button with its surface', async () => {
-    await renderInGutter(<IconButton icon="x" label="Close" onPress={jest.fn()} />);
+    await renderWithNativeStyles(<IconButton icon="x" label="Close" onPress={jest.fn()} />);
     const [surface] = screen.getByRole('button').children[0].children;
 
     expect(await calculateSizes(surface)).toEqual([{ width: 44, height: 44 }]);
 });
 
-it('puts two segments side by side', async () => {
+it('lays out two segments in one row', async () => {
     const options = ['Yes', 'No'].map(label => ({ value: label, label }));
-    await renderInGutter(<SegmentedControl label="Answer" options={options} value="Yes" onChange={jest.fn()} />);
+    await renderWithNativeStyles(
+        <SegmentedControl label="Answer" options={options} value="Yes" onChange={jest.fn()} />
+    );
 
     expect(await calculateSizes(...screen.getAllByRole('radio'))).toEqual([
         { width: 175, height: 44 },

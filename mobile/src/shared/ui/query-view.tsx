@@ -15,7 +15,7 @@ export interface QueryState<Data> {
     refetch: () => unknown;
 }
 
-/** What a query without data shows: offline, the error with a retry, or the skeleton. */
+/** The view of a `query` without data: the offline state, the error with a retry, or `skeleton`. */
 export function QueryPlaceholder({ query, skeleton }: { query: QueryState<unknown>; skeleton?: ReactNode }) {
     const { t } = useTranslation();
     const getErrorMessage = useErrorMessage();
@@ -34,7 +34,7 @@ export function QueryPlaceholder({ query, skeleton }: { query: QueryState<unknow
     );
 }
 
-/** Says that the data on screen is from before a failed refetch. Offline, the header already says so. */
+/** Marks the data as stale after a failed refetch. Offline, the header's indicator replaces it. */
 export function StaleDataNotice({ query }: { query: QueryState<unknown> }) {
     const { t } = useTranslation();
     const isOnline = useIsOnline();

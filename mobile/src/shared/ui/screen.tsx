@@ -8,7 +8,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ToastOutlet } from './toast';
 import { useRefreshControl } from './use-refresh-control';
 
-// Room under a focused input for its counter and error, or for a button.
+// Space below a focused input for its counter and error, or for a button.
 const FOCUSED_INPUT_MARGIN = 88;
 const GROW_STYLE = { flexGrow: 1 };
 

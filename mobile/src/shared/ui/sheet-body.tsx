@@ -2,7 +2,7 @@ import { useEffect, useRef, type ComponentRef, type PropsWithChildren } from 're
 import { ScrollView, TextInput, View } from 'react-native';
 import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
 
-// Room under the focused input for its counter and error.
+// Space below the focused input for its counter and error.
 const FOCUSED_INPUT_MARGIN = 56;
 
 /** The keyboard shrinks the body of a sheet, so this scrolls the focused input back into view. */

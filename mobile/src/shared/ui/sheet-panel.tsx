@@ -12,14 +12,14 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const SLIDE_DISTANCE = 160;
-const SLIDE_CONFIG = { duration: 260, easing: Easing.out(Easing.cubic) };
+const INITIAL_OFFSET_Y = 160;
+const TIMING_CONFIG = { duration: 260, easing: Easing.out(Easing.cubic) };
 const DRAG_ACTIVATION_DISTANCE = 10;
 const CLOSE_DISTANCE = 96;
 /** In points per second. */
 const CLOSE_VELOCITY = 800;
-/** The panel stays down while the modal fades, and returns if `onClose` keeps the sheet open. */
-const CLOSE_RETURN_DELAY_MS = 350;
+/** The drag offset persists during the modal's fade-out, and resets if `onClose` leaves the sheet open. */
+const OFFSET_RESET_DELAY_MS = 350;
 
 interface SheetPanelProps {
     /** Dragging it down calls `onClose`. */
@@ -31,9 +31,9 @@ interface SheetPanelProps {
 /** The modal fades, so that the backdrop stays still while the panel slides up. */
 export function SheetPanel({ header, onClose, children }: SheetPanelProps) {
     const insets = useSafeAreaInsets();
-    const offset = useSharedValue(useReducedMotion() ? 0 : SLIDE_DISTANCE);
+    const offset = useSharedValue(useReducedMotion() ? 0 : INITIAL_OFFSET_Y);
     useEffect(() => {
-        offset.set(withTiming(0, SLIDE_CONFIG));
+        offset.set(withTiming(0, TIMING_CONFIG));
     }, [offset]);
     const animatedStyle = useAnimatedStyle(() => ({ flexShrink: 1, transform: [{ translateY: offset.get() }] }));
 
@@ -46,7 +46,7 @@ export function SheetPanel({ header, onClose, children }: SheetPanelProps) {
         onDeactivate: ({ canceled, translationY, velocityY }) => {
             const shouldClose = !canceled && (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY);
             if (shouldClose) scheduleOnRN(onClose);
-            offset.set(withDelay(shouldClose ? CLOSE_RETURN_DELAY_MS : 0, withTiming(0, SLIDE_CONFIG)));
+            offset.set(withDelay(shouldClose ? OFFSET_RESET_DELAY_MS : 0, withTiming(0, TIMING_CONFIG)));
         },
     });
 

@@ -49,7 +49,7 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps) 
             animationType={isMotionReduced ? 'none' : 'fade'}
             onRequestClose={onClose}
         >
-            {/* On Android a modal is a separate window, which the app's root view does not reach. */}
+            {/* On Android a modal is a separate window, outside the app's GestureHandlerRootView. */}
             <GestureHandlerRootView>
                 <ThemeScope>
                     <KeyboardAvoidingView

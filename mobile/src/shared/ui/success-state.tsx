@@ -17,14 +17,14 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { StateLayout, type StateLayoutProps } from './empty-state';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-const TICK_LENGTH = 64;
+const CHECK_MARK_LENGTH = 64;
 
-function AnimatedTick() {
+function AnimatedCheckMark() {
     const { colours } = useTheme();
     const size = useIsLargeText() ? 96 : 152;
     const isMotionReduced = useReducedMotion();
     const scale = useSharedValue(isMotionReduced ? 1 : 0.6);
-    const dashOffset = useSharedValue(isMotionReduced ? 0 : TICK_LENGTH);
+    const dashOffset = useSharedValue(isMotionReduced ? 0 : CHECK_MARK_LENGTH);
 
     useEffect(() => {
         triggerSuccessHaptic();
@@ -33,7 +33,7 @@ function AnimatedTick() {
     }, [dashOffset, scale]);
 
     const circleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-    const tickProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
+    const checkMarkProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
     return (
         <View aria-hidden className="items-center">
             <Animated.View style={circleStyle}>
@@ -47,8 +47,8 @@ function AnimatedTick() {
                         strokeWidth={6}
                         strokeLinecap="round"
                         strokeLinejoin="round"
-                        strokeDasharray={TICK_LENGTH}
-                        animatedProps={tickProps}
+                        strokeDasharray={CHECK_MARK_LENGTH}
+                        animatedProps={checkMarkProps}
                     />
                 </Svg>
             </Animated.View>
@@ -58,5 +58,5 @@ function AnimatedTick() {
 
 export function SuccessState(props: StateLayoutProps) {
     useAnnouncement(props.title);
-    return <StateLayout graphic={<AnimatedTick />} {...props} />;
+    return <StateLayout graphic={<AnimatedCheckMark />} {...props} />;
 }

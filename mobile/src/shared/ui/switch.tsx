@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import type { IconName } from './icon';
 import { ROW_CLASS_NAME, RowContent } from './row';
 
-const THUMB_TRAVEL = 20;
+const CHECKED_THUMB_OFFSET_X = 20;
 
 interface SwitchRowProps {
     title: string;
@@ -19,7 +19,7 @@ interface SwitchRowProps {
 /** The whole row is the switch's touch target. */
 export function SwitchRow({ title, subtitle, icon, value, onValueChange, disabled }: SwitchRowProps) {
     const thumbStyle = useAnimatedStyle(() => ({
-        transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
+        transform: [{ translateX: withTiming(value ? CHECKED_THUMB_OFFSET_X : 0, { duration: 160 }) }],
     }));
     return (
         <Pressable

@@ -60,8 +60,8 @@ export function TextField({
     const hasCounter = multiline
         ? Number.isFinite(maxCharacters)
         : characterCount > maxCharacters * COUNTER_THRESHOLD_RATIO;
-    // An empty field shows its label at full size, in place of a placeholder.
-    const isLabelResting = value === '' && !isFocused && !props.placeholder;
+    // An empty, unfocused field renders `label` at full size as its placeholder.
+    const isLabelPlaceholder = value === '' && !isFocused && !props.placeholder;
 
     return (
         <View className="gap-1.5">
@@ -76,7 +76,7 @@ export function TextField({
                     message && 'border-danger'
                 )}
             >
-                <Text aria-hidden variant={isLabelResting ? 'body' : 'footnote'} tone="muted">
+                <Text aria-hidden variant={isLabelPlaceholder ? 'body' : 'footnote'} tone="muted">
                     {label}
                 </Text>
                 <TextInput
@@ -90,7 +90,7 @@ export function TextField({
                     className={mergeClassNames(
                         'min-h-6 p-0 font-medium text-[1rem] text-foreground outline-none',
                         multiline && 'max-h-64 min-h-12 grow pt-0.5 text-body',
-                        isLabelResting && !multiline && 'absolute inset-0',
+                        isLabelPlaceholder && !multiline && 'absolute inset-0',
                         className
                     )}
                     onFocus={event => {

@@ -6,7 +6,7 @@ import { ErrorNotice } from './error-notice';
 import { TextField } from './text-field';
 
 interface TypedConfirmationProps {
-    /** What the person has to type. Letter case, spacing and the style of quotes are ignored. */
+    /** The required input. Letter case, spacing and the style of quotes are ignored. */
     phrase: string;
     submitLabel: string;
     onConfirm: () => void;

@@ -39,10 +39,10 @@ export function AssessmentDetailView({ assessmentId, initialView = 'risks' }: As
         if (assessment) setEditedAction({ ...action, person: assessment.person, riskTitle: title });
     }
 
-    const isOwn = assessment?.userId === user.id;
-    const header = assessment && (view === 'risks' || !isOwn) && (
+    const isOwnAssessment = assessment?.userId === user.id;
+    const header = assessment && (view === 'risks' || !isOwnAssessment) && (
         <>
-            {!isOwn && (
+            {!isOwnAssessment && (
                 <RowGroup>
                     <Row
                         leading={<Avatar name={assessment.person.displayName} />}

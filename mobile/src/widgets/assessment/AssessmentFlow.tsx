@@ -28,7 +28,7 @@ export function AssessmentFlow({ onSubmitted }: { onSubmitted: () => void }) {
     const stateQuery = useQuery(assessmentStateQuery);
     const questions = questionsQuery.data;
 
-    // Without the state, a first answer would replace a draft that the server already holds.
+    // Without the state, a first answer would replace a draft that the server has already stored.
     if (questions?.length && stateQuery.data)
         return <AssessmentSteps questions={questions} onSubmitted={onSubmitted} />;
 

@@ -27,13 +27,13 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
     const { index, isReviewNext, goToPreviousStep, goToNextStep, jumpToIndex, lockCurrentStep } =
         useStepNavigation(steps);
     const step = steps[index];
-    const total = steps.length;
+    const stepCount = steps.length;
     const answeredCount = steps.filter(({ option }) => option).length;
     const canSubmit = canSubmitAssessment(questions, editor.answers);
     // Skipped questions count as progress, except on a review that still needs answers.
     const completedCount = step || canSubmit ? Math.max(index, answeredCount) : answeredCount;
 
-    // A stable callback keeps the memoised question from rendering again for each change of the save status.
+    // A stable callback prevents a re-render of the memoised `QuestionView` on each change of the save status.
     const handleAnswer = useLatestCallback((optionId: string | null) => {
         if (!step) return;
         lockCurrentStep();
@@ -59,8 +59,8 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
     }, [editor.isSubmitted]);
 
     const positionText = step
-        ? t('flow.position', { number: index + 1, total })
-        : t('review.answeredCount', { answeredCount, total });
+        ? t('flow.position', { number: index + 1, totalCount: stepCount })
+        : t('review.answeredCount', { answeredCount, totalCount: stepCount });
 
     const footer = step ? (
         <View className="flex-row items-center justify-between gap-3">
@@ -88,10 +88,10 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
             body="fixed"
             leading="close"
             title={step ? getSectionName(step.question.section) : t('flow.title')}
-            action={step && { icon: 'list', label: t('flow.allQuestions'), onPress: () => jumpToIndex(total) }}
+            action={step && { icon: 'list', label: t('flow.allQuestions'), onPress: () => jumpToIndex(stepCount) }}
             subheader={
                 <FlowProgress
-                    progress={completedCount / total}
+                    progress={completedCount / stepCount}
                     positionText={positionText}
                     saveStatus={editor.saveStatus}
                 />

@@ -9,7 +9,7 @@ import type { LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes
 import { memo } from 'react';
 import { View } from 'react-native';
 
-/** One of the user's current risk items, with its training and what they can do about it. */
+/** One of the user's current risk items, with its linked training and its actions. */
 export const OwnRiskCard = memo(function OwnRiskCard({ riskItem }: { riskItem: LocalRiskItem }) {
     const navigation = useNavigation();
     const trainingItems = useLinkedTraining(riskItem.trainingIds);

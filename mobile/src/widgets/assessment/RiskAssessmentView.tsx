@@ -50,7 +50,7 @@ export function RiskAssessmentView() {
             )}
         </>
     );
-    const noRisks = (
+    const noRisksNotice = (
         <View className="gap-4 px-4 py-4">
             <Illustration name="allClear" height={140} />
             <Text tone="muted" className="text-center">
@@ -70,7 +70,7 @@ export function RiskAssessmentView() {
                 header={header}
                 footer={footer}
                 skeleton={<ResultSkeleton />}
-                empty={assessment ? noRisks : <NotAssessedState />}
+                empty={assessment ? noRisksNotice : <NotAssessedState />}
             />
         </Screen>
     );

@@ -21,8 +21,8 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
     const getErrorMessage = useErrorMessage();
     const verifyCode = useVerifyCode();
     const [code, setCode] = useState('');
-    const [isInviteDropped, setIsInviteDropped] = useState(false);
-    const activeInvite = isInviteDropped ? undefined : invite;
+    const [isInviteOmitted, setIsInviteOmitted] = useState(false);
+    const activeInvite = isInviteOmitted ? undefined : invite;
 
     const { error } = verifyCode;
     const isCodeRejected = hasErrorCode(error, 'invalid_code');
@@ -43,7 +43,7 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
 
     // A rejected invite does not consume the sign-in code.
     function continueWithoutInvite() {
-        setIsInviteDropped(true);
+        setIsInviteOmitted(true);
         verifyCode.mutate({ email, code });
     }
 

@@ -22,7 +22,7 @@ export function CreateOrganisation() {
         { name: '', displayName: '', timezone: timeZone ?? 'UTC' },
         { timezone: t('create.timezoneInvalid') }
     );
-    const timezone = useController({ control: form.control, name: 'timezone' });
+    const timezoneController = useController({ control: form.control, name: 'timezone' });
     const [isTimeZoneSheetOpen, setIsTimeZoneSheetOpen] = useState(false);
     const createOrganisation = useCreateOrganisation();
     useDiscardGuard(form.formState.isDirty && !createOrganisation.isPending);
@@ -58,16 +58,16 @@ export function CreateOrganisation() {
                 <Row
                     icon="globe"
                     title={t('create.timezone')}
-                    value={getTimeZoneCity(timezone.field.value, language)}
+                    value={getTimeZoneCity(timezoneController.field.value, language)}
                     onPress={() => setIsTimeZoneSheetOpen(true)}
                 />
             </RowGroup>
-            <FieldError message={timezone.fieldState.error?.message} />
+            <FieldError message={timezoneController.fieldState.error?.message} />
 
             <TimeZoneSheet
                 isOpen={isTimeZoneSheetOpen}
-                value={timezone.field.value}
-                onSelect={timezone.field.onChange}
+                value={timezoneController.field.value}
+                onSelect={timezoneController.field.onChange}
                 onClose={() => setIsTimeZoneSheetOpen(false)}
             />
         </Screen>

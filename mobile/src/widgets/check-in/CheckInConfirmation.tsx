@@ -36,7 +36,7 @@ function SupportOffer() {
     );
 }
 
-/** Follows the queue item, so "Queued" turns into "Sent" while the screen is open. */
+/** Shows the current delivery status of `item`, which can change while the screen is open. */
 export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn'>; onEdit: () => void }) {
     const { t } = useTranslation(['checkIn', 'home', 'common']);
     const navigation = useNavigation();

@@ -72,13 +72,13 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
                     <ShareTile
                         title={t('figures.checkedIn')}
                         count={dashboard.checkedInTodayCount}
-                        total={employeeCount}
+                        totalCount={employeeCount}
                         onPress={() => navigation.navigate('CheckInReview')}
                     />
                     <ShareTile
                         title={t('figures.assessed')}
                         count={dashboard.currentAssessmentCount}
-                        total={employeeCount}
+                        totalCount={employeeCount}
                         onPress={() => navigation.navigate('People', { filter: 'due' })}
                     />
                 </View>

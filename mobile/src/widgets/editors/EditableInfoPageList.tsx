@@ -9,13 +9,13 @@ export function EditableInfoPageList() {
     const navigation = useNavigation();
     const query = useInfoPages();
     const pageCount = query.data?.length ?? 0;
-    const createPage = () => navigation.navigate('InfoPageEditor');
+    const openPageEditor = () => navigation.navigate('InfoPageEditor');
 
     return (
         <Screen
             title={t('info.title')}
             body="fixed"
-            action={pageCount > 0 ? { icon: 'plus', label: t('info.add'), onPress: createPage } : undefined}
+            action={pageCount > 0 ? { icon: 'plus', label: t('info.add'), onPress: openPageEditor } : undefined}
         >
             <QueryList
                 query={query}
@@ -40,7 +40,7 @@ export function EditableInfoPageList() {
                         title={t('info.emptyTitle')}
                         message={t('info.emptyMessage')}
                     >
-                        <Button icon="plus" label={t('info.add')} onPress={createPage} />
+                        <Button icon="plus" label={t('info.add')} onPress={openPageEditor} />
                     </EmptyState>
                 }
             />

@@ -13,11 +13,11 @@ import { ListToolbar } from './ListToolbar';
 function QuestionRow({ question }: { question: Question }) {
     const { t } = useTranslation('editors');
     const navigation = useNavigation();
-    const answerCount = t('questions.answerCount', { count: question.options.length });
+    const answerCountText = t('questions.answerCount', { count: question.options.length });
     return (
         <Row
             title={question.text}
-            subtitle={question.required ? answerCount : `${answerCount} · ${t('questions.optional')}`}
+            subtitle={question.required ? answerCountText : `${answerCountText} · ${t('questions.optional')}`}
             onPress={() => navigation.navigate('QuestionEditor', { questionId: question.id })}
         />
     );
@@ -36,14 +36,16 @@ export function QuestionList() {
     const retiredQuestions = questions.filter(question => question.retired);
     if (isRetiredSelected && retiredQuestions.length === 0) setIsRetiredSelected(false);
     const visibleQuestions = isRetiredSelected ? retiredQuestions : activeQuestions;
-    const createQuestion = () => navigation.navigate('QuestionEditor');
+    const openQuestionEditor = () => navigation.navigate('QuestionEditor');
 
     return (
         <Screen
             title={t('questions.title')}
             body="fixed"
             action={
-                questions.length > 0 ? { icon: 'plus', label: t('questions.add'), onPress: createQuestion } : undefined
+                questions.length > 0
+                    ? { icon: 'plus', label: t('questions.add'), onPress: openQuestionEditor }
+                    : undefined
             }
         >
             <QueryList
@@ -112,7 +114,7 @@ export function QuestionList() {
                             variant={isStarterSetImported ? 'primary' : 'secondary'}
                             icon="plus"
                             label={t('questions.add')}
-                            onPress={createQuestion}
+                            onPress={openQuestionEditor}
                         />
                     </EmptyState>
                 }

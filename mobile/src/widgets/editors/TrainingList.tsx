@@ -12,13 +12,13 @@ export function TrainingList() {
     const query = useTrainingLibrary();
     const [searchText, setSearchText] = useState('');
     const hasItems = Boolean(query.data?.length);
-    const createItem = () => navigation.navigate('TrainingEditor');
+    const openTrainingEditor = () => navigation.navigate('TrainingEditor');
 
     return (
         <Screen
             title={t('training.title')}
             body="fixed"
-            action={hasItems ? { icon: 'plus', label: t('training.add'), onPress: createItem } : undefined}
+            action={hasItems ? { icon: 'plus', label: t('training.add'), onPress: openTrainingEditor } : undefined}
             subheader={
                 hasItems && <SearchField label={t('training.search')} value={searchText} onChangeText={setSearchText} />
             }
@@ -46,7 +46,7 @@ export function TrainingList() {
                             title={t('training.emptyTitle')}
                             message={t('training.emptyMessage')}
                         >
-                            <Button icon="plus" label={t('training.add')} onPress={createItem} />
+                            <Button icon="plus" label={t('training.add')} onPress={openTrainingEditor} />
                         </EmptyState>
                     )
                 }

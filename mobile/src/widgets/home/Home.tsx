@@ -37,7 +37,7 @@ function ActiveRequestCard({ request }: { request: TrackedRequest }) {
     const { formatDateTime } = useFormatters();
     const { status, createdAt } = request;
 
-    // The category is omitted, because bystanders can see Home.
+    // `category` is confidential, and other people may see the Home screen.
     return (
         <SummaryCard
             title={t('request')}

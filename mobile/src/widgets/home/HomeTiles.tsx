@@ -48,7 +48,7 @@ function CheckInTile({ lastCheckInAt }: { lastCheckInAt: string | null }) {
     );
 }
 
-interface HalfTileProps {
+interface HalfWidthTileProps {
     index: number;
     icon: IconName;
     title: string;
@@ -56,7 +56,7 @@ interface HalfTileProps {
     onPress: () => void;
 }
 
-function HalfTile({ index, icon, title, caption, onPress }: HalfTileProps) {
+function HalfWidthTile({ index, icon, title, caption, onPress }: HalfWidthTileProps) {
     const isLargeText = useIsLargeText();
     return (
         <FadeIn
@@ -96,14 +96,14 @@ export function HomeTiles({ lastCheckInAt }: { lastCheckInAt: string | null }) {
         <>
             <CheckInTile lastCheckInAt={lastCheckInAt} />
             <View className="flex-row flex-wrap gap-3">
-                <HalfTile
+                <HalfWidthTile
                     index={1}
                     icon="life-buoy"
                     title={t('support:title')}
                     caption={t('supportCaption')}
                     onPress={() => navigation.navigate('SupportForm')}
                 />
-                <HalfTile
+                <HalfWidthTile
                     index={2}
                     icon="clipboard"
                     title={t(hasDraft ? 'assessment.continue' : 'assessment.start')}

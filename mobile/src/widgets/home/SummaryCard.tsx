@@ -6,7 +6,7 @@ interface SummaryCardProps {
     title: string;
     caption: string;
     badges: ReactNode;
-    /** The words of `badges`, for the accessible name. */
+    /** The text of `badges`, for the accessible name. */
     badgeLabels: string[];
     onPress: () => void;
 }

@@ -11,7 +11,7 @@ export function WorkplaceCard() {
     const navigation = useNavigation();
     const { isLoading, isDue, overallLevel, openRiskCount } = useAssessmentSummary();
     if (isLoading) return <Skeleton className="h-20" />;
-    // Neither holds when the assessment could not be loaded.
+    // `isDue` and `overallLevel` are both unset when the assessment query has failed.
     if (!isDue && !overallLevel) return null;
 
     const riskCaption = openRiskCount > 0 ? t('workplace.risks', { count: openRiskCount }) : t('workplace.noRisks');

@@ -44,19 +44,21 @@ export function ManageMenu() {
     const { formatClockTime, formatWeekdays } = useFormatters();
     const isLargeText = useIsLargeText();
     const { user, organisation } = useMe();
-    const questions = useQuestions();
-    const library = useTrainingLibrary();
-    const dashboard = useDashboard();
+    const questionsQuery = useQuestions();
+    const libraryQuery = useTrainingLibrary();
+    const dashboardQuery = useDashboard();
 
     const schedule = organisation.checkInSchedule;
-    const { pendingReviewCount = 0, overdueActionCount = 0 } = dashboard.data ?? {};
+    const { pendingReviewCount = 0, overdueActionCount = 0 } = dashboardQuery.data ?? {};
     const tileClassName = isLargeText ? 'basis-full' : 'grow basis-[8rem]';
 
     return (
         <Screen
             title={t('title')}
             leading="none"
-            onRefresh={() => Promise.all([questions.refetch(), library.refetch(), dashboard.refetch(), refreshMe()])}
+            onRefresh={() =>
+                Promise.all([questionsQuery.refetch(), libraryQuery.refetch(), dashboardQuery.refetch(), refreshMe()])
+            }
         >
             <View className="flex-row flex-wrap gap-3">
                 <FadeIn index={0} className={tileClassName}>
@@ -64,8 +66,8 @@ export function ManageMenu() {
                         icon="clipboard"
                         title={t('editors:questions.title')}
                         caption={
-                            questions.data?.length
-                                ? t('menu.questionCount', { count: questions.data.length })
+                            questionsQuery.data?.length
+                                ? t('menu.questionCount', { count: questionsQuery.data.length })
                                 : t('menu.questionsHint')
                         }
                         onPress={() => navigate('Questions')}
@@ -76,8 +78,8 @@ export function ManageMenu() {
                         icon="play-circle"
                         title={t('editors:training.title')}
                         caption={
-                            library.data?.length
-                                ? t('menu.trainingCount', { count: library.data.length })
+                            libraryQuery.data?.length
+                                ? t('menu.trainingCount', { count: libraryQuery.data.length })
                                 : t('menu.trainingHint')
                         }
                         onPress={() => navigate('TrainingList')}

@@ -62,7 +62,7 @@ function OutboxCard({ item }: { item: QueueItem }) {
 export function Outbox() {
     const { t } = useTranslation('home');
     const items = useUnsentItems();
-    const flush = useMutation({
+    const flushMutation = useMutation({
         mutationFn: flushOfflineQueue,
         onSuccess() {
             if (useOfflineQueueStore.getState().items.some(item => item.status === 'queued'))
@@ -80,8 +80,8 @@ export function Outbox() {
                     <Button
                         icon="refresh-cw"
                         label={t('outbox.sendNow')}
-                        isLoading={flush.isPending}
-                        onPress={() => flush.mutate()}
+                        isLoading={flushMutation.isPending}
+                        onPress={() => flushMutation.mutate()}
                     />
                 )
             }

@@ -82,7 +82,7 @@ function PersonSkeleton() {
     );
 }
 
-/** Shows only summaries, none of which enters the person's access history. */
+/** Shows only summaries, none of which creates an access event. */
 export function PersonDetail({ userId }: { userId: string }) {
     const { t } = useTranslation('people');
     const query = usePerson(userId);

@@ -30,7 +30,7 @@ export function DaySummary({ date }: { date: string }) {
             </View>
             <ProgressBar progress={share} label={t('checkIns.present')} />
             <Text variant="caption" tone="muted">
-                {t('checkIns.share', { count: day.checkedInCount, total: day.employeeCount })}
+                {t('checkIns.share', { count: day.checkedInCount, totalCount: day.employeeCount })}
             </Text>
         </Card>
     );

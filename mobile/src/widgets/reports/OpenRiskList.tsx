@@ -25,7 +25,7 @@ export function OpenRiskList({ initialFilter = {} }: { initialFilter?: OpenRiskF
         value,
         label: t(`assessment:colour.${value}`),
         dotColour: RISK_STYLES[value].chartColour,
-        count: selectedCounts.reduce((total, counts) => total + counts[`${value}Count`], 0) || undefined,
+        count: selectedCounts.reduce((riskCount, counts) => riskCount + counts[`${value}Count`], 0) || undefined,
     }));
     // The section that the screen opened with comes first, so that its chip is visible without scrolling.
     const sections = [...new Set([initialFilter.section, ...sectionCounts.map(counts => counts.section)])].filter(

@@ -9,7 +9,7 @@ export function DeleteAccount() {
     const { t } = useTranslation('settings');
     const navigation = useNavigation();
     const { user, organisation } = useMe();
-    const deletion = useDeleteAccount({ onDeleted: () => showToast(t('deleteAccount.done')) });
+    const deleteMutation = useDeleteAccount({ onDeleted: () => showToast(t('deleteAccount.done')) });
 
     if (user.role === 'owner') {
         return (
@@ -44,9 +44,9 @@ export function DeleteAccount() {
             <TypedConfirmation
                 phrase={t('deletion.phrase')}
                 submitLabel={t('deleteAccount.title')}
-                isPending={deletion.isPending}
-                error={deletion.error}
-                onConfirm={() => deletion.mutate()}
+                isPending={deleteMutation.isPending}
+                error={deleteMutation.error}
+                onConfirm={() => deleteMutation.mutate()}
             />
         </Screen>
     );

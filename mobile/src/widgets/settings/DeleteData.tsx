@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 export function DeleteData() {
     const { t } = useTranslation(['settings', 'common']);
     const navigation = useNavigation();
-    const deletion = useDeleteMyData();
+    const deleteMutation = useDeleteMyData();
 
-    if (deletion.isSuccess) {
+    if (deleteMutation.isSuccess) {
         return (
             <Screen
                 leading="none"
@@ -31,9 +31,9 @@ export function DeleteData() {
             <TypedConfirmation
                 phrase={t('deletion.phrase')}
                 submitLabel={t('deleteData.title')}
-                isPending={deletion.isPending}
-                error={deletion.error}
-                onConfirm={() => deletion.mutate()}
+                isPending={deleteMutation.isPending}
+                error={deleteMutation.error}
+                onConfirm={() => deleteMutation.mutate()}
             />
         </Screen>
     );

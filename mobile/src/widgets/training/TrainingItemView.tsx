@@ -31,7 +31,7 @@ export function TrainingItemView({ trainingId }: { trainingId: string }) {
     const enqueueChange = useEnqueueChange();
     const query = useTrainingItem(trainingId);
     const summary = useTrainingLibrary().data?.find(({ id }) => id === trainingId);
-    // The library row holds everything but a guide's text, so the screen opens without waiting.
+    // `summary` has every field except `markdown`, so the screen renders before `query` resolves.
     const item = query.data ?? summary;
 
     function setCompletion(isCompleted: boolean) {

@@ -15,7 +15,7 @@ const refreshLibrary = () => refetchStaleRoutes(apiRoutes.listTraining);
 function CompletionCard({ library }: { library: readonly TrainingSummary[] }) {
     const { t } = useTranslation('training');
     const completedCount = library.filter(({ completedAt }) => completedAt !== null).length;
-    const text = t('progress', { completedCount, total: library.length });
+    const text = t('progress', { completedCount, totalCount: library.length });
     return (
         <Card className="gap-3">
             <Text variant="title">{text}</Text>

@@ -46,8 +46,8 @@ export function applyPendingChanges(
     actionRequests: readonly QueueItem<'actionRequest'>[]
 ): LocalRiskItem[] {
     return riskItems.map(riskItem => {
-        const isForRiskItem = ({ targetId }: QueueItem) => targetId === riskItem.id;
-        const updatedRiskItem = applyUpdate(riskItem, updates.find(isForRiskItem));
-        return applyActionRequest(updatedRiskItem, actionRequests.find(isForRiskItem));
+        const targetsRiskItem = ({ targetId }: QueueItem) => targetId === riskItem.id;
+        const updatedRiskItem = applyUpdate(riskItem, updates.find(targetsRiskItem));
+        return applyActionRequest(updatedRiskItem, actionRequests.find(targetsRiskItem));
     });
 }

@@ -31,13 +31,13 @@ export function createQuestionSteps(
 export function findPendingIndex(
     steps: readonly QuestionStep[],
     startIndex: number,
-    passedQuestionIds: readonly string[] = []
+    skippedQuestionIds: readonly string[] = []
 ): number {
     const lastAnsweredIndex = steps.findLastIndex(step => step.option);
     const pendingIndex = steps.findIndex(({ question, option, changeReason }, index) => {
         if (index < startIndex || option) return false;
         if (question.required) return true;
-        return !passedQuestionIds.includes(question.id) && (changeReason !== undefined || index > lastAnsweredIndex);
+        return !skippedQuestionIds.includes(question.id) && (changeReason !== undefined || index > lastAnsweredIndex);
     });
     return pendingIndex === -1 ? steps.length : pendingIndex;
 }

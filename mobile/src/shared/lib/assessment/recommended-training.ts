@@ -1,6 +1,6 @@
 import { sortWorkplaceItems, type RiskItem, type TrainingSummary } from '@nookwell/contract';
 
-/** The training of the open risk items, that of the most serious first. */
+/** The `library` items that open `riskItems` link to, ordered by risk colour and severity. */
 export function findRecommendedItems(
     library: readonly TrainingSummary[],
     riskItems: readonly RiskItem[]

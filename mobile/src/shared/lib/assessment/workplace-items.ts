@@ -21,6 +21,6 @@ export function getWorkplaceItems({ riskItems, answers }: AssessmentDetail): Wor
 /** The open risk items by colour. `green` counts the green answers and the resolved items. */
 export function countOpenItems({ riskItems, answers }: AssessmentDetail): Record<RiskColour, number> {
     const openItems = riskItems.filter(({ status }) => status === 'open');
-    const red = openItems.filter(({ colour }) => colour === 'red').length;
-    return { red, amber: openItems.length - red, green: answers.length - openItems.length };
+    const redCount = openItems.filter(({ colour }) => colour === 'red').length;
+    return { red: redCount, amber: openItems.length - redCount, green: answers.length - openItems.length };
 }

@@ -11,7 +11,7 @@ import { Platform } from 'react-native';
 import type { DateTimeInputProps } from './types';
 
 const VALUE_FORMATS = { time: 'HH:mm', date: 'yyyy-MM-dd' };
-// No time zone changes its clocks on this day, so every time of day exists.
+// No time zone has a daylight saving transition on this date, so every time of day exists.
 const REFERENCE_DATE = '2020-01-15';
 
 export function NativeDateTimeInput({ mode, label, value, minimum, onChange }: DateTimeInputProps) {

@@ -96,7 +96,7 @@ export function createNativeNotificationScheduler(): NotificationScheduler {
     };
 }
 
-/** Supplies the APNs or FCM device token. Delivery depends on the `PushSender` that the server is handed. */
+/** Supplies the APNs or FCM device token. Delivery depends on the `PushSender` that is injected into the server. */
 export const nativePushGateway: PushGateway = {
     async register() {
         try {

@@ -3,10 +3,10 @@ import * as SecureStore from 'expo-secure-store';
 import type { SecureStorage } from './types';
 
 // THIS_DEVICE_ONLY keeps the session token and the encryption keys out of backups.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const nativeSecureStorage: SecureStorage = {
-    getItem: key => SecureStore.getItemAsync(key, OPTIONS),
-    setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
-    removeItem: key => SecureStore.deleteItemAsync(key, OPTIONS),
+    getItem: key => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
+    removeItem: key => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };

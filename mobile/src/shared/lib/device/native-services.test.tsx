@@ -81,14 +81,19 @@ describe('files', () => {
 
     beforeEach(() => jest.useFakeTimers());
 
-    it('shares the bytes, then deletes the file', async () => {
+    it('shares the bytes', async () => {
         let sharedBytes;
         shareAsync.mockImplementationOnce(async uri => (sharedBytes = await new File(uri).bytes()));
 
         await createNativeFileExchange().shareFile(REPORT);
-        jest.runOnlyPendingTimers();
 
         expect([...sharedBytes]).toEqual([1, 2]);
+    });
+
+    it('deletes the file after sharing', async () => {
+        await createNativeFileExchange().shareFile(REPORT);
+        jest.runOnlyPendingTimers();
+
         expect(getSharedFile().exists).toBe(false);
     });
 
@@ -127,7 +132,7 @@ describe('files', () => {
         expect(result.name).toBe(expectedName);
     });
 
-    it('refuses an oversized file before reading it', async () => {
+    it('rejects an oversized file before reading it', async () => {
         const bytes = jest.fn();
         jest.spyOn(File, 'pickFileAsync').mockResolvedValue({
             canceled: false,

@@ -92,7 +92,7 @@ export interface FileExchange {
     shareFile(file: { name: string; mimeType: string; bytes: Uint8Array }): Promise<void>;
 }
 
-/** The platform capabilities that an entry point hands to the app. */
+/** The platform capabilities that an entry point injects into the app. */
 export interface DeviceServices {
     secureStorage: SecureStorage;
     notifications: NotificationScheduler;

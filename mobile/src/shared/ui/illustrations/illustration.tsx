@@ -30,7 +30,7 @@ import { AllClearDrawing, ErrorDrawing, OfflineDrawing, SearchDrawing } from './
 
 const VIEW_BOX_WIDTH = 300;
 const VIEW_BOX_HEIGHT = 170;
-/** Large text needs the space more than the drawing does. */
+/** Replaces `height` with large text, to leave more of the viewport to the text. */
 const LARGE_TEXT_HEIGHT = 96;
 
 const SECTION_DRAWINGS = {
