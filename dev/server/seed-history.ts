@@ -4,7 +4,6 @@ import { isWeekend } from 'date-fns/isWeekend';
 import { subDays } from 'date-fns/subDays';
 import type { Member } from './api-client.ts';
 import type { OffsetClock } from './offset-clock.ts';
-import type { SeededOrganisation } from './seed.ts';
 import { getSeededFraction, selectSeededItem } from './seeded-random.ts';
 
 /** Shorter than the 90 days after which an unused session expires. */
@@ -126,7 +125,7 @@ async function seedSupportRequest(
     }
 }
 
-export async function seedHistory({ administrator, employees }: SeededOrganisation, clock: OffsetClock) {
+export async function seedHistory(administrator: Member, employees: Member[], clock: OffsetClock) {
     const { items: questions } = await administrator.callApi(apiRoutes.listQuestions);
     const activeEmployees = employees.slice(0, -NEW_EMPLOYEE_COUNT);
 

@@ -62,12 +62,10 @@ async function seedMembers(server: DevServer, emailDomain: string) {
     return { owner, administrator, employees };
 }
 
-export type SeededOrganisation = Awaited<ReturnType<typeof seedMembers>>;
-
 /** Writes through the API's routes, so the data obeys every rule. `clock` must be the clock of `server`. */
 export async function seedOrganisation(server: DevServer, clock: OffsetClock, emailDomain: string) {
     const organisation = await clock.runInPast({ days: HISTORY_DAY_COUNT + 1 }, () => seedMembers(server, emailDomain));
-    await seedHistory(organisation, clock);
+    await seedHistory(organisation.administrator, organisation.employees, clock);
     for (const name of ['invited1', 'invited2', 'invited3']) {
         await organisation.owner.callApi(apiRoutes.createInvite, {
             body: { email: `${name}@${emailDomain}`, role: 'employee' },
