@@ -4,6 +4,6 @@ import type { ComponentType } from 'react';
 export interface DevEnvironment {
     apiUrl: string;
     services: DeviceServices;
-    /** Draws what the operating system would draw over the app. */
+    /** Renders the operating system's dialogs and notifications above the app. */
     Overlay?: ComponentType;
 }

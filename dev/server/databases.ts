@@ -36,7 +36,7 @@ export function getDatabaseUrl(databaseName: string): string {
     return databaseUrl.href;
 }
 
-/** Throws for a database that `createDatabase` did not create, so that test logins cannot reach real data. */
+/** Throws for a database that `createDatabase` did not create, so that test logins cannot access production data. */
 export async function hasDatabase(databaseName: string): Promise<boolean> {
     const { rows } = await queryServer(
         "select shobj_description(oid, 'pg_database') as comment from pg_database where datname = $1",

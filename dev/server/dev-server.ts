@@ -30,7 +30,7 @@ async function registerDevRoutes(app: FastifyInstance, pushSender: FakePushSende
     }));
 }
 
-/** The real API on a database of its own, with captured mail and push alerts. */
+/** The real API on the database `databaseName`, with captured mail and push alerts. */
 export async function startDevServer({ databaseName, port, host, clock, isPersistent = false }: DevServerOptions) {
     if (!isPersistent) await dropDatabase(databaseName);
     if (!(await hasDatabase(databaseName))) await createDatabase(databaseName);

@@ -1,6 +1,6 @@
 import type { Mail, Mailer } from '../../server/src/mail/mailer.ts';
 
-/** Returns the sign-in or invite code, which `renderMail` puts on a line of its own. */
+/** Returns the sign-in or invite code, which `renderMail` puts on a separate line. */
 export function getMailCode(mail: Mail): string | undefined {
     return /^(\d{6}|[A-Z\d]{8})$/m.exec(mail.text)?.[1];
 }

@@ -9,7 +9,7 @@ import { getSeededFraction, selectSeededItem } from './seeded-random.ts';
 /** Shorter than the 90 days after which an unused session expires. */
 export const HISTORY_DAY_COUNT = 84;
 
-/** The last employees have joined and done nothing yet. */
+/** The number of employees, at the end of the list, who have no records. */
 const NEW_EMPLOYEE_COUNT = 3;
 const RECENT_DAY_COUNT = 14;
 const RISK_PROBABILITIES = [0.2, 0.08, 0, 0.12, 0.05];

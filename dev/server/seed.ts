@@ -62,7 +62,7 @@ async function seedMembers(server: DevServer, emailDomain: string) {
     return { owner, administrator, employees };
 }
 
-/** Writes through the API's routes, so the data obeys every rule. `clock` must be the clock of `server`. */
+/** Writes through the API's routes, so the data passes every validation. `clock` must be the clock of `server`. */
 export async function seedOrganisation(server: DevServer, clock: OffsetClock, emailDomain: string) {
     const organisation = await clock.runInPast({ days: HISTORY_DAY_COUNT + 1 }, () => seedMembers(server, emailDomain));
     await seedHistory(organisation.administrator, organisation.employees, clock);

@@ -6,13 +6,13 @@ import { SMTPServer } from 'smtp-server';
 const MAIL_TIMEOUT_MS = 60_000;
 
 interface SmtpSinkHooks {
-    /** The reply to RCPT TO waits for the result; a rejection refuses the recipient with the error's `responseCode`. */
+    /** The reply to RCPT TO waits for the result; if the promise rejects, the reply is the error's `responseCode`. */
     onRecipient?: (recipient: string) => Promise<void>;
     /** Receives each message; the reply to it waits for the result. */
     onMail?: (recipient: string, message: string) => void | Promise<void>;
 }
 
-/** An SMTP server on loopback that accepts every message, unless a hook delays or refuses it. */
+/** An SMTP server on loopback that accepts every message, unless a hook delays or rejects it. */
 export async function startSmtpSink({ onRecipient = async () => undefined, onMail }: SmtpSinkHooks = {}) {
     const emitter = new EventEmitter();
     const server = new SMTPServer({

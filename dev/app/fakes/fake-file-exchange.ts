@@ -1,6 +1,6 @@
 import { FileTooLargeError, type FileExchange } from '@shared/lib/device/types';
 
-function chooseFile(mimeTypes: string[]): Promise<File | undefined> {
+function selectFile(mimeTypes: string[]): Promise<File | undefined> {
     return new Promise(resolve => {
         const input = Object.assign(document.createElement('input'), { type: 'file', accept: mimeTypes.join(',') });
         input.addEventListener('change', () => resolve(input.files?.[0]));
@@ -9,10 +9,10 @@ function chooseFile(mimeTypes: string[]): Promise<File | undefined> {
     });
 }
 
-/** The browser's file chooser stands in for the picker, and a download for the share sheet. */
+/** Replaces the native file picker with a file input, and the share sheet with a download. */
 export const fakeFileExchange: FileExchange = {
     async pickFile({ mimeTypes, maxByteCount }) {
-        const file = await chooseFile(mimeTypes);
+        const file = await selectFile(mimeTypes);
         if (!file) return null;
         if (file.size > maxByteCount) throw new FileTooLargeError(file.size, maxByteCount);
         return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };

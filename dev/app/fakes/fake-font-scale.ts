@@ -8,8 +8,8 @@ const MAX_SCALES_BY_SELECTOR = new Map<string, number>(
 
 let fontScale = 1;
 
-/** Makes each font size and line height that is given in rem follow `SCALE_VARIABLE`, up to its style's limit. */
-function makeTextScalable(): void {
+/** Multiplies each font size and line height in rem by `SCALE_VARIABLE`, up to its style's `maxScale`. */
+function applyScaleVariable(): void {
     for (const rule of [...document.styleSheets].flatMap(sheet => [...sheet.cssRules])) {
         if (!(rule instanceof CSSStyleRule)) continue;
         const maxScale = MAX_SCALES_BY_SELECTOR.get(rule.selectorText) ?? MAX_FONT_SCALE;
@@ -26,12 +26,12 @@ Dimensions.addEventListener('change', (dimensions: { window: { fontScale: number
     dimensions.window.fontScale = fontScale;
 });
 
-/** Stands in for the phone's text size setting: text grows, spacing stays, and `useWindowDimensions` reports it. */
+/** Simulates the system font scale: it scales text but not spacing, and `useWindowDimensions` reports it. */
 export function setFontScale(nextFontScale: number): void {
     if (nextFontScale === fontScale) return;
     fontScale = nextFontScale;
     document.documentElement.style.setProperty(SCALE_VARIABLE, String(fontScale));
-    makeTextScalable();
+    applyScaleVariable();
     // A resize emits a change event only if the stored dimensions differ from the measured ones.
     Object.assign(Dimensions.get('window'), { fontScale: 0 });
     window.visualViewport?.dispatchEvent(new Event('resize'));

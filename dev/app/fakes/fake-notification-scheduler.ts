@@ -13,18 +13,18 @@ type FakeNotification = Omit<LocalNotification, 'date'> & { dueAt: number };
 
 interface FakeNotificationState {
     permission: NotificationPermission;
-    /** What the user answers when the app asks. */
-    permissionAnswer: NotificationPermission;
+    /** The result of `requestPermission` while `permission` is `undetermined`. */
+    requestResult: NotificationPermission;
     scheduled: FakeNotification[];
     presented: FakeNotification[];
 }
 
-/** Persisted in localStorage, as the system's own state outlives the app. */
+/** Persisted in localStorage, because the operating system keeps this state across app restarts. */
 export const useFakeNotificationStore = create<FakeNotificationState>()(
     persist(
         (): FakeNotificationState => ({
             permission: 'granted',
-            permissionAnswer: 'granted',
+            requestResult: 'granted',
             scheduled: [],
             presented: [],
         }),
@@ -63,7 +63,7 @@ export const fakeNotificationScheduler: NotificationScheduler = {
     setChannelNames: async () => undefined,
     getPermission: async () => getState().permission,
     async requestPermission() {
-        if (getState().permission === 'undetermined') setState({ permission: getState().permissionAnswer });
+        if (getState().permission === 'undetermined') setState({ permission: getState().requestResult });
         return getState().permission;
     },
     openSettings: () => fakeDialog.alert({ title: "The phone's settings open here", buttonLabel: 'OK' }),
@@ -86,7 +86,7 @@ export const notificationControls = {
     /** The app reads the permission when it starts and when it returns to the foreground. */
     setNotificationPermission: (
         permission: NotificationPermission,
-        permissionAnswer: NotificationPermission = 'granted'
-    ) => void setState({ permission, permissionAnswer }),
+        requestResult: NotificationPermission = 'granted'
+    ) => void setState({ permission, requestResult }),
     getScheduledNotifications: () => getState().scheduled,
 };

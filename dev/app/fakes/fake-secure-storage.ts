@@ -2,7 +2,7 @@ import type { SecureStorage } from '@shared/lib/device/types';
 
 const KEY_PREFIX = 'fake-secure-storage/';
 
-/** Unprotected: localStorage stands in for the keychain. */
+/** Stores the values unencrypted in localStorage, instead of the keychain. */
 export const fakeSecureStorage: SecureStorage = {
     getItem: async key => localStorage.getItem(KEY_PREFIX + key),
     setItem: async (key, value) => localStorage.setItem(KEY_PREFIX + key, value),
