@@ -14,13 +14,13 @@ interface Position {
 export function useStepNavigation(steps: readonly QuestionStep[]) {
     // Until the user acts, the position follows the draft, which a refetch may still change.
     const [position, setPosition] = useState<Position | null>(null);
-    const [passedQuestionIds, setPassedQuestionIds] = useState<string[]>([]);
+    const [skippedQuestionIds, setSkippedQuestionIds] = useState<string[]>([]);
 
     const questionIndex = steps.findIndex(({ question }) => question.id === position?.questionId);
     const fallbackIndex = position?.questionId === null ? steps.length : findPendingIndex(steps, 0);
     const index = questionIndex === -1 ? fallbackIndex : questionIndex;
     const isSequential = position?.isSequential ?? false;
-    const nextIndex = isSequential ? index + 1 : findPendingIndex(steps, index + 1, passedQuestionIds);
+    const nextIndex = isSequential ? index + 1 : findPendingIndex(steps, index + 1, skippedQuestionIds);
     const previousQuestionId = steps[index - 1]?.question.id;
 
     function goToIndex(targetIndex: number, isTargetSequential = isSequential): void {
@@ -29,7 +29,7 @@ export function useStepNavigation(steps: readonly QuestionStep[]) {
 
     function goToNextStep(): void {
         const questionId = steps[index]?.question.id;
-        if (questionId) setPassedQuestionIds([...passedQuestionIds, questionId]);
+        if (questionId) setSkippedQuestionIds([...skippedQuestionIds, questionId]);
         goToIndex(nextIndex);
     }
 
