@@ -16,7 +16,7 @@ import { fakeSecureStorage } from './fakes/fake-secure-storage';
 
 declare global {
     interface Window {
-        /** A browser test sets `apiUrl` before the page loads, and afterwards calls the fakes' control functions here. */
+        /** A browser test sets `apiUrl` before the page loads, then calls the fakes' control functions here. */
         nookwellPreview?: { apiUrl?: string };
     }
 }
