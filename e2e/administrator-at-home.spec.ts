@@ -1,5 +1,5 @@
 import { openManageEntry } from './support/administration.ts';
-import { answerQuestions, createThreeQuestions, MIXED_LABELS } from './support/assessment.ts';
+import { answerQuestions, createThreeQuestions, MIXED_LABELS, submitLabels } from './support/assessment.ts';
 import { confirmDialog, dismissAlert, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { fillUrgentRequest, sendUrgentRequest } from './support/wellbeing.ts';
@@ -24,13 +24,19 @@ test("an administrator's own request reaches only the other administrator's queu
     await expect(ownerPage.getByText('1 urgent request is waiting')).toBeVisible();
 });
 
-test('a sole administrator is told that nobody receives their request, and closes it', async ({ openApp, owner }) => {
+test('a sole administrator is told that nobody receives their request', async ({ openApp, owner }) => {
     const page = await openApp(owner);
     await openTab(page, 'My home');
     await fillUrgentRequest(page);
     await expect(page.getByText('Nobody else will receive this')).toBeVisible();
     await pressExactButton(page, 'Send request');
     await expect(page.getByRole('alertdialog')).toContainText('nobody else has received it');
+});
+
+test('a sole administrator closes their own request', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await openTab(page, 'My home');
+    await sendUrgentRequest(page);
     await dismissAlert(page);
 
     await pressExactButton(page, 'Close request');
@@ -39,15 +45,21 @@ test('a sole administrator is told that nobody receives their request, and close
     await expect(page.getByRole('group', { name: 'Mental health: Closed' })).toBeVisible();
 });
 
-test('a sole administrator assesses their workspace and signs it off', async ({ openApp, owner }) => {
+test('an administrator submits their own assessment', async ({ openApp, owner }) => {
     await createThreeQuestions(owner);
     const page = await openApp(owner);
     await openTab(page, 'My home');
     await pressButtons(page, /^Start assessment/);
     await answerQuestions(page, MIXED_LABELS);
     await pressExactButton(page, 'Submit');
+
     await expect(page.getByRole('heading', { name: 'Risk assessment' })).toBeVisible();
-    await pressExactButton(page, 'Back');
+});
+
+test('a sole administrator signs off their own assessment', async ({ openApp, owner }) => {
+    await createThreeQuestions(owner);
+    await submitLabels(owner);
+    const page = await openApp(owner);
 
     await openManageEntry(page, 'Reviews');
     await pressButtons(page, /^Owner/, /^Sign off$/);

@@ -12,7 +12,7 @@ import { confirmDialog, openTab, pressButtons } from './support/controls.ts';
 import { expect, test, waitForApp } from './support/fixtures.ts';
 import { failRoute } from './support/network.ts';
 
-const SUBMIT = /^Submit$/;
+const SUBMIT_BUTTON_NAME = /^Submit$/;
 
 async function countDraftAnswers(member) {
     return (await member.callApi(apiRoutes.getAssessmentState)).draft?.answers.length;
@@ -48,7 +48,7 @@ test('resumes a draft on another device', async ({ openApp, owner, employee }) =
     await expect(secondPage.getByText('Question 3 of 3')).toBeVisible();
 });
 
-test('takes answers offline, and submits them after reconnecting', async ({ openApp, owner, employee }) => {
+test('stores answers offline, and submits them after reconnecting', async ({ openApp, owner, employee }) => {
     await createThreeQuestions(owner);
     const page = await openApp(employee);
     await expect(page.getByRole('button', { name: /^Start assessment/ })).toContainText('3 questions');
@@ -58,7 +58,7 @@ test('takes answers offline, and submits them after reconnecting', async ({ open
     await answerQuestions(page, MIXED_LABELS);
     await expect(page.getByText('Connect to submit them')).toBeVisible();
     await page.context().setOffline(false);
-    await pressButtons(page, SUBMIT);
+    await pressButtons(page, SUBMIT_BUTTON_NAME);
 
     await expect(getRiskCard(page, 'No smoke alarm')).toBeVisible();
     expect(await countDraftAnswers(employee)).toBeUndefined();
@@ -81,7 +81,7 @@ test('asks only the changed and the added question of a draft, and says why', as
         { label: 'Plenty', riskColour: 'green', severity: 1 },
         { label: 'Too dim', riskColour: 'amber', severity: 2, riskTitle: 'Dim room' },
     ]);
-    await pressButtons(page, SUBMIT);
+    await pressButtons(page, SUBMIT_BUTTON_NAME);
 
     await expect(page.getByText('Your employer removed 1 question')).toBeVisible();
     await pressButtons(page, '2 questions still need an answer');
@@ -89,7 +89,7 @@ test('asks only the changed and the added question of a draft, and says why', as
     await answerQuestions(page, ['Well above']);
     await expect(page.getByText('Your employer added this question')).toBeVisible();
     await answerQuestions(page, ['Plenty']);
-    await pressButtons(page, SUBMIT);
+    await pressButtons(page, SUBMIT_BUTTON_NAME);
 
     await expect(getRiskCard(page, 'Screen too high')).toBeVisible();
     const { latest } = await employee.callApi(apiRoutes.getAssessmentState);
@@ -121,28 +121,54 @@ test('shows what improved after "My workspace has changed"', async ({ openApp, o
     await pressButtons(page, /^My workspace has changed/);
     await confirmDialog(page, 'Assess again');
     await answerQuestions(page, ['Well below', 'On every floor', 'All day']);
-    await pressButtons(page, SUBMIT);
+    await pressButtons(page, SUBMIT_BUTTON_NAME);
 
     await pressButtons(page, '1 thing has improved Score 3, previously 8');
     await expect(page.getByText('Red to green')).toBeVisible();
     await expect(page.getByRole('button', { name: /^Assessment due/ })).toBeHidden();
 });
 
-test('follows a request for help through assignment and sign-off to a PDF', async ({ openApp, owner, employee }) => {
+test('sends a request for help with a risk', async ({ openApp, owner, employee }) => {
     await createThreeQuestions(owner);
     await submitLabels(employee);
     const page = await openApp(employee);
     await openRiskAssessment(page);
+
     await pressButtons(page, 'I need help with this: Screen too low');
     await page.getByRole('radio', { name: 'Equipment' }).click();
     await pressButtons(page, 'Ask for help');
-    await expect.poll(async () => (await owner.callApi(apiRoutes.listActions)).items).toHaveLength(1);
 
+    await expect
+        .poll(async () => (await owner.callApi(apiRoutes.listActions)).items)
+        .toMatchObject([{ kind: 'equipment', riskTitle: 'Screen too low' }]);
+});
+
+test('shows the employee the assignee of their request for help', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    const { id } = (await submitLabels(employee)).riskItems.find(({ title }) => title === 'Screen too low');
+    await employee.callApi(apiRoutes.requestAction, { params: { id }, body: { kind: 'equipment' } });
     const ownerPage = await openApp(owner);
     await openTab(ownerPage, 'Manage');
+
     await pressButtons(ownerPage, /^Review/, /^Employee 1/, 'Manage action: Screen too low');
     await ownerPage.getByRole('radio', { name: 'Owner' }).click();
-    await pressButtons(ownerPage, 'Save', 'Sign off');
+    await pressButtons(ownerPage, 'Save');
+    await expect(getRiskCard(ownerPage, 'Screen too low')).toContainText('Assigned · Owner');
+
+    const page = await openApp(employee);
+    await openRiskAssessment(page);
+    await expect(getRiskCard(page, 'Screen too low')).toContainText('Assigned · Owner');
+});
+
+test('shows the employee the sign-off comment', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    await submitLabels(employee);
+    const page = await openApp(employee);
+    await openRiskAssessment(page);
+    const ownerPage = await openApp(owner);
+    await openTab(ownerPage, 'Manage');
+
+    await pressButtons(ownerPage, /^Review/, /^Employee 1/, /^Sign off$/);
     await ownerPage.getByLabel('Comment').fill('A laptop stand is on its way.');
     await ownerPage.getByRole('dialog').getByRole('button', { name: 'Sign off' }).click();
     await expect(ownerPage.getByRole('heading', { name: 'Signed off' })).toBeVisible();
@@ -151,10 +177,17 @@ test('follows a request for help through assignment and sign-off to a PDF', asyn
     await waitForApp(page);
     await openRiskAssessment(page);
     await expect(page.getByText('A laptop stand is on its way.')).toBeVisible();
-    await expect(getRiskCard(page, 'Screen too low')).toContainText('Assigned · Owner');
+});
+
+test('shares the risk assessment as a dated PDF', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    await submitLabels(employee);
+    const page = await openApp(employee);
+    await openRiskAssessment(page);
 
     const download = page.waitForEvent('download');
     await pressButtons(page, 'Share as PDF');
+
     expect((await download).suggestedFilename()).toMatch(/^assessment-\d{4}-\d\d-\d\d\.pdf$/);
 });
 

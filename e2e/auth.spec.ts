@@ -2,13 +2,26 @@ import { apiRoutes } from '@nookwell/contract';
 import { expect, test, waitForApp } from './support/fixtures.ts';
 import { enterSignInCode, requestSignInCode, signInThroughScreens } from './support/sign-in.ts';
 
-test('an invite link leads to Home, through Who sees what once', async ({ openApp, server, owner, createEmail }) => {
+test('an invite link fills in the invite code', async ({ openApp, owner, createEmail }) => {
     const email = createEmail('employee1');
     const invite = await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
     const page = await openApp();
 
     await page.goto(`/join/${invite.code}`);
+
     await expect(page.getByRole('textbox', { name: 'Invite code' })).toHaveValue(invite.code);
+});
+
+test('a person who joins by an invite link sees "Who sees what" once', async ({
+    openApp,
+    server,
+    owner,
+    createEmail,
+}) => {
+    const email = createEmail('employee1');
+    const invite = await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
+    const page = await openApp();
+    await page.goto(`/join/${invite.code}`);
     await page.getByRole('textbox', { name: 'Your name' }).fill('Employee 1');
     await signInThroughScreens(page, server, email);
 
@@ -16,11 +29,12 @@ test('an invite link leads to Home, through Who sees what once', async ({ openAp
     await page.getByRole('button', { name: 'Got it' }).click();
     await page.reload();
     await waitForApp(page);
+
     await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Got it' })).toBeHidden();
 });
 
-test('a person who signs in joins through their waiting invite', async ({ openApp, server, owner, createEmail }) => {
+test('a person who signs in joins through their pending invite', async ({ openApp, server, owner, createEmail }) => {
     const email = createEmail('employee1');
     await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
     const page = await openApp();

@@ -1,11 +1,11 @@
 import { pressButtons } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
-/** The slider has no role, so its points are found from the faces that lie under its track. */
-async function findTrackPoint(page, mood) {
-    const box = await page.getByRole('radio', { name: mood, exact: true }).boundingBox();
-    const track = await page.getByTestId('mood-slider').boundingBox();
-    return [box.x + box.width / 2, track.y + track.height / 2];
+/** Returns the track's `[x, y]` for `mood`. The slider has no role, so `x` is that of the mood's radio button. */
+async function getTrackCoordinates(page, mood) {
+    const radioBox = await page.getByRole('radio', { name: mood, exact: true }).boundingBox();
+    const trackBox = await page.getByTestId('mood-slider').boundingBox();
+    return [radioBox.x + radioBox.width / 2, trackBox.y + trackBox.height / 2];
 }
 
 async function openCheckIn(openApp, employee) {
@@ -15,29 +15,29 @@ async function openCheckIn(openApp, employee) {
     return page;
 }
 
-test('a tap on the middle of the untouched slider chooses the middle mood', async ({ openApp, employee }) => {
+test('a tap on the middle of the untouched slider selects the middle mood', async ({ openApp, employee }) => {
     const page = await openCheckIn(openApp, employee);
 
-    await page.mouse.click(...(await findTrackPoint(page, 'Okay')));
+    await page.mouse.click(...(await getTrackCoordinates(page, 'Okay')));
 
     await expect(page.getByRole('radio', { name: 'Okay' })).toBeChecked();
 });
 
-test('dragging the slider chooses the mood under it', async ({ openApp, employee }) => {
+test('dragging the slider selects the mood under it', async ({ openApp, employee }) => {
     const page = await openCheckIn(openApp, employee);
 
-    await page.mouse.move(...(await findTrackPoint(page, 'Okay')));
+    await page.mouse.move(...(await getTrackCoordinates(page, 'Okay')));
     await page.mouse.down();
-    await page.mouse.move(...(await findTrackPoint(page, 'Great')), { steps: 10 });
+    await page.mouse.move(...(await getTrackCoordinates(page, 'Great')), { steps: 10 });
     await page.mouse.up();
 
     await expect(page.getByRole('radio', { name: 'Great' })).toBeChecked();
 });
 
-test('a tap on the track chooses the mood under it', async ({ openApp, employee }) => {
+test('a tap on the track selects the mood under it', async ({ openApp, employee }) => {
     const page = await openCheckIn(openApp, employee);
 
-    await page.mouse.click(...(await findTrackPoint(page, 'Low')));
+    await page.mouse.click(...(await getTrackCoordinates(page, 'Low')));
 
     await expect(page.getByRole('radio', { name: 'Low', exact: true })).toBeChecked();
 });

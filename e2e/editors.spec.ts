@@ -43,19 +43,32 @@ test('reorders questions by dragging', async ({ owner, openApp }) => {
     await expect.poll(() => listQuestionTexts(owner)).toEqual(['Second', 'Third', 'First']);
 });
 
-test('retires a question and restores it', async ({ owner, openApp }) => {
+test('retires a question', async ({ owner, openApp }) => {
     await createQuestions(owner, ['First', 'Second']);
     const page = await openApp(owner);
     await openManageEntry(page, 'Questions');
     await page.getByRole('button', { name: /^First/ }).click();
+
     await pressExactButton(page, 'Retire question');
     await pressExactButton(page.getByRole('alertdialog'), 'Retire');
-    await page.getByRole('radio', { name: 'Retired 1' }).click();
-    expect(await listQuestionTexts(owner)).toEqual(['Second']);
 
+    await expect(page.getByRole('radio', { name: 'Retired 1' })).toBeVisible();
+    expect(await listQuestionTexts(owner)).toEqual(['Second']);
+});
+
+test('restores a retired question', async ({ owner, openApp }) => {
+    await createQuestions(owner, ['First', 'Second']);
+    const [{ id }] = (await owner.callApi(apiRoutes.listQuestions)).items;
+    await owner.callApi(apiRoutes.setQuestionRetired, { params: { id }, body: { retired: true } });
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Questions');
+    await page.getByRole('radio', { name: 'Retired 1' }).click();
     await page.getByRole('button', { name: /^First/ }).click();
+
     await pressExactButton(page, 'Restore');
+
     await expect(page.getByText('2 questions', { exact: true })).toBeVisible();
+    expect((await listQuestionTexts(owner)).sort()).toEqual(['First', 'Second']);
 });
 
 test('saves a question after its linked guide is deleted', async ({ owner, openApp }) => {

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { extractText } from 'unpdf';
-import { chooseInviteFile, openManageEntry, openPerson } from './support/administration.ts';
+import { selectInviteFile, openManageEntry, openPerson } from './support/administration.ts';
 import { createSmokeAlarmQuestion } from './support/assessment.ts';
 import { getTextbox, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -22,7 +22,7 @@ test('goes from a CSV of invites, through an assessment, an action and its sign-
 
     await test.step('the owner imports a CSV file', async () => {
         await pressButtons(ownerPage, 'Invite your team', 'Invite many at once');
-        await chooseInviteFile(ownerPage, Buffer.from(`\uFEFFName;E-mail;Role\r\nEmployee 1;${email};employee\r\n`));
+        await selectInviteFile(ownerPage, Buffer.from(`\uFEFFName;E-mail;Role\r\nEmployee 1;${email};employee\r\n`));
         await pressButtons(ownerPage, 'Send 1 invite');
         await expect(ownerPage.getByText('1 person invited')).toBeVisible();
         await pressButtons(ownerPage, 'See the invites');

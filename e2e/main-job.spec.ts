@@ -5,14 +5,14 @@ import { getTextbox, openTab, pressButtons, pressExactButton } from './support/c
 import { expect, test } from './support/fixtures.ts';
 import { signInThroughScreens } from './support/sign-in.ts';
 
-const RED_RISK = 'No working smoke alarm';
-const AMBER_RISK = 'No escape plan';
+const RED_RISK_TITLE = 'No working smoke alarm';
+const AMBER_RISK_TITLE = 'No escape plan';
 const GUIDE_TITLE = 'Be ready for a fire or an accident';
 
-/** The option that leads to `RED_RISK` or `AMBER_RISK`, or else the green one. */
+/** Returns the option whose riskTitle is `RED_RISK_TITLE` or `AMBER_RISK_TITLE`, or else the green one. */
 function findOption({ options }) {
     return (
-        options.find(({ riskTitle }) => riskTitle === RED_RISK || riskTitle === AMBER_RISK) ??
+        options.find(({ riskTitle }) => riskTitle === RED_RISK_TITLE || riskTitle === AMBER_RISK_TITLE) ??
         options.find(({ riskColour }) => riskColour === 'green')
     );
 }
@@ -74,23 +74,25 @@ test('goes from a new organisation to a resolved risk, through the screens alone
     await test.step('the employee reads the risk assessment', async () => {
         await expect(page.getByRole('heading', { name: 'Risk assessment' })).toBeVisible();
         await expect(page.getByText('High risk').filter({ visible: true })).toBeVisible();
-        await expect(page.getByRole('group')).toContainText([RED_RISK, AMBER_RISK]);
-        await expect(getRiskCard(page, RED_RISK)).toContainText('Fit an alarm on each floor');
+        await expect(page.getByRole('group')).toContainText([RED_RISK_TITLE, AMBER_RISK_TITLE]);
+        await expect(getRiskCard(page, RED_RISK_TITLE)).toContainText('Fit an alarm on each floor');
     });
 
     await test.step('the employee opens the linked guide', async () => {
-        await pressButtons(getRiskCard(page, RED_RISK), GUIDE_TITLE);
+        await pressButtons(getRiskCard(page, RED_RISK_TITLE), GUIDE_TITLE);
         await expect(page.getByRole('heading', { name: 'Smoke alarms', exact: true })).toBeVisible();
         await pressExactButton(page, 'Back');
     });
 
     await test.step('the employee resolves the red risk', async () => {
-        await pressExactButton(page, `Mark as resolved: ${RED_RISK}`);
+        await pressExactButton(page, `Mark as resolved: ${RED_RISK_TITLE}`);
         await page.getByLabel('What did you change?').fill('Fitted two alarms');
-        const resolution = page.waitForResponse(response => response.request().method() === 'PATCH' && response.ok());
+        const resolutionResponse = page.waitForResponse(
+            response => response.request().method() === 'PATCH' && response.ok()
+        );
         await pressExactButton(page, 'Save');
-        await expect(getRiskCard(page, RED_RISK)).toContainText(/Resolved.*Fitted two alarms/);
-        await resolution;
+        await expect(getRiskCard(page, RED_RISK_TITLE)).toContainText(/Resolved.*Fitted two alarms/);
+        await resolutionResponse;
         await pressExactButton(page, 'Back');
         await expect(page.getByRole('button', { name: /^Your workplace/ })).toContainText('1 thing to fix');
     });
@@ -99,6 +101,6 @@ test('goes from a new organisation to a resolved risk, through the screens alone
         await openTab(ownerPage, 'People');
         await expect(ownerPage.getByRole('button', { name: /^Employee 1/ })).toContainText('High');
         await pressButtons(ownerPage, /^Employee 1/, '1 red');
-        await expect(getRiskCard(ownerPage, RED_RISK)).toContainText('Fitted two alarms');
+        await expect(getRiskCard(ownerPage, RED_RISK_TITLE)).toContainText('Fitted two alarms');
     });
 });

@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { dismissAlert, pressButtons } from './support/controls.ts';
 import { expect, test, waitForApp } from './support/fixtures.ts';
+import { restartWithoutApi } from './support/restart.ts';
 import { QUEUED_REQUEST_TEXT, sendUrgentRequest } from './support/wellbeing.ts';
 
 const listOwnRequests = async member => (await member.callApi(apiRoutes.listSupportRequests)).items;
@@ -23,25 +24,32 @@ test('a retry after a lost response leaves one request', async ({ employee, open
     expect(await listOwnRequests(employee)).toHaveLength(1);
 });
 
-test('the app restarts without the API to a usable Home, and sends the queued request later', async ({
-    server,
-    owner,
-    employee,
-    openApp,
-}) => {
+test('Home shows its cached data after a restart without the API', async ({ server, owner, employee, openApp }) => {
     const { questionCount } = await owner.callApi(apiRoutes.importStarterSet);
     const page = await openApp(employee);
     const assessmentTile = page.getByRole('button', {
         name: new RegExp(`^Start assessment ${questionCount} questions`),
     });
     await expect(assessmentTile).toBeVisible();
+
+    await restartWithoutApi(page, server);
+
+    await expect(assessmentTile).toBeVisible();
+});
+
+test('a request that was queued before a restart is sent once the API is reachable', async ({
+    server,
+    employee,
+    openApp,
+}) => {
+    const page = await openApp(employee);
+    await expect(page.getByText('Not assessed yet')).toBeVisible();
     await page.route(`${server.url}/**`, route => route.abort());
     await sendUrgentRequest(page);
     await dismissAlert(page);
 
     await page.reload();
     await waitForApp(page);
-    await expect(assessmentTile).toBeVisible();
     await expect(page.getByRole('button', { name: /^Your request.*Queued$/ })).toBeVisible();
 
     await page.unrouteAll();
@@ -49,7 +57,7 @@ test('the app restarts without the API to a usable Home, and sends the queued re
     expect(await listOwnRequests(employee)).toHaveLength(1);
 });
 
-test('a request that is refused after a deletion on another phone is stored when it is resent', async ({
+test('a request that is rejected after a deletion on another phone is stored when it is resent', async ({
     employee,
     openApp,
 }) => {

@@ -1,11 +1,11 @@
 import { apiRoutes } from '@nookwell/contract';
-import { chooseInviteFile, openPerson } from './support/administration.ts';
+import { selectInviteFile, openPerson } from './support/administration.ts';
 import { createSmokeAlarmQuestion, submitRedAssessment } from './support/assessment.ts';
 import { confirmDialog, getTextbox, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createCheckIn, createSupportRequest } from './support/wellbeing.ts';
 
-test('finds a person whatever the accents', async ({ openApp, owner, addMember }) => {
+test('ignores accents in the people search', async ({ openApp, owner, addMember }) => {
     await addMember('Employée Zulu');
     await addMember('Employee Yankee');
     const page = await openApp(owner);
@@ -27,7 +27,7 @@ test('loads the second page on scrolling', async ({ openApp, seededOrganisation 
     }).toPass();
 });
 
-test('invites a person, then resends and revokes the invite', async ({ openApp, server, owner, createEmail }) => {
+test('invites a person', async ({ openApp, server, owner, createEmail }) => {
     const email = createEmail('Employee 1');
     const page = await openApp(owner);
     await openTab(page, 'People');
@@ -35,25 +35,45 @@ test('invites a person, then resends and revokes the invite', async ({ openApp, 
     await pressButtons(page, 'Invite a person');
     await getTextbox(page, 'E-mail address').fill(email);
     await pressButtons(page, 'Send invite', 'Done');
-    await expect.poll(() => server.mailer.getMailsTo(email)).toHaveLength(1);
 
+    await expect(page.getByRole('radio', { name: 'Invited 1' })).toBeVisible();
+    await expect.poll(() => server.mailer.getMailsTo(email)).toHaveLength(1);
+});
+
+test('resends an invite', async ({ openApp, server, owner, createEmail }) => {
+    const email = createEmail('Employee 1');
+    await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
+    await expect.poll(() => server.mailer.getMailsTo(email)).toHaveLength(1);
+    const page = await openApp(owner);
+    await openTab(page, 'People');
     await page.getByRole('radio', { name: 'Invited 1' }).click();
+
     await pressButtons(page, email, 'Resend invite');
+
     await expect.poll(() => server.mailer.getMailsTo(email)).toHaveLength(2);
+});
+
+test('revokes an invite', async ({ openApp, owner, createEmail }) => {
+    const email = createEmail('Employee 1');
+    await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
+    const page = await openApp(owner);
+    await openTab(page, 'People');
+    await page.getByRole('radio', { name: 'Invited 1' }).click();
 
     await pressButtons(page, email, 'Revoke invite');
     await confirmDialog(page, 'Revoke');
+
     await expect(page.getByText('No invites waiting')).toBeVisible();
 });
 
-test('invites nobody twice when a list is imported again', async ({ openApp, owner, createEmail }) => {
-    const list = `${createEmail('Employee 1')}\n${createEmail('Employee 2')}, admin`;
+test('skips the invited addresses when a list is imported again', async ({ openApp, owner, createEmail }) => {
+    const addressList = `${createEmail('Employee 1')}\n${createEmail('Employee 2')}, admin`;
     const page = await openApp(owner);
     await pressButtons(page, 'Invite your team', 'Invite many at once');
-    await getTextbox(page, 'Or paste addresses').fill(list);
+    await getTextbox(page, 'Or paste addresses').fill(addressList);
     await pressButtons(page, 'Preview', 'Send 2 invites', 'See the invites', 'Invite a person', 'Invite many at once');
 
-    await chooseInviteFile(page, Buffer.from(list));
+    await selectInviteFile(page, Buffer.from(addressList));
 
     await expect(page.getByText('Already invited')).toHaveCount(2);
     await expect(page.getByRole('button', { name: /^Send \d/ })).toHaveCount(0);
@@ -151,7 +171,7 @@ test("deletes a removed person's data", async ({ openApp, owner, employee }) => 
     expect((await owner.callApi(apiRoutes.getMe)).organisation.dataDeletionCount).toBe(1);
 });
 
-test('enters the access history only for the record that is opened', async ({ openApp, owner, employee }) => {
+test('adds an access event only for the record that is opened', async ({ openApp, owner, employee }) => {
     await createCheckIn(employee, { note: 'Sore wrist.' });
     await createSupportRequest(employee);
     await submitRedAssessment(employee, await createSmokeAlarmQuestion(owner));

@@ -7,7 +7,7 @@ const EXPORT_URL = 'http://localhost:8089';
 const previewUrl = process.env.PREVIEW_URL;
 
 export default defineConfig({
-    // Concurrent runs would otherwise empty one another's output directory.
+    // Concurrent runs would otherwise clear each other's output directory.
     outputDir: `../test-results/${(process.env.E2E_RUN_ID ??= String(process.pid))}`,
     fullyParallel: true,
     forbidOnly: true,

@@ -18,10 +18,18 @@ test('opens the check-in review from the dashboard, flagged check-ins first', as
 
     await pressButtons(page, 'Checked in today 67% 2 of 3');
 
-    const rows = page.getByRole('button', { name: /^Employee/ });
-    await expect(rows).toHaveText([/Employee 2/, /Employee 1/]);
+    await expect(page.getByRole('button', { name: /^Employee/ })).toHaveText([/Employee 2/, /Employee 1/]);
+});
+
+test('lists the employees who have not checked in', async ({ openApp, owner, employee, addMember }) => {
+    await createCheckIn(employee);
+    await addMember('Employee 2');
+    const page = await openApp(owner);
+    await pressButtons(page, 'Checked in today');
+
     await page.getByRole('radio', { name: 'Not checked in' }).click();
-    await expect(rows).toHaveText([/Employee 3/]);
+
+    await expect(page.getByRole('button', { name: /^Employee/ })).toHaveText([/Employee 2/]);
 });
 
 test('opens the people who are due from the assessment share', async ({ openApp, owner, employee, addMember }) => {
@@ -52,7 +60,7 @@ test('withholds the average mood of one person', async ({ openApp, owner, employ
     await expect(page.getByText('Withheld', { exact: true })).toBeVisible();
 });
 
-test('exports the risks and logs the export', async ({ openApp, owner, employee }) => {
+test('exports the risks', async ({ openApp, owner, employee }) => {
     await submitRedAssessment(employee, await createSmokeAlarmQuestion(owner));
     const page = await openApp(owner);
     await openManageEntry(page, 'Exports');
@@ -61,6 +69,16 @@ test('exports the risks and logs the export', async ({ openApp, owner, employee 
     await pressButtons(page, 'Export Risks');
 
     expect(await readFile(await (await download).path(), 'utf8')).toContain('No working smoke alarm');
+});
+
+test('shows an export in the audit log', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Exports');
+    const download = page.waitForEvent('download');
+    await pressButtons(page, 'Export Risks');
+    await download;
+
     await pressButtons(page, 'Back', 'Audit log');
+
     await expect(page.getByText('Risks exported')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { apiRoutes } from '@nookwell/contract';
 import { expect, test, waitForApp } from './support/fixtures.ts';
 
-const checkIn = { localId: 'check-in-1', mood: 4, source: 'manual', note: 'A quiet morning' };
+const CHECK_IN_BODY = { localId: 'check-in-1', mood: 4, source: 'manual', note: 'A quiet morning' };
 
 async function openSettings(page) {
     await page.getByRole('button', { name: 'Settings' }).click();
@@ -15,14 +15,27 @@ async function confirmDeletion(page, name) {
     await page.getByRole('button', { name }).click();
 }
 
-test('the chosen language survives a restart and applies to e-mails', async ({ openApp, employee }) => {
-    const page = await openSettings(await openApp(employee));
+async function selectGerman(page) {
     await page.getByRole('button', { name: 'Language' }).click();
     await page.getByRole('radio', { name: 'Deutsch' }).click();
+}
+
+test('the selected language is saved to the profile, for e-mails', async ({ openApp, employee }) => {
+    const page = await openSettings(await openApp(employee));
+
+    await selectGerman(page);
+
     await expect.poll(async () => (await employee.callApi(apiRoutes.getMe)).user.language).toBe('de');
+});
+
+test('the selected language persists across a restart', async ({ openApp, employee }) => {
+    const page = await openSettings(await openApp(employee));
+    await selectGerman(page);
+    await page.getByRole('heading', { name: 'Einstellungen' }).waitFor();
 
     await page.goto('/');
     await waitForApp(page);
+
     await expect(page.getByRole('button', { name: 'Einstellungen' })).toBeVisible();
 });
 
@@ -34,18 +47,18 @@ test('the dark theme overrides a light system theme', async ({ openApp, employee
     await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', 'rgb(247, 246, 243)');
 });
 
-test('the download holds the check-ins of the user', async ({ openApp, employee }) => {
-    await employee.callApi(apiRoutes.createCheckIn, { body: checkIn });
+test('the download contains the check-ins of the user', async ({ openApp, employee }) => {
+    await employee.callApi(apiRoutes.createCheckIn, { body: CHECK_IN_BODY });
     const page = await openSettings(await openApp(employee));
 
     const downloadPromise = page.waitForEvent('download');
     await page.getByRole('button', { name: 'Download my data' }).click();
 
-    expect(await readFile(await (await downloadPromise).path(), 'utf8')).toContain(checkIn.note);
+    expect(await readFile(await (await downloadPromise).path(), 'utf8')).toContain(CHECK_IN_BODY.note);
 });
 
 test('deleting the data removes the check-ins from the server', async ({ openApp, employee }) => {
-    await employee.callApi(apiRoutes.createCheckIn, { body: checkIn });
+    await employee.callApi(apiRoutes.createCheckIn, { body: CHECK_IN_BODY });
     const page = await openSettings(await openApp(employee));
 
     await confirmDeletion(page, 'Delete my data');

@@ -16,24 +16,63 @@ test('lists an urgent request before an older normal one', async ({ openApp, own
     await expect(page.getByRole('button', { name: /^Employee 1/ })).toHaveText([/Physical safety/, /Workload/]);
 });
 
-test('acknowledges a request, adds a private note and closes it', async ({ openApp, owner, employee }) => {
-    const { id } = await createSupportRequest(employee, { message: MESSAGE });
+test('acknowledges a request', async ({ openApp, owner, employee }) => {
+    await createSupportRequest(employee);
     const page = await openApp(owner);
 
-    await pressButtons(page, '1 urgent request is waiting', 'Acknowledge', 'Add a note');
+    await pressButtons(page, '1 urgent request is waiting', 'Acknowledge');
+
+    await expect(page.getByText('Acknowledged by Owner')).toBeVisible();
+});
+
+test('adds a private note to a request', async ({ openApp, owner, employee }) => {
+    await createSupportRequest(employee);
+    const page = await openApp(owner);
+    await pressButtons(page, '1 urgent request is waiting', 'Add a note');
+
     await getTextbox(page, 'Private note').fill('Called back.');
-    await pressButtons(page, 'Save note', 'Close request');
+    await pressButtons(page, 'Save note');
+
+    await expect(page.getByText('Note saved')).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(page.getByText('Called back.')).toBeVisible();
+});
+
+test('keeps the message, the acknowledgement and the notes on a closed request', async ({
+    openApp,
+    owner,
+    employee,
+}) => {
+    const { id } = await createSupportRequest(employee, { message: MESSAGE });
+    await owner.callApi(apiRoutes.updateSupportRequest, { params: { id }, body: { adminNote: 'Called back.' } });
+    const page = await openApp(owner);
+
+    await pressButtons(page, '1 urgent request is waiting', 'Acknowledge', 'Close request');
     await confirmDialog(page, 'Close request');
 
     await expect(page.getByText('Request closed')).toBeVisible();
     for (const text of [MESSAGE, 'Acknowledged by Owner', 'Called back.'])
         await expect(page.getByText(text)).toBeVisible();
+});
+
+test('removes a closed request from the open queue', async ({ openApp, owner, employee }) => {
+    const { id } = await createSupportRequest(employee);
+    const page = await openApp(owner);
+
+    await pressButtons(page, '1 urgent request is waiting', 'Close request');
+    await confirmDialog(page, 'Close request');
+    await page.getByText('Request closed').waitFor();
     await pressButtons(page, 'Back');
+
     await expect(page.getByText('No open requests')).toBeVisible();
     expect(await employee.callApi(apiRoutes.getSupportRequest, { params: { id } })).toMatchObject({ status: 'closed' });
 });
 
-test('shows a new request within 30 seconds when notifications are refused', async ({ openApp, owner, employee }) => {
+test('shows a new request within 30 seconds when the notification permission is denied', async ({
+    openApp,
+    owner,
+    employee,
+}) => {
     const page = await openApp(owner, { beforeLoad: newPage => newPage.clock.install() });
     await page.evaluate(() => window.nookwellPreview.setNotificationPermission('denied'));
     await page.reload();
@@ -67,7 +106,7 @@ test("keeps none of other people's data after a restart", async ({ openApp, owne
     await expect(page.getByText('Employee 1')).toHaveCount(0);
 });
 
-test('does not reopen a request on reconnecting while another screen covers it', async ({
+test('does not refetch a request on reconnecting while another screen covers it', async ({
     openApp,
     owner,
     employee,
@@ -88,7 +127,7 @@ test('does not reopen a request on reconnecting while another screen covers it',
     expect(requestedUrls.filter(url => url.includes(id))).toEqual([]);
 });
 
-test('takes an open request off the screen once its author has deleted their data', async ({
+test('removes an open request from the screen once its author has deleted their data', async ({
     openApp,
     owner,
     employee,

@@ -4,7 +4,7 @@ import { openTab } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const STALE_AGE_MS = 11_000;
-const WITH_CLOCK = { beforeLoad: page => page.clock.install() };
+const FAKE_CLOCK_OPTIONS = { beforeLoad: page => page.clock.install() };
 
 /** Leaves the open tab for `otherTabName`, and returns once its data is stale. */
 async function returnToTab(page, tabName, otherTabName = 'Home') {
@@ -14,7 +14,7 @@ async function returnToTab(page, tabName, otherTabName = 'Home') {
 }
 
 test('Information shows a page that was added since the last visit', async ({ openApp, owner, employee }) => {
-    const page = await openApp(employee, WITH_CLOCK);
+    const page = await openApp(employee, FAKE_CLOCK_OPTIONS);
     await openTab(page, 'Information');
     await expect(page.getByText('No information yet')).toBeVisible();
     await owner.callApi(apiRoutes.createInfoPage, { body: { title: 'Expenses', markdown: 'Text' } });
@@ -25,7 +25,7 @@ test('Information shows a page that was added since the last visit', async ({ op
 });
 
 test('Training shows a guide that was added since the last visit', async ({ openApp, owner, employee }) => {
-    const page = await openApp(employee, WITH_CLOCK);
+    const page = await openApp(employee, FAKE_CLOCK_OPTIONS);
     await openTab(page, 'Training');
     await expect(page.getByText('No training yet')).toBeVisible();
     const { title } = await createGuide(owner);
@@ -42,7 +42,7 @@ test('My Workplace shows a reassessment that was requested since the last visit'
 }) => {
     await createThreeQuestions(owner);
     await submitLabels(employee);
-    const page = await openApp(employee, WITH_CLOCK);
+    const page = await openApp(employee, FAKE_CLOCK_OPTIONS);
     await openTab(page, 'My Workplace');
     await expect(page.getByText('No smoke alarm')).toBeVisible();
     await owner.callApi(apiRoutes.requestReassessment, { params: employee.user });

@@ -8,29 +8,27 @@ import {
     submitLabels,
 } from './support/assessment.ts';
 import { openTab, pressButtons } from './support/controls.ts';
-import { expect, test, waitForApp } from './support/fixtures.ts';
+import { expect, test } from './support/fixtures.ts';
+import { restartWithoutApi } from './support/restart.ts';
 
-/** Restarts the app with the API unreachable. The preview's own files still have to load. */
-async function restartWithoutApi(page, server) {
-    const readCache = () => Object.entries(localStorage).find(([key]) => key.includes('query-cache'))?.[1];
-    const previousCache = await page.evaluate(readCache);
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-    await expect.poll(() => page.evaluate(readCache)).not.toBe(previousCache);
-
-    await page.route(`${server.url}/**`, route => route.abort());
-    await page.goto('/');
-    await waitForApp(page);
-}
-
-test('opens the guide that a risk links to, and marks it as completed', async ({ openApp, owner, employee }) => {
+test('opens the guide that a risk links to', async ({ openApp, owner, employee }) => {
     await createThreeQuestions(owner);
     await submitLabels(employee);
     const page = await openApp(employee);
     await openRiskAssessment(page);
 
     await pressButtons(page, /^Fire safety at home/);
+
     await expect(page.getByText('Test the alarm monthly.')).toBeVisible();
-    await pressButtons(page, 'Mark as completed', 'Back');
+});
+
+test("marks a risk's guide as completed", async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    await submitLabels(employee);
+    const page = await openApp(employee);
+    await openRiskAssessment(page);
+
+    await pressButtons(page, /^Fire safety at home/, 'Mark as completed', 'Back');
 
     await expect(page.getByRole('button', { name: /^Fire safety at home/ })).toContainText('Completed');
     await expect.poll(async () => (await employee.callApi(apiRoutes.listTraining)).items[0].completedAt).not.toBeNull();
@@ -65,7 +63,7 @@ test('keeps General Information readable after an offline restart', async ({ ope
     await expect(page.getByRole('heading', { name: 'First steps' })).toBeVisible();
 });
 
-test('plays a video in the app, and marks it as completed at its end', async ({ openApp, owner, employee }) => {
+test('marks a video as completed when its playback ends', async ({ openApp, owner, employee }) => {
     await createVideo(owner);
     const page = await openApp(employee);
     await serveVideo(page);

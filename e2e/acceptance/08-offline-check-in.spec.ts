@@ -1,12 +1,12 @@
 import { apiRoutes } from '@nookwell/contract';
 import { expect, test } from '../support/fixtures.ts';
-import { checkIn } from '../support/wellbeing.ts';
+import { submitCheckIn } from '../support/wellbeing.ts';
 
 test('an offline check-in shows as queued, and exists once after reconnecting', async ({ employee, openApp }) => {
     const page = await openApp(employee);
     await page.context().setOffline(true);
 
-    await checkIn(page, 'Good');
+    await submitCheckIn(page, 'Good');
     await expect(page.getByText('Queued', { exact: true })).toBeVisible();
     expect((await employee.callApi(apiRoutes.listCheckIns)).items).toEqual([]);
 

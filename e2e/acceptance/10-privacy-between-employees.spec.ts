@@ -46,7 +46,7 @@ test("employee B signs in on employee A's phone and sees none of A's records", a
         await expect(page.getByText(CHECK_IN_NOTE)).toHaveCount(0);
     });
 
-    await test.step("the API refuses B each of A's records", async () => {
+    await test.step("the API rejects B's requests for A's records", async () => {
         for (const route of [apiRoutes.listCheckIns, apiRoutes.listSupportRequests, apiRoutes.listAssessments]) {
             expect((await employeeB.callApi(route)).items).toEqual([]);
         }

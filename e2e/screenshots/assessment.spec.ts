@@ -12,7 +12,7 @@ import {
 import { captureScreen } from '../support/capture-screen.ts';
 import { openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
-import { failRoute, holdRoute } from '../support/network.ts';
+import { failRoute, suspendRoute } from '../support/network.ts';
 
 function findOption(options, colour) {
     return (
@@ -21,7 +21,7 @@ function findOption(options, colour) {
     );
 }
 
-test('flow', async ({ openApp, owner, employee }) => {
+test('questions and incomplete review', async ({ openApp, owner, employee }) => {
     await owner.callApi(apiRoutes.importStarterSet);
     const page = await openApp(employee);
     await pressButtons(page, /^Start assessment/);
@@ -39,17 +39,17 @@ test('flow', async ({ openApp, owner, employee }) => {
     await captureScreen(page, 'assessment/review-incomplete');
 });
 
-test('submit', async ({ openApp, owner, employee }) => {
+test('submission states', async ({ openApp, owner, employee }) => {
     const { fire } = await createThreeQuestions(owner);
     const page = await openApp(employee);
     await pressButtons(page, /^Start assessment/);
     await answerQuestions(page, MIXED_LABELS);
 
     const restoreSubmit = await failRoute(page, apiRoutes.submitAssessment);
-    const releaseSubmit = await holdRoute(page, apiRoutes.submitAssessment);
+    const resumeSubmit = await suspendRoute(page, apiRoutes.submitAssessment);
     await pressButtons(page, /^Submit$/);
     await captureScreen(page, 'assessment/review-pending');
-    releaseSubmit();
+    resumeSubmit();
     await page.getByRole('alert').waitFor();
     await captureScreen(page, 'assessment/review-error');
 
@@ -74,7 +74,7 @@ test('submit', async ({ openApp, owner, employee }) => {
     await captureScreen(page, 'assessment/question-added-long');
 });
 
-test('result', async ({ openApp, owner, employee, serverClock }) => {
+test('result and history', async ({ openApp, owner, employee, serverClock }) => {
     await owner.callApi(apiRoutes.importStarterSet);
     await serverClock.runInPast({ days: 40 }, () =>
         submitOptions(employee, (options, index) => findOption(options, index % 4 ? 'green' : 'amber'))

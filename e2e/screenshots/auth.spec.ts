@@ -2,7 +2,7 @@ import { apiRoutes } from '@nookwell/contract';
 import { signIn } from '../../dev/server/api-client.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { test } from '../support/fixtures.ts';
-import { failRoute, holdRoute } from '../support/network.ts';
+import { failRoute, suspendRoute } from '../support/network.ts';
 import { enterSignInCode, requestSignInCode } from '../support/sign-in.ts';
 
 test('sign in and code entry', async ({ openApp, createEmail }) => {
@@ -26,7 +26,7 @@ test('sign in and code entry', async ({ openApp, createEmail }) => {
 
 test('sign in while the request is pending', async ({ openApp, createEmail }) => {
     const page = await openApp();
-    await holdRoute(page, apiRoutes.requestCode);
+    await suspendRoute(page, apiRoutes.requestCode);
     await requestSignInCode(page, createEmail('employee1'));
     await captureScreen(page, 'auth/sign-in-pending');
 });

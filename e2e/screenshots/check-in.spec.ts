@@ -3,7 +3,7 @@ import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRoute } from '../support/network.ts';
-import { checkIn } from '../support/wellbeing.ts';
+import { submitCheckIn } from '../support/wellbeing.ts';
 
 const openHistory = page => page.getByRole('button', { name: /^Your week/ }).click();
 
@@ -31,15 +31,15 @@ test('check-in form and confirmation', async ({ employee, openApp }) => {
 test('low mood without a connection', async ({ employee, openApp }) => {
     const page = await openApp(employee);
     await page.context().setOffline(true);
-    await checkIn(page, 'Low');
+    await submitCheckIn(page, 'Low');
     await expect(page.getByText('Queued', { exact: true })).toBeVisible();
     await captureScreen(page, 'check-in/queued-flagged');
 });
 
-test('refused check-in', async ({ employee, openApp }) => {
+test('rejected check-in', async ({ employee, openApp }) => {
     const page = await openApp(employee);
     await failRoute(page, apiRoutes.createCheckIn, 400, 'invalid_request');
-    await checkIn(page, 'Okay');
+    await submitCheckIn(page, 'Okay');
     await expect(page.getByRole('heading', { name: 'Check-in not sent' })).toBeVisible();
     await captureScreen(page, 'check-in/rejected');
 });

@@ -6,7 +6,7 @@ import { openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { failRoute } from '../support/network.ts';
 
-/** Returns the actions of the two risk items of `employee`, and gives two more people an assessment. */
+/** Returns the actions of the two risk items of `employee`, and submits assessments for two more members. */
 async function createSubmissions({ owner, employee, addMember }) {
     await createThreeQuestions(owner);
     await submitLabels(await addMember('Employee 2 with a long double-barrelled name'), [

@@ -3,7 +3,7 @@ import { getAnswerGroup, openManageEntry } from '../support/administration.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { getTextbox, pressExactButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { failRoute, holdRoute } from '../support/network.ts';
+import { failRoute, suspendRoute } from '../support/network.ts';
 
 const LONG_TITLE = 'How to order a chair, a monitor or other equipment, and how to return it when you leave';
 
@@ -85,7 +85,7 @@ test('new training', async ({ owner, openApp }) => {
     await getTextbox(page, 'Video link').fill('https://example.com/watch?v=chair');
     await captureScreen(page, 'editors/video-web-page');
     await page.getByRole('radio', { name: 'Preview' }).click();
-    await holdRoute(page, apiRoutes.createTrainingItem);
+    await suspendRoute(page, apiRoutes.createTrainingItem);
     await pressExactButton(page, 'Save');
     await captureScreen(page, 'editors/video-preview-pending');
 });

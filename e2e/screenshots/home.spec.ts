@@ -2,8 +2,8 @@ import { apiRoutes } from '@nookwell/contract';
 import { captureScreen } from '../support/capture-screen.ts';
 import { dismissAlert } from '../support/controls.ts';
 import { expect, test, waitForApp } from '../support/fixtures.ts';
-import { failRoute, holdRoute } from '../support/network.ts';
-import { checkIn, createSupportRequest, sendUrgentRequest, setSchedule } from '../support/wellbeing.ts';
+import { failRoute, suspendRoute } from '../support/network.ts';
+import { submitCheckIn, createSupportRequest, sendUrgentRequest, setSchedule } from '../support/wellbeing.ts';
 
 async function setNotificationPermission(page, permission) {
     await page.evaluate(value => window.nookwellPreview.setNotificationPermission(value), permission);
@@ -20,8 +20,8 @@ test('home with history', async ({ seededOrganisation, openApp }) => {
 test('home while loading', async ({ employee, openApp }) => {
     const page = await openApp(employee, {
         async beforeLoad(page) {
-            await holdRoute(page, apiRoutes.listCheckIns);
-            await holdRoute(page, apiRoutes.getAssessmentState);
+            await suspendRoute(page, apiRoutes.listCheckIns);
+            await suspendRoute(page, apiRoutes.getAssessmentState);
         },
     });
     await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
@@ -47,7 +47,7 @@ test('home without the notification permission', async ({ owner, employee, openA
 
     await setNotificationPermission(page, 'denied');
     await expect(page.getByRole('button', { name: /^Next check-in/ })).toBeVisible();
-    await captureScreen(page, 'home/permission-refused');
+    await captureScreen(page, 'home/permission-denied');
 });
 
 test('home of an administrator', async ({ owner, employee, openApp }) => {
@@ -62,7 +62,7 @@ test('home and outbox with unsent items', async ({ employee, openApp }) => {
     const page = await openApp(employee);
     await expect(page.getByRole('button', { name: /^Your workplace/ })).toBeVisible();
     await page.context().setOffline(true);
-    await checkIn(page, 'Good');
+    await submitCheckIn(page, 'Good');
     await page.getByRole('button', { name: 'Done' }).click();
     await sendUrgentRequest(page);
     await dismissAlert(page);

@@ -1,11 +1,11 @@
 import { apiRoutes } from '@nookwell/contract';
 import { addMember as addMemberWithEmail } from '../../dev/server/api-client.ts';
-import { chooseInviteFile, openPerson } from '../support/administration.ts';
+import { selectInviteFile, openPerson } from '../support/administration.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { confirmDialog, openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
-import { holdRoute } from '../support/network.ts';
+import { suspendRoute } from '../support/network.ts';
 
 test('directory', async ({ openApp, seededOrganisation }) => {
     const page = await openApp(seededOrganisation.owner);
@@ -93,19 +93,19 @@ test('bulk invite', async ({ openApp, owner, createEmail }) => {
     await pressButtons(page, 'Invite your team', 'Invite many at once');
     await captureScreen(page, 'people/bulk');
 
-    await chooseInviteFile(page, Buffer.from(rows.join('\n')));
+    await selectInviteFile(page, Buffer.from(rows.join('\n')));
     await page.getByText('team.csv').waitFor();
     await captureScreen(page, 'people/bulk-preview');
 
     await page.getByRole('radio', { name: 'Skipped' }).click();
     await captureScreen(page, 'people/bulk-skipped');
 
-    const releaseDelivery = await holdRoute(page, apiRoutes.getInviteDelivery);
+    const resumeDelivery = await suspendRoute(page, apiRoutes.getInviteDelivery);
     await pressButtons(page, 'Send 13 invites');
     await page.getByRole('heading', { name: 'Sending the e-mails' }).waitFor();
     await captureScreen(page, 'people/bulk-sending');
 
-    releaseDelivery();
+    resumeDelivery();
     await page.getByText('13 people invited').waitFor();
     await captureScreen(page, 'people/bulk-sent');
 });

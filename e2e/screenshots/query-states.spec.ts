@@ -6,7 +6,7 @@ import { test } from '../support/fixtures.ts';
 
 /**
  * The loading, error and offline states of screens that need little set-up. The app starts with `route` already
- * held, because Home prefetches several of these queries. `buttons` lead from `tab` to the screen.
+ * suspended, because Home prefetches several of these queries. `buttons` navigate from `tab` to the screen.
  */
 const EMPLOYEE_SCREENS = [
     { name: 'assessment/workplace', route: apiRoutes.getAssessmentState, tab: 'My Workplace' },

@@ -1,10 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { captureScreen } from '../support/capture-screen.ts';
+import { pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
-
-async function pressButtons(page, ...names) {
-    for (const name of names) await page.getByRole('button', { name }).click();
-}
 
 test('settings', async ({ openApp, owner, employee }) => {
     const body = { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: 'Europe/Berlin' };

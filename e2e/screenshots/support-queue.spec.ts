@@ -3,7 +3,7 @@ import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { confirmDialog, openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
-import { failRoute, holdRoute } from '../support/network.ts';
+import { failRoute, suspendRoute } from '../support/network.ts';
 import { createSupportRequest } from '../support/wellbeing.ts';
 
 const PUSH_ALERTS_ROUTE = { method: 'GET', path: '/dev/push-alerts' };
@@ -18,16 +18,16 @@ test('empty queue', async ({ openApp, owner }) => {
 });
 
 test('filled queue', async ({ openApp, owner, employee, addMember, serverClock }) => {
-    const colleague = await addMember('Employee 2 with a very long double-barrelled name');
+    const secondEmployee = await addMember('Employee 2 with a very long double-barrelled name');
     await serverClock.runInPast({ hours: 2 }, () =>
-        createSupportRequest(colleague, { category: 'workload', urgency: 'normal' })
+        createSupportRequest(secondEmployee, { category: 'workload', urgency: 'normal' })
     );
     await serverClock.runInPast({ days: 3 }, () =>
         createSupportRequest(employee, { category: 'physical_safety', urgency: 'normal' })
     );
     await createSupportRequest(employee, { category: 'mental_health', urgency: 'urgent' });
-    // Push alerts are held back, because their banner would cover the filters.
-    const page = await openApp(owner, { beforeLoad: page => holdRoute(page, PUSH_ALERTS_ROUTE) });
+    // Push alerts are suspended, because their banner would cover the filters.
+    const page = await openApp(owner, { beforeLoad: page => suspendRoute(page, PUSH_ALERTS_ROUTE) });
     await openTab(page, 'Support');
     await page.getByRole('button', { name: 'Mental health' }).waitFor();
     await captureScreen(page, 'support-queue/open');

@@ -28,7 +28,7 @@ test('support form, confirmation and tracking', async ({ owner, employee, addMem
     await captureScreen(page, 'support/tracking', { height: 1000 });
 });
 
-test('queued and refused request', async ({ employee, openApp }) => {
+test('queued and rejected request', async ({ employee, openApp }) => {
     const page = await openApp(employee);
     await page.context().setOffline(true);
     await sendUrgentRequest(page);

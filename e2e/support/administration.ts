@@ -6,7 +6,7 @@ export async function openPerson(page, displayName) {
     await page.getByRole('button', { name: new RegExp(`^${displayName}\\b`) }).click();
 }
 
-export async function chooseInviteFile(page, buffer) {
+export async function selectInviteFile(page, buffer) {
     const fileChooser = page.waitForEvent('filechooser');
     await pressButtons(page, 'Choose a CSV file');
     await (await fileChooser).setFiles({ name: 'team.csv', mimeType: 'text/csv', buffer });

@@ -65,7 +65,7 @@ export function pressNext(page) {
     return page.getByRole('button', { name: /^(Next|Review)$/ }).click();
 }
 
-/** Chooses each label and moves on. */
+/** For each of `labels`, selects that option and presses Next. */
 export async function answerQuestions(page, labels) {
     for (const name of labels) {
         await page.getByRole('radio', { name }).click();

@@ -1,14 +1,14 @@
 import { captureScreen } from './capture-screen.ts';
-import { failRoute, holdRoute } from './network.ts';
+import { failRoute, suspendRoute } from './network.ts';
 
-/** Captures the loading, error and offline states of the screen that `openScreen` opens, then lets `route` load. */
+/** Captures the loading, error and offline states of the screen that `openScreen` opens, then restores `route`. */
 export async function captureQueryStates(page, name, route, openScreen) {
     const restoreRoute = await failRoute(page, route);
-    const releaseRoute = await holdRoute(page, route);
+    const resumeRoute = await suspendRoute(page, route);
     await openScreen();
     await captureScreen(page, `${name}-loading`);
 
-    releaseRoute();
+    resumeRoute();
     await page.getByRole('button', { name: 'Try again' }).waitFor();
     await captureScreen(page, `${name}-error`);
 

@@ -27,7 +27,7 @@ async function applyVariant(page, { width, colorScheme, language, fontScale }, h
     );
 }
 
-/** Layout that depends on a measurement takes several frames, so this waits for two equal pictures. */
+/** Layout that depends on a measurement takes several frames, so this waits for two identical screenshots. */
 async function takeStableScreenshot(page) {
     let previousImage = await page.screenshot({ animations: 'disabled' });
     for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
@@ -38,29 +38,29 @@ async function takeStableScreenshot(page) {
     return previousImage;
 }
 
-/** Opening a page costs more than drawing a sheet, so the captures of a test share one. */
-const sheetPagesByContext = new WeakMap();
+/** Opening a page takes longer than rendering a composite image, so the captures of a test share one page. */
+const compositePagesByContext = new WeakMap();
 
-async function getSheetPage(context) {
-    if (!sheetPagesByContext.has(context)) {
-        const sheetPage = await context.browser().newPage();
-        context.once('close', () => sheetPage.close().catch(() => {}));
-        sheetPagesByContext.set(context, sheetPage);
+async function getCompositePage(context) {
+    if (!compositePagesByContext.has(context)) {
+        const compositePage = await context.browser().newPage();
+        context.once('close', () => compositePage.close().catch(() => {}));
+        compositePagesByContext.set(context, compositePage);
     }
-    return sheetPagesByContext.get(context);
+    return compositePagesByContext.get(context);
 }
 
-async function writeSheet(context, images, outputPath) {
-    const sheetPage = await getSheetPage(context);
+async function writeCompositeImage(context, images, outputPath) {
+    const compositePage = await getCompositePage(context);
     const imageTags = images.map(image => `<img src="data:image/png;base64,${image.toString('base64')}">`);
-    await sheetPage.setContent(
+    await compositePage.setContent(
         `<main style="display:inline-flex;gap:12px;padding:12px;background:#CFCAC4">${imageTags.join('')}</main>`
     );
-    await sheetPage.locator('main').screenshot({ path: outputPath });
+    await compositePage.locator('main').screenshot({ path: outputPath });
 }
 
 async function checkAccessibility(page, name) {
-    // The app has no frames. Legacy mode saves the blank page in which axe would merge their results.
+    // The app has no frames. Legacy mode skips the blank page in which axe would merge their results.
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS).analyze();
     const descriptions = violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
     expect.soft(descriptions, `accessibility violations in ${name}`).toEqual([]);
@@ -78,5 +78,5 @@ export async function captureScreen(page, name, { height = 844 } = {}) {
         if (variant === DEFAULT_VARIANT) await checkAccessibility(page, name);
     }
     await applyVariant(page, DEFAULT_VARIANT, 844);
-    await writeSheet(page.context(), images, path.join(OUTPUT_DIRECTORY, `${name}.png`));
+    await writeCompositeImage(page.context(), images, path.join(OUTPUT_DIRECTORY, `${name}.png`));
 }

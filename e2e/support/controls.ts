@@ -2,7 +2,7 @@ export function openTab(page, name) {
     return page.getByRole('tab', { name }).click();
 }
 
-/** Presses in turn the buttons whose names contain or match `names`. */
+/** Presses in order the buttons whose names contain or match `names`. */
 export async function pressButtons(page, ...names) {
     for (const name of names) await page.getByRole('button', { name }).click();
 }

@@ -13,7 +13,7 @@ function createEmailDomain() {
     return `${randomUUID().slice(0, 4)}.example.com`;
 }
 
-/** Waits for the dev entry to publish its controls, after `page.goto` or `page.reload`. */
+/** Waits for the dev entry to set `window.nookwellPreview.startSession`, after `page.goto` or `page.reload`. */
 export async function waitForApp(page) {
     await page.waitForFunction(() => window.nookwellPreview.startSession, null, { timeout: APP_START_TIMEOUT_MS });
     await page.getByRole('button').first().waitFor();
@@ -22,7 +22,7 @@ export async function waitForApp(page) {
 export const test = baseTest.extend({
     serverClock: [({}, use) => use(new OffsetClock()), { scope: 'worker' }],
 
-    /** The real API on a database of this worker's own. */
+    /** The real API on one database per worker. */
     server: [
         async ({ serverClock }, use) => {
             const databaseName = `nookwell_e2e_${process.pid}`;

@@ -5,33 +5,33 @@ function createUrlMatcher(route) {
 
 async function interceptRoute(page, route, handleRequest) {
     const matchUrl = createUrlMatcher(route);
-    await page.route(matchUrl, intercepted =>
-        intercepted.request().method() === route.method ? handleRequest(intercepted) : intercepted.fallback()
+    await page.route(matchUrl, interception =>
+        interception.request().method() === route.method ? handleRequest(interception) : interception.fallback()
     );
     return () => page.unroute(matchUrl);
 }
 
-/** Holds back the requests of an `apiRoutes` entry. Returns the function that lets them through. */
-export async function holdRoute(page, route) {
+/** Suspends the requests to `route`, an entry of `apiRoutes`. Returns the function that resumes them. */
+export async function suspendRoute(page, route) {
     const { promise, resolve } = Promise.withResolvers();
-    await interceptRoute(page, route, intercepted => promise.then(() => intercepted.fallback()));
+    await interceptRoute(page, route, interception => promise.then(() => interception.fallback()));
     return resolve;
 }
 
-/** Answers an `apiRoutes` entry with an API error. Returns the function that restores it. */
+/** Responds to `route` with `status` and the error `code`. Returns the function that removes the interception. */
 export function failRoute(page, route, status = 500, code = 'internal_error') {
-    return interceptRoute(page, route, intercepted =>
-        intercepted.fulfill({ status, headers: { 'access-control-allow-origin': '*' }, json: { code, message: code } })
+    return interceptRoute(page, route, interception =>
+        interception.fulfill({ status, headers: { 'access-control-allow-origin': '*' }, json: { code, message: code } })
     );
 }
 
-/** Lets the API commit the next request of an `apiRoutes` entry, and drops its response. */
+/** Forwards the next request to `route` to the API, and drops its response. */
 export function dropNextResponse(page, route) {
     let isDropped = false;
-    return interceptRoute(page, route, async intercepted => {
-        if (isDropped) return intercepted.fallback();
+    return interceptRoute(page, route, async interception => {
+        if (isDropped) return interception.fallback();
         isDropped = true;
-        await intercepted.fetch();
-        return intercepted.abort();
+        await interception.fetch();
+        return interception.abort();
     });
 }

@@ -15,14 +15,14 @@ export function setSchedule(administrator, changes = {}) {
     });
 }
 
-/** From Home, up to the confirmation. */
-export async function checkIn(page, mood) {
+/** Starts on Home, submits `mood`, and ends on the confirmation. */
+export async function submitCheckIn(page, mood) {
     await page.getByRole('button', { name: /^Check-In/ }).click();
     await page.getByRole('radio', { name: mood, exact: true }).click();
     await page.getByRole('button', { name: 'Check in', exact: true }).click();
 }
 
-/** From Home, up to the tap on "Send request". */
+/** Starts on Home, and fills the form without submitting it. */
 export async function fillUrgentRequest(page, message = 'I am not coping and would like to talk today.') {
     await page.getByRole('button', { name: /^I need support/ }).click();
     await page.getByRole('radio', { name: 'Mental health' }).click();
