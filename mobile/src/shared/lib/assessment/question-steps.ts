@@ -26,7 +26,7 @@ export function createQuestionSteps(
 
 /**
  * The index of the first step from `startIndex` that still has to be asked, or `steps.length` for the review.
- * An optional question is not asked again once it is in `passedQuestionIds`, or lies before the last answered one.
+ * An optional question is excluded when it is in `skippedQuestionIds`, or precedes the last answered one.
  */
 export function findPendingIndex(
     steps: readonly QuestionStep[],
