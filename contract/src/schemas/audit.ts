@@ -6,6 +6,7 @@ const auditEventTypeSchema = z.enum([
     'ownership_transferred',
     'person_removed',
     'person_data_deleted',
+    'administrator_invited',
     'invites_imported',
     'question_created',
     'question_edited',
@@ -13,6 +14,12 @@ const auditEventTypeSchema = z.enum([
     'question_restored',
     'questions_reordered',
     'starter_set_imported',
+    'training_created',
+    'training_edited',
+    'training_deleted',
+    'page_created',
+    'page_edited',
+    'page_deleted',
     'assessment_signed_off',
     'reassessment_requested',
     'settings_changed',
@@ -30,7 +37,7 @@ export const auditEventSchema = z.object({
     /** Null when that person has deleted their account. */
     actorName: z.string().nullable(),
     subjectName: z.string().nullable(),
-    /** The new role, the question's text or the number of invites; never personal content. */
+    /** The new role, an invited address, a count, or the text or title of the edited content. */
     detail: z.string().nullable(),
     createdAt: timestampSchema,
 });

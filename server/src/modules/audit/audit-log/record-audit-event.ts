@@ -7,7 +7,7 @@ interface AuditEventInput {
     type: AuditEventType;
     /** The user whom the action concerns. */
     subjectId?: string;
-    /** A role, a question's text or a count; never personal content. */
+    /** A role, an invited address, a count, or the text or title of content; never an employee's record. */
     detail?: string;
     createdAt: string;
 }
