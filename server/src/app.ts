@@ -7,7 +7,7 @@ import { ApiError } from './http/errors.ts';
 import { registerHealthRoute } from './http/health.ts';
 import { registerOpenApi } from './http/openapi.ts';
 import { compileSerializer, compileValidator } from './http/validation.ts';
-import { routeModules } from './modules/index.ts';
+import * as routeModules from './modules/routes.ts';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
@@ -54,6 +54,6 @@ export async function createApp(dependencies: ServerDependencies, options: AppOp
     registerAuthorisation(app, dependencies);
     await registerOpenApi(app);
     registerHealthRoute(app, dependencies);
-    for (const registerRoutes of routeModules) registerRoutes(app, dependencies);
+    for (const registerRoutes of Object.values(routeModules)) registerRoutes(app, dependencies);
     return app;
 }

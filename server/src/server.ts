@@ -6,7 +6,7 @@ import { migrateDatabase } from './database/migrate.ts';
 import type { ServerDependencies } from './dependencies.ts';
 import { createJobQueue } from './jobs/job-queue.ts';
 import type { Mailer } from './mail/mailer.ts';
-import { workerModules } from './modules/index.ts';
+import * as workerModules from './modules/workers.ts';
 import type { PushSender } from './push-sender.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -49,7 +49,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
     try {
         await jobQueue.start();
-        for (const startWorkers of workerModules) await startWorkers(dependencies);
+        for (const startWorkers of Object.values(workerModules)) await startWorkers(dependencies);
         return { url: await app.listen({ host, port }), dependencies, stop: stopServer };
     } catch (error) {
         await stopServer();

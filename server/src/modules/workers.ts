@@ -1,0 +1,5 @@
+export { startInviteWorkers } from './accounts/invites/jobs.ts';
+export { startOrganisationWorkers } from './accounts/organisations/jobs.ts';
+export { startPurgeWorkers } from './accounts/purge/jobs.ts';
+export { startReassessmentWorkers } from './assessments/reassessment/jobs.ts';
+export { startAlertWorkers } from './wellbeing/alerts/jobs.ts';
