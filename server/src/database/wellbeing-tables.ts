@@ -43,9 +43,13 @@ interface SupportRequestsTable {
     closedAt: string | null;
     /** Null for a normal request, and after the last reminder. It applies only while the request is open. */
     nextReminderAt: string | null;
-    /** Sorts by status, and unclosed requests then by urgency. */
+    /** Whether the request followed five of its author's within an hour; see `isExcessRequest`. */
+    isExcess: Generated<boolean>;
+    /** One author's requests commit in this order, whatever the clocks of the replicas show. */
+    sequenceNumber: GeneratedAlways<number>;
+    /** Sorts by status, and unclosed requests then by `isExcess` and urgency. */
     queueRank: GeneratedAlways<number>;
-    /** `createdAt` in epoch milliseconds, negated once closed. */
+    /** `receivedAt` in epoch milliseconds, negated once closed. */
     queuePosition: GeneratedAlways<number>;
 }
 

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage, timestampAndIdKeySchema } from '../../../database/pagination.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
+import { selectRequestReaders } from './readers.ts';
 
 type SupportQuery = z.output<typeof supportQuerySchema>;
 
@@ -29,12 +30,9 @@ export function selectOwnRequests(database: Database, userId: string) {
     return database.selectFrom('supportRequests').select(REQUEST_COLUMNS).where('userId', '=', userId);
 }
 
-/** Selects the requests that an administrator reads: other people's, those of removed users included. */
+/** Selects the requests of which the caller is a reader, those of removed users included. */
 export function selectQueue(database: Database, { orgId, userId }: MemberCaller) {
-    return database
-        .selectFrom('supportRequests')
-        .where('supportRequests.orgId', '=', orgId)
-        .where('supportRequests.userId', '<>', userId);
+    return selectRequestReaders(database).where('supportRequests.orgId', '=', orgId).where('users.id', '=', userId);
 }
 
 function selectQueueRows(database: Database, caller: MemberCaller) {

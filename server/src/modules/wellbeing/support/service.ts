@@ -13,9 +13,11 @@ import { ApiError } from '../../../http/errors.ts';
 import { resolveInputTime } from '../../accounts/members/queued-input.ts';
 import { lockUser } from '../../accounts/members/user-state.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
-import { notifyAdmins, selectRecipients } from '../alerts/notify-admins.ts';
+import { notifyAdmins } from '../alerts/notify-admins.ts';
 import { getNextReminderAt } from '../alerts/reminders.ts';
+import { isExcessRequest } from './excess-requests.ts';
 import { findRequestForAdministrator, REQUEST_COLUMNS, selectOwnRequests } from './queries.ts';
+import { selectReaders } from './readers.ts';
 
 type SupportUpdate = z.output<typeof supportUpdateSchema>;
 
@@ -34,9 +36,10 @@ export function createSupportRequest(
 
     return dependencies.database.transaction().execute(async transaction => {
         const createdAt = resolveInputTime(input.createdAt, await lockUser(transaction, orgId, userId), now);
+        const isExcess = await isExcessRequest(transaction, { userId, urgency: input.urgency }, now);
         const request = await transaction
             .insertInto('supportRequests')
-            .values({ ...input, orgId, userId, createdAt, receivedAt: now.toISOString(), nextReminderAt })
+            .values({ ...input, orgId, userId, createdAt, receivedAt: now.toISOString(), nextReminderAt, isExcess })
             .onConflict(conflict => conflict.columns(['userId', 'localId']).doNothing())
             .returning(REQUEST_COLUMNS)
             .executeTakeFirst();
@@ -66,8 +69,8 @@ export async function getSupportRequest(
 }
 
 async function assertAuthorMayUpdate(transaction: Database, requestId: string, update: SupportUpdate): Promise<void> {
-    const recipient = await selectRecipients(transaction, requestId).select('users.id').limit(1).executeTakeFirst();
-    if (recipient || update.status !== 'closed' || update.adminNote !== undefined) {
+    const reader = await selectReaders(transaction, requestId).select('users.id').limit(1).executeTakeFirst();
+    if (reader || update.status !== 'closed' || update.adminNote !== undefined) {
         throw new ApiError('own_record', 'only a sole administrator may update their own request, and only to closed');
     }
 }

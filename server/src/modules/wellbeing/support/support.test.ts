@@ -59,7 +59,6 @@ describe('POST /support', () => {
 describe('GET /support', () => {
     it('orders the queue by status, urgency and waiting time, and closed requests newest first', async () => {
         const { owner, addEmployee } = await server.createOrganisation();
-        const employee = await addEmployee();
         const expectedQueue = [
             ['open', 'urgent', 5],
             ['open', 'urgent', 6],
@@ -69,8 +68,10 @@ describe('GET /support', () => {
             ['closed', 'normal', 7],
             ['closed', 'urgent', 3],
         ];
-        for (const [status, urgency, hour] of expectedQueue.toReversed()) {
-            const request = await createSupportRequest(employee, { urgency, createdAt: `2027-01-13T0${hour}:00:00Z` });
+        for (const [status, urgency, hour] of expectedQueue.toSorted((first, second) => first[2] - second[2])) {
+            server.clock.advance({ minutes: 1 });
+            const createdAt = `2027-01-13T0${hour}:00:00Z`;
+            const request = await createSupportRequest(await addEmployee(), { urgency, createdAt });
             if (status !== 'open') await updateSupportRequest(owner, request, { status });
         }
         const queue = await listAllPages(owner, apiRoutes.listSupportRequests);
