@@ -3,12 +3,19 @@ import { COUNT_LIMITS, TEXT_LIMITS } from '../limits.ts';
 import { idSchema, localIdSchema, riskColourSchema, timestampSchema } from './common.ts';
 import { allowBlank, createLineSchema, createParagraphSchema } from './text.ts';
 
+const WORKSTATION_SECTIONS = ['desk', 'chair', 'screen', 'lighting', 'electrical', 'fire'] as const;
+
 /** An organisation may also name sections of its own. */
-export const STANDARD_SECTIONS = ['desk', 'chair', 'screen', 'lighting', 'electrical', 'fire', 'wellbeing'] as const;
+export const STANDARD_SECTIONS = [...WORKSTATION_SECTIONS, 'wellbeing'] as const;
 export type StandardSection = (typeof STANDARD_SECTIONS)[number];
 
 export function isStandardSection(section: string): section is StandardSection {
     return (STANDARD_SECTIONS as readonly string[]).includes(section);
+}
+
+/** The default of `isConfidential` for a question in `section`. */
+export function isConfidentialByDefault(section: string): boolean {
+    return !(WORKSTATION_SECTIONS as readonly string[]).includes(section);
 }
 
 export const sectionSchema = createLineSchema(TEXT_LIMITS.section)
@@ -34,6 +41,8 @@ export const questionSchema = z.object({
     order: z.int(),
     required: z.boolean(),
     retired: z.boolean(),
+    /** An employer's exports give its answers as counts only. A copy cached without the field promises nothing. */
+    isConfidential: z.boolean().default(false),
     options: z.array(optionSchema),
     createdAt: timestampSchema,
 });
@@ -59,6 +68,8 @@ export const questionInputSchema = z.object({
     section: sectionSchema,
     text: createLineSchema(TEXT_LIMITS.questionText).min(1),
     required: z.boolean(),
+    /** If omitted: the default of `section`, but a confidential question stays confidential. */
+    isConfidential: z.boolean().optional(),
     options: z.array(optionInputSchema).min(2).max(COUNT_LIMITS.optionsPerQuestion),
 });
 export type QuestionInput = z.input<typeof questionInputSchema>;

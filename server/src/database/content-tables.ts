@@ -9,6 +9,7 @@ interface QuestionsTable {
     order: number;
     required: boolean;
     retired: Generated<boolean>;
+    isConfidential: boolean;
     options: JSONColumnType<Option[]>;
     createdAt: Generated<string>;
     localId: string | null;

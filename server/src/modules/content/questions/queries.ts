@@ -1,8 +1,13 @@
-import { COUNT_LIMITS, type Question } from '@nookwell/contract';
+import { COUNT_LIMITS, isConfidentialByDefault, type Question } from '@nookwell/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { assertWithinLimit } from '../content-edit.ts';
+
+type NewQuestion = Pick<Question, 'section' | 'text' | 'required' | 'options' | 'createdAt'> & {
+    isConfidential?: boolean;
+    localId?: string;
+};
 
 export function listQuestions(database: Database, orgId: string, { includeRetired = false } = {}): Promise<Question[]> {
     return database
@@ -38,7 +43,7 @@ export function countQuestions(database: Database, orgId: string) {
 export async function appendQuestions(
     transaction: Database,
     orgId: string,
-    questions: (Pick<Question, 'section' | 'text' | 'required' | 'options' | 'createdAt'> & { localId?: string })[]
+    questions: NewQuestion[]
 ): Promise<Question[]> {
     const { totalCount, activeCount } = await countQuestions(transaction, orgId);
     assertWithinLimit(activeCount + questions.length, COUNT_LIMITS.activeQuestions, 'active questions');
@@ -47,6 +52,7 @@ export async function appendQuestions(
         ...question,
         orgId,
         order: totalCount + index,
+        isConfidential: question.isConfidential ?? isConfidentialByDefault(question.section),
         options: JSON.stringify(question.options),
     }));
     return transaction.insertInto('questions').values(rows).returningAll().execute();

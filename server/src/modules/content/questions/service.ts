@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
     COUNT_LIMITS,
+    isConfidentialByDefault,
     type Option,
     type Question,
     type questionCreationSchema,
@@ -37,6 +38,12 @@ async function createOptions(
     }));
 }
 
+/** Without a value in `input`, a change of section can make a question confidential, but never the reverse. */
+function resolveIsConfidential(question: Question, input: QuestionInput): boolean {
+    if (input.isConfidential !== undefined) return input.isConfidential;
+    return question.isConfidential || (input.section !== question.section && isConfidentialByDefault(input.section));
+}
+
 export function createQuestion(
     { database, clock }: ServerDependencies,
     caller: MemberCaller,
@@ -63,14 +70,15 @@ export function updateQuestion(
     return runContentEdit(database, caller, async transaction => {
         const question = await getQuestion(transaction, caller.orgId, questionId);
         const options = await createOptions(transaction, caller.orgId, input.options, question.options);
+        const isConfidential = resolveIsConfidential(question, input);
         await transaction
             .updateTable('questions')
-            .set({ ...input, options: JSON.stringify(options) })
+            .set({ ...input, isConfidential, options: JSON.stringify(options) })
             .where('id', '=', questionId)
             .execute();
         const createdAt = clock.now().toISOString();
         await recordAuditEvent(transaction, { caller, type: 'question_edited', detail: input.text, createdAt });
-        return { ...question, ...input, options };
+        return { ...question, ...input, isConfidential, options };
     });
 }
 
