@@ -22,6 +22,7 @@ export const ERROR_STATUSES = {
     user_not_removed: 409,
     starter_set_imported: 409,
     order_outdated: 409,
+    edit_conflict: 409,
     assessment_superseded: 409,
     already_signed_off: 409,
     request_closed: 409,

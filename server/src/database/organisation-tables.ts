@@ -15,6 +15,10 @@ interface OrganisationsTable {
     supportResponseHours: string | null;
     isStarterSetImported: Generated<boolean>;
     dataDeletionCount: Generated<number>;
+    /** Of the settings and the schedule together. */
+    version: Generated<number>;
+    questionOrderVersion: Generated<number>;
+    infoPageOrderVersion: Generated<number>;
     createdAt: string;
 }
 
