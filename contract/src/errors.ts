@@ -4,6 +4,7 @@ import * as z from 'zod';
 export const ERROR_STATUSES = {
     invalid_request: 400,
     invalid_code: 400,
+    code_expired: 400,
     email_rejected: 400,
     invalid_answer: 400,
     answers_incomplete: 400,
@@ -14,6 +15,7 @@ export const ERROR_STATUSES = {
     session_expired: 401,
     user_removed: 401,
     forbidden: 403,
+    organisation_creation_forbidden: 403,
     own_record: 403,
     not_found: 404,
     request_timeout: 408,

@@ -38,6 +38,7 @@ export async function startDevServer({ databaseName, port, host, clock, isPersis
     const mailer = new FakeMailer();
     const pushSender = new FakePushSender();
     const server = await startServer({
+        settings: { publicUrl: `http://localhost:${port}`, organisationCreators: ['*'] },
         databaseUrl: getDatabaseUrl(databaseName),
         mailer,
         pushSender,

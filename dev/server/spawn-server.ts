@@ -22,7 +22,14 @@ interface SpawnOptions {
 export function spawnServer({ databaseUrl, smtpUrl, nodeFlags = [], onOutputLine }: SpawnOptions) {
     const child = spawn(process.execPath, [...nodeFlags, ...START_ARGUMENTS], {
         cwd: ROOT_DIRECTORY,
-        env: { DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl, MAIL_FROM: 'nookwell@example.com', PORT: '0' },
+        env: {
+            DATABASE_URL: databaseUrl,
+            SMTP_URL: smtpUrl,
+            MAIL_FROM: 'nookwell@example.com',
+            PUBLIC_URL: 'https://nookwell.example.com',
+            ORGANISATION_CREATORS: '*',
+            PORT: '0',
+        },
     });
     const killChild = () => child.kill('SIGKILL');
     process.once('exit', killChild);

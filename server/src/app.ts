@@ -13,7 +13,7 @@ const REQUEST_TIMEOUT_MS = 60_000;
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 
 export interface AppOptions {
-    /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
+    /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted; by default loopback. */
     trustedProxies?: string[];
     /** Registers an entry point's own plugins and hooks, before those of the API. */
     configureApp?: (app: FastifyInstance) => Promise<void>;
@@ -23,7 +23,7 @@ export async function createApp(dependencies: ServerDependencies, options: AppOp
     const handleError = createErrorHandler(dependencies.logger);
     // Fastify's own logger stays off: its lines quote URLs and error messages.
     const app = fastify({
-        trustProxy: options.trustedProxies,
+        trustProxy: options.trustedProxies ?? 'loopback',
         requestTimeout: REQUEST_TIMEOUT_MS,
         connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
         // A HEAD request would run an export, and record it, without delivering it.

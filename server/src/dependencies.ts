@@ -5,7 +5,17 @@ import type { Database } from './database/connection.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { PushSender } from './push-sender.ts';
 
+export interface ServerSettings {
+    /** The server's address for links in e-mails, without a trailing slash. */
+    publicUrl: string;
+    /** Who may create an organisation after the server's first: addresses, domains or `*`. */
+    organisationCreators: string[];
+    appStoreUrl?: string;
+    playStoreUrl?: string;
+}
+
 export interface ServerDependencies {
+    settings: ServerSettings;
     database: Database;
     jobQueue: PgBoss;
     mailer: Mailer;

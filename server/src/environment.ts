@@ -1,9 +1,35 @@
+import { emailSchema } from '@nookwell/contract';
 import * as z from 'zod';
+
+const httpsUrlSchema = z.url({ protocol: /^https$/, normalize: true, error: 'must be an https:// URL' });
+
+/** A domain is normalised as that of an address, so that the two compare equal. */
+const emailDomainSchema = z
+    .string()
+    .transform(domain => `user@${domain.replace(/^@/, '')}`)
+    .pipe(emailSchema)
+    .transform(email => email.slice('user@'.length));
 
 const environmentSchema = z.object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
     MAIL_FROM: z.string({ error: 'is required' }).includes('@', { error: 'must contain an e-mail address' }),
+    PUBLIC_URL: httpsUrlSchema
+        .regex(/^[^?#]*$/, 'must have no query or fragment')
+        .transform(url => url.replace(/\/+$/, '')),
+    APP_STORE_URL: httpsUrlSchema.optional(),
+    PLAY_STORE_URL: httpsUrlSchema.optional(),
+    ORGANISATION_CREATORS: z
+        .string()
+        .transform(value => value.split(/[\s,;]+/).filter(Boolean))
+        .pipe(
+            z.array(
+                z.union([z.literal('*'), emailSchema, emailDomainSchema], {
+                    error: 'must be a comma-separated list of e-mail addresses or domains, or *',
+                })
+            )
+        )
+        .default([]),
     PORT: z.coerce.number({ error: 'must be a port number' }).int().min(0).max(65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
     TRUST_PROXY: z

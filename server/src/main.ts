@@ -9,6 +9,12 @@ async function runServer(): Promise<void> {
     const environment = parseEnvironment(process.env);
     const logger = createLogger();
     const server = await startServer({
+        settings: {
+            publicUrl: environment.PUBLIC_URL,
+            organisationCreators: environment.ORGANISATION_CREATORS,
+            appStoreUrl: environment.APP_STORE_URL,
+            playStoreUrl: environment.PLAY_STORE_URL,
+        },
         databaseUrl: environment.DATABASE_URL,
         mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
         clock: systemClock,

@@ -3,7 +3,7 @@ import { createApp, type AppOptions } from './app.ts';
 import type { Clock } from './clock.ts';
 import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
-import type { ServerDependencies } from './dependencies.ts';
+import type { ServerDependencies, ServerSettings } from './dependencies.ts';
 import { createJobQueue } from './jobs/job-queue.ts';
 import type { Mailer } from './mail/mailer.ts';
 import * as workerModules from './modules/workers.ts';
@@ -12,6 +12,7 @@ import type { PushSender } from './push-sender.ts';
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 export interface ServerOptions extends AppOptions {
+    settings: ServerSettings;
     databaseUrl: string;
     mailer: Mailer;
     pushSender?: PushSender;
@@ -36,7 +37,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
     const database = connectDatabase(databaseUrl, logger);
     const jobQueue = createJobQueue(databaseUrl, logger);
-    const dependencies = { database, jobQueue, mailer, pushSender, clock, logger };
+    const dependencies = { settings: options.settings, database, jobQueue, mailer, pushSender, clock, logger };
     const app = await createApp(dependencies, options);
 
     async function stopServer(): Promise<void> {

@@ -33,6 +33,7 @@ export async function startTestServer(options: Partial<ServerOptions> = {}) {
     const pushSender = new FakePushSender();
     const logLines: string[] = [];
     const serverOptions = {
+        settings: { publicUrl: 'https://nookwell.example.com', organisationCreators: ['*'] },
         databaseUrl: getDatabaseUrl(databaseName),
         mailer,
         pushSender,
