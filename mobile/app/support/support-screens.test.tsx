@@ -80,12 +80,12 @@ describe('I need support', () => {
 
     it.each([
         ['the reply is an HTML page', new RawResponse(200, '<html></html>')],
-        ['the API does not answer within 4 seconds', neverRespond],
+        ['the API does not answer within 15 seconds', neverRespond],
     ])('confirms with the emergency text when %s', async (_description, response) => {
         const { services } = await renderForm(response);
 
         await sendRequest();
-        await advanceTime(4000);
+        await advanceTime(15_000);
 
         expect(services.dialog.alert.mock.calls).toMatchObject([
             [{ title: 'Request queued', message: EMERGENCY_TEXT }],
