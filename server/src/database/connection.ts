@@ -7,7 +7,12 @@ import type { DatabaseSchema } from './schema.ts';
 /** A connection pool or a transaction. */
 export type Database = Kysely<DatabaseSchema>;
 
-const POOL_SIZE = 10;
+const DEFAULT_POOL_SIZE = 10;
+
+interface PoolOptions {
+    poolSize?: number;
+    log?: KyselyConfig['log'];
+}
 
 const typeParsers = new pg.TypeOverrides();
 typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text).toISOString());
@@ -16,10 +21,14 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 /** Rows have camelCase keys, timestamps as ISO strings, dates as `YYYY-MM-DD` and counts as numbers. */
-export function connectDatabase(databaseUrl: string, logger: Logger, log?: KyselyConfig['log']): Database {
+export function connectDatabase(
+    databaseUrl: string,
+    logger: Logger,
+    { poolSize = DEFAULT_POOL_SIZE, log }: PoolOptions = {}
+): Database {
     const pool = new pg.Pool({
         ...getConnectionOptions(databaseUrl),
-        max: POOL_SIZE,
+        max: poolSize,
         types: typeParsers,
         // JIT compilation takes longer than any of the API's queries.
         onConnect: client =>
