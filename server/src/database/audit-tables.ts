@@ -6,6 +6,8 @@ interface AuditEventsTable {
     orgId: string;
     type: AuditEventType;
     actorId: string | null;
+    /** The name at the time. */
+    actorName: string | null;
     subjectId: string | null;
     detail: string | null;
     createdAt: string;
@@ -15,6 +17,8 @@ interface AccessEventsTable {
     id: GeneratedAlways<number>;
     subjectId: string;
     administratorId: string | null;
+    /** The name at the time. */
+    administratorName: string | null;
     recordType: AccessEvent['recordType'];
     accessType: AccessEvent['accessType'];
     createdAt: string;
@@ -23,4 +27,6 @@ interface AccessEventsTable {
 export interface AuditTables {
     auditEvents: AuditEventsTable;
     accessEvents: AccessEventsTable;
+    /** The ids of the logged changes that this database contains; see `recordReplayableChange`. */
+    appliedChanges: { id: string };
 }

@@ -10,6 +10,7 @@ export interface VerifiedCaller {
 export interface MemberCaller extends VerifiedCaller {
     userId: string;
     orgId: string;
+    displayName: string;
     role: Role;
     /** The organisation's IANA time zone. */
     timezone: string;

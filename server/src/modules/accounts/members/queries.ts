@@ -2,6 +2,7 @@ import type { PersonReference, User } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
+import { isOrganisationDeleted } from '../organisations/is-deleted.ts';
 
 export const USER_COLUMNS = [
     'id',
@@ -26,6 +27,7 @@ export function findActiveUser(database: Database, email: string): Promise<User 
         .select(USER_COLUMNS)
         .where('email', '=', email)
         .where('removedAt', 'is', null)
+        .where(({ not }) => not(isOrganisationDeleted))
         .executeTakeFirst();
 }
 

@@ -21,6 +21,7 @@ async function findSessions(database: Database, tokenHashes: readonly Buffer[]) 
             'sessions.userId',
             'sessions.lastUsedAt',
             'users.orgId',
+            'users.displayName',
             'users.role',
             'users.removedAt',
             'users.dataDeletedAt',

@@ -16,6 +16,6 @@ interface AuditEventInput {
 export async function recordAuditEvent(transaction: Database, { caller, ...event }: AuditEventInput): Promise<void> {
     await transaction
         .insertInto('auditEvents')
-        .values({ orgId: caller.orgId, actorId: caller.userId, ...event })
+        .values({ orgId: caller.orgId, actorId: caller.userId, actorName: caller.displayName, ...event })
         .execute();
 }
