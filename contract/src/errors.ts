@@ -45,5 +45,7 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 export const errorBodySchema = z.object({
     code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
     message: z.string(),
+    /** Refines `user_removed`. */
+    reason: z.literal('organisation_deleted').optional().catch(undefined),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -15,6 +15,8 @@ interface OrganisationsTable {
     supportResponseHours: string | null;
     isStarterSetImported: Generated<boolean>;
     dataDeletionCount: Generated<number>;
+    /** Ends all access. A job then deletes the records, and finally this row. */
+    deletedAt: string | null;
     /** Of the settings and the schedule together. */
     version: Generated<number>;
     questionOrderVersion: Generated<number>;
