@@ -1,4 +1,5 @@
 import { Button, Text } from '@shared/ui';
+import { DoubleTapGuard } from '@shared/ui/double-tap-guard';
 import { ThemeScope } from '@shared/ui/theme-scope';
 import { Modal, ScrollView, View } from 'react-native';
 
@@ -40,6 +41,7 @@ export function FakeDialogHost() {
                         </View>
                     </View>
                 </View>
+                <DoubleTapGuard />
             </ThemeScope>
         </Modal>
     );

@@ -44,6 +44,7 @@ export function FakeNotificationHost() {
                         icon="x"
                         label="Dismiss"
                         variant="ghost"
+                        isRepeatable
                         onPress={() => removeNotification(notification.id)}
                     />
                 </View>

@@ -97,8 +97,9 @@ export function IconButton({
     size = 'small',
     isLoading = false,
     disabled = false,
+    isRepeatable,
     className,
-}: BaseButtonProps & { icon: IconName }) {
+}: BaseButtonProps & { icon: IconName; isRepeatable?: boolean }) {
     const appearance = VARIANTS[variant];
     return (
         <SpringPressable
@@ -107,6 +108,7 @@ export function IconButton({
             disabled={disabled || isLoading}
             aria-busy={isLoading}
             fillsContainer
+            isRepeatable={isRepeatable}
             containerClassName={mergeClassNames(size === 'large' ? 'size-14' : 'size-11', className)}
             className={mergeClassNames(
                 'items-center justify-center rounded-full',

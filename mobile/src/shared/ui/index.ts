@@ -5,6 +5,7 @@ export { Button, IconButton } from './button';
 export { Card } from './card';
 export { Chip, Chips } from './chips';
 export { Choice, ChoiceGroup } from './choice';
+export { ignoreSecondTap } from './double-tap-guard';
 export { EmptyState } from './empty-state';
 export { ErrorNotice } from './error-notice';
 export { FadeIn } from './fade-in';

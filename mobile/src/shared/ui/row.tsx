@@ -3,6 +3,7 @@ import { triggerSelectionHaptic } from '@shared/lib/haptics';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { ignoreSecondTap } from './double-tap-guard';
 import { Icon, type IconName } from './icon';
 import { SectionHeading } from './section-heading';
 import { Text } from './text';
@@ -75,10 +76,10 @@ export function Row({ onPress, hasChevron = true, label, disabled, ...content }:
             aria-label={label}
             disabled={disabled}
             className={mergeClassNames(ROW_CLASS_NAME, 'active:opacity-60', disabled && 'opacity-50')}
-            onPress={() => {
+            onPress={ignoreSecondTap(() => {
                 triggerSelectionHaptic();
                 onPress();
-            }}
+            })}
         >
             <RowContent {...content} />
             {hasChevron && <Icon name="chevron-right" tone="muted" />}

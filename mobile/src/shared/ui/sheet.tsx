@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { DoubleTapGuard, ignoreSecondTap } from './double-tap-guard';
 import { SheetBody } from './sheet-body';
 import { SheetPanel } from './sheet-panel';
 import { Text } from './text';
@@ -62,13 +63,14 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps) 
                             accessible={false}
                             tabIndex={-1}
                             className="absolute inset-0 bg-scrim"
-                            onPress={onClose}
+                            onPress={ignoreSecondTap(onClose)}
                         />
                         <SheetPanel header={header} onClose={onClose}>
                             <SheetBody>{children}</SheetBody>
                             {footer ? <View className="-mt-2 gap-2 bg-background px-4 pb-4 pt-2">{footer}</View> : null}
                         </SheetPanel>
                     </KeyboardAvoidingView>
+                    <DoubleTapGuard />
                 </ThemeScope>
             </GestureHandlerRootView>
         </Modal>

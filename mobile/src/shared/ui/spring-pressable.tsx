@@ -3,6 +3,7 @@ import { mergeClassNames } from '@shared/lib/merge-class-names';
 import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { ignoreSecondTap } from './double-tap-guard';
 
 const PRESSED_SCALE = 0.97;
 const SPRING_CONFIG = { damping: 30, stiffness: 500, mass: 1 };
@@ -22,6 +23,8 @@ interface SpringPressableProps extends Omit<PressableProps, 'children' | 'onPres
      * In a container that its content sizes, Yoga would give the surface all of the available height.
      */
     fillsContainer?: boolean;
+    /** Takes each of several quick taps, as a stepper does. */
+    isRepeatable?: boolean;
 }
 
 export function SpringPressable({
@@ -31,6 +34,7 @@ export function SpringPressable({
     className,
     containerClassName,
     fillsContainer = false,
+    isRepeatable = false,
     ...props
 }: SpringPressableProps) {
     const scale = useSharedValue(1);
@@ -47,7 +51,7 @@ export function SpringPressable({
             role="button"
             aria-label={label}
             className={mergeClassNames('active:opacity-90', containerClassName)}
-            onPress={handlePress}
+            onPress={isRepeatable ? handlePress : ignoreSecondTap(handlePress)}
             onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG))}
             onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
             {...props}

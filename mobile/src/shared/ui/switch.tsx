@@ -2,6 +2,7 @@ import { triggerSelectionHaptic } from '@shared/lib/haptics';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { ignoreSecondTap } from './double-tap-guard';
 import type { IconName } from './icon';
 import { ROW_CLASS_NAME, RowContent } from './row';
 
@@ -28,10 +29,10 @@ export function SwitchRow({ title, subtitle, icon, value, onValueChange, disable
             aria-checked={value}
             disabled={disabled}
             className={mergeClassNames(ROW_CLASS_NAME, 'active:opacity-60', disabled && 'opacity-50')}
-            onPress={() => {
+            onPress={ignoreSecondTap(() => {
                 triggerSelectionHaptic();
                 onValueChange(!value);
-            }}
+            })}
         >
             <RowContent title={title} subtitle={subtitle} icon={icon} />
             <View

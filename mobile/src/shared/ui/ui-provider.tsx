@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { colorScheme } from 'nativewind';
 import { useEffect, useLayoutEffect, type PropsWithChildren } from 'react';
+import { DoubleTapGuard, useDoubleTapGuardTimeout } from './double-tap-guard';
 import { ThemeScope } from './theme-scope';
 import { useToastTimeout } from './toast';
 
@@ -15,6 +16,7 @@ export function UiProvider({ children }: PropsWithChildren) {
     const { scheme, colours } = useTheme();
     const language = useLanguage();
     useToastTimeout();
+    useDoubleTapGuardTimeout();
 
     useLayoutEffect(() => {
         if (i18n.language !== language) void i18n.changeLanguage(language);
@@ -31,6 +33,7 @@ export function UiProvider({ children }: PropsWithChildren) {
         <ThemeScope>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
             {children}
+            <DoubleTapGuard />
         </ThemeScope>
     );
 }
