@@ -37,9 +37,12 @@ function createFakeNotificationScheduler(initialPermission: NotificationPermissi
         getPermission: jest.fn(async () => permission),
         requestPermission: jest.fn(async () => (permission = permission === 'denied' ? 'denied' : 'granted')),
         openSettings: jest.fn(async () => undefined),
+        canScheduleExactly: jest.fn(async () => true),
+        requestExactScheduling: jest.fn(async () => undefined),
         getScheduledIds: jest.fn(async () => [...scheduled.keys()]),
         schedule: jest.fn(async (notification: LocalNotification) => void scheduled.set(notification.id, notification)),
         cancel: jest.fn(async (id: string) => void scheduled.delete(id)),
+        dismissAll: jest.fn(async () => undefined),
         onTap(listener: (payload: NotificationPayload) => void) {
             tapListeners.add(listener);
             if (launchPayload) listener(launchPayload);

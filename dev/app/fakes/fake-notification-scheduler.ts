@@ -15,6 +15,7 @@ interface FakeNotificationState {
     permission: NotificationPermission;
     /** The result of `requestPermission` while `permission` is `undetermined`. */
     requestResult: NotificationPermission;
+    canScheduleExactly: boolean;
     scheduled: FakeNotification[];
     presented: FakeNotification[];
 }
@@ -25,6 +26,7 @@ export const useFakeNotificationStore = create<FakeNotificationState>()(
         (): FakeNotificationState => ({
             permission: 'granted',
             requestResult: 'granted',
+            canScheduleExactly: true,
             scheduled: [],
             presented: [],
         }),
@@ -67,6 +69,8 @@ export const fakeNotificationScheduler: NotificationScheduler = {
         return getState().permission;
     },
     openSettings: () => fakeDialog.alert({ title: "The phone's settings open here", buttonLabel: 'OK' }),
+    canScheduleExactly: async () => getState().canScheduleExactly,
+    requestExactScheduling: async () => void setState({ canScheduleExactly: true }),
     getScheduledIds: async () => getState().scheduled.map(({ id }) => id),
     async schedule({ date, ...content }) {
         removeNotification(content.id);
@@ -76,6 +80,7 @@ export const fakeNotificationScheduler: NotificationScheduler = {
         presentDueNotifications();
     },
     cancel: async id => removeNotification(id),
+    dismissAll: async () => void setState({ presented: [] }),
     onTap(listener) {
         tapListeners.add(listener);
         return () => tapListeners.delete(listener);
@@ -88,5 +93,6 @@ export const notificationControls = {
         permission: NotificationPermission,
         requestResult: NotificationPermission = 'granted'
     ) => void setState({ permission, requestResult }),
+    denyExactScheduling: () => void setState({ canScheduleExactly: false }),
     getScheduledNotifications: () => getState().scheduled,
 };

@@ -13,8 +13,10 @@ jest.mock('expo-notifications', () => {
         clearLastNotificationResponse: jest.fn(),
         dismissNotificationAsync: jest.fn(),
         getDevicePushTokenAsync: jest.fn(),
+        getExactAlarmPermissionsAsync: jest.fn(),
         getLastNotificationResponse: jest.fn(),
         getPermissionsAsync: jest.fn(),
+        requestExactAlarmPermissionsAsync: jest.fn(),
         scheduleNotificationAsync: jest.fn(),
         setNotificationChannelAsync: jest.fn(),
         setNotificationHandler: jest.fn(),
@@ -38,6 +40,18 @@ const scheduler = createNativeNotificationScheduler();
 beforeEach(() => setLaunchResponse(null));
 
 describe('scheduler', () => {
+    it('can schedule exactly once the exact alarm permission has been requested and granted', async () => {
+        Notifications.getExactAlarmPermissionsAsync.mockResolvedValue({ granted: false });
+        Notifications.requestExactAlarmPermissionsAsync.mockImplementation(async () => {
+            Notifications.getExactAlarmPermissionsAsync.mockResolvedValue({ granted: true });
+        });
+        expect(await scheduler.canScheduleExactly()).toBe(false);
+
+        await scheduler.requestExactScheduling();
+
+        expect(await scheduler.canScheduleExactly()).toBe(true);
+    });
+
     it('schedules a DATE trigger on a channel that it creates', async () => {
         const date = new Date('2027-03-26T09:00:00Z');
         await scheduler.setChannelNames({ checkInPrompt: 'Daily check-in', supportAlert: 'Support alerts' });

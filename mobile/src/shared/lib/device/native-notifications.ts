@@ -53,6 +53,12 @@ export function createNativeNotificationScheduler(): NotificationScheduler {
 
         openSettings: () => Linking.openSettings(),
 
+        canScheduleExactly: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
+
+        async requestExactScheduling() {
+            await Notifications.requestExactAlarmPermissionsAsync();
+        },
+
         getScheduledIds: async () =>
             (await Notifications.getAllScheduledNotificationsAsync()).map(request => request.identifier),
 
@@ -72,6 +78,8 @@ export function createNativeNotificationScheduler(): NotificationScheduler {
             await Notifications.cancelScheduledNotificationAsync(id);
             await Notifications.dismissNotificationAsync(id);
         },
+
+        dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 
         onTap(listener) {
             let previousTapKey: string | undefined;

@@ -28,10 +28,16 @@ export interface NotificationScheduler {
     requestPermission(): Promise<NotificationPermission>;
     /** Opens the app's page in the phone's settings. */
     openSettings(): Promise<void>;
+    /** False on Android while the user has not allowed "Alarms and reminders": notifications can then be late. */
+    canScheduleExactly(): Promise<boolean>;
+    /** Opens that setting, and resolves when the user returns. */
+    requestExactScheduling(): Promise<void>;
     getScheduledIds(): Promise<string[]>;
     schedule(notification: LocalNotification): Promise<void>;
     /** Removes the notification, whether it is pending or already presented. */
     cancel(id: string): Promise<void>;
+    /** Removes every presented notification, remote ones included. */
+    dismissAll(): Promise<void>;
     /** Reports each tap once, including the tap that launched the app. Returns the unsubscribe function. */
     onTap(listener: (payload: NotificationPayload) => void): () => void;
 }
