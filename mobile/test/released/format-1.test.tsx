@@ -73,6 +73,13 @@ it.each([
     expect(useOfflineQueueStore.getState().items).toMatchObject(fixture.expected.queueItems);
 });
 
+it.each(['riskItemUpdate', 'actionRequest'])('dates a queued %s at the time when it was queued', async kind => {
+    await restoreFixture(queuedFixture);
+
+    const { request, enqueuedAt } = useOfflineQueueStore.getState().items.find(item => item.kind === kind);
+    expect(request.body.createdAt).toBe(new Date(enqueuedAt).toISOString());
+});
+
 it('restores queued items that the current routes accept', async () => {
     await restoreFixture(queuedFixture);
 

@@ -6,8 +6,10 @@ import { invalidateRoutes } from '@shared/api/queries';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import type { UserStorage } from '@shared/lib/storage/user-storage';
 
-import { QUEUE_KINDS, type QueueItem, type QueueKind, type QueueRequest } from './queue-item';
+import { isProfileChange, QUEUE_KINDS, type QueueItem, type QueueKind, type QueueRequest } from './queue-item';
 import { createQueueProcessor, type EnqueueResult, type QueueProcessor } from './queue-processor';
+
+const NEW_ITEM_MAX_AGE_MS = 30_000;
 
 /** The signed-in user's items, oldest first. */
 export const useOfflineQueueStore = create<{ items: QueueItem[] }>(() => ({ items: [] }));
@@ -21,12 +23,16 @@ function getProcessor(): QueueProcessor {
 
 export async function openOfflineQueue(storage: UserStorage, refreshProfile: () => Promise<void>): Promise<void> {
     async function sendItem(item: QueueItem): Promise<unknown> {
+        const { route, target } = QUEUE_KINDS[item.kind];
         try {
-            return await callRoute(QUEUE_KINDS[item.kind].route, item.request);
+            return await callRoute(route, item.request);
         } catch (error) {
+            if (!hasErrorCode(error, 'data_deleted')) throw error;
             // The data was deleted on another phone, and `getCreationTimestamp` needs the new dataDeletedAt.
-            if (hasErrorCode(error, 'data_deleted')) await refreshProfile();
-            throw error;
+            await refreshProfile();
+            if (target !== 'localId' || Date.now() - item.enqueuedAt >= NEW_ITEM_MAX_AGE_MS) throw error;
+            // An item this recent is new, so its rejection means that the phone's clock or the server's was wrong.
+            return callRoute(route, { body: { ...item.request.body, createdAt: undefined } });
         }
     }
 
@@ -34,9 +40,9 @@ export async function openOfflineQueue(storage: UserStorage, refreshProfile: () 
         storage,
         store: useOfflineQueueStore,
         sendItem,
-        onSent({ kind }) {
-            void invalidateRoutes(...QUEUE_KINDS[kind].staleRoutes);
-            if (kind === 'nameChange' || kind === 'reminderMute') void refreshProfile();
+        onSent(item) {
+            void invalidateRoutes(...QUEUE_KINDS[item.kind].staleRoutes);
+            if (isProfileChange(item)) void refreshProfile();
         },
     });
     await processor.loadItems();

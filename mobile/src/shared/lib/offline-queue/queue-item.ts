@@ -28,6 +28,7 @@ export const QUEUE_KINDS = {
     },
     nameChange: { route: apiRoutes.updateMe, target: 'user', staleRoutes: [] },
     reminderMute: { route: apiRoutes.updateMe, target: 'user', staleRoutes: [] },
+    languageChange: { route: apiRoutes.updateMe, target: 'user', staleRoutes: [] },
 } satisfies Record<
     string,
     { route: RouteDefinition; target: 'localId' | 'id' | 'user'; staleRoutes: RouteDefinition[] }
@@ -65,6 +66,10 @@ export function getDeliveryStatus({ status, isFirstAttemptPending }: QueueItemSt
 /** True once the first attempt has failed, so that a request in flight shows no offline state. */
 export function isAwaitingRetry(item: QueueItemState): boolean {
     return getDeliveryStatus(item) === 'queued';
+}
+
+export function isProfileChange({ kind }: QueueItem): boolean {
+    return QUEUE_KINDS[kind].route === apiRoutes.updateMe;
 }
 
 export function getRejectionError({ errorCode }: QueueItemState): ApiError | null {

@@ -9,6 +9,7 @@ import {
     getItemKey,
     getLocalId,
     getTargetId,
+    isProfileChange,
     type QueueItem,
     type QueueItemState,
     type QueueItemStatus,
@@ -22,8 +23,6 @@ const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 30_000;
 /** After this timeout a flush starts the next item, so that a pending request blocks no other. */
 const FLUSH_STEP_TIMEOUT_MS = 1000;
-/** After this timeout a first attempt is reported as queued, although it may still succeed. */
-const FIRST_ATTEMPT_TIMEOUT_MS = 4000;
 const SENT_ITEM_RETENTION_MS = millisecondsInWeek;
 /** These concern the session or the server's load, not the item. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
@@ -192,9 +191,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         if (hasOlderItems || hasUnreadRecords) scheduleRetry();
 
         const isPersisted = await persistItem(item);
-        const firstAttempt = attemptItemWithTimeout(item, FIRST_ATTEMPT_TIMEOUT_MS).finally(() =>
-            updateItem(item, { isFirstAttemptPending: false })
-        );
+        const firstAttempt = attemptItem(item).finally(() => updateItem(item, { isFirstAttemptPending: false }));
         return { isPersisted, firstAttempt };
     }
 
@@ -208,7 +205,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
 
     /**
      * Runs `task` while no request is in flight. If it succeeds, deletes the items from before the call, unreadable
-     * ones too, and passes those that were added meanwhile to `requeueItem`.
+     * ones too, and passes queued profile changes and the items that were added meanwhile to `requeueItem`.
      */
     async function clearItemsAfter(
         task: () => Promise<void>,
@@ -220,7 +217,8 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         try {
             await Promise.all([...inFlightAttempts.values()].map(({ result }) => result));
             await task();
-            await discardItems(item => item.enqueuedAt <= lastClearedTime);
+            const isUnsentProfileChange = (item: QueueItem) => item.status === 'queued' && isProfileChange(item);
+            await discardItems(item => item.enqueuedAt <= lastClearedTime && !isUnsentProfileChange(item));
             const storedNames = await storage.listNames(RECORD_PREFIX);
             const keptNames = getItems().map(getRecordName);
             await Promise.all(storedNames.filter(name => !keptNames.includes(name)).map(storage.remove));

@@ -7,7 +7,7 @@ import * as z from 'zod';
 const optionalText = z.string().nullish();
 const createdAt = z.string().optional();
 
-function createFormat1Schema<Kind extends string, Request extends z.ZodRawShape>(kind: Kind, request: Request) {
+function createItemSchema<Kind extends string, Request extends z.ZodRawShape>(kind: Kind, request: Request) {
     return z.object({
         kind: z.literal(kind),
         request: z.object(request),
@@ -20,8 +20,9 @@ function createFormat1Schema<Kind extends string, Request extends z.ZodRawShape>
     });
 }
 
-const format1Schema = z.discriminatedUnion('kind', [
-    createFormat1Schema('checkIn', {
+/** The kinds whose shape is the same in formats 1 and 2. */
+const unchangedItemSchemas = [
+    createItemSchema('checkIn', {
         body: z.looseObject({
             localId: z.string(),
             mood: z.number(),
@@ -31,7 +32,7 @@ const format1Schema = z.discriminatedUnion('kind', [
             createdAt,
         }),
     }),
-    createFormat1Schema('supportRequest', {
+    createItemSchema('supportRequest', {
         body: z.looseObject({
             localId: z.string(),
             category: z.enum(['mental_health', 'physical_safety', 'workload', 'other']),
@@ -40,31 +41,75 @@ const format1Schema = z.discriminatedUnion('kind', [
             createdAt,
         }),
     }),
-    createFormat1Schema('assessmentDraft', {
+    createItemSchema('trainingCompletion', {
+        params: z.object({ id: z.string() }),
+        body: z.looseObject({ isCompleted: z.boolean(), createdAt }),
+    }),
+    createItemSchema('reassessment', { body: z.looseObject({ createdAt }) }),
+    createItemSchema('nameChange', { body: z.looseObject({ displayName: z.string().optional() }) }),
+    createItemSchema('reminderMute', { body: z.looseObject({ muteReminder: z.boolean().optional() }) }),
+] as const;
+
+const format1Schema = z.discriminatedUnion('kind', [
+    ...unchangedItemSchemas,
+    createItemSchema('assessmentDraft', {
         body: z.looseObject({
             localId: z.string(),
             answers: z.array(z.looseObject({ questionId: z.string(), optionId: z.string() })),
             createdAt,
         }),
     }),
-    createFormat1Schema('riskItemUpdate', {
+    createItemSchema('riskItemUpdate', {
         params: z.object({ id: z.string() }),
         body: z.looseObject({ status: z.enum(['open', 'resolved']), resolvedNote: optionalText }),
     }),
-    createFormat1Schema('trainingCompletion', {
-        params: z.object({ id: z.string() }),
-        body: z.looseObject({ isCompleted: z.boolean(), createdAt }),
-    }),
-    createFormat1Schema('actionRequest', {
+    createItemSchema('actionRequest', {
         params: z.object({ id: z.string() }),
         body: z.looseObject({ kind: z.enum(['equipment', 'eye_test', 'advice']), note: optionalText }),
     }),
-    createFormat1Schema('reassessment', { body: z.looseObject({ createdAt }) }),
-    createFormat1Schema('nameChange', { body: z.looseObject({ displayName: z.string().optional() }) }),
-    createFormat1Schema('reminderMute', { body: z.looseObject({ muteReminder: z.boolean().optional() }) }),
+]);
+
+const draftAnswerSchema = z.looseObject({
+    questionId: z.string(),
+    optionId: z.string(),
+    answeredAt: z.string().optional(),
+    questionText: z.string().optional(),
+    optionLabel: z.string().optional(),
+    isConfidential: z.boolean().optional(),
+});
+
+/** Format 2 holds a draft's unsent changes instead of all of its answers, and dates risk updates and action requests. */
+const format2Schema = z.discriminatedUnion('kind', [
+    ...unchangedItemSchemas,
+    createItemSchema('assessmentDraft', {
+        body: z.looseObject({
+            localId: z.string(),
+            answers: z.array(draftAnswerSchema),
+            skippedQuestionIds: z.array(z.string()).optional(),
+            startedAt: z.string().optional(),
+            restartedAt: z.string().optional(),
+            createdAt,
+        }),
+    }),
+    createItemSchema('riskItemUpdate', {
+        params: z.object({ id: z.string() }),
+        body: z.looseObject({ status: z.enum(['open', 'resolved']), resolvedNote: optionalText, createdAt }),
+    }),
+    createItemSchema('actionRequest', {
+        params: z.object({ id: z.string() }),
+        body: z.looseObject({ kind: z.enum(['equipment', 'eye_test', 'advice']), note: optionalText, createdAt }),
+    }),
+    createItemSchema('languageChange', { body: z.looseObject({ language: z.enum(['en', 'de', 'es']).optional() }) }),
 ]);
 
 /** An item in the current format. `tsc` fails when a route's request type and this type diverge. */
-export type StoredQueueItem = z.output<typeof format1Schema>;
+export type StoredQueueItem = z.output<typeof format2Schema>;
 
-export const STORED_QUEUE_ITEM_SCHEMAS = { 1: format1Schema };
+/** In format 1, `enqueuedAt` is the only record of when a risk was updated or an action requested. */
+function migrateFormat1Item(item: z.output<typeof format1Schema>): StoredQueueItem {
+    if (item.kind !== 'riskItemUpdate' && item.kind !== 'actionRequest') return item;
+    const body = { ...item.request.body, createdAt: new Date(item.enqueuedAt).toISOString() };
+    return format2Schema.parse({ ...item, request: { ...item.request, body } });
+}
+
+export const STORED_QUEUE_ITEM_SCHEMAS = { 1: format1Schema.transform(migrateFormat1Item), 2: format2Schema };

@@ -6,12 +6,15 @@ import * as z from 'zod';
 import type { SecureStorage } from '@shared/lib/device/types';
 
 /** A change to the shape of a record increments this, and adds the new version to `envelopeSchema`. */
-const CURRENT_FORMAT_VERSION = 1;
+const CURRENT_FORMAT_VERSION = 2;
 
-const envelopeSchema = z.object({ version: z.literal([1]), value: z.unknown() });
+const envelopeSchema = z.object({ version: z.literal([1, 2]), value: z.unknown() });
 
-/** One schema per format version. The schema of an earlier version migrates its value to the current shape. */
-type RecordSchemas<Value> = Record<z.infer<typeof envelopeSchema>['version'], z.ZodType<Value>>;
+/**
+ * The schema of format 1, and of each later format that changed the record's shape. The schema of an earlier format
+ * migrates its value to the current shape.
+ */
+type RecordSchemas<Value> = { 1: z.ZodType<Value>; 2?: z.ZodType<Value> };
 
 /** One user's records, encrypted with AES-GCM. Operations run in call order. */
 export interface UserStorage {
@@ -58,7 +61,7 @@ export function openUserStorage(userId: string, secureStorage: SecureStorage): U
                 if (ciphertext === null) return null;
                 const bytes = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), await getEncryptionKey());
                 const { version, value } = envelopeSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
-                return schemas[version].parse(value);
+                return (schemas[version] ?? schemas[1]).parse(value);
             }),
 
         write: (name, value) =>
