@@ -1,6 +1,12 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { calculateOverallLevel, calculateScore, findImprovements, sortWorkplaceItems } from './scoring.ts';
+import {
+    calculateOverallLevel,
+    calculateScore,
+    findImprovements,
+    findRegressions,
+    sortWorkplaceItems,
+} from './scoring.ts';
 
 const PROPERTY_OPTIONS = { seed: 20270110 };
 const itemArbitrary = fc.record({
@@ -73,20 +79,73 @@ describe('sortWorkplaceItems', () => {
     });
 });
 
+function createAnswers(colour, severity, title = 'Glare') {
+    return [{ questionId: 'glare', title, colour, severity }];
+}
+
 describe('findImprovements', () => {
-    const previousAnswers = [{ questionId: 'glare', title: 'Glare', colour: 'amber', severity: 2 }];
+    const previousAnswers = createAnswers('amber', 2);
 
     it('lists a risk whose answer has a less serious colour', () => {
-        expect(findImprovements(previousAnswers, [{ questionId: 'glare', colour: 'green' }])).toEqual([
-            { questionId: 'glare', title: 'Glare', previousColour: 'amber', colour: 'green' },
+        expect(findImprovements(previousAnswers, createAnswers('green', 3, 'No glare'))).toEqual([
+            {
+                questionId: 'glare',
+                title: 'Glare',
+                previousColour: 'amber',
+                previousSeverity: 2,
+                colour: 'green',
+                severity: 3,
+            },
         ]);
     });
 
-    it.each(['amber', 'red'])('omits an amber risk that is now %s', colour => {
-        expect(findImprovements(previousAnswers, [{ questionId: 'glare', colour }])).toEqual([]);
+    it('lists a risk whose answer has the same colour and a lower severity', () => {
+        expect(findImprovements(previousAnswers, createAnswers('amber', 1))).toHaveLength(1);
+    });
+
+    it.each([
+        ['amber', 2],
+        ['red', 1],
+    ])('omits an amber risk of severity 2 that is now %s with severity %i', (colour, severity) => {
+        expect(findImprovements(previousAnswers, createAnswers(colour, severity))).toEqual([]);
+    });
+
+    it('omits a green answer of a lower severity', () => {
+        expect(findImprovements(createAnswers('green', 3), createAnswers('green', 1))).toEqual([]);
     });
 
     it('omits a risk whose question was not answered again', () => {
         expect(findImprovements(previousAnswers, [])).toEqual([]);
+    });
+});
+
+describe('findRegressions', () => {
+    it('lists a risk whose answer has a more serious colour, under its new title', () => {
+        expect(findRegressions(createAnswers('amber', 3), createAnswers('red', 2, 'Strong glare'))).toEqual([
+            {
+                questionId: 'glare',
+                title: 'Strong glare',
+                previousColour: 'amber',
+                previousSeverity: 3,
+                colour: 'red',
+                severity: 2,
+            },
+        ]);
+    });
+
+    it('lists a risk whose answer has the same colour and a higher severity', () => {
+        expect(findRegressions(createAnswers('red', 3), createAnswers('red', 4))).toHaveLength(1);
+    });
+
+    it('lists a risk whose question had no answer before', () => {
+        expect(findRegressions([], createAnswers('amber', 2))).toMatchObject([{ previousColour: null }]);
+    });
+
+    it('omits a green answer to a question that had no answer before', () => {
+        expect(findRegressions([], createAnswers('green', 1))).toEqual([]);
+    });
+
+    it('omits an unchanged risk', () => {
+        expect(findRegressions(createAnswers('red', 4), createAnswers('red', 4))).toEqual([]);
     });
 });

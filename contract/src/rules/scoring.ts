@@ -1,4 +1,4 @@
-import type { Improvement, RecordedAnswer } from '../schemas/assessment.ts';
+import type { Improvement, RatingChange, RecordedAnswer } from '../schemas/assessment.ts';
 import { RISK_COLOURS, type RiskColour } from '../schemas/common.ts';
 
 type RatedItem = { colour: RiskColour; severity: number };
@@ -27,15 +27,45 @@ export function sortWorkplaceItems<Item extends RatedItem & { title: string }>(i
     );
 }
 
-/** The earlier risks whose question now has an answer of a less serious colour. */
+/** The colour decides, then the severity. A green answer is no risk, whatever its severity. */
+function isMoreSerious(first: RatedItem, second: RatedItem): boolean {
+    if (first.colour === 'green') return false;
+    return (compareColours(first.colour, second.colour) || second.severity - first.severity) < 0;
+}
+
+/** The earlier risks whose question now has a less serious answer. */
 export function findImprovements(
     previousAnswers: readonly RecordedAnswer[],
     answers: readonly RecordedAnswer[]
 ): Improvement[] {
-    return sortWorkplaceItems(previousAnswers).flatMap(({ questionId, title, colour: previousColour }) => {
-        const colour = answers.find(answer => answer.questionId === questionId)?.colour;
-        return colour && compareColours(previousColour, colour) < 0
-            ? [{ questionId, title, previousColour, colour }]
-            : [];
+    return sortWorkplaceItems(previousAnswers).flatMap(previous => {
+        const answer = answers.find(({ questionId }) => questionId === previous.questionId);
+        if (!answer || !isMoreSerious(previous, answer)) return [];
+        const { questionId, title, colour: previousColour, severity: previousSeverity } = previous;
+        return {
+            questionId,
+            title,
+            previousColour,
+            previousSeverity,
+            colour: answer.colour,
+            severity: answer.severity,
+        };
+    });
+}
+
+/** The risks whose question had a less serious answer before, or none. */
+export function findRegressions(
+    previousAnswers: readonly RecordedAnswer[],
+    answers: readonly RecordedAnswer[]
+): RatingChange[] {
+    return sortWorkplaceItems(answers).flatMap(answer => {
+        const { questionId, title, colour, severity } = answer;
+        const previous = previousAnswers.find(previousAnswer => previousAnswer.questionId === questionId);
+        if (previous ? !isMoreSerious(answer, previous) : colour === 'green') return [];
+        const previousRating = {
+            previousColour: previous?.colour ?? null,
+            previousSeverity: previous?.severity ?? null,
+        };
+        return { questionId, title, ...previousRating, colour, severity };
     });
 }

@@ -26,6 +26,8 @@ const recordedAnswerSchema = z.object({
     severity: z.int(),
     advice: z.string(),
     trainingIds: z.array(z.string()),
+    /** An employer's exports give a confidential answer as a count only. A phone's cache may lack the field. */
+    isConfidential: z.boolean().default(false),
 });
 export type RecordedAnswer = z.infer<typeof recordedAnswerSchema>;
 
@@ -72,13 +74,20 @@ export const assessmentSummarySchema = assessmentSchema
     .extend({ person: personReferenceSchema, redCount: z.int(), amberCount: z.int() });
 export type AssessmentSummary = z.infer<typeof assessmentSummarySchema>;
 
-const improvementSchema = z.object({
+/** How one question's rating differs from the previous assessment's. A phone's cache may lack the severities. */
+const ratingChangeSchema = z.object({
     questionId: z.string(),
-    /** The title of the earlier risk. */
+    /** The title of the more serious of the two answers. */
     title: z.string(),
-    previousColour: riskColourSchema,
+    /** Null when the previous assessment has no answer to the question. */
+    previousColour: riskColourSchema.nullable(),
+    previousSeverity: z.int().nullable().default(null),
     colour: riskColourSchema,
+    severity: z.int().nullable().default(null),
 });
+export type RatingChange = z.infer<typeof ratingChangeSchema>;
+
+const improvementSchema = ratingChangeSchema.extend({ previousColour: riskColourSchema });
 export type Improvement = z.infer<typeof improvementSchema>;
 
 export const assessmentDetailSchema = assessmentSchema.extend({
@@ -90,6 +99,7 @@ export const assessmentDetailSchema = assessmentSchema.extend({
             previousSubmittedAt: timestampSchema,
             previousScore: z.int(),
             improvements: z.array(improvementSchema),
+            regressions: z.array(ratingChangeSchema).default([]),
         })
         .nullable(),
 });

@@ -19,6 +19,8 @@ interface AssessmentsTable {
     supersededAt: string | null;
     signedOffAt: string | null;
     signedOffBy: string | null;
+    /** The signer's name at the time. */
+    signerName: string | null;
     signOffComment: string | null;
     expiryReminderSentAt: string | null;
     overdueReminderSentAt: string | null;
@@ -36,6 +38,8 @@ interface RiskItemsTable {
     severity: number;
     advice: string;
     trainingIds: string[];
+    /** That of the answer. */
+    isConfidential: Generated<boolean>;
     status: Generated<RiskItem['status']>;
     resolvedNote: string | null;
     createdAt: string;

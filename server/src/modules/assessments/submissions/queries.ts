@@ -1,5 +1,6 @@
 import {
     findImprovements,
+    findRegressions,
     hasRole,
     type Assessment,
     type AssessmentDetail,
@@ -93,6 +94,7 @@ export async function getAssessmentDetail(database: Database, record: Assessment
         previousSubmittedAt: previous.submittedAt,
         previousScore: previous.score,
         improvements: findImprovements(previous.answers, record.answers),
+        regressions: findRegressions(previous.answers, record.answers),
     };
     return { ...record, riskItems, comparison: comparison ?? null };
 }

@@ -23,6 +23,7 @@ function recordAnswer(question: Question, option: Option): RecordedAnswer {
         severity: option.severity,
         advice: option.advice ?? '',
         trainingIds: option.trainingIds,
+        isConfidential: question.isConfidential,
     };
 }
 

@@ -140,8 +140,27 @@ describe('POST /assessments/submit', () => {
         expect(comparison).toEqual({
             previousSubmittedAt: assessment.submittedAt,
             previousScore: 4,
-            improvements: [{ questionId: question.id, title: 'Desk red', previousColour: 'red', colour: 'amber' }],
+            improvements: [
+                {
+                    questionId: question.id,
+                    title: 'Desk red',
+                    previousColour: 'red',
+                    previousSeverity: 4,
+                    colour: 'amber',
+                    severity: 2,
+                },
+            ],
+            regressions: [],
         });
+    });
+
+    it('shows what got worse since the previous assessment', async () => {
+        const { employee, question } = await createOrganisationWithQuestion(server);
+        await submitAnswers(employee, [createAnswer(question, 'green')]);
+
+        const { comparison } = await submitAnswers(employee, [createAnswer(question, 'red')]);
+
+        expect(comparison.regressions).toMatchObject([{ title: 'Desk red', previousColour: 'green', colour: 'red' }]);
     });
 });
 
