@@ -3,6 +3,7 @@ import { TEXT_LIMITS } from '../limits.ts';
 import {
     emailSchema,
     languageSchema,
+    localIdSchema,
     nameSchema,
     pageQuerySchema,
     riskColourSchema,
@@ -54,6 +55,8 @@ export const codeRequestSchema = z.object({ email: emailSchema, language: langua
 export const codeVerificationSchema = z.object({
     email: emailSchema,
     code: signInCodeSchema,
+    /** A random id. The used code stays valid for it, so that a request whose response was lost can be repeated. */
+    localId: localIdSchema.optional(),
     inviteCode: inviteCodeSchema.optional(),
     displayName: nameSchema.optional(),
     language: languageSchema.optional(),

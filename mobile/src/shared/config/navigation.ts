@@ -34,6 +34,7 @@ export type RootStackParamList = {
     ChooseOrganisation: undefined;
     Join: { inviteCode?: string } | undefined;
     CreateOrganisation: undefined;
+    MemberInvite: { inviteCode: string };
 
     EmployeeTabs: NavigatorScreenParams<EmployeeTabParamList> | undefined;
     AdminTabs: NavigatorScreenParams<AdminTabParamList> | undefined;
