@@ -24,3 +24,4 @@ export * from './schemas/support.ts';
 export * from './schemas/text.ts';
 export * from './schemas/training.ts';
 export * from './schemas/user.ts';
+export * from './schemas/version.ts';
