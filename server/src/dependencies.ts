@@ -17,6 +17,8 @@ export interface ServerSettings {
 export interface ServerDependencies {
     settings: ServerSettings;
     database: Database;
+    /** Serves `POST /support` alone, so that it succeeds while `database` is exhausted. */
+    supportDatabase: Database;
     jobQueue: PgBoss;
     mailer: Mailer;
     pushSender?: PushSender;

@@ -10,6 +10,7 @@ import * as workerModules from './modules/workers.ts';
 import type { PushSender } from './push-sender.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const SUPPORT_POOL_SIZE = 4;
 
 export interface ServerOptions extends AppOptions {
     settings: ServerSettings;
@@ -36,8 +37,18 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await migrateDatabase(databaseUrl);
 
     const database = connectDatabase(databaseUrl, logger);
+    const supportDatabase = connectDatabase(databaseUrl, logger, { poolSize: SUPPORT_POOL_SIZE });
     const jobQueue = createJobQueue(databaseUrl, logger);
-    const dependencies = { settings: options.settings, database, jobQueue, mailer, pushSender, clock, logger };
+    const dependencies = {
+        settings: options.settings,
+        database,
+        supportDatabase,
+        jobQueue,
+        mailer,
+        pushSender,
+        clock,
+        logger,
+    };
     const app = await createApp(dependencies, options);
 
     async function stopServer(): Promise<void> {
@@ -46,6 +57,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
         clearTimeout(timeout);
         await jobQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS });
         await database.destroy();
+        await supportDatabase.destroy();
     }
 
     try {

@@ -137,6 +137,7 @@ export const AUTHORISATION_MATRIX = {
         allowOtherAdministrators(200),
         createRecordRequest('supportRequest', { status: 'acknowledged' }),
     ],
+    closeExcessRequests: [[401, 403, 403, 204, 404, 204, 404, 401], createRecordRequest('supportRequest')],
 
     getDashboard: [allowAdministrators(200)],
     listOpenRisks: [allowAdministrators(200)],
