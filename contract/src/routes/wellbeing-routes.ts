@@ -100,4 +100,12 @@ export const wellbeingRoutes = {
         status: 200,
         response: supportRequestSchema,
     },
+    closeExcessRequests: {
+        method: 'POST',
+        path: '/support/:id/close-excess',
+        summary: "Close the author's open excess requests, up to and including this one",
+        requiredRole: 'admin',
+        params: idParamsSchema,
+        status: 204,
+    },
 } as const satisfies RouteTable;

@@ -27,6 +27,10 @@ const adminNoteSchema = z.object({
 });
 export type AdminNote = z.infer<typeof adminNoteSchema>;
 
+/** One author's open excess requests. `lastRequestId` is the newest, which `closeExcessRequests` takes. */
+const excessRequestsSchema = z.object({ count: z.int(), lastRequestId: z.string() });
+export type ExcessRequests = z.infer<typeof excessRequestsSchema>;
+
 export const supportRequestSchema = z.object({
     id: z.string(),
     orgId: z.string(),
@@ -42,9 +46,13 @@ export const supportRequestSchema = z.object({
     acknowledgedAt: timestampSchema.nullable(),
     closedAt: timestampSchema.nullable(),
     // The remaining fields are sent only to an administrator who is not the request's author.
-    person: personReferenceSchema.extend({ email: z.string() }).optional(),
+    person: personReferenceSchema.extend({ email: z.string(), removedAt: timestampSchema.nullish() }).optional(),
     acknowledgedByName: z.string().nullable().optional(),
     hasUndeliveredAlert: z.boolean().optional(),
+    /** Whether the request followed five of its author's within an hour. It then sorts after the others. */
+    isExcess: z.boolean().optional(),
+    /** Absent from lists, and when the author has none. */
+    excessRequests: excessRequestsSchema.optional(),
     /** Absent from lists. */
     adminNotes: z.array(adminNoteSchema).optional(),
 });

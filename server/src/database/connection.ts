@@ -7,7 +7,7 @@ import type { DatabaseSchema } from './schema.ts';
 /** A connection pool or a transaction. */
 export type Database = Kysely<DatabaseSchema>;
 
-const DEFAULT_POOL_SIZE = 10;
+export const DEFAULT_POOL_SIZE = 10;
 
 interface PoolOptions {
     poolSize?: number;

@@ -39,6 +39,8 @@ interface SupportRequestsTable {
     createdAt: string;
     receivedAt: string;
     acknowledgedBy: string | null;
+    /** The display name at the time, as is a note's `authorName`. */
+    acknowledgedByName: string | null;
     acknowledgedAt: string | null;
     closedAt: string | null;
     /** Null for a normal request, and after the last reminder. It applies only while the request is open. */
@@ -57,6 +59,7 @@ interface AdminNotesTable {
     id: GeneratedAlways<number>;
     requestId: string;
     authorId: string | null;
+    authorName: string | null;
     localId: string | null;
     text: string;
     createdAt: string;

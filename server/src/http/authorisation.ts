@@ -1,6 +1,7 @@
-import { hasRole, type RequiredRole } from '@nookwell/contract';
+import { apiRoutes, hasRole, type RequiredRole } from '@nookwell/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerDependencies } from '../dependencies.ts';
+import { createKeyedMutex } from '../keyed-mutex.ts';
 import { createSessionLookup } from '../modules/accounts/sign-in/session-lookup.ts';
 import type { VerifiedCaller } from './caller.ts';
 import { ApiError } from './errors.ts';
@@ -21,9 +22,18 @@ function getBearerToken(request: FastifyRequest): string {
     return token;
 }
 
+/** Looks sessions up on the support pool, where each token occupies at most one connection. */
+function createSupportSessionLookup(dependencies: ServerDependencies) {
+    const getCaller = createSessionLookup({ ...dependencies, database: dependencies.supportDatabase });
+    const runExclusively = createKeyedMutex();
+    return (token: string) => runExclusively(token, () => getCaller(token));
+}
+
 /** Enforces `config.requiredRole` on every route registered afterwards, before its body is read. */
 export function registerAuthorisation(app: FastifyInstance, dependencies: ServerDependencies): void {
-    const getCaller = createSessionLookup(dependencies);
+    const getDefaultCaller = createSessionLookup(dependencies);
+    const getSupportCaller = createSupportSessionLookup(dependencies);
+    const supportRoute = apiRoutes.createSupportRequest;
     app.decorateRequest('caller', null);
 
     app.addHook('onRoute', route => {
@@ -31,6 +41,8 @@ export function registerAuthorisation(app: FastifyInstance, dependencies: Server
         if (!requiredRole) throw new Error(`route ${route.method} ${route.url} declares no requiredRole`);
         if (requiredRole === 'anonymous') return;
 
+        const isSupportRoute = route.method === supportRoute.method && route.url === supportRoute.path;
+        const getCaller = isSupportRoute ? getSupportCaller : getDefaultCaller;
         const authoriseRequest = async (request: FastifyRequest) => {
             const caller = await getCaller(getBearerToken(request));
             if (requiredRole !== 'verified' && !(caller.role && hasRole(caller.role, requiredRole))) {

@@ -12,9 +12,10 @@ export function createCheckIn(
     { orgId, userId, timezone }: MemberCaller,
     input: z.output<typeof checkInInputSchema>
 ): Promise<{ checkIn: CheckIn; isRepeat: boolean }> {
-    const now = clock.now();
     return database.transaction().execute(async transaction => {
-        const createdAt = resolveInputTime(input.createdAt, await lockUser(transaction, orgId, userId), now);
+        const user = await lockUser(transaction, orgId, userId);
+        const now = clock.now();
+        const createdAt = resolveInputTime(input.createdAt, user, now);
         const checkIn = await transaction
             .insertInto('checkIns')
             .values({

@@ -1,6 +1,10 @@
-import type { Urgency } from '@nookwell/contract';
+import type { ExcessRequests, Urgency } from '@nookwell/contract';
 import { subHours } from 'date-fns/subHours';
 import type { Database } from '../../../database/connection.ts';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+import { lockUser } from '../../accounts/members/user-state.ts';
+import { createRequestNotFoundError, selectQueue } from './queries.ts';
 
 const SEPARATE_REQUESTS_PER_HOUR = 5;
 
@@ -22,4 +26,50 @@ export async function isExcessRequest(
         .limit(SEPARATE_REQUESTS_PER_HOUR)
         .execute();
     return recentRequests.length === SEPARATE_REQUESTS_PER_HOUR;
+}
+
+function selectOpenExcessRequests(database: Database, caller: MemberCaller, authorId: string) {
+    return selectQueue(database, caller)
+        .where('supportRequests.userId', '=', authorId)
+        .where('supportRequests.isExcess', '=', true)
+        .where('supportRequests.status', '=', 'open');
+}
+
+/** Returns undefined when the caller's queue holds no open excess request of `authorId`. */
+export function findExcessRequests(
+    database: Database,
+    caller: MemberCaller,
+    authorId: string
+): Promise<ExcessRequests | undefined> {
+    return selectOpenExcessRequests(database, caller, authorId)
+        .select(eb => ['supportRequests.id as lastRequestId', eb.fn.countAll<number>().over().as('count')])
+        .orderBy('supportRequests.sequenceNumber', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+}
+
+/** Closes one author's open excess requests up to `lastRequestId`. The caller has not seen a later one, so it stays open. */
+export function closeExcessRequests(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    lastRequestId: string
+): Promise<void> {
+    return database.transaction().execute(async transaction => {
+        const lastRequest = await selectQueue(transaction, caller)
+            .select(['supportRequests.userId', 'supportRequests.sequenceNumber'])
+            .where('supportRequests.id', '=', lastRequestId)
+            .executeTakeFirstOrThrow(() => createRequestNotFoundError(lastRequestId));
+        await lockUser(transaction, caller.orgId, lastRequest.userId);
+
+        const requestIds = selectOpenExcessRequests(transaction, caller, lastRequest.userId)
+            .select('supportRequests.id')
+            .where('supportRequests.sequenceNumber', '<=', lastRequest.sequenceNumber);
+        await transaction
+            .updateTable('supportRequests')
+            .set({ status: 'closed', closedAt: clock.now().toISOString() })
+            .where('id', 'in', requestIds)
+            // After waiting for a row's lock, PostgreSQL rechecks this condition but not those of the subquery.
+            .where('status', '=', 'open')
+            .execute();
+    });
 }

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage, timestampAndIdKeySchema } from '../../../database/pagination.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
+import { ApiError } from '../../../http/errors.ts';
 import { selectRequestReaders } from './readers.ts';
 
 type SupportQuery = z.output<typeof supportQuerySchema>;
@@ -26,6 +27,10 @@ export const REQUEST_COLUMNS = [
 
 const queueKeySchema = z.tuple([z.int(), z.int(), idSchema]);
 
+export function createRequestNotFoundError(requestId: string): ApiError {
+    return new ApiError('not_found', `the caller can read no support request with id ${requestId}`);
+}
+
 export function selectOwnRequests(database: Database, userId: string) {
     return database.selectFrom('supportRequests').select(REQUEST_COLUMNS).where('userId', '=', userId);
 }
@@ -38,13 +43,9 @@ export function selectQueue(database: Database, { orgId, userId }: MemberCaller)
 function selectQueueRows(database: Database, caller: MemberCaller) {
     return selectQueue(database, caller)
         .innerJoin('users as author', 'author.id', 'supportRequests.userId')
-        .select([...REQUEST_COLUMNS, 'queueRank', 'queuePosition', 'author.displayName', 'author.email'])
+        .select([...REQUEST_COLUMNS, 'acknowledgedByName', 'isExcess', 'queueRank', 'queuePosition'])
+        .select(['author.displayName', 'author.email', 'author.removedAt'])
         .select(eb => [
-            eb
-                .selectFrom('users')
-                .select('users.displayName')
-                .whereRef('users.id', '=', 'acknowledgedBy')
-                .as('acknowledgedByName'),
             eb
                 .and([
                     eb('status', '<>', 'closed'),
@@ -60,8 +61,11 @@ function selectQueueRows(database: Database, caller: MemberCaller) {
         ]);
 }
 
-function addPerson<Row extends { userId: string; displayName: string; email: string }>(row: Row) {
-    return { ...row, person: { id: row.userId, displayName: row.displayName, email: row.email } };
+function addPerson<Row extends { userId: string; displayName: string; email: string; removedAt: string | null }>(
+    row: Row
+) {
+    const { userId, displayName, email, removedAt } = row;
+    return { ...row, person: { id: userId, displayName, email, removedAt } };
 }
 
 export function listOwnRequests(
@@ -99,10 +103,9 @@ export async function listQueue(
 function listAdminNotes(database: Database, requestId: string): Promise<AdminNote[]> {
     return database
         .selectFrom('adminNotes')
-        .leftJoin('users', 'users.id', 'authorId')
-        .select(['users.displayName as by', 'text', 'adminNotes.createdAt as at'])
+        .select(['authorName as by', 'text', 'createdAt as at'])
         .where('requestId', '=', requestId)
-        .orderBy('adminNotes.id')
+        .orderBy('id')
         .execute();
 }
 

@@ -1,6 +1,5 @@
 import {
     COUNT_LIMITS,
-    hasRole,
     type SupportRequest,
     type supportRequestInputSchema,
     type supportUpdateSchema,
@@ -15,15 +14,17 @@ import { lockUser } from '../../accounts/members/user-state.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
 import { notifyAdmins } from '../alerts/notify-admins.ts';
 import { getNextReminderAt } from '../alerts/reminders.ts';
-import { isExcessRequest } from './excess-requests.ts';
-import { findRequestForAdministrator, REQUEST_COLUMNS, selectOwnRequests } from './queries.ts';
+import { findExcessRequests, isExcessRequest } from './excess-requests.ts';
+import {
+    createRequestNotFoundError,
+    findRequestForAdministrator,
+    REQUEST_COLUMNS,
+    selectOwnRequests,
+    selectQueue,
+} from './queries.ts';
 import { selectReaders } from './readers.ts';
 
 type SupportUpdate = z.output<typeof supportUpdateSchema>;
-
-function createNotFoundError(requestId: string): ApiError {
-    return new ApiError('not_found', `the caller can read no support request with id ${requestId}`);
-}
 
 /** Stores the request and its alerts in one transaction. A repeated `localId` returns the stored request. */
 export function createSupportRequest(
@@ -31,11 +32,11 @@ export function createSupportRequest(
     { orgId, userId }: MemberCaller,
     input: z.output<typeof supportRequestInputSchema>
 ): Promise<{ request: SupportRequest; isRepeat: boolean }> {
-    const now = dependencies.clock.now();
-    const nextReminderAt = input.urgency === 'urgent' ? getNextReminderAt(now, now) : null;
-
-    return dependencies.database.transaction().execute(async transaction => {
-        const createdAt = resolveInputTime(input.createdAt, await lockUser(transaction, orgId, userId), now);
+    return dependencies.supportDatabase.transaction().execute(async transaction => {
+        const user = await lockUser(transaction, orgId, userId);
+        const now = dependencies.clock.now();
+        const createdAt = resolveInputTime(input.createdAt, user, now);
+        const nextReminderAt = input.urgency === 'urgent' ? getNextReminderAt(now, now) : null;
         const isExcess = await isExcessRequest(transaction, { userId, urgency: input.urgency }, now);
         const request = await transaction
             .insertInto('supportRequests')
@@ -62,10 +63,10 @@ export async function getSupportRequest(
     const ownRequest = await selectOwnRequests(database, caller.userId).where('id', '=', requestId).executeTakeFirst();
     if (ownRequest) return ownRequest;
 
-    const request = hasRole(caller.role, 'admin') && (await findRequestForAdministrator(database, caller, requestId));
-    if (!request) throw createNotFoundError(requestId);
+    const request = await findRequestForAdministrator(database, caller, requestId);
+    if (!request) throw createRequestNotFoundError(requestId);
     await recordView({ database, clock }, caller, 'support_request', [request.userId]);
-    return request;
+    return { ...request, excessRequests: await findExcessRequests(database, caller, request.userId) };
 }
 
 async function assertAuthorMayUpdate(transaction: Database, requestId: string, update: SupportUpdate): Promise<void> {
@@ -77,7 +78,14 @@ async function assertAuthorMayUpdate(transaction: Database, requestId: string, u
 
 async function addAdminNote(
     transaction: Database,
-    note: { requestId: string; authorId: string; localId: string | undefined; text: string; createdAt: string }
+    note: {
+        requestId: string;
+        authorId: string;
+        authorName: string;
+        localId: string | undefined;
+        text: string;
+        createdAt: string;
+    }
 ): Promise<void> {
     const storedNotes = await transaction
         .selectFrom('adminNotes')
@@ -94,26 +102,30 @@ async function addAdminNote(
 /** The first acknowledgement and the first closure win; a repeat changes nothing. A closed request still takes notes. */
 export function updateSupportRequest(
     { database, clock }: ServerDependencies,
-    { orgId, userId }: MemberCaller,
+    caller: MemberCaller,
     requestId: string,
     update: SupportUpdate
 ): Promise<void> {
+    const { userId, displayName } = caller;
     const now = clock.now().toISOString();
     return database.transaction().execute(async transaction => {
+        const queueEntry = selectQueue(transaction, caller).where('supportRequests.id', '=', requestId);
         const request = await transaction
             .selectFrom('supportRequests')
             .select(['userId', 'status'])
             .where('id', '=', requestId)
-            .where('orgId', '=', orgId)
+            .where(eb => eb('userId', '=', userId).or(eb.exists(queueEntry)))
             .forNoKeyUpdate()
             .executeTakeFirst();
-        if (!request) throw createNotFoundError(requestId);
+        if (!request) throw createRequestNotFoundError(requestId);
         if (request.userId === userId) await assertAuthorMayUpdate(transaction, requestId, update);
 
         if (update.status && update.status !== request.status) {
             if (request.status === 'closed') throw new ApiError('request_closed', 'a closed request does not reopen');
             const fields =
-                update.status === 'closed' ? { closedAt: now } : { acknowledgedBy: userId, acknowledgedAt: now };
+                update.status === 'closed'
+                    ? { closedAt: now }
+                    : { acknowledgedBy: userId, acknowledgedByName: displayName, acknowledgedAt: now };
             await transaction
                 .updateTable('supportRequests')
                 .set({ status: update.status, ...fields })
@@ -122,7 +134,14 @@ export function updateSupportRequest(
         }
         if (update.adminNote !== undefined) {
             const { localId, adminNote: text } = update;
-            await addAdminNote(transaction, { requestId, authorId: userId, localId, text, createdAt: now });
+            await addAdminNote(transaction, {
+                requestId,
+                authorId: userId,
+                authorName: displayName,
+                localId,
+                text,
+                createdAt: now,
+            });
         }
     });
 }

@@ -80,6 +80,16 @@ describe('GET /support', () => {
         ).toEqual(expectedQueue);
     });
 
+    it('counts the waiting time from receipt, whatever createdAt says', async () => {
+        const { owner, request, addEmployee } = await createOrganisationWithRequest();
+        server.clock.advance({ minutes: 1 });
+        const backdatedRequest = await createSupportRequest(await addEmployee(), { createdAt: '2020-01-01T00:00:00Z' });
+        expect(await listAllPages(owner, apiRoutes.listSupportRequests)).toMatchObject([
+            { id: request.id },
+            { id: backdatedRequest.id },
+        ]);
+    });
+
     it.each(['open', 'acknowledged', 'closed'])('filters by status %s', async status => {
         const { owner, employee } = await createOrganisationWithRequest();
         await updateSupportRequest(owner, await createSupportRequest(employee), { status: 'acknowledged' });
@@ -162,6 +172,24 @@ describe('PATCH /support/:id', () => {
         expect(await employee.callApi(apiRoutes.getSupportRequest, { params })).toMatchObject({
             status: 'acknowledged',
             acknowledgedAt: server.clock.now().toISOString(),
+        });
+    });
+
+    it('says that the author has been removed', async () => {
+        const { owner, employee, request } = await createOrganisationWithRequest();
+        await removePerson(owner, employee);
+        expect(await updateSupportRequest(owner, request, { status: 'acknowledged' })).toMatchObject({
+            person: { removedAt: server.clock.now().toISOString() },
+        });
+    });
+
+    it('keeps the name of whoever acknowledged and wrote a note after they have changed it', async () => {
+        const { owner, request, params } = await createOrganisationWithRequest();
+        await updateSupportRequest(owner, request, { status: 'acknowledged', adminNote: 'Called' });
+        await owner.callApi(apiRoutes.updateMe, { body: { displayName: 'Renamed' } });
+        expect(await owner.callApi(apiRoutes.getSupportRequest, { params })).toMatchObject({
+            acknowledgedByName: 'Owner',
+            adminNotes: [{ by: 'Owner' }],
         });
     });
 
