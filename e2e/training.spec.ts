@@ -1,4 +1,4 @@
-import { apiRoutes } from '@nookwell/contract';
+import { apiRoutes, COUNT_LIMITS } from '@nookwell/contract';
 import {
     createGuide,
     createThreeQuestions,
@@ -63,7 +63,28 @@ test('keeps General Information readable after an offline restart', async ({ ope
     await expect(page.getByRole('heading', { name: 'First steps' })).toBeVisible();
 });
 
-test('marks a video as completed when its playback ends', async ({ openApp, owner, employee }) => {
+test('keeps the maximum amount of information readable after an offline restart', async ({
+    openApp,
+    owner,
+    employee,
+    server,
+}) => {
+    for (let pageNumber = 1; pageNumber <= COUNT_LIMITS.infoPages; pageNumber += 1) {
+        const markdown = `${'Stay safe. '.repeat(1800)}\n\nEnd of page ${pageNumber}`;
+        await owner.callApi(apiRoutes.createInfoPage, { body: { title: `Policy ${pageNumber}.`, markdown } });
+    }
+    const page = await openApp(employee);
+    await openTab(page, 'Information');
+    await expect(page.getByRole('button', { name: /^Policy 1\./ })).toBeVisible();
+
+    await restartWithoutApi(page, server);
+    await openTab(page, 'Information');
+    await pressButtons(page, /^Policy 1\./);
+
+    await expect(page.getByText('End of page 1')).toBeVisible();
+});
+
+test('plays a video file to its end, which records its completion', async ({ openApp, owner, employee }) => {
     await createVideo(owner);
     const page = await openApp(employee);
     await serveVideo(page);
@@ -72,5 +93,7 @@ test('marks a video as completed when its playback ends', async ({ openApp, owne
 
     await page.locator('video').evaluate(video => video.play());
 
+    await expect(page.locator('video')).toHaveJSProperty('ended', true);
     await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+    await expect.poll(async () => (await employee.callApi(apiRoutes.listTraining)).items[0].completedAt).not.toBeNull();
 });

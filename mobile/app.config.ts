@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withMainActivity } from 'expo/config-plugins';
+import { withGradleProperties, withMainActivity } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'com.nookwell.app';
 const LIGHT_BACKGROUND = '#FFFFFF';
@@ -27,6 +27,8 @@ const BLOCKED_ANDROID_PERMISSIONS = [
     'com.google.android.c2dm.permission.RECEIVE',
 ];
 
+const STORAGE_SIZE_PROPERTY = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' } as const;
+
 const ON_CREATE_CALL = /super\.onCreate\(\w+\)/;
 const DISABLE_SNAPSHOT_STATEMENT =
     'if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false) ' +
@@ -46,6 +48,17 @@ function withDisabledRecentsSnapshot(config: ExpoConfig): ExpoConfig {
             modResults.contents = modResults.contents.replace(ON_CREATE_CALL, `$&\n    ${DISABLE_SNAPSHOT_STATEMENT}`);
         }
         return activityConfig;
+    });
+}
+
+/** AsyncStorage holds 6 MB on Android by default. Cached information pages must leave room for the offline queue. */
+function withStorageSize(config: ExpoConfig): ExpoConfig {
+    return withGradleProperties(config, gradleConfig => {
+        const otherItems = gradleConfig.modResults.filter(
+            item => item.type !== 'property' || item.key !== STORAGE_SIZE_PROPERTY.key
+        );
+        gradleConfig.modResults = [...otherItems, STORAGE_SIZE_PROPERTY];
+        return gradleConfig;
     });
 }
 
@@ -111,4 +124,4 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     };
 }
 
-export default withDisabledRecentsSnapshot(createAppConfig('./assets'));
+export default withStorageSize(withDisabledRecentsSnapshot(createAppConfig('./assets')));

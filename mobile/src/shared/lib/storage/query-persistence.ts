@@ -1,10 +1,12 @@
 // TanStack's persister is not used: it has no size limit, eviction order or per-query validation.
-import { apiRoutes, type RouteDefinition } from '@nookwell/contract';
+import { apiRoutes, type InfoPage, type Page, type RouteDefinition } from '@nookwell/contract';
 import type { Query } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 
 import { queryClient, type ApiQueryKey } from '@shared/api/queries';
 
+import { omitInfoPageTexts, readInfoPageTexts, removeOtherInfoPageTexts, writeInfoPageTexts } from './info-page-texts';
 import type { UserStorage } from './user-storage';
 
 const RECORD_NAME = 'query-cache';
@@ -18,6 +20,13 @@ const storedQuerySchema = z.object({
     updatedAt: z.number(),
 });
 type StoredQuery = z.infer<typeof storedQuerySchema>;
+
+// A save or a restore spans several records.
+const runSerially = pLimit(1);
+
+function isInfoPageList([path]: readonly unknown[]): boolean {
+    return path === apiRoutes.listInfoPages.path;
+}
 
 function isPersisted(query: Query): boolean {
     return query.meta?.isPersisted === true && query.state.data !== undefined;
@@ -39,8 +48,7 @@ function comparePriority(first: Query, second: Query): number {
 }
 
 /** The queries of the highest priority that fit into one record. */
-function selectStoredQueries(): StoredQuery[] {
-    const queries = queryClient.getQueryCache().findAll({ predicate: isPersisted });
+function selectStoredQueries(queries: Query[]): StoredQuery[] {
     const storedQueries: StoredQuery[] = [];
     let totalByteCount = 0;
 
@@ -48,7 +56,7 @@ function selectStoredQueries(): StoredQuery[] {
         const [path, shape, request] = queryKey as ApiQueryKey;
         const storedQuery: StoredQuery = {
             queryKey: [path, shape, { ...request }],
-            data: state.data,
+            data: isInfoPageList(queryKey) ? omitInfoPageTexts(state.data as Page<InfoPage>) : state.data,
             updatedAt: state.dataUpdatedAt,
         };
         const byteCount = new TextEncoder().encode(JSON.stringify(storedQuery)).length;
@@ -59,11 +67,16 @@ function selectStoredQueries(): StoredQuery[] {
     return storedQueries;
 }
 
-/** An unreadable cache is ignored, because the server holds everything in it. */
-export async function restoreQueryCache(storage: UserStorage): Promise<void> {
+async function readStoredData(storage: UserStorage, storedQuery: StoredQuery): Promise<unknown> {
+    const data = parseStoredData(storedQuery);
+    if (data === undefined || !isInfoPageList(storedQuery.queryKey)) return data;
+    return readInfoPageTexts(storage, data as Page<InfoPage>).catch(() => undefined);
+}
+
+async function restoreStoredQueries(storage: UserStorage): Promise<void> {
     const storedQueries = await storage.read(RECORD_NAME, { 1: z.array(storedQuerySchema) }).catch(() => null);
     for (const storedQuery of storedQueries ?? []) {
-        const data = parseStoredData(storedQuery);
+        const data = await readStoredData(storage, storedQuery);
         if (data === undefined) continue;
         const options = queryClient.defaultQueryOptions({
             queryKey: storedQuery.queryKey,
@@ -76,8 +89,24 @@ export async function restoreQueryCache(storage: UserStorage): Promise<void> {
     }
 }
 
+/** An unreadable cache is ignored, because the server holds everything in it. */
+export function restoreQueryCache(storage: UserStorage): Promise<void> {
+    return runSerially(() => restoreStoredQueries(storage));
+}
+
 export function saveQueryCache(storage: UserStorage): Promise<void> {
-    return storage.write(RECORD_NAME, selectStoredQueries());
+    const queries = queryClient.getQueryCache().findAll({ predicate: isPersisted });
+    const storedQueries = selectStoredQueries(queries);
+    const infoPages = queries
+        .filter(({ queryKey }) => isInfoPageList(queryKey))
+        .flatMap(({ state }) => (state.data as Page<InfoPage>).items);
+
+    // In this order, an interrupted save leaves no listed page without its text.
+    return runSerially(async () => {
+        await writeInfoPageTexts(storage, infoPages);
+        await storage.write(RECORD_NAME, storedQueries);
+        await removeOtherInfoPageTexts(storage, infoPages);
+    });
 }
 
 /** Saves the queries marked `isPersisted` whenever one of them changes. Returns the unsubscribe function. */
