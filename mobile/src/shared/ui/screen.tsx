@@ -2,8 +2,14 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+    KeyboardAwareScrollView,
+    KeyboardController,
+    KeyboardStickyView,
+    type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollToErrorContext, useErrorScrolling } from './error-scrolling';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ToastOutlet } from './toast';
 import { useRefreshControl } from './use-refresh-control';
@@ -11,6 +17,10 @@ import { useRefreshControl } from './use-refresh-control';
 // Space below a focused input for its counter and error, or for a button.
 const FOCUSED_INPUT_MARGIN = 88;
 const GROW_STYLE = { flexGrow: 1 };
+
+function getKeyboardHeight(): number {
+    return KeyboardController.isVisible() ? KeyboardController.state().height : 0;
+}
 
 interface ScreenProps extends ScreenHeaderProps {
     children: ReactNode;
@@ -38,6 +48,8 @@ export function Screen({
     const bottomInset = hasTabBar ? 0 : insets.bottom;
     const refreshControl = useRefreshControl(onRefresh);
     const [footerHeight, setFooterHeight] = useState(0);
+    const { scrollViewRef, contentRef, scrollToError, handleLayout, handleScroll } =
+        useErrorScrolling<KeyboardAwareScrollViewRef>(getKeyboardHeight);
 
     return (
         <View
@@ -55,13 +67,18 @@ export function Screen({
                 <View className={mergeClassNames('flex-1', contentClassName)}>{children}</View>
             ) : (
                 <KeyboardAwareScrollView
+                    ref={scrollViewRef}
                     tabIndex={0}
                     bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
                     contentContainerStyle={GROW_STYLE}
                     keyboardShouldPersistTaps="handled"
                     refreshControl={refreshControl}
+                    onLayout={handleLayout}
+                    onScroll={handleScroll}
                 >
-                    <View className={mergeClassNames('grow gap-3 px-4 pb-6', contentClassName)}>{children}</View>
+                    <View ref={contentRef} className={mergeClassNames('grow gap-3 px-4 pb-6', contentClassName)}>
+                        <ScrollToErrorContext value={scrollToError}>{children}</ScrollToErrorContext>
+                    </View>
                 </KeyboardAwareScrollView>
             )}
             <KeyboardStickyView

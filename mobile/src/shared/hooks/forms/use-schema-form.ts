@@ -1,5 +1,7 @@
 import { toNestErrors } from '@hookform/resolvers';
 import { getIssueMessage } from '@shared/lib/get-issue-message';
+import { notifyFormSubmitted } from '@shared/ui/error-scrolling';
+import { useEffect } from 'react';
 import { get, useForm, type DefaultValues, type FieldError, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
@@ -14,7 +16,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     formatMessages: Record<string, string> = {}
 ) {
     const { t } = useTranslation();
-    return useForm<Input, unknown, Output>({
+    const form = useForm<Input, unknown, Output>({
         defaultValues,
         // zodResolver keeps a schema's own messages, which are technical English.
         resolver(values, _context, options) {
@@ -30,4 +32,11 @@ export function useSchemaForm<Input extends FieldValues, Output>(
             return { values: {}, errors: toNestErrors(errorsByPath, options) };
         },
     });
+
+    const { submitCount } = form.formState;
+    useEffect(() => {
+        if (submitCount > 0) notifyFormSubmitted();
+    }, [submitCount]);
+
+    return form;
 }

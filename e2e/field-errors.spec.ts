@@ -1,0 +1,55 @@
+import { createThreeQuestions, openRiskAssessment, submitLabels } from './support/assessment.ts';
+import { getAnswerGroup, openManageEntry } from './support/administration.ts';
+import { getTextbox, pressButtons, pressExactButton } from './support/controls.ts';
+import { expect, test } from './support/fixtures.ts';
+
+const SMALL_PHONE = { viewport: { width: 320, height: 480 } };
+const FULLY_VISIBLE = { ratio: 1 };
+
+async function openScheduleWithoutDays(openApp, owner) {
+    const page = await openApp(owner, SMALL_PHONE);
+    await openManageEntry(page, 'Daily check-in');
+    const promptSwitch = page.getByRole('switch');
+    await promptSwitch.setChecked(true);
+    const selectedDays = page.getByRole('checkbox', { checked: true });
+    await expect(selectedDays).toHaveCount(5);
+    while ((await selectedDays.count()) > 0) await selectedDays.first().click();
+    return page;
+}
+
+test('Save scrolls back to an error that is already shown', async ({ openApp, owner }) => {
+    const page = await openScheduleWithoutDays(openApp, owner);
+    const error = page.getByText('Choose at least one day');
+    await pressExactButton(page, 'Save');
+    await expect(error).toBeInViewport(FULLY_VISIBLE);
+    await page.getByRole('switch').evaluate(element => element.scrollIntoView({ block: 'end' }));
+    await expect(error).not.toBeInViewport();
+
+    await pressExactButton(page, 'Save');
+
+    await expect(error).toBeInViewport(FULLY_VISIBLE);
+});
+
+test('Save scrolls to the first of several errors', async ({ openApp, owner }) => {
+    const page = await openApp(owner, SMALL_PHONE);
+    await openManageEntry(page, 'Questions');
+    await pressExactButton(page, 'Write a question');
+    await getTextbox(getAnswerGroup(page, 2), 'Risk title').fill('Desk needs attention');
+
+    await pressExactButton(page, 'Save');
+
+    await expect(page.getByRole('alert').nth(1)).toBeVisible();
+    await expect(page.getByRole('alert').first()).toBeInViewport(FULLY_VISIBLE);
+});
+
+test('a sheet scrolls to the error of a choice', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    await submitLabels(employee);
+    const page = await openApp(employee, SMALL_PHONE);
+    await openRiskAssessment(page);
+    await pressButtons(page, /^I need help with this.*No smoke alarm/);
+
+    await pressExactButton(page, 'Ask for help');
+
+    await expect(page.getByRole('dialog').getByRole('alert')).toBeInViewport(FULLY_VISIBLE);
+});
