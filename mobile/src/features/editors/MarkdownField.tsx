@@ -1,6 +1,8 @@
 import { TEXT_LIMITS } from '@nookwell/contract';
-import { IconButton, TextField, type IconName } from '@shared/ui';
-import { useRef } from 'react';
+import { useDebouncedValue } from '@shared/hooks/use-debounced-value';
+import { findUnopenableAddresses } from '@shared/lib/markdown';
+import { Banner, IconButton, TextField, type IconName } from '@shared/ui';
+import { useMemo, useRef } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +14,25 @@ const FORMAT_BUTTONS: { format: MarkdownFormat; icon: IconName }[] = [
     { format: 'list', icon: 'list' },
     { format: 'link', icon: 'link' },
 ];
+
+/** Long enough that an address is not reported while it is being typed. */
+const LINK_CHECK_DELAY_MS = 800;
+
+function UnopenableLinksNotice({ markdown }: { markdown: string }) {
+    const { t } = useTranslation();
+    const checkedMarkdown = useDebouncedValue(markdown, LINK_CHECK_DELAY_MS);
+    const addresses = useMemo(() => findUnopenableAddresses(checkedMarkdown), [checkedMarkdown]);
+    if (addresses.length === 0) return null;
+    return (
+        <Banner
+            isAlert
+            tone="warning"
+            icon="link"
+            title={t('markdown.unopenableLinks', { count: addresses.length })}
+            message={[...addresses, t('markdown.linkHint')].join('\n')}
+        />
+    );
+}
 
 interface MarkdownFieldProps<Values extends FieldValues, Output> {
     control: Control<Values, unknown, Output>;
@@ -66,6 +87,7 @@ export function MarkdownField<Values extends FieldValues, Output>({
                     selectionRef.current = event.nativeEvent.selection;
                 }}
             />
+            <UnopenableLinksNotice markdown={text} />
         </>
     );
 }

@@ -1,18 +1,10 @@
-import { MarkdownIt } from 'react-native-markdown-display';
+import { markdownParser, type MarkdownToken } from './markdown';
 
 /** Enough source for one line of text after any headings, without parsing a whole page for each row. */
 const MAX_SOURCE_LENGTH = 1000;
 
-interface MarkdownToken {
-    type: string;
-    content: string;
-    children: MarkdownToken[] | null;
-}
-
-const markdownParser = MarkdownIt();
-
 function getPlainText({ type, content }: MarkdownToken): string {
-    if (type === 'softbreak' || type === 'hardbreak') return ' ';
+    if (type === 'softbreak') return ' ';
     return type === 'text' || type === 'code_inline' ? content : '';
 }
 

@@ -43,6 +43,33 @@ test.each(['http://example.com', 'javascript:run()', 'nookwell://join/ABCD2345',
     }
 );
 
+test.each([
+    ['See www.example.com today', 'See www.example.com today'],
+    ['See http://example.com/a today', 'See http://example.com/a today'],
+    ['See [the portal](www.example.com) today', 'See the portal (www.example.com) today'],
+    ['See [the portal](http://example.com/größe) today', 'See the portal (http://example.com/größe) today'],
+    ['See [www.example.com](www.example.com) today', 'See www.example.com today'],
+])('shows the address of %j once', async (markdown, expectedText) => {
+    await renderMarkdown(markdown);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each(['**Call  \nnow**', '**Call\\\nnow**', '**Call\nnow**', '[Call  \nnow](tel:112)'])(
+    'keeps the line break of %j inside its text',
+    async markdown => {
+        await renderMarkdown(markdown);
+
+        expect(screen.getByText('Call\nnow', { normalizer: text => text })).toBeOnTheScreen();
+    }
+);
+
+test('shows the link around an image as an address', async () => {
+    await renderMarkdown('[![A desk](https://example.com/desk.png)](https://example.com/shop)');
+
+    expect(screen.getByRole('link', { name: 'https://example.com/shop' })).toBeOnTheScreen();
+});
+
 test('loads a remote image only after a tap', async () => {
     jest.spyOn(Image, 'getSize').mockImplementation((_url, onSuccess) => onSuccess(4, 3));
     await renderMarkdown('![A desk](https://example.com/desk.png)');

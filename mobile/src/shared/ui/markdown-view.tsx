@@ -1,33 +1,68 @@
 import { useOpenUrl } from '@shared/hooks/use-open-url';
+import { formatAddress, getOpenableUrl, markdownParser } from '@shared/lib/markdown';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { Text as InlineText, Platform, View } from 'react-native';
-import Markdown, {
-    MarkdownIt,
-    type ASTNode,
-    type RenderFunction,
-    type RenderRules,
-} from 'react-native-markdown-display';
+import Markdown, { type ASTNode, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 import { MarkdownImage } from './markdown-image';
+import { MarkdownTable } from './markdown-table';
 import { Text } from './text';
 
-const ALLOWED_LINK_PATTERN = /^(https:\/\/|mailto:|tel:)/i;
 /** Exceeds the number of blocks that fit in the viewport. */
 const INITIAL_BLOCK_COUNT = 20;
 const CODE_STYLE = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
 
-// `typographer` would replace text such as "(c)" with a symbol.
-const markdownParser = MarkdownIt({ html: false, linkify: true, typographer: false });
+function getPlainText({ content, children }: ASTNode): string {
+    return content + children.map(getPlainText).join('');
+}
 
-function MarkdownLink({ url, children }: { url: string; children: ReactNode }) {
+function OpenableLink({ url, children }: { url: string; children: ReactNode }) {
     const openUrl = useOpenUrl();
-    if (!ALLOWED_LINK_PATTERN.test(url)) return <InlineText>{children}</InlineText>;
-    // Android matches URL schemes case-sensitively.
-    const normalisedUrl = url.replace(ALLOWED_LINK_PATTERN, scheme => scheme.toLowerCase());
     return (
-        <InlineText role="link" className="text-accent underline" onPress={() => openUrl(normalisedUrl)}>
+        <InlineText role="link" className="text-accent underline" onPress={() => openUrl(url)}>
             {children}
         </InlineText>
+    );
+}
+
+/** A link that does not open shows its address, unless its text is that address. */
+function renderLink(node: ASTNode, children: ReactNode[]) {
+    const url = getOpenableUrl(node.attributes.href);
+    if (url) {
+        return (
+            <OpenableLink key={node.key} url={url}>
+                {children}
+            </OpenableLink>
+        );
+    }
+    const address = formatAddress(node.attributes.href);
+    const isAddressVisible = node.markup === 'linkify' || getPlainText(node).includes(address);
+    return (
+        <InlineText key={node.key}>
+            {children}
+            {!isAddressVisible && ` (${address})`}
+        </InlineText>
+    );
+}
+
+/** A tap on a linked image loads the image, so the link follows it as an address. */
+function renderLinkedImage(node: ASTNode, children: ReactNode[]) {
+    const url = getOpenableUrl(node.attributes.href);
+    const address = formatAddress(node.attributes.href);
+    return (
+        <View key={node.key}>
+            {children}
+            <Text variant="caption">{url ? <OpenableLink url={url}>{address}</OpenableLink> : address}</Text>
+        </View>
+    );
+}
+
+function renderTable(node: ASTNode, children: ReactNode[]) {
+    const headerRow = node.children[0]?.children[0];
+    return (
+        <MarkdownTable key={node.key} columnCount={headerRow?.children.length ?? 1}>
+            {children}
+        </MarkdownTable>
     );
 }
 
@@ -107,14 +142,13 @@ const RENDER_RULES: RenderRules = {
     bullet_list: createBlockRule('gap-2'),
     ordered_list: createBlockRule('gap-2'),
     hr: createBlockRule('my-2 h-px bg-muted'),
-    table: createBlockRule('overflow-hidden rounded-input border border-muted'),
+    table: renderTable,
     thead: createBlockRule('bg-card'),
     tbody: createBlockRule('-mb-px'),
     tr: createBlockRule('flex-row border-b border-muted'),
     th: createBlockRule('flex-1 px-3 py-2.5'),
     td: createBlockRule('flex-1 px-3 py-2.5'),
-    // A link around an image: the tap loads the image.
-    blocklink: createBlockRule('gap-0'),
+    blocklink: renderLinkedImage,
     strong: createInlineRule('font-bold'),
     // Manrope has no italic, and iOS does not synthesise one.
     em: createInlineRule('font-semibold italic'),
@@ -125,18 +159,12 @@ const RENDER_RULES: RenderRules = {
     fence: renderCodeBlock,
     text: node => node.content,
     softbreak: () => '\n',
-    // The parser already ends the text group at a hard break.
-    hardbreak: () => null,
     code_inline: node => (
         <InlineText key={node.key} className="bg-card text-label" style={CODE_STYLE}>
             {node.content}
         </InlineText>
     ),
-    link: (node, children) => (
-        <MarkdownLink key={node.key} url={node.attributes.href}>
-            {children}
-        </MarkdownLink>
-    ),
+    link: renderLink,
     image: node => <MarkdownImage key={node.key} url={node.attributes.src} description={node.attributes.alt} />,
 };
 
