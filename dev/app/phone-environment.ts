@@ -1,12 +1,12 @@
 import { createNativeServices } from '@shared/lib/device/native-services';
-import Constants from 'expo-constants';
 
 import { DEV_API_PORT } from '../api-port';
 import type { DevEnvironment } from './dev-environment';
 import { createFakePushGateway } from './fakes/fake-push-gateway';
 
 export function createPhoneEnvironment(): DevEnvironment {
-    const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
+    // Expo sets import.meta.url to the URL of the bundle. Constants.expoConfig.hostUri is absent in a debug build.
+    const { hostname } = new URL(import.meta.url);
     const apiUrl = `http://${hostname}:${DEV_API_PORT}`;
     const nativeServices = createNativeServices();
     const pushGateway = createFakePushGateway(apiUrl, nativeServices.notifications);

@@ -20,12 +20,13 @@ function printMail(mail: Mail): void {
 function printInstructions(): void {
     console.log(`\nAPI      http://localhost:${DEV_API_PORT} (OpenAPI at /openapi.json)`);
     console.log(`Preview  http://localhost:${EXPO_PORT}`);
+    console.log('Phone    Install a debug build, as in docs/phone-builds.md. The QR code below is not for it.');
     console.log('\nTest logins (each sign-in code is printed here):');
     for (const { role, email } of TEST_LOGINS) console.log(`  ${role.padEnd(14)} ${email}`);
     console.log('\nData is kept between runs; `npm run dev -- --reset` seeds it afresh.\n');
 }
 
-/** Resolves to Expo's exit code. Expo inherits stdio, and prints the QR code. */
+/** Resolves to Expo's exit code. Expo inherits stdio. */
 async function runExpo(): Promise<number> {
     const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
     const expo = spawn(process.execPath, [expoCliPath, 'start', '--port', String(EXPO_PORT)], {
