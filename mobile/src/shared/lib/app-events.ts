@@ -9,6 +9,8 @@ export function connectAppEvents(healthUrl: string): void {
         reachabilityUrl: healthUrl,
         reachabilityMethod: 'GET',
         reachabilityTest: async response => response.status === 200,
+        // Otherwise Android reports the system's own check, and never probes reachabilityUrl.
+        useNativeReachability: false,
     });
     onlineManager.setEventListener(setOnline =>
         NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {

@@ -1,4 +1,4 @@
-import { getTimeZoneCity, getTimeZoneCountry, resolveTimeZone, searchTimeZones } from './time-zones';
+import { findSupportedTimeZone, getTimeZoneCity, getTimeZoneCountry, searchTimeZones } from './time-zones';
 
 test.each([
     ['london', 'Europe/London'],
@@ -37,7 +37,7 @@ test('returns no zone for unknown text', () => {
     expect(searchTimeZones('Atlantis', 'en')).toEqual([]);
 });
 
-describe('resolveTimeZone', () => {
+describe('findSupportedTimeZone', () => {
     const { DateTimeFormat } = Intl;
 
     function removeTimeZone(name) {
@@ -50,7 +50,7 @@ describe('resolveTimeZone', () => {
     afterEach(() => Intl.DateTimeFormat.mockRestore?.());
 
     it('keeps a supported zone', () => {
-        expect(resolveTimeZone('Europe/Kyiv')).toBe('Europe/Kyiv');
+        expect(findSupportedTimeZone('Europe/Kyiv')).toBe('Europe/Kyiv');
     });
 
     it.each([
@@ -60,6 +60,12 @@ describe('resolveTimeZone', () => {
     ])('replaces an unsupported %s with %s', (name, expectedName) => {
         removeTimeZone(name);
 
-        expect(resolveTimeZone(name)).toBe(expectedName);
+        expect(findSupportedTimeZone(name)).toBe(expectedName);
+    });
+
+    it('returns null when no zone with the same rules is supported', () => {
+        removeTimeZone('America/Ciudad_Juarez');
+
+        expect(findSupportedTimeZone('America/Ciudad_Juarez')).toBeNull();
     });
 });

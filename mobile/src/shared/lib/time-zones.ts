@@ -29,12 +29,16 @@ function isTimeZoneSupported(name: string): boolean {
 
 /**
  * Hermes takes its time zones from the operating system, where `Europe/Kyiv` may still be `Europe/Kiev`. Returns `name`
- * if the phone supports it, or else a supported zone with the same rules, or else the phone's own zone.
+ * if the phone supports it, or else a supported zone with the same rules, or else `null`.
  */
-export function resolveTimeZone(name: string): string {
+export function findSupportedTimeZone(name: string): string | null {
     if (isTimeZoneSupported(name)) return name;
     const aliases = rawTimeZones.find(zone => zone.group.includes(name))?.group ?? [];
-    return aliases.find(isTimeZoneSupported) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
+    return aliases.find(isTimeZoneSupported) ?? null;
+}
+
+export function resolveTimeZone(name: string): string {
+    return findSupportedTimeZone(name) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 export function getTimeZoneCountry(name: string, language: Language): string | undefined {

@@ -10,9 +10,20 @@ import { Platform } from 'react-native';
 
 import type { DateTimeInputProps } from './types';
 
-const VALUE_FORMATS = { time: 'HH:mm', date: 'yyyy-MM-dd' };
-// No time zone has a daylight saving transition on this date, so every time of day exists.
-const REFERENCE_DATE = '2020-01-15';
+// Hermes applies a zone's current offset to every year, and the native picker applies the offset of that year.
+// A time of day is therefore picked in UTC, and a date at noon, where the difference cannot change the day.
+const VALUE_FORMATS = {
+    time: {
+        timeZoneName: 'UTC',
+        parseValue: (time: string) => new Date(`2020-01-15T${time}:00Z`),
+        formatValue: (date: Date) => date.toISOString().slice(11, 16),
+    },
+    date: {
+        timeZoneName: undefined,
+        parseValue: (date: string) => parseISO(`${date}T12:00`),
+        formatValue: (date: Date) => lightFormat(date, 'yyyy-MM-dd'),
+    },
+};
 
 export function NativeDateTimeInput({ mode, label, value, minimum, onChange }: DateTimeInputProps) {
     const { scheme, colours } = useTheme();
@@ -20,12 +31,13 @@ export function NativeDateTimeInput({ mode, label, value, minimum, onChange }: D
     const language = useLanguage();
     const [calendar] = useCalendars();
 
-    const parseValue = (text: string) => parseISO(mode === 'time' ? `${REFERENCE_DATE}T${text}` : text);
+    const { timeZoneName, parseValue, formatValue } = VALUE_FORMATS[mode];
     const pickerProps = {
         mode,
+        timeZoneName,
         value: parseValue(value),
         minimumDate: minimum ? parseValue(minimum) : undefined,
-        onValueChange: (_event: unknown, date: Date) => onChange(lightFormat(date, VALUE_FORMATS[mode])),
+        onValueChange: (_event: unknown, date: Date) => onChange(formatValue(date)),
     };
 
     if (Platform.OS === 'ios') {

@@ -56,20 +56,20 @@ describe('date and time input', () => {
         return DateTimePickerAndroid.open.mock.lastCall[0];
     }
 
-    it('opens on the value as a local time', async () => {
+    it('opens on a time of day in UTC', async () => {
         const picker = await openPicker({ mode: 'time', value: '02:30', onChange: jest.fn() });
 
-        expect([picker.value.getHours(), picker.value.getMinutes()]).toEqual([2, 30]);
+        expect([picker.timeZoneName, picker.value.getUTCHours(), picker.value.getUTCMinutes()]).toEqual(['UTC', 2, 30]);
     });
 
     it.each([
-        ['time', '09:00', '23:05'],
-        ['date', '2027-01-01', '2027-03-28'],
-    ])('reports the chosen %s as text', async (mode, value, expectedValue) => {
+        ['time', '09:00', '23:05', new Date('2020-01-15T23:05:00Z')],
+        ['date', '2027-01-01', '2027-03-28', new Date(2027, 2, 28, 23, 5)],
+    ])('reports the chosen %s as text', async (mode, value, expectedValue, pickedDate) => {
         const onChange = jest.fn();
         const picker = await openPicker({ mode, value, onChange });
 
-        picker.onValueChange({}, new Date(2027, 2, 28, 23, 5));
+        picker.onValueChange({}, pickedDate);
 
         expect(onChange).toHaveBeenCalledWith(expectedValue);
     });
