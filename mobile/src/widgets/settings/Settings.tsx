@@ -1,22 +1,26 @@
 import { DownloadDataRow } from '@features/settings/DownloadDataRow';
+import { TimeZoneBanner } from '@features/device/TimeZoneBanner';
 import { PreferenceRows } from '@features/settings/PreferenceRows';
 import { ProfileRow } from '@features/settings/ProfileRow';
 import { ReminderRows } from '@features/settings/ReminderRows';
 import { SignOutRow } from '@features/settings/SignOutRow';
 import { useNavigation } from '@react-navigation/native';
 import { refreshMe } from '@shared/lib/session/membership';
+import { useSessionStore } from '@shared/lib/session/session-store';
 import { Row, RowGroup, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 export function Settings() {
     const { t } = useTranslation(['settings', 'privacy']);
     const navigation = useNavigation();
+    const unsupportedTimeZone = useSessionStore(state => state.unsupportedTimeZone);
     return (
         <Screen title={t('title')} onRefresh={refreshMe}>
             <ProfileRow />
             <RowGroup>
                 <Row icon="phone" title={t('crisisLines')} onPress={() => navigation.navigate('CrisisLines')} />
             </RowGroup>
+            {unsupportedTimeZone && <TimeZoneBanner timeZone={unsupportedTimeZone} />}
             <ReminderRows />
             <PreferenceRows />
             <RowGroup title={t('privacy')}>

@@ -4,7 +4,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { callApi } from '@shared/api/http-client';
 import { queryClient } from '@shared/api/queries';
 import { discardSentItems, flushOfflineQueue } from '@shared/lib/offline-queue/offline-queue';
-import { resolveTimeZone } from '@shared/lib/time-zones';
+import { findSupportedTimeZone } from '@shared/lib/time-zones';
 
 import { updateCredentials } from './credential-storage';
 import { runTransition, useSessionStore } from './session-store';
@@ -13,7 +13,8 @@ import { closeUserData, openUserData } from './user-data';
 /** Every date calculation reads this time zone, and throws for one that the phone does not support. */
 function resolveOrganisationTimeZone(organisation: Organisation): Organisation {
     const schedule = organisation.checkInSchedule;
-    return { ...organisation, checkInSchedule: { ...schedule, timezone: resolveTimeZone(schedule.timezone) } };
+    const timezone = findSupportedTimeZone(schedule.timezone) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
+    return { ...organisation, checkInSchedule: { ...schedule, timezone } };
 }
 
 async function applyMe(token: string, { user, organisation }: Me, meUpdatedAt: number): Promise<void> {
@@ -31,7 +32,9 @@ async function applyMe(token: string, { user, organisation }: Me, meUpdatedAt: n
 
     const previousMe = useSessionStore.getState().me;
     const me = replaceEqualDeep(previousMe, { user, organisation: resolveOrganisationTimeZone(organisation) });
-    useSessionStore.setState({ status: 'member', me, meUpdatedAt });
+    const { timezone } = organisation.checkInSchedule;
+    const unsupportedTimeZone = findSupportedTimeZone(timezone) ? null : timezone;
+    useSessionStore.setState({ status: 'member', me, meUpdatedAt, unsupportedTimeZone });
     if (me === previousMe) return;
     await userData.saveMembership(me);
 

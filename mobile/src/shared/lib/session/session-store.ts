@@ -27,6 +27,8 @@ export interface SessionState {
     meUpdatedAt: number;
     /** The same instant on the monotonic clock, which orders responses that arrive out of order. */
     meRevision: number;
+    /** The organisation's time zone when the phone does not support it. `me` then holds the phone's own zone. */
+    unsupportedTimeZone: string | null;
     /** Why the server ended the previous session. */
     endReason: 'expired' | 'removed' | null;
     /** The number of unsent items stored for the user whose session expired. */
@@ -42,6 +44,7 @@ export const SIGNED_OUT_STATE: Omit<SessionState, 'secureStorage' | 'userData'> 
     me: null,
     meUpdatedAt: 0,
     meRevision: 0,
+    unsupportedTimeZone: null,
     endReason: null,
     unsentItemCount: 0,
     hasJustJoined: false,
