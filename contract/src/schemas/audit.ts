@@ -20,6 +20,7 @@ const auditEventTypeSchema = z.enum([
     'page_created',
     'page_edited',
     'page_deleted',
+    'pages_reordered',
     'assessment_signed_off',
     'reassessment_requested',
     'settings_changed',

@@ -22,6 +22,7 @@ const EVENT_ICONS: Record<AuditEventType, IconName> = {
     page_created: 'plus-circle',
     page_edited: 'edit-2',
     page_deleted: 'trash-2',
+    pages_reordered: 'list',
     assessment_signed_off: 'check-circle',
     reassessment_requested: 'refresh-cw',
     settings_changed: 'settings',
