@@ -188,7 +188,7 @@ test('shares the risk assessment as a dated PDF', async ({ openApp, owner, emplo
     const download = page.waitForEvent('download');
     await pressButtons(page, 'Share as PDF');
 
-    expect((await download).suggestedFilename()).toMatch(/^assessment-\d{4}-\d\d-\d\d\.pdf$/);
+    expect((await download).suggestedFilename()).toMatch(/^assessment-.+-\d{4}-\d\d-\d\d-[\da-f]{8}\.pdf$/);
 });
 
 test('keeps an open request for help on My Workplace after a reassessment', async ({ openApp, owner, employee }) => {

@@ -53,6 +53,7 @@ async function seedAssessment(employee: Member, index: number, administrator: Me
                 assigneeId: administrator.user.id,
                 dueDate: addCalendarDays(submittedAt!.slice(0, 10), 21),
                 isCompleted: index % 2 === 1,
+                version: 1,
             },
         });
     }

@@ -157,7 +157,7 @@ test('open actions of an earlier assessment', async ({ openApp, owner, employee 
     });
     await owner.callApi(apiRoutes.updateAction, {
         params: { id },
-        body: { assigneeId: owner.user.id, dueDate: null, isCompleted: false },
+        body: { assigneeId: owner.user.id, dueDate: null, isCompleted: false, version: 1 },
     });
     await submitLabels(employee, ['At eye level', 'On every floor', 'Not really']);
     const page = await openApp(employee);

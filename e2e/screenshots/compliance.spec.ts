@@ -48,7 +48,7 @@ test('reviews', async ({ openApp, owner, employee, addMember }) => {
 
 test('actions', async ({ openApp, owner, employee, addMember }) => {
     const [{ id }] = await createSubmissions({ owner, employee, addMember });
-    const body = { assigneeId: owner.user.id, dueDate: '2026-01-05', isCompleted: false };
+    const body = { assigneeId: owner.user.id, dueDate: '2026-01-05', isCompleted: false, version: 1 };
     await owner.callApi(apiRoutes.updateAction, { params: { id }, body });
     const page = await openApp(owner);
     await openTab(page, 'Manage');

@@ -116,9 +116,10 @@ export const AUTHORISATION_MATRIX = {
     updateRiskItem: [allowAuthor(200), createRecordRequest('riskItem', { status: 'resolved' })],
     requestAction: [allowAuthor(200), createRecordRequest('riskItem', { kind: 'advice' })],
     listActions: [allowAdministrators(200)],
+    getAction: [allowItsAdministrators(200), createRecordRequest('action')],
     updateAction: [
         allowItsAdministrators(200),
-        createRecordRequest('action', { assigneeId: null, dueDate: null, isCompleted: true }),
+        createRecordRequest('action', { assigneeId: null, dueDate: null, isCompleted: true, version: 1 }),
     ],
 
     createCheckIn: [allowMembers(201), createBodyRequest({ localId: 'new', mood: 3, source: 'manual' })],

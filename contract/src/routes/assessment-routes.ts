@@ -144,6 +144,15 @@ export const assessmentRoutes = {
         status: 200,
         response: createPageSchema(actionSummarySchema),
     },
+    getAction: {
+        method: 'GET',
+        path: '/actions/:id',
+        summary: 'Get an action',
+        requiredRole: 'admin',
+        params: idParamsSchema,
+        status: 200,
+        response: actionSummarySchema,
+    },
     updateAction: {
         method: 'PUT',
         path: '/actions/:id',

@@ -118,4 +118,6 @@ export const assessmentStateSchema = z.object({
     reassessment: reassessmentSchema.nullable(),
     /** The actions of superseded assessments that are not completed, oldest first. A phone's cache may lack the field. */
     earlierOpenActions: z.array(actionWithRiskSchema).default([]),
+    /** Those that were completed in the last 30 days. */
+    earlierCompletedActions: z.array(actionWithRiskSchema).optional(),
 });

@@ -80,6 +80,8 @@ export const peopleQuerySchema = pageQuerySchema.extend({
     /** Matches part of the name or e-mail address, whatever the case or accents. */
     search: createLineSchema(TEXT_LIMITS.search).optional(),
     filter: peopleFilterSchema.default('all'),
+    role: roleSchema.optional(),
+    isAssessmentDue: z.stringbool().optional(),
 });
 
 export const peopleCountsSchema = z.record(z.enum([...peopleFilterSchema.options, 'invited']), z.int());

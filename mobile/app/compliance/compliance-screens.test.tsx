@@ -23,6 +23,7 @@ const ACTION = createAction({
     riskTitle: 'Risk 1',
     colour: 'red',
     isOverdue: false,
+    isPersonRemoved: false,
 });
 
 function renderCompliance(Screen, responses = {}, role = 'admin') {

@@ -52,7 +52,11 @@ interface ActionsTable {
     id: Generated<string>;
     orgId: string;
     userId: string;
+    /** Moves to the same question's item of a new submission while the action is open. */
     riskItemId: string;
+    /** The item for which the action was requested, or null while that is `riskItemId`. */
+    originalRiskItemId: string | null;
+    version: Generated<number>;
     kind: ActionKind;
     note: string | null;
     assigneeId: string | null;

@@ -32,6 +32,8 @@ interface UsersTable {
     /** The name and address without case or accents. */
     searchText: GeneratedAlways<string>;
     role: Role;
+    /** The time of the user's last row in `roleChanges`. */
+    roleChangedAt: string | null;
     language: Generated<Language>;
     muteReminder: Generated<boolean>;
     /** Set and cleared together with `reassessmentRequestedAt`. */
@@ -63,7 +65,15 @@ interface InvitesTable {
     revokedAt: string | null;
 }
 
+interface RoleChangesTable {
+    id: GeneratedAlways<number>;
+    userId: string;
+    previousRole: Role;
+    createdAt: string;
+}
+
 export interface OrganisationTables {
+    roleChanges: RoleChangesTable;
     organisations: OrganisationsTable;
     users: UsersTable;
     invites: InvitesTable;

@@ -92,7 +92,8 @@ const OPERATIONS = {
                 body: { kind: 'advice' },
             });
             const body = { assigneeId: owner.user.id, dueDate: `2027-01-0${variant + 1}`, isCompleted: variant === 0 };
-            await owner.callApi(apiRoutes.updateAction, { params: { id }, body });
+            const { version } = await owner.callApi(apiRoutes.getAction, { params: { id } });
+            await owner.callApi(apiRoutes.updateAction, { params: { id }, body: { ...body, version } });
         }),
     signOff: async ({ owner, member }) => {
         const assessment = await getLatestAssessment(member);

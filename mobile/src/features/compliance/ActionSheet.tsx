@@ -56,6 +56,7 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
         dueDate: action.dueDate,
         isCompleted: action.status === 'completed',
         completionNote: action.completionNote ?? '',
+        version: action.version,
     });
     const { field: assigneeField } = useController({ control, name: 'assigneeId' });
     const { field: dueDateField } = useController({ control, name: 'dueDate' });

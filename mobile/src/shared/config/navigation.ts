@@ -83,7 +83,8 @@ export type RootStackParamList = {
     InvitePerson: { role?: GrantableRole } | undefined;
     BulkInvite: undefined;
     CheckInReview: undefined;
-    OpenRisks: { colour?: Exclude<RiskColour, 'green'>; section?: string } | undefined;
+    OpenRisks: { colour?: Exclude<RiskColour, 'green'>; section?: string; title?: string } | undefined;
+    AssessmentStatus: undefined;
     Insights: undefined;
     Exports: undefined;
     AuditLog: undefined;

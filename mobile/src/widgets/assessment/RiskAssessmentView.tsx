@@ -41,7 +41,7 @@ export function RiskAssessmentView() {
     );
     const footer = assessment && (
         <>
-            <EarlierActions actions={query.data?.earlierOpenActions} />
+            <EarlierActions state={query.data} />
             <AssessmentLinks assessment={assessment} isDue={dueReason !== null} />
             {assessment.score > 0 && (
                 <Text variant="footnote" tone="muted" className="px-4.5">

@@ -25,7 +25,7 @@ export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerD
     registerRoute(app, apiRoutes.getInviteDelivery, ({ caller }) => countInvitesByMailStatus(database, caller.orgId));
 
     registerRoute(app, apiRoutes.importInvites, async ({ caller, query, body, reply }) => {
-        const entries = await parseUpload(body);
+        const entries = await parseUpload(caller.orgId, body);
         return query.dryRun
             ? previewImport(database, caller.orgId, entries, clock.now())
             : importInvites(dependencies, { ...caller, ipAddress: reply.request.ip }, entries);

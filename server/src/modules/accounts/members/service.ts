@@ -8,6 +8,7 @@ import { endSessions } from '../sign-in/sessions.ts';
 import { lockOrganisation } from '../organisations/lock-organisation.ts';
 import { getOrganisation } from '../organisations/queries.ts';
 import { getUser, updateUser } from './queries.ts';
+import { recordRoleChange } from './role-history.ts';
 
 export function assertNotOwner({ role }: Pick<User, 'role'>): void {
     if (role === 'owner') throw new ApiError('owner_must_transfer', 'the owner must transfer ownership first');
@@ -35,7 +36,7 @@ export async function revokeAdministratorGrants(transaction: Database, userId: s
     await revokeAdministratorInvites(transaction, userId, now);
     await transaction
         .updateTable('actions')
-        .set({ assigneeId: null })
+        .set(eb => ({ assigneeId: null, version: eb('version', '+', 1) }))
         .where('assigneeId', '=', userId)
         .where('completedAt', 'is', null)
         .execute();
@@ -55,6 +56,7 @@ export function changeRole(
         if (user.role === role) return user;
 
         const changedUser = await updateUser(transaction, userId, { role });
+        await recordRoleChange(transaction, user, createdAt);
         if (role === 'employee') await revokeAdministratorGrants(transaction, userId, createdAt);
         await recordAuditEvent(transaction, {
             caller,
@@ -96,7 +98,8 @@ export function transferOwnership(
     const createdAt = clock.now().toISOString();
     return database.transaction().execute(async transaction => {
         await lockOrganisation(transaction, caller, 'owner');
-        await getActiveUser(transaction, caller, userId);
+        await recordRoleChange(transaction, await getActiveUser(transaction, caller, userId), createdAt);
+        await recordRoleChange(transaction, { id: caller.userId, role: 'owner' }, createdAt);
 
         // A unique index allows one owner, so the demotion comes first.
         const user = await updateUser(transaction, caller.userId, { role: 'admin' });

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { registerRoute } from '../../../http/register-route.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
-import { listEarlierOpenActions } from '../actions/queries.ts';
+import { getEarlierActions } from '../actions/queries.ts';
 import { getUser } from '../../accounts/members/queries.ts';
 import { getUserState } from '../../accounts/members/user-state.ts';
 import { getReassessment } from '../reassessment/queries.ts';
@@ -24,7 +24,7 @@ export function registerAssessmentRoutes(app: FastifyInstance, dependencies: Ser
             draft: draft ?? null,
             latest: latest ? await getAssessmentDetail(database, latest) : null,
             reassessment: getReassessment(await getUserState(database, caller.orgId, caller.userId)),
-            earlierOpenActions: await listEarlierOpenActions(database, caller.orgId, caller.userId),
+            ...(await getEarlierActions(database, caller, dependencies.clock.now())),
         };
     });
 

@@ -36,6 +36,7 @@ it("records every response that gives an administrator an employee's text, check
 
     expect(isRecordedByRoute).toEqual({
         exportRisks: true,
+        getAction: true,
         getAssessment: true,
         getSupportRequest: true,
         listActions: true,

@@ -35,7 +35,7 @@ export function registerCheckInRoutes(app: FastifyInstance, dependencies: Server
     registerRoute(app, apiRoutes.getCheckInDay, ({ caller, params }) => countDay(database, caller, params.date));
 
     registerRoute(app, apiRoutes.listDayCheckIns, async ({ caller, params, query }) => {
-        const page = await listDayCheckIns(database, caller.orgId, params.date, query);
+        const page = await listDayCheckIns(database, caller, params.date, query);
         await recordCheckInView(caller, page.items);
         return page;
     });
