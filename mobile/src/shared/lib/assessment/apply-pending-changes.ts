@@ -19,6 +19,7 @@ function createLocalAction({ targetId, request, enqueuedAt }: QueueItem<'actionR
         completionNote: null,
         createdAt: new Date(enqueuedAt).toISOString(),
         completedAt: null,
+        version: 0,
     };
 }
 
