@@ -1,24 +1,22 @@
-import type { onRequestAsyncHookHandler } from 'fastify';
-import { ApiError } from './errors.ts';
-
-const MAX_UPLOAD_COUNT = 2;
-const RETRY_AFTER_SECONDS = 5;
+import { once } from 'node:events';
+import type { onRequestHookHandler } from 'fastify';
+import type { MemberCaller } from './caller.ts';
+import { createFairQueue } from './fair-queue.ts';
 
 /**
- * Returns a hook that bounds the memory of request bodies: a process handles `MAX_UPLOAD_COUNT` that may be larger
- * than `thresholdBytes` at a time, and rejects another before reading it.
+ * Returns a hook that bounds the memory of request bodies, for a route of members. A body that may be larger than
+ * `thresholdBytes` stays unread until its turn, which lasts until the response closes.
  */
-export function createUploadLimit(thresholdBytes: number): onRequestAsyncHookHandler {
-    let uploadCount = 0;
-    return async (request, reply) => {
-        // A closed response emits no further 'close', so it would never be subtracted.
-        if (Number(request.headers['content-length']) <= thresholdBytes || reply.raw.closed) return;
-        if (uploadCount >= MAX_UPLOAD_COUNT) {
-            throw new ApiError('rate_limited', `${MAX_UPLOAD_COUNT} large uploads are already in progress`, {
-                retryAfterSeconds: RETRY_AFTER_SECONDS,
-            });
-        }
-        uploadCount++;
-        reply.raw.once('close', () => uploadCount--);
+export function createUploadLimit(thresholdBytes: number): onRequestHookHandler {
+    const runTask = createFairQueue({ concurrency: 2, maxTaskCount: 2 });
+    return (request, reply, done) => {
+        if (Number(request.headers['content-length']) <= thresholdBytes) return done();
+        runTask((request.caller as MemberCaller).orgId, async () => {
+            // The client may have disconnected while it waited, and 'close' is emitted only once.
+            if (reply.raw.closed) return;
+            const responseClosed = once(reply.raw, 'close');
+            done();
+            await responseClosed;
+        }).catch(error => reply.send(error));
     };
 }

@@ -92,9 +92,10 @@ describe('memory stays bounded', () => {
     });
 });
 
-describe('while two large imports are in progress', () => {
-    const previewImport = bytes => owner.requestRoute(apiRoutes.importInvites, { bytes, query: { dryRun: true } });
-    const previewLargeImport = () => previewImport('one@example.com'.padEnd(300_000));
+describe('while an organisation has two large imports in progress', () => {
+    const previewImport = (bytes, client = owner) =>
+        client.requestRoute(apiRoutes.importInvites, { bytes, query: { dryRun: true } });
+    const previewLargeImport = client => previewImport('one@example.com'.padEnd(300_000), client);
 
     /** Returns the two of three simultaneous uploads that are admitted, and the rejection of the other. */
     async function startThreeUploads() {
@@ -116,6 +117,13 @@ describe('while two large imports are in progress', () => {
         for (const upload of uploads) upload.destroy();
 
         await expect.poll(async () => (await previewLargeImport()).status, { timeout: 30_000 }).toBe(200);
+    });
+
+    it("another organisation's large import succeeds", async () => {
+        const { owner: otherOwner } = await replica.createOrganisation();
+        await startThreeUploads();
+
+        expect((await previewLargeImport(otherOwner)).status).toBe(200);
     });
 
     it('a small import succeeds', async () => {

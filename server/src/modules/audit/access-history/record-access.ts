@@ -21,10 +21,14 @@ async function insertAccessEvents(
     const otherIds = subjectIds.filter(subjectId => subjectId !== caller.userId);
     if (otherIds.length === 0) return;
 
+    // The locks wait for the deletion of an account and skip its row, which would otherwise fail a foreign key.
+    const administrator = sql`(select id, display_name from users where id = ${caller.userId} for key share)`;
     await sql`
-        insert into access_events (subject_id, administrator_id, record_type, access_type, created_at)
-        select id, ${caller.userId}, ${recordType}, ${accessType}, ${clock.now().toISOString()}
-        from users where id = any(${otherIds}) and ${condition}
+        insert into access_events (subject_id, administrator_id, administrator_name, record_type, access_type, created_at)
+        select users.id, administrator.id, administrator.display_name, ${recordType}, ${accessType},
+            ${clock.now().toISOString()}
+        from users left join ${administrator} as administrator on true
+        where users.id = any(${otherIds}) and ${condition} for key share of users
     `.execute(database);
 }
 

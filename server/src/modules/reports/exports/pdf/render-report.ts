@@ -1,9 +1,6 @@
 import { Piscina } from 'piscina';
-import { ApiError } from '../../../../http/errors.ts';
+import { createFairQueue } from '../../../../http/fair-queue.ts';
 import type { ReportContent } from './report-content.ts';
-
-const MAX_QUEUED_REPORT_COUNT = 20;
-const RETRY_AFTER_SECONDS = 5;
 
 // Layout is synchronous, so it runs off the event loop. One thread bounds the memory, and frees it when idle.
 const workerPool = new Piscina<ReportContent, Uint8Array>({
@@ -13,12 +10,8 @@ const workerPool = new Piscina<ReportContent, Uint8Array>({
     idleTimeout: 10_000,
     resourceLimits: { maxOldGenerationSizeMb: 64, maxYoungGenerationSizeMb: 6 },
 });
+const runTask = createFairQueue({ concurrency: 1, maxTaskCount: 20 });
 
-export async function renderReport(content: ReportContent): Promise<Buffer> {
-    if (workerPool.queueSize >= MAX_QUEUED_REPORT_COUNT) {
-        throw new ApiError('rate_limited', `${MAX_QUEUED_REPORT_COUNT} reports are already queued`, {
-            retryAfterSeconds: RETRY_AFTER_SECONDS,
-        });
-    }
-    return Buffer.from(await workerPool.run(content));
+export async function renderReport(orgId: string, content: ReportContent): Promise<Buffer> {
+    return Buffer.from(await runTask(orgId, () => workerPool.run(content)));
 }
