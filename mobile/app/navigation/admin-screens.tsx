@@ -1,3 +1,4 @@
+import { AssessmentStatusScreen } from '../admin/AssessmentStatusScreen';
 import { AuditLogScreen } from '../admin/AuditLogScreen';
 import { BulkInviteScreen } from '../admin/BulkInviteScreen';
 import { CheckInReviewScreen } from '../admin/CheckInReviewScreen';
@@ -24,6 +25,7 @@ export const adminScreens = (
         <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
         <Stack.Screen name="Actions" component={ActionsScreen} />
         <Stack.Screen name="CheckInReview" component={CheckInReviewScreen} />
+        <Stack.Screen name="AssessmentStatus" component={AssessmentStatusScreen} />
         <Stack.Screen name="OpenRisks" component={OpenRisksScreen} />
         <Stack.Screen name="Insights" component={InsightsScreen} />
         <Stack.Screen name="Exports" component={ExportsScreen} />

@@ -63,7 +63,7 @@ test('does not report an empty queue while offline', async () => {
 
 test.each([
     ['Checked in today 78% 94 of 120', { name: 'CheckInReview' }],
-    ['Assessment current 91% 109 of 120', { name: 'People', params: { filter: 'due' } }],
+    ['Assessment current 91% 109 of 120', { name: 'AssessmentStatus' }],
     ['Open red items 6', { name: 'OpenRisks', params: { colour: 'red' } }],
     ['Screen 6 red · 22 amber', { name: 'OpenRisks', params: { section: 'screen' } }],
     [/Awaiting sign-off\s*7/, { name: 'ReviewQueue' }],

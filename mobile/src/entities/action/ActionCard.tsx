@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 export function ActionCard({ action, onPress }: { action: ActionSummary; onPress: () => void }) {
-    const { t } = useTranslation(['compliance', 'assessment']);
+    const { t } = useTranslation(['compliance', 'assessment', 'dashboard']);
     const { formatShortDate } = useFormatters();
     const { person, kind, riskTitle, colour, assignee, dueDate, completedAt, isOverdue } = action;
 
@@ -23,7 +23,10 @@ export function ActionCard({ action, onPress }: { action: ActionSummary; onPress
     }
 
     const scheduleBadge = getScheduleBadge();
-    const requestText = `${person.displayName} · ${t(`assessment:action.kind.${kind}`)}`;
+    const name = action.isPersonRemoved
+        ? t('dashboard:removedPerson', { name: person.displayName })
+        : person.displayName;
+    const requestText = `${name} · ${t(`assessment:action.kind.${kind}`)}`;
     const assignmentText = assignee ? t('actions.assignedTo', { name: assignee.displayName }) : t('actions.unassigned');
     const labelParts = [t(`assessment:colour.${colour}`), scheduleBadge?.label, riskTitle, requestText, assignmentText];
 

@@ -1,7 +1,7 @@
 import { getCalendarDate, getWeekStart, TREND_WEEK_COUNT, type Insights, type TrendWeek } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useMe } from '@shared/hooks/session';
-import { Card, LineChart, Text } from '@shared/ui';
+import { Card, LineChart, SpringPressable, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,8 @@ interface TrendCardProps {
     minimum?: number;
     maximum?: number;
     formatValue: (value: number) => string;
+    /** Opens the list behind this week's figure. */
+    link?: { label: string; onPress: () => void };
 }
 
 function LegendEntry({ label, lineClassName }: { label: string; lineClassName: string }) {
@@ -32,6 +34,7 @@ export function TrendCard({
     title,
     note,
     formatValue,
+    link,
     ...bounds
 }: TrendCardProps) {
     const { t } = useTranslation('reports');
@@ -93,6 +96,13 @@ export function TrendCard({
             <Text variant="footnote" tone="muted">
                 {note}
             </Text>
+            {link && (
+                <SpringPressable {...link} containerClassName="-my-2 self-start" className="min-h-11 justify-center">
+                    <Text variant="label" tone="accent">
+                        {link.label}
+                    </Text>
+                </SpringPressable>
+            )}
         </Card>
     );
 }

@@ -1,6 +1,7 @@
 import { ACTION_KINDS, actionInputSchema, TEXT_LIMITS, type RiskItem } from '@nookwell/contract';
 import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
+import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 import { Button, Choice, ChoiceGroup, FieldError, FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -13,7 +14,10 @@ function RequestActionSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose
     const { field: kindField, fieldState: kindState } = useController({ control: form.control, name: 'kind' });
 
     const submitForm = form.handleSubmit(body => {
-        void enqueueChange('actionRequest', { params: { id: riskItem.id }, body });
+        void enqueueChange('actionRequest', {
+            params: { id: riskItem.id },
+            body: { ...body, createdAt: getCreationTimestamp() },
+        });
         showToast(t('action.requested'));
         onClose();
     });

@@ -3,6 +3,7 @@ import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
+import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 import { Button, FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,10 @@ function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () =
     const form = useSchemaForm(riskItemUpdateSchema, { status: 'resolved', resolvedNote: '' });
 
     const submitForm = form.handleSubmit(body => {
-        void enqueueChange('riskItemUpdate', { params: { id: riskItem.id }, body });
+        void enqueueChange('riskItemUpdate', {
+            params: { id: riskItem.id },
+            body: { ...body, createdAt: getCreationTimestamp() },
+        });
         triggerSuccessHaptic();
         showToast(t('risk.markedResolved'));
         onClose();

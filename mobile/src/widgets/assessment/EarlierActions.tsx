@@ -1,25 +1,29 @@
 import { useActionStatusText } from '@entities/action/use-action-status-text';
-import type { ActionWithRisk } from '@nookwell/contract';
+import type { ActionWithRisk, apiRoutes, RouteResponse } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
-import { Row, RowGroup } from '@shared/ui';
+import { Icon, Row, RowGroup } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 function EarlierActionRow({ action }: { action: ActionWithRisk }) {
     const { t } = useTranslation('assessment');
     const navigation = useNavigation();
+    const statusText = useActionStatusText(action);
+    const isCompleted = action.status === 'completed';
     return (
         <Row
             title={t(`action.heading.${action.kind}`)}
-            subtitle={`${action.riskTitle}\n${useActionStatusText(action)}`}
+            subtitle={[action.riskTitle, statusText, isCompleted && action.completionNote].filter(Boolean).join('\n')}
+            trailing={isCompleted && <Icon name="check" tone="success" />}
             onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: action.assessmentId })}
         />
     );
 }
 
-/** The user's open actions whose risk items belong to a superseded assessment. */
-export function EarlierActions({ actions }: { actions: readonly ActionWithRisk[] | undefined }) {
+/** The user's open and recently completed actions whose risk items belong to a superseded assessment. */
+export function EarlierActions({ state }: { state: RouteResponse<typeof apiRoutes.getAssessmentState> | undefined }) {
     const { t } = useTranslation('assessment');
-    if (!actions?.length) return null;
+    const actions = [...(state?.earlierOpenActions ?? []), ...(state?.earlierCompletedActions ?? [])];
+    if (actions.length === 0) return null;
     return (
         <RowGroup title={t('action.earlier')}>
             {actions.map(action => (

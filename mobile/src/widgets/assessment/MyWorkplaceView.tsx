@@ -60,7 +60,7 @@ export function MyWorkplaceView() {
     );
     const footer = isOverview && (
         <>
-            <EarlierActions actions={query.data?.earlierOpenActions} />
+            <EarlierActions state={query.data} />
             <AssessmentLinks assessment={assessment} isDue={dueReason !== null} />
         </>
     );

@@ -79,7 +79,7 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
                         title={t('figures.assessed')}
                         count={dashboard.currentAssessmentCount}
                         totalCount={employeeCount}
-                        onPress={() => navigation.navigate('People', { filter: 'due' })}
+                        onPress={() => navigation.navigate('AssessmentStatus')}
                     />
                 </View>
             </FadeIn>

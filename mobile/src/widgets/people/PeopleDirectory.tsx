@@ -10,17 +10,21 @@ import { InviteList, MemberList, type DirectoryFilter } from './PeopleLists';
 const SEARCH_DELAY_MS = 250;
 const FILTERS: DirectoryFilter[] = ['all', 'high_risk', 'due', 'invited', 'administrators', 'removed'];
 
-interface PeopleDirectoryProps {
-    filter: DirectoryFilter;
-    onFilterChange: (filter: DirectoryFilter) => void;
-}
-
-export function PeopleDirectory({ filter, onFilterChange }: PeopleDirectoryProps) {
+/** Each navigation with new `params` applies their filter and clears the search. */
+export function PeopleDirectory({ params }: { params: { filter?: DirectoryFilter } | undefined }) {
     const { t } = useTranslation(['people', 'common']);
     const navigation = useNavigation();
     const counts = usePeopleCounts().data;
     const [searchText, setSearchText] = useState('');
-    const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+    const [filter, setFilter] = useState(params?.filter ?? 'all');
+    const [appliedParams, setAppliedParams] = useState(params);
+    if (params !== appliedParams) {
+        setAppliedParams(params);
+        setFilter(params?.filter ?? 'all');
+        setSearchText('');
+    }
+    const debouncedSearch = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+    const search = searchText === '' ? '' : debouncedSearch;
     const isSearchTooLong = countCodePoints(search) > TEXT_LIMITS.search;
     const options = FILTERS.map(value => ({
         value,
@@ -47,7 +51,7 @@ export function PeopleDirectory({ filter, onFilterChange }: PeopleDirectoryProps
                     {isSearchTooLong && (
                         <FieldError message={t('common:validation.tooLong', { maximum: TEXT_LIMITS.search })} />
                     )}
-                    <Chips label={t('filterLabel')} options={options} value={filter} onChange={onFilterChange} />
+                    <Chips label={t('filterLabel')} options={options} value={filter} onChange={setFilter} />
                 </>
             }
         >

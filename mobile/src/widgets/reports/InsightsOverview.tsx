@@ -22,7 +22,11 @@ function CommonRisks({ risks }: { risks: Insights['commonRisks'] }) {
                     trailing={<RiskColourBadge colour={colour} />}
                     hasChevron={false}
                     onPress={() =>
-                        navigation.navigate('OpenRisks', { section, colour: colour === 'green' ? undefined : colour })
+                        navigation.navigate('OpenRisks', {
+                            title,
+                            section,
+                            colour: colour === 'green' ? undefined : colour,
+                        })
                     }
                 />
             ))}
@@ -31,7 +35,8 @@ function CommonRisks({ risks }: { risks: Insights['commonRisks'] }) {
 }
 
 function InsightsBody({ insights }: { insights: Insights }) {
-    const { t } = useTranslation('reports');
+    const { t } = useTranslation(['reports', 'dashboard']);
+    const navigation = useNavigation();
     const { formatNumber, formatPercent } = useFormatters();
     const hasActivity = [...insights.weeks, ...insights.previousWeeks].some(
         week => week.openRiskCount > 0 || week.checkInRate > 0
@@ -49,6 +54,7 @@ function InsightsBody({ insights }: { insights: Insights }) {
                 title={t('insights.openRisks')}
                 note={t('insights.openRisksNote')}
                 formatValue={formatNumber}
+                link={{ label: t('dashboard:risks.seeAll'), onPress: () => navigation.navigate('OpenRisks') }}
             />
             <TrendCard
                 insights={insights}

@@ -12,6 +12,15 @@ export function usePeople(filter: PeopleFilter, search: string) {
     });
 }
 
+/** The list behind a figure, so it is refetched whenever it is opened. */
+export function useEmployeesByAssessment(isDue: boolean) {
+    return useInfiniteQuery({
+        ...createApiListQuery(apiRoutes.listPeople, { query: { role: 'employee', isAssessmentDue: String(isDue) } }),
+        enabled: useIsFocused(),
+        staleTime: 0,
+    });
+}
+
 export function usePeopleCounts() {
     return useQuery({ ...createApiQuery(apiRoutes.countPeople), enabled: useIsFocused() });
 }

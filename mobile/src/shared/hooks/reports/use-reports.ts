@@ -3,13 +3,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { createApiListQuery, createApiQuery } from '@shared/api/queries';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-export type OpenRiskFilter = Pick<RouteRequest<typeof apiRoutes.listOpenRisks>['query'], 'colour' | 'section'>;
+export type OpenRiskFilter = Pick<
+    RouteRequest<typeof apiRoutes.listOpenRisks>['query'],
+    'colour' | 'section' | 'title'
+>;
 
 /** Each fetch is logged in the listed people's access history, so it runs only while the screen is focused. */
 export function useOpenRisks(filter: OpenRiskFilter) {
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listOpenRisks, { query: filter }),
         enabled: useIsFocused(),
+        staleTime: 0,
     });
 }
 

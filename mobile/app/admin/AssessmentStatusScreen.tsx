@@ -1,0 +1,5 @@
+import { AssessmentStatusList } from '@widgets/dashboard/AssessmentStatusList';
+
+export function AssessmentStatusScreen() {
+    return <AssessmentStatusList />;
+}

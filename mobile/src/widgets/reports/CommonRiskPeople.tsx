@@ -1,0 +1,43 @@
+import { RowAvatar } from '@entities/people/RowAvatar';
+import { RiskColourBadge } from '@entities/risk/RiskBadges';
+import { SeverityBars } from '@entities/risk/SeverityBars';
+import { useNavigation } from '@react-navigation/native';
+import { useOpenRisks, type OpenRiskFilter } from '@shared/hooks/reports/use-reports';
+import { EmptyState, QueryList, Row, Screen, Text } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+/** The people who have one open risk, which `risk` names. */
+export function CommonRiskPeople({ risk }: { risk: OpenRiskFilter }) {
+    const { t } = useTranslation('reports');
+    const navigation = useNavigation();
+    const query = useOpenRisks(risk);
+    return (
+        <Screen title={t('risks.title')} body="fixed">
+            <QueryList
+                query={query}
+                header={
+                    <View className="items-start gap-2 px-1">
+                        {risk.colour && <RiskColourBadge colour={risk.colour} />}
+                        <Text variant="subheading">{risk.title}</Text>
+                    </View>
+                }
+                renderItem={({ person, colour, severity, assessmentId }) => (
+                    <Row
+                        title={person.displayName}
+                        leading={<RowAvatar name={person.displayName} />}
+                        trailing={<SeverityBars colour={colour} severity={severity} />}
+                        onPress={() => navigation.navigate('AssessmentDetail', { assessmentId })}
+                    />
+                )}
+                empty={
+                    <EmptyState
+                        illustration="allClear"
+                        title={t('risks.emptyTitle')}
+                        message={t('risks.emptyMessage')}
+                    />
+                }
+            />
+        </Screen>
+    );
+}
