@@ -1,8 +1,10 @@
+import { TEXT_LIMITS } from '../limits.ts';
 import { auditEventSchema } from '../schemas/audit.ts';
 import { createPageSchema, pageQuerySchema, riskColourSchema } from '../schemas/common.ts';
 import { sectionSchema } from '../schemas/question.ts';
 import { dashboardSchema, insightsSchema } from '../schemas/report.ts';
 import { openRiskSchema } from '../schemas/risk.ts';
+import { createLineSchema } from '../schemas/text.ts';
 import type { RouteTable } from './route-definition.ts';
 
 export const reportRoutes = {
@@ -22,6 +24,7 @@ export const reportRoutes = {
         query: pageQuerySchema.extend({
             colour: riskColourSchema.exclude(['green']).optional(),
             section: sectionSchema.optional(),
+            title: createLineSchema(TEXT_LIMITS.title).optional(),
         }),
         status: 200,
         response: createPageSchema(openRiskSchema),

@@ -5,14 +5,16 @@ import {
     optionalNoteSchema,
     personReferenceSchema,
     riskColourSchema,
+    timestampInputSchema,
     timestampSchema,
 } from './common.ts';
+import { versionInputSchema, versionSchema } from './version.ts';
 
 export const ACTION_KINDS = ['equipment', 'eye_test', 'advice'] as const;
 const actionKindSchema = z.enum(ACTION_KINDS);
 export type ActionKind = z.infer<typeof actionKindSchema>;
 
-/** An employee's request for help with one risk item. A risk item has at most one. */
+/** An employee's request for help with one risk item, which has at most one. It follows its risk while it is open. */
 export const actionSchema = z.object({
     id: z.string(),
     riskItemId: z.string(),
@@ -24,16 +26,23 @@ export const actionSchema = z.object({
     completionNote: z.string().nullable(),
     createdAt: timestampSchema,
     completedAt: timestampSchema.nullable(),
+    version: versionSchema,
 });
 export type Action = z.infer<typeof actionSchema>;
 
-export const actionInputSchema = z.object({ kind: actionKindSchema, note: optionalNoteSchema });
+export const actionInputSchema = z.object({
+    kind: actionKindSchema,
+    note: optionalNoteSchema,
+    /** When the person tapped. */
+    createdAt: timestampInputSchema.optional(),
+});
 
 export const actionUpdateSchema = z.object({
     assigneeId: idSchema.nullable(),
     dueDate: calendarDateSchema.nullable(),
     isCompleted: z.boolean(),
     completionNote: optionalNoteSchema,
+    version: versionInputSchema,
 });
 
 export const actionWithRiskSchema = actionSchema.extend({
@@ -46,6 +55,8 @@ export type ActionWithRisk = z.infer<typeof actionWithRiskSchema>;
 /** One row of the Actions list. An action stays listed when its assessment is superseded. */
 export const actionSummarySchema = actionWithRiskSchema.extend({
     person: personReferenceSchema,
+    /** A removed person's action is listed only if it is completed, and cannot be reopened. */
+    isPersonRemoved: z.boolean(),
     isOverdue: z.boolean(),
 });
 export type ActionSummary = z.infer<typeof actionSummarySchema>;
@@ -73,7 +84,12 @@ export const riskItemSchema = z.object({
 });
 export type RiskItem = z.infer<typeof riskItemSchema>;
 
-export const riskItemUpdateSchema = z.object({ status: riskItemStatusSchema, resolvedNote: optionalNoteSchema });
+export const riskItemUpdateSchema = z.object({
+    status: riskItemStatusSchema,
+    resolvedNote: optionalNoteSchema,
+    /** When the person tapped. */
+    createdAt: timestampInputSchema.optional(),
+});
 
 /** One row of the administrator's list of open risks. */
 export const openRiskSchema = riskItemSchema

@@ -58,10 +58,12 @@ function selectPeople(database: Database, caller: MemberCaller, now: Date) {
 export function listPeople(
     database: Database,
     caller: MemberCaller,
-    { filter, search, ...pageQuery }: z.output<typeof peopleQuerySchema>,
+    { filter, search, role, isAssessmentDue: isDue, ...pageQuery }: z.output<typeof peopleQuerySchema>,
     now: Date
 ): Promise<Page<Person>> {
     let query = selectPeople(database, caller, now).where(getFilterCondition(filter, caller, now));
+    if (role) query = query.where('role', '=', role);
+    if (isDue !== undefined) query = query.where(isAssessmentDue(caller.assessmentValidityDays, now), '=', isDue);
     for (const word of search?.match(/[^\s,]+/g) ?? []) query = query.where(getSearchCondition(word));
     return getPageByName(query, pageQuery);
 }

@@ -8,11 +8,15 @@ import {
     type Page,
     type PageQuery,
 } from '@nookwell/contract';
+import { subDays } from 'date-fns/subDays';
 import type { InferResult } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage, timestampAndIdKeySchema } from '../../../database/pagination.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
+
+const RECENT_COMPLETION_DAYS = 30;
 
 const dueDateKeySchema = z.tuple([z.iso.date(), timestampInputSchema, idSchema]);
 
@@ -21,17 +25,18 @@ function selectActions(database: Database) {
         .selectFrom('actions')
         .leftJoin('users as assignees', 'assignees.id', 'actions.assigneeId')
         .select(['actions.id', 'actions.createdAt', 'riskItemId', 'kind', 'note', 'dueDate', 'completedAt'])
-        .select(['completionNote', 'assigneeId', 'assignees.displayName as assigneeName']);
+        .select(['completionNote', 'actions.version', 'assigneeId', 'assignees.displayName as assigneeName']);
 }
 
-/** Omits the actions of removed users. */
+/** Omits the open actions of removed users. Their completed ones stay as evidence. */
 function selectSummaries(database: Database, orgId: string) {
     return selectActions(database)
         .innerJoin('riskItems', 'riskItems.id', 'actions.riskItemId')
         .innerJoin('users', 'users.id', 'actions.userId')
         .select(['actions.userId', 'users.displayName', 'assessmentId', 'title as riskTitle', 'colour', 'dueSortDate'])
+        .select('users.removedAt')
         .where('actions.orgId', '=', orgId)
-        .where('users.removedAt', 'is', null);
+        .where(eb => eb.or([eb('users.removedAt', 'is', null), eb('completedAt', 'is not', null)]));
 }
 
 type ActionRow = InferResult<ReturnType<typeof selectActions>>[number];
@@ -49,28 +54,47 @@ function convertActionWithRisk(row: SummaryRow): ActionWithRisk {
 
 function convertSummary(row: SummaryRow, today: string): ActionSummary {
     const isOverdue = row.completedAt === null && row.dueSortDate < today;
-    return { ...convertActionWithRisk(row), person: { id: row.userId, displayName: row.displayName }, isOverdue };
+    const person = { id: row.userId, displayName: row.displayName };
+    return {
+        ...convertActionWithRisk(row),
+        person,
+        isPersonRemoved: row.removedAt !== null,
+        isOverdue,
+    };
 }
 
-export async function listRiskItemActions(database: Database, riskItems: { id: string }[]): Promise<Action[]> {
-    const riskItemIds = riskItems.map(riskItem => riskItem.id);
-    const rows = await selectActions(database).where('riskItemId', 'in', riskItemIds).execute();
-    return rows.map(convertAction);
-}
-
-/** The user's actions that are not completed and whose assessment is superseded, oldest first. */
-export async function listEarlierOpenActions(
+/** An action that was carried over also stays with the risk item for which it was requested. */
+export async function getActionsByRiskItemId(
     database: Database,
-    orgId: string,
-    userId: string
-): Promise<ActionWithRisk[]> {
+    riskItems: { id: string }[]
+): Promise<Map<string, Action>> {
+    const riskItemIds = riskItems.map(riskItem => riskItem.id);
+    const rows = await selectActions(database)
+        .select('originalRiskItemId')
+        .where(eb => eb.or([eb('riskItemId', 'in', riskItemIds), eb('originalRiskItemId', 'in', riskItemIds)]))
+        .execute();
+    const actions = new Map<string, Action>();
+    for (const { originalRiskItemId, ...row } of rows) {
+        actions.set(row.riskItemId, convertAction(row));
+        if (originalRiskItemId) actions.set(originalRiskItemId, convertAction(row));
+    }
+    return actions;
+}
+
+/** The user's open and recently completed actions whose risk item is superseded, oldest first. */
+export async function getEarlierActions(database: Database, { orgId, userId }: MemberCaller, now: Date) {
+    const recentTime = subDays(now, RECENT_COMPLETION_DAYS).toISOString();
     const rows = await selectSummaries(database, orgId)
         .where('actions.userId', '=', userId)
-        .where('completedAt', 'is', null)
+        .where(eb => eb.or([eb('completedAt', 'is', null), eb('completedAt', '>', recentTime)]))
         .where('riskItems.supersededAt', 'is not', null)
         .orderBy('actions.createdAt')
         .execute();
-    return rows.map(convertActionWithRisk);
+    const actions = rows.map(convertActionWithRisk);
+    return {
+        earlierOpenActions: actions.filter(action => action.completedAt === null),
+        earlierCompletedActions: actions.filter(action => action.completedAt !== null),
+    };
 }
 
 export async function getActionSummary(database: Database, orgId: string, actionId: string, today: string) {

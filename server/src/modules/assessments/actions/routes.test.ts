@@ -19,7 +19,7 @@ function requestAction(client, { id }) {
 }
 
 function updateAction(client, { id }, fields) {
-    const body = { assigneeId: null, dueDate: null, isCompleted: false, ...fields };
+    const body = { assigneeId: null, dueDate: null, isCompleted: false, version: 1, ...fields };
     return client.requestRoute(apiRoutes.updateAction, { params: { id }, body });
 }
 
@@ -76,9 +76,47 @@ describe('PUT /actions/:id', () => {
         await updateAction(owner, action, { isCompleted: true });
         server.clock.advance({ minutes: 5 });
 
-        await updateAction(owner, action, { isCompleted: true, completionNote: 'Sent' });
+        await updateAction(owner, action, { isCompleted: true, completionNote: 'Sent', version: 2 });
 
         expect(await getOwnAction(employee)).toMatchObject({ completedAt, completionNote: 'Sent' });
+    });
+
+    it('returns edit_conflict for an older version, and keeps the completion', async () => {
+        const { owner, action } = await createOrganisationWithAction();
+        await updateAction(owner, action, { isCompleted: true, completionNote: 'Sent' });
+
+        const response = await updateAction(owner, action, { dueDate: '2027-02-01' });
+
+        expect(response).toMatchObject({ status: 409, body: { code: 'edit_conflict' } });
+        const expectedAction = { status: 'completed', completionNote: 'Sent', dueDate: null, version: 2 };
+        expect(await owner.callApi(apiRoutes.getAction, { params: action })).toMatchObject(expectedAction);
+    });
+
+    it("returns 400 for reopening a removed person's action, which would leave every list", async () => {
+        const { owner, employee, action } = await createOrganisationWithAction();
+        await updateAction(owner, action, { isCompleted: true });
+        await owner.callApi(apiRoutes.removePerson, { params: employee.user });
+
+        expect((await updateAction(owner, action, { isCompleted: false, version: 2 })).status).toBe(400);
+    });
+
+    it('accepts one of several simultaneous updates of a version', async () => {
+        const { owner, action } = await createOrganisationWithAction();
+
+        const responses = await Promise.all([1, 2, 3].map(() => updateAction(owner, action, { isCompleted: true })));
+
+        expect(responses.map(response => response.status).sort()).toEqual([200, 409, 409]);
+    });
+
+    it('returns edit_conflict after a demotion has unassigned the action', async () => {
+        const { owner, addAdministrator, action } = await createOrganisationWithAction();
+        const { user } = await addAdministrator();
+        const { body: assignedAction } = await updateAction(owner, action, { assigneeId: user.id });
+        await owner.callApi(apiRoutes.changeRole, { params: user, body: { role: 'employee' } });
+
+        const response = await updateAction(owner, action, { assigneeId: user.id, version: assignedAction.version });
+
+        expect(response.body.code).toBe('edit_conflict');
     });
 
     it("returns 400 when the assignee is an employee or another organisation's administrator", async () => {
@@ -93,10 +131,12 @@ describe('PUT /actions/:id', () => {
 
 describe('GET /actions', () => {
     async function createOrganisationWithActions(updates) {
-        const { owner, employee, question } = await createOrganisationWithQuestion(server);
+        const { owner, addEmployee, question } = await createOrganisationWithQuestion(server);
         for (const update of updates) {
+            const employee = await addEmployee();
             const { riskItems } = await submitAnswers(employee, [createAnswer(question, 'red')]);
             await updateAction(owner, (await requestAction(employee, riskItems[0])).body, update);
+            await submitAnswers(employee, [createAnswer(question, 'green')]);
             server.clock.advance({ seconds: 1 });
         }
         return owner;
@@ -145,12 +185,22 @@ describe('GET /actions', () => {
         expect((await employee.callApi(apiRoutes.listAccessEvents)).items).toMatchObject([{ recordType: 'risks' }]);
     });
 
-    it('omits the actions of a removed person', async () => {
+    it('omits the open actions of a removed person', async () => {
         const { owner, employee } = await createOrganisationWithAction();
 
         await owner.callApi(apiRoutes.removePerson, { params: employee.user });
 
         expect((await owner.callApi(apiRoutes.listActions)).items).toEqual([]);
+    });
+
+    it('keeps the completed actions of a removed person', async () => {
+        const { owner, employee, action } = await createOrganisationWithAction();
+        await updateAction(owner, action, { isCompleted: true });
+
+        await owner.callApi(apiRoutes.removePerson, { params: employee.user });
+
+        const actions = await listAllPages(owner, apiRoutes.listActions, { query: { status: 'completed' } });
+        expect(actions).toMatchObject([{ id: action.id, isPersonRemoved: true }]);
     });
 });
 

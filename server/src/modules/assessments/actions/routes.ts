@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { registerRoute } from '../../../http/register-route.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
-import { listActions } from './queries.ts';
+import { getActionSummary, listActions } from './queries.ts';
 import { requestAction, updateAction } from './service.ts';
 
 export function registerActionRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
@@ -20,6 +20,13 @@ export function registerActionRoutes(app: FastifyInstance, dependencies: ServerD
         const personIds = page.items.map(action => action.person.id);
         await recordView(dependencies, caller, 'risks', personIds);
         return page;
+    });
+
+    registerRoute(app, apiRoutes.getAction, async ({ caller, params }) => {
+        const today = getCalendarDate(clock.now(), caller.timezone);
+        const action = await getActionSummary(database, caller.orgId, params.id, today);
+        await recordView(dependencies, caller, 'risks', [action.person.id]);
+        return action;
     });
 
     registerRoute(app, apiRoutes.updateAction, async ({ caller, params, body }) => {

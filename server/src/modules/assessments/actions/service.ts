@@ -5,33 +5,40 @@ import {
     type ActionSummary,
     type actionUpdateSchema,
 } from '@nookwell/contract';
-import { sql } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
+import { assertCurrentVersion } from '../../../http/assert-version.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { listAdministrators } from '../../accounts/members/queries.ts';
 import { lockUser } from '../../accounts/members/user-state.ts';
-import { assertCurrentRiskItem, lockOwnRiskItem } from '../risks/queries.ts';
-import { getActionSummary, listRiskItemActions } from './queries.ts';
+import { assertCurrentRiskItem, getChangeTime, lockOwnRiskItem } from '../risks/queries.ts';
+import { carryOverOpenActions } from './carry-over.ts';
+import { getActionsByRiskItemId, getActionSummary } from './queries.ts';
 
 export function requestAction(
     { database, clock }: ServerDependencies,
     { orgId, userId }: MemberCaller,
     riskItemId: string,
-    input: z.output<typeof actionInputSchema>
+    { createdAt, ...fields }: z.output<typeof actionInputSchema>
 ): Promise<{ action: Action; isRepeat: boolean }> {
     return database.transaction().execute(async transaction => {
         await lockUser(transaction, orgId, userId);
         const riskItem = await lockOwnRiskItem(transaction, userId, riskItemId);
-        const [storedAction] = await listRiskItemActions(transaction, [riskItem]);
+        const storedAction = (await getActionsByRiskItemId(transaction, [riskItem])).get(riskItemId);
         if (storedAction) return { action: storedAction, isRepeat: true };
 
         assertCurrentRiskItem(riskItem);
         const row = await transaction
             .insertInto('actions')
-            .values({ ...input, orgId, userId, riskItemId, createdAt: clock.now().toISOString() })
+            .values({
+                ...fields,
+                orgId,
+                userId,
+                riskItemId,
+                createdAt: getChangeTime(riskItem, createdAt, clock.now()),
+            })
             .returningAll()
             .executeTakeFirstOrThrow();
         return { action: { ...row, status: 'requested', assignee: null }, isRepeat: false };
@@ -46,23 +53,35 @@ async function assertAdministrator(database: Database, orgId: string, assigneeId
 }
 
 /** The stored assignee stays valid after losing the role, so that the action can still be completed. */
-export async function updateAction(
+export function updateAction(
     { database, clock }: ServerDependencies,
     { orgId, timezone }: MemberCaller,
     actionId: string,
-    { isCompleted, ...fields }: z.output<typeof actionUpdateSchema>
+    { isCompleted, version, ...fields }: z.output<typeof actionUpdateSchema>
 ): Promise<ActionSummary> {
     const now = clock.now();
     const today = getCalendarDate(now, timezone);
-    const { assignee } = await getActionSummary(database, orgId, actionId, today);
-    if (fields.assigneeId && fields.assigneeId !== assignee?.id) {
-        await assertAdministrator(database, orgId, fields.assigneeId);
-    }
-    const completedAt = isCompleted ? sql<string>`coalesce(completed_at, ${now.toISOString()})` : null;
-    await database
-        .updateTable('actions')
-        .set({ ...fields, completedAt })
-        .where('id', '=', actionId)
-        .execute();
-    return getActionSummary(database, orgId, actionId, today);
+    return database.transaction().execute(async transaction => {
+        const { person } = await getActionSummary(transaction, orgId, actionId, today);
+        const { removedAt } = await lockUser(transaction, orgId, person.id);
+        // A demotion unassigns an action without the lock of its user.
+        await transaction.selectFrom('actions').where('id', '=', actionId).forNoKeyUpdate().execute();
+        const action = await getActionSummary(transaction, orgId, actionId, today);
+        assertCurrentVersion(action.version, version);
+        if (removedAt && !isCompleted) {
+            throw new ApiError('invalid_request', `isCompleted must stay true, because user ${person.id} was removed`);
+        }
+        if (fields.assigneeId && fields.assigneeId !== action.assignee?.id) {
+            await assertAdministrator(transaction, orgId, fields.assigneeId);
+        }
+
+        const completedAt = isCompleted ? (action.completedAt ?? now.toISOString()) : null;
+        await transaction
+            .updateTable('actions')
+            .set({ ...fields, completedAt, version: version + 1 })
+            .where('id', '=', actionId)
+            .execute();
+        if (action.completedAt && !isCompleted) await carryOverOpenActions(transaction, person.id);
+        return getActionSummary(transaction, orgId, actionId, today);
+    });
 }

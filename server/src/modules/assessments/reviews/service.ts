@@ -30,7 +30,12 @@ export function signOffAssessment(
         const createdAt = clock.now().toISOString();
         await transaction
             .updateTable('assessments')
-            .set({ signedOffAt: createdAt, signedOffBy: caller.userId, signOffComment: comment })
+            .set({
+                signedOffAt: createdAt,
+                signedOffBy: caller.userId,
+                signerName: caller.displayName,
+                signOffComment: comment,
+            })
             .where('id', '=', assessmentId)
             .execute();
         await recordAuditEvent(transaction, { caller, type: 'assessment_signed_off', subjectId: userId, createdAt });

@@ -28,7 +28,7 @@ export function selectOpenRisks(database: Database, orgId: string) {
 export async function listOpenRisks(
     database: Database,
     orgId: string,
-    { colour, section, ...pageQuery }: ParsedRouteRequest<typeof apiRoutes.listOpenRisks>['query']
+    { colour, section, title, ...pageQuery }: ParsedRouteRequest<typeof apiRoutes.listOpenRisks>['query']
 ): Promise<Page<OpenRisk>> {
     let query = selectOpenRisks(database, orgId).select([
         'riskItems.id',
@@ -42,6 +42,7 @@ export async function listOpenRisks(
     ]);
     if (colour) query = query.where('colour', '=', colour);
     if (section) query = query.where('section', '=', section);
+    if (title) query = query.where('title', '=', title);
 
     const page = await getPage(query, pageQuery, {
         columns: ['colour', sql`-severity`, 'riskItems.id'],

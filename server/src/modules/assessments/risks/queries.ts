@@ -1,14 +1,17 @@
 import { sortWorkplaceItems, type RecordedAnswer, type RiskItem } from '@nookwell/contract';
+import { clamp } from 'date-fns/clamp';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
-import { listRiskItemActions } from '../actions/queries.ts';
+import { carryOverOpenActions } from '../actions/carry-over.ts';
+import { getActionsByRiskItemId } from '../actions/queries.ts';
 
 /** The stored ids without those of training that has since been deleted. */
 const existingTrainingIds = sql<string[]>`array(
     select links.id from unnest(risk_items.training_ids) with ordinality as links (id, index)
-    where exists (select from training_items where training_items.id = links.id) order by links.index
+    where exists (select from training_items where training_items.id = links.id and deleted_at is null)
+    order by links.index
 )`;
 
 function selectRiskItems(database: Database) {
@@ -20,10 +23,10 @@ function selectRiskItems(database: Database) {
 
 async function attachActions(database: Database, rows: Omit<RiskItem, 'action'>[]): Promise<RiskItem[]> {
     if (rows.length === 0) return [];
-    const actions = await listRiskItemActions(database, rows);
+    const actions = await getActionsByRiskItemId(database, rows);
     return sortWorkplaceItems(rows).map(row => ({
         ...row,
-        action: actions.find(action => action.riskItemId === row.id) ?? null,
+        action: actions.get(row.id) ?? null,
     }));
 }
 
@@ -40,7 +43,7 @@ export async function listCurrentRiskItems(database: Database, { orgId, userId }
     return attachActions(database, rows);
 }
 
-/** Inserts one item for each amber or red answer. */
+/** Inserts one item for each amber or red answer, and moves the open action of the same question to it. */
 export async function insertRiskItems(
     transaction: Database,
     sharedValues: { orgId: string; userId: string; assessmentId: string; createdAt: string },
@@ -48,7 +51,7 @@ export async function insertRiskItems(
 ): Promise<void> {
     const rows = answers
         .filter(answer => answer.colour !== 'green')
-        .map(({ questionId, section, title, colour, severity, advice, trainingIds }) => ({
+        .map(({ questionId, section, title, colour, severity, advice, trainingIds, isConfidential }) => ({
             ...sharedValues,
             questionId,
             section,
@@ -57,13 +60,16 @@ export async function insertRiskItems(
             severity,
             advice,
             trainingIds,
+            isConfidential,
         }));
-    if (rows.length > 0) await transaction.insertInto('riskItems').values(rows).execute();
+    if (rows.length === 0) return;
+    await transaction.insertInto('riskItems').values(rows).execute();
+    await carryOverOpenActions(transaction, sharedValues.userId);
 }
 
 export function lockOwnRiskItem(transaction: Database, userId: string, riskItemId: string) {
     return selectRiskItems(transaction)
-        .select('supersededAt')
+        .select(['createdAt', 'supersededAt'])
         .where('id', '=', riskItemId)
         .where('userId', '=', userId)
         .forNoKeyUpdate()
@@ -72,4 +78,9 @@ export function lockOwnRiskItem(transaction: Database, userId: string, riskItemI
 
 export function assertCurrentRiskItem({ id, supersededAt }: { id: string; supersededAt: string | null }): void {
     if (supersededAt) throw new ApiError('assessment_superseded', `risk item ${id} belongs to a superseded assessment`);
+}
+
+/** Returns when the person tapped. A phone's clock can be wrong, so it is kept between the item's creation and `now`. */
+export function getChangeTime(riskItem: { createdAt: string }, inputTime: string | undefined, now: Date): string {
+    return clamp(inputTime ?? now, { start: riskItem.createdAt, end: now }).toISOString();
 }

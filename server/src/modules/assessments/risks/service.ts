@@ -1,15 +1,15 @@
 import type { RiskItem, riskItemUpdateSchema } from '@nookwell/contract';
 import type * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
-import { listRiskItemActions } from '../actions/queries.ts';
-import { assertCurrentRiskItem, lockOwnRiskItem } from './queries.ts';
+import { getActionsByRiskItemId } from '../actions/queries.ts';
+import { assertCurrentRiskItem, getChangeTime, lockOwnRiskItem } from './queries.ts';
 
 /** Resolving again changes the note and keeps `resolvedAt`. Reopening clears both. */
 export function updateRiskItem(
     database: Database,
     userId: string,
     riskItemId: string,
-    { status, resolvedNote }: z.output<typeof riskItemUpdateSchema>,
+    { status, resolvedNote, createdAt }: z.output<typeof riskItemUpdateSchema>,
     now: Date
 ): Promise<RiskItem> {
     return database.transaction().execute(async transaction => {
@@ -17,10 +17,10 @@ export function updateRiskItem(
         assertCurrentRiskItem(row);
         const changes =
             status === 'resolved'
-                ? { status, resolvedNote, resolvedAt: row.resolvedAt ?? now.toISOString() }
+                ? { status, resolvedNote, resolvedAt: row.resolvedAt ?? getChangeTime(row, createdAt, now) }
                 : { status, resolvedNote: null, resolvedAt: null };
         await transaction.updateTable('riskItems').set(changes).where('id', '=', riskItemId).execute();
-        const [action = null] = await listRiskItemActions(transaction, [row]);
+        const action = (await getActionsByRiskItemId(transaction, [row])).get(riskItemId) ?? null;
         return { ...row, ...changes, action };
     });
 }

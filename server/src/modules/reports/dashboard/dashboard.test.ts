@@ -99,7 +99,7 @@ it.each([
         params: { id: riskItems[0].id },
         body: { kind: 'advice' },
     });
-    const body = { assigneeId: owner.user.id, dueDate, isCompleted: false };
+    const body = { assigneeId: owner.user.id, dueDate, isCompleted: false, version: 1 };
     await owner.callApi(apiRoutes.updateAction, { params: { id: action.id }, body });
     expect(await owner.callApi(apiRoutes.getDashboard)).toMatchObject({ overdueActionCount });
 });

@@ -3,6 +3,7 @@ import {
     groupQuestionsBySection,
     RISK_COLOURS,
     type Language,
+    type RatingChange,
     type RiskColour,
     type RiskItem,
 } from '@nookwell/contract';
@@ -10,7 +11,7 @@ import type { MemberCaller } from '../../../http/caller.ts';
 import { formatLongDate } from '../../../i18n/format-date.ts';
 import { getMessages, translateSection, type MessageKey, type Translate } from './messages.ts';
 import type { Badge, Block, Field, ReportContent } from './pdf/report-content.ts';
-import { CONFIDENTIAL_SECTION, type ReportData } from './report-data.ts';
+import type { ReportData } from './report-data.ts';
 
 type ReportContext = ReportData & {
     t: Translate;
@@ -95,31 +96,41 @@ function composeRisks(context: ReportContext): Block[] {
     return [heading, ...assessment.riskItems.map(riskItem => composeRiskCard(context, riskItem))];
 }
 
-function composeWithheldCounts({ t, withheldColours }: ReportContext): Block[] {
-    if (withheldColours.length === 0) return [];
-    const tiles = RISK_COLOURS.map(colour => ({
-        label: t(`colour.${colour}`),
-        value: String(withheldColours.filter(withheldColour => withheldColour === colour).length),
-        colour,
-    }));
-    return [
-        { type: 'heading', text: translateSection(t, CONFIDENTIAL_SECTION) },
-        { type: 'tiles', tiles },
-        { type: 'paragraph', text: t('report.wellbeingWithheld') },
-    ];
+function composeWithheldCounts({ t, withheldAnswers }: ReportContext): Block[] {
+    return groupQuestionsBySection(withheldAnswers).flatMap(({ section, questions: answers }): Block[] => {
+        const tiles = RISK_COLOURS.map(colour => ({
+            label: t(`colour.${colour}`),
+            value: String(answers.filter(answer => answer.colour === colour).length),
+            colour,
+        }));
+        return [
+            { type: 'heading', text: translateSection(t, section) },
+            { type: 'tiles', tiles },
+            { type: 'paragraph', text: t('report.answersWithheld') },
+        ];
+    });
+}
+
+function composeChangeRow(t: Translate, change: RatingChange, direction: 'improved' | 'worsened'): Block {
+    const { title, colour, severity, previousColour, previousSeverity } = change;
+    const row = { type: 'row', text: title, badge: createBadge(t, colour) } as const;
+    if (previousColour === null) return { ...row, value: t('report.newRisk') };
+    if (previousColour === colour && previousSeverity && severity) {
+        return { ...row, value: t(`report.${direction}Severity`, { previousSeverity, severity }) };
+    }
+    return { ...row, value: t(`report.${direction}`, { colour: t(`colour.${previousColour}`) }) };
 }
 
 function composeComparison({ t, formatDate, assessment: { comparison, score } }: ReportContext): Block[] {
     if (!comparison) return [];
-    const { previousScore, previousSubmittedAt, improvements } = comparison;
-    const rows = improvements.map(({ title, previousColour, colour }): Block => ({
-        type: 'row',
-        text: title,
-        value: t('report.improved', { colour: t(`colour.${previousColour}`) }),
-        badge: createBadge(t, colour),
-    }));
+    const { previousScore, previousSubmittedAt, improvements, regressions } = comparison;
     const scoreChange = t('report.scoreChange', { previousScore, score, date: formatDate(previousSubmittedAt) });
-    return [{ type: 'heading', text: t('report.improvements') }, { type: 'paragraph', text: scoreChange }, ...rows];
+    return [
+        { type: 'heading', text: t('report.comparison') },
+        { type: 'paragraph', text: scoreChange },
+        ...regressions.map(change => composeChangeRow(t, change, 'worsened')),
+        ...improvements.map(change => composeChangeRow(t, change, 'improved')),
+    ];
 }
 
 function composeTraining({ t, formatDate, training }: ReportContext): Block[] {

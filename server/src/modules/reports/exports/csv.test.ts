@@ -162,6 +162,19 @@ describe('risks.csv', () => {
         ]);
     });
 
+    it.each([
+        ['amber', { Risk: 'Desk amber', Status: 'Open' }],
+        ['green', { Risk: 'Desk red', Status: 'Replaced by a newer assessment' }],
+    ])('holds an open action once after a reassessment in %s', async (colour, expectedCells) => {
+        const { owner, employee, question, riskItem } = await createOrganisationWithRisk(server);
+        await employee.callApi(apiRoutes.requestAction, { params: riskItem, body: { kind: 'equipment' } });
+
+        await submitAnswers(employee, [createAnswer(question, colour)]);
+
+        const rows = await downloadRows(owner, apiRoutes.exportRisks);
+        expect(rows).toMatchObject([{ ...expectedCells, 'Help requested': 'Equipment' }]);
+    });
+
     it('gives the wellbeing section as counts only', async () => {
         const { owner, employee, question } = await createOrganisationWithQuestion(server);
         const answers = [createAnswer(question, 'green')];

@@ -1,4 +1,4 @@
-import type { AssessmentDetail, RiskColour, StandardSection, TrainingSummary } from '@nookwell/contract';
+import type { AssessmentDetail, RecordedAnswer, TrainingSummary } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import {
@@ -8,40 +8,37 @@ import {
 } from '../../assessments/submissions/queries.ts';
 import { getOrganisation } from '../../accounts/organisations/queries.ts';
 import { listTraining } from '../../content/training/queries.ts';
-
-/** An employer's exports give this section as counts only. */
-export const CONFIDENTIAL_SECTION: StandardSection = 'wellbeing';
+import { getConfidentialQuestionIds, listWithheldQuestionIds } from './confidentiality.ts';
 
 export type ReportData = {
-    /** In an employer's copy, it holds nothing of the confidential section but its part of the level and score. */
+    /** In an employer's copy, it holds nothing of the confidential answers but their part of the level and score. */
     assessment: AssessmentDetail;
     isOwnCopy: boolean;
     organisationName: string;
     riskCount: number;
     resolvedRiskCount: number;
-    /** The colour of each answer that was removed from `assessment`. */
-    withheldColours: RiskColour[];
+    /** The answers that were removed from `assessment`. */
+    withheldAnswers: Pick<RecordedAnswer, 'section' | 'colour'>[];
     /** The training that the risk items of `assessment` link to. */
     training: TrainingSummary[];
 };
 
-function isConfidential(item: { section: string }): boolean {
-    return item.section === CONFIDENTIAL_SECTION;
-}
-
-async function removeConfidentialSection(database: Database, assessment: AssessmentDetail): Promise<AssessmentDetail> {
-    // An improvement has the earlier answer's title, and its question may have changed section since.
+async function createEmployerCopy(database: Database, assessment: AssessmentDetail): Promise<AssessmentDetail> {
+    const withheldIds = new Set(await listWithheldQuestionIds(database, assessment));
+    const isShown = ({ questionId }: { questionId: string }) => !withheldIds.has(questionId);
+    // A change reveals the earlier answer too.
     const previous = await findPreviousAssessment(database, assessment);
-    const confidentialAnswers = [...assessment.answers, ...(previous?.answers ?? [])].filter(isConfidential);
-    const confidentialIds = new Set(confidentialAnswers.map(answer => answer.questionId));
+    const previousIds = new Set(getConfidentialQuestionIds(previous?.answers ?? []));
+    const isChangeShown = (change: { questionId: string }) => isShown(change) && !previousIds.has(change.questionId);
     const { answers, riskItems, comparison } = assessment;
     return {
         ...assessment,
-        answers: answers.filter(answer => !isConfidential(answer)),
-        riskItems: riskItems.filter(riskItem => !isConfidential(riskItem)),
+        answers: answers.filter(isShown),
+        riskItems: riskItems.filter(isShown),
         comparison: comparison && {
             ...comparison,
-            improvements: comparison.improvements.filter(({ questionId }) => !confidentialIds.has(questionId)),
+            improvements: comparison.improvements.filter(isChangeShown),
+            regressions: comparison.regressions.filter(isChangeShown),
         },
     };
 }
@@ -53,7 +50,7 @@ export async function getReportData(
 ): Promise<ReportData> {
     const detail = await getAssessmentDetail(database, await getSubmittedAssessment(database, caller, assessmentId));
     const isOwnCopy = detail.userId === caller.userId;
-    const assessment = isOwnCopy ? detail : await removeConfidentialSection(database, detail);
+    const assessment = isOwnCopy ? detail : await createEmployerCopy(database, detail);
     const linkedIds = new Set(assessment.riskItems.flatMap(riskItem => riskItem.trainingIds));
     const library = await listTraining(database, caller.orgId, detail.userId);
     return {
@@ -62,7 +59,7 @@ export async function getReportData(
         organisationName: (await getOrganisation(database, caller.orgId)).name,
         riskCount: detail.riskItems.length,
         resolvedRiskCount: detail.riskItems.filter(riskItem => riskItem.status === 'resolved').length,
-        withheldColours: isOwnCopy ? [] : detail.answers.filter(isConfidential).map(answer => answer.colour),
+        withheldAnswers: detail.answers.filter(answer => !assessment.answers.includes(answer)),
         training: library.filter(item => linkedIds.has(item.id)),
     };
 }

@@ -31,11 +31,28 @@ async function completeAction({ employee, owner }, { id }, note, completionNote)
         params: { id },
         body: { kind: 'equipment', note },
     });
-    const body = { assigneeId: owner.user.id, dueDate: '2027-02-01', isCompleted: true, completionNote };
+    const body = { assigneeId: owner.user.id, dueDate: '2027-02-01', isCompleted: true, completionNote, version: 1 };
     await owner.callApi(apiRoutes.updateAction, { params: action, body });
 }
 
 describe('GET /assessments/:id/report.pdf', () => {
+    it('names the file after its assessment', async () => {
+        const { owner, assessment } = await createOrganisationWithRisk(server);
+
+        const { headers } = await owner.requestRoute(apiRoutes.downloadAssessmentReport, { params: assessment });
+
+        expect(headers.get('content-disposition')).toBe(`attachment; filename="risk-assessment-${assessment.id}.pdf"`);
+    });
+
+    it('lists what has become worse', async () => {
+        const { owner, employee, question } = await createOrganisationWithQuestion(server);
+        await submitAnswers(employee, [createAnswer(question, 'amber')]);
+
+        const assessment = await submitAnswers(employee, [createAnswer(question, 'red')]);
+
+        expect(await getReportText(owner, assessment)).toContain('Worse, was: Amber');
+    });
+
     it('holds the answers, risks, resolutions, actions, training and sign-off', async () => {
         const { owner, addEmployee } = await server.createOrganisation();
         const employee = await addEmployee({ displayName: 'Employee A' });

@@ -24,7 +24,7 @@ export function registerExportRoutes(app: FastifyInstance, { database, clock }: 
         const now = clock.now();
         const data = await getReportData(database, caller, params.id);
         const { language } = await getUser(database, caller, caller.userId);
-        const pdf = await renderReport(composeReport(data, caller, language, now));
+        const pdf = await renderReport(caller.orgId, composeReport(data, caller, language, now));
         if (!data.isOwnCopy) {
             const subjectId = data.assessment.userId;
             const createdAt = now.toISOString();
@@ -33,7 +33,7 @@ export function registerExportRoutes(app: FastifyInstance, { database, clock }: 
                 await recordExport({ database: transaction, clock }, caller, 'assessment', [subjectId]);
             });
         }
-        reply.header('content-disposition', 'attachment; filename="risk-assessment.pdf"');
+        reply.header('content-disposition', `attachment; filename="risk-assessment-${data.assessment.id}.pdf"`);
         return pdf;
     });
 

@@ -11,7 +11,7 @@ import {
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
-import { selectEmployees } from '../../accounts/members/queries.ts';
+import { wasEmployeeAt } from '../../accounts/members/role-history.ts';
 import { selectOpenRisks } from '../../assessments/risks/open-risks.ts';
 
 const COMMON_RISK_COUNT = 10;
@@ -55,47 +55,60 @@ function countRisksByLifetime(database: Database, orgId: string, weekEnds: strin
         .execute();
 }
 
-function countEmployeesByJoinWeek(database: Database, orgId: string, weekEnds: string[]) {
-    return selectEmployees(database, orgId)
-        .select(eb => [
-            getWeekIndex<number>(eb.ref('createdAt'), weekEnds).as('joinedIndex'),
-            eb.fn.countAll<number>().as('count'),
-        ])
-        .groupBy('joinedIndex')
-        .execute();
+/** Returns the number of employees at each of `weekEnds`, from one scan of the users. */
+async function countEmployeesByWeek(database: Database, orgId: string, weekEnds: string[]): Promise<number[]> {
+    const counts = weekEnds.map(
+        weekEnd => sql`count(*) filter (where created_at < ${weekEnd} and ${wasEmployeeAt(weekEnd)})`
+    );
+    const { employeeCounts } = await database
+        .selectFrom('users')
+        .select(sql<number[]>`array[${sql.join(counts)}]::integer[]`.as('employeeCounts'))
+        .where('orgId', '=', orgId)
+        .executeTakeFirstOrThrow();
+    return employeeCounts;
 }
 
 /** `averageMood` is the mean of each person's mean, so someone who checks in often counts once. */
-function summariseCheckInWeeks(database: Database, orgId: string, firstWeekStart: string) {
-    return selectEmployees(database, orgId)
+function summariseCheckInWeeks(database: Database, { orgId, timezone }: MemberCaller, firstWeekStart: string) {
+    return database
+        .selectFrom('users')
         .innerJoin('checkInWeeks', 'checkInWeeks.userId', 'users.id')
         .select(eb => [
             'weekStart',
             eb.fn.countAll<number>().as('personCount'),
             sql<number>`round(avg(mood_sum::float8 / check_in_count)::numeric, 2)`.as('averageMood'),
         ])
+        .where('users.orgId', '=', orgId)
         .where('checkInWeeks.orgId', '=', orgId)
+        .where(wasEmployeeAt(sql`((week_start + 7)::timestamp at time zone ${timezone})`))
         .where('weekStart', '>=', firstWeekStart)
         .groupBy('weekStart')
         .execute();
 }
 
-export async function getInsights(database: Database, { orgId, timezone }: MemberCaller, now: Date): Promise<Insights> {
+export async function getInsights(database: Database, caller: MemberCaller, now: Date): Promise<Insights> {
+    const { orgId, timezone } = caller;
     const weekCount = 2 * TREND_WEEK_COUNT;
     const firstWeekStart = addCalendarDays(getWeekStart(getCalendarDate(now, timezone)), -7 * (weekCount - 1));
     const weekStarts = Array.from({ length: weekCount }, (_, index) => addCalendarDays(firstWeekStart, 7 * index));
     const weekEnds = weekStarts.map(date => getZonedInstant(addCalendarDays(date, 7), '00:00', timezone).toISOString());
 
-    const [commonRisks, riskGroups, employeeGroups, checkInWeeks] = await Promise.all([
-        listCommonRisks(database, orgId),
-        countRisksByLifetime(database, orgId, weekEnds),
-        countEmployeesByJoinWeek(database, orgId, weekEnds),
-        summariseCheckInWeeks(database, orgId, firstWeekStart),
-    ]);
+    // One connection and no parallel workers, so that a large organisation occupies one database process.
+    const { commonRisks, riskGroups, employeeCounts, checkInWeeks } = await database
+        .transaction()
+        .execute(async transaction => {
+            await sql`set local max_parallel_workers_per_gather = 0`.execute(transaction);
+            return {
+                commonRisks: await listCommonRisks(transaction, orgId),
+                riskGroups: await countRisksByLifetime(transaction, orgId, weekEnds),
+                employeeCounts: await countEmployeesByWeek(transaction, orgId, weekEnds),
+                checkInWeeks: await summariseCheckInWeeks(transaction, caller, firstWeekStart),
+            };
+        });
 
     const trendWeeks = weekStarts.map((weekStart, index): TrendWeek => {
         const { personCount = 0, averageMood = null } = checkInWeeks.find(week => week.weekStart === weekStart) ?? {};
-        const employeeCount = sumCounts(employeeGroups.filter(group => group.joinedIndex <= index));
+        const employeeCount = employeeCounts[index] ?? 0;
         const openGroups = riskGroups.filter(
             ({ openedIndex, closedIndex }) => openedIndex <= index && (closedIndex === null || closedIndex > index)
         );

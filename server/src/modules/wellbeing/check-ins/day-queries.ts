@@ -13,7 +13,7 @@ import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage } from '../../../database/pagination.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { getPageByName } from '../../accounts/members/page-by-name.ts';
-import { selectEmployees } from '../../accounts/members/queries.ts';
+import { wasActiveAt, wasEmployeeAt } from '../../accounts/members/role-history.ts';
 import { CHECK_IN_COLUMNS } from './queries.ts';
 
 const dayKeySchema = z.tuple([z.boolean(), timestampInputSchema, idSchema]);
@@ -22,8 +22,9 @@ function getDayEnd(date: string, timezone: string): string {
     return getZonedInstant(addCalendarDays(date, 1), '00:00', timezone).toISOString();
 }
 
-/** Counts active users. Someone who joined after `date` was not expected to check in, so is not counted. */
+/** Counts users as they were at the end of `date`. Someone who joined later was not expected to check in. */
 export function countDay(database: Database, { orgId, timezone }: MemberCaller, date: string) {
+    const dayEnd = getDayEnd(date, timezone);
     const dayTotals = database
         .selectFrom('checkIns')
         .select(eb => ['userId', eb.fn.countAll<number>().filterWhere('isFlagged', '=', true).as('flaggedCount')])
@@ -34,20 +35,20 @@ export function countDay(database: Database, { orgId, timezone }: MemberCaller, 
         .selectFrom('users')
         .leftJoin(dayTotals.as('day'), 'day.userId', 'users.id')
         .select(eb => [
-            eb.fn.countAll<number>().filterWhere('role', '=', 'employee').as('employeeCount'),
-            eb.fn.count<number>('day.userId').filterWhere('role', '=', 'employee').as('checkedInCount'),
+            eb.fn.countAll<number>().filterWhere(wasEmployeeAt(dayEnd)).as('employeeCount'),
+            eb.fn.count<number>('day.userId').filterWhere(wasEmployeeAt(dayEnd)).as('checkedInCount'),
             eb.fn.coalesce(eb.fn.sum<number | null>('day.flaggedCount'), eb.lit(0)).as('flaggedCount'),
         ])
         .where('orgId', '=', orgId)
-        .where('removedAt', 'is', null)
-        .where(eb => eb.or([eb('createdAt', '<', getDayEnd(date, timezone)), eb('day.userId', 'is not', null)]))
+        .where(wasActiveAt(dayEnd))
+        .where(eb => eb.or([eb('createdAt', '<', dayEnd), eb('day.userId', 'is not', null)]))
         .executeTakeFirstOrThrow();
 }
 
-/** Lists active users' check-ins: flagged first, then newest first. */
+/** Lists the check-ins of the users who were active at the end of `date`: flagged first, then newest first. */
 export async function listDayCheckIns(
     database: Database,
-    orgId: string,
+    { orgId, timezone }: MemberCaller,
     date: string,
     pageQuery: PageQuery
 ): Promise<Page<ReviewedCheckIn>> {
@@ -57,7 +58,7 @@ export async function listDayCheckIns(
         .select([...CHECK_IN_COLUMNS, 'isFlagged', 'displayName'])
         .where('checkIns.orgId', '=', orgId)
         .where('calendarDate', '=', date)
-        .where('removedAt', 'is', null);
+        .where(wasActiveAt(getDayEnd(date, timezone)));
     const page = await getPage(query, pageQuery, {
         columns: ['isFlagged', 'checkIns.createdAt', 'checkIns.id'],
         direction: 'desc',
@@ -73,9 +74,13 @@ export function listDayAbsences(
     date: string,
     pageQuery: PageQuery
 ): Promise<Page<PersonReference>> {
-    const query = selectEmployees(database, orgId)
+    const dayEnd = getDayEnd(date, timezone);
+    const query = database
+        .selectFrom('users')
         .select(['id', 'displayName'])
-        .where('createdAt', '<', getDayEnd(date, timezone))
+        .where('orgId', '=', orgId)
+        .where('createdAt', '<', dayEnd)
+        .where(wasEmployeeAt(dayEnd))
         .where('lastCheckInDate', 'is distinct from', date)
         .where(eb => {
             const dayCheckIn = eb

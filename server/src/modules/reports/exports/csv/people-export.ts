@@ -14,12 +14,11 @@ async function listPeopleRows({ database, clock, caller, t }: ExportContext, use
     const people = await database
         .selectFrom('users')
         .leftJoin('assessments', join => join.onRef('userId', '=', 'users.id').on('status', '=', sql.lit('submitted')))
-        .leftJoin('users as signers', 'signers.id', 'assessments.signedOffBy')
         .select(['users.id', 'users.role', 'submittedAt', 'assessments.overallLevel'])
         .select([
             'score',
             isAssessmentDue(assessmentValidityDays, clock.now()).as('isDue'),
-            'signers.displayName as signerName',
+            'signerName',
             selectCalendarDate('users.createdAt', timezone).as('joinedDate'),
             selectCalendarDate('users.lastCheckInAt', timezone).as('lastCheckInDate'),
             selectCalendarDate('submittedAt', timezone).as('submittedDate'),

@@ -1,39 +1,46 @@
 import type { RiskItem } from '@nookwell/contract';
+import { isRiskItemWithheld } from '../confidentiality.ts';
 import { translateSection, type Translate } from '../messages.ts';
-import { CONFIDENTIAL_SECTION } from '../report-data.ts';
 import { selectCalendarDate, type CsvExport, type ExportContext, type ExportRow } from './csv-export.ts';
 
-type SharedFields = Pick<RiskItem, 'section' | 'colour' | 'status'> & { submittedDate: string | null };
+type SharedFields = Pick<RiskItem, 'section' | 'colour' | 'status'> & {
+    submittedDate: string | null;
+    supersededAt: string | null;
+};
 
-function selectCurrentRisks({ database, caller }: ExportContext, userIds: string[]) {
+/** The current items, then the superseded ones that still have an open action. */
+function selectRisks({ database, caller }: ExportContext, userIds: string[]) {
     return database
         .selectFrom('riskItems')
-        .select(['riskItems.userId', 'section', 'colour', 'status'])
+        .leftJoin('actions', 'actions.riskItemId', 'riskItems.id')
+        .select(['riskItems.userId', 'section', 'colour', 'status', 'supersededAt'])
         .select(selectCalendarDate('riskItems.createdAt', caller.timezone).as('submittedDate'))
         .where('riskItems.orgId', '=', caller.orgId)
         .where('riskItems.userId', 'in', userIds)
-        .where('supersededAt', 'is', null)
+        .where(eb =>
+            eb.or([eb('supersededAt', 'is', null), eb('actions.id', 'is not', null).and('completedAt', 'is', null)])
+        )
+        .orderBy('supersededAt', order => order.desc().nullsFirst())
         .orderBy('colour');
 }
 
-function createSharedCells(t: Translate, { submittedDate, section, colour, status }: SharedFields) {
+function createSharedCells(t: Translate, { submittedDate, section, colour, status, supersededAt }: SharedFields) {
     return {
         'field.submitted': submittedDate,
         'field.section': translateSection(t, section),
         'field.colour': t(`colour.${colour}`),
-        'field.status': t(`status.${status}`),
+        'field.status': supersededAt ? t('report.superseded') : t(`status.${status}`),
     };
 }
 
 async function listDetailedRows(context: ExportContext, userIds: string[]): Promise<ExportRow[]> {
     const { t, caller } = context;
-    const risks = await selectCurrentRisks(context, userIds)
-        .leftJoin('actions', 'actions.riskItemId', 'riskItems.id')
+    const risks = await selectRisks(context, userIds)
         .leftJoin('users as assignees', 'assignees.id', 'actions.assigneeId')
         .select(['title', 'severity', 'resolvedNote', 'kind', 'note', 'dueDate', 'completionNote', 'displayName'])
         .select(selectCalendarDate('resolvedAt', caller.timezone).as('resolvedDate'))
         .select(selectCalendarDate('completedAt', caller.timezone).as('completedDate'))
-        .where('section', '<>', CONFIDENTIAL_SECTION)
+        .where(eb => eb.not(isRiskItemWithheld))
         .orderBy('severity', 'desc')
         .orderBy('title')
         .execute();
@@ -56,13 +63,14 @@ async function listDetailedRows(context: ExportContext, userIds: string[]): Prom
     }));
 }
 
-/** One row per person, colour and status of the confidential section. */
+/** One row per person, section, colour and status of the confidential items. */
 async function listCountRows(context: ExportContext, userIds: string[]): Promise<ExportRow[]> {
     const { t } = context;
-    const groups = await selectCurrentRisks(context, userIds)
+    const groups = await selectRisks(context, userIds)
         .select(({ fn }) => fn.countAll<number>().as('riskCount'))
-        .where('section', '=', CONFIDENTIAL_SECTION)
-        .groupBy(['userId', 'createdAt', 'section', 'colour', 'status'])
+        .where(isRiskItemWithheld)
+        .groupBy(['riskItems.userId', 'riskItems.createdAt', 'supersededAt', 'section', 'colour', 'status'])
+        .orderBy('section')
         .orderBy('status')
         .execute();
     return groups.map(group => ({

@@ -76,12 +76,16 @@ export const MESSAGES_DE = {
     'report.risks': 'Risiken und Maßnahmen',
     'report.noRisks': 'Die Antworten in dieser Kopie zeigen keine Risiken.',
     'report.severity': 'Schweregrad {{severity}} von 5',
-    'report.wellbeingWithheld':
-        'Aus Gründen der Vertraulichkeit nennt diese Kopie nur die Anzahl der Antworten je Farbe.',
-    'report.improvements': 'Seit der letzten Beurteilung',
+    'report.answersWithheld':
+        'Aus Gründen der Vertraulichkeit nennt diese Kopie nur die Anzahl der vertraulichen Antworten je Farbe.',
+    'report.comparison': 'Seit der letzten Beurteilung',
     'report.scoreChange':
         'Am {{date}} waren es {{previousScore}} Risikopunkte, in dieser Beurteilung sind es {{score}}.',
     'report.improved': 'Verbessert, vorher: {{colour}}',
+    'report.worsened': 'Verschlechtert, vorher: {{colour}}',
+    'report.improvedSeverity': 'Verbessert: Schweregrad von {{previousSeverity}} auf {{severity}}',
+    'report.worsenedSeverity': 'Verschlechtert: Schweregrad von {{previousSeverity}} auf {{severity}}',
+    'report.newRisk': 'Neues Risiko',
     'report.trainingCompleted': 'Abgeschlossen am {{date}}',
     'report.trainingOpen': 'Nicht abgeschlossen',
     'report.answers': 'Antworten',

@@ -76,11 +76,15 @@ export const MESSAGES_EN = {
     'report.risks': 'Risks and actions',
     'report.noRisks': 'The answers in this copy show no risks.',
     'report.severity': 'Severity {{severity}} of 5',
-    'report.wellbeingWithheld':
-        'To protect confidentiality, this copy gives only the number of wellbeing answers of each colour.',
-    'report.improvements': 'Since the last assessment',
+    'report.answersWithheld':
+        'To protect confidentiality, this copy gives only the number of wellbeing and other confidential answers of each colour.',
+    'report.comparison': 'Since the last assessment',
     'report.scoreChange': 'The risk score was {{previousScore}} on {{date}}, and is {{score}} in this assessment.',
     'report.improved': 'Improved from: {{colour}}',
+    'report.worsened': 'Worse, was: {{colour}}',
+    'report.improvedSeverity': 'Improved: severity {{previousSeverity}} to {{severity}}',
+    'report.worsenedSeverity': 'Worse: severity {{previousSeverity}} to {{severity}}',
+    'report.newRisk': 'New risk',
     'report.trainingCompleted': 'Completed on {{date}}',
     'report.trainingOpen': 'Not completed',
     'report.answers': 'Answers',

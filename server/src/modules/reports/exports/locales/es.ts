@@ -76,11 +76,16 @@ export const MESSAGES_ES = {
     'report.risks': 'Riesgos y medidas',
     'report.noRisks': 'Las respuestas de esta copia no muestran riesgos.',
     'report.severity': 'Gravedad {{severity}} de 5',
-    'report.wellbeingWithheld': 'Por confidencialidad, esta copia solo indica el número de respuestas de cada color.',
-    'report.improvements': 'Desde la última evaluación',
+    'report.answersWithheld':
+        'Por confidencialidad, esta copia solo indica el número de respuestas confidenciales de cada color.',
+    'report.comparison': 'Desde la última evaluación',
     'report.scoreChange':
         'La puntuación de riesgo era {{previousScore}} el {{date}} y es {{score}} en esta evaluación.',
     'report.improved': 'Ha mejorado, antes: {{colour}}',
+    'report.worsened': 'Ha empeorado, antes: {{colour}}',
+    'report.improvedSeverity': 'Ha mejorado: gravedad de {{previousSeverity}} a {{severity}}',
+    'report.worsenedSeverity': 'Ha empeorado: gravedad de {{previousSeverity}} a {{severity}}',
+    'report.newRisk': 'Riesgo nuevo',
     'report.trainingCompleted': 'Completada el {{date}}',
     'report.trainingOpen': 'Sin completar',
     'report.answers': 'Respuestas',
