@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// The phone is in the time zone of the fixtures' organisation, whatever the zone of the machine.
+process.env.TZ = 'Europe/London';
+
 const ADDITIONAL_TRANSFORMED_MODULES =
     'nativewind|@miblanchard|uuid|fast-check|pure-rand|yoga-layout|d3-shape|d3-path|p-limit|yocto-queue|p-timeout';
 

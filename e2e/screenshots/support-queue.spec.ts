@@ -79,3 +79,25 @@ test('request query states', async ({ openApp, owner, employee }) => {
         pressButtons(page, /^Employee 1/)
     );
 });
+
+test('repeated requests', async ({ openApp, owner, employee, addMember }) => {
+    await Promise.all(Array.from({ length: 8 }, () => createSupportRequest(employee, { message: MESSAGE })));
+    await createSupportRequest(await addMember('Employee 2'), { category: 'workload', urgency: 'normal' });
+    const page = await openApp(owner, { beforeLoad: page => suspendRoute(page, PUSH_ALERTS_ROUTE) });
+    await openTab(page, 'Support');
+    await page.getByRole('button', { name: 'Repeated request' }).first().waitFor();
+    await captureScreen(page, 'support-queue/repeated', { height: 1000 });
+
+    await page.getByRole('button', { name: 'Repeated request' }).first().click();
+    await page.getByRole('button', { name: 'Close them together' }).waitFor();
+    await captureScreen(page, 'support-queue/request-repeated', { height: 1000 });
+});
+
+test("removed person's request", async ({ openApp, owner, employee }) => {
+    await createSupportRequest(employee, { message: MESSAGE });
+    await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
+    const page = await openApp(owner, { beforeLoad: page => suspendRoute(page, PUSH_ALERTS_ROUTE) });
+    await pressButtons(page, '1 urgent request is waiting', 'Acknowledge');
+    await page.getByText('They were removed').waitFor();
+    await captureScreen(page, 'support-queue/request-removed');
+});

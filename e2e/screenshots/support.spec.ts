@@ -2,7 +2,7 @@ import { apiRoutes } from '@nookwell/contract';
 import { captureScreen } from '../support/capture-screen.ts';
 import { dismissAlert } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { failRoute } from '../support/network.ts';
+import { failRoute, suspendRoute } from '../support/network.ts';
 import { createSupportRequest, fillUrgentRequest, sendUrgentRequest } from '../support/wellbeing.ts';
 
 test('support form, confirmation and tracking', async ({ owner, employee, addMember, openApp }) => {
@@ -66,4 +66,12 @@ test("crisis lines with the employer's contact", async ({ owner, employee, openA
 
     await page.getByRole('button', { name: 'Talk to someone now' }).click();
     await captureScreen(page, 'support/crisis-lines');
+});
+
+test('slow request', async ({ employee, openApp }) => {
+    const page = await openApp(employee);
+    await suspendRoute(page, apiRoutes.createSupportRequest);
+    await sendUrgentRequest(page);
+    await page.getByText("If you are in danger, don't wait").waitFor();
+    await captureScreen(page, 'support/tracking-sending');
 });

@@ -41,6 +41,15 @@ describe('daily prompt', () => {
         expect(screen.getByText(/check-in is waiting/)).toBeOnTheScreen();
     });
 
+    it('hides the banner when the reminder is muted', async () => {
+        await renderApp(SCHEDULE_OPTIONS);
+        await advanceMinutes(30);
+
+        await act(() => enqueueItem('reminderMute', { body: { muteReminder: true } }));
+
+        expect(screen.queryByText(/check-in is waiting/)).toBeNull();
+    });
+
     it("cancels only today's prompt after an offline check-in", async () => {
         const { services } = await renderApp(SCHEDULE_OPTIONS);
         expect(getFirstPromptTime(services)).toBe('2027-03-10T09:00:00.000Z');

@@ -80,7 +80,7 @@ describe('I need support', () => {
 
     it.each([
         ['the reply is an HTML page', new RawResponse(200, '<html></html>')],
-        ['the API does not answer within 15 seconds', neverRespond],
+        ['the request times out', () => new Promise(resolve => setTimeout(resolve, 15_000, new Error('timeout')))],
     ])('confirms with the emergency text when %s', async (_description, response) => {
         const { services } = await renderForm(response);
 

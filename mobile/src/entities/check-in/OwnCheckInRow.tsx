@@ -1,5 +1,5 @@
 import type { CheckInEntry } from '@shared/hooks/check-in/use-check-ins';
-import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { Badge, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { getMoodKey } from './moods';
 
 export function OwnCheckInRow({ checkIn }: { checkIn: CheckInEntry }) {
     const { t } = useTranslation('checkIn');
-    const { formatDateTime } = useFormatters();
+    const { formatDateTime } = useCheckInDates();
     const { mood, note, workingSafely, createdAt, deliveryStatus } = checkIn;
 
     return (

@@ -1,7 +1,7 @@
 import { MoodFace } from '@entities/check-in/MoodFace';
 import { getMoodKey } from '@entities/check-in/moods';
 import { MAX_FLAGGED_MOOD, type CheckIn } from '@nookwell/contract';
-import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { Badge, Row, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ export function ReviewedCheckInRow({
     onPress,
 }: ReviewedCheckInRowProps) {
     const { t } = useTranslation(['reports', 'checkIn']);
-    const { formatTime } = useFormatters();
+    const { formatTime } = useCheckInDates();
     const isMoodLow = mood <= MAX_FLAGGED_MOOD;
     const details = [t(`checkIn:${getMoodKey(mood)}`), workingSafely && t('checkIns.safe'), formatTime(createdAt)];
     return (

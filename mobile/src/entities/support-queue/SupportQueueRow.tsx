@@ -7,23 +7,28 @@ import { Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { RequestStatusBadge, UrgentBadge } from './RequestBadges';
 
-function useAgeLabel(createdAt: string): string {
+function useAgeLabel(receivedAt: string): string {
     const { t } = useTranslation('supportQueue');
     const { formatShortDate } = useFormatters();
-    const { unit, count } = getElapsedTime(createdAt, useCurrentTime());
+    const { unit, count } = getElapsedTime(receivedAt, useCurrentTime());
     if (count < 1) return t('age.now');
-    return unit === 'days' ? formatShortDate(createdAt) : t(`age.${unit}`, { count });
+    return unit === 'days' ? formatShortDate(receivedAt) : t(`age.${unit}`, { count });
 }
 
 export function SupportQueueRow({ request, onPress }: { request: SupportRequest; onPress: () => void }) {
     const { t } = useTranslation(['supportQueue', 'support']);
     const name = request.person?.displayName ?? '';
-    const summary = `${t(`support:category.${request.category}`)} · ${useAgeLabel(request.createdAt)}`;
+    const summary = `${t(`support:category.${request.category}`)} · ${useAgeLabel(request.receivedAt)}`;
     const isUnclosed = request.status !== 'closed';
+    const subtitleLines = [
+        summary,
+        isUnclosed && request.isExcess && t('excess.label'),
+        isUnclosed && request.hasUndeliveredAlert && t('undelivered.title'),
+    ];
     return (
         <Row
             title={name}
-            subtitle={isUnclosed && request.hasUndeliveredAlert ? `${summary}\n${t('undelivered.title')}` : summary}
+            subtitle={subtitleLines.filter(Boolean).join('\n')}
             leading={<RowAvatar name={name} />}
             trailing={
                 isUnclosed && request.urgency === 'urgent' ? (

@@ -2,6 +2,7 @@ import { MoodFace } from '@entities/check-in/MoodFace';
 import { getMoodKey } from '@entities/check-in/moods';
 import { addCalendarDays, getCalendarDate, getWeekStart } from '@nookwell/contract';
 import { ISO_WEEKDAYS } from '@shared/constants/weekdays';
+import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import type { CheckInEntry } from '@shared/hooks/check-in/use-check-ins';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useMe } from '@shared/hooks/session';
@@ -18,7 +19,9 @@ export function CheckInWeek({ checkIns, onPress }: { checkIns: readonly CheckInE
     const { t } = useTranslation('checkIn');
     const { formatWeekday } = useFormatters();
     const schedule = useMe().organisation.checkInSchedule;
-    const today = getCalendarDate(useCurrentTime(), schedule.timezone);
+    const now = useCurrentTime();
+    const zoneCaption = useCheckInDates().getZoneCaption(now);
+    const today = getCalendarDate(now, schedule.timezone);
     const weekStart = getWeekStart(today);
     const moodsByDate = getDailyMoods(checkIns, weekStart, schedule.timezone);
 
@@ -37,9 +40,14 @@ export function CheckInWeek({ checkIns, onPress }: { checkIns: readonly CheckInE
     return (
         <Pressable role="button" onPress={onPress} className="gap-3 rounded-card bg-card py-4.5 active:opacity-60">
             <View className="flex-row items-center gap-2 px-4.5">
-                <Text variant="title" className="flex-1">
-                    {t('week.title')}
-                </Text>
+                <View className="flex-1">
+                    <Text variant="title">{t('week.title')}</Text>
+                    {zoneCaption && (
+                        <Text variant="caption" tone="muted">
+                            {zoneCaption}
+                        </Text>
+                    )}
+                </View>
                 <Icon name="chevron-right" tone="muted" />
             </View>
             <View className="flex-row flex-wrap justify-around gap-x-1 gap-y-3 px-2.5">

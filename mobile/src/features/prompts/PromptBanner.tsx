@@ -18,6 +18,7 @@ export function PromptBanner({ lastCheckInAt }: { lastCheckInAt: string | null }
     const isMuted = useIsReminderMuted();
     const now = useCurrentTime();
 
+    if (isMuted) return null;
     const duePrompt = getDuePrompt(organisation.checkInSchedule, now, lastCheckInAt);
     if (duePrompt) {
         return (
@@ -29,7 +30,7 @@ export function PromptBanner({ lastCheckInAt }: { lastCheckInAt: string | null }
         );
     }
 
-    if (permission === undefined || permission === 'granted' || isMuted) return null;
+    if (permission === undefined || permission === 'granted') return null;
     const [nextPrompt] = getPromptTimes(organisation.checkInSchedule, now, lastCheckInAt, 1);
     if (!nextPrompt) return null;
 

@@ -12,13 +12,21 @@ export function RequestActions({ request }: { request: SupportRequest }) {
     const pendingStatus = updateMutation.isPending ? updateMutation.variables.status : undefined;
 
     function acknowledgeRequest() {
-        updateMutation.mutate({ status: 'acknowledged' }, { onSuccess: () => showToast(t('acknowledge.success')) });
+        updateMutation.mutate(
+            { status: 'acknowledged' },
+            {
+                onSuccess: ({ person }) =>
+                    showToast(t(person?.removedAt ? 'removed.acknowledged' : 'acknowledge.success')),
+            }
+        );
     }
 
     async function closeRequest() {
         const isConfirmed = await requestConfirmation({
             title: t('close.title'),
-            message: t('close.message', { name: request.person?.displayName }),
+            message: t(request.person?.removedAt ? 'removed.closeMessage' : 'close.message', {
+                name: request.person?.displayName,
+            }),
             confirmLabel: t('close.action'),
             isDestructive: true,
         });

@@ -16,6 +16,7 @@ function parseDate(value: DateInput): Date {
 export function createFormatters(languageTag: string, t: TFunction) {
     const createDateFormat = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(languageTag, options);
     const timeFormat = createDateFormat({ timeStyle: 'short' });
+    const timeFormatsByZone = new Map<string, Intl.DateTimeFormat>();
     const percentFormat = new Intl.NumberFormat(languageTag, { style: 'percent' });
     const weekdayFormats = {
         short: createDateFormat({ weekday: 'short' }),
@@ -36,6 +37,12 @@ export function createFormatters(languageTag: string, t: TFunction) {
 
     function formatTime(value: DateInput): string {
         return timeFormat.format(parseDate(value));
+    }
+
+    function formatZonedTime(value: DateInput, timeZone: string): string {
+        const format = timeFormatsByZone.get(timeZone) ?? createDateFormat({ timeStyle: 'short', timeZone });
+        timeFormatsByZone.set(timeZone, format);
+        return format.format(parseDate(value));
     }
 
     function formatDay(value: DateInput): string {
@@ -60,6 +67,7 @@ export function createFormatters(languageTag: string, t: TFunction) {
         formatShortDate,
         formatDay,
         formatTime,
+        formatZonedTime,
         formatWeekday,
         formatWeekdays,
         formatDateTime: (value: DateInput) => `${formatDay(value)}, ${formatTime(value)}`,

@@ -1,6 +1,7 @@
 import { SupportQueueRow } from '@entities/support-queue/SupportQueueRow';
-import type { SupportRequest } from '@nookwell/contract';
+import { MAX_PAGE_SIZE, type SupportRequest } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
+import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { useAnnouncement } from '@shared/lib/accessibility';
@@ -10,30 +11,33 @@ import { useTranslation } from 'react-i18next';
 
 const MAX_ROW_COUNT = 3;
 
-function UrgentBanner({
-    oldestRequest,
-    count,
-    onPress,
-}: {
-    oldestRequest: SupportRequest;
+interface UrgentBannerProps {
+    /** Undefined when every urgent request is on a later page of the queue. */
+    receivedAt: string | undefined;
     count: number;
     onPress: () => void;
-}) {
+}
+
+function UrgentBanner({ receivedAt, count, onPress }: UrgentBannerProps) {
     const { t } = useTranslation('dashboard');
     const { formatElapsedTime } = useFormatters();
-    const elapsedTime = getElapsedTime(oldestRequest.createdAt, useCurrentTime());
+    const now = useCurrentTime();
     const title = t('urgent.title', { count });
     // The message changes every minute, so only the title is announced.
     useAnnouncement(title);
-    const message =
-        elapsedTime.count < 1
-            ? t('urgent.justArrived')
-            : t('urgent.waiting', { duration: formatElapsedTime(elapsedTime) });
+
+    function formatWaitingTime(startTime: string): string {
+        const elapsedTime = getElapsedTime(startTime, now);
+        if (elapsedTime.count < 1) return t('urgent.justArrived');
+        return t('urgent.waiting', { duration: formatElapsedTime(elapsedTime) });
+    }
+
+    const message = receivedAt && formatWaitingTime(receivedAt);
     return <Banner tone="urgent" icon="alert-octagon" title={title} message={message} onPress={onPress} />;
 }
 
 interface OpenRequestsProps {
-    /** Urgent first, then longest waiting first. */
+    /** The first page of the open queue. */
     requests: SupportRequest[];
 }
 
@@ -41,17 +45,20 @@ export function OpenRequests({ requests }: OpenRequestsProps) {
     const { t } = useTranslation('dashboard');
     const navigation = useNavigation();
     const urgentRequests = requests.filter(request => request.urgency === 'urgent');
-    const [oldestUrgentRequest] = urgentRequests;
+    const [firstUrgentRequest] = urgentRequests;
+    const totalUrgentCount = useDashboard().data?.openUrgentRequestCount ?? 0;
+    // The page is polled more often than the figures, so they count only when it is full.
+    const urgentCount = Math.max(urgentRequests.length, requests.length === MAX_PAGE_SIZE ? totalUrgentCount : 0);
     const openQueue = () => navigation.navigate('SupportQueue', { status: 'open' });
     const openRequest = ({ id }: SupportRequest) => navigation.navigate('SupportRequest', { requestId: id });
 
     return (
         <>
-            {oldestUrgentRequest && (
+            {urgentCount > 0 && (
                 <UrgentBanner
-                    oldestRequest={oldestUrgentRequest}
-                    count={urgentRequests.length}
-                    onPress={() => openRequest(oldestUrgentRequest)}
+                    receivedAt={firstUrgentRequest?.receivedAt}
+                    count={urgentCount}
+                    onPress={() => (firstUrgentRequest ? openRequest(firstUrgentRequest) : openQueue())}
                 />
             )}
             <RowGroup>

@@ -2,12 +2,11 @@ import { MoodFace } from '@entities/check-in/MoodFace';
 import { MOODS } from '@entities/check-in/moods';
 import { useNavigation } from '@react-navigation/native';
 import { useAssessmentSummary } from '@shared/hooks/assessment/use-assessment-summary';
-import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { Card, FadeIn, Icon, Text, type IconName } from '@shared/ui';
-import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,11 +15,11 @@ const QUESTIONS_PER_MINUTE = 5;
 function CheckInTile({ lastCheckInAt }: { lastCheckInAt: string | null }) {
     const { t } = useTranslation(['home', 'checkIn']);
     const navigation = useNavigation();
-    const { formatTime } = useFormatters();
+    const { getDate, formatTime } = useCheckInDates();
     const now = useCurrentTime();
     const title = t('checkIn:title');
     const caption =
-        lastCheckInAt && isSameDay(lastCheckInAt, now)
+        lastCheckInAt && getDate(lastCheckInAt) === getDate(now)
             ? t('checkedInAt', { time: formatTime(lastCheckInAt) })
             : t('checkIn:question');
 

@@ -1,6 +1,6 @@
 import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
 import { useNavigation } from '@react-navigation/native';
-import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { usePersonCheckIns } from '@shared/hooks/people/use-people';
 import { Button, EmptyState, QueryList, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { PersonCaption } from './PersonCaption';
 export function PersonCheckIns({ userId }: { userId: string }) {
     const { t } = useTranslation('people');
     const navigation = useNavigation();
-    const { formatDay } = useFormatters();
+    const { formatDay } = useCheckInDates();
     const query = usePersonCheckIns(userId);
     return (
         <Screen title={t('person.checkIns')} body="fixed" subheader={<PersonCaption userId={userId} />}>

@@ -1,11 +1,12 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
 import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
 import { DayPicker } from '@features/reports/DayPicker';
-import { apiRoutes, getCalendarDate, isCheckInFlagged, type ReviewedCheckIn } from '@nookwell/contract';
+import { apiRoutes, isCheckInFlagged, type ReviewedCheckIn } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
+import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { useDayAbsences, useDayCheckIns } from '@shared/hooks/reports/use-check-in-review';
-import { useMe } from '@shared/hooks/session';
+import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { Button, EmptyState, Hint, QueryList, Row, Screen, SectionHeading, SegmentedControl } from '@shared/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -85,16 +86,22 @@ function DayList({ date, tab, header }: DayListProps) {
 
 export function CheckInReview() {
     const { t } = useTranslation('reports');
-    const today = getCalendarDate(new Date(), useMe().organisation.checkInSchedule.timezone);
-    const [date, setDate] = useState(today);
+    const { getDate, getZoneCaption } = useCheckInDates();
+    const now = useCurrentTime();
+    const today = getDate(now);
+    const zoneCaption = getZoneCaption(now);
+    // Null follows the current day past midnight.
+    const [earlierDate, setEarlierDate] = useState<string | null>(null);
+    const date = earlierDate ?? today;
     const [tab, setTab] = useState<DayListProps['tab']>('present');
     const options = TABS.map(value => ({ value, label: t(`checkIns.${value}`) }));
 
     const header = (
         <>
-            <DayPicker value={date} maximum={today} onChange={setDate} />
+            <DayPicker value={date} maximum={today} onChange={value => setEarlierDate(value < today ? value : null)} />
             <SegmentedControl label={t('checkIns.listLabel')} options={options} value={tab} onChange={setTab} />
             <DaySummary date={date} />
+            {zoneCaption && <Hint icon="globe" text={zoneCaption} />}
         </>
     );
     return (

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 export function DaySummary({ date }: { date: string }) {
-    const { t } = useTranslation('reports');
+    const { t } = useTranslation(['reports', 'checkIn']);
     const { formatDate, formatPercent, formatWeekday } = useFormatters();
     const { data: day, isPending } = useCheckInDay(date);
     if (!day) return isPending ? <Skeleton className="h-36" /> : null;
@@ -31,6 +31,9 @@ export function DaySummary({ date }: { date: string }) {
             <ProgressBar progress={share} label={t('checkIns.present')} />
             <Text variant="caption" tone="muted">
                 {t('checkIns.share', { count: day.checkedInCount, totalCount: day.employeeCount })}
+            </Text>
+            <Text variant="footnote" tone="muted">
+                {t('checkIn:review.rateHint')}
             </Text>
         </Card>
     );

@@ -1,5 +1,6 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
 import { RequestSummary } from '@entities/support-queue/RequestSummary';
+import { ExcessRequestsCard } from '@features/support-queue/ExcessRequestsCard';
 import { PrivateNotes } from '@features/support-queue/PrivateNotes';
 import { RequestActions } from '@features/support-queue/RequestActions';
 import type { SupportRequest } from '@nookwell/contract';
@@ -44,15 +45,27 @@ function RequestBody({ request }: { request: SupportRequest }) {
             </EmptyState>
         );
     }
+    const { displayName, removedAt } = request.person;
     return (
         <>
+            {removedAt && (
+                <Banner
+                    tone="warning"
+                    icon="user-x"
+                    title={t('removed.title', { name: displayName })}
+                    message={t('removed.message')}
+                />
+            )}
             {request.hasUndeliveredAlert && (
                 <Banner tone="warning" icon="mail" title={t('undelivered.title')} message={t('undelivered.message')} />
             )}
             <AuthorRows person={request.person} />
             <RequestSummary request={request} />
+            {request.excessRequests && (
+                <ExcessRequestsCard authorName={displayName} excessRequests={request.excessRequests} />
+            )}
             <PrivateNotes request={request} />
-            <Hint icon="eye" text={t('request.accessHint')} />
+            {!removedAt && <Hint icon="eye" text={t('request.accessHint')} />}
         </>
     );
 }

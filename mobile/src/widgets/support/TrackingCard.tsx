@@ -42,6 +42,7 @@ export function TrackingCard({ request, canClose }: { request: TrackedRequest; c
                     </View>
                 )}
                 {!isUnsent && <TrackingTimeline request={request} />}
+                {status === 'sending' && <Text variant="label">{t('tracking.sendingAdvice')}</Text>}
                 {message ? (
                     <View className="rounded-input bg-background px-4 py-3">
                         <Text variant="caption">{message}</Text>

@@ -3,14 +3,21 @@ import { useIsFocused } from '@react-navigation/native';
 import { createApiListQuery, createApiQuery } from '@shared/api/queries';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
+const POLL_OPTIONS = { refetchInterval: 60_000 };
+
 export function useCheckInDay(date: string) {
-    return useQuery({ ...createApiQuery(apiRoutes.getCheckInDay, { params: { date } }), enabled: useIsFocused() });
+    return useQuery({
+        ...createApiQuery(apiRoutes.getCheckInDay, { params: { date } }),
+        ...POLL_OPTIONS,
+        enabled: useIsFocused(),
+    });
 }
 
-/** Each fetch is logged in the listed people's access history, so it runs only while the screen is focused. */
+/** Reading is logged in the listed people's access history, so it runs only while the screen is focused. */
 export function useDayCheckIns(date: string, isEnabled: boolean) {
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listDayCheckIns, { params: { date } }),
+        ...POLL_OPTIONS,
         enabled: useIsFocused() && isEnabled,
     });
 }
@@ -18,6 +25,7 @@ export function useDayCheckIns(date: string, isEnabled: boolean) {
 export function useDayAbsences(date: string, isEnabled: boolean) {
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listDayAbsences, { params: { date } }),
+        ...POLL_OPTIONS,
         enabled: useIsFocused() && isEnabled,
     });
 }

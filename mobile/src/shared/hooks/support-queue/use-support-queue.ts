@@ -18,10 +18,15 @@ export function useSupportQueue(status: SupportStatus) {
     });
 }
 
-/** Each fetch is logged in the author's access history, so it runs only while the screen is focused, and never polls. */
+/** Reading is logged in the author's access history, so it runs only while the screen is focused. */
 export function useSupportRequest(requestId: string) {
-    // Without gcTime 0, a cached copy would still open after the author has deleted their data.
-    return useQuery({ ...createRequestQuery(requestId), enabled: useIsFocused(), gcTime: 0 });
+    return useQuery({
+        ...createRequestQuery(requestId),
+        enabled: useIsFocused(),
+        refetchInterval: SUPPORT_POLL_INTERVAL_MS,
+        // Without gcTime 0, a cached copy would still open after the author has deleted their data.
+        gcTime: 0,
+    });
 }
 
 export function useUpdateSupportRequest(requestId: string) {
@@ -36,5 +41,15 @@ export function useUpdateSupportRequest(requestId: string) {
         // A rejection usually means that another administrator has closed the request.
         onError: () => void invalidateRoutes(apiRoutes.getSupportRequest),
         onSettled: () => void invalidateRoutes(apiRoutes.listSupportRequests, apiRoutes.getDashboard),
+    });
+}
+
+export function useCloseExcessRequests() {
+    return useMutation({
+        mutationFn: (lastRequestId: string) =>
+            callApi(apiRoutes.closeExcessRequests, { params: { id: lastRequestId } }),
+        // A failure can be a lost response, after which the requests are closed too.
+        onSettled: () =>
+            invalidateRoutes(apiRoutes.getSupportRequest, apiRoutes.listSupportRequests, apiRoutes.getDashboard),
     });
 }

@@ -11,14 +11,15 @@ import { useSupportReaders } from './use-support-readers';
 export function useSendSupportRequest(): (body: SupportRequestInput) => Promise<void> {
     const { t } = useTranslation(['support', 'home']);
     const { dialog } = useDeviceServices();
-    const { isSoleAdministrator } = useSupportReaders();
+    const { fetchHasReader } = useSupportReaders();
 
-    function getConfirmation(status: QueueItemStatus, isPersisted: boolean) {
-        if (status === 'sent') {
-            return isSoleAdministrator
-                ? { title: t('confirmation.savedTitle'), message: t('confirmation.savedMessage') }
-                : { title: t('confirmation.sentTitle'), message: t('confirmation.sentMessage') };
-        }
+    function getSentConfirmation(hasReader: boolean | undefined) {
+        if (hasReader) return { title: t('confirmation.sentTitle'), message: t('confirmation.sentMessage') };
+        const message = t(hasReader === false ? 'confirmation.savedMessage' : 'confirmation.readersUnknownMessage');
+        return { title: t('confirmation.savedTitle'), message };
+    }
+
+    function getUnsentConfirmation(status: Exclude<QueueItemStatus, 'sent'>, isPersisted: boolean) {
         if (status === 'rejected') {
             return { title: t('confirmation.rejectedTitle'), message: t('confirmation.rejectedMessage') };
         }
@@ -34,7 +35,11 @@ export function useSendSupportRequest(): (body: SupportRequestInput) => Promise<
     }
 
     return async body => {
+        const hasReader = fetchHasReader();
         const { isPersisted, firstAttempt } = await enqueueItem('supportRequest', { body });
-        await dialog.alert({ ...getConfirmation(await firstAttempt, isPersisted), buttonLabel: t('confirmation.ok') });
+        const status = await firstAttempt;
+        const confirmation =
+            status === 'sent' ? getSentConfirmation(await hasReader) : getUnsentConfirmation(status, isPersisted);
+        await dialog.alert({ ...confirmation, buttonLabel: t('confirmation.ok') });
     };
 }
