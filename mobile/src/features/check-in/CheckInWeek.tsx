@@ -8,7 +8,7 @@ import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useMe } from '@shared/hooks/session';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { getDailyMoods } from '@shared/lib/daily-moods';
-import { Icon, Text } from '@shared/ui';
+import { Icon, ignoreSecondTap, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -38,7 +38,11 @@ export function CheckInWeek({ checkIns, onPress }: { checkIns: readonly CheckInE
 
     // The button takes its accessible name from the title and the labels of the days.
     return (
-        <Pressable role="button" onPress={onPress} className="gap-3 rounded-card bg-card py-4.5 active:opacity-60">
+        <Pressable
+            role="button"
+            onPress={ignoreSecondTap(onPress)}
+            className="gap-3 rounded-card bg-card py-4.5 active:opacity-60"
+        >
             <View className="flex-row items-center gap-2 px-4.5">
                 <View className="flex-1">
                     <Text variant="title">{t('week.title')}</Text>

@@ -1,3 +1,4 @@
+import { ExactAlarmBanner } from '@features/device/ExactAlarmBanner';
 import { getDuePrompt, getPromptTimes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
@@ -30,9 +31,10 @@ export function PromptBanner({ lastCheckInAt }: { lastCheckInAt: string | null }
         );
     }
 
-    if (permission === undefined || permission === 'granted') return null;
+    if (permission === undefined) return null;
     const [nextPrompt] = getPromptTimes(organisation.checkInSchedule, now, lastCheckInAt, 1);
     if (!nextPrompt) return null;
+    if (permission === 'granted') return <ExactAlarmBanner />;
 
     const { promptAt } = nextPrompt;
     const title = t('next', { weekday: formatWeekday(getISODay(promptAt), 'long'), time: formatTime(promptAt) });

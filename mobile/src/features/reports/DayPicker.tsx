@@ -24,11 +24,13 @@ export function DayPicker({ value, maximum, onChange }: DayPickerProps) {
             />
             <View className="flex-row gap-2">
                 <IconButton
+                    isRepeatable
                     icon="arrow-left"
                     label={t('checkIns.previousDay')}
                     onPress={() => onChange(addCalendarDays(value, -1))}
                 />
                 <IconButton
+                    isRepeatable
                     icon="arrow-right"
                     label={t('checkIns.nextDay')}
                     disabled={value >= maximum}

@@ -72,8 +72,8 @@ export function createFormatters(languageTag: string, t: TFunction) {
         formatWeekdays,
         formatDateTime: (value: DateInput) => `${formatDay(value)}, ${formatTime(value)}`,
         formatElapsedTime: ({ unit, count }: ElapsedTime) => t(`dates.${unit}`, { count }),
-        /** Formats `HH:mm` without a time zone conversion. */
-        formatClockTime: (time: string) => formatTime(`2000-01-01T${time}`),
+        /** Formats `HH:mm` in UTC, because Hermes's `Date` and `Intl` disagree on a zone's past offsets. */
+        formatClockTime: (time: string) => formatZonedTime(`2000-01-01T${time}Z`, 'UTC'),
         formatNumber: (value: number, maximumFractionDigits = 0) =>
             value.toLocaleString(languageTag, { maximumFractionDigits }),
         formatPercent: (ratio: number) => percentFormat.format(ratio),
