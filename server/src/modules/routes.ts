@@ -1,4 +1,5 @@
 export { registerInviteRoutes } from './accounts/invites/routes.ts';
+export { registerLinkPageRoutes } from './accounts/link-page/routes.ts';
 export { registerMemberRoutes } from './accounts/members/routes.ts';
 export { registerOrganisationRoutes } from './accounts/organisations/routes.ts';
 export { registerSignInRoutes } from './accounts/sign-in/routes.ts';

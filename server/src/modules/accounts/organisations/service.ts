@@ -8,6 +8,7 @@ import type { MemberCaller, VerifiedCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { lockEmail } from '../sign-in/lock-email.ts';
+import { authoriseOrganisationCreation } from '../sign-in/organisation-creators.ts';
 import { createMember } from '../members/create-member.ts';
 import { getOrganisation } from './queries.ts';
 
@@ -22,7 +23,7 @@ async function assertTimeZoneKnown(database: Database, timezone: string): Promis
 }
 
 export function createOrganisation(
-    { database, clock }: ServerDependencies,
+    { database, clock, settings }: ServerDependencies,
     { email }: VerifiedCaller,
     { name, timezone, displayName, language }: ParsedRouteRequest<typeof apiRoutes.createOrganisation>['body']
 ): Promise<Membership> {
@@ -36,6 +37,8 @@ export function createOrganisation(
             .returning('id')
             .executeTakeFirstOrThrow();
         const user = await createMember(transaction, { orgId, email, displayName, role: 'owner', language, createdAt });
+        // Last, so that an owner who repeats the request gets `already_member`.
+        await authoriseOrganisationCreation(transaction, settings, email);
         return { organisation: await getOrganisation(transaction, orgId), user };
     });
 }
