@@ -1,3 +1,4 @@
+import punycode from 'punycode.js';
 import * as z from 'zod';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, TEXT_LIMITS } from '../limits.ts';
 import { allowBlank, createLineSchema, createParagraphSchema, normalisePastedText } from './text.ts';
@@ -20,6 +21,21 @@ export const calendarDateSchema = z.iso
     .date()
     .refine(date => date >= EARLIEST_YEAR && date < '3000', `date must be between ${EARLIEST_YEAR} and 2999`);
 
+// RFC 5322's dot-atom, without the routing operators `%` and `!` and the list separator `|`. An address does not start
+// with a symbol that marks a list item or a formula.
+const LOCAL_PART_PATTERN = /[\w'+-](?:\.?[\w'+&=#$*/?^`{}~-])*/;
+const DOMAIN_PATTERN = /(?:[\p{L}\d][\p{L}\p{M}\d-]*\.)+\p{L}[\p{L}\p{M}]+/u;
+const EMAIL_PATTERN = new RegExp(`^${LOCAL_PART_PATTERN.source}@${DOMAIN_PATTERN.source}$`, 'u');
+
+/** `müller.example` and `xn--mller-kva.example` are one domain, which is stored as people read it. */
+function normaliseDomain(domain: string): string {
+    try {
+        return punycode.toUnicode(domain).normalize('NFKC').toLowerCase();
+    } catch {
+        return domain;
+    }
+}
+
 /** Accepts the forms that mail clients copy: `Name <address>` and `mailto:address`. */
 function normaliseEmail(text: string): string {
     const pastedText = normalisePastedText(text);
@@ -29,10 +45,14 @@ function normaliseEmail(text: string): string {
         .toLowerCase()
         .replace(/^mailto:/, '')
         .replace(/[.,;]$/, '')
-        .replaceAll('\u2019', "'");
+        .replaceAll('\u2019', "'")
+        .replace(/@([^@]{1,253})$/, (_match, domain: string) => `@${normaliseDomain(domain)}`);
 }
 
-export const emailSchema = z.string().overwrite(normaliseEmail).pipe(z.email().max(TEXT_LIMITS.email));
+export const emailSchema = z
+    .string()
+    .overwrite(normaliseEmail)
+    .pipe(z.email({ pattern: EMAIL_PATTERN }).max(TEXT_LIMITS.email));
 
 export const nameSchema = createLineSchema(TEXT_LIMITS.name).min(1);
 export const titleSchema = createLineSchema(TEXT_LIMITS.title).min(1);

@@ -4,8 +4,17 @@ export function countCodePoints(text: string): number {
     return Array.from(text).length;
 }
 
+// U+2800 is the blank Braille pattern.
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** Whether `text` shows nothing. Within other text, invisible characters stay: emoji and Persian need them. */
+export function isBlankText(text: string): boolean {
+    return !VISIBLE_CHARACTER.test(text);
+}
+
 /** PostgreSQL stores neither NUL nor unpaired surrogates; with the `u` flag the range matches only unpaired ones. */
 function normaliseMultilineText(text: string): string {
+    if (isBlankText(text)) return '';
     return text
         .replaceAll('\u0000', '')
         .replace(/[\uD800-\uDFFF]/gu, '\uFFFD')
@@ -20,11 +29,16 @@ function normaliseSingleLineText(text: string): string {
 // Full-width forms, typographic spaces and ligatures. NFKC of arbitrary text takes quadratic time on combining marks.
 const COMPATIBILITY_CHARACTERS = /[\u00A0\u2000-\u200A\u202F\u205F\u3000\uFB00-\uFB06\uFF01-\uFF5E]+/g;
 
-/** Converts full-width characters, and removes the invisible ones that pasted text carries. */
+// Arabic-Indic, Persian, Devanagari, Bengali and Thai, each from 0 to 9.
+const NON_ASCII_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯๐๑๒๓๔๕๖๗๘๙';
+const NON_ASCII_DIGIT_PATTERN = new RegExp(`[${NON_ASCII_DIGITS}]`, 'g');
+
+/** Converts full-width characters and digits to ASCII, and removes the invisible ones that pasted text carries. */
 export function normalisePastedText(text: string): string {
     return text
         .replace(COMPATIBILITY_CHARACTERS, characters => characters.normalize('NFKC'))
-        .replace(/[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
+        .replace(NON_ASCII_DIGIT_PATTERN, digit => String(NON_ASCII_DIGITS.indexOf(digit) % 10))
+        .replace(/[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
         .trim();
 }
 

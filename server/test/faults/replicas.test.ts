@@ -66,7 +66,7 @@ it('voids a code after five wrong attempts', async () => {
 
     await countStatuses(5, replica => verifyCode(replica, { email, code: getWrongCode(code) }));
 
-    expect(await verifyCode(replicas[1], { email, code })).toMatchObject({ body: { code: 'invalid_code' } });
+    expect(await verifyCode(replicas[1], { email, code })).toMatchObject({ body: { code: 'code_expired' } });
 });
 
 it('allows twenty wrong attempts for one address and network', async () => {

@@ -1,8 +1,9 @@
+import { isBlankText } from '@nookwell/contract';
 import type { TFunction } from 'i18next';
 import type * as z from 'zod';
 
 function isBlank(input: unknown): boolean {
-    return input === undefined || input === null || (typeof input === 'string' && input.trim() === '');
+    return input === undefined || input === null || (typeof input === 'string' && isBlankText(input));
 }
 
 /**

@@ -31,3 +31,13 @@ export async function redeemInvite(transaction: Database, redemption: InviteRede
     await transaction.updateTable('invites').set({ usedBy: user.id, usedAt: createdAt }).where('id', '=', id).execute();
     return user;
 }
+
+export async function hasRedeemedInvite(database: Database, userId: string, inviteCode: string): Promise<boolean> {
+    const invite = await database
+        .selectFrom('invites')
+        .select('id')
+        .where('code', '=', inviteCode)
+        .where('usedBy', '=', userId)
+        .executeTakeFirst();
+    return invite !== undefined;
+}

@@ -1,53 +1,52 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { acquireAdvisoryLock } from '../../../database/advisory-lock.ts';
 import type { Database } from '../../../database/connection.ts';
-import type { Counter } from '../rate-limits/counters.ts';
-import { getNetwork } from '../rate-limits/network.ts';
-import { lockEmail } from './lock-email.ts';
-
-/** The maximum number of events within a sliding window. */
-interface RateLimit {
-    name: string;
-    windowMs: number;
-    perEmailAndNetwork: number;
-    perEmail: number;
-    /** Leaves room for 1,000 colleagues behind one VPN. */
-    perNetwork: number;
-}
-
-export const CODE_REQUEST_LIMIT: RateLimit = {
-    name: 'code requests',
-    windowMs: 15 * millisecondsInMinute,
-    perEmailAndNetwork: 5,
-    perEmail: 25,
-    perNetwork: 5_000,
-};
-
-export const WRONG_ATTEMPT_LIMIT: RateLimit = {
-    name: 'wrong attempts',
-    windowMs: millisecondsInDay,
-    perEmailAndNetwork: 20,
-    perEmail: 100,
-    perNetwork: 20_000,
-};
+import { getRetryAfterMs, recordEvents, type Counter } from '../rate-limits/counters.ts';
 
 export interface SignInClient {
     email: string;
-    ipAddress: string;
+    /** From `getNetwork`. */
+    network: string;
 }
 
-export function getCounters(limit: RateLimit, { email, ipAddress }: SignInClient): Counter[] {
-    const { name, windowMs } = limit;
-    const network = getNetwork(ipAddress);
+const CODE_REQUESTS = { name: 'code requests', windowMs: 15 * millisecondsInMinute };
+const WRONG_ATTEMPTS = { name: 'wrong attempts', windowMs: millisecondsInDay };
+
+const UNKNOWN_ADDRESS_BUDGET: Counter[] = [
+    { name: 'codes to unknown addresses', subject: 'burst', windowMs: 15 * millisecondsInMinute, maximum: 10 },
+    { name: 'codes to unknown addresses', subject: 'day', windowMs: millisecondsInDay, maximum: 200 },
+];
+
+export function getCodeRequestCounters({ email, network }: SignInClient): Counter[] {
     return [
-        { name, windowMs, subject: `${email} ${network}`, maximum: limit.perEmailAndNetwork },
-        { name, windowMs, subject: email, maximum: limit.perEmail },
-        { name, windowMs, subject: network, maximum: limit.perNetwork },
+        { ...CODE_REQUESTS, subject: `${email} ${network}`, maximum: 5 },
+        { ...CODE_REQUESTS, subject: email, maximum: 25 },
     ];
 }
 
-/** Call before `assertWithinLimits`, so that concurrent requests cannot all pass the same check. */
-export async function lockCounters(transaction: Database, client: SignInClient): Promise<void> {
-    await lockEmail(transaction, client.email);
-    await acquireAdvisoryLock(transaction, `network ${getNetwork(client.ipAddress)}`);
+export function getWrongAttemptCounters({ email, network }: SignInClient, maximumPerNetwork = 20): Counter[] {
+    return [
+        { ...WRONG_ATTEMPTS, subject: `${email} ${network}`, maximum: maximumPerNetwork },
+        { ...WRONG_ATTEMPTS, subject: email, maximum: 100 },
+    ];
+}
+
+/**
+ * Returns the counters that a verification must be within, and those that a wrong attempt adds to. A network past its
+ * own limit is guessing across addresses. It may hold colleagues too, so it gets fewer attempts and is never blocked.
+ */
+export async function getVerificationCounters(database: Database, client: SignInClient, now: Date) {
+    const networkCounter = { ...WRONG_ATTEMPTS, subject: client.network, maximum: 20_000 };
+    const isNetworkOverLimit = (await getRetryAfterMs(database, networkCounter, now)) > 0;
+    const enforced = getWrongAttemptCounters(client, isNetworkOverLimit ? 3 : undefined);
+    return { enforced, recorded: isNetworkOverLimit ? enforced : [...enforced, networkCounter] };
+}
+
+/** Returns the ids of the recorded events, or undefined if the budget is used up. */
+export async function reserveUnknownAddressMail(transaction: Database, now: Date): Promise<number[] | undefined> {
+    await acquireAdvisoryLock(transaction, 'unknown addresses');
+    for (const counter of UNKNOWN_ADDRESS_BUDGET) {
+        if ((await getRetryAfterMs(transaction, counter, now)) > 0) return undefined;
+    }
+    return recordEvents(transaction, UNKNOWN_ADDRESS_BUDGET, now);
 }

@@ -1,17 +1,29 @@
 import { apiRoutes } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../dependencies.ts';
+import { createFairQueue } from '../../../http/fair-queue.ts';
 import { registerRoute } from '../../../http/register-route.ts';
-import { sendSignInCode, verifySignInCode } from './service.ts';
+import { getNetwork } from '../rate-limits/network.ts';
+import { createCodeMailer } from './code-mailer.ts';
+import { requestSignInCode } from './request-code.ts';
+import { verifySignInCode } from './verify-code.ts';
+
+// Anyone can call these routes, so they wait in memory and leave the rest of the pool to members.
+const MAX_CONNECTION_COUNT = 2;
 
 export function registerSignInRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
-    registerRoute(app, apiRoutes.requestCode, ({ body, reply }) =>
-        sendSignInCode(dependencies, { email: body.email, ipAddress: reply.request.ip }, body.language ?? 'en')
-    );
+    const runInTurn = createFairQueue({ concurrency: MAX_CONNECTION_COUNT });
+    const codeMailer = createCodeMailer(dependencies);
 
-    registerRoute(app, apiRoutes.verifyCode, ({ body, reply }) =>
-        verifySignInCode(dependencies, body, reply.request.ip)
-    );
+    registerRoute(app, apiRoutes.requestCode, ({ body, reply }) => {
+        const client = { email: body.email, network: getNetwork(reply.request.ip) };
+        return requestSignInCode({ ...dependencies, codeMailer, runInTurn }, client, body.language ?? 'en');
+    });
+
+    registerRoute(app, apiRoutes.verifyCode, ({ body, reply }) => {
+        const network = getNetwork(reply.request.ip);
+        return runInTurn(network, () => verifySignInCode(dependencies, body, network));
+    });
 
     registerRoute(app, apiRoutes.signOut, async ({ caller }) => {
         await dependencies.database.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();

@@ -7,47 +7,81 @@ import { generateCode, hashSecret } from './secrets.ts';
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_WRONG_ATTEMPT_COUNT = 5;
 
+interface CodeAttempt {
+    email: string;
+    code: string;
+    localId?: string;
+}
+
 function hashCode(email: string, code: string): Buffer {
     return hashSecret(`${email} ${code}`);
 }
 
-/** Replaces the address's earlier code, and returns the new one. */
-export async function createSignInCode(transaction: Database, email: string, now: Date): Promise<string> {
+/** Leaves the address's earlier code valid. Call `deleteEarlierCodes` once this one is sent, or `deleteCode`. */
+export async function createSignInCode(transaction: Database, email: string, now: Date) {
     const code = generateCode('0123456789', SIGN_IN_CODE_LENGTH);
-    const values = {
-        codeHash: hashCode(email, code),
-        wrongAttemptCount: 0,
-        expiresAt: addMinutes(now, CODE_LIFETIME_MINUTES).toISOString(),
-    };
-    await transaction
+    const expiresAt = addMinutes(now, CODE_LIFETIME_MINUTES).toISOString();
+    const { id } = await transaction
         .insertInto('signInCodes')
-        .values({ email, ...values })
-        .onConflict(conflict => conflict.column('email').doUpdateSet(values))
-        .execute();
-    return code;
+        .values({ email, codeHash: hashCode(email, code), wrongAttemptCount: 0, expiresAt })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+    return { codeId: id, code };
 }
 
-/** Deletes the stored code if `code` matches it, and otherwise counts a wrong attempt. Requires `lockEmail`. */
-export async function consumeSignInCode(
-    transaction: Database,
-    email: string,
-    code: string,
-    now: Date
-): Promise<boolean> {
-    const storedCode = await transaction
+export async function deleteEarlierCodes(database: Database, email: string, codeId: number): Promise<void> {
+    await database.deleteFrom('signInCodes').where('email', '=', email).where('id', '<', codeId).execute();
+}
+
+export async function deleteCode(database: Database, codeId: number): Promise<void> {
+    await database.deleteFrom('signInCodes').where('id', '=', codeId).execute();
+}
+
+/**
+ * Returns the oldest code, which is the last one sent, and the newest, which may be on its way. Those between are
+ * omitted, so that concurrent code requests do not improve the odds of a guess.
+ */
+async function listValidCodes(transaction: Database, email: string, localIdHash: Buffer | null, now: Date) {
+    const codes = await transaction
         .selectFrom('signInCodes')
-        .select(['codeHash', 'wrongAttemptCount'])
+        .select(['id', 'codeHash', 'wrongAttemptCount'])
         .where('email', '=', email)
         .where('expiresAt', '>', now.toISOString())
-        .executeTakeFirst();
-    if (!storedCode) return false;
+        .where('wrongAttemptCount', '<', MAX_WRONG_ATTEMPT_COUNT)
+        .where(builder => builder('localIdHash', 'is', null).or('localIdHash', '=', localIdHash))
+        .orderBy('id')
+        .execute();
+    return codes.filter((_code, index) => index === 0 || index === codes.length - 1);
+}
 
-    const isMatch = timingSafeEqual(storedCode.codeHash, hashCode(email, code));
-    const wrongAttemptCount = storedCode.wrongAttemptCount + 1;
-    if (isMatch || wrongAttemptCount >= MAX_WRONG_ATTEMPT_COUNT) {
-        await transaction.deleteFrom('signInCodes').where('email', '=', email).execute();
-    } else {
-        await transaction.updateTable('signInCodes').set({ wrongAttemptCount }).where('email', '=', email).execute();
+/**
+ * Uses up the code, or counts a wrong attempt and returns the error code. A used code stays valid for the same
+ * `localId`, so that a request whose response was lost can be repeated. Requires `lockEmail`.
+ */
+export async function consumeSignInCode(
+    transaction: Database,
+    { email, code, localId }: CodeAttempt,
+    now: Date
+): Promise<'accepted' | 'invalid_code' | 'code_expired'> {
+    const localIdHash = localId ? hashSecret(localId) : null;
+    const validCodes = await listValidCodes(transaction, email, localIdHash, now);
+    const matchingCode = validCodes.find(({ codeHash }) => timingSafeEqual(codeHash, hashCode(email, code)));
+
+    if (!matchingCode) {
+        await transaction
+            .updateTable('signInCodes')
+            .set(builder => ({ wrongAttemptCount: builder('wrongAttemptCount', '+', 1) }))
+            .where('email', '=', email)
+            .execute();
+        const hasAttemptsLeft = validCodes.some(row => row.wrongAttemptCount + 1 < MAX_WRONG_ATTEMPT_COUNT);
+        return hasAttemptsLeft ? 'invalid_code' : 'code_expired';
     }
-    return isMatch;
+
+    await transaction.deleteFrom('signInCodes').where('email', '=', email).where('id', '<>', matchingCode.id).execute();
+    if (localIdHash) {
+        await transaction.updateTable('signInCodes').set({ localIdHash }).where('id', '=', matchingCode.id).execute();
+    } else {
+        await deleteCode(transaction, matchingCode.id);
+    }
+    return 'accepted';
 }
