@@ -1,5 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
+import { createOrganisation, signIn } from '../dev/server/api-client.ts';
 import { expect, test, waitForApp } from './support/fixtures.ts';
+import { dropNextResponse } from './support/network.ts';
 import { enterSignInCode, requestSignInCode, signInThroughScreens } from './support/sign-in.ts';
 
 test('an invite link fills in the invite code', async ({ openApp, owner, createEmail }) => {
@@ -82,4 +84,53 @@ test('the sixth code request says how long to wait', async ({ openApp, owner, cr
     await requestSignInCode(page, email);
 
     await expect(page.getByRole('alert')).toContainText(/Too many attempts\. Try again in (a|\d+) minute/);
+});
+
+test('a lost response to a code with an invite ends signed in', async ({ openApp, server, owner, createEmail }) => {
+    const email = createEmail('employee1');
+    const invite = await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
+    const page = await openApp();
+    await page.goto(`/join/${invite.code}`);
+    await page.getByRole('textbox', { name: 'Your name' }).fill('Employee 1');
+    await dropNextResponse(page, apiRoutes.verifyCode);
+
+    await signInThroughScreens(page, server, email);
+
+    await expect(page.getByRole('heading', { name: 'Who sees what' })).toBeVisible();
+});
+
+test('a lost response to Join ends signed in', async ({ openApp, server, owner, createEmail }) => {
+    const email = createEmail('employee1');
+    await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
+    const page = await openApp(await signIn(server, email));
+    await page.getByRole('button', { name: 'Example Ltd' }).click();
+    await page.getByRole('textbox', { name: 'Your name' }).fill('Employee 1');
+    await dropNextResponse(page, apiRoutes.acceptInvite);
+
+    await page.getByRole('button', { name: 'Join', exact: true }).click();
+
+    await expect(page.getByRole('heading', { name: 'Who sees what' })).toBeVisible();
+});
+
+test('a lost response to Create organisation ends signed in', async ({ openApp, server, createEmail }) => {
+    const page = await openApp(await signIn(server, createEmail('owner')));
+    await page.getByRole('button', { name: 'Create an organisation' }).click();
+    await page.getByRole('textbox', { name: 'Organisation name' }).fill('Example Ltd');
+    await page.getByRole('textbox', { name: 'Your name' }).fill('Owner');
+    await dropNextResponse(page, apiRoutes.createOrganisation);
+
+    await page.getByRole('button', { name: 'Create organisation' }).click();
+
+    await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+});
+
+test("a member's link to another organisation says what to do", async ({ openApp, server, employee, createEmail }) => {
+    const otherOwner = await createOrganisation(server, createEmail('owner2'), 'Owner 2');
+    const body = { email: employee.email, role: 'employee' };
+    const invite = await otherOwner.callApi(apiRoutes.createInvite, { body });
+    const page = await openApp(employee);
+
+    await page.goto(`/join/${invite.code}`);
+
+    await expect(page.getByText('an e-mail address can be in only one organisation')).toBeVisible();
 });

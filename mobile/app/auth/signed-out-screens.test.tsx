@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
+import { NetworkError } from '@shared/api/errors';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { createApiError } from '../../test/fake-api';
 import { renderScreen } from '../../test/render-screen';
@@ -47,6 +49,14 @@ describe('SignIn', () => {
         expect(screen.getByText(/2 items haven't been sent yet/)).toBeOnTheScreen();
     });
 
+    it('opens the privacy policy of the build', async () => {
+        process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = 'https://example.com/privacy';
+        const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+        await renderSignIn();
+        await pressButton('Privacy policy');
+        expect(openUrl).toHaveBeenCalledWith('https://example.com/privacy');
+    });
+
     it('links to the crisis lines', async () => {
         const { navigatedRoutes } = await renderSignIn();
         await pressButton('Need to talk to someone now?');
@@ -75,6 +85,44 @@ describe('CodeEntry', () => {
         await renderCodeEntry({ verifyCode: createApiError('invalid_code') });
         await fillField('6-digit code', '012345');
         expect(screen.getByRole('alert')).toHaveTextContent(/That code didn't work/);
+    });
+
+    it('clears the field after a wrong code', async () => {
+        await renderCodeEntry({ verifyCode: createApiError('invalid_code') });
+        await fillField('6-digit code', '012345');
+        expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+    });
+
+    it('keeps the code when the API is unreachable', async () => {
+        await renderCodeEntry({ verifyCode: new NetworkError() });
+        await fillField('6-digit code', '012345');
+        await screen.findByText(/couldn't reach Nookwell/);
+        expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('012345');
+    });
+
+    it('offers a new code at once when the code has expired', async () => {
+        await renderCodeEntry({ verifyCode: createApiError('code_expired'), requestCode: undefined });
+        await fillField('6-digit code', '012345');
+        expect(screen.getByRole('alert')).toHaveTextContent(/Send a new code to continue/);
+        await pressButton('Send a new code');
+        expect(screen.queryByText(/no longer works/)).toBeNull();
+    });
+
+    it('verifies a code typed in Arabic-Indic digits', async () => {
+        const { api } = await renderCodeEntry({ verifyCode: session });
+        await fillField('6-digit code', '٠١٢٣٤٥');
+        expect(api.getRequests('verifyCode')).toMatchObject([{ body: { code: '012345' } }]);
+    });
+
+    it('keeps the caret, without which Android offers no paste', async () => {
+        await renderCodeEntry({});
+        expect(screen.getByLabelText('6-digit code')).not.toHaveProp('caretHidden', true);
+    });
+
+    it('says what to do when the address belongs to another organisation', async () => {
+        await renderCodeEntry({ verifyCode: createApiError('already_member') }, { invite });
+        await fillField('6-digit code', '012345');
+        expect(screen.getByText(/To move, sign in, delete your account in Settings/)).toBeOnTheScreen();
     });
 
     it('reuses the code without the invite after the invite is rejected', async () => {

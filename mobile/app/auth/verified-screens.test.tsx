@@ -1,3 +1,4 @@
+import { NetworkError } from '@shared/api/errors';
 import { formatEmail } from '@shared/lib/format-email';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { screen } from '@testing-library/react-native';
@@ -57,6 +58,22 @@ describe('Join', () => {
         expect(useSessionStore.getState()).toMatchObject({ status: 'member', hasJustJoined: true });
     });
 
+    it('asks for a name that holds only zero-width spaces', async () => {
+        const { api } = await renderJoin();
+        await fillField('Your name', '\u200B\u200B');
+        await pressButton('Join');
+        expect(screen.getByRole('alert')).toHaveTextContent('Please fill this in.');
+        expect(api.getRequests('acceptInvite')).toEqual([]);
+    });
+
+    it('keeps the form when the API is unreachable', async () => {
+        const { api } = await renderJoin();
+        api.setResponses({ acceptInvite: new NetworkError(), getMe: new NetworkError() });
+        await fillField('Your name', 'Employee 1');
+        await pressButton('Join');
+        expect(useSessionStore.getState()).toMatchObject({ status: 'verified', hasJustJoined: false });
+    });
+
     it('shows the specified message for an expired invite', async () => {
         const { api } = await renderJoin();
         api.setResponses({ acceptInvite: createApiError('invite_invalid') });
@@ -89,6 +106,18 @@ describe('CreateOrganisation', () => {
         api.setResponses({ createOrganisation: createApiError('already_member'), getMe: me });
         await submitOrganisation();
         expect(useSessionStore.getState().status).toBe('member');
+    });
+
+    it('says to ask for an invite when the server forbids it, and closes without a question', async () => {
+        const { services, isScreenOpen } = await renderScreen(CreateOrganisationScreen, {
+            role: 'verified',
+            responses: { createOrganisation: createApiError('organisation_creation_forbidden') },
+        });
+        await submitOrganisation();
+        expect(screen.getByText('Ask for an invite')).toBeOnTheScreen();
+        await pressButton('Check for invites');
+        expect(isScreenOpen()).toBe(false);
+        expect(services.dialog.confirm).not.toHaveBeenCalled();
     });
 
     it('stays open when the person keeps their edits', async () => {

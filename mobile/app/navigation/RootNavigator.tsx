@@ -4,6 +4,7 @@ import { useSessionStore } from '@shared/lib/session/session-store';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { MemberInviteScreen } from '../auth/MemberInviteScreen';
 import { CrisisLinesScreen } from '../support/CrisisLinesScreen';
 import { MemberEffects } from '../system/MemberEffects';
 import { SessionUnavailableScreen } from '../system/SessionUnavailableScreen';
@@ -59,6 +60,7 @@ export function RootNavigator() {
                         <Stack.Screen name="MyWorkplace" component={MyWorkplaceScreen} />
                         <Stack.Screen name="Training" component={TrainingScreen} />
                         <Stack.Screen name="Information" component={InformationScreen} />
+                        <Stack.Screen name="MemberInvite" component={MemberInviteScreen} />
                         {wellbeingScreens}
                         {assessmentScreens}
                         {settingsScreens}

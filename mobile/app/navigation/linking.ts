@@ -1,3 +1,4 @@
+import { APP_URL_PREFIX } from '@nookwell/contract';
 import { getActionFromState, StackActions, type LinkingOptions } from '@react-navigation/native';
 import pTimeout from 'p-timeout';
 import { Linking } from 'react-native';
@@ -13,8 +14,11 @@ type RootLinkingOptions = LinkingOptions<RootStackParamList>;
 function getLinkingConfig(status: SessionState['status'], isAdministrator: boolean): RootLinkingOptions['config'] {
     if (status === 'signedOut') return { initialRouteName: 'SignIn', screens: { InviteEntry: INVITE_PATH } };
     if (status === 'verified') return { initialRouteName: 'ChooseOrganisation', screens: { Join: INVITE_PATH } };
-    if (isAdministrator) return { initialRouteName: 'AdminTabs', screens: { SupportRequest: 'support/:requestId' } };
-    return undefined;
+    if (status !== 'member') return undefined;
+    const memberScreens = { MemberInvite: 'join/:inviteCode' };
+    return isAdministrator
+        ? { initialRouteName: 'AdminTabs', screens: { ...memberScreens, SupportRequest: 'support/:requestId' } }
+        : { initialRouteName: 'EmployeeTabs', screens: memberScreens };
 }
 
 /** The default action would replace a request that is already open, together with its unsaved note. */
@@ -25,11 +29,11 @@ function getLinkAction(...[state, config]: Parameters<typeof getActionFromState>
         : getActionFromState(state, config);
 }
 
-/** E-mails link to `nookwell://join/CODE` and `nookwell://support/ID`. Any other link only opens the app. */
+/** The server's link page opens `nookwell://join/CODE` and `nookwell://support/ID`. Any other link only opens the app. */
 export function getLinkingOptions(status: SessionState['status'], isAdministrator: boolean): RootLinkingOptions {
     const config = getLinkingConfig(status, isAdministrator);
     return {
-        prefixes: ['nookwell://'],
+        prefixes: [APP_URL_PREFIX],
         config,
         enabled: config !== undefined,
         // @ts-expect-error The container dispatches any action, but types the option with the default's return type.

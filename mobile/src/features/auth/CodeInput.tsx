@@ -39,10 +39,10 @@ export function CodeInput({ code, error, onChange }: CodeInputProps) {
                         </View>
                     ))}
                 </View>
-                {/* iOS sends no touches to a view whose opacity is below 0.01. */}
+                {/* The opacity hides the caret, since `caretHidden` disables long-press paste on Android. iOS sends no
+                    touches to a view whose opacity is below 0.01. */}
                 <TextInput
                     autoFocus
-                    caretHidden
                     aria-label={t('code.label')}
                     aria-invalid={Boolean(error)}
                     inputMode="numeric"

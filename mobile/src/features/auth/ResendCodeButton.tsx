@@ -21,10 +21,18 @@ function useCooldown() {
     return { remainingSeconds, restartCooldown: () => setStartTime(Date.now()) };
 }
 
-export function ResendCodeButton({ email, onResent }: { email: string; onResent: () => void }) {
+interface ResendCodeButtonProps {
+    email: string;
+    /** Makes this the main action, with no cooldown. */
+    isCodeExpired: boolean;
+    onResent: () => void;
+}
+
+export function ResendCodeButton({ email, isCodeExpired, onResent }: ResendCodeButtonProps) {
     const { t } = useTranslation('auth');
     const requestCode = useRequestCode();
     const { remainingSeconds, restartCooldown } = useCooldown();
+    const isCoolingDown = remainingSeconds > 0 && !isCodeExpired;
 
     function handleSuccess() {
         restartCooldown();
@@ -35,10 +43,10 @@ export function ResendCodeButton({ email, onResent }: { email: string; onResent:
     return (
         <>
             <Button
-                variant="ghost"
+                variant={isCodeExpired ? 'primary' : 'ghost'}
                 size="small"
-                label={remainingSeconds > 0 ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
-                disabled={remainingSeconds > 0}
+                label={isCoolingDown ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
+                disabled={isCoolingDown}
                 isLoading={requestCode.isPending}
                 onPress={() => requestCode.mutate(email, { onSuccess: handleSuccess })}
             />

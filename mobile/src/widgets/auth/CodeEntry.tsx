@@ -6,7 +6,7 @@ import { hasErrorCode } from '@shared/api/errors';
 import { useVerifyCode } from '@shared/hooks/auth/use-auth-mutations';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
 import { formatEmail } from '@shared/lib/format-email';
-import { Banner, Button, ErrorNotice, Introduction, Screen, showToast } from '@shared/ui';
+import { Banner, Button, ErrorNotice, Introduction, Screen, showToast, Text } from '@shared/ui';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,8 @@ interface CodeEntryProps {
     email: string;
     invite?: { inviteCode: string; displayName: string };
 }
+
+const isCodeError = (error: unknown) => hasErrorCode(error, 'invalid_code', 'code_expired');
 
 export function CodeEntry({ email, invite }: CodeEntryProps) {
     const { t } = useTranslation('auth');
@@ -25,13 +27,28 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
     const activeInvite = isInviteOmitted ? undefined : invite;
 
     const { error } = verifyCode;
-    const isCodeRejected = hasErrorCode(error, 'invalid_code');
-    const isInviteRejected = hasErrorCode(error, 'invite_invalid', 'already_member');
+    const isCodeRejected = isCodeError(error);
+    const isCodeExpired = hasErrorCode(error, 'code_expired');
+    const isInviteInvalid = hasErrorCode(error, 'invite_invalid');
+    const isInviteRejected = isInviteInvalid || hasErrorCode(error, 'already_member');
+
+    function submitCode(submittedCode: string, submittedInvite: CodeEntryProps['invite']) {
+        verifyCode.mutate(
+            { email, code: submittedCode, ...submittedInvite },
+            { onError: rejection => isCodeError(rejection) && setCode('') }
+        );
+    }
+
+    function resetField() {
+        if (verifyCode.isPending) return;
+        setCode('');
+        verifyCode.reset();
+    }
 
     function handleChange(nextCode: string) {
         if (verifyCode.isPending || nextCode === code) return;
         setCode(nextCode);
-        if (nextCode.length === SIGN_IN_CODE_LENGTH) verifyCode.mutate({ email, code: nextCode, ...activeInvite });
+        if (nextCode.length === SIGN_IN_CODE_LENGTH) submitCode(nextCode, activeInvite);
         else verifyCode.reset();
     }
 
@@ -44,7 +61,7 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
     // A rejected invite does not consume the sign-in code.
     function continueWithoutInvite() {
         setIsInviteOmitted(true);
-        verifyCode.mutate({ email, code });
+        submitCode(code, undefined);
     }
 
     return (
@@ -57,7 +74,7 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
                         label={t(activeInvite ? 'join.submit' : 'code.submit')}
                         disabled={code.length < SIGN_IN_CODE_LENGTH}
                         isLoading={verifyCode.isPending}
-                        onPress={() => verifyCode.mutate({ email, code, ...activeInvite })}
+                        onPress={() => submitCode(code, activeInvite)}
                     />
                 )
             }
@@ -77,21 +94,26 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
                     isAlert
                     tone="danger"
                     icon="alert-circle"
-                    title={getErrorMessage(error)}
-                    message={t(hasErrorCode(error, 'invite_invalid') ? 'invite.invalidHelp' : 'invite.memberHelp')}
+                    title={isInviteInvalid ? getErrorMessage(error) : t('otherOrganisation.title')}
+                    message={t(isInviteInvalid ? 'invite.invalidHelp' : 'otherOrganisation.signedOutHelp')}
                 />
             ) : (
                 !isCodeRejected && <ErrorNotice error={error} />
             )}
-            <Button
-                variant="secondary"
-                size="small"
-                icon="clipboard"
-                className="mt-1 self-center"
-                label={t('code.paste')}
-                onPress={pasteCode}
-            />
-            <ResendCodeButton email={email} onResent={() => handleChange('')} />
+            {!isCodeExpired && (
+                <Button
+                    variant="secondary"
+                    size="small"
+                    icon="clipboard"
+                    className="mt-1 self-center"
+                    label={t('code.paste')}
+                    onPress={pasteCode}
+                />
+            )}
+            <ResendCodeButton email={email} isCodeExpired={isCodeExpired} onResent={resetField} />
+            <Text variant="caption" tone="muted" className="text-center">
+                {t('code.noMailHint')}
+            </Text>
         </Screen>
     );
 }

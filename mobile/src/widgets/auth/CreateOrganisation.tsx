@@ -1,6 +1,7 @@
 import { NAME_INPUT_PROPS } from '@features/auth/input-props';
 import { TimeZoneSheet } from '@features/manage/TimeZoneSheet';
 import { organisationInputSchema, TEXT_LIMITS } from '@nookwell/contract';
+import { hasErrorCode } from '@shared/api/errors';
 import { useCreateOrganisation } from '@shared/hooks/auth/use-auth-mutations';
 import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
@@ -12,6 +13,7 @@ import { useCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { InviteRequired } from './InviteRequired';
 
 export function CreateOrganisation() {
     const { t } = useTranslation('auth');
@@ -25,11 +27,14 @@ export function CreateOrganisation() {
     const timezoneController = useController({ control: form.control, name: 'timezone' });
     const [isTimeZoneSheetOpen, setIsTimeZoneSheetOpen] = useState(false);
     const createOrganisation = useCreateOrganisation();
-    useDiscardGuard(form.formState.isDirty && !createOrganisation.isPending);
+    const isForbidden = hasErrorCode(createOrganisation.error, 'organisation_creation_forbidden');
+    useDiscardGuard(form.formState.isDirty && !createOrganisation.isPending && !isForbidden);
 
     const submitForm = form.handleSubmit(values => {
         if (!createOrganisation.isPending) createOrganisation.mutate(values);
     });
+
+    if (isForbidden) return <InviteRequired />;
 
     return (
         <Screen

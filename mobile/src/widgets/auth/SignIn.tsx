@@ -1,5 +1,6 @@
 import { CrisisLinesLink } from '@features/auth/CrisisLinesLink';
 import { EMAIL_INPUT_PROPS } from '@features/auth/input-props';
+import { PrivacyPolicyLink } from '@features/auth/PrivacyPolicyLink';
 import { SessionEndNotice } from '@features/auth/SessionEndNotice';
 import { codeRequestSchema } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -52,6 +53,7 @@ export function SignIn() {
             />
             <View className="grow justify-end">
                 <CrisisLinesLink />
+                <PrivacyPolicyLink />
             </View>
         </Screen>
     );

@@ -1,14 +1,17 @@
 import { apiRoutes, type RouteRequest } from '@nookwell/contract';
-import { hasErrorCode } from '@shared/api/errors';
+import { NetworkError } from '@shared/api/errors';
 import { callApi } from '@shared/api/http-client';
 import { useLanguage } from '@shared/hooks/locale/use-language';
+import { createLocalId } from '@shared/lib/local-id';
 import { refreshMe } from '@shared/lib/session/membership';
 import { startSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
-/** `already_member` follows an earlier attempt whose response was lost, so the membership is refetched. */
-async function recoverMembership(error: unknown, options?: { hasJustJoined: boolean }): Promise<void> {
-    if (hasErrorCode(error, 'already_member')) await refreshMe(options);
+/** A failure can follow a success whose response was lost, so the server is asked whether the membership exists. */
+async function recoverMembership(options?: { hasJustJoined: boolean }): Promise<void> {
+    const me = await callApi(apiRoutes.getMe).catch(() => undefined);
+    if (me?.user) await refreshMe(options);
 }
 
 export function useRequestCode() {
@@ -18,11 +21,15 @@ export function useRequestCode() {
     });
 }
 
+/** Every attempt has the same `localId`, for which the server accepts a used code again after a lost response. */
 export function useVerifyCode() {
     const language = useLanguage();
+    const [localId] = useState(createLocalId);
     return useMutation({
+        retry: (failureCount, error) => failureCount === 0 && error instanceof NetworkError,
+        retryDelay: 0,
         async mutationFn(body: RouteRequest<typeof apiRoutes.verifyCode>['body']) {
-            const { token } = await callApi(apiRoutes.verifyCode, { body: { ...body, language } });
+            const { token } = await callApi(apiRoutes.verifyCode, { body: { ...body, localId, language } });
             await startSession(token, { hasJustJoined: body.inviteCode !== undefined });
         },
     });
@@ -34,7 +41,7 @@ export function useAcceptInvite() {
         mutationFn: (body: RouteRequest<typeof apiRoutes.acceptInvite>['body']) =>
             callApi(apiRoutes.acceptInvite, { body: { ...body, language } }),
         onSuccess: () => refreshMe({ hasJustJoined: true }),
-        onError: error => recoverMembership(error, { hasJustJoined: true }),
+        onError: () => recoverMembership({ hasJustJoined: true }),
     });
 }
 
@@ -44,6 +51,6 @@ export function useCreateOrganisation() {
         mutationFn: (body: RouteRequest<typeof apiRoutes.createOrganisation>['body']) =>
             callApi(apiRoutes.createOrganisation, { body: { ...body, language } }),
         onSuccess: () => refreshMe(),
-        onError: error => recoverMembership(error),
+        onError: () => recoverMembership(),
     });
 }
