@@ -35,8 +35,10 @@ export type AuditEventType = z.infer<typeof auditEventTypeSchema>;
 export const auditEventSchema = z.object({
     id: z.string(),
     type: auditEventTypeSchema,
-    /** Null when that person has deleted their account. */
+    /** The name at the time. Null when that person has deleted their account. */
     actorName: z.string().nullable(),
+    /** Identifies the actor whatever name they chose: an address is verified, and never changes. */
+    actorEmail: z.string().nullable().default(null),
     subjectName: z.string().nullable(),
     /** The new role, an invited address, a count, or the text or title of the edited content. */
     detail: z.string().nullable(),
@@ -47,7 +49,9 @@ export type AuditEvent = z.infer<typeof auditEventSchema>;
 /** One administrator's access to the caller's records. */
 export const accessEventSchema = z.object({
     id: z.string(),
+    /** The name at the time. The name and address are null when that person has deleted their account. */
     administratorName: z.string().nullable(),
+    administratorEmail: z.string().nullable().default(null),
     recordType: z.enum(['assessment', 'check_ins', 'support_request', 'people_list', 'risks', 'training']),
     accessType: z.enum(['opened', 'exported']),
     createdAt: timestampSchema,

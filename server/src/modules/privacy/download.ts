@@ -1,20 +1,21 @@
 import type { Database } from '../../database/connection.ts';
 import type { MemberCaller } from '../../http/caller.ts';
+import { listOwnUserIds } from '../audit/access-history/own-user-ids.ts';
 import { selectAccessEvents } from '../audit/access-history/queries.ts';
-import { getUser } from '../accounts/members/queries.ts';
+import { getUser, USER_COLUMNS } from '../accounts/members/queries.ts';
 import { getOrganisation } from '../accounts/organisations/queries.ts';
 
-function listCheckIns(database: Database, { userId }: MemberCaller) {
+function listCheckIns(database: Database, userIds: string[]) {
     return database
         .selectFrom('checkIns')
         .select(['id', 'mood', 'workingSafely', 'note', 'source', 'isFlagged', 'createdAt', 'receivedAt'])
-        .where('userId', '=', userId)
+        .where('userId', 'in', userIds)
         .orderBy('createdAt')
         .execute();
 }
 
 /** Administrator notes are never shown to the employee. */
-function listSupportRequests(database: Database, { userId }: MemberCaller) {
+function listSupportRequests(database: Database, userIds: string[]) {
     return database
         .selectFrom('supportRequests')
         .select([
@@ -28,12 +29,12 @@ function listSupportRequests(database: Database, { userId }: MemberCaller) {
             'acknowledgedAt',
             'closedAt',
         ])
-        .where('userId', '=', userId)
+        .where('userId', 'in', userIds)
         .orderBy('createdAt')
         .execute();
 }
 
-function listAssessments(database: Database, { userId }: MemberCaller) {
+function listAssessments(database: Database, userIds: string[]) {
     return database
         .selectFrom('assessments')
         .select([
@@ -47,56 +48,81 @@ function listAssessments(database: Database, { userId }: MemberCaller) {
             'signOffComment',
             'answers',
         ])
-        .where('userId', '=', userId)
+        .where('userId', 'in', userIds)
         .orderBy('startedAt')
+        .orderBy('submittedAt')
         .execute();
 }
 
-function listRiskItems(database: Database, { orgId, userId }: MemberCaller) {
+function listRiskItems(database: Database, orgId: string, userIds: string[]) {
     return database
         .selectFrom('riskItems')
         .select(['id', 'assessmentId', 'section', 'title', 'colour', 'severity', 'advice'])
         .select(['status', 'resolvedNote', 'createdAt', 'resolvedAt'])
         .where('orgId', '=', orgId)
-        .where('userId', '=', userId)
+        .where('userId', 'in', userIds)
         .orderBy('createdAt')
         .execute();
 }
 
-function listActions(database: Database, { userId }: MemberCaller) {
+function listActions(database: Database, userIds: string[]) {
     return database
         .selectFrom('actions')
         .select(['id', 'riskItemId', 'kind', 'note', 'dueDate', 'completionNote', 'createdAt', 'completedAt'])
-        .where('userId', '=', userId)
+        .where('userId', 'in', userIds)
         .orderBy('createdAt')
         .execute();
 }
 
-function listTrainingCompletions(database: Database, { userId }: MemberCaller) {
+function listTrainingCompletions(database: Database, userIds: string[]) {
     return database
         .selectFrom('trainingCompletions')
         .innerJoin('trainingItems', 'trainingItems.id', 'trainingCompletions.trainingId')
         .select(['trainingId', 'title', 'completedAt'])
-        .where('userId', '=', userId)
+        .where('userId', 'in', userIds)
         .orderBy('completedAt')
         .execute();
 }
 
-/** Reads one snapshot of everything that is stored about the caller. */
+function listEarlierMemberships(database: Database, userIds: string[]) {
+    return database
+        .selectFrom('users')
+        .select(USER_COLUMNS)
+        .where('id', 'in', userIds)
+        .where('removedAt', 'is not', null)
+        .orderBy('createdAt')
+        .execute();
+}
+
+function listRoleChanges(database: Database, userIds: string[]) {
+    return database
+        .selectFrom('roleChanges')
+        .select(['previousRole', 'createdAt'])
+        .where('userId', 'in', userIds)
+        .orderBy('createdAt')
+        .execute();
+}
+
+/** Reads one snapshot of everything that is stored about the caller, in earlier memberships too. */
 export function collectPersonalData(database: Database, caller: MemberCaller, now: Date): Promise<object> {
     return database
         .transaction()
         .setIsolationLevel('repeatable read')
-        .execute(async transaction => ({
-            exportedAt: now.toISOString(),
-            organisationName: (await getOrganisation(transaction, caller.orgId)).name,
-            user: await getUser(transaction, caller, caller.userId),
-            checkIns: await listCheckIns(transaction, caller),
-            supportRequests: await listSupportRequests(transaction, caller),
-            assessments: await listAssessments(transaction, caller),
-            riskItems: await listRiskItems(transaction, caller),
-            actions: await listActions(transaction, caller),
-            trainingCompletions: await listTrainingCompletions(transaction, caller),
-            accessHistory: await selectAccessEvents(transaction, caller.userId).orderBy('event.id', 'desc').execute(),
-        }));
+        .execute(async transaction => {
+            const userIds = await listOwnUserIds(transaction, caller);
+            return {
+                exportedAt: now.toISOString(),
+                organisationName: (await getOrganisation(transaction, caller.orgId)).name,
+                user: await getUser(transaction, caller, caller.userId),
+                earlierMemberships: await listEarlierMemberships(transaction, userIds),
+                roleChanges: await listRoleChanges(transaction, userIds),
+                checkIns: await listCheckIns(transaction, userIds),
+                supportRequests: await listSupportRequests(transaction, userIds),
+                assessments: await listAssessments(transaction, userIds),
+                riskItems: await listRiskItems(transaction, caller.orgId, userIds),
+                actions: await listActions(transaction, userIds),
+                trainingCompletions: await listTrainingCompletions(transaction, userIds),
+                accessHistory: await selectAccessEvents(transaction, userIds).orderBy('event.id', 'desc').execute(),
+            };
+        });
 }

@@ -150,14 +150,56 @@ describe('DELETE /me/data', () => {
 
         expect((await employee.requestRoute(apiRoutes.createSupportRequest, { body })).status).toBe(201);
     });
+
+    it("accepts a support request after the server's clock, ahead at the deletion, was corrected", async () => {
+        const { employee } = await createEmployeeWithRecords();
+        server.clock.advance({ days: 1 });
+        await employee.callApi(apiRoutes.deleteMyData);
+        server.clock.advance({ days: -1 });
+        const createdAt = server.clock.now().toISOString();
+        const body = { localId: 'later', category: 'other', urgency: 'urgent', createdAt };
+
+        expect((await employee.requestRoute(apiRoutes.createSupportRequest, { body })).status).toBe(201);
+    });
 });
 
 describe('a removed person who has joined again', () => {
     async function createRejoinedEmployee() {
-        const { owner, employee, addEmployee, text } = await createEmployeeWithRecords();
+        const { owner, employee, addEmployee, text, records } = await createEmployeeWithRecords();
+        const earlierData = await employee.callApi(apiRoutes.downloadMyData);
         await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
-        return { employee: await addEmployee({ email: employee.email }), text };
+        return { owner, employee: await addEmployee({ email: employee.email }), text, records, earlierData };
     }
+
+    it('sees in the access history that their earlier records were opened', async () => {
+        const { owner, employee, records } = await createRejoinedEmployee();
+
+        await owner.callApi(apiRoutes.listPersonCheckIns, { params: { id: records.user.id } });
+
+        expect((await employee.callApi(apiRoutes.listAccessEvents)).items[0]).toMatchObject({
+            recordType: 'check_ins',
+            createdAt: server.clock.now().toISOString(),
+        });
+    });
+
+    it('downloads the records of their earlier membership', async () => {
+        const { employee, earlierData } = await createRejoinedEmployee();
+
+        expect(await employee.callApi(apiRoutes.downloadMyData)).toMatchObject({
+            ...earlierData,
+            user: employee.user,
+            earlierMemberships: [{ id: earlierData.user.id }],
+        });
+    });
+
+    it('downloads nothing of that membership in another organisation', async () => {
+        const { owner, employee } = await createEmployeeWithRecords();
+        await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
+
+        const member = await (await server.createOrganisation()).addEmployee({ email: employee.email });
+
+        expect(await member.callApi(apiRoutes.downloadMyData)).toMatchObject({ checkIns: [], accessHistory: [] });
+    });
 
     it('deletes the records of their earlier membership with their data', async () => {
         const { employee, text } = await createRejoinedEmployee();

@@ -4,11 +4,11 @@ import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
-import { endSessions } from '../sign-in/sessions.ts';
+import { recordReplayableChange } from '../../audit/replay-log/replayable-change.ts';
 import { lockOrganisation } from '../organisations/lock-organisation.ts';
 import { getOrganisation } from '../organisations/queries.ts';
-import { getUser, updateUser } from './queries.ts';
-import { recordRoleChange } from './role-history.ts';
+import { applyOwnershipTransfer, applyRemoval, applyRole } from './membership-changes.ts';
+import { getUser } from './queries.ts';
 
 export function assertNotOwner({ role }: Pick<User, 'role'>): void {
     if (role === 'owner') throw new ApiError('owner_must_transfer', 'the owner must transfer ownership first');
@@ -20,44 +20,21 @@ async function getActiveUser(transaction: Database, caller: MemberCaller, userId
     return user;
 }
 
-/** Otherwise a former administrator could regain the role through an invite of their own. */
-async function revokeAdministratorInvites(transaction: Database, inviterId: string, now: string): Promise<void> {
-    await transaction
-        .updateTable('invites')
-        .set({ revokedAt: now })
-        .where('invitedBy', '=', inviterId)
-        .where('role', '=', 'admin')
-        .where('usedAt', 'is', null)
-        .execute();
-}
-
-/** Revokes the user's unused invites for administrators, and unassigns their open actions. */
-export async function revokeAdministratorGrants(transaction: Database, userId: string, now: string): Promise<void> {
-    await revokeAdministratorInvites(transaction, userId, now);
-    await transaction
-        .updateTable('actions')
-        .set(eb => ({ assigneeId: null, version: eb('version', '+', 1) }))
-        .where('assigneeId', '=', userId)
-        .where('completedAt', 'is', null)
-        .execute();
-}
-
 export function changeRole(
-    { database, clock }: ServerDependencies,
+    { database, clock, logger }: ServerDependencies,
     caller: MemberCaller,
     userId: string,
     role: GrantableRole
 ): Promise<User> {
     const createdAt = clock.now().toISOString();
+    const change = { orgId: caller.orgId, userId, createdAt };
     return database.transaction().execute(async transaction => {
         await lockOrganisation(transaction, caller, 'admin');
         const user = await getActiveUser(transaction, caller, userId);
         assertNotOwner(user);
         if (user.role === role) return user;
 
-        const changedUser = await updateUser(transaction, userId, { role });
-        await recordRoleChange(transaction, user, createdAt);
-        if (role === 'employee') await revokeAdministratorGrants(transaction, userId, createdAt);
+        await applyRole(transaction, change, role);
         await recordAuditEvent(transaction, {
             caller,
             type: 'role_changed',
@@ -65,46 +42,49 @@ export function changeRole(
             detail: role,
             createdAt,
         });
-        return changedUser;
+        if (role === 'employee')
+            await recordReplayableChange(transaction, logger, { type: 'person_demoted', ...change });
+        return { ...user, role };
     });
 }
 
 /** Keeps the person's records. Removing them again changes nothing. */
 export function removePerson(
-    { database, clock }: ServerDependencies,
+    { database, clock, logger }: ServerDependencies,
     caller: MemberCaller,
     userId: string
 ): Promise<void> {
     const createdAt = clock.now().toISOString();
+    const change = { orgId: caller.orgId, userId, createdAt };
     return database.transaction().execute(async transaction => {
         await lockOrganisation(transaction, caller, 'admin');
         const user = await getUser(transaction, caller, userId);
         assertNotOwner(user);
         if (user.removedAt) return;
 
-        await updateUser(transaction, userId, { removedAt: createdAt });
-        await endSessions(transaction, { userId });
-        await revokeAdministratorGrants(transaction, userId, createdAt);
+        await applyRemoval(transaction, change);
         await recordAuditEvent(transaction, { caller, type: 'person_removed', subjectId: userId, createdAt });
+        await recordReplayableChange(transaction, logger, { type: 'person_removed', ...change });
     });
 }
 
 export function transferOwnership(
-    { database, clock }: ServerDependencies,
+    { database, clock, logger }: ServerDependencies,
     caller: MemberCaller,
     userId: string
 ): Promise<Membership> {
     if (userId === caller.userId) throw new ApiError('invalid_request', 'userId is already the owner');
     const createdAt = clock.now().toISOString();
+    const change = { orgId: caller.orgId, userId, createdAt };
     return database.transaction().execute(async transaction => {
         await lockOrganisation(transaction, caller, 'owner');
-        await recordRoleChange(transaction, await getActiveUser(transaction, caller, userId), createdAt);
-        await recordRoleChange(transaction, { id: caller.userId, role: 'owner' }, createdAt);
+        await getActiveUser(transaction, caller, userId);
 
-        // A unique index allows one owner, so the demotion comes first.
-        const user = await updateUser(transaction, caller.userId, { role: 'admin' });
-        await updateUser(transaction, userId, { role: 'owner' });
+        await applyOwnershipTransfer(transaction, change);
         await recordAuditEvent(transaction, { caller, type: 'ownership_transferred', subjectId: userId, createdAt });
-        return { organisation: await getOrganisation(transaction, caller.orgId), user };
+        const organisation = await getOrganisation(transaction, caller.orgId);
+        const user = await getUser(transaction, caller, caller.userId);
+        await recordReplayableChange(transaction, logger, { type: 'ownership_transferred', ...change });
+        return { organisation, user };
     });
 }

@@ -1,9 +1,11 @@
-import { sql } from 'kysely';
+import type { PgBoss } from 'pg-boss';
+import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
-import { deleteJobs, enqueueJobs } from '../../../jobs/job-queue.ts';
-import { endSessions } from '../sign-in/sessions.ts';
+import { enqueueJobs } from '../../../jobs/job-queue.ts';
+import { recordReplayableChange } from '../../audit/replay-log/replayable-change.ts';
+import { isUnused } from '../invites/queries.ts';
 import { deletionQueue } from './jobs.ts';
 import { lockOrganisation } from './lock-organisation.ts';
 import { getOrganisation } from './queries.ts';
@@ -11,11 +13,22 @@ import { getOrganisation } from './queries.ts';
 const nameCollator = new Intl.Collator('en', { sensitivity: 'accent' });
 
 /**
- * Ends all access at once, and leaves the records to a job: a large organisation has millions, which take longer to
- * delete than a request may.
+ * Ends all access at once, and writes to no user's row. A job deletes the users and their records, of which a large
+ * organisation has millions.
  */
+export async function applyOrganisationDeletion(
+    jobQueue: PgBoss,
+    transaction: Database,
+    { orgId, createdAt }: { orgId: string; createdAt: string }
+): Promise<void> {
+    await transaction.updateTable('organisations').set({ deletedAt: createdAt }).where('id', '=', orgId).execute();
+    // The limit on unused invites bounds this statement.
+    await transaction.deleteFrom('invites').where('orgId', '=', orgId).where(isUnused).execute();
+    await enqueueJobs(jobQueue, transaction, deletionQueue, [{ data: { deletedOrgId: orgId } }]);
+}
+
 export function deleteOrganisation(
-    { database, jobQueue }: ServerDependencies,
+    { database, jobQueue, clock, logger }: ServerDependencies,
     caller: MemberCaller,
     typedName: string
 ): Promise<void> {
@@ -27,16 +40,9 @@ export function deleteOrganisation(
             throw new ApiError('confirmation_mismatch', "name does not equal the organisation's name");
         }
 
-        await transaction.deleteFrom('invites').where('orgId', '=', orgId).execute();
-        // Without their addresses the users cannot sign in, and the people can join another organisation.
-        await transaction
-            .updateTable('users')
-            .set({ email: sql`id::text` })
-            .where('orgId', '=', orgId)
-            .execute();
-        await endSessions(transaction, { orgId });
-        await deleteJobs(transaction, { orgId });
-        await enqueueJobs(jobQueue, transaction, deletionQueue, [{ data: { deletedOrgId: orgId } }]);
+        const change = { orgId, createdAt: clock.now().toISOString() };
+        await applyOrganisationDeletion(jobQueue, transaction, change);
+        await recordReplayableChange(transaction, logger, { type: 'organisation_deleted', ...change });
     });
 }
 

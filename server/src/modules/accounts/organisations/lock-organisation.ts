@@ -2,6 +2,7 @@ import { hasRole, type Role } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
+import { createOrganisationDeletedError } from './is-deleted.ts';
 
 /**
  * Serialises changes to one organisation's membership, and returns the caller's current role.
@@ -12,8 +13,9 @@ export async function lockOrganisation(transaction: Database, caller: MemberCall
         .selectFrom('organisations')
         .select('id')
         .where('id', '=', caller.orgId)
+        .where('deletedAt', 'is', null)
         .forNoKeyUpdate()
-        .execute();
+        .executeTakeFirstOrThrow(createOrganisationDeletedError);
     const user = await transaction
         .selectFrom('users')
         .select('role')

@@ -3,6 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { ApiError } from '../../../http/errors.ts';
+import { createOrganisationDeletedError } from '../organisations/is-deleted.ts';
 import { hashSecret } from './secrets.ts';
 import { SESSION_IDLE_TIMEOUT_MS } from './sessions.ts';
 
@@ -20,11 +21,13 @@ async function findSessions(database: Database, tokenHashes: readonly Buffer[]) 
             'sessions.email',
             'sessions.userId',
             'sessions.lastUsedAt',
+            'sessions.isOrganisationDeleted',
             'users.orgId',
             'users.displayName',
             'users.role',
             'users.removedAt',
             'users.dataDeletedAt',
+            'organisations.deletedAt as organisationDeletedAt',
             'organisations.timezone',
             'organisations.assessmentValidityDays',
         ])
@@ -48,7 +51,9 @@ export function createSessionLookup({ database, clock }: ServerDependencies) {
         const session = await sessionLoader.load(hashSecret(token));
         if (!session) throw new ApiError('session_expired', 'the token is unknown or revoked');
 
-        const { email, removedAt, lastUsedAt, ...caller } = session;
+        const { email, removedAt, lastUsedAt, isOrganisationDeleted, organisationDeletedAt, ...caller } = session;
+        // The deletion job sets the session's flag before it deletes the user and the organisation.
+        if (organisationDeletedAt !== null || isOrganisationDeleted) throw createOrganisationDeletedError();
         if (email === null || removedAt !== null) throw new ApiError('user_removed', 'the user has been removed');
 
         const now = clock.now();

@@ -18,14 +18,14 @@ export async function createSession(
 }
 
 /** Makes the next request of each device fail with `user_removed`, on which the app erases its local data. */
-export async function endSessions(transaction: Database, owner: { userId: string } | { orgId: string }): Promise<void> {
-    const userIds =
-        'userId' in owner
-            ? [owner.userId]
-            : transaction.selectFrom('users').select('id').where('orgId', '=', owner.orgId);
+export async function endSessions(
+    transaction: Database,
+    userIds: string[],
+    { isOrganisationDeleted = false } = {}
+): Promise<void> {
     await transaction
         .updateTable('sessions')
-        .set({ email: null, userId: null, pushToken: null })
+        .set({ email: null, userId: null, pushToken: null, isOrganisationDeleted })
         .where('userId', 'in', userIds)
         .execute();
 }

@@ -2,22 +2,22 @@ import type { AccessEvent, Page, PageQuery } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage, sequenceKeySchema } from '../../../database/pagination.ts';
 
-export function selectAccessEvents(database: Database, subjectId: string) {
+export function selectAccessEvents(database: Database, subjectIds: string[]) {
     return database
         .selectFrom('accessEvents as event')
         .leftJoin('users as administrator', 'administrator.id', 'event.administratorId')
-        .select(['event.id', 'event.recordType', 'event.accessType', 'event.createdAt'])
-        .select('administrator.displayName as administratorName')
-        .where('event.subjectId', '=', subjectId);
+        .select(['event.id', 'event.recordType', 'event.accessType', 'event.createdAt', 'event.administratorName'])
+        .select('administrator.email as administratorEmail')
+        .where('event.subjectId', 'in', subjectIds);
 }
 
 /** Newest first. */
 export async function listAccessEvents(
     database: Database,
-    subjectId: string,
+    subjectIds: string[],
     pageQuery: PageQuery
 ): Promise<Page<AccessEvent>> {
-    const page = await getPage(selectAccessEvents(database, subjectId), pageQuery, {
+    const page = await getPage(selectAccessEvents(database, subjectIds), pageQuery, {
         columns: ['event.id'],
         direction: 'desc',
         keySchema: sequenceKeySchema,

@@ -7,7 +7,9 @@ const server = await startTestServer();
 
 function recordAccessBy(administrator, subject, accessType = 'opened') {
     const recordAccess = accessType === 'opened' ? recordView : recordExport;
-    return recordAccess(server, { userId: administrator.user.id }, 'assessment', [subject.user.id]);
+    return recordAccess(server, { ...administrator.user, userId: administrator.user.id }, 'assessment', [
+        subject.user.id,
+    ]);
 }
 
 const listEvents = async member => (await member.callApi(apiRoutes.listAccessEvents)).items;

@@ -12,8 +12,8 @@ export async function listAuditEvents(
         .selectFrom('auditEvents as event')
         .leftJoin('users as actor', 'actor.id', 'event.actorId')
         .leftJoin('users as subject', 'subject.id', 'event.subjectId')
-        .select(['event.id', 'event.type', 'event.detail', 'event.createdAt'])
-        .select(['actor.displayName as actorName', 'subject.displayName as subjectName'])
+        .select(['event.id', 'event.type', 'event.detail', 'event.createdAt', 'event.actorName'])
+        .select(['actor.email as actorEmail', 'subject.displayName as subjectName'])
         .where('event.orgId', '=', orgId);
     const page = await getPage(query, pageQuery, {
         columns: ['event.id'],

@@ -1,0 +1,86 @@
+import type { AuditEventType } from '@nookwell/contract';
+import type { Database } from '../../database/connection.ts';
+import { deleteJobs } from '../../jobs/job-queue.ts';
+import { revokeAdministratorGrants } from '../accounts/members/membership-changes.ts';
+import { endSessions } from '../accounts/sign-in/sessions.ts';
+
+/** Risk items, actions, administrator notes and undelivered alerts cascade from these tables. */
+const RECORD_TABLES = ['checkIns', 'supportRequests', 'assessments', 'trainingCompletions'] as const;
+
+/** These events show that their subject had an assessment. */
+const ASSESSMENT_EVENT_TYPES: AuditEventType[] = [
+    'assessment_signed_off',
+    'assessment_exported',
+    'reassessment_requested',
+];
+
+/** The records that keep an administrator's name at the time of an action. */
+const RECORDED_NAMES = [
+    { table: 'auditEvents', idColumn: 'actorId', nameColumn: 'actorName' },
+    { table: 'accessEvents', idColumn: 'administratorId', nameColumn: 'administratorName' },
+    { table: 'assessments', idColumn: 'signedOffBy', nameColumn: 'signerName' },
+    { table: 'supportRequests', idColumn: 'acknowledgedBy', nameColumn: 'acknowledgedByName' },
+    { table: 'adminNotes', idColumn: 'authorId', nameColumn: 'authorName' },
+] as const;
+
+interface Erasure {
+    orgId: string;
+    /** The users of one person. */
+    userIds: string[];
+    createdAt: string;
+}
+
+/** Requires `lockOrganisation`. */
+export async function eraseRecords(transaction: Database, { orgId, userIds, createdAt }: Erasure): Promise<void> {
+    // This update comes first: an insert in progress holds the row's lock, and a later one sees dataDeletedAt.
+    await transaction
+        .updateTable('users')
+        .set({ dataDeletedAt: createdAt, reassessmentReason: null, reassessmentRequestedAt: null })
+        .where('id', 'in', userIds)
+        .execute();
+    for (const table of RECORD_TABLES) await transaction.deleteFrom(table).where('userId', 'in', userIds).execute();
+    await transaction.deleteFrom('accessEvents').where('subjectId', 'in', userIds).execute();
+    await transaction
+        .updateTable('auditEvents')
+        .set({ subjectId: null })
+        .where('subjectId', 'in', userIds)
+        .where('type', 'in', ASSESSMENT_EVENT_TYPES)
+        .execute();
+    for (const userId of userIds) await deleteJobs(transaction, { userId });
+    await transaction
+        .updateTable('organisations')
+        .set(builder => ({ dataDeletionCount: builder('dataDeletionCount', '+', 1) }))
+        .where('id', '=', orgId)
+        .execute();
+}
+
+/** Deletes the users, and their name and address from every other record. Call it after `eraseRecords`. */
+export async function eraseAccount(transaction: Database, { orgId, userIds, createdAt }: Erasure): Promise<void> {
+    for (const userId of userIds) await revokeAdministratorGrants(transaction, userId, createdAt);
+    await endSessions(transaction, userIds);
+
+    // FOR UPDATE blocks foreign key checks, so no record with the name is added after the updates below.
+    const user = await transaction
+        .selectFrom('users')
+        .select('email')
+        .where('id', 'in', userIds)
+        .forUpdate()
+        .executeTakeFirst();
+    if (!user) return;
+    for (const { table, idColumn, nameColumn } of RECORDED_NAMES) {
+        await transaction
+            .updateTable(table)
+            .set({ [idColumn]: null, [nameColumn]: null })
+            .where(idColumn, 'in', userIds)
+            .execute();
+    }
+    await transaction
+        .updateTable('auditEvents')
+        .set({ detail: null })
+        .where('orgId', '=', orgId)
+        .where('type', '=', 'administrator_invited')
+        .where('detail', '=', user.email)
+        .execute();
+    await transaction.deleteFrom('invites').where('orgId', '=', orgId).where('email', '=', user.email).execute();
+    await transaction.deleteFrom('users').where('id', 'in', userIds).execute();
+}

@@ -1,0 +1,90 @@
+import type { PgBoss } from 'pg-boss';
+import type { Database } from '../../database/connection.ts';
+import type { ServerDependencies } from '../../dependencies.ts';
+import { applyOwnershipTransfer, applyRemoval, applyRole } from '../accounts/members/membership-changes.ts';
+import { applyOrganisationDeletion } from '../accounts/organisations/deletion.ts';
+import { markChangeApplied, type ChangeEntry, type ReplayableChange } from '../audit/replay-log/replayable-change.ts';
+import { eraseAccount, eraseRecords } from './erasure.ts';
+
+export interface ReplayResult {
+    replayedCount: number;
+    /** The changes that the database already contained. */
+    skippedCount: number;
+    /** Why each remaining change could not be applied. A later replay attempts it again. */
+    failures: string[];
+}
+
+/** The restored user is the owner when their successor joined after the backup. */
+class OwnerConflictError extends Error {}
+
+async function assertNoOwner(transaction: Database, userIds: string[]): Promise<void> {
+    const owner = await transaction
+        .selectFrom('users')
+        .select('id')
+        .where('id', 'in', userIds)
+        .where('role', '=', 'owner')
+        .executeTakeFirst();
+    if (owner) throw new OwnerConflictError(`user ${owner.id} is the owner in this database`);
+}
+
+async function isActiveUser(transaction: Database, userId: string): Promise<boolean> {
+    const query = transaction.selectFrom('users').select('id').where('id', '=', userId).where('removedAt', 'is', null);
+    return (await query.executeTakeFirst()) !== undefined;
+}
+
+/** A change to a user or an organisation that was created after the backup has nothing to apply. */
+async function applyChange(jobQueue: PgBoss, transaction: Database, change: ReplayableChange): Promise<void> {
+    if ('userId' in change && !(await isActiveUser(transaction, change.userId))) return;
+
+    switch (change.type) {
+        case 'data_deleted':
+            return eraseRecords(transaction, change);
+        case 'account_deleted':
+            await assertNoOwner(transaction, change.userIds);
+            return eraseAccount(transaction, change);
+        case 'person_removed':
+            await assertNoOwner(transaction, [change.userId]);
+            return applyRemoval(transaction, change);
+        case 'person_demoted':
+            await assertNoOwner(transaction, [change.userId]);
+            return applyRole(transaction, change, 'employee');
+        case 'ownership_transferred':
+            return applyOwnershipTransfer(transaction, change);
+        case 'organisation_deleted':
+            return applyOrganisationDeletion(jobQueue, transaction, change);
+    }
+}
+
+/** Applies each entry that a restored database does not contain, in the given order. Repeating it changes nothing. */
+export async function replayChanges(
+    { database, jobQueue }: Pick<ServerDependencies, 'database' | 'jobQueue'>,
+    entries: ChangeEntry[]
+): Promise<ReplayResult> {
+    const result: ReplayResult = { replayedCount: 0, skippedCount: 0, failures: [] };
+    for (const { changeId, change } of entries) {
+        try {
+            const isNew = await database.transaction().execute(async transaction => {
+                if (!(await markChangeApplied(transaction, changeId))) return false;
+                await applyChange(jobQueue, transaction, change);
+                return true;
+            });
+            result[isNew ? 'replayedCount' : 'skippedCount'] += 1;
+        } catch (error) {
+            if (!(error instanceof OwnerConflictError)) throw error;
+            result.failures.push(`${change.type} in organisation ${change.orgId}: ${error.message}`);
+        }
+    }
+    return result;
+}
+
+/** Such an invite may have been revoked after the backup, or used by someone who has since been removed. */
+export async function revokeRestoredAdministratorInvites(database: Database, now: Date): Promise<number> {
+    const { numUpdatedRows } = await database
+        .updateTable('invites')
+        .set({ revokedAt: now.toISOString() })
+        .where('role', '=', 'admin')
+        .where('usedAt', 'is', null)
+        .where('revokedAt', 'is', null)
+        .executeTakeFirst();
+    return Number(numUpdatedRows);
+}
