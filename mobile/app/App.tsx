@@ -25,7 +25,9 @@ export function App({ services }: { services: DeviceServices }) {
 
     // Not an unmount cleanup: that also runs after a rendering error, and when Android destroys the activity.
     useEffect(() => {
-        if (status === 'signedOut') void schedulePromptNotifications(services.notifications, null);
+        if (status !== 'signedOut') return;
+        void schedulePromptNotifications(services.notifications, null);
+        void services.notifications.dismissAll();
     }, [status, services]);
 
     if (!isReady) return null;

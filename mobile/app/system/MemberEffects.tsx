@@ -7,7 +7,6 @@ import { useAccessEvents } from '@shared/hooks/privacy/use-access-events';
 import { usePromptScheduling } from '@shared/hooks/prompts/use-prompt-scheduling';
 import { usePushAlerts } from '@shared/hooks/push/use-push-alerts';
 import { useIsAdministrator } from '@shared/hooks/session';
-import { useMailLanguageSync } from '@shared/hooks/settings/use-mail-language-sync';
 import { useAdministrators } from '@shared/hooks/support/use-administrators';
 import { useGuidePrefetch } from '@shared/hooks/training/use-training';
 import { useSessionStore } from '@shared/lib/session/session-store';
@@ -59,7 +58,6 @@ export function MemberEffects() {
     usePushAlerts();
     useNotificationNavigation();
     usePrivacyIntroduction();
-    useMailLanguageSync();
     useOfflineContent();
     return null;
 }

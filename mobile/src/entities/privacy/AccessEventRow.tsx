@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 export function AccessEventRow({ event }: { event: AccessEvent }) {
     const { t } = useTranslation('privacy');
     const { formatTime } = useFormatters();
+    const byline = `${event.administratorName ?? t('access.formerAdministrator')} · ${formatTime(event.createdAt)}`;
     return (
         <Row
             icon={event.accessType === 'opened' ? 'eye' : 'share'}
             title={t(`access.${event.accessType}.${event.recordType}`)}
-            subtitle={`${event.administratorName ?? t('access.formerAdministrator')} · ${formatTime(event.createdAt)}`}
+            subtitle={[byline, event.administratorEmail].filter(Boolean).join('\n')}
         />
     );
 }

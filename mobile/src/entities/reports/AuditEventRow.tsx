@@ -52,7 +52,7 @@ export function AuditEventRow({ event }: { event: AuditEvent }) {
         <Row
             icon={EVENT_ICONS[event.type]}
             title={t(`audit.type.${event.type}`)}
-            subtitle={subject ? `${subject}\n${actorText}` : actorText}
+            subtitle={[subject, actorText, event.actorEmail].filter(Boolean).join('\n')}
         />
     );
 }

@@ -1,23 +1,38 @@
+import { CrisisLineList } from '@features/support/CrisisLineList';
 import { useSession } from '@shared/hooks/session';
 import { Banner } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-/** Shows the `endReason` of the previous session. */
+/** Shows the `endReason` of the previous session, and what became of its unsent items. */
 export function SessionEndNotice() {
     const { t } = useTranslation('auth');
-    const { endReason, unsentItemCount } = useSession();
+    const { endReason, unsentItemCount, hasErasedSupportRequest } = useSession();
     if (!endReason) return null;
     return (
-        <Banner
-            isAlert
-            tone="warning"
-            icon="info"
-            title={t(`sessionEnd.${endReason}.title`)}
-            message={
-                unsentItemCount > 0
-                    ? t('sessionEnd.unsent', { count: unsentItemCount })
-                    : t(`sessionEnd.${endReason}.message`)
-            }
-        />
+        <>
+            {hasErasedSupportRequest && (
+                <>
+                    <Banner
+                        isAlert
+                        tone="danger"
+                        icon="alert-triangle"
+                        title={t('sessionEnd.unsentSupport.title')}
+                        message={t('sessionEnd.unsentSupport.message')}
+                    />
+                    <CrisisLineList hasTitle={false} />
+                </>
+            )}
+            <Banner
+                isAlert
+                tone="warning"
+                icon="info"
+                title={t(`sessionEnd.${endReason}.title`)}
+                message={
+                    unsentItemCount > 0
+                        ? t('sessionEnd.unsent', { count: unsentItemCount })
+                        : t(`sessionEnd.${endReason}.message`)
+                }
+            />
+        </>
     );
 }

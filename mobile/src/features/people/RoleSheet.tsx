@@ -18,7 +18,8 @@ export function RoleSheet({
     const { t } = useTranslation(['people', 'common']);
     const [role, setRole] = useState(currentRole);
     const roleMutation = useChangeRole(userId);
-    const isSelfDemotion = useMe().user.id === userId && role === 'employee';
+    const isSelf = useMe().user.id === userId;
+    const isDemotion = currentRole === 'admin' && role === 'employee';
 
     function saveRole() {
         roleMutation.mutate(role, {
@@ -44,7 +45,15 @@ export function RoleSheet({
             }
         >
             <RoleChoices value={role} onChange={setRole} />
-            {isSelfDemotion && <Banner isAlert tone="warning" icon="alert-triangle" title={t('role.selfWarning')} />}
+            {isDemotion && (
+                <Banner
+                    isAlert
+                    tone="warning"
+                    icon="alert-triangle"
+                    title={t(isSelf ? 'role.selfWarning' : 'role.demotionWarning')}
+                    message={t('role.demotionMessage')}
+                />
+            )}
             <ErrorNotice error={roleMutation.error} />
         </Sheet>
     );

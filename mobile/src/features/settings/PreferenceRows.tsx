@@ -1,5 +1,10 @@
-import { updatePreferences, usePreferenceStore } from '@shared/config/preference-store';
+import { resolveLanguage } from '@shared/config/i18n/resolve-language';
+import { updatePreferences, usePreferenceStore, type Preferences } from '@shared/config/preference-store';
+import { useLanguage } from '@shared/hooks/locale/use-language';
+import { useMailLanguage } from '@shared/hooks/session';
+import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { Choice, ChoiceGroup, Row, RowGroup, Sheet, type IconName } from '@shared/ui';
+import { useLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,14 +49,32 @@ function PickerRow<Value extends string>({ icon, title, labels, value, onChange 
 export function PreferenceRows() {
     const { t } = useTranslation('settings');
     const preferences = usePreferenceStore();
+    const deviceLocales = useLocales();
+    const appLanguage = useLanguage();
+    const mailLanguage = useMailLanguage();
+    const enqueueChange = useEnqueueChange();
+
+    // Only this choice changes the e-mail language: the phone's own setting may be another person's.
+    function selectLanguage(language: Preferences['language']) {
+        updatePreferences({ language });
+        void enqueueChange('languageChange', { body: { language: resolveLanguage(language, deviceLocales) } });
+    }
+
     return (
-        <RowGroup title={t('preferences.title')}>
+        <RowGroup
+            title={t('preferences.title')}
+            footer={
+                mailLanguage === appLanguage
+                    ? undefined
+                    : t('preferences.mailLanguage', { language: LANGUAGE_NAMES[mailLanguage] })
+            }
+        >
             <PickerRow
                 icon="globe"
                 title={t('preferences.language')}
                 labels={{ system: t('preferences.system'), ...LANGUAGE_NAMES }}
                 value={preferences.language}
-                onChange={language => updatePreferences({ language })}
+                onChange={selectLanguage}
             />
             <PickerRow
                 icon="moon"

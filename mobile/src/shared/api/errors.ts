@@ -1,4 +1,4 @@
-import { errorBodySchema, type ErrorCode, type RouteDefinition } from '@nookwell/contract';
+import { errorBodySchema, type ErrorBody, type ErrorCode, type RouteDefinition } from '@nookwell/contract';
 import type { AxiosResponse } from 'axios';
 
 /** The API responded with an error body. */
@@ -9,7 +9,8 @@ export class ApiError extends Error {
         readonly status: number,
         readonly code: ErrorCode,
         message: string = code,
-        readonly retryAfterSeconds: number | null = null
+        readonly retryAfterSeconds: number | null = null,
+        readonly reason?: ErrorBody['reason']
     ) {
         super(message);
     }
@@ -36,5 +37,6 @@ export function createResponseError(route: RouteDefinition, response: AxiosRespo
     const body = errorBodySchema.safeParse(route.fileType ? parseBinaryJson(response.data) : response.data).data;
     if (!body)
         return new NetworkError(`${route.method} ${route.path} returned ${response.status} without an error body`);
-    return new ApiError(response.status, body.code, body.message, Number(response.headers['retry-after']) || null);
+    const retryAfterSeconds = Number(response.headers['retry-after']) || null;
+    return new ApiError(response.status, body.code, body.message, retryAfterSeconds, body.reason);
 }

@@ -1,4 +1,4 @@
-import { hasRole, type Membership } from '@nookwell/contract';
+import { hasRole, type Language, type Membership } from '@nookwell/contract';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -8,7 +8,12 @@ import { usePendingItems } from './offline-queue';
 
 export function useSession() {
     return useSessionStore(
-        useShallow(({ status, endReason, unsentItemCount }) => ({ status, endReason, unsentItemCount }))
+        useShallow(({ status, endReason, unsentItemCount, hasErasedSupportRequest }) => ({
+            status,
+            endReason,
+            unsentItemCount,
+            hasErasedSupportRequest,
+        }))
     );
 }
 
@@ -40,4 +45,12 @@ export function useDisplayName(): string {
     const meUpdatedAt = useSessionStore(state => state.meUpdatedAt);
     const [pendingItem] = usePendingItems('nameChange', meUpdatedAt);
     return pendingItem?.request.body.displayName ?? user.displayName;
+}
+
+/** `user.language`, or the change to it that is still in the offline queue. */
+export function useMailLanguage(): Language {
+    const { user } = useMe();
+    const meUpdatedAt = useSessionStore(state => state.meUpdatedAt);
+    const [pendingItem] = usePendingItems('languageChange', meUpdatedAt);
+    return pendingItem?.request.body.language ?? user.language;
 }

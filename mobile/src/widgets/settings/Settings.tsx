@@ -5,14 +5,18 @@ import { ProfileRow } from '@features/settings/ProfileRow';
 import { ReminderRows } from '@features/settings/ReminderRows';
 import { SignOutRow } from '@features/settings/SignOutRow';
 import { useNavigation } from '@react-navigation/native';
+import { getPrivacyPolicyUrl } from '@shared/config/privacy-policy-url';
+import { useOpenUrl } from '@shared/hooks/use-open-url';
 import { refreshMe } from '@shared/lib/session/membership';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { Row, RowGroup, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 export function Settings() {
-    const { t } = useTranslation(['settings', 'privacy']);
+    const { t } = useTranslation(['settings', 'privacy', 'auth']);
     const navigation = useNavigation();
+    const openUrl = useOpenUrl();
+    const privacyPolicyUrl = getPrivacyPolicyUrl();
     const unsupportedTimeZone = useSessionStore(state => state.unsupportedTimeZone);
     return (
         <Screen title={t('title')} onRefresh={refreshMe}>
@@ -35,6 +39,9 @@ export function Settings() {
                     onPress={() => navigation.navigate('AccessHistory')}
                 />
                 <DownloadDataRow />
+                {privacyPolicyUrl && (
+                    <Row icon="shield" title={t('auth:privacyPolicy')} onPress={() => openUrl(privacyPolicyUrl)} />
+                )}
             </RowGroup>
             <RowGroup title={t('account')}>
                 <SignOutRow />

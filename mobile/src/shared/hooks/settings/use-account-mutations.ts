@@ -1,17 +1,9 @@
-import { apiRoutes, type RouteRequest } from '@nookwell/contract';
+import { apiRoutes } from '@nookwell/contract';
 import { callApi, downloadFile } from '@shared/api/http-client';
 import { useDeviceServices } from '@shared/context/device-services';
 import { deleteUserData } from '@shared/lib/session/data-deletion';
-import { refreshMe } from '@shared/lib/session/membership';
 import { eraseSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
-
-export function useUpdateProfile() {
-    return useMutation({
-        mutationFn: (body: RouteRequest<typeof apiRoutes.updateMe>['body']) => callApi(apiRoutes.updateMe, { body }),
-        onSuccess: () => refreshMe(),
-    });
-}
 
 export function useDownloadMyData() {
     const { files } = useDeviceServices();

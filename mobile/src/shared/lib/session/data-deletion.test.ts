@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NetworkError } from '@shared/api/errors';
-import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
+import { enqueueItem, getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 
 import { createApiError } from '../../../../test/fake-api';
 import { createMembership, startFakeSession } from '../../../../test/fake-session';
@@ -66,6 +66,42 @@ describe('deleting my data', () => {
         expect(api.getRequests('createSupportRequest')).toMatchObject([
             { body: { createdAt: '2027-03-01T09:00:05.001Z' } },
         ]);
+    });
+
+    it.each([
+        ['nameChange', { displayName: 'Employee 2' }],
+        ['reminderMute', { muteReminder: true }],
+        ['languageChange', { language: 'de' }],
+    ])('sends a queued %s afterwards', async (kind, body) => {
+        const { api, me } = await startFakeSession({ responses: { deleteMyData: undefined } });
+        await getFirstAttempt(enqueueItem(kind, { body }));
+        const updateMe = jest.fn(() => me.user);
+        api.setResponses({ updateMe });
+
+        await deleteUserData();
+        await advanceTime();
+
+        expect(updateMe.mock.calls).toMatchObject([[{ body }]]);
+    });
+
+    it('sends a new request from a phone whose clock is behind a deletion on another phone', async () => {
+        const createSupportRequest = request =>
+            request.body.createdAt ? createApiError('data_deleted') : acceptSupportRequest(request);
+        await startFakeSession({ responses: { createSupportRequest } });
+
+        expect(await getFirstAttempt(enqueueSupportRequest())).toBe('sent');
+    });
+
+    it('does not send again an older request that the server rejects as deleted', async () => {
+        const { api } = await startFakeSession();
+        await getFirstAttempt(enqueueSupportRequest());
+        await advanceTime(60_000);
+        const createSupportRequest = jest.fn(() => createApiError('data_deleted'));
+
+        api.setResponses({ createSupportRequest });
+        await advanceTime(60_000);
+
+        expect(createSupportRequest).toHaveBeenCalledTimes(1);
     });
 
     it('keeps the queue when the request fails', async () => {

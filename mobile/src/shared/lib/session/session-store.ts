@@ -30,9 +30,11 @@ export interface SessionState {
     /** The organisation's time zone when the phone does not support it. `me` then holds the phone's own zone. */
     unsupportedTimeZone: string | null;
     /** Why the server ended the previous session. */
-    endReason: 'expired' | 'removed' | null;
+    endReason: 'expired' | 'removed' | 'organisationDeleted' | null;
     /** The number of unsent items stored for the user whose session expired. */
     unsentItemCount: number;
+    /** Whether an unsent support request was erased with a membership that the server ended. */
+    hasErasedSupportRequest: boolean;
     hasJustJoined: boolean;
     secureStorage: SecureStorage | null;
     userData: UserData | null;
@@ -47,6 +49,7 @@ export const SIGNED_OUT_STATE: Omit<SessionState, 'secureStorage' | 'userData'> 
     unsupportedTimeZone: null,
     endReason: null,
     unsentItemCount: 0,
+    hasErasedSupportRequest: false,
     hasJustJoined: false,
 };
 

@@ -14,7 +14,7 @@ import { closeUserData, openUserData } from './user-data';
 export async function startSession(token: string, options?: { hasJustJoined?: boolean }): Promise<void> {
     await runTransition(async () => {
         await updateCredentials(() => ({ session: { token, userId: null } }));
-        useSessionStore.setState({ token, endReason: null, unsentItemCount: 0 });
+        useSessionStore.setState({ token, endReason: null, unsentItemCount: 0, hasErasedSupportRequest: false });
     });
     await refreshMe(options);
 }
@@ -30,7 +30,9 @@ function endSession(endReason: SessionState['endReason'], { shouldRevoke = false
         const unsentItems = useOfflineQueueStore.getState().items.filter(item => item.status !== 'sent');
 
         const unsentItemCount = isExpired ? unsentItems.length : 0;
-        useSessionStore.setState({ ...SIGNED_OUT_STATE, endReason, unsentItemCount });
+        const hasErasedSupportRequest =
+            endReason !== null && !isExpired && unsentItems.some(item => item.kind === 'supportRequest');
+        useSessionStore.setState({ ...SIGNED_OUT_STATE, endReason, unsentItemCount, hasErasedSupportRequest });
         closeUserData();
         queryClient.clear();
 
@@ -51,12 +53,17 @@ export async function signOut(): Promise<void> {
 }
 
 /** Ends a session that the server has already deleted with its account or organisation. */
-export function eraseSession(): Promise<void> {
-    return endSession(null);
+export function eraseSession(endReason: 'organisationDeleted' | null = null): Promise<void> {
+    return endSession(endReason);
+}
+
+function getEndReason({ code, reason }: ApiError): SessionState['endReason'] {
+    if (code !== 'user_removed') return 'expired';
+    return reason === 'organisation_deleted' ? 'organisationDeleted' : 'removed';
 }
 
 function handleTokenRejection(error: ApiError): void {
-    if (error.status === 401) void endSession(error.code === 'user_removed' ? 'removed' : 'expired');
+    if (error.status === 401) void endSession(getEndReason(error));
     else if (error.code === 'forbidden') void refreshMe();
 }
 
