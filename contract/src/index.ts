@@ -7,6 +7,7 @@ export * from './rules/assessment-expiry.ts';
 export * from './rules/calendar.ts';
 export * from './rules/check-ins.ts';
 export * from './rules/links.ts';
+export * from './rules/phone-number.ts';
 export * from './rules/roles.ts';
 export * from './rules/scoring.ts';
 export * from './rules/video.ts';
