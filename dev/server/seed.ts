@@ -25,10 +25,11 @@ const INFO_PAGES = [
 ];
 
 async function seedContent(owner: Member): Promise<void> {
-    const { name, assessmentValidityDays, checkInSchedule } = (await owner.callApi(apiRoutes.getMe)).organisation!;
+    const { name, assessmentValidityDays, checkInSchedule, version } = (await owner.callApi(apiRoutes.getMe))
+        .organisation!;
     await owner.callApi(apiRoutes.importStarterSet);
-    await owner.callApi(apiRoutes.updateSchedule, {
-        body: { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: checkInSchedule.timezone },
+    const organisation = await owner.callApi(apiRoutes.updateSchedule, {
+        body: { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: checkInSchedule.timezone, version },
     });
     await owner.callApi(apiRoutes.updateOrganisation, {
         body: {
@@ -37,6 +38,7 @@ async function seedContent(owner: Member): Promise<void> {
             supportContactName: 'People team',
             supportContactPhone: '020 7946 0000',
             supportResponseHours: 'Weekdays, 09:00 to 17:00',
+            version: organisation.version,
         },
     });
     for (const body of INFO_PAGES) await owner.callApi(apiRoutes.createInfoPage, { body });

@@ -15,7 +15,9 @@ test('Home shows "Assessment due" once the submission is older than the validity
     await expect(workplaceButton).toContainText('High risk');
     await expect(workplaceButton).not.toContainText('Assessment due');
 
-    await owner.callApi(apiRoutes.updateOrganisation, { body: { name: 'Example Ltd', assessmentValidityDays: 1 } });
+    await owner.callApi(apiRoutes.updateOrganisation, {
+        body: { name: 'Example Ltd', assessmentValidityDays: 1, version: 1 },
+    });
     await page.reload();
     await waitForApp(page);
 

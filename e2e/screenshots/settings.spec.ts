@@ -4,7 +4,7 @@ import { pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 
 test('settings', async ({ openApp, owner, employee }) => {
-    const body = { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: 'Europe/Berlin' };
+    const body = { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: 'Europe/Berlin', version: 1 };
     await owner.callApi(apiRoutes.updateSchedule, { body });
     const page = await openApp(employee);
     await pressButtons(page, 'Settings');

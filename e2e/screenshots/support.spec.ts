@@ -55,6 +55,7 @@ test("crisis lines with the employer's contact", async ({ owner, employee, openA
         body: {
             name: 'Example Ltd',
             assessmentValidityDays: 365,
+            version: 1,
             supportContactName: 'Employee assistance programme',
             supportContactPhone: '020 7946 0000',
             supportResponseHours: 'Monday to Friday, 09:00 to 17:00',

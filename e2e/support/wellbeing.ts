@@ -9,9 +9,17 @@ export function createSupportRequest(member, body = {}) {
     });
 }
 
-export function setSchedule(administrator, changes = {}) {
+export async function setSchedule(administrator, changes = {}) {
+    const { version } = (await administrator.callApi(apiRoutes.getMe)).organisation;
     return administrator.callApi(apiRoutes.updateSchedule, {
-        body: { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5, 6, 7], timezone: 'Europe/London', ...changes },
+        body: {
+            enabled: true,
+            time: '09:00',
+            weekdays: [1, 2, 3, 4, 5, 6, 7],
+            timezone: 'Europe/London',
+            version,
+            ...changes,
+        },
     });
 }
 

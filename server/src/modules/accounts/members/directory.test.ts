@@ -114,7 +114,9 @@ describe('GET /users/:id', () => {
 
     it('is due, here and in the filter, once the assessment is older than its validity', async () => {
         const { owner } = await server.createOrganisation();
-        await owner.callApi(apiRoutes.updateOrganisation, { body: { name: 'Example Ltd', assessmentValidityDays: 1 } });
+        await owner.callApi(apiRoutes.updateOrganisation, {
+            body: { name: 'Example Ltd', assessmentValidityDays: 1, version: 1 },
+        });
         await submitColours(owner, [await createRatedQuestion(owner), 'green']);
         const getDueState = async () => [
             (await getPerson(owner, owner)).isAssessmentDue,

@@ -84,7 +84,9 @@ describe('reminders for an assessment that expires on 13 January 2028 at 10:00',
 
     it('sends only the overdue reminder when the validity is shorter than the notice', async () => {
         const { owner, employee } = await createOrganisationWithRisk(server);
-        await owner.callApi(apiRoutes.updateOrganisation, { body: { name: 'Example Ltd', assessmentValidityDays: 7 } });
+        await owner.callApi(apiRoutes.updateOrganisation, {
+            body: { name: 'Example Ltd', assessmentValidityDays: 7, version: 1 },
+        });
 
         for (const date of ['2027-01-14', '2027-01-21']) await runRemindersAt(date);
 

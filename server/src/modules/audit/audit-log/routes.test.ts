@@ -33,7 +33,7 @@ it('keeps the events of a deleted account without the name', async () => {
     const { owner, addAdministrator } = await server.createOrganisation();
     const administrator = await addAdministrator();
     await administrator.callApi(apiRoutes.updateOrganisation, {
-        body: { name: 'Renamed Ltd', assessmentValidityDays: 30 },
+        body: { name: 'Renamed Ltd', assessmentValidityDays: 30, version: 1 },
     });
 
     await administrator.callApi(apiRoutes.deleteAccount);

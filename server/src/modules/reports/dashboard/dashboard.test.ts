@@ -46,7 +46,9 @@ it.each([
     ['2027-01-16T10:00:00.000Z', 0],
 ])('at %s counts %i current assessments that are valid for one day', async (now, currentAssessmentCount) => {
     const { owner, addEmployee } = await server.createOrganisation();
-    await owner.callApi(apiRoutes.updateOrganisation, { body: { name: 'Example Ltd', assessmentValidityDays: 1 } });
+    await owner.callApi(apiRoutes.updateOrganisation, {
+        body: { name: 'Example Ltd', assessmentValidityDays: 1, version: 1 },
+    });
     await submitColours(await addEmployee(), [await createRatedQuestion(owner), 'green']);
     server.clock.setTime(now);
     expect(await owner.callApi(apiRoutes.getDashboard)).toMatchObject({ currentAssessmentCount });
@@ -116,11 +118,15 @@ it.each([
         },
     ],
     ['hasInvitedPeople', apiRoutes.createInvite, { email: createTestEmail(), role: 'employee' }],
-    ['hasSchedule', apiRoutes.updateSchedule, { enabled: true, time: '09:00', weekdays: [1], timezone: 'UTC' }],
+    [
+        'hasSchedule',
+        apiRoutes.updateSchedule,
+        { enabled: true, time: '09:00', weekdays: [1], timezone: 'UTC', version: 1 },
+    ],
     [
         'hasSupportContact',
         apiRoutes.updateOrganisation,
-        { name: 'Example Ltd', assessmentValidityDays: 365, supportContactName: 'HR' },
+        { name: 'Example Ltd', assessmentValidityDays: 365, supportContactName: 'HR', version: 1 },
     ],
 ])('sets setup.%s', async (flag, route, body) => {
     const { owner } = await server.createOrganisation();
