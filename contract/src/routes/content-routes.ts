@@ -1,15 +1,16 @@
 import * as z from 'zod';
 import { COUNT_LIMITS } from '../limits.ts';
 import { createOrderSchema, createPageSchema, idParamsSchema, timestampInputSchema } from '../schemas/common.ts';
-import { infoPageCreationSchema, infoPageInputSchema, infoPageSchema } from '../schemas/info-page.ts';
-import { questionCreationSchema, questionInputSchema, questionSchema } from '../schemas/question.ts';
+import { infoPageCreationSchema, infoPageUpdateSchema, infoPageSchema } from '../schemas/info-page.ts';
+import { questionCreationSchema, questionUpdateSchema, questionSchema } from '../schemas/question.ts';
 import {
     trainingCompletionSchema,
     trainingCreationSchema,
-    trainingInputSchema,
+    trainingUpdateSchema,
     trainingItemSchema,
     trainingSummarySchema,
 } from '../schemas/training.ts';
+import { orderSchema, versionInputSchema, versionSchema } from '../schemas/version.ts';
 import type { RouteTable } from './route-definition.ts';
 
 export const contentRoutes = {
@@ -20,7 +21,7 @@ export const contentRoutes = {
         requiredRole: 'employee',
         query: z.object({ includeRetired: z.stringbool().default(false) }),
         status: 200,
-        response: createPageSchema(questionSchema),
+        response: createPageSchema(questionSchema).extend({ orderVersion: versionSchema }),
     },
     createQuestion: {
         method: 'POST',
@@ -37,7 +38,7 @@ export const contentRoutes = {
         summary: 'Replace a question and its options',
         requiredRole: 'admin',
         params: idParamsSchema,
-        body: questionInputSchema,
+        body: questionUpdateSchema,
         status: 200,
         response: questionSchema,
     },
@@ -54,10 +55,11 @@ export const contentRoutes = {
     reorderQuestions: {
         method: 'PUT',
         path: '/questions/order',
-        summary: 'Reorder the questions that are not retired',
+        summary: 'Reorder the questions that are not retired; version is the orderVersion of their list',
         requiredRole: 'admin',
-        body: createOrderSchema(COUNT_LIMITS.activeQuestions),
-        status: 204,
+        body: createOrderSchema(COUNT_LIMITS.activeQuestions).extend({ version: versionInputSchema }),
+        status: 200,
+        response: orderSchema,
     },
     importStarterSet: {
         method: 'POST',
@@ -99,14 +101,14 @@ export const contentRoutes = {
         summary: 'Replace a video or guide',
         requiredRole: 'admin',
         params: idParamsSchema,
-        body: trainingInputSchema,
+        body: trainingUpdateSchema,
         status: 200,
         response: trainingItemSchema,
     },
     deleteTrainingItem: {
         method: 'DELETE',
         path: '/training/:id',
-        summary: 'Delete a video or guide, and the links to it',
+        summary: 'Delete a video or guide, and the links to it; its completions stay',
         requiredRole: 'admin',
         params: idParamsSchema,
         status: 204,
@@ -127,7 +129,7 @@ export const contentRoutes = {
         summary: 'List General Information pages by position',
         requiredRole: 'employee',
         status: 200,
-        response: createPageSchema(infoPageSchema),
+        response: createPageSchema(infoPageSchema).extend({ orderVersion: versionSchema }),
     },
     createInfoPage: {
         method: 'POST',
@@ -144,7 +146,7 @@ export const contentRoutes = {
         summary: 'Replace a page',
         requiredRole: 'owner',
         params: idParamsSchema,
-        body: infoPageInputSchema,
+        body: infoPageUpdateSchema,
         status: 200,
         response: infoPageSchema,
     },
@@ -159,9 +161,10 @@ export const contentRoutes = {
     reorderInfoPages: {
         method: 'PUT',
         path: '/info-pages/order',
-        summary: 'Reorder the pages',
+        summary: 'Reorder the pages; version is the orderVersion of their list',
         requiredRole: 'owner',
-        body: createOrderSchema(COUNT_LIMITS.infoPages),
-        status: 204,
+        body: createOrderSchema(COUNT_LIMITS.infoPages).extend({ version: versionInputSchema }),
+        status: 200,
+        response: orderSchema,
     },
 } as const satisfies RouteTable;

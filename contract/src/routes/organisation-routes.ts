@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { createPageSchema, idSchema, nameSchema, personReferenceSchema } from '../schemas/common.ts';
 import {
-    checkInScheduleInputSchema,
+    checkInScheduleUpdateSchema,
     organisationInputSchema,
     organisationSchema,
-    organisationSettingsSchema,
+    organisationUpdateSchema,
 } from '../schemas/organisation.ts';
 import { membershipSchema } from '../schemas/user.ts';
 import type { RouteTable } from './route-definition.ts';
@@ -24,7 +24,7 @@ export const organisationRoutes = {
         path: '/orgs/current',
         summary: "Replace the organisation's settings",
         requiredRole: 'admin',
-        body: organisationSettingsSchema,
+        body: organisationUpdateSchema,
         status: 200,
         response: organisationSchema,
     },
@@ -33,7 +33,7 @@ export const organisationRoutes = {
         path: '/orgs/current/schedule',
         summary: 'Replace the daily check-in schedule',
         requiredRole: 'admin',
-        body: checkInScheduleInputSchema,
+        body: checkInScheduleUpdateSchema,
         status: 200,
         response: organisationSchema,
     },

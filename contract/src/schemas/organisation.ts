@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { MAX_ASSESSMENT_VALIDITY_DAYS, TEXT_LIMITS } from '../limits.ts';
+import { getDialString } from '../rules/phone-number.ts';
 import { languageSchema, nameSchema, timestampSchema } from './common.ts';
-import { allowBlank, createLineSchema } from './text.ts';
+import { allowBlank, createLineSchema, normalisePastedText } from './text.ts';
+import { versionInputSchema, versionSchema } from './version.ts';
 
 /** Rejects UTC offsets such as `+01:00`, whose sign PostgreSQL reads inverted. */
 function isTimeZoneName(timezone: string): boolean {
@@ -39,6 +41,8 @@ export const checkInScheduleInputSchema = z
         message: 'weekdays must not be empty when enabled is true',
     });
 
+export const checkInScheduleUpdateSchema = checkInScheduleInputSchema.safeExtend({ version: versionInputSchema });
+
 export const organisationSchema = z.object({
     id: z.string(),
     name: z.string(),
@@ -51,6 +55,8 @@ export const organisationSchema = z.object({
     isStarterSetImported: z.boolean(),
     /** How many times a person's data has been deleted. */
     dataDeletionCount: z.int(),
+    /** Of the settings and the schedule together. */
+    version: versionSchema,
 });
 export type Organisation = z.infer<typeof organisationSchema>;
 
@@ -66,7 +72,14 @@ export const organisationSettingsSchema = z.object({
     assessmentValidityDays: z.int().min(1).max(MAX_ASSESSMENT_VALIDITY_DAYS),
     supportContactName: allowBlank(createLineSchema(TEXT_LIMITS.contact)),
     supportContactPhone: allowBlank(
-        createLineSchema(40).regex(/^(\+?[\d ()./-]*\d[\d ()./-]*)?$/, 'supportContactPhone must be a phone number')
+        createLineSchema(40)
+            .overwrite(normalisePastedText)
+            .refine(
+                text => text === '' || getDialString(text) !== undefined,
+                'supportContactPhone must be a phone number'
+            )
     ),
     supportResponseHours: allowBlank(createLineSchema(TEXT_LIMITS.contact)),
 });
+
+export const organisationUpdateSchema = organisationSettingsSchema.extend({ version: versionInputSchema });

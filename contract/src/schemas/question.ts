@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { COUNT_LIMITS, TEXT_LIMITS } from '../limits.ts';
 import { idSchema, localIdSchema, riskColourSchema, timestampSchema } from './common.ts';
 import { allowBlank, createLineSchema, createParagraphSchema } from './text.ts';
+import { versionInputSchema, versionSchema } from './version.ts';
 
 const WORKSTATION_SECTIONS = ['desk', 'chair', 'screen', 'lighting', 'electrical', 'fire'] as const;
 
@@ -45,6 +46,7 @@ export const questionSchema = z.object({
     isConfidential: z.boolean().default(false),
     options: z.array(optionSchema),
     createdAt: timestampSchema,
+    version: versionSchema,
 });
 export type Question = z.infer<typeof questionSchema>;
 
@@ -75,3 +77,4 @@ export const questionInputSchema = z.object({
 export type QuestionInput = z.input<typeof questionInputSchema>;
 
 export const questionCreationSchema = questionInputSchema.extend({ localId: localIdSchema.optional() });
+export const questionUpdateSchema = questionInputSchema.extend({ version: versionInputSchema });

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { MAX_TRAINING_DURATION_MIN, TEXT_LIMITS } from '../limits.ts';
 import { localIdSchema, markdownSchema, timestampSchema, titleSchema } from './common.ts';
 import { createLineSchema } from './text.ts';
+import { versionInputSchema, versionSchema } from './version.ts';
 
 export const trainingItemSchema = z.object({
     id: z.string(),
@@ -11,13 +12,16 @@ export const trainingItemSchema = z.object({
     videoUrl: z.string().nullable(),
     markdown: z.string().nullable(),
     durationMin: z.int().nullable(),
+    version: versionSchema,
 });
 export type TrainingItem = z.infer<typeof trainingItemSchema>;
 
 /** One row of the library, with one user's completion. */
-export const trainingSummarySchema = trainingItemSchema
-    .omit({ markdown: true })
-    .extend({ completedAt: timestampSchema.nullable() });
+export const trainingSummarySchema = trainingItemSchema.omit({ markdown: true, version: true }).extend({
+    completedAt: timestampSchema.nullable(),
+    /** True only in a person's record, which keeps the completions of deleted items. */
+    isDeleted: z.boolean().default(false),
+});
 export type TrainingSummary = z.infer<typeof trainingSummarySchema>;
 
 export const videoUrlSchema = createLineSchema(TEXT_LIMITS.url)
@@ -38,6 +42,11 @@ export type TrainingInput = z.input<typeof trainingInputSchema>;
 export const trainingCreationSchema = z.discriminatedUnion('type', [
     videoInputSchema.extend({ localId: localIdSchema.optional() }),
     guideInputSchema.extend({ localId: localIdSchema.optional() }),
+]);
+
+export const trainingUpdateSchema = z.discriminatedUnion('type', [
+    videoInputSchema.extend({ version: versionInputSchema }),
+    guideInputSchema.extend({ version: versionInputSchema }),
 ]);
 
 export const trainingCompletionSchema = z.object({

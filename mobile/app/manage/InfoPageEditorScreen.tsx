@@ -1,14 +1,13 @@
 import { InfoPageForm } from '@features/editors/InfoPageForm';
 import { RecordLoader } from '@features/editors/RecordLoader';
 import type { ScreenProps } from '@shared/config/navigation';
-import { useInfoPages } from '@shared/hooks/info/use-info-pages';
+import { useFreshInfoPage } from '@shared/hooks/editors/use-info-page-mutations';
 import { useTranslation } from 'react-i18next';
 
 function SavedInfoPageForm({ pageId }: { pageId: string }) {
     const { t } = useTranslation('editors');
-    const query = useInfoPages();
     return (
-        <RecordLoader title={t('info.editTitle')} query={query} record={query.data?.find(({ id }) => id === pageId)}>
+        <RecordLoader title={t('info.editTitle')} query={useFreshInfoPage(pageId)}>
             {page => <InfoPageForm page={page} />}
         </RecordLoader>
     );

@@ -1,18 +1,13 @@
 import { QuestionForm } from '@features/editors/QuestionForm';
 import { RecordLoader } from '@features/editors/RecordLoader';
 import type { ScreenProps } from '@shared/config/navigation';
-import { useAllQuestions } from '@shared/hooks/editors/use-all-questions';
+import { useFreshQuestion } from '@shared/hooks/editors/use-question-mutations';
 import { useTranslation } from 'react-i18next';
 
 function SavedQuestionForm({ questionId }: { questionId: string }) {
     const { t } = useTranslation('editors');
-    const query = useAllQuestions();
     return (
-        <RecordLoader
-            title={t('question.editTitle')}
-            query={query}
-            record={query.data?.find(({ id }) => id === questionId)}
-        >
+        <RecordLoader title={t('question.editTitle')} query={useFreshQuestion(questionId)}>
             {question => <QuestionForm question={question} />}
         </RecordLoader>
     );

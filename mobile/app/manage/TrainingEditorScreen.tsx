@@ -1,14 +1,13 @@
 import { TrainingForm } from '@features/editors/TrainingForm';
 import { RecordLoader } from '@features/editors/RecordLoader';
 import type { ScreenProps } from '@shared/config/navigation';
-import { useEditableTrainingItem } from '@shared/hooks/editors/use-editable-training-item';
+import { useFreshTrainingItem } from '@shared/hooks/editors/use-training-mutations';
 import { useTranslation } from 'react-i18next';
 
 function SavedTrainingForm({ trainingId }: { trainingId: string }) {
     const { t } = useTranslation('editors');
-    const query = useEditableTrainingItem(trainingId);
     return (
-        <RecordLoader title={t('training.editTitle')} query={query} record={query.data}>
+        <RecordLoader title={t('training.editTitle')} query={useFreshTrainingItem(trainingId)}>
             {item => <TrainingForm item={item} />}
         </RecordLoader>
     );

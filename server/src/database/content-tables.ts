@@ -12,6 +12,7 @@ interface QuestionsTable {
     isConfidential: boolean;
     options: JSONColumnType<Option[]>;
     createdAt: Generated<string>;
+    version: Generated<number>;
     localId: string | null;
 }
 
@@ -23,6 +24,9 @@ interface TrainingItemsTable {
     videoUrl: string | null;
     markdown: string | null;
     durationMin: number | null;
+    version: Generated<number>;
+    /** The row of a deleted item stays, without its content, as the title of its completions. */
+    deletedAt: string | null;
     localId: string | null;
 }
 
@@ -38,6 +42,7 @@ interface InfoPagesTable {
     title: string;
     markdown: string;
     position: number;
+    version: Generated<number>;
     localId: string | null;
 }
 

@@ -1,44 +1,29 @@
 import { announceMessage } from '@shared/lib/accessibility';
-import { Button, ErrorNotice, Screen, SegmentedControl } from '@shared/ui';
+import { Screen, SegmentedControl } from '@shared/ui';
 import { useState, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import type { ConflictProps } from './ConflictChoices';
+import { ConflictScreen } from './ConflictScreen';
+import { SaveFooter } from './SaveFooter';
 
-interface EditorScreenProps<Input extends FieldValues, Output> {
+interface EditorScreenProps extends ConflictProps {
     title: string;
-    form: UseFormReturn<Input, unknown, Output>;
-    saveMutation: {
-        mutate: (values: NoInfer<Output>, callbacks: { onSuccess: () => void }) => void;
-        error: unknown;
-        isPending: boolean;
-        isSuccess: boolean;
-    };
-    onSaved: () => void;
     /** Adds the Edit and Preview switch. */
     preview?: ReactNode;
     children: ReactNode;
 }
 
 /** A form screen with a Save button above the keyboard. */
-export function EditorScreen<Input extends FieldValues, Output>({
-    title,
-    form,
-    saveMutation,
-    onSaved,
-    preview,
-    children,
-}: EditorScreenProps<Input, Output>) {
-    const { t } = useTranslation(['editors', 'common']);
+export function EditorScreen({ title, editor, preview, children, ...conflictProps }: EditorScreenProps) {
+    const { t } = useTranslation('editors');
     const [isPreviewVisible, setIsPreviewVisible] = useState(false);
+    if (editor.conflict) return <ConflictScreen editor={editor} {...conflictProps} />;
 
-    const submitForm = form.handleSubmit(
-        values => saveMutation.mutate(values, { onSuccess: onSaved }),
-        () => {
-            setIsPreviewVisible(false);
-            announceMessage(t('checkFields'));
-        }
-    );
+    function showInvalidFields() {
+        setIsPreviewVisible(false);
+        announceMessage(t('checkFields'));
+    }
 
     function changeMode(isPreview: boolean) {
         Keyboard.dismiss();
@@ -46,19 +31,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
     }
 
     return (
-        <Screen
-            title={title}
-            footer={
-                <>
-                    <ErrorNotice error={saveMutation.error} />
-                    <Button
-                        label={t('common:actions.save')}
-                        isLoading={saveMutation.isPending || saveMutation.isSuccess}
-                        onPress={() => void submitForm()}
-                    />
-                </>
-            }
-        >
+        <Screen title={title} footer={<SaveFooter editor={editor} onInvalid={showInvalidFields} />}>
             {preview && (
                 <SegmentedControl
                     label={t('mode.label')}

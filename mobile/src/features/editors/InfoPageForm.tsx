@@ -1,14 +1,13 @@
 import { infoPageInputSchema, TEXT_LIMITS, type InfoPage } from '@nookwell/contract';
-import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
-import { useEditorForm } from '@shared/hooks/editors/use-editor-form';
-import { useDeleteInfoPage, useSaveInfoPage } from '@shared/hooks/editors/use-info-page-mutations';
+import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
+import { infoPageApi, useDeleteInfoPage } from '@shared/hooks/editors/use-info-page-mutations';
 import { getNextFieldProps } from '@shared/lib/get-next-field-props';
 import { FormTextField } from '@shared/ui';
 import { MarkdownView } from '@shared/ui/markdown-view';
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ContentPreview } from './ContentPreview';
+import type { FieldDescriptions } from './ConflictChoices';
 import { DestructiveAction } from './DestructiveAction';
 import { EditorScreen } from './EditorScreen';
 import { MarkdownField } from './MarkdownField';
@@ -32,18 +31,26 @@ function DeletePageAction({ page, onDeleted }: { page: InfoPage; onDeleted: () =
 
 export function InfoPageForm({ page }: { page?: InfoPage }) {
     const { t } = useTranslation('editors');
-    const savedValues = useMemo(() => ({ title: page?.title ?? '', markdown: page?.markdown ?? '' }), [page]);
-    const form = useEditorForm(infoPageInputSchema, savedValues);
-    const closeEditor = useCloseEditor(form.formState.isDirty);
-    const saveMutation = useSaveInfoPage(page?.id);
+    const editor = useScreenEditor({
+        record: page,
+        api: infoPageApi,
+        schema: infoPageInputSchema,
+        getValues: ({ title, markdown }) => ({ title, markdown }),
+        initialValues: { title: '', markdown: '' },
+        savedMessage: t('info.saved'),
+    });
+    const { form, record } = editor;
+    const fields: FieldDescriptions<Pick<InfoPage, 'title' | 'markdown'>> = {
+        title: { label: t('titleField') },
+        markdown: { label: t('info.markdown') },
+    };
     const [title, markdown] = useWatch({ control: form.control, name: ['title', 'markdown'] });
 
     return (
         <EditorScreen
-            title={t(page ? 'info.editTitle' : 'info.newTitle')}
-            form={form}
-            saveMutation={saveMutation}
-            onSaved={() => closeEditor(t('info.saved'))}
+            title={t(record ? 'info.editTitle' : 'info.newTitle')}
+            editor={editor}
+            fields={fields}
             preview={
                 <ContentPreview title={title}>{markdown.trim() && <MarkdownView markdown={markdown} />}</ContentPreview>
             }
@@ -56,7 +63,7 @@ export function InfoPageForm({ page }: { page?: InfoPage }) {
                 {...getNextFieldProps(form, 'markdown')}
             />
             <MarkdownField control={form.control} name="markdown" label={t('info.markdown')} />
-            {page && <DeletePageAction page={page} onDeleted={() => closeEditor(t('info.deleted'))} />}
+            {record && <DeletePageAction page={record} onDeleted={() => editor.closeEditor(t('info.deleted'))} />}
         </EditorScreen>
     );
 }

@@ -1,5 +1,6 @@
 import { TEXT_LIMITS, type RiskColour } from '@nookwell/contract';
 import { FormTextField, SegmentedControl, Text } from '@shared/ui';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DEFAULT_SEVERITIES, type OptionValues, type QuestionFormApi } from './question-values';
@@ -20,10 +21,16 @@ export function OptionFields({ form: { control, setValue, clearErrors }, index, 
     const path = `options.${index}` as const;
     const trainingIds = option.trainingIds ?? [];
     const isRisk = option.riskColour !== 'green';
+    // A risk's title is false for a green answer, and the reverse. The hidden one returns if the colour changes back.
+    const [hiddenTitle, setHiddenTitle] = useState('');
 
     function selectColour(colour: RiskColour) {
         if (option.severity === DEFAULT_SEVERITIES[option.riskColour]) {
             setValue(`${path}.severity`, DEFAULT_SEVERITIES[colour], EDIT_OPTIONS);
+        }
+        if (isRisk !== (colour !== 'green')) {
+            setHiddenTitle(option.riskTitle ?? '');
+            setValue(`${path}.riskTitle`, hiddenTitle, EDIT_OPTIONS);
         }
         setValue(`${path}.riskColour`, colour, EDIT_OPTIONS);
         clearErrors(`${path}.riskTitle`);

@@ -1,33 +1,39 @@
-import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
-import { MutationButton, Screen } from '@shared/ui';
-import type { UseMutationResult } from '@tanstack/react-query';
+import type { useOrderEditor } from '@shared/hooks/editors/use-order-editor';
+import type { OrderGroup, OrderValues } from '@shared/lib/editors/order-values';
+import { Screen } from '@shared/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatNumberedList, type FieldDescriptions } from './ConflictChoices';
+import { ConflictScreen } from './ConflictScreen';
+import { SaveFooter } from './SaveFooter';
 
 interface OrderScreenProps {
-    ids: string[];
-    isDirty: boolean;
-    reorderMutation: UseMutationResult<unknown, Error, string[]>;
+    editor: ReturnType<typeof useOrderEditor>;
+    getGroupName: (groupId: string) => string;
     subheader?: ReactNode;
     children: ReactNode;
 }
 
-export function OrderScreen({ ids, isDirty, reorderMutation, subheader, children }: OrderScreenProps) {
+export function OrderScreen({ editor, getGroupName, subheader, children }: OrderScreenProps) {
     const { t } = useTranslation('editors');
-    const closeEditor = useCloseEditor(isDirty);
+    const fields: FieldDescriptions<OrderValues & Omit<OrderGroup, 'id'>> = {
+        groups: {
+            label: t('order.sections'),
+            format: groups => formatNumberedList(groups.map(({ id }) => getGroupName(id))),
+        },
+        itemIds: {
+            label: t('order.field'),
+            format: itemIds => formatNumberedList(editor.getItems(itemIds).map(({ title }) => title)),
+        },
+    };
+    if (editor.conflict) return <ConflictScreen editor={editor} fields={fields} getItemName={getGroupName} />;
+
     return (
         <Screen
             title={t('order.title')}
             body="fixed"
             subheader={subheader}
-            footer={
-                <MutationButton
-                    mutation={reorderMutation}
-                    label={t('order.save')}
-                    disabled={!isDirty}
-                    onPress={() => reorderMutation.mutate(ids, { onSuccess: () => closeEditor(t('order.saved')) })}
-                />
-            }
+            footer={<SaveFooter editor={editor} label={t('order.save')} disabled={!editor.hasUnsavedEdits} />}
         >
             {children}
         </Screen>

@@ -1,9 +1,7 @@
-import { questionInputSchema, TEXT_LIMITS, type Question } from '@nookwell/contract';
-import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
-import { useEditorForm } from '@shared/hooks/editors/use-editor-form';
-import { useSaveQuestion, useSetQuestionRetired } from '@shared/hooks/editors/use-question-mutations';
+import { isConfidentialByDefault, questionInputSchema, TEXT_LIMITS, type Question } from '@nookwell/contract';
+import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
+import { questionApi, useSetQuestionRetired } from '@shared/hooks/editors/use-question-mutations';
 import { Banner, ErrorNotice, FormTextField, Hint, RowGroup, showToast, SwitchRow } from '@shared/ui';
-import { useMemo } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DestructiveAction } from './DestructiveAction';
@@ -12,14 +10,21 @@ import { OptionList } from './OptionList';
 import { createQuestionValues } from './question-values';
 import { QuestionPreview } from './QuestionPreview';
 import { SectionRow } from './SectionRow';
+import { useQuestionFields } from './use-question-fields';
 
 export function QuestionForm({ question }: { question?: Question }) {
     const { t } = useTranslation('editors');
-    const savedValues = useMemo(() => createQuestionValues(question), [question]);
-    const form = useEditorForm(questionInputSchema, savedValues, { riskTitle: t('option.riskTitleMissing') });
-    const { isDirty } = form.formState;
-    const closeEditor = useCloseEditor(isDirty);
-    const saveMutation = useSaveQuestion(question?.id);
+    const editor = useScreenEditor({
+        record: question,
+        api: questionApi,
+        schema: questionInputSchema,
+        getValues: createQuestionValues,
+        initialValues: createQuestionValues(undefined),
+        formatMessages: { riskTitle: t('option.riskTitleMissing') },
+        savedMessage: t('question.saved'),
+    });
+    const { form } = editor;
+    const fields = useQuestionFields();
     const retireMutation = useSetQuestionRetired();
 
     function setRetired(id: string, retired: boolean) {
@@ -27,16 +32,26 @@ export function QuestionForm({ question }: { question?: Question }) {
         // Unsaved edits keep the editor open.
         retireMutation.mutate(
             { id, retired },
-            { onSuccess: () => (isDirty ? showToast(message) : closeEditor(message)) }
+            { onSuccess: () => (editor.hasUnsavedEdits ? showToast(message) : editor.closeEditor(message)) }
         );
+    }
+
+    function selectSection(section: string) {
+        if (section === form.getValues('section')) return;
+        form.setValue('section', section, { shouldDirty: true });
+        if (isConfidentialByDefault(section)) form.setValue('isConfidential', true, { shouldDirty: true });
+    }
+
+    function getOptionName(optionId: string): string {
+        return t('option.name', { number: form.getValues('options').findIndex(({ id }) => id === optionId) + 1 });
     }
 
     return (
         <EditorScreen
-            title={t(question ? 'question.editTitle' : 'question.newTitle')}
-            form={form}
-            saveMutation={saveMutation}
-            onSaved={() => closeEditor(t('question.saved'))}
+            title={t(editor.record ? 'question.editTitle' : 'question.newTitle')}
+            editor={editor}
+            fields={fields}
+            getItemName={getOptionName}
             preview={<QuestionPreview form={form} />}
         >
             {question?.retired && (
@@ -63,13 +78,25 @@ export function QuestionForm({ question }: { question?: Question }) {
                 <Controller
                     control={form.control}
                     name="section"
-                    render={({ field }) => <SectionRow value={field.value} onChange={field.onChange} />}
+                    render={({ field }) => <SectionRow value={field.value} onChange={selectSection} />}
                 />
                 <Controller
                     control={form.control}
                     name="required"
                     render={({ field }) => (
                         <SwitchRow title={t('question.required')} value={field.value} onValueChange={field.onChange} />
+                    )}
+                />
+                <Controller
+                    control={form.control}
+                    name="isConfidential"
+                    render={({ field }) => (
+                        <SwitchRow
+                            title={t('question.confidential')}
+                            subtitle={t('question.confidentialHint')}
+                            value={field.value === true}
+                            onValueChange={field.onChange}
+                        />
                     )}
                 />
             </RowGroup>

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@shared/api/errors';
 import { EmptyState, QueryView, Screen, Skeleton } from '@shared/ui';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -5,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 
 interface RecordLoaderProps<Item> {
     title: string;
-    query: UseQueryResult<unknown>;
-    /** The record within the data of `query`; undefined until it loads, and when it does not exist. */
-    record: Item | undefined;
+    /** From `useFreshRecord`. */
+    query: UseQueryResult<Item>;
     children: (record: Item) => ReactNode;
 }
 
-/** Shows the state of `query` until `record` exists. If `record` becomes undefined later, `children` stay mounted. */
-export function RecordLoader<Item>({ title, query, record, children }: RecordLoaderProps<Item>) {
+/** Shows the state of `query` until it has a record. If the record is deleted later, `children` stay mounted. */
+export function RecordLoader<Item>({ title, query, children }: RecordLoaderProps<Item>) {
     const { t } = useTranslation('editors');
+    const record = query.data;
     const [latestRecord, setLatestRecord] = useState(record);
     if (record !== undefined && record !== latestRecord) setLatestRecord(record);
     if (latestRecord !== undefined) return children(latestRecord);
@@ -27,15 +28,13 @@ export function RecordLoader<Item>({ title, query, record, children }: RecordLoa
     );
     return (
         <Screen title={title}>
-            <QueryView query={query} skeleton={skeleton}>
-                {() =>
-                    query.isFetching ? (
-                        skeleton
-                    ) : (
-                        <EmptyState illustration="search" title={t('missing.title')} message={t('missing.message')} />
-                    )
-                }
-            </QueryView>
+            {hasErrorCode(query.error, 'not_found') ? (
+                <EmptyState illustration="search" title={t('missing.title')} message={t('missing.message')} />
+            ) : (
+                <QueryView query={query} skeleton={skeleton}>
+                    {() => null}
+                </QueryView>
+            )}
         </Screen>
     );
 }

@@ -1,16 +1,15 @@
 import { isMediaFileUrl, TEXT_LIMITS, videoUrlSchema, type TrainingItem } from '@nookwell/contract';
 import { TrainingVideo } from '@features/training/TrainingVideo';
 import { useAllQuestions } from '@shared/hooks/editors/use-all-questions';
-import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
-import { useEditorForm } from '@shared/hooks/editors/use-editor-form';
-import { useDeleteTrainingItem, useSaveTrainingItem } from '@shared/hooks/editors/use-training-mutations';
+import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
+import { trainingItemApi, useDeleteTrainingItem } from '@shared/hooks/editors/use-training-mutations';
 import { getNextFieldProps } from '@shared/lib/get-next-field-props';
 import { Banner, Chips, FormTextField } from '@shared/ui';
 import { MarkdownView } from '@shared/ui/markdown-view';
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ContentPreview } from './ContentPreview';
+import type { FieldDescriptions } from './ConflictChoices';
 import { DestructiveAction } from './DestructiveAction';
 import { EditorScreen } from './EditorScreen';
 import { MarkdownField } from './MarkdownField';
@@ -41,11 +40,24 @@ function DeleteTrainingAction({ item, onDeleted }: { item: TrainingItem; onDelet
 
 export function TrainingForm({ item }: { item?: TrainingItem }) {
     const { t } = useTranslation('editors');
-    const savedValues = useMemo(() => createTrainingValues(item), [item]);
-    const form = useEditorForm(trainingFormSchema, savedValues, { videoUrl: t('training.invalidUrl') });
+    const editor = useScreenEditor({
+        record: item,
+        api: trainingItemApi,
+        schema: trainingFormSchema,
+        getValues: createTrainingValues,
+        initialValues: createTrainingValues(undefined),
+        formatMessages: { videoUrl: t('training.invalidUrl') },
+        savedMessage: t('training.saved'),
+    });
+    const { form, record } = editor;
     const { control } = form;
-    const closeEditor = useCloseEditor(form.formState.isDirty);
-    const saveMutation = useSaveTrainingItem(item?.id);
+    const fields: FieldDescriptions<ReturnType<typeof createTrainingValues>> = {
+        type: { label: t('training.type'), format: value => t(`training.types.${value}`) },
+        title: { label: t('titleField') },
+        videoUrl: { label: t('training.videoUrl') },
+        markdown: { label: t('training.markdown') },
+        durationMin: { label: t('training.duration') },
+    };
 
     const [type, title, markdown, videoUrlText] = useWatch({
         control,
@@ -55,10 +67,9 @@ export function TrainingForm({ item }: { item?: TrainingItem }) {
 
     return (
         <EditorScreen
-            title={t(item ? `training.types.${item.type}` : 'training.newTitle')}
-            form={form}
-            saveMutation={saveMutation}
-            onSaved={() => closeEditor(t('training.saved'))}
+            title={t(record ? `training.types.${record.type}` : 'training.newTitle')}
+            editor={editor}
+            fields={fields}
             preview={
                 <ContentPreview title={title}>
                     {type === 'video'
@@ -68,7 +79,7 @@ export function TrainingForm({ item }: { item?: TrainingItem }) {
             }
         >
             {/* A saved item keeps its type: a change would delete its text or URL. */}
-            {!item && (
+            {!record && (
                 <Chips
                     label={t('training.type')}
                     options={TRAINING_TYPES.map(value => ({ value, label: t(`training.types.${value}`) }))}
@@ -116,7 +127,9 @@ export function TrainingForm({ item }: { item?: TrainingItem }) {
                 inputMode="numeric"
                 enterKeyHint="done"
             />
-            {item && <DeleteTrainingAction item={item} onDeleted={() => closeEditor(t('training.deleted'))} />}
+            {record && (
+                <DeleteTrainingAction item={record} onDeleted={() => editor.closeEditor(t('training.deleted'))} />
+            )}
         </EditorScreen>
     );
 }

@@ -24,14 +24,16 @@ export function createQuestionValues(question: Question | undefined): QuestionIn
             section: 'desk',
             text: '',
             required: true,
+            isConfidential: false,
             options: [createOptionValues('green'), createOptionValues('amber')],
         };
     }
-    const { section, text, required, options } = question;
+    const { section, text, required, isConfidential, options } = question;
     return {
         section,
         text,
         required,
+        isConfidential,
         options: options.map(option => ({ ...option, riskTitle: option.riskTitle ?? '', advice: option.advice ?? '' })),
     };
 }

@@ -1,14 +1,13 @@
+import type { FieldDescriptions } from '@features/editors/ConflictChoices';
 import { EditorScreen } from '@features/editors/EditorScreen';
 import { organisationSettingsSchema, TEXT_LIMITS, type Organisation } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
-import { useEditorForm } from '@shared/hooks/editors/use-editor-form';
-import { useSaveOrganisation } from '@shared/hooks/manage/use-organisation-mutations';
+import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
+import { organisationApi } from '@shared/hooks/manage/use-organisation-mutations';
 import { useMe } from '@shared/hooks/session';
 import { getNextFieldProps } from '@shared/lib/get-next-field-props';
 import { parseIntegerInput } from '@shared/lib/parse-integer-input';
 import { FormTextField, Row, RowGroup, SectionHeading, Text } from '@shared/ui';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -29,25 +28,30 @@ function createOrganisationValues(organisation: Organisation) {
     };
 }
 
-export function OrganisationForm() {
+export function OrganisationForm({ organisation }: { organisation: Organisation }) {
     const { t } = useTranslation('manage');
     const navigation = useNavigation();
-    const { user, organisation } = useMe();
-    const savedValues = useMemo(() => createOrganisationValues(organisation), [organisation]);
-    const form = useEditorForm(organisationFormSchema, savedValues, {
-        supportContactPhone: t('organisation.invalidPhone'),
+    const { user } = useMe();
+    const editor = useScreenEditor({
+        record: organisation,
+        api: organisationApi,
+        schema: organisationFormSchema,
+        getValues: createOrganisationValues,
+        formatMessages: { supportContactPhone: t('organisation.invalidPhone') },
+        savedMessage: t('organisation.saved'),
     });
+    const { form } = editor;
     const { control } = form;
-    const closeEditor = useCloseEditor(form.formState.isDirty);
-    const saveMutation = useSaveOrganisation();
+    const fields: FieldDescriptions<ReturnType<typeof createOrganisationValues>> = {
+        name: { label: t('organisation.name') },
+        assessmentValidityDays: { label: t('organisation.validity') },
+        supportContactName: { label: t('organisation.contactName') },
+        supportContactPhone: { label: t('organisation.contactPhone') },
+        supportResponseHours: { label: t('organisation.responseHours') },
+    };
 
     return (
-        <EditorScreen
-            title={t('organisation.title')}
-            form={form}
-            saveMutation={saveMutation}
-            onSaved={() => closeEditor(t('organisation.saved'))}
-        >
+        <EditorScreen title={t('organisation.title')} editor={editor} fields={fields}>
             <FormTextField
                 control={control}
                 name="name"
@@ -83,7 +87,10 @@ export function OrganisationForm() {
                 control={control}
                 name="supportContactPhone"
                 label={t('organisation.contactPhone')}
-                inputMode="tel"
+                // The phone pad has no letters for an extension, and no brackets on iOS.
+                keyboardType="numbers-and-punctuation"
+                autoCapitalize="none"
+                autoCorrect={false}
                 autoComplete="off"
                 {...getNextFieldProps(form, 'supportResponseHours')}
             />

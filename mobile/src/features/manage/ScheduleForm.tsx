@@ -1,12 +1,12 @@
+import type { FieldDescriptions } from '@features/editors/ConflictChoices';
 import { EditorScreen } from '@features/editors/EditorScreen';
-import { checkInScheduleInputSchema } from '@nookwell/contract';
+import { checkInScheduleInputSchema, type CheckInSchedule, type Organisation } from '@nookwell/contract';
 import { useDeviceServices } from '@shared/context/device-services';
-import { useCloseEditor } from '@shared/hooks/editors/use-close-editor';
-import { useEditorForm } from '@shared/hooks/editors/use-editor-form';
+import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useLanguage } from '@shared/hooks/locale/use-language';
-import { useSaveSchedule } from '@shared/hooks/manage/use-organisation-mutations';
-import { useMe } from '@shared/hooks/session';
-import { getTimeZoneCity } from '@shared/lib/time-zones';
+import { scheduleApi } from '@shared/hooks/manage/use-organisation-mutations';
+import { getTimeZoneCity, resolveTimeZone } from '@shared/lib/time-zones';
 import { FieldError, Row, RowGroup, SectionHeading, SwitchRow } from '@shared/ui';
 import { Illustration } from '@shared/ui/illustrations';
 import { useState } from 'react';
@@ -18,22 +18,33 @@ import { WeekdayPicker } from './WeekdayPicker';
 
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-export function ScheduleForm() {
+export function ScheduleForm({ organisation }: { organisation: Organisation }) {
     const { t } = useTranslation('manage');
     const language = useLanguage();
     const { DateTimeInput } = useDeviceServices();
-    const { checkInSchedule } = useMe().organisation;
-    const form = useEditorForm(checkInScheduleInputSchema, checkInSchedule, {
-        weekdays: t('schedule.noWeekdays'),
-        timezone: t('timeZone.unsupported'),
+    const { formatClockTime, formatWeekdays } = useFormatters();
+    const editor = useScreenEditor({
+        record: organisation,
+        api: scheduleApi,
+        schema: checkInScheduleInputSchema,
+        getValues: ({ checkInSchedule }) => ({
+            ...checkInSchedule,
+            timezone: resolveTimeZone(checkInSchedule.timezone),
+        }),
+        formatMessages: { weekdays: t('schedule.noWeekdays'), timezone: t('timeZone.unsupported') },
+        savedMessage: t('schedule.saved'),
     });
     const {
         control,
         setValue,
-        formState: { errors, isDirty },
-    } = form;
-    const closeEditor = useCloseEditor(isDirty);
-    const saveMutation = useSaveSchedule();
+        formState: { errors },
+    } = editor.form;
+    const fields: FieldDescriptions<CheckInSchedule> = {
+        enabled: { label: t('schedule.enabled') },
+        time: { label: t('schedule.time'), format: formatClockTime },
+        weekdays: { label: t('schedule.weekdays'), format: formatWeekdays },
+        timezone: { label: t('schedule.timeZone'), format: name => getTimeZoneCity(name, language) },
+    };
     const [enabled, time, weekdays, timezone] = useWatch({
         control,
         name: ['enabled', 'time', 'weekdays', 'timezone'],
@@ -41,12 +52,7 @@ export function ScheduleForm() {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     return (
-        <EditorScreen
-            title={t('schedule.title')}
-            form={form}
-            saveMutation={saveMutation}
-            onSaved={() => closeEditor(t('schedule.saved'))}
-        >
+        <EditorScreen title={t('schedule.title')} editor={editor} fields={fields}>
             <Illustration name="checkIns" height={120} />
             <RowGroup>
                 <SwitchRow

@@ -1,18 +1,18 @@
 import { OrderScreen } from '@features/editors/OrderScreen';
 import { ReorderList } from '@features/editors/ReorderList';
-import type { InfoPage } from '@nookwell/contract';
-import { useReorderInfoPages } from '@shared/hooks/editors/use-info-page-mutations';
-import { usePendingOrder } from '@shared/hooks/editors/use-pending-order';
-import { reorderItems } from 'react-native-reorderable-list';
+import { infoPageOrderApi } from '@shared/hooks/editors/use-info-page-mutations';
+import { useOrderEditor, type OrderRecord } from '@shared/hooks/editors/use-order-editor';
+import { useTranslation } from 'react-i18next';
 
-export function InfoPageOrder({ pages }: { pages: InfoPage[] }) {
-    const reorderMutation = useReorderInfoPages();
-    const { items, isDirty, setItems } = usePendingOrder(pages);
+export function InfoPageOrder({ order }: { order: OrderRecord }) {
+    const { t } = useTranslation('editors');
+    const editor = useOrderEditor(order, infoPageOrderApi);
+    const { id, itemIds } = editor.groups[0]!;
     return (
-        <OrderScreen ids={items.map(page => page.id)} isDirty={isDirty} reorderMutation={reorderMutation}>
+        <OrderScreen editor={editor} getGroupName={() => t('info.title')}>
             <ReorderList
-                items={items}
-                onMove={(fromIndex, toIndex) => setItems(reorderItems(items, fromIndex, toIndex))}
+                items={editor.getItems(itemIds)}
+                onMove={(fromIndex, toIndex) => editor.moveItem(id, fromIndex, toIndex)}
             />
         </OrderScreen>
     );

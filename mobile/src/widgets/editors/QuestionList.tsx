@@ -13,11 +13,15 @@ import { ListToolbar } from './ListToolbar';
 function QuestionRow({ question }: { question: Question }) {
     const { t } = useTranslation('editors');
     const navigation = useNavigation();
-    const answerCountText = t('questions.answerCount', { count: question.options.length });
+    const details = [
+        t('questions.answerCount', { count: question.options.length }),
+        !question.required && t('questions.optional'),
+        question.isConfidential && t('question.confidential'),
+    ];
     return (
         <Row
             title={question.text}
-            subtitle={question.required ? answerCountText : `${answerCountText} · ${t('questions.optional')}`}
+            subtitle={details.filter(Boolean).join(' · ')}
             onPress={() => navigation.navigate('QuestionEditor', { questionId: question.id })}
         />
     );

@@ -1,58 +1,35 @@
 import { OrderScreen } from '@features/editors/OrderScreen';
 import { ReorderList } from '@features/editors/ReorderList';
-import { groupQuestionsBySection, type Question } from '@nookwell/contract';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
-import { usePendingOrder } from '@shared/hooks/editors/use-pending-order';
-import { useReorderQuestions } from '@shared/hooks/editors/use-question-mutations';
+import { useOrderEditor, type OrderRecord } from '@shared/hooks/editors/use-order-editor';
+import { questionOrderApi } from '@shared/hooks/editors/use-question-mutations';
 import { Chips } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reorderItems } from 'react-native-reorderable-list';
-
-type SectionGroup = { section: string; questions: Question[] };
-
-function flattenGroups(groups: SectionGroup[]): Question[] {
-    return groups.flatMap(group => group.questions);
-}
 
 /** The assessment asks one section at a time, so this orders either the sections or the questions within one. */
-export function QuestionOrder({ questions }: { questions: Question[] }) {
+export function QuestionOrder({ order }: { order: OrderRecord }) {
     const { t } = useTranslation('editors');
     const getSectionName = useSectionName();
-    const reorderMutation = useReorderQuestions();
-    const savedGroups = groupQuestionsBySection(questions.filter(question => !question.retired));
-    const { items, isDirty, setItems } = usePendingOrder(flattenGroups(savedGroups));
+    const editor = useOrderEditor(order, questionOrderApi);
     const [selectedSection, setSelectedSection] = useState<string | null>(null);
 
-    const groups = groupQuestionsBySection(items);
-    const selectedGroup = groups.length === 1 ? groups[0] : groups.find(group => group.section === selectedSection);
-
-    function moveSection(fromIndex: number, toIndex: number) {
-        setItems(flattenGroups(reorderItems(groups, fromIndex, toIndex)));
-    }
-
-    function moveQuestion(fromIndex: number, toIndex: number) {
-        setItems(
-            groups.flatMap(group =>
-                group === selectedGroup ? reorderItems(group.questions, fromIndex, toIndex) : group.questions
-            )
-        );
-    }
+    const { groups } = editor;
+    const selectedGroup = groups.length === 1 ? groups[0] : groups.find(group => group.id === selectedSection);
 
     return (
         <OrderScreen
-            ids={items.map(question => question.id)}
-            isDirty={isDirty}
-            reorderMutation={reorderMutation}
+            editor={editor}
+            getGroupName={getSectionName}
             subheader={
                 groups.length > 1 && (
                     <Chips
                         label={t('order.scope')}
                         options={[
                             { value: null, label: t('order.sections') },
-                            ...groups.map(({ section }) => ({ value: section, label: getSectionName(section) })),
+                            ...groups.map(({ id }) => ({ value: id, label: getSectionName(id) })),
                         ]}
-                        value={selectedGroup?.section ?? null}
+                        value={selectedGroup?.id ?? null}
                         onChange={setSelectedSection}
                     />
                 )
@@ -60,18 +37,18 @@ export function QuestionOrder({ questions }: { questions: Question[] }) {
         >
             {selectedGroup ? (
                 <ReorderList
-                    key={selectedGroup.section}
-                    items={selectedGroup.questions.map(({ id, text }) => ({ id, title: text }))}
-                    onMove={moveQuestion}
+                    key={selectedGroup.id}
+                    items={editor.getItems(selectedGroup.itemIds)}
+                    onMove={(fromIndex, toIndex) => editor.moveItem(selectedGroup.id, fromIndex, toIndex)}
                 />
             ) : (
                 <ReorderList
-                    items={groups.map(group => ({
-                        id: group.section,
-                        title: getSectionName(group.section),
-                        subtitle: t('questions.count', { count: group.questions.length }),
+                    items={groups.map(({ id, itemIds }) => ({
+                        id,
+                        title: getSectionName(id),
+                        subtitle: t('questions.count', { count: itemIds.length }),
                     }))}
-                    onMove={moveSection}
+                    onMove={editor.moveGroup}
                 />
             )}
         </OrderScreen>

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { PersonCaption } from './PersonCaption';
 
 export function PersonTraining({ userId }: { userId: string }) {
-    const { t } = useTranslation('people');
+    const { t } = useTranslation(['people', 'editors']);
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
     const query = usePersonTraining(userId);
@@ -27,7 +27,11 @@ export function PersonTraining({ userId }: { userId: string }) {
                         <Row
                             leading={<Icon name="check-circle" tone="success" />}
                             title={item.title}
-                            subtitle={formatDate(item.completedAt)}
+                            subtitle={
+                                item.isDeleted
+                                    ? `${formatDate(item.completedAt)} · ${t('editors:training.noLongerListed')}`
+                                    : formatDate(item.completedAt)
+                            }
                         />
                     ) : (
                         <TrainingRow item={item} />

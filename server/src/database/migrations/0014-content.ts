@@ -10,7 +10,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
         alter table training_items
             add column version integer not null default 1,
-            add column deleted_at timestamptz(3);
+            add column deleted_at timestamptz(3),
+            drop constraint training_items_check,
+            drop constraint training_items_check1,
+            add check ((type = 'video' and deleted_at is null) = (video_url is not null)),
+            add check ((type = 'guide' and deleted_at is null) = (markdown is not null));
 
         alter table info_pages add column version integer not null default 1;
 

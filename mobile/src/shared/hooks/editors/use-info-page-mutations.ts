@@ -1,39 +1,52 @@
 import { apiRoutes, type InfoPage } from '@nookwell/contract';
+import { ApiError } from '@shared/api/errors';
 import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
-import { useMutation } from '@tanstack/react-query';
-import { useSaveRecord } from './use-save-record';
+import type { RecordApi } from '@shared/lib/editors/record-writer';
+import { useDeleteRecord } from './use-delete-record';
+import { useFreshRecord } from './use-fresh-record';
+import { applySavedOrder, type OrderApi, type OrderRecord } from './use-order-editor';
 
 function invalidateInfoPages() {
     return invalidateRoutes(apiRoutes.listInfoPages);
 }
 
-/** Creates a page when `id` is undefined. */
-export function useSaveInfoPage(id: string | undefined) {
-    const saveRecord = useSaveRecord<Pick<InfoPage, 'title' | 'markdown'>, InfoPage>(id, {
-        createRecord: body => callApi(apiRoutes.createInfoPage, { body }),
-        updateRecord: (recordId, body) => callApi(apiRoutes.updateInfoPage, { params: { id: recordId }, body }),
-    });
-    return useMutation({
-        mutationFn: saveRecord,
-        onSuccess: invalidateInfoPages,
-        // The page may be stored although its response was lost.
-        onError: () => void invalidateInfoPages(),
-    });
+async function fetchInfoPage(id: string): Promise<InfoPage> {
+    const page = (await callApi(apiRoutes.listInfoPages)).items.find(item => item.id === id);
+    if (!page) throw new ApiError(404, 'not_found');
+    return page;
+}
+
+async function fetchInfoPageOrder(): Promise<OrderRecord> {
+    const { items, orderVersion } = await callApi(apiRoutes.listInfoPages);
+    return {
+        groups: [{ id: 'pages', itemIds: items.map(page => page.id) }],
+        titles: Object.fromEntries(items.map(page => [page.id, page.title])),
+        version: orderVersion,
+    };
+}
+
+export const infoPageApi: RecordApi<InfoPage, Pick<InfoPage, 'title' | 'markdown'>> = {
+    fetchRecord: ({ id }) => fetchInfoPage(id),
+    updateRecord: ({ id }, body) => callApi(apiRoutes.updateInfoPage, { params: { id }, body }),
+    createRecord: body => callApi(apiRoutes.createInfoPage, { body }),
+    refreshQueries: invalidateInfoPages,
+};
+
+export const infoPageOrderApi: OrderApi = {
+    fetchRecord: fetchInfoPageOrder,
+    updateRecord: async (record, body) => applySavedOrder(record, await callApi(apiRoutes.reorderInfoPages, { body })),
+    refreshQueries: invalidateInfoPages,
+};
+
+export function useFreshInfoPage(id: string) {
+    return useFreshRecord(apiRoutes.listInfoPages, id, () => fetchInfoPage(id));
+}
+
+export function useFreshInfoPageOrder() {
+    return useFreshRecord(apiRoutes.listInfoPages, 'order', fetchInfoPageOrder);
 }
 
 export function useDeleteInfoPage(id: string) {
-    return useMutation({
-        mutationFn: () => callApi(apiRoutes.deleteInfoPage, { params: { id } }),
-        onSuccess: invalidateInfoPages,
-    });
-}
-
-export function useReorderInfoPages() {
-    return useMutation({
-        mutationFn: (ids: string[]) => callApi(apiRoutes.reorderInfoPages, { body: { ids } }),
-        onSuccess: invalidateInfoPages,
-        // After order_outdated, the next attempt needs the current ids.
-        onError: () => void invalidateInfoPages(),
-    });
+    return useDeleteRecord(() => callApi(apiRoutes.deleteInfoPage, { params: { id } }), invalidateInfoPages);
 }

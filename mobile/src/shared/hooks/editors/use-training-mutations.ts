@@ -1,27 +1,34 @@
 import { apiRoutes, type TrainingInput, type TrainingItem } from '@nookwell/contract';
 import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
-import { useMutation } from '@tanstack/react-query';
-import { useSaveRecord } from './use-save-record';
+import type { RecordApi } from '@shared/lib/editors/record-writer';
+import { useDeleteRecord } from './use-delete-record';
+import { useFreshRecord } from './use-fresh-record';
 
-/** Creates a training item when `id` is undefined. */
-export function useSaveTrainingItem(id: string | undefined) {
-    const saveRecord = useSaveRecord<TrainingInput, TrainingItem>(id, {
-        createRecord: body => callApi(apiRoutes.createTrainingItem, { body }),
-        updateRecord: (recordId, body) => callApi(apiRoutes.updateTrainingItem, { params: { id: recordId }, body }),
-    });
-    return useMutation({
-        mutationFn: saveRecord,
-        onSuccess: () => invalidateRoutes(apiRoutes.listTraining, apiRoutes.getTrainingItem),
-        // The item may be stored although its response was lost.
-        onError: () => void invalidateRoutes(apiRoutes.listTraining),
-    });
+function fetchTrainingItem(id: string) {
+    return callApi(apiRoutes.getTrainingItem, { params: { id } });
+}
+
+export const trainingItemApi: RecordApi<TrainingItem, TrainingInput> = {
+    fetchRecord: ({ id }) => fetchTrainingItem(id),
+    updateRecord: ({ id }, body) => callApi(apiRoutes.updateTrainingItem, { params: { id }, body }),
+    createRecord: body => callApi(apiRoutes.createTrainingItem, { body }),
+    refreshQueries: () => invalidateRoutes(apiRoutes.listTraining, apiRoutes.getTrainingItem),
+};
+
+export function useFreshTrainingItem(id: string) {
+    return useFreshRecord(apiRoutes.getTrainingItem, id, () => fetchTrainingItem(id));
 }
 
 export function useDeleteTrainingItem(id: string) {
-    return useMutation({
-        mutationFn: () => callApi(apiRoutes.deleteTrainingItem, { params: { id } }),
-        onSuccess: () =>
-            invalidateRoutes(apiRoutes.listTraining, apiRoutes.listQuestions, apiRoutes.getAssessmentState),
-    });
+    return useDeleteRecord(
+        () => callApi(apiRoutes.deleteTrainingItem, { params: { id } }),
+        () =>
+            invalidateRoutes(
+                apiRoutes.listTraining,
+                apiRoutes.listPersonTraining,
+                apiRoutes.listQuestions,
+                apiRoutes.getAssessmentState
+            )
+    );
 }

@@ -1,6 +1,14 @@
-import { apiRoutes, type CheckInSchedule, type organisationSettingsSchema } from '@nookwell/contract';
+import {
+    apiRoutes,
+    type CheckInSchedule,
+    type Organisation,
+    type organisationSettingsSchema,
+} from '@nookwell/contract';
+import { ApiError } from '@shared/api/errors';
 import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
+import { useFreshRecord } from '@shared/hooks/editors/use-fresh-record';
+import type { RecordApi } from '@shared/lib/editors/record-writer';
 import { refreshMe } from '@shared/lib/session/membership';
 import { eraseSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
@@ -10,19 +18,26 @@ function refreshOrganisation() {
     return Promise.all([refreshMe(), invalidateRoutes(apiRoutes.getDashboard, apiRoutes.listPeople)]);
 }
 
-export function useSaveOrganisation() {
-    return useMutation({
-        mutationFn: (body: z.input<typeof organisationSettingsSchema>) =>
-            callApi(apiRoutes.updateOrganisation, { body }),
-        onSuccess: refreshOrganisation,
-    });
+async function fetchOrganisation(): Promise<Organisation> {
+    const { organisation } = await callApi(apiRoutes.getMe);
+    if (!organisation) throw new ApiError(404, 'not_found');
+    return organisation;
 }
 
-export function useSaveSchedule() {
-    return useMutation({
-        mutationFn: (body: CheckInSchedule) => callApi(apiRoutes.updateSchedule, { body }),
-        onSuccess: refreshOrganisation,
-    });
+export const organisationApi: RecordApi<Organisation, z.input<typeof organisationSettingsSchema>> = {
+    fetchRecord: fetchOrganisation,
+    updateRecord: (_organisation, body) => callApi(apiRoutes.updateOrganisation, { body }),
+    refreshQueries: refreshOrganisation,
+};
+
+export const scheduleApi: RecordApi<Organisation, CheckInSchedule> = {
+    fetchRecord: fetchOrganisation,
+    updateRecord: (_organisation, body) => callApi(apiRoutes.updateSchedule, { body }),
+    refreshQueries: refreshOrganisation,
+};
+
+export function useFreshOrganisation() {
+    return useFreshRecord(apiRoutes.getMe, 'organisation', fetchOrganisation);
 }
 
 export function useDeleteOrganisation() {

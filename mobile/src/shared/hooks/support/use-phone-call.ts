@@ -1,11 +1,10 @@
+import { getDialString } from '@nookwell/contract';
 import { useDeviceServices } from '@shared/context/device-services';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 export function createTelephoneUrl(phoneNumber: string): string {
-    // The trunk prefix in "+44 (0)20 …" is not dialled from an international number.
-    const dialledText = phoneNumber.startsWith('+') ? phoneNumber.replace('(0)', '') : phoneNumber;
-    return `tel:${dialledText.replace(/[^\d+]/g, '')}`;
+    return `tel:${getDialString(phoneNumber) ?? encodeURIComponent(phoneNumber)}`;
 }
 
 /** Returns a function that opens the dialler, or shows the number on a device that cannot call. */

@@ -48,7 +48,7 @@ describe('settings', () => {
         const employee = await addEmployee();
         const body = { name: 'Renamed Ltd', assessmentValidityDays: 180, supportContactPhone: '+44 20 7946 0000' };
 
-        await owner.callApi(apiRoutes.updateOrganisation, { body });
+        await owner.callApi(apiRoutes.updateOrganisation, { body: { ...body, version: 1 } });
 
         expect((await employee.callApi(apiRoutes.getMe)).organisation).toMatchObject(body);
     });
@@ -57,14 +57,16 @@ describe('settings', () => {
         const { owner } = await server.createOrganisation();
         const body = { enabled: true, time: '08:30', weekdays: [1, 7], timezone: 'Asia/Calcutta' };
 
-        expect((await owner.callApi(apiRoutes.updateSchedule, { body })).checkInSchedule).toEqual(body);
+        expect(
+            (await owner.callApi(apiRoutes.updateSchedule, { body: { ...body, version: 1 } })).checkInSchedule
+        ).toEqual(body);
     });
 
     it.each([{ time: '24:00' }, { weekdays: [0] }, { timezone: 'Europe/Nowhere' }])(
         'rejects a schedule with %j',
         async field => {
             const { owner } = await server.createOrganisation();
-            const body = { enabled: true, time: '08:30', weekdays: [1], timezone: 'UTC', ...field };
+            const body = { enabled: true, time: '08:30', weekdays: [1], timezone: 'UTC', version: 1, ...field };
 
             const response = await owner.requestRoute(apiRoutes.updateSchedule, { body });
 

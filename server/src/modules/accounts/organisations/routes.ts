@@ -20,6 +20,7 @@ export function registerOrganisationRoutes(app: FastifyInstance, dependencies: S
             scheduleTime: body.time,
             scheduleWeekdays: body.weekdays,
             timezone: body.timezone,
+            version: body.version,
         })
     );
 

@@ -4,12 +4,14 @@ import type { Database } from '../../../database/connection.ts';
 import { isDataException } from '../../../database/errors.ts';
 import type { DatabaseSchema } from '../../../database/schema.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
+import { assertCurrentVersion } from '../../../http/assert-version.ts';
 import type { MemberCaller, VerifiedCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { lockEmail } from '../sign-in/lock-email.ts';
 import { authoriseOrganisationCreation } from '../sign-in/organisation-creators.ts';
 import { createMember } from '../members/create-member.ts';
+import { lockOrganisation } from './lock-organisation.ts';
 import { getOrganisation } from './queries.ts';
 
 /** The contract checks the name against Node's time zone data, which can differ from PostgreSQL's. */
@@ -47,11 +49,17 @@ export function updateOrganisation(
     { database, clock }: ServerDependencies,
     caller: MemberCaller,
     auditEventType: 'settings_changed' | 'schedule_changed',
-    changes: Updateable<DatabaseSchema['organisations']>
+    { version, ...changes }: Updateable<DatabaseSchema['organisations']> & { version: number }
 ): Promise<Organisation> {
     return database.transaction().execute(async transaction => {
         if (changes.timezone) await assertTimeZoneKnown(transaction, changes.timezone);
-        await transaction.updateTable('organisations').set(changes).where('id', '=', caller.orgId).execute();
+        await lockOrganisation(transaction, caller, 'admin');
+        assertCurrentVersion((await getOrganisation(transaction, caller.orgId)).version, version);
+        await transaction
+            .updateTable('organisations')
+            .set({ ...changes, version: version + 1 })
+            .where('id', '=', caller.orgId)
+            .execute();
         await recordAuditEvent(transaction, { caller, type: auditEventType, createdAt: clock.now().toISOString() });
         return getOrganisation(transaction, caller.orgId);
     });

@@ -30,16 +30,16 @@ describe('info pages', () => {
         const page = await addPage(owner, 'First');
         const body = { title: 'Expenses', markdown: '# Claims' };
 
-        await owner.callApi(apiRoutes.updateInfoPage, { params: page, body });
+        await owner.callApi(apiRoutes.updateInfoPage, { params: page, body: { ...body, version: 1 } });
 
-        expect((await owner.callApi(apiRoutes.listInfoPages)).items).toEqual([{ ...page, ...body }]);
+        expect((await owner.callApi(apiRoutes.listInfoPages)).items).toEqual([{ ...page, ...body, version: 2 }]);
     });
 
     it('reorders the pages', async () => {
         const { owner } = await server.createOrganisation();
         const ids = [(await addPage(owner, 'First')).id, (await addPage(owner, 'Second')).id];
 
-        await owner.callApi(apiRoutes.reorderInfoPages, { body: { ids: ids.toReversed() } });
+        await owner.callApi(apiRoutes.reorderInfoPages, { body: { ids: ids.toReversed(), version: 1 } });
 
         expect(await listTitles(owner)).toEqual(['Second', 'First']);
     });
@@ -48,9 +48,9 @@ describe('info pages', () => {
         const { owner } = await server.createOrganisation();
         await addPage(owner, 'First');
 
-        expect((await owner.requestRoute(apiRoutes.reorderInfoPages, { body: { ids: [] } })).body.code).toBe(
-            'order_outdated'
-        );
+        expect(
+            (await owner.requestRoute(apiRoutes.reorderInfoPages, { body: { ids: [], version: 1 } })).body.code
+        ).toBe('order_outdated');
     });
 
     it('returns limit_reached for one page too many', async () => {

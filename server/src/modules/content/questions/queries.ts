@@ -68,7 +68,7 @@ export async function setQuestionOrders(transaction: Database, ids: string[], or
 
 export async function unlinkTrainingItem(transaction: Database, orgId: string, trainingId: string): Promise<void> {
     await sql`
-        update questions set options = (
+        update questions set version = version + 1, options = (
             select jsonb_agg(
                 jsonb_set(option, '{trainingIds}', (option -> 'trainingIds') - ${trainingId}::text) order by index
             )

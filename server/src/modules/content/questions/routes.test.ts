@@ -103,7 +103,7 @@ describe('PUT /questions/:id', () => {
         });
 
         expect((await owner.callApi(apiRoutes.listQuestions)).items).toEqual([
-            { ...question, text: 'Table?', options },
+            { ...question, text: 'Table?', options, version: 2 },
         ]);
     });
 
@@ -148,7 +148,7 @@ describe('PUT /questions/order', () => {
         const third = await addQuestion(owner, 'Third');
         await setRetired(owner, second, true);
 
-        await owner.callApi(apiRoutes.reorderQuestions, { body: { ids: [third.id, first.id] } });
+        await owner.callApi(apiRoutes.reorderQuestions, { body: { ids: [third.id, first.id], version: 1 } });
 
         await setRetired(owner, second, false);
         expect(await listTexts(owner)).toEqual(['Third?', 'Second?', 'First?']);
@@ -162,7 +162,7 @@ describe('PUT /questions/order', () => {
         const { owner } = await server.createOrganisation();
         const ids = createIds((await addQuestion(owner, 'First')).id, (await addQuestion(owner, 'Second')).id);
 
-        const response = await owner.requestRoute(apiRoutes.reorderQuestions, { body: { ids } });
+        const response = await owner.requestRoute(apiRoutes.reorderQuestions, { body: { ids, version: 1 } });
 
         expect(response.body.code).toBe('order_outdated');
     });
@@ -173,7 +173,7 @@ it('writes one audit event for each change to the questions', async () => {
     const question = await addQuestion(owner, 'Desk');
     await owner.callApi(apiRoutes.updateQuestion, { params: question, body: { ...question, text: 'Table?' } });
     for (const retired of [true, true, false]) await setRetired(owner, question, retired);
-    await owner.callApi(apiRoutes.reorderQuestions, { body: { ids: [question.id] } });
+    await owner.callApi(apiRoutes.reorderQuestions, { body: { ids: [question.id], version: 1 } });
 
     expect(await listAuditEvents(owner)).toMatchObject([
         { type: 'question_created', actorName: 'Owner', detail: 'Desk?' },

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { registerRoute } from '../../../http/register-route.ts';
+import { getOrderVersion } from '../order-version.ts';
 import { listQuestions } from './queries.ts';
 import { createQuestion, reorderQuestions, setQuestionRetired, updateQuestion } from './service.ts';
 
@@ -11,7 +12,12 @@ export function registerQuestionRoutes(app: FastifyInstance, dependencies: Serve
         if (query.includeRetired && !hasRole(caller.role, 'admin')) {
             throw new ApiError('forbidden', 'includeRetired requires the admin role');
         }
-        return { items: await listQuestions(dependencies.database, caller.orgId, query), nextCursor: null };
+        const orderVersion = await getOrderVersion(dependencies.database, caller.orgId, 'questionOrderVersion');
+        return {
+            items: await listQuestions(dependencies.database, caller.orgId, query),
+            nextCursor: null,
+            orderVersion,
+        };
     });
 
     registerRoute(app, apiRoutes.createQuestion, async ({ caller, body, reply }) => {
@@ -28,7 +34,5 @@ export function registerQuestionRoutes(app: FastifyInstance, dependencies: Serve
         setQuestionRetired(dependencies, caller, params.id, body.retired)
     );
 
-    registerRoute(app, apiRoutes.reorderQuestions, ({ caller, body }) =>
-        reorderQuestions(dependencies, caller, body.ids)
-    );
+    registerRoute(app, apiRoutes.reorderQuestions, ({ caller, body }) => reorderQuestions(dependencies, caller, body));
 }

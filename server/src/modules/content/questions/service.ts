@@ -3,21 +3,33 @@ import {
     COUNT_LIMITS,
     isConfidentialByDefault,
     type Option,
+    type Order,
     type Question,
     type questionCreationSchema,
     type questionInputSchema,
+    type questionUpdateSchema,
 } from '@nookwell/contract';
 import type * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
+import { assertCurrentVersion } from '../../../http/assert-version.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { listTrainingIds } from '../training/queries.ts';
 import { assertCompleteOrder, assertWithinLimit, findIdByLocalId, runContentEdit } from '../content-edit.ts';
+import { getOrderVersion, incrementOrderVersion } from '../order-version.ts';
 import { appendQuestions, countQuestions, getQuestion, listQuestions, setQuestionOrders } from './queries.ts';
+import { preserveSectionOrder } from './section-order.ts';
 
 type QuestionInput = z.output<typeof questionInputSchema>;
+
+/** The title of a risk would be false on My Workplace for an option that has become green. */
+function resolveRiskTitle(input: QuestionInput['options'][number], storedOptions: Option[]): string | null {
+    const storedOption = storedOptions.find(({ id }) => id === input.id);
+    const isRiskTitle = storedOption?.riskColour !== 'green' && storedOption?.riskTitle === input.riskTitle;
+    return input.riskColour === 'green' && isRiskTitle ? null : input.riskTitle;
+}
 
 /** An input id is kept only if it names one of `storedOptions`, so an option id is never shared or revived. */
 async function createOptions(
@@ -31,10 +43,11 @@ async function createOptions(
     if (unknownId) throw new ApiError('invalid_training_link', `trainingId ${unknownId} does not exist`);
 
     const unusedIds = new Set(storedOptions.map(option => option.id));
-    return inputs.map(({ id, trainingIds, ...fields }) => ({
-        ...fields,
-        id: id !== undefined && unusedIds.delete(id) ? id : randomUUID(),
-        trainingIds: [...new Set(trainingIds)],
+    return inputs.map(input => ({
+        ...input,
+        id: input.id !== undefined && unusedIds.delete(input.id) ? input.id : randomUUID(),
+        riskTitle: resolveRiskTitle(input, storedOptions),
+        trainingIds: [...new Set(input.trainingIds)],
     }));
 }
 
@@ -55,9 +68,11 @@ export function createQuestion(
 
         const options = await createOptions(transaction, caller.orgId, input.options, []);
         const createdAt = clock.now().toISOString();
-        const [question] = await appendQuestions(transaction, caller.orgId, [{ ...input, options, createdAt }]);
+        const [question] = await preserveSectionOrder(transaction, caller.orgId, () =>
+            appendQuestions(transaction, caller.orgId, [{ ...input, options, createdAt }])
+        );
         await recordAuditEvent(transaction, { caller, type: 'question_created', detail: input.text, createdAt });
-        return { question: question!, isRepeat: false };
+        return { question: await getQuestion(transaction, caller.orgId, question!.id), isRepeat: false };
     });
 }
 
@@ -65,20 +80,27 @@ export function updateQuestion(
     { database, clock }: ServerDependencies,
     caller: MemberCaller,
     questionId: string,
-    input: QuestionInput
+    input: z.output<typeof questionUpdateSchema>
 ): Promise<Question> {
     return runContentEdit(database, caller, async transaction => {
         const question = await getQuestion(transaction, caller.orgId, questionId);
+        assertCurrentVersion(question.version, input.version);
         const options = await createOptions(transaction, caller.orgId, input.options, question.options);
         const isConfidential = resolveIsConfidential(question, input);
-        await transaction
-            .updateTable('questions')
-            .set({ ...input, isConfidential, options: JSON.stringify(options) })
-            .where('id', '=', questionId)
-            .execute();
+        await preserveSectionOrder(transaction, caller.orgId, () =>
+            transaction
+                .updateTable('questions')
+                .set({ ...input, isConfidential, options: JSON.stringify(options), version: question.version + 1 })
+                .where('id', '=', questionId)
+                .execute()
+        );
+        // An order that was arranged before this change would move the question's new section.
+        if (input.section !== question.section) {
+            await incrementOrderVersion(transaction, caller.orgId, 'questionOrderVersion');
+        }
         const createdAt = clock.now().toISOString();
         await recordAuditEvent(transaction, { caller, type: 'question_edited', detail: input.text, createdAt });
-        return { ...question, ...input, isConfidential, options };
+        return getQuestion(transaction, caller.orgId, questionId);
     });
 }
 
@@ -95,25 +117,34 @@ export function setQuestionRetired(
             const { activeCount } = await countQuestions(transaction, caller.orgId);
             assertWithinLimit(activeCount + 1, COUNT_LIMITS.activeQuestions, 'active questions');
         }
-        await transaction.updateTable('questions').set({ retired }).where('id', '=', questionId).execute();
+        await preserveSectionOrder(transaction, caller.orgId, () =>
+            transaction.updateTable('questions').set({ retired }).where('id', '=', questionId).execute()
+        );
         await recordAuditEvent(transaction, {
             caller,
             type: retired ? 'question_retired' : 'question_restored',
             detail: question.text,
             createdAt: clock.now().toISOString(),
         });
-        return { ...question, retired };
+        return getQuestion(transaction, caller.orgId, questionId);
     });
 }
 
 /** The active questions exchange their `order` values, so a retired question keeps its own for a restore. */
-export function reorderQuestions({ database, clock }: ServerDependencies, caller: MemberCaller, ids: string[]) {
+export function reorderQuestions(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    { ids, version }: Order
+): Promise<Order> {
     return runContentEdit(database, caller, async transaction => {
+        assertCurrentVersion(await getOrderVersion(transaction, caller.orgId, 'questionOrderVersion'), version);
         const questions = await listQuestions(transaction, caller.orgId);
         assertCompleteOrder(ids, questions);
         const orders = questions.map(question => question.order);
         await setQuestionOrders(transaction, ids, orders);
+        await incrementOrderVersion(transaction, caller.orgId, 'questionOrderVersion');
         const createdAt = clock.now().toISOString();
         await recordAuditEvent(transaction, { caller, type: 'questions_reordered', createdAt });
+        return { ids, version: version + 1 };
     });
 }

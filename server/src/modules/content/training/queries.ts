@@ -1,32 +1,53 @@
 import { COUNT_LIMITS, type TrainingItem, type TrainingSummary } from '@nookwell/contract';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { assertWithinLimit } from '../content-edit.ts';
 
-export function listTraining(database: Database, orgId: string, userId: string): Promise<TrainingSummary[]> {
+/** The library with one user's completions. `includeDeleted` adds the deleted items that the user has completed. */
+export function listTraining(
+    database: Database,
+    orgId: string,
+    userId: string,
+    { includeDeleted = false } = {}
+): Promise<TrainingSummary[]> {
     return database
         .selectFrom('trainingItems')
         .leftJoin('trainingCompletions', join =>
             join.onRef('trainingId', '=', 'trainingItems.id').on('userId', '=', userId)
         )
         .select(['id', 'orgId', 'type', 'title', 'videoUrl', 'durationMin', 'completedAt'])
+        .select(sql<boolean>`deleted_at is not null`.as('isDeleted'))
         .where('orgId', '=', orgId)
+        .where(expression => expression('deletedAt', 'is', null).or('completedAt', 'is not', null))
+        .$if(!includeDeleted, query => query.where('deletedAt', 'is', null))
         .orderBy('title')
         .orderBy('id')
         .execute();
 }
 
 export async function listTrainingIds(database: Database, orgId: string): Promise<string[]> {
-    const rows = await database.selectFrom('trainingItems').select('id').where('orgId', '=', orgId).execute();
+    const rows = await database
+        .selectFrom('trainingItems')
+        .select('id')
+        .where('orgId', '=', orgId)
+        .where('deletedAt', 'is', null)
+        .execute();
     return rows.map(row => row.id);
 }
 
-export function getTrainingItem(database: Database, orgId: string, trainingId: string): Promise<TrainingItem> {
+export function getTrainingItem(
+    database: Database,
+    orgId: string,
+    trainingId: string,
+    { includeDeleted = false } = {}
+): Promise<TrainingItem> {
     return database
         .selectFrom('trainingItems')
         .selectAll()
         .where('orgId', '=', orgId)
         .where('id', '=', trainingId)
+        .$if(!includeDeleted, query => query.where('deletedAt', 'is', null))
         .executeTakeFirstOrThrow(() => new ApiError('not_found', `training item ${trainingId} does not exist`));
 }
 
@@ -34,7 +55,7 @@ export function getTrainingItem(database: Database, orgId: string, trainingId: s
 export async function insertTrainingItems(
     transaction: Database,
     orgId: string,
-    items: (Omit<TrainingItem, 'orgId'> & { localId?: string })[]
+    items: (Omit<TrainingItem, 'orgId' | 'version'> & { localId?: string })[]
 ): Promise<void> {
     const storedIds = await listTrainingIds(transaction, orgId);
     assertWithinLimit(storedIds.length + items.length, COUNT_LIMITS.trainingItems, 'training items');

@@ -32,7 +32,7 @@ describe('training editor', () => {
         const { owner, guide } = await createOrganisationWithGuide();
         const body = { type: 'video', title: 'Video', videoUrl: 'https://example.com/chair.mp4' };
 
-        await owner.callApi(apiRoutes.updateTrainingItem, { params: guide, body });
+        await owner.callApi(apiRoutes.updateTrainingItem, { params: guide, body: { ...body, version: 1 } });
 
         expect(await owner.callApi(apiRoutes.getTrainingItem, { params: guide })).toMatchObject({
             ...body,

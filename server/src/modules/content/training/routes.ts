@@ -18,7 +18,8 @@ export function registerTrainingRoutes(app: FastifyInstance, dependencies: Serve
     registerRoute(app, apiRoutes.listPersonTraining, async ({ caller, params }) => {
         const person = await getUser(database, caller, params.id);
         await recordView(dependencies, caller, 'training', [person.id]);
-        return { items: await listTraining(database, caller.orgId, person.id), nextCursor: null };
+        const items = await listTraining(database, caller.orgId, person.id, { includeDeleted: true });
+        return { items, nextCursor: null };
     });
 
     registerRoute(app, apiRoutes.getTrainingItem, ({ caller, params }) =>
@@ -26,17 +27,17 @@ export function registerTrainingRoutes(app: FastifyInstance, dependencies: Serve
     );
 
     registerRoute(app, apiRoutes.createTrainingItem, async ({ caller, body, reply }) => {
-        const { item, isRepeat } = await createTrainingItem(database, caller, body);
+        const { item, isRepeat } = await createTrainingItem(dependencies, caller, body);
         if (isRepeat) reply.code(200);
         return item;
     });
 
     registerRoute(app, apiRoutes.updateTrainingItem, ({ caller, params, body }) =>
-        updateTrainingItem(database, caller, params.id, body)
+        updateTrainingItem(dependencies, caller, params.id, body)
     );
 
     registerRoute(app, apiRoutes.deleteTrainingItem, ({ caller, params }) =>
-        deleteTrainingItem(database, caller, params.id)
+        deleteTrainingItem(dependencies, caller, params.id)
     );
 
     registerRoute(app, apiRoutes.setTrainingCompletion, ({ caller, params, body }) =>

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { trainingCreationSchema, trainingInputSchema, TrainingItem } from '@nookwell/contract';
+import type { trainingCreationSchema, trainingUpdateSchema, TrainingItem } from '@nookwell/contract';
 import type * as z from 'zod';
-import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
+import { assertCurrentVersion } from '../../../http/assert-version.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { resolveInputTime } from '../../accounts/members/queued-input.ts';
 import { lockUser } from '../../accounts/members/user-state.ts';
+import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { findIdByLocalId, runContentEdit } from '../content-edit.ts';
 import { unlinkTrainingItem } from '../questions/queries.ts';
 import { deleteCompletion, getTrainingItem, insertCompletion, insertTrainingItems } from './queries.ts';
@@ -14,7 +15,7 @@ import { deleteCompletion, getTrainingItem, insertCompletion, insertTrainingItem
 const EMPTY_CONTENT = { videoUrl: null, markdown: null };
 
 export function createTrainingItem(
-    database: Database,
+    { database, clock }: ServerDependencies,
     caller: MemberCaller,
     input: z.output<typeof trainingCreationSchema>
 ): Promise<{ item: TrainingItem; isRepeat: boolean }> {
@@ -25,29 +26,45 @@ export function createTrainingItem(
 
         const item = { id: randomUUID(), ...EMPTY_CONTENT, ...input };
         await insertTrainingItems(transaction, orgId, [item]);
-        return { item: { ...item, orgId }, isRepeat: false };
+        const createdAt = clock.now().toISOString();
+        await recordAuditEvent(transaction, { caller, type: 'training_created', detail: input.title, createdAt });
+        return { item: await getTrainingItem(transaction, orgId, item.id), isRepeat: false };
     });
 }
 
 export function updateTrainingItem(
-    database: Database,
+    { database, clock }: ServerDependencies,
     caller: MemberCaller,
     trainingId: string,
-    input: z.output<typeof trainingInputSchema>
+    input: z.output<typeof trainingUpdateSchema>
 ): Promise<TrainingItem> {
     return runContentEdit(database, caller, async transaction => {
-        const { id, orgId } = await getTrainingItem(transaction, caller.orgId, trainingId);
-        const fields = { ...EMPTY_CONTENT, ...input };
+        const { id, orgId, version } = await getTrainingItem(transaction, caller.orgId, trainingId);
+        assertCurrentVersion(version, input.version);
+        const fields = { ...EMPTY_CONTENT, ...input, version: version + 1 };
         await transaction.updateTable('trainingItems').set(fields).where('id', '=', id).execute();
+        const createdAt = clock.now().toISOString();
+        await recordAuditEvent(transaction, { caller, type: 'training_edited', detail: input.title, createdAt });
         return { id, orgId, ...fields };
     });
 }
 
-export function deleteTrainingItem(database: Database, caller: MemberCaller, trainingId: string): Promise<void> {
+/** Erases the content and keeps the title, because the item's completions are evidence. */
+export function deleteTrainingItem(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    trainingId: string
+): Promise<void> {
     return runContentEdit(database, caller, async transaction => {
-        const { id, orgId } = await getTrainingItem(transaction, caller.orgId, trainingId);
+        const { id, orgId, title } = await getTrainingItem(transaction, caller.orgId, trainingId);
         await unlinkTrainingItem(transaction, orgId, id);
-        await transaction.deleteFrom('trainingItems').where('id', '=', id).execute();
+        const deletedAt = clock.now().toISOString();
+        await transaction
+            .updateTable('trainingItems')
+            .set({ ...EMPTY_CONTENT, localId: null, deletedAt })
+            .where('id', '=', id)
+            .execute();
+        await recordAuditEvent(transaction, { caller, type: 'training_deleted', detail: title, createdAt: deletedAt });
     });
 }
 
@@ -59,7 +76,8 @@ export function setTrainingCompletion(
 ) {
     return database.transaction().execute(async transaction => {
         const user = await lockUser(transaction, orgId, userId);
-        const item = await getTrainingItem(transaction, orgId, trainingId);
+        // A completion that was queued offline can arrive after the item's deletion.
+        const item = await getTrainingItem(transaction, orgId, trainingId, { includeDeleted: true });
         const completion = { userId, trainingId: item.id, completedAt: resolveInputTime(createdAt, user, clock.now()) };
         if (isCompleted) return { ...completion, completedAt: await insertCompletion(transaction, completion) };
 
