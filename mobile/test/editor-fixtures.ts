@@ -13,6 +13,7 @@ export const GUIDE = {
     markdown: 'Test the alarm.',
     durationMin: 3,
     completedAt: null,
+    version: 1,
 };
 
 /** A question with a green option, and a red option that links to `GUIDE`. */
@@ -43,6 +44,8 @@ export function createEditorQuestion(index, overrides = {}) {
         order: index,
         required: true,
         retired: false,
+        isConfidential: false,
+        version: 1,
         createdAt: '2026-01-05T09:00:00.000Z',
         options: [greenOption, redOption],
         ...overrides,
@@ -50,7 +53,15 @@ export function createEditorQuestion(index, overrides = {}) {
 }
 
 export function createEditorPage(index, overrides = {}) {
-    return { id: createTestId(index), orgId, title: `Page ${index}`, markdown: 'Text', position: index, ...overrides };
+    return {
+        id: createTestId(index),
+        orgId,
+        title: `Page ${index}`,
+        markdown: 'Text',
+        position: index,
+        version: 1,
+        ...overrides,
+    };
 }
 
 export async function pressChoice(role, name) {

@@ -17,7 +17,7 @@ export const trainingItemSchema = z.object({
 export type TrainingItem = z.infer<typeof trainingItemSchema>;
 
 /** One row of the library, with one user's completion. */
-export const trainingSummarySchema = trainingItemSchema.omit({ markdown: true, version: true }).extend({
+export const trainingSummarySchema = trainingItemSchema.omit({ markdown: true }).extend({
     completedAt: timestampSchema.nullable(),
     /** True only in a person's record, which keeps the completions of deleted items. */
     isDeleted: z.boolean().default(false),

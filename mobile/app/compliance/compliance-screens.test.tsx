@@ -139,7 +139,7 @@ test('requests the actions of the chosen filter', async () => {
 });
 
 test('saves the assignee, due date and completion of an action', async () => {
-    const { api } = await renderCompliance(ActionsScreen, { updateAction: ACTION });
+    const { api } = await renderCompliance(ActionsScreen, { getAction: ACTION, updateAction: ACTION });
 
     await pressButton(/Risk 1/);
     await chooseOption('Administrator');

@@ -207,3 +207,45 @@ test('reports a question that does not exist', async () => {
 
     expect(screen.getByText('This is no longer here')).toBeOnTheScreen();
 });
+
+test('makes a question confidential when it moves to a section of its own', async () => {
+    const { api } = await renderEditor({ questionId: QUESTION.id });
+    await pressButton(/^Section/);
+    await fillField('Name of a new section', 'Mental health');
+    await pressButton('Add section');
+    await pressButton('Save');
+
+    expect(api.getRequests('updateQuestion')[0].body.isConfidential).toBe(true);
+});
+
+test('saves a question that is switched to not confidential', async () => {
+    const { api } = await renderEditor(
+        { questionId: QUESTION.id },
+        { listQuestions: createPage([{ ...QUESTION, section: 'Garden', isConfidential: true }]) }
+    );
+    await pressChoice('switch', /^Confidential/);
+    await pressButton('Save');
+
+    expect(api.getRequests('updateQuestion')[0].body.isConfidential).toBe(false);
+});
+
+test('clears the risk title of an answer that becomes green', async () => {
+    const { api } = await renderEditor({ questionId: QUESTION.id });
+    await pressButton(/^No/);
+    await pressChoice('radio', 'Green');
+    await pressButton('Save');
+
+    expect(api.getRequests('updateQuestion')[0].body.options[1]).toMatchObject({
+        riskColour: 'green',
+        riskTitle: null,
+    });
+});
+
+test('restores the risk title when the colour changes back', async () => {
+    await renderEditor({ questionId: QUESTION.id });
+    await pressButton(/^No/);
+    await pressChoice('radio', 'Green');
+    await pressChoice('radio', 'Amber');
+
+    expect(screen.getByLabelText('Risk title')).toHaveDisplayValue('No smoke alarm');
+});

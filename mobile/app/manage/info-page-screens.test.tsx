@@ -17,7 +17,7 @@ function renderPageScreen(Screen, pages, params?) {
             listInfoPages: createPage(pages),
             updateInfoPage: PAGES[0],
             deleteInfoPage: undefined,
-            reorderInfoPages: undefined,
+            reorderInfoPages: ({ body }) => body,
         },
     });
 }
@@ -41,7 +41,7 @@ test('saves the text that the toolbar formatted', async () => {
     await pressButton('Heading');
     await pressButton('Save');
 
-    expect(api.getRequests('updateInfoPage')[0].body).toEqual({ title: 'Page 1', markdown: '## Text' });
+    expect(api.getRequests('updateInfoPage')[0].body).toEqual({ title: 'Page 1', markdown: '## Text', version: 1 });
 });
 
 test('rejects text over the limit without truncating it', async () => {

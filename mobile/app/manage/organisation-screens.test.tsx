@@ -15,7 +15,7 @@ const VALIDITY_LABEL = 'Days an assessment stays current';
 function renderManageScreen(role, Screen, schedule = {}) {
     return renderScreen(Screen, {
         role,
-        organisation: { checkInSchedule: { ...organisation.checkInSchedule, enabled: true, ...schedule } },
+        organisation: { version: 1, checkInSchedule: { ...organisation.checkInSchedule, enabled: true, ...schedule } },
         responses: { updateSchedule: organisation, updateOrganisation: organisation, deleteOrganisation: undefined },
     });
 }
@@ -51,6 +51,7 @@ describe('ScheduleEditorScreen', () => {
             time: '08:30',
             weekdays: [1, 7],
             timezone: 'America/Sao_Paulo',
+            version: 1,
         });
     });
 
@@ -89,6 +90,7 @@ describe('OrganisationSettingsScreen', () => {
             supportContactName: null,
             supportContactPhone: null,
             supportResponseHours: null,
+            version: 1,
         });
     });
 

@@ -14,10 +14,15 @@ const QUESTIONS = [
     createEditorQuestion(4, { section: 'desk', retired: true }),
 ];
 
+const createListResponse =
+    questions =>
+    ({ query }) =>
+        createPage(questions.filter(({ retired }) => query.includeRetired || !retired));
+
 function renderQuestionScreen(Screen, questions, options = {}) {
     return renderScreen(Screen, {
         role: 'admin',
-        responses: { listQuestions: createPage(questions), reorderQuestions: undefined },
+        responses: { listQuestions: createListResponse(questions), reorderQuestions: ({ body }) => body },
         ...options,
     });
 }
@@ -80,9 +85,8 @@ describe('QuestionOrderScreen', () => {
         await pressButton('Move down: Desk');
         api.setResponses({
             reorderQuestions: createApiError('order_outdated'),
-            listQuestions: createPage([...QUESTIONS, createEditorQuestion(5, { section: 'chair' })]),
+            listQuestions: createListResponse([...QUESTIONS, createEditorQuestion(5, { section: 'chair' })]),
         });
-        await pressButton('Save order');
         await pressButton('Save order');
 
         expect(api.getRequests('reorderQuestions')[1].body.ids).toEqual([2, 1, 3, 5].map(createTestId));

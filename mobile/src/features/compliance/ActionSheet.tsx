@@ -1,35 +1,15 @@
-import {
-    actionUpdateSchema,
-    addCalendarDays,
-    getCalendarDate,
-    TEXT_LIMITS,
-    type Action,
-    type PersonReference,
-} from '@nookwell/contract';
-import { useDeviceServices } from '@shared/context/device-services';
-import { useUpdateAction } from '@shared/hooks/compliance/use-compliance';
-import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
+import { ConflictChoices, ConflictFooter, type FieldDescriptions } from '@features/editors/ConflictChoices';
+import { SaveFooter } from '@features/editors/SaveFooter';
+import type { Action, PersonReference } from '@nookwell/contract';
+import { actionApi, useFreshAction } from '@shared/hooks/compliance/use-compliance';
+import { useRecordEditor } from '@shared/hooks/editors/use-record-editor';
+import { useDiscardConfirmation } from '@shared/hooks/forms/use-discard-guard';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { useMe } from '@shared/hooks/session';
 import { useAdministrators } from '@shared/hooks/support/use-administrators';
-import {
-    Card,
-    Chips,
-    ErrorNotice,
-    FormSheet,
-    FormTextField,
-    Hint,
-    Row,
-    RowGroup,
-    SectionHeading,
-    showToast,
-    SwitchRow,
-    Text,
-} from '@shared/ui';
-import { useController } from 'react-hook-form';
+import { Card, Hint, QueryView, Sheet, showToast, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-
-const DEFAULT_DUE_DAY_COUNT = 7;
+import { actionFormSchema, createActionValues, type ActionValues } from './action-values';
+import { ActionFields } from './ActionFields';
 
 export interface EditableAction extends Action {
     person: PersonReference;
@@ -44,45 +24,47 @@ interface ActionSheetProps {
 
 /** Assigns, schedules and completes an action. */
 export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetProps) {
-    const { t } = useTranslation(['compliance', 'assessment', 'common']);
+    const { t } = useTranslation(['compliance', 'assessment']);
     const { formatDate } = useFormatters();
-    const { DateTimeInput } = useDeviceServices();
-    const { timezone } = useMe().organisation.checkInSchedule;
-    const administratorsQuery = useAdministrators();
-    const updateMutation = useUpdateAction(action.id);
+    const administrators = useAdministrators().data?.items ?? [];
+    const query = useFreshAction(action.id);
+    const editor = useRecordEditor(
+        { record: query.data ?? action, api: actionApi, schema: actionFormSchema, getValues: createActionValues },
+        outcome => {
+            if (outcome?.status !== 'saved') return;
+            showToast(t('editor.saved'));
+            onClose();
+        }
+    );
+    const confirmDiscard = useDiscardConfirmation(editor.saveState);
 
-    const { control, formState, handleSubmit } = useSchemaForm(actionUpdateSchema, {
-        assigneeId: action.assignee?.id ?? null,
-        dueDate: action.dueDate,
-        isCompleted: action.status === 'completed',
-        completionNote: action.completionNote ?? '',
-        version: action.version,
-    });
-    const { field: assigneeField } = useController({ control, name: 'assigneeId' });
-    const { field: dueDateField } = useController({ control, name: 'dueDate' });
-    const { field: completionField } = useController({ control, name: 'isCompleted' });
+    const assignees = [editor.conflict?.latestRecord.assignee, editor.record?.assignee, ...administrators];
+    const fields: FieldDescriptions<ActionValues> = {
+        assigneeId: {
+            label: t('editor.assignee'),
+            format: id => assignees.find(person => person?.id === id)?.displayName ?? t('editor.nobody'),
+        },
+        dueDate: { label: t('editor.dueDate'), format: date => (date ? formatDate(date) : '') },
+        isCompleted: { label: t('editor.isCompleted') },
+        completionNote: { label: t('editor.completionNote') },
+    };
 
-    // The current assignee is listed first, also when they are no longer an administrator.
-    const otherAdministrators = administratorsQuery.data?.items.filter(({ id }) => id !== action.assignee?.id) ?? [];
-    const assigneeOptions = [action.assignee ?? [], otherAdministrators]
-        .flat()
-        .map(({ id, displayName }) => ({ value: id, label: displayName }));
-    const defaultDueDate = addCalendarDays(getCalendarDate(new Date(), timezone), DEFAULT_DUE_DAY_COUNT);
-
-    function handleSuccess() {
-        showToast(t('editor.saved'));
-        onClose();
+    async function handleClose() {
+        if (editor.saveState !== 'saving' && (!editor.hasUnsavedEdits || (await confirmDiscard()))) onClose();
     }
 
     return (
-        <FormSheet
+        <Sheet
+            isOpen
             title={t(`assessment:action.heading.${action.kind}`)}
-            submitLabel={t('common:actions.save')}
-            isDirty={formState.isDirty}
-            isPending={updateMutation.isPending}
-            error={updateMutation.error}
-            onSubmit={handleSubmit(body => updateMutation.mutate(body, { onSuccess: handleSuccess }))}
-            onClose={onClose}
+            onClose={handleClose}
+            footer={
+                editor.conflict ? (
+                    <ConflictFooter editor={editor} />
+                ) : (
+                    <SaveFooter editor={editor} disabled={!query.data} />
+                )
+            }
         >
             <Card className="gap-1">
                 <Text variant="strong">{action.riskTitle}</Text>
@@ -91,55 +73,24 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
                 </Text>
                 {action.note !== null && <Text className="pt-1">{action.note}</Text>}
             </Card>
-            <SectionHeading title={t('editor.assignee')} />
-            <Chips<string | null>
-                label={t('editor.assignee')}
-                options={[{ value: null, label: t('editor.nobody') }, ...assigneeOptions]}
-                value={assigneeField.value}
-                onChange={assigneeField.onChange}
-            />
-            {!administratorsQuery.data && (
-                <ErrorNotice error={administratorsQuery.error} onRetry={administratorsQuery.refetch} />
+            {editor.conflict ? (
+                <ConflictChoices editor={editor} fields={fields} />
+            ) : (
+                <QueryView query={query}>
+                    {({ isPersonRemoved }) => (
+                        <ActionFields
+                            control={editor.form.control}
+                            storedAssignee={editor.record?.assignee ?? null}
+                            isPersonRemoved={isPersonRemoved}
+                        />
+                    )}
+                </QueryView>
             )}
-            <RowGroup>
-                <SwitchRow
-                    title={t('editor.hasDueDate')}
-                    value={dueDateField.value !== null}
-                    onValueChange={hasDueDate => dueDateField.onChange(hasDueDate ? defaultDueDate : null)}
-                />
-                {dueDateField.value !== null && (
-                    <Row
-                        title={t('editor.dueDate')}
-                        trailing={
-                            <DateTimeInput
-                                mode="date"
-                                label={t('editor.dueDate')}
-                                value={dueDateField.value}
-                                onChange={dueDateField.onChange}
-                            />
-                        }
-                    />
-                )}
-                <SwitchRow
-                    title={t('editor.isCompleted')}
-                    value={completionField.value}
-                    onValueChange={completionField.onChange}
-                />
-            </RowGroup>
-            {(completionField.value || formState.errors.completionNote) && (
-                <FormTextField
-                    control={control}
-                    name="completionNote"
-                    label={t('editor.completionNote')}
-                    multiline
-                    maxCharacters={TEXT_LIMITS.note}
-                />
-            )}
-            {onOpenAssessment && !formState.isDirty ? (
+            {onOpenAssessment && !editor.hasUnsavedEdits ? (
                 <Hint icon="clipboard" text={t('editor.openAssessment')} onPress={onOpenAssessment} />
             ) : (
                 <Hint icon="eye" text={t('editor.reader', { name: action.person.displayName })} />
             )}
-        </FormSheet>
+        </Sheet>
     );
 }

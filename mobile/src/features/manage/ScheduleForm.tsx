@@ -6,7 +6,7 @@ import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useLanguage } from '@shared/hooks/locale/use-language';
 import { scheduleApi } from '@shared/hooks/manage/use-organisation-mutations';
-import { getTimeZoneCity, resolveTimeZone } from '@shared/lib/time-zones';
+import { findSupportedTimeZone, getTimeZoneCity } from '@shared/lib/time-zones';
 import { FieldError, Row, RowGroup, SectionHeading, SwitchRow } from '@shared/ui';
 import { Illustration } from '@shared/ui/illustrations';
 import { useState } from 'react';
@@ -29,7 +29,7 @@ export function ScheduleForm({ organisation }: { organisation: Organisation }) {
         schema: checkInScheduleInputSchema,
         getValues: ({ checkInSchedule }) => ({
             ...checkInSchedule,
-            timezone: resolveTimeZone(checkInSchedule.timezone),
+            timezone: findSupportedTimeZone(checkInSchedule.timezone) ?? checkInSchedule.timezone,
         }),
         formatMessages: { weekdays: t('schedule.noWeekdays'), timezone: t('timeZone.unsupported') },
         savedMessage: t('schedule.saved'),

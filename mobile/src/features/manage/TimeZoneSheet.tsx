@@ -1,5 +1,5 @@
 import { useLanguage } from '@shared/hooks/locale/use-language';
-import { getTimeZoneCity, getTimeZoneCountry, resolveTimeZone, searchTimeZones } from '@shared/lib/time-zones';
+import { findSupportedTimeZone, getTimeZoneCity, getTimeZoneCountry, searchTimeZones } from '@shared/lib/time-zones';
 import { Choice, ChoiceGroup, Hint, SearchField, Sheet } from '@shared/ui';
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
@@ -58,7 +58,7 @@ export function TimeZoneSheet({
     const { t } = useTranslation('manage');
 
     function selectZone(timezone: string) {
-        onSelect(resolveTimeZone(timezone));
+        onSelect(findSupportedTimeZone(timezone) ?? timezone);
         onClose();
     }
 

@@ -1,7 +1,9 @@
-import { apiRoutes, type ActionFilter, type RouteRequest } from '@nookwell/contract';
+import { apiRoutes, type Action, type ActionFilter, type RouteRequest } from '@nookwell/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { callApi } from '@shared/api/http-client';
 import { createApiListQuery, invalidateRoutes } from '@shared/api/queries';
+import { useFreshRecord } from '@shared/hooks/editors/use-fresh-record';
+import type { RecordApi } from '@shared/lib/editors/record-writer';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 // These queries hold other people's data, so none is persisted.
@@ -36,10 +38,18 @@ export function useSignOff(id: string) {
     });
 }
 
-export function useUpdateAction(id: string) {
-    return useMutation({
-        mutationFn: (body: RouteRequest<typeof apiRoutes.updateAction>['body']) =>
-            callApi(apiRoutes.updateAction, { params: { id }, body }),
-        onSuccess: () => void invalidateRoutes(...ASSESSMENT_ROUTES, apiRoutes.listActions, apiRoutes.getDashboard),
-    });
+function fetchAction(id: string) {
+    return callApi(apiRoutes.getAction, { params: { id } });
+}
+
+export const actionApi: RecordApi<Action, Omit<RouteRequest<typeof apiRoutes.updateAction>['body'], 'version'>> = {
+    fetchRecord: ({ id }) => fetchAction(id),
+    updateRecord: ({ id }, body) => callApi(apiRoutes.updateAction, { params: { id }, body }),
+    // The sheet closes without waiting for the lists.
+    refreshQueries: async () =>
+        void invalidateRoutes(...ASSESSMENT_ROUTES, apiRoutes.listActions, apiRoutes.getDashboard),
+};
+
+export function useFreshAction(id: string) {
+    return useFreshRecord(apiRoutes.getAction, id, () => fetchAction(id));
 }

@@ -117,6 +117,7 @@ export function useRecordEditor<Stored extends VersionedRecord, Values extends F
         if (isUnedited && latestRecord !== baseRecord) rebaseForm(latestRecord, getValues(latestRecord));
     });
     useEffect(() => {
+        // eslint-disable-next-line react-hooks/set-state-in-effect -- baseRecord must change with the form's external store.
         if (record) showRefetchedRecord(record);
     }, [record]);
 

@@ -16,7 +16,7 @@ export function listTraining(
         .leftJoin('trainingCompletions', join =>
             join.onRef('trainingId', '=', 'trainingItems.id').on('userId', '=', userId)
         )
-        .select(['id', 'orgId', 'type', 'title', 'videoUrl', 'durationMin', 'completedAt'])
+        .select(['id', 'orgId', 'type', 'title', 'videoUrl', 'durationMin', 'version', 'completedAt'])
         .select(sql<boolean>`deleted_at is not null`.as('isDeleted'))
         .where('orgId', '=', orgId)
         .where(expression => expression('deletedAt', 'is', null).or('completedAt', 'is not', null))
