@@ -6,6 +6,7 @@ export * from './rules/answers.ts';
 export * from './rules/assessment-expiry.ts';
 export * from './rules/calendar.ts';
 export * from './rules/check-ins.ts';
+export * from './rules/drafts.ts';
 export * from './rules/links.ts';
 export * from './rules/phone-number.ts';
 export * from './rules/roles.ts';
