@@ -82,23 +82,10 @@ export function getRiskCard(page, title) {
     return page.getByRole('group', { name: title });
 }
 
-/** Serves `VIDEO_URL` from memory, with a clip of about two seconds that the browser records from a canvas. */
-export async function serveVideo(page) {
-    const bytes = await page.evaluate(async () => {
-        const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 180 });
-        const context = canvas.getContext('2d');
-        const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
-        const recording = new Promise(resolve => (recorder.ondataavailable = event => resolve(event.data)));
-        recorder.start();
-        for (let frameIndex = 0; frameIndex < 120; frameIndex += 1) {
-            context.fillStyle = `hsl(205 30% ${30 + frameIndex / 8}%)`;
-            context.fillRect(0, 0, canvas.width, canvas.height);
-            await new Promise(requestAnimationFrame);
-        }
-        recorder.stop();
-        return [...new Uint8Array(await (await recording).arrayBuffer())];
-    });
-    await page.route(VIDEO_URL, route => route.fulfill({ contentType: 'video/webm', body: Buffer.from(bytes) }));
+/** Serves a clip of one second at `VIDEO_URL`. */
+export function serveVideo(page) {
+    const path = `${import.meta.dirname}/../fixtures/one-second.webm`;
+    return page.route(VIDEO_URL, route => route.fulfill({ contentType: 'video/webm', path }));
 }
 
 export function createSmokeAlarmQuestion(administrator) {
