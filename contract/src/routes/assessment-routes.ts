@@ -37,7 +37,7 @@ export const assessmentRoutes = {
     saveDraft: {
         method: 'PUT',
         path: '/assessments/draft',
-        summary: "Replace the caller's draft; a submitted localId is returned unchanged",
+        summary: "Merge answers into the caller's draft; a submitted localId is returned unchanged",
         requiredRole: 'employee',
         body: assessmentInputSchema,
         status: 200,

@@ -1,5 +1,5 @@
 import type { Answer } from '../schemas/assessment.ts';
-import type { Question } from '../schemas/question.ts';
+import type { Option, Question } from '../schemas/question.ts';
 
 /** Sections follow their first question; questions keep their order within a section. */
 export function groupQuestionsBySection<Item extends { section: string }>(questions: readonly Item[]) {
@@ -10,11 +10,25 @@ export function groupQuestionsBySection<Item extends { section: string }>(questi
     }));
 }
 
-/** Drops answers whose question has been retired or whose option has been deleted. */
+/** Undefined when `answer` is cleared, its option has been deleted, or the person saw other words. */
+export function findChosenOption(question: Question, answer: Answer): Option | undefined {
+    if ((answer.questionText ?? question.text) !== question.text) return undefined;
+    return question.options.find(({ id, label }) => id === answer.optionId && (answer.optionLabel ?? label) === label);
+}
+
+/** Keeps the answers that have a chosen option of an active question. */
 export function filterValidAnswers(questions: readonly Question[], answers: readonly Answer[]): Answer[] {
-    return answers.filter(({ questionId, optionId }) => {
-        const question = questions.find(({ id }) => id === questionId);
-        return question?.retired === false && question.options.some(option => option.id === optionId);
+    return answers.filter(answer => {
+        const question = questions.find(({ id }) => id === answer.questionId);
+        return question?.retired === false && findChosenOption(question, answer) !== undefined;
+    });
+}
+
+/** The answers to active questions that must be given again. */
+export function filterOutdatedAnswers(questions: readonly Question[], answers: readonly Answer[]): Answer[] {
+    return answers.filter(answer => {
+        const question = questions.find(({ id }) => id === answer.questionId);
+        return question?.retired === false && answer.optionId !== null && !findChosenOption(question, answer);
     });
 }
 

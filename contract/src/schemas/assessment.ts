@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { COUNT_LIMITS } from '../limits.ts';
+import { COUNT_LIMITS, TEXT_LIMITS } from '../limits.ts';
 import {
     idSchema,
     localIdSchema,
@@ -10,8 +10,49 @@ import {
 } from './common.ts';
 import { actionWithRiskSchema, riskItemSchema } from './risk.ts';
 
-const answerSchema = z.object({ questionId: idSchema, optionId: idSchema });
+/** Compared with the question's own text, so it is not normalised. A code point is at most two UTF-16 units. */
+function createWordingSchema(maxCodePointCount: number) {
+    return z
+        .string()
+        .max(2 * maxCodePointCount)
+        .refine(
+            text => !text.includes('\u0000') && !/[\uD800-\uDFFF]/u.test(text),
+            'text must be valid Unicode without NUL'
+        );
+}
+
+const answerSchema = z.object({
+    questionId: idSchema,
+    /** Null clears the answer. */
+    optionId: idSchema.nullable(),
+    /** When the person chose or cleared it. The default is `createdAt`. */
+    answeredAt: timestampInputSchema.optional(),
+    /** The question's text, the option's label and the promise as the person saw them. */
+    questionText: createWordingSchema(TEXT_LIMITS.questionText).optional(),
+    optionLabel: createWordingSchema(TEXT_LIMITS.optionLabel).optional(),
+    isConfidential: z.boolean().optional(),
+});
 export type Answer = z.infer<typeof answerSchema>;
+
+const draftAnswerSchema = z.object({
+    questionId: z.string(),
+    optionId: z.string().nullable(),
+    answeredAt: timestampSchema,
+    questionText: z.string().optional(),
+    optionLabel: z.string().optional(),
+    isConfidential: z.boolean().optional(),
+});
+export type DraftAnswer = z.infer<typeof draftAnswerSchema>;
+
+/** What two phones merge. Only its author sees it. */
+const draftContentSchema = z.object({
+    startedAt: timestampSchema,
+    restartedAt: timestampSchema.nullable(),
+    /** Includes cleared answers, and those whose question has since been reworded or retired. */
+    answers: z.array(draftAnswerSchema),
+    skippedQuestionIds: z.array(z.string()),
+});
+export type DraftContent = z.infer<typeof draftContentSchema>;
 
 /** An answer with its question and option as they were when it was saved. */
 const recordedAnswerSchema = z.object({
@@ -65,9 +106,16 @@ export const assessmentInputSchema = z.object({
             answers => new Set(answers.map(answer => answer.questionId)).size === answers.length,
             'answers must not repeat a questionId'
         ),
+    /** The optional questions that the person saw and left unanswered. */
+    skippedQuestionIds: z.array(idSchema).max(COUNT_LIMITS.questions).optional(),
+    /** When the draft was started. The default is the time of the first answer. */
+    startedAt: timestampInputSchema.optional(),
+    /** When the person chose to start again, which discards the earlier answers. */
+    restartedAt: timestampInputSchema.optional(),
     /** When the person last answered. */
     createdAt: timestampInputSchema.optional(),
 });
+export type AssessmentInput = z.infer<typeof assessmentInputSchema>;
 
 export const assessmentSummarySchema = assessmentSchema
     .omit({ answers: true, localId: true })
@@ -112,9 +160,12 @@ export const reassessmentSchema = z.object({
 });
 export type Reassessment = z.infer<typeof reassessmentSchema>;
 
+/** A phone's cache may lack the field. */
+const draftContentField = { draftContent: draftContentSchema.optional() };
+
 export const assessmentStateSchema = z.object({
-    draft: assessmentSchema.nullable(),
-    latest: assessmentDetailSchema.nullable(),
+    draft: assessmentSchema.extend(draftContentField).nullable(),
+    latest: assessmentDetailSchema.extend(draftContentField).nullable(),
     reassessment: reassessmentSchema.nullable(),
     /** The actions of superseded assessments that are not completed, oldest first. A phone's cache may lack the field. */
     earlierOpenActions: z.array(actionWithRiskSchema).default([]),

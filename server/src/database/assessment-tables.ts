@@ -1,4 +1,4 @@
-import type { ActionKind, Assessment, RecordedAnswer, RiskColour, RiskItem } from '@nookwell/contract';
+import type { ActionKind, Assessment, DraftContent, RecordedAnswer, RiskColour, RiskItem } from '@nookwell/contract';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 interface AssessmentsTable {
@@ -8,12 +8,14 @@ interface AssessmentsTable {
     localId: string;
     status: Assessment['status'];
     answers: JSONColumnType<RecordedAnswer[]>;
+    /** Null once superseded, and in rows that predate the column. */
+    draftContent: JSONColumnType<DraftContent | null, string | null | undefined, string | null>;
     overallLevel: RiskColour | null;
     score: Generated<number>;
     redCount: Generated<number>;
     amberCount: Generated<number>;
     startedAt: string;
-    /** When the person last answered; it orders the drafts of two devices. */
+    /** When the person last answered. No time in `draftContent` is later. */
     answeredAt: string;
     submittedAt: string | null;
     supersededAt: string | null;

@@ -11,12 +11,14 @@ interface AnswerRowProps {
     answerTone?: TextTone;
     /** Shown beside the answer. */
     badge?: ReactNode;
+    /** Shown below the answer. */
+    note?: string;
     trailing?: ReactNode;
     onPress?: () => void;
 }
 
 /** Renders `questionText` as a caption above `answerText`. */
-export function AnswerRow({ questionText, answerText, answerTone, badge, trailing, onPress }: AnswerRowProps) {
+export function AnswerRow({ questionText, answerText, answerTone, badge, note, trailing, onPress }: AnswerRowProps) {
     const isLargeText = useIsLargeText();
     const content = (
         <>
@@ -34,6 +36,11 @@ export function AnswerRow({ questionText, answerText, answerTone, badge, trailin
                     </Text>
                     {badge}
                 </View>
+                {note ? (
+                    <Text variant="caption" tone="warning">
+                        {note}
+                    </Text>
+                ) : null}
             </View>
             {trailing}
         </>
@@ -46,7 +53,11 @@ export function AnswerRow({ questionText, answerText, answerTone, badge, trailin
         );
     }
     return (
-        <SpringPressable label={`${questionText} ${answerText}`} onPress={onPress} className={CLASS_NAME}>
+        <SpringPressable
+            label={[questionText, answerText, note].filter(Boolean).join(' ')}
+            onPress={onPress}
+            className={CLASS_NAME}
+        >
             {content}
         </SpringPressable>
     );

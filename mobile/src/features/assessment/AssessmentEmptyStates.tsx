@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAssessmentDraft } from '@shared/hooks/assessment/use-assessment-state';
+import { useAssessmentDraft } from '@shared/hooks/assessment/use-assessment-draft';
 import { useQuestions } from '@shared/hooks/assessment/use-questions';
 import { useIsAdministrator } from '@shared/hooks/session';
 import { Button, EmptyState } from '@shared/ui';

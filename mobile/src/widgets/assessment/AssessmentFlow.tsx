@@ -28,7 +28,7 @@ export function AssessmentFlow({ onSubmitted }: { onSubmitted: () => void }) {
     const stateQuery = useQuery(assessmentStateQuery);
     const questions = questionsQuery.data;
 
-    // Without the state, a first answer would replace a draft that the server has already stored.
+    // Without the state, the flow would ask what the server's draft already answers.
     if (questions?.length && stateQuery.data)
         return <AssessmentSteps questions={questions} onSubmitted={onSubmitted} />;
 

@@ -1,4 +1,4 @@
-import type { DraftSaveStatus } from '@shared/hooks/assessment/use-assessment-state';
+import type { DraftSaveStatus } from '@shared/hooks/assessment/use-assessment-draft';
 import { Icon, ProgressBar, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -2,18 +2,23 @@ import { QuestionView } from '@entities/assessment/QuestionView';
 import { useInitialFocus } from '@shared/hooks/use-initial-focus';
 import type { QuestionStep } from '@shared/lib/assessment/question-steps';
 import { Banner, Button, FadeIn, Hint } from '@shared/ui';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 interface QuestionStepViewProps {
     step: QuestionStep;
+    notices: ReactNode;
     /** `null` clears the answer. */
     onAnswer: (optionId: string | null) => void;
 }
 
 /** Mounted once per question, which resets the scroll position and moves the screen reader's focus. */
-export function QuestionStepView({ step: { question, option, changeReason }, onAnswer }: QuestionStepViewProps) {
+export function QuestionStepView({
+    step: { question, option, changeReason },
+    notices,
+    onAnswer,
+}: QuestionStepViewProps) {
     const { t } = useTranslation('assessment');
     const headingRef = useInitialFocus();
 
@@ -25,6 +30,7 @@ export function QuestionStepView({ step: { question, option, changeReason }, onA
         <ScrollView tabIndex={0}>
             <FadeIn>
                 <View className="gap-3 px-4 pb-6 pt-1">
+                    {notices}
                     {noticeReason && <Banner isAlert icon="info" title={t(`flow.changeReason.${noticeReason}`)} />}
                     <QuestionView
                         question={question}
@@ -40,7 +46,7 @@ export function QuestionStepView({ step: { question, option, changeReason }, onA
                             onPress={() => onAnswer(null)}
                         />
                     )}
-                    {question.section === 'wellbeing' && <Hint text={t('flow.privacy')} />}
+                    {question.isConfidential && <Hint text={t('flow.confidential')} />}
                 </View>
             </FadeIn>
         </ScrollView>

@@ -1,20 +1,30 @@
 import { AnswerRow } from '@entities/assessment/AnswerRow';
+import type { RecordedAnswer } from '@nookwell/contract';
 import { useQuestions } from '@shared/hooks/assessment/use-questions';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
 import { useInitialFocus } from '@shared/hooks/use-initial-focus';
 import type { QuestionStep } from '@shared/lib/assessment/question-steps';
 import { Banner, Hint, Icon, QueryList, SectionHeading, Text } from '@shared/ui';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-function ReviewRow({ step: { question, option, changeReason }, onPress }: { step: QuestionStep; onPress: () => void }) {
+interface ReviewRowProps {
+    step: QuestionStep;
+    submittedLabel: string | undefined;
+    onPress: () => void;
+}
+
+function ReviewRow({ step: { question, option, changeReason, isSkipped }, submittedLabel, onPress }: ReviewRowProps) {
     const { t } = useTranslation('assessment');
-    const status = changeReason ?? (question.required ? 'missing' : 'skipped');
-    const unansweredTone = question.required ? 'warning' : 'muted';
+    const unansweredStatus = question.required ? 'missing' : 'unseen';
+    const status = changeReason ?? (isSkipped ? 'skipped' : unansweredStatus);
+    const unansweredTone = question.required || changeReason ? 'warning' : 'muted';
     return (
         <AnswerRow
             questionText={question.text}
             answerText={option?.label ?? t(`review.status.${status}`)}
             answerTone={option ? 'default' : unansweredTone}
+            note={submittedLabel && t('unsubmitted.submittedAnswer', { label: submittedLabel })}
             trailing={<Icon name="chevron-right" tone="muted" />}
             onPress={onPress}
         />
@@ -23,11 +33,25 @@ function ReviewRow({ step: { question, option, changeReason }, onPress }: { step
 
 interface ReviewStepViewProps {
     steps: readonly QuestionStep[];
+    notices: ReactNode;
+    footer: ReactNode;
+    /** An old draft is not called ready. */
+    isOld: boolean;
     retiredAnswerCount: number;
+    /** The answers of the latest submission that the draft changes. */
+    submittedAnswers: readonly RecordedAnswer[] | undefined;
     onOpenStep: (index: number) => void;
 }
 
-export function ReviewStepView({ steps, retiredAnswerCount, onOpenStep }: ReviewStepViewProps) {
+export function ReviewStepView({
+    steps,
+    notices,
+    footer,
+    isOld,
+    retiredAnswerCount,
+    submittedAnswers,
+    onOpenStep,
+}: ReviewStepViewProps) {
     const { t } = useTranslation('assessment');
     const questionsQuery = useQuestions();
     const getSectionName = useSectionName();
@@ -40,8 +64,9 @@ export function ReviewStepView({ steps, retiredAnswerCount, onOpenStep }: Review
             <Text ref={headingRef} variant="subheading" className="pt-1">
                 {t('review.title')}
             </Text>
+            {notices}
             {missingIndexes.length === 0 && hasAnswer ? (
-                <Text tone="muted">{t('review.ready')}</Text>
+                <Text tone="muted">{t(isOld ? 'review.hint' : 'review.ready')}</Text>
             ) : (
                 <Banner
                     tone="warning"
@@ -65,12 +90,25 @@ export function ReviewStepView({ steps, retiredAnswerCount, onOpenStep }: Review
             query={questionsQuery}
             items={steps}
             header={header}
-            footer={<Hint text={t('flow.privacy')} />}
+            footer={
+                <>
+                    <Hint text={t('flow.privacy')} />
+                    {footer}
+                </>
+            }
             empty={null}
             keyExtractor={({ question }) => question.id}
             getSectionKey={({ question }) => question.section}
             renderSectionHeader={({ question }) => <SectionHeading title={getSectionName(question.section)} />}
-            renderItem={(step, index) => <ReviewRow step={step} onPress={() => onOpenStep(index)} />}
+            renderItem={(step, index) => (
+                <ReviewRow
+                    step={step}
+                    submittedLabel={
+                        submittedAnswers?.find(({ questionId }) => questionId === step.question.id)?.optionLabel
+                    }
+                    onPress={() => onOpenStep(index)}
+                />
+            )}
         />
     );
 }

@@ -4,8 +4,10 @@ import { ResultSkeleton } from '@entities/assessment/ResultSkeleton';
 import { SignOffCard } from '@entities/assessment/SignOffCard';
 import { NotAssessedState } from '@features/assessment/AssessmentEmptyStates';
 import { DueBanner } from '@features/assessment/DueBanner';
+import { UnsubmittedChangesBanner } from '@features/assessment/UnsubmittedChangesBanner';
 import { useShareReport } from '@features/assessment/use-share-report';
 import { sortWorkplaceItems, type RiskItem } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { FadeIn, QueryList, Screen, Text } from '@shared/ui';
 import { Illustration } from '@shared/ui/illustrations';
@@ -25,12 +27,14 @@ function useOrderedRiskItems<Item extends RiskItem>(riskItems: readonly Item[]):
 
 export function RiskAssessmentView() {
     const { t } = useTranslation('assessment');
+    const navigation = useNavigation();
     const { query, assessment, dueReason } = useLatestAssessment();
     const shareAction = useShareReport(assessment);
     const riskItems = useOrderedRiskItems(assessment?.riskItems ?? []);
 
     const header = assessment && (
         <>
+            <UnsubmittedChangesBanner onPress={() => navigation.navigate('Assessment')} />
             <DueBanner dueReason={dueReason} />
             <FadeIn>
                 <ResultCard assessment={assessment} />

@@ -49,7 +49,7 @@ function RiskItemBody({ riskItem, answer }: { riskItem: LocalRiskItem; answer: R
                     ))}
                 </RowGroup>
             )}
-            {section === 'wellbeing' && (
+            {(section === 'wellbeing' || answer?.isConfidential) && (
                 <RowGroup>
                     <Row
                         icon="life-buoy"

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@shared/api/errors';
 import { isOutdatedQuestionsError, type DraftEditor } from '@shared/hooks/assessment/use-draft-editor';
 import { useIsOnline } from '@shared/hooks/network';
 import { Banner, Button, ErrorNotice, IconButton } from '@shared/ui';
@@ -22,6 +23,8 @@ export function SubmitFooter({
 
     function renderNotice() {
         if (!isOnline) return <Banner tone="warning" icon="wifi-off" title={t('review.offline')} />;
+        if (hasErrorCode(submitError, 'edit_conflict'))
+            return <Banner isAlert icon="info" title={t('review.answersChanged')} />;
         if (!isOutdatedQuestionsError(submitError)) return <ErrorNotice error={submitError} />;
         return <Banner isAlert icon="info" title={t('review.questionsChanged')} />;
     }

@@ -1,4 +1,5 @@
 import { TrackingBadge } from '@entities/support/TrackingBadge';
+import { UnsubmittedChangesBanner } from '@features/assessment/UnsubmittedChangesBanner';
 import { CheckInWeek } from '@features/check-in/CheckInWeek';
 import { OutboxBanner } from '@features/outbox/OutboxBanner';
 import { PromptBanner } from '@features/prompts/PromptBanner';
@@ -67,6 +68,7 @@ export function Home() {
         >
             {!checkInQuery.isPending && <PromptBanner lastCheckInAt={lastCheckInAt} />}
             <OutboxBanner />
+            <UnsubmittedChangesBanner onPress={() => navigation.navigate('Assessment')} />
             <HomeTiles lastCheckInAt={lastCheckInAt} />
             {activeRequest && <ActiveRequestCard request={activeRequest} />}
             <WorkplaceCard />

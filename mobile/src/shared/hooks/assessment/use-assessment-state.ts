@@ -1,9 +1,8 @@
-import { apiRoutes, isAssessmentDue, type Answer, type AssessmentDetail } from '@nookwell/contract';
+import { apiRoutes, isAssessmentDue, type AssessmentDetail } from '@nookwell/contract';
 import { createApiQuery } from '@shared/api/queries';
 import { usePendingItems } from '@shared/hooks/offline-queue';
 import { useMe } from '@shared/hooks/session';
 import { applyPendingChanges, type LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes';
-import { isAwaitingRetry, type QueueItem } from '@shared/lib/offline-queue/queue-item';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -11,13 +10,6 @@ export const assessmentStateQuery = createApiQuery(apiRoutes.getAssessmentState,
 
 export type LocalAssessment = Omit<AssessmentDetail, 'riskItems'> & { riskItems: LocalRiskItem[] };
 export type DueReason = 'never_submitted' | 'expired' | 'workspace_changed' | 'administrator_request';
-export type DraftSaveStatus = 'saved' | 'savedLocally' | 'failed';
-
-export interface Draft {
-    localId: string;
-    answers: Answer[];
-    startedAt: string;
-}
 
 /** The user's latest submitted assessment, with their queued changes applied. */
 export function useLatestAssessment() {
@@ -44,30 +36,4 @@ export function useLatestAssessment() {
     const dueReason: DueReason = latest ? (requestReason ?? 'expired') : 'never_submitted';
 
     return { query, assessment, dueReason: isDue ? dueReason : null };
-}
-
-function getSaveStatus(item: QueueItem | undefined): DraftSaveStatus {
-    if (!item || item.status === 'sent') return 'saved';
-    if (!item.isPersisted) return 'failed';
-    return isAwaitingRetry(item) ? 'savedLocally' : 'saved';
-}
-
-/** The user's draft: the one in the offline queue, or else the server's. */
-export function useAssessmentDraft() {
-    const query = useQuery(assessmentStateQuery);
-    const [item] = usePendingItems('assessmentDraft', query.dataUpdatedAt);
-    const serverDraft = query.data?.draft;
-    const submittedLocalId = query.data?.latest?.localId;
-
-    const draft = useMemo<Draft | null>(() => {
-        if (item && item.request.body.localId !== submittedLocalId) {
-            const { localId, answers } = item.request.body;
-            return { localId, answers, startedAt: serverDraft?.startedAt ?? new Date(item.enqueuedAt).toISOString() };
-        }
-        if (!serverDraft) return null;
-        const answers = serverDraft.answers.map(({ questionId, optionId }) => ({ questionId, optionId }));
-        return { localId: serverDraft.localId, answers, startedAt: serverDraft.startedAt };
-    }, [item, serverDraft, submittedLocalId]);
-
-    return { draft, submittedLocalId, saveStatus: getSaveStatus(item) };
 }

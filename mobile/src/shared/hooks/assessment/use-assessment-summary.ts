@@ -1,5 +1,6 @@
 import { filterValidAnswers } from '@nookwell/contract';
-import { useAssessmentDraft, useLatestAssessment } from './use-assessment-state';
+import { useAssessmentDraft } from './use-assessment-draft';
+import { useLatestAssessment } from './use-assessment-state';
 import { useQuestions } from './use-questions';
 
 /** The figures of the user's assessment. Using it also caches the questions for offline use. */

@@ -1,40 +1,55 @@
-import { apiRoutes, filterValidAnswers, type Answer, type Question } from '@nookwell/contract';
+import {
+    apiRoutes,
+    filterOutdatedAnswers,
+    findDifferingQuestionIds,
+    filterValidAnswers,
+    type AssessmentInput,
+    type Question,
+} from '@nookwell/contract';
 import { hasErrorCode } from '@shared/api/errors';
 import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes, queryClient } from '@shared/api/queries';
-import { useRejectedItems } from '@shared/hooks/offline-queue';
+import { combineSaves, createDraftRequest, getEditTime } from '@shared/lib/assessment/local-draft';
 import { createLocalId } from '@shared/lib/local-id';
 import { getCreationTimestamp, discardItems, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { assessmentStateQuery, useAssessmentDraft } from './use-assessment-state';
-
-interface DraftContent {
-    localId: string;
-    answers: Answer[];
-}
-
-type DraftBody = DraftContent & { createdAt: string };
+import { useAssessmentDraft } from './use-assessment-draft';
+import { assessmentStateQuery } from './use-assessment-state';
 
 export function isOutdatedQuestionsError(error: unknown): boolean {
     return hasErrorCode(error, 'invalid_answer', 'answers_incomplete');
 }
 
-async function submitDraft(body: DraftBody): Promise<void> {
+async function sendSubmission(body: AssessmentInput) {
     try {
-        const latest = await callApi(apiRoutes.submitAssessment, { body });
-        await queryClient.cancelQueries(assessmentStateQuery);
+        return await callApi(apiRoutes.submitAssessment, { body });
+    } catch (error) {
+        if (isOutdatedQuestionsError(error) || hasErrorCode(error, 'edit_conflict')) {
+            await invalidateRoutes(apiRoutes.listQuestions, apiRoutes.getAssessmentState);
+        } else {
+            // The server may have committed although its response was lost.
+            void invalidateRoutes(apiRoutes.getAssessmentState);
+        }
+        throw error;
+    }
+}
+
+async function submitDraft(questions: readonly Question[], body: AssessmentInput): Promise<void> {
+    const latest = await sendSubmission(body);
+    await queryClient.cancelQueries(assessmentStateQuery);
+    const reviewedAnswers = filterValidAnswers(questions, body.answers);
+    if (latest.status !== 'submitted' || findDifferingQuestionIds(latest.answers, reviewedAnswers).length > 0) {
+        // The localId may have been submitted earlier, in which case the state holds the later changes as a new draft.
+        await queryClient.fetchQuery({ ...assessmentStateQuery, staleTime: 0 });
+    } else {
         queryClient.setQueryData(assessmentStateQuery.queryKey, state => ({
+            ...state,
             draft: null,
             latest,
             reassessment: null,
             earlierOpenActions: state?.earlierOpenActions ?? [],
         }));
-    } catch (error) {
-        if (isOutdatedQuestionsError(error)) await invalidateRoutes(apiRoutes.listQuestions);
-        // The server may have committed although its response was lost.
-        else void invalidateRoutes(apiRoutes.getAssessmentState);
-        throw error;
     }
     // The refetched state adds the open actions of the superseded assessment to earlierOpenActions.
     void invalidateRoutes(apiRoutes.getAssessmentState, apiRoutes.listAssessments, apiRoutes.getAssessment);
@@ -43,41 +58,55 @@ async function submitDraft(body: DraftBody): Promise<void> {
 
 /** Edits the user's draft, or starts one. Each change is queued immediately. */
 export function useDraftEditor(questions: readonly Question[]) {
-    const { draft, submittedLocalId, saveStatus } = useAssessmentDraft();
-    // Unlike the saved draft, this keeps answers that became invalid, so that the flow can show what changed.
-    const [editedContent, setEditedContent] = useState<DraftContent | null>(null);
-    const isSaveRejected = useRejectedItems('assessmentDraft').length > 0 && editedContent !== null;
-    const submission = useMutation({ mutationFn: submitDraft });
-    const content = editedContent ?? draft;
-    const answers = content?.answers ?? [];
+    const { draft, latest, pendingSave, saveStatus } = useAssessmentDraft();
+    const submission = useMutation({ mutationFn: (body: AssessmentInput) => submitDraft(questions, body) });
+    // The id of the latest submission when the user last acted, and undefined until they do.
+    const [previousSubmissionId, setPreviousSubmissionId] = useState<string | null>();
+    const latestId = latest?.id ?? null;
 
-    /** Stores `nextAnswers`, and returns the request body that holds the valid ones. */
-    function applyAnswers(nextAnswers: Answer[]): DraftBody {
-        const localId = content?.localId ?? createLocalId();
-        setEditedContent({ localId, answers: nextAnswers });
+    function beginRequest() {
+        setPreviousSubmissionId(latestId);
         return {
-            localId,
-            answers: filterValidAnswers(questions, nextAnswers),
-            createdAt: getCreationTimestamp(),
+            localId: draft?.localId ?? createLocalId(),
+            createdAt: getEditTime(getCreationTimestamp(), draft, latest?.submittedAt),
         };
     }
 
-    function setAnswer(questionId: string, optionId: string | null): void {
-        const otherAnswers = answers.filter(answer => answer.questionId !== questionId);
-        const body = applyAnswers(optionId === null ? otherAnswers : [...otherAnswers, { questionId, optionId }]);
+    function saveEdit(getEdit: (editedAt: string) => Partial<AssessmentInput>): void {
+        const request = beginRequest();
+        const edit = { answers: [], startedAt: draft?.startedAt, ...getEdit(request.createdAt), ...request };
         submission.reset();
-        void enqueueItem('assessmentDraft', { body });
+        // Without a draft, `pendingSave` is part of the latest submission.
+        void enqueueItem('assessmentDraft', { body: combineSaves(draft ? pendingSave : undefined, edit) });
+    }
+
+    /** A null `optionId` clears the answer. */
+    function setAnswer({ id, text, options, isConfidential }: Question, optionId: string | null): void {
+        const optionLabel = options.find(option => option.id === optionId)?.label;
+        saveEdit(() => ({ answers: [{ questionId: id, optionId, questionText: text, optionLabel, isConfidential }] }));
+    }
+
+    function submitAnswers(): void {
+        if (!draft) return;
+        const { localId, createdAt } = beginRequest();
+        const outdatedAnswers = filterOutdatedAnswers(questions, draft.answers);
+        const answers = draft.answers.filter(answer => !outdatedAnswers.includes(answer));
+        submission.mutate(createDraftRequest(localId, { ...draft, answers }, createdAt));
     }
 
     return {
-        answers,
-        startedAt: draft?.startedAt,
-        saveStatus: isSaveRejected ? 'failed' : content && saveStatus,
+        draft,
+        latest,
+        saveStatus: draft && saveStatus,
         setAnswer,
-        submitAnswers: () => submission.mutate(applyAnswers(answers)),
+        skipQuestion: (questionId: string) => saveEdit(() => ({ skippedQuestionIds: [questionId] })),
+        restartDraft: () => saveEdit(restartedAt => ({ restartedAt })),
+        submitAnswers,
         isSubmitting: submission.isPending,
         submitError: submission.error,
-        isSubmitted: editedContent !== null && editedContent.localId === submittedLocalId,
+        /** True once a new submission, from any phone, holds all of the draft. */
+        isSubmitted:
+            previousSubmissionId !== undefined && latestId !== null && latestId !== previousSubmissionId && !draft,
     } as const;
 }
 

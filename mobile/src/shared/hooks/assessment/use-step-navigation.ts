@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { findPendingIndex, type QuestionStep } from '@shared/lib/assessment/question-steps';
+import { findNextIndex, findPendingIndex, type QuestionStep } from '@shared/lib/assessment/question-steps';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
@@ -14,23 +14,16 @@ interface Position {
 export function useStepNavigation(steps: readonly QuestionStep[]) {
     // Until the user acts, the position follows the draft, which a refetch may still change.
     const [position, setPosition] = useState<Position | null>(null);
-    const [skippedQuestionIds, setSkippedQuestionIds] = useState<string[]>([]);
 
     const questionIndex = steps.findIndex(({ question }) => question.id === position?.questionId);
     const fallbackIndex = position?.questionId === null ? steps.length : findPendingIndex(steps, 0);
     const index = questionIndex === -1 ? fallbackIndex : questionIndex;
     const isSequential = position?.isSequential ?? false;
-    const nextIndex = isSequential ? index + 1 : findPendingIndex(steps, index + 1, skippedQuestionIds);
+    const nextIndex = findNextIndex(steps, index, isSequential);
     const previousQuestionId = steps[index - 1]?.question.id;
 
     function goToIndex(targetIndex: number, isTargetSequential = isSequential): void {
         setPosition({ questionId: steps[targetIndex]?.question.id ?? null, isSequential: isTargetSequential });
-    }
-
-    function goToNextStep(): void {
-        const questionId = steps[index]?.question.id;
-        if (questionId) setSkippedQuestionIds([...skippedQuestionIds, questionId]);
-        goToIndex(nextIndex);
     }
 
     /** Returns false on the first question, where Android back closes the flow. */
@@ -51,7 +44,7 @@ export function useStepNavigation(steps: readonly QuestionStep[]) {
         index,
         isReviewNext: nextIndex === steps.length,
         goToPreviousStep,
-        goToNextStep,
+        goToNextStep: () => goToIndex(nextIndex, isSequential && nextIndex > index),
         jumpToIndex: (targetIndex: number) => goToIndex(targetIndex, false),
         /** Keeps the flow on this step while its answer changes. */
         lockCurrentStep: () => goToIndex(index),

@@ -17,7 +17,7 @@ function createLocalAction({ targetId, request, enqueuedAt }: QueueItem<'actionR
         assignee: null,
         dueDate: null,
         completionNote: null,
-        createdAt: new Date(enqueuedAt).toISOString(),
+        createdAt: request.body.createdAt ?? new Date(enqueuedAt).toISOString(),
         completedAt: null,
         version: 0,
     };
@@ -25,13 +25,13 @@ function createLocalAction({ targetId, request, enqueuedAt }: QueueItem<'actionR
 
 function applyUpdate(riskItem: LocalRiskItem, update: QueueItem<'riskItemUpdate'> | undefined): LocalRiskItem {
     if (!update) return riskItem;
-    const { status, resolvedNote } = update.request.body;
+    const { status, resolvedNote, createdAt = new Date(update.enqueuedAt).toISOString() } = update.request.body;
     const isResolved = status === 'resolved';
     return {
         ...riskItem,
         status,
         resolvedNote: (isResolved && resolvedNote) || null,
-        resolvedAt: isResolved ? new Date(update.enqueuedAt).toISOString() : null,
+        resolvedAt: isResolved ? createdAt : null,
         isUpdateQueued: isAwaitingRetry(update),
     };
 }

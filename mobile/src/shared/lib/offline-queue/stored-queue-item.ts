@@ -71,7 +71,7 @@ const format1Schema = z.discriminatedUnion('kind', [
 
 const draftAnswerSchema = z.looseObject({
     questionId: z.string(),
-    optionId: z.string(),
+    optionId: z.string().nullable(),
     answeredAt: z.string().optional(),
     questionText: z.string().optional(),
     optionLabel: z.string().optional(),

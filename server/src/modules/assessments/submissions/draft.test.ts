@@ -93,7 +93,7 @@ describe('PUT /assessments/draft', () => {
         expect((await getDraft(employee)).answers).toMatchObject([{ colour: 'green' }]);
     });
 
-    it("replaces the draft with a second device's newer one", async () => {
+    it("takes the localId of a second device's save", async () => {
         const { employee, question } = await createOrganisationWithQuestion(server);
         await saveDraft(employee, [], { createdAt: EARLIER_TIME });
 

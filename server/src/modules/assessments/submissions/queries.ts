@@ -1,10 +1,12 @@
 import {
+    convertRecordToContent,
     findImprovements,
     findRegressions,
     hasRole,
     type Assessment,
     type AssessmentDetail,
     type AssessmentSummary,
+    type DraftContent,
     type Page,
     type PageQuery,
 } from '@nookwell/contract';
@@ -19,10 +21,9 @@ export function selectSummaries(database: Database) {
     return database
         .selectFrom('assessments')
         .innerJoin('users', 'users.id', 'assessments.userId')
-        .leftJoin('users as signers', 'signers.id', 'assessments.signedOffBy')
         .select(['assessments.id', 'assessments.orgId', 'assessments.overallLevel', 'userId', 'status', 'score'])
         .select(['redCount', 'amberCount', 'startedAt', 'submittedAt', 'signedOffAt', 'signedOffBy', 'signOffComment'])
-        .select(['users.displayName', 'signers.displayName as signerName']);
+        .select(['users.displayName', 'assessments.signerName']);
 }
 
 function selectAssessments(database: Database) {
@@ -33,6 +34,8 @@ type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
 
 /** The stored assessment. Response schemas strip the fields that a route does not declare. */
 export type AssessmentRecord = Assessment & AssessmentSummary & { answeredAt: string };
+
+export type OwnAssessmentRecord = AssessmentRecord & { draftContent: DraftContent };
 
 export function convertRow<Row extends SummaryRow>(row: Row) {
     const { displayName, signedOffAt, signedOffBy, signerName, signOffComment, ...fields } = row;
@@ -49,10 +52,14 @@ export function convertRow<Row extends SummaryRow>(row: Row) {
 /** Reads the user's draft, their latest submission and the assessment with `localId`, in one snapshot. */
 export async function findUserAssessments(database: Database, userId: string, localId?: string) {
     const rows = await selectAssessments(database)
+        .select('draftContent')
         .where('userId', '=', userId)
         .where(eb => eb.or([eb('status', '<>', 'superseded'), ...(localId ? [eb('localId', '=', localId)] : [])]))
         .execute();
-    const records: AssessmentRecord[] = rows.map(convertRow);
+    const records: OwnAssessmentRecord[] = rows.map(row => ({
+        ...convertRow(row),
+        draftContent: row.draftContent ?? convertRecordToContent(row, row.answeredAt),
+    }));
     return {
         draft: records.find(record => record.status === 'draft'),
         latest: records.find(record => record.status === 'submitted'),

@@ -1,17 +1,33 @@
 import {
     canSubmitAssessment,
+    filterOutdatedAnswers,
+    findChosenOption,
     findUnansweredRequiredQuestions,
     groupQuestionsBySection,
     type Answer,
+    type DraftContent,
     type Option,
     type Question,
     type RecordedAnswer,
 } from '@nookwell/contract';
 import { ApiError } from '../../../http/errors.ts';
 
-// `questions` includes the retired ones, which tells a retired question from an unknown one.
+/** An answer that does not state what the person saw was given to the question as it is now. */
+export function addCurrentWording(questions: Question[], content: DraftContent): DraftContent {
+    const answers = content.answers.map(answer => {
+        const question = questions.find(({ id }) => id === answer.questionId);
+        const option = question?.options.find(({ id }) => id === answer.optionId);
+        return {
+            questionText: question?.text,
+            optionLabel: option?.label,
+            isConfidential: question?.isConfidential,
+            ...answer,
+        };
+    });
+    return { ...content, answers };
+}
 
-function recordAnswer(question: Question, option: Option): RecordedAnswer {
+function recordAnswer(question: Question, option: Option, answer: Answer): RecordedAnswer {
     return {
         questionId: question.id,
         optionId: option.id,
@@ -23,53 +39,39 @@ function recordAnswer(question: Question, option: Option): RecordedAnswer {
         severity: option.severity,
         advice: option.advice ?? '',
         trainingIds: option.trainingIds,
-        isConfidential: question.isConfidential,
+        isConfidential: question.isConfidential || answer.isConfidential === true,
     };
 }
 
-function assertKnownAnswers(questions: Question[], answers: Answer[]): void {
-    const questionIds = new Set(questions.map(question => question.id));
-    const questionIdsByOptionId = new Map(
-        questions.flatMap(question => question.options.map(option => [option.id, question.id] as const))
-    );
-    for (const { questionId, optionId } of answers) {
-        if (!questionIds.has(questionId))
-            throw new ApiError('invalid_answer', `questionId ${questionId} does not exist`);
-        if ((questionIdsByOptionId.get(optionId) ?? questionId) !== questionId) {
-            throw new ApiError('invalid_answer', `optionId ${optionId} does not belong to questionId ${questionId}`);
-        }
-    }
-}
-
-/** Copies each answer's text and rating, in the order of asking. Retired questions and deleted options drop out. */
-export function recordDraftAnswers(questions: Question[], answers: Answer[]): RecordedAnswer[] {
-    assertKnownAnswers(questions, answers);
-    const optionIds = new Set(answers.map(answer => answer.optionId));
+/** Copies the text and rating of each valid answer to one of `questions`, in the order of asking. */
+export function recordAnswers(questions: Question[], answers: Answer[]): RecordedAnswer[] {
+    const answersByQuestionId = new Map(answers.map(answer => [answer.questionId, answer]));
     return groupQuestionsBySection(questions.filter(question => !question.retired))
         .flatMap(group => group.questions)
-        .flatMap(question =>
-            question.options.filter(option => optionIds.has(option.id)).map(option => recordAnswer(question, option))
-        );
+        .flatMap(question => {
+            const answer = answersByQuestionId.get(question.id);
+            const option = answer && findChosenOption(question, answer);
+            return option ? recordAnswer(question, option, answer) : [];
+        });
 }
 
-/** Unlike a draft, a submission rejects a deleted option, since the person would not get to answer again. */
-export function recordSubmittedAnswers(questions: Question[], answers: Answer[]): RecordedAnswer[] {
-    const recordedAnswers = recordDraftAnswers(questions, answers);
-    if (!canSubmitAssessment(questions, recordedAnswers)) {
-        const missingIds = findUnansweredRequiredQuestions(questions, recordedAnswers).map(question => question.id);
+/** Unlike a draft, a submission rejects an outdated answer, since the person would not get to answer again. */
+export function assertSubmittable(questions: Question[], answers: Answer[]): void {
+    if (!canSubmitAssessment(questions, answers)) {
+        const missingIds = findUnansweredRequiredQuestions(questions, answers).map(question => question.id);
         const expectedAnswers =
-            missingIds.length > 0 ? `questionIds ${missingIds.join(', ')}` : 'at least one question';
+            missingIds.length > 0
+                ? `a current answer to questionIds ${missingIds.join(', ')}`
+                : 'at least one question';
         throw new ApiError('answers_incomplete', `answers must include ${expectedAnswers}`);
     }
 
-    const handledIds = new Set([
-        ...recordedAnswers.map(answer => answer.questionId),
-        ...questions.filter(question => question.retired).map(question => question.id),
-    ]);
-    const staleAnswer = answers.find(answer => !handledIds.has(answer.questionId));
-    if (staleAnswer) {
-        const { optionId, questionId } = staleAnswer;
-        throw new ApiError('invalid_answer', `optionId ${optionId} is not an option of questionId ${questionId}`);
+    const [outdatedAnswer] = filterOutdatedAnswers(questions, answers);
+    if (outdatedAnswer) {
+        const { optionId, questionId } = outdatedAnswer;
+        throw new ApiError(
+            'invalid_answer',
+            `optionId ${optionId} or questionId ${questionId} has changed since it was answered`
+        );
     }
-    return recordedAnswers;
 }

@@ -13,7 +13,8 @@ import {
     getSubmittedAssessment,
     listSubmittedAssessments,
 } from './queries.ts';
-import { saveDraft, submitAssessment } from './service.ts';
+import { saveDraft } from './save-draft.ts';
+import { submitAssessment } from './service.ts';
 
 export function registerAssessmentRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
     const { database } = dependencies;
@@ -22,7 +23,9 @@ export function registerAssessmentRoutes(app: FastifyInstance, dependencies: Ser
         const { draft, latest } = await findUserAssessments(database, caller.userId);
         return {
             draft: draft ?? null,
-            latest: latest ? await getAssessmentDetail(database, latest) : null,
+            latest: latest
+                ? { ...(await getAssessmentDetail(database, latest)), draftContent: latest.draftContent }
+                : null,
             reassessment: getReassessment(await getUserState(database, caller.orgId, caller.userId)),
             ...(await getEarlierActions(database, caller, dependencies.clock.now())),
         };

@@ -1,65 +1,26 @@
 import {
     calculateOverallLevel,
     calculateScore,
-    type Assessment,
-    type assessmentInputSchema,
+    findDifferingQuestionIds,
+    mergeDrafts,
+    type AssessmentInput,
+    type DraftContent,
+    type Question,
     type RecordedAnswer,
 } from '@nookwell/contract';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { max } from 'date-fns/max';
-import type { Insertable } from 'kysely';
-import type * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
-import type { DatabaseSchema } from '../../../database/schema.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
-import { resolveInputTime } from '../../accounts/members/queued-input.ts';
-import { lockUser } from '../../accounts/members/user-state.ts';
 import { listQuestions } from '../../content/questions/queries.ts';
 import { setReassessment } from '../reassessment/queries.ts';
 import { insertRiskItems } from '../risks/queries.ts';
-import { findUserAssessments, getSubmittedAssessment, type AssessmentRecord } from './queries.ts';
-import { recordDraftAnswers, recordSubmittedAnswers } from './record-answers.ts';
-
-type AssessmentInput = z.output<typeof assessmentInputSchema>;
-type AssessmentValues = Omit<Insertable<DatabaseSchema['assessments']>, 'startedAt'>;
-
-/** Writes over the user's draft, whatever its `localId`, or else inserts a row. */
-function writeAssessment(transaction: Database, draft: Assessment | undefined, values: AssessmentValues) {
-    if (draft) {
-        const update = transaction.updateTable('assessments').set(values).where('id', '=', draft.id);
-        return update.returningAll().executeTakeFirstOrThrow();
-    }
-    const insert = transaction.insertInto('assessments').values({ ...values, startedAt: values.answeredAt });
-    return insert.returningAll().executeTakeFirstOrThrow();
-}
-
-/** A save that is older than the stored draft or the latest submission changes nothing. */
-export function saveDraft({ database, clock }: ServerDependencies, caller: MemberCaller, input: AssessmentInput) {
-    const { orgId, userId } = caller;
-    const { localId } = input;
-    return database.transaction().execute(async (transaction): Promise<Assessment> => {
-        const user = await lockUser(transaction, orgId, userId);
-        const answeredAt = resolveInputTime(input.createdAt, user, clock.now());
-        const { draft, latest, submittedWithLocalId } = await findUserAssessments(transaction, userId, localId);
-        if (submittedWithLocalId) return submittedWithLocalId;
-
-        const questions = await listQuestions(transaction, orgId, { includeRetired: true });
-        const answers = JSON.stringify(recordDraftAnswers(questions, input.answers));
-        const newestRecord = draft ?? latest;
-        if (newestRecord && answeredAt < newestRecord.answeredAt) {
-            if (newestRecord.localId === localId) return newestRecord;
-            throw new ApiError(
-                'assessment_superseded',
-                `localId ${localId} is older than assessment ${newestRecord.id}`
-            );
-        }
-
-        const values = { orgId, userId, localId, status: 'draft' as const, answers, answeredAt };
-        return { ...(await writeAssessment(transaction, draft, values)), signOff: null };
-    });
-}
+import { loadNamedQuestions } from './load-questions.ts';
+import { getSubmittedAssessment, type AssessmentRecord } from './queries.ts';
+import { addCurrentWording, assertSubmittable, recordAnswers } from './record-answers.ts';
+import { beginSave, keepLateChanges, writeAssessment, type Save } from './save-draft.ts';
 
 function calculateResult(answers: RecordedAnswer[]) {
     return {
@@ -79,10 +40,25 @@ function getSubmissionTime(now: Date, previousSubmittedAt: string | null): strin
 async function supersedeAssessment(transaction: Database, assessmentId: string, supersededAt: string): Promise<void> {
     await transaction
         .updateTable('assessments')
-        .set({ status: 'superseded', supersededAt })
+        .set({ status: 'superseded', supersededAt, draftContent: null })
         .where('id', '=', assessmentId)
         .execute();
     await transaction.updateTable('riskItems').set({ supersededAt }).where('assessmentId', '=', assessmentId).execute();
+}
+
+/** An answer that does not state what the person saw takes that from the draft, if the draft has the same option. */
+function addDraftWording({ draft, content }: Save): DraftContent {
+    const answers = content.answers.map(answer => ({
+        ...draft?.draftContent.answers.find(({ optionId }) => optionId !== null && optionId === answer.optionId),
+        ...answer,
+    }));
+    return { ...content, answers };
+}
+
+/** A submission must not discard a newer answer from another phone, which the person has not reviewed. */
+function assertNoNewerAnswer(questions: Question[], merged: DraftContent, answers: RecordedAnswer[]): void {
+    const [questionId] = findDifferingQuestionIds(recordAnswers(questions, merged.answers), answers);
+    if (questionId) throw new ApiError('edit_conflict', `the draft has a newer answer to questionId ${questionId}`);
 }
 
 export function submitAssessment(
@@ -91,24 +67,31 @@ export function submitAssessment(
     input: AssessmentInput
 ): Promise<{ record: AssessmentRecord; isRepeat: boolean }> {
     const { orgId, userId } = caller;
-    const { localId } = input;
     return database.transaction().execute(async transaction => {
-        const user = await lockUser(transaction, orgId, userId);
-        const answeredAt = resolveInputTime(input.createdAt, user, clock.now());
-        const { draft, latest, submittedWithLocalId } = await findUserAssessments(transaction, userId, localId);
-        if (submittedWithLocalId) return { record: submittedWithLocalId, isRepeat: true };
+        const save = await beginSave(transaction, clock, caller, input);
+        const { user, draft, latest, submittedWithLocalId } = save;
+        if (submittedWithLocalId) {
+            await keepLateChanges(transaction, save);
+            return { record: submittedWithLocalId, isRepeat: true };
+        }
 
-        const questions = await listQuestions(transaction, orgId, { includeRetired: true });
-        const answers = recordSubmittedAnswers(questions, input.answers);
+        const activeQuestions = await listQuestions(transaction, orgId);
+        const questions = await loadNamedQuestions(transaction, orgId, save.content, activeQuestions);
+        const content = addCurrentWording(questions, addDraftWording(save));
+        assertSubmittable(questions, content.answers);
+        const answers = recordAnswers(questions, content.answers);
+        const merged = draft ? mergeDrafts(draft.draftContent, content) : content;
+        // Without the times of its answers, a request states the whole assessment.
+        if (input.answers.every(answer => answer.answeredAt)) assertNoNewerAnswer(questions, merged, answers);
+
         const submittedAt = getSubmissionTime(clock.now(), user.lastAssessmentAt);
         if (latest) await supersedeAssessment(transaction, latest.id, submittedAt);
-        const { id: assessmentId } = await writeAssessment(transaction, draft, {
-            orgId,
-            userId,
-            localId,
+        const { id: assessmentId } = await writeAssessment(transaction, save, {
+            localId: input.localId,
             status: 'submitted',
+            startedAt: merged.startedAt,
+            draftContent: JSON.stringify(merged),
             answers: JSON.stringify(answers),
-            answeredAt,
             submittedAt,
             ...calculateResult(answers),
         });
