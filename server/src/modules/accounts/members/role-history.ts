@@ -26,13 +26,13 @@ export function wasActiveAt(instant: Instant) {
 
 /** For a query on `users`: `wasActiveAt`, with the employee role at `instant`. It does not check the join date. */
 export function wasEmployeeAt(instant: Instant) {
-    const role = sql`case
-        when users.role_changed_at is null or users.role_changed_at < ${instant} then users.role
+    const hadEmployeeRole = sql`case
+        when users.role_changed_at is null or users.role_changed_at < ${instant} then users.role = 'employee'
         else (
-            select previous_role from role_changes
+            select previous_role = 'employee' from role_changes
             where role_changes.user_id = users.id and role_changes.created_at >= ${instant}
             order by role_changes.id limit 1
         )
     end`;
-    return sql<SqlBool>`(${wasActiveAt(instant)} and ${role} = 'employee')`;
+    return sql<SqlBool>`(${wasActiveAt(instant)} and ${hadEmployeeRole})`;
 }

@@ -9,12 +9,14 @@ import {
     type PageQuery,
 } from '@nookwell/contract';
 import { subDays } from 'date-fns/subDays';
-import type { InferResult } from 'kysely';
+import { expressionBuilder, type InferResult } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage, timestampAndIdKeySchema } from '../../../database/pagination.ts';
+import type { DatabaseSchema } from '../../../database/schema.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
+import { isActiveUser } from '../../accounts/members/active-user.ts';
 
 const RECENT_COMPLETION_DAYS = 30;
 
@@ -104,14 +106,18 @@ export async function getActionSummary(database: Database, orgId: string, action
     return convertSummary(row, today);
 }
 
-export function selectOpenActions(database: Database, orgId: string, dueBefore?: string) {
-    const query = selectSummaries(database, orgId).where('completedAt', 'is', null);
-    return dueBefore ? query.where('dueSortDate', '<', dueBefore) : query;
+/** Selects the actions of active users that are not completed. */
+export function isOpenAction(orgId: string, dueBefore?: string) {
+    const eb = expressionBuilder<DatabaseSchema, 'actions'>();
+    const isOpen = eb('actions.orgId', '=', orgId)
+        .and('completedAt', 'is', null)
+        .and(isActiveUser('actions.userId', orgId));
+    return dueBefore ? isOpen.and('dueSortDate', '<', dueBefore) : isOpen;
 }
 
 /** Earliest due date first; actions without one come last, oldest first. */
 function listOpenActions(database: Database, orgId: string, pageQuery: PageQuery, dueBefore?: string) {
-    return getPage(selectOpenActions(database, orgId, dueBefore), pageQuery, {
+    return getPage(selectSummaries(database, orgId).where(isOpenAction(orgId, dueBefore)), pageQuery, {
         columns: ['dueSortDate', 'actions.createdAt', 'actions.id'],
         direction: 'asc',
         keySchema: dueDateKeySchema,

@@ -6,21 +6,25 @@ import {
     type Page,
     type PageQuery,
 } from '@nookwell/contract';
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage } from '../../../database/pagination.ts';
+import type { DatabaseSchema } from '../../../database/schema.ts';
+import { isActiveUser } from '../../accounts/members/active-user.ts';
 import { convertRow, selectSummaries } from '../submissions/queries.ts';
 
 const reviewKeySchema = z.tuple([riskColourSchema, timestampInputSchema, idSchema]);
 
-/** The unsigned latest assessments of active users. The literal lets the planner use the partial index. */
-export function selectPendingReviews(database: Database, orgId: string) {
-    return selectSummaries(database)
-        .where('assessments.orgId', '=', orgId)
-        .where('status', '=', sql.lit('submitted'))
-        .where('signedOffAt', 'is', null)
-        .where('users.removedAt', 'is', null);
+/** Selects the unsigned latest assessments of active users. The literal lets the planner use the partial index. */
+export function isPendingReview(orgId: string) {
+    const eb = expressionBuilder<DatabaseSchema, 'assessments'>();
+    return eb.and([
+        eb('assessments.orgId', '=', orgId),
+        eb('status', '=', sql.lit('submitted')),
+        eb('signedOffAt', 'is', null),
+        isActiveUser('assessments.userId', orgId),
+    ]);
 }
 
 /** Red first, then the oldest. */
@@ -29,7 +33,7 @@ export async function listPendingReviews(
     orgId: string,
     pageQuery: PageQuery
 ): Promise<Page<AssessmentSummary>> {
-    const page = await getPage(selectPendingReviews(database, orgId), pageQuery, {
+    const page = await getPage(selectSummaries(database).where(isPendingReview(orgId)), pageQuery, {
         columns: ['assessments.overallLevel', 'submittedAt', 'assessments.id'],
         direction: 'asc',
         keySchema: reviewKeySchema,

@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage } from '../../../database/pagination.ts';
+import { isActiveUser } from '../../accounts/members/active-user.ts';
 
 const riskKeySchema = z.tuple([riskColourSchema, z.int(), idSchema]);
 
@@ -17,11 +18,10 @@ const riskKeySchema = z.tuple([riskColourSchema, z.int(), idSchema]);
 export function selectOpenRisks(database: Database, orgId: string) {
     return database
         .selectFrom('riskItems')
-        .innerJoin('users', 'users.id', 'riskItems.userId')
         .where('riskItems.orgId', '=', orgId)
         .where('status', '=', 'open')
         .where('supersededAt', 'is', null)
-        .where('removedAt', 'is', null);
+        .where(isActiveUser('riskItems.userId', orgId));
 }
 
 /** Red first, then the highest severity: the order of the index risk_items_open. */
@@ -30,16 +30,9 @@ export async function listOpenRisks(
     orgId: string,
     { colour, section, title, ...pageQuery }: ParsedRouteRequest<typeof apiRoutes.listOpenRisks>['query']
 ): Promise<Page<OpenRisk>> {
-    let query = selectOpenRisks(database, orgId).select([
-        'riskItems.id',
-        'assessmentId',
-        'section',
-        'title',
-        'colour',
-        'severity',
-        'userId',
-        'displayName',
-    ]);
+    let query = selectOpenRisks(database, orgId)
+        .innerJoin('users', 'users.id', 'riskItems.userId')
+        .select(['riskItems.id', 'assessmentId', 'section', 'title', 'colour', 'severity', 'userId', 'displayName']);
     if (colour) query = query.where('colour', '=', colour);
     if (section) query = query.where('section', '=', section);
     if (title) query = query.where('title', '=', title);

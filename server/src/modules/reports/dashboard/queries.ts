@@ -6,8 +6,8 @@ import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { isAssessmentDue } from '../../accounts/members/assessment-due.ts';
 import { selectEmployees } from '../../accounts/members/queries.ts';
-import { selectOpenActions } from '../../assessments/actions/queries.ts';
-import { selectPendingReviews } from '../../assessments/reviews/queries.ts';
+import { isOpenAction } from '../../assessments/actions/queries.ts';
+import { isPendingReview } from '../../assessments/reviews/queries.ts';
 import { selectOpenRisks } from '../../assessments/risks/open-risks.ts';
 import { selectQueue } from '../../wellbeing/support/queries.ts';
 
@@ -77,12 +77,14 @@ export async function getDashboard(database: Database, caller: MemberCaller, now
         countEmployees(database, caller, now),
         countOpenRisksBySection(database, orgId),
         countOpenRequests(database, caller),
-        selectPendingReviews(database, orgId)
-            .clearSelect()
+        database
+            .selectFrom('assessments')
+            .where(isPendingReview(orgId))
             .select(rowCount.as('pendingReviewCount'))
             .executeTakeFirstOrThrow(),
-        selectOpenActions(database, orgId, getCalendarDate(now, caller.timezone))
-            .clearSelect()
+        database
+            .selectFrom('actions')
+            .where(isOpenAction(orgId, getCalendarDate(now, caller.timezone)))
             .select(rowCount.as('overdueActionCount'))
             .executeTakeFirstOrThrow(),
         getSetup(database, orgId),

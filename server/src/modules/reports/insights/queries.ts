@@ -26,7 +26,7 @@ function sumCounts(groups: { count: number }[]): number {
 }
 
 function listCommonRisks(database: Database, orgId: string): Promise<Insights['commonRisks']> {
-    const personRisks = selectOpenRisks(database, orgId).select(['title', 'section', 'colour', 'userId']).distinct();
+    const personRisks = selectOpenRisks(database, orgId).select(['userId', 'title', 'section', 'colour']).distinct();
     return database
         .selectFrom(personRisks.as('personRisks'))
         .select(eb => ['title', 'section', 'colour', eb.fn.countAll<number>().as('personCount')])
