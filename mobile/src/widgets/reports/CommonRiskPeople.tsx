@@ -17,7 +17,7 @@ export function CommonRiskPeople({ risk }: { risk: OpenRiskFilter }) {
             <QueryList
                 query={query}
                 header={
-                    <View className="items-start gap-2 px-1">
+                    <View className="items-start gap-2 px-1 pb-2">
                         {risk.colour && <RiskColourBadge colour={risk.colour} />}
                         <Text variant="subheading">{risk.title}</Text>
                     </View>
