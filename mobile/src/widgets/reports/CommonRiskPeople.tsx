@@ -1,9 +1,10 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
+import { NoOpenRisks } from '@entities/risk/NoOpenRisks';
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import { SeverityBars } from '@entities/risk/SeverityBars';
 import { useNavigation } from '@react-navigation/native';
 import { useOpenRisks, type OpenRiskFilter } from '@shared/hooks/reports/use-reports';
-import { EmptyState, QueryList, Row, Screen, Text } from '@shared/ui';
+import { QueryList, Row, Screen, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,13 +31,7 @@ export function CommonRiskPeople({ risk }: { risk: OpenRiskFilter }) {
                         onPress={() => navigation.navigate('AssessmentDetail', { assessmentId })}
                     />
                 )}
-                empty={
-                    <EmptyState
-                        illustration="allClear"
-                        title={t('risks.emptyTitle')}
-                        message={t('risks.emptyMessage')}
-                    />
-                }
+                empty={<NoOpenRisks />}
             />
         </Screen>
     );

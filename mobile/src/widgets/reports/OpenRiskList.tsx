@@ -1,3 +1,4 @@
+import { NoOpenRisks } from '@entities/risk/NoOpenRisks';
 import { RISK_STYLES } from '@entities/risk/risk-styles';
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import { SeverityBars } from '@entities/risk/SeverityBars';
@@ -5,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
 import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
 import { useOpenRisks, type OpenRiskFilter } from '@shared/hooks/reports/use-reports';
-import { Chips, EmptyState, QueryList, Row, Screen } from '@shared/ui';
+import { Chips, QueryList, Row, Screen } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -69,13 +70,7 @@ export function OpenRiskList({ initialFilter = {} }: { initialFilter?: OpenRiskF
                         onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: risk.assessmentId })}
                     />
                 )}
-                empty={
-                    <EmptyState
-                        illustration="allClear"
-                        title={t('risks.emptyTitle')}
-                        message={t('risks.emptyMessage')}
-                    />
-                }
+                empty={<NoOpenRisks />}
             />
         </Screen>
     );
