@@ -43,6 +43,6 @@ export function useFreshOrganisation() {
 export function useDeleteOrganisation() {
     return useMutation({
         mutationFn: (name: string) => callApi(apiRoutes.deleteOrganisation, { body: { name } }),
-        onSuccess: () => eraseSession(),
+        onSuccess: () => eraseSession('organisationDeleted'),
     });
 }
