@@ -37,10 +37,6 @@ export function findSupportedTimeZone(name: string): string | null {
     return aliases.find(isTimeZoneSupported) ?? null;
 }
 
-export function resolveTimeZone(name: string): string {
-    return findSupportedTimeZone(name) ?? new Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
-
 export function getTimeZoneCountry(name: string, language: Language): string | undefined {
     const timeZone =
         rawTimeZones.find(zone => zone.name === name) ?? rawTimeZones.find(zone => zone.group.includes(name));
