@@ -1,5 +1,6 @@
 import type { AccessEvent } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { formatEmail } from '@shared/lib/format-email';
 import { Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,9 @@ export function AccessEventRow({ event }: { event: AccessEvent }) {
         <Row
             icon={event.accessType === 'opened' ? 'eye' : 'share'}
             title={t(`access.${event.accessType}.${event.recordType}`)}
-            subtitle={[byline, event.administratorEmail].filter(Boolean).join('\n')}
+            subtitle={[byline, event.administratorEmail && formatEmail(event.administratorEmail)]
+                .filter(Boolean)
+                .join('\n')}
         />
     );
 }

@@ -1,5 +1,6 @@
 import { grantableRoleSchema, type AuditEvent, type AuditEventType } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { formatEmail } from '@shared/lib/format-email';
 import { Row, type IconName } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
@@ -52,7 +53,9 @@ export function AuditEventRow({ event }: { event: AuditEvent }) {
         <Row
             icon={EVENT_ICONS[event.type]}
             title={t(`audit.type.${event.type}`)}
-            subtitle={[subject, actorText, event.actorEmail].filter(Boolean).join('\n')}
+            subtitle={[subject, actorText, event.actorEmail && formatEmail(event.actorEmail)]
+                .filter(Boolean)
+                .join('\n')}
         />
     );
 }

@@ -47,6 +47,7 @@ function listAssessments(database: Database, userIds: string[]) {
             'signedOffAt',
             'signOffComment',
             'answers',
+            'draftContent',
         ])
         .where('userId', 'in', userIds)
         .orderBy('startedAt')
