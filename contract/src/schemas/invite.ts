@@ -7,13 +7,13 @@ export const INVITE_CODE_LENGTH = 8;
 /** Omits the look-alike characters 0, O, 1, I and L. */
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
-export const INVITE_LINK_PREFIX = 'nookwell://join/';
+// The slashes are percent-encoded where a mail scanner has wrapped the link in its own.
+const INVITE_LINK_PATTERN = /(?:\/|%2F)join(?:\/|%2F)([A-Z\d]{8})\b/i;
 
 function normaliseInviteCode(text: string): string {
-    return normalisePastedText(text)
-        .replace(INVITE_LINK_PREFIX, '')
-        .replace(/[\s.\u2010-\u2015-]/g, '')
-        .toUpperCase();
+    const pastedText = normalisePastedText(text);
+    const code = INVITE_LINK_PATTERN.exec(pastedText)?.[1] ?? pastedText;
+    return code.replace(/[\s.\u2010-\u2015-]/g, '').toUpperCase();
 }
 
 export const inviteCodeSchema = z
@@ -70,4 +70,12 @@ export const inviteImportResultSchema = z.object({
 export type InviteImportResult = z.infer<typeof inviteImportResultSchema>;
 
 /** The organisation's unused invites, counted by `mailStatus`. */
-export const inviteDeliverySchema = z.object({ pendingCount: z.int(), sentCount: z.int(), failedCount: z.int() });
+export const inviteDeliverySchema = z.object({
+    pendingCount: z.int(),
+    sentCount: z.int(),
+    failedCount: z.int(),
+    /** When the last pending e-mail is expected to go out. Null if none is pending. */
+    estimatedCompletionAt: timestampSchema.nullable(),
+    /** Whether an e-mail is being retried after a fault of the mail server. */
+    isDelayed: z.boolean(),
+});

@@ -5,6 +5,7 @@ import { getConnectionOptions } from '../database/connection-options.ts';
 import type { Database } from '../database/connection.ts';
 import type { ServerDependencies } from '../dependencies.ts';
 import { summariseError } from '../logger.ts';
+import { deletePendingMails } from '../mail/outbox.ts';
 
 const SUPERVISE_INTERVAL_SECONDS = 10;
 
@@ -41,7 +42,7 @@ export function defineQueue<Payload extends object>(name: string, options: Queue
 export function createJobQueue(databaseUrl: string, logger: Logger): PgBoss {
     const jobQueue = new PgBoss({
         ...getConnectionOptions(databaseUrl),
-        max: 5,
+        max: 3,
         useListenNotify: true,
         superviseIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
         monitorIntervalSeconds: SUPERVISE_INTERVAL_SECONDS,
@@ -60,11 +61,13 @@ export async function enqueueJobs<Payload extends object>(
     if (jobs.length > 0) await jobQueue.insert(queue.name, jobs, { db: fromKysely(transaction) });
 }
 
-/** Deletes the jobs, in any state, whose payload contains `payloadFilter`. pg-boss deletes by job id only. */
+/** Deletes the pending mails and the jobs, in any state, whose payload contains `payloadFilter`. */
 export async function deleteJobs(
     transaction: Database,
     payloadFilter: { orgId: string } | { userId: string }
 ): Promise<void> {
+    await deletePendingMails(transaction, payloadFilter);
+    // pg-boss deletes by job id only.
     await sql`delete from pgboss.job where data @> ${JSON.stringify(payloadFilter)}::jsonb`.execute(transaction);
 }
 
@@ -91,7 +94,7 @@ export async function startWorker<Payload extends object>(
         for (const job of jobs) {
             await handleJob(job.data, job).catch((error: unknown) => {
                 logger.warn({ error, queue: queue.name, jobId: job.id, retryCount: job.retryCount }, 'Job failed');
-                // pg-boss stores the thrown error in the job row, and an SMTP error quotes the recipient.
+                // pg-boss stores the thrown error in the job row, and an error can quote personal data.
                 const { type, code } = summariseError(error);
                 throw new Error(`Job handler failed with ${code ?? type}`);
             });

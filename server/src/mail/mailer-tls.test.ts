@@ -1,6 +1,6 @@
 import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
-import { createSmtpMailer } from './mailer.ts';
+import { createSmtpMailer } from './smtp-mailer.ts';
 
 const MAIL = { to: 'one@example.com', subject: 'Subject', text: 'Text', html: 'Text' };
 const PASSWORD = 'p@ss/w#rd';

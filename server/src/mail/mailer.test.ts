@@ -1,7 +1,7 @@
 import { text as readText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, it } from 'vitest';
-import { createSmtpMailer } from './mailer.ts';
+import { createSmtpMailer } from './smtp-mailer.ts';
 import { renderMail } from './render-mail.ts';
 
 const deliveries = [];

@@ -1,8 +1,3 @@
-import { createTransport, type NodemailerError } from 'nodemailer';
-
-// Below the app's 15 s request timeout, so that a sign-in reports an unreachable SMTP server.
-const SMTP_TIMEOUT_MS = 10_000;
-
 export interface Mail {
     to: string;
     subject: string;
@@ -12,34 +7,46 @@ export interface Mail {
     id?: string;
 }
 
+/** What the SMTP account allows, for all replicas together. */
+export interface MailLimits {
+    connections: number;
+    perMinute: number;
+    perDay: number;
+}
+
+export const MICROSOFT_365_LIMITS: MailLimits = { connections: 3, perMinute: 30, perDay: 10_000 };
+
 export interface Mailer {
-    /** Rejects unless the SMTP server has accepted the message. */
-    send(mail: Mail): Promise<void>;
+    limits: MailLimits;
+    /** Rejects unless the SMTP server has accepted the message. `onTransmitted` runs when only its reply is pending. */
+    send(mail: Mail, onTransmitted?: () => void): Promise<void>;
 }
 
-/** Each message uses its own connection unless `smtpUrl` sets `pool=true`, so a slow recipient delays no other. */
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-    const transport = createTransport(
-        {
-            url: smtpUrl,
-            dnsTimeout: SMTP_TIMEOUT_MS,
-            connectionTimeout: SMTP_TIMEOUT_MS,
-            greetingTimeout: SMTP_TIMEOUT_MS,
-            socketTimeout: SMTP_TIMEOUT_MS,
-        },
-        { from, headers: { 'Auto-Submitted': 'auto-generated' } }
-    );
-    const senderDomain = /@([\w.-]+)[^@]*$/.exec(from)?.[1] ?? 'localhost';
-    return {
-        async send({ to, id, ...content }) {
-            const messageId = id && `<${id}@${senderDomain}>`;
-            await transport.sendMail({ ...content, messageId, to: { name: '', address: to } });
-        },
-    };
+interface SmtpError extends Error {
+    command?: string;
+    responseCode?: number;
 }
 
-/** Whether the SMTP server rejected the recipient permanently, so that a retry cannot succeed. */
+// RFC 3463 and RFC 7505: an unknown, malformed, moved or disabled mailbox, or a domain that takes no mail.
+const RECIPIENT_STATUS_CODES = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1'];
+const ENHANCED_STATUS_PATTERN = /\b5\d\d[ -]#?(5\.\d+\.\d+)/;
+const MISSING_MAILBOX_PATTERN = /no such|unknown|not found|not exist|unrouteable|mailbox unavailable/i;
+const SERVER_POLICY_PATTERN = /sender|relay|auth/i;
+
+/**
+ * Whether the SMTP server rejected the recipient's own address, so that a retry cannot succeed. A server also answers
+ * RCPT TO with 5xx when it refuses to relay, or refuses the sender; those are faults of the server's configuration.
+ */
 export function isRecipientRejected(error: unknown): boolean {
-    const { command, responseCode = 0 } = error as NodemailerError;
-    return command === 'RCPT TO' && responseCode >= 500;
+    const { command, responseCode = 0, message } = error as SmtpError;
+    if (command !== 'RCPT TO' || responseCode < 500) return false;
+    const enhancedStatus = ENHANCED_STATUS_PATTERN.exec(message)?.[1];
+    if (enhancedStatus) return RECIPIENT_STATUS_CODES.includes(enhancedStatus);
+    return MISSING_MAILBOX_PATTERN.test(message) && !SERVER_POLICY_PATTERN.test(message);
+}
+
+/** Whether the SMTP server answered with a 4xx code, as it does past its connection or rate limit. */
+export function isDeferred(error: unknown): boolean {
+    const { responseCode = 0 } = error as SmtpError;
+    return responseCode >= 400 && responseCode < 500;
 }

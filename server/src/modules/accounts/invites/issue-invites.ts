@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
+import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { generateCode } from '../sign-in/secrets.ts';
 import { isUnused, selectUnusedInvites } from './queries.ts';
 
@@ -16,6 +17,13 @@ export interface Recipient {
 
 export function getInviteExpiry(now: Date): string {
     return addHours(now, INVITE_LIFETIME_HOURS).toISOString();
+}
+
+export async function auditAdministratorInvites(transaction: Database, caller: MemberCaller, recipients: Recipient[], now: Date): Promise<void> {
+    const createdAt = now.toISOString();
+    for (const { email } of recipients.filter(({ role }) => role === 'admin')) {
+        await recordAuditEvent(transaction, { caller, type: 'administrator_invited', detail: email, createdAt });
+    }
 }
 
 /** The invites are in the caller's language. Returns their ids. */
@@ -69,5 +77,6 @@ export async function issueInvites(
     if (unusedCount + recipients.length > COUNT_LIMITS.unusedInvites) {
         throw new ApiError('limit_reached', `an organisation can have ${COUNT_LIMITS.unusedInvites} unused invites`);
     }
+    await auditAdministratorInvites(transaction, caller, recipients, now);
     return insertInvites(transaction, caller, recipients, now);
 }

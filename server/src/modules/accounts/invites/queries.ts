@@ -1,4 +1,4 @@
-import type { Invite, Page, PageQuery, ReceivedInvite, RouteResponse, apiRoutes } from '@nookwell/contract';
+import type { Invite, Page, PageQuery, ReceivedInvite } from '@nookwell/contract';
 import { sql, type ExpressionBuilder } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
@@ -69,10 +69,7 @@ export function listReceivedInvites(database: Database, email: string, now: Date
         .execute();
 }
 
-export function countInvitesByMailStatus(
-    database: Database,
-    orgId: string
-): Promise<RouteResponse<typeof apiRoutes.getInviteDelivery>> {
+export function countInvitesByMailStatus(database: Database, orgId: string) {
     return selectUnusedInvites(database, orgId)
         .select(({ fn }) => [
             fn.countAll<number>().filterWhere('mailStatus', '=', 'pending').as('pendingCount'),

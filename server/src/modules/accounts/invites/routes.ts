@@ -4,8 +4,8 @@ import type { ServerDependencies } from '../../../dependencies.ts';
 import { registerRoute } from '../../../http/register-route.ts';
 import { importInvites, previewImport } from './import/import-invites.ts';
 import { parseUpload } from './import/parse-upload.ts';
-import { countInvitesByMailStatus, listInvites, listReceivedInvites } from './queries.ts';
-import { acceptInvite, createInvite, resendInvite, revokeInvite } from './service.ts';
+import { listInvites, listReceivedInvites } from './queries.ts';
+import { acceptInvite, createInvite, getInviteDelivery, resendInvite, revokeInvite } from './service.ts';
 
 export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
     const { database, clock } = dependencies;
@@ -22,7 +22,7 @@ export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerD
 
     registerRoute(app, apiRoutes.revokeInvite, ({ caller, params }) => revokeInvite(dependencies, caller, params.id));
 
-    registerRoute(app, apiRoutes.getInviteDelivery, ({ caller }) => countInvitesByMailStatus(database, caller.orgId));
+    registerRoute(app, apiRoutes.getInviteDelivery, ({ caller }) => getInviteDelivery(dependencies, caller.orgId));
 
     registerRoute(app, apiRoutes.importInvites, async ({ caller, query, body, reply }) => {
         const entries = await parseUpload(caller.orgId, body);

@@ -1,15 +1,17 @@
-import type { apiRoutes, Invite, Membership, ParsedRouteRequest } from '@nookwell/contract';
+import type { apiRoutes, Invite, Membership, ParsedRouteRequest, RouteResponse } from '@nookwell/contract';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller, VerifiedCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
+import { getBulkMailForecast } from '../../../mail/outbox.ts';
 import { lockEmail } from '../sign-in/lock-email.ts';
 import { findActiveUser } from '../members/queries.ts';
 import { lockOrganisation } from '../organisations/lock-organisation.ts';
 import { getOrganisation } from '../organisations/queries.ts';
-import { getInviteExpiry, issueInvites, type Recipient } from './issue-invites.ts';
-import { enqueueInviteMails } from './jobs.ts';
+import { auditAdministratorInvites, getInviteExpiry, issueInvites, type Recipient } from './issue-invites.ts';
+import { enqueueInviteMails } from './mail.ts';
 import type { InviteSender } from './mail-limits.ts';
-import { INVITE_COLUMNS, isUnused } from './queries.ts';
+import { countInvitesByMailStatus, INVITE_COLUMNS, isUnused } from './queries.ts';
 import { redeemInvite } from './redeem-invite.ts';
 
 function createNotFoundError(inviteId: string): ApiError {
@@ -54,6 +56,7 @@ export function resendInvite(
             .returning(INVITE_COLUMNS)
             .executeTakeFirstOrThrow(() => createNotFoundError(inviteId));
         await enqueueInviteMails(dependencies, transaction, caller, [inviteId]);
+        await auditAdministratorInvites(transaction, caller, [invite], dependencies.clock.now());
         return invite;
     });
 }
@@ -71,6 +74,16 @@ export async function revokeInvite(
         .where(isUnused)
         .returning('id')
         .executeTakeFirstOrThrow(() => createNotFoundError(inviteId));
+}
+
+export async function getInviteDelivery(
+    { database, mailer, clock }: ServerDependencies,
+    orgId: string
+): Promise<RouteResponse<typeof apiRoutes.getInviteDelivery>> {
+    const counts = await countInvitesByMailStatus(database, orgId);
+    if (counts.pendingCount === 0) return { ...counts, estimatedCompletionAt: null, isDelayed: false };
+    const { remainingSeconds, isDelayed } = await getBulkMailForecast(database, mailer.limits, orgId);
+    return { ...counts, estimatedCompletionAt: addSeconds(clock.now(), remainingSeconds).toISOString(), isDelayed };
 }
 
 export function acceptInvite(

@@ -2,11 +2,11 @@ import type { Reassessment } from '@nookwell/contract';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
-import { enqueueJobs } from '../../../jobs/job-queue.ts';
+import { enqueueMails } from '../../../mail/outbox.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { resolveInputTime } from '../../accounts/members/queued-input.ts';
 import { lockUser } from '../../accounts/members/user-state.ts';
-import { assessmentMailQueue } from './jobs.ts';
+import { assessmentMail } from './mail.ts';
 import { getReassessment, setReassessment } from './queries.ts';
 
 /** Changes nothing if a reassessment is pending, or if the latest submission is newer than the report. */
@@ -30,7 +30,7 @@ export function reportWorkspaceChange(
 
 /** Tells the person by e-mail. A repeat returns the pending request and sends nothing. */
 export function requestReassessment(
-    { database, jobQueue, clock }: ServerDependencies,
+    { database, clock }: ServerDependencies,
     caller: MemberCaller,
     userId: string
 ): Promise<Reassessment> {
@@ -45,7 +45,7 @@ export function requestReassessment(
         const reassessment = { reason: 'administrator_request', requestedAt: createdAt } as const;
         await setReassessment(transaction, userId, reassessment);
         await recordAuditEvent(transaction, { caller, type: 'reassessment_requested', subjectId: userId, createdAt });
-        await enqueueJobs(jobQueue, transaction, assessmentMailQueue, [{ data: { orgId, userId, type: 'requested' } }]);
+        await enqueueMails(transaction, assessmentMail, [{ orgId, userId, type: 'requested' }], { priority: 'bulk' });
         return reassessment;
     });
 }

@@ -1,61 +1,76 @@
 import type { Urgency } from '@nookwell/contract';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { subHours } from 'date-fns/subHours';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
-import { enqueueJobs } from '../../../jobs/job-queue.ts';
-import { getAlertPriority } from './priority.ts';
-import { mailAlertQueue, pushAlertQueue, type AlertJob } from './queues.ts';
+import { selectReaders } from '../support/readers.ts';
+import { enqueueAlerts } from './enqueue-alerts.ts';
 
-// With exponential backoff these retries end before the next reminder, so an outage ends without a backlog of them.
-const REMINDER_RETRY_LIMIT = 8;
+const COMBINING_INTERVAL_MS = 15 * millisecondsInMinute;
 
-/** Selects the administrators who may read a request: the active ones, except its author. */
-export function selectRecipients(database: Database, requestId: string) {
-    return database
+interface AlertedRequest {
+    requestId: string;
+    userId: string;
+    urgency: Urgency;
+    receivedAt: string;
+}
+
+/** Selects the author's other requests of the same urgency, from `startTime` until this one. */
+function selectEarlierRequests(transaction: Database, request: AlertedRequest, startTime: Date) {
+    return transaction
         .selectFrom('supportRequests')
-        .innerJoin('users', 'users.orgId', 'supportRequests.orgId')
-        .where('supportRequests.id', '=', requestId)
-        .where('users.role', '<>', 'employee')
-        .where('users.removedAt', 'is', null)
-        .whereRef('users.id', '<>', 'supportRequests.userId');
+        .select('id')
+        .where('userId', '=', request.userId)
+        .where('urgency', '=', request.urgency)
+        .where('receivedAt', '>=', startTime.toISOString())
+        .where('receivedAt', '<=', request.receivedAt)
+        .where('id', '<>', request.requestId);
 }
 
-function createJob<Payload extends AlertJob>(data: Payload, priority: number) {
-    return {
-        data,
-        priority,
-        // Workers that fetch at the same moment race for a group, so a group must not mix priorities.
-        group: { id: `${data.recipientId} ${priority}` },
-        ...(data.isReminder && { retryLimit: REMINDER_RETRY_LIMIT }),
-    };
+/** An author with an urgent request still open has been announced, so their next ones do not delay a colleague's. */
+async function getAlertPriority(transaction: Database, request: AlertedRequest): Promise<Urgency> {
+    if (request.urgency === 'normal') return 'normal';
+    const openRequest = await selectEarlierRequests(transaction, request, subHours(request.receivedAt, 1))
+        .where('status', '=', 'open')
+        .limit(1)
+        .executeTakeFirst();
+    return openRequest ? 'normal' : 'urgent';
 }
 
-/** Enqueues the alerts of one request. They commit or roll back with `transaction`. */
+/**
+ * In each quarter of an hour, an author's first excess request alerts at once. The second alerts at the quarter's end,
+ * which covers all that follow it, so those return undefined.
+ */
+async function getCombinedDelaySeconds(transaction: Database, request: AlertedRequest): Promise<number | undefined> {
+    const receivedTime = Date.parse(request.receivedAt);
+    const elapsedMs = receivedTime % COMBINING_INTERVAL_MS;
+    const earlierRequests = await selectEarlierRequests(transaction, request, new Date(receivedTime - elapsedMs))
+        .where('isExcess', '=', true)
+        .limit(2)
+        .execute();
+    if (earlierRequests.length === 0) return 0;
+    return earlierRequests.length === 1 ? Math.ceil((COMBINING_INTERVAL_MS - elapsedMs) / 1000) : undefined;
+}
+
+/** Enqueues the alerts of a new request. They commit or roll back with `transaction`. Requires the author's `lockUser`. */
 export async function notifyAdmins(
-    { jobQueue, pushSender, clock }: ServerDependencies,
+    dependencies: ServerDependencies,
     transaction: Database,
     requestId: string,
-    urgency: Urgency,
-    { isReminder = false } = {}
+    urgency: Urgency
 ): Promise<void> {
-    const alert = { requestId, urgency, isReminder };
-    const recipientQuery = selectRecipients(transaction, requestId).select([
-        'supportRequests.orgId',
-        'supportRequests.userId',
-        'users.id as recipientId',
-    ]);
-
-    const recipients = await recipientQuery.execute();
-    if (!recipients[0]) return;
-    const priority = await getAlertPriority(transaction, alert, recipients[0].userId, clock.now());
-    const mailJobs = recipients.map(recipient => createJob({ ...alert, ...recipient }, priority));
-    await enqueueJobs(jobQueue, transaction, mailAlertQueue, mailJobs);
-    if (!pushSender) return;
-
-    const devices = await recipientQuery
-        .innerJoin('sessions', 'sessions.userId', 'users.id')
-        .select('sessions.id as sessionId')
-        .where('sessions.pushToken', 'is not', null)
+    const readers = await selectReaders(transaction, requestId)
+        .select(['supportRequests.orgId', 'supportRequests.userId', 'supportRequests.receivedAt', 'isExcess'])
+        .select('users.id as recipientId')
         .execute();
-    const pushJobs = devices.map(device => createJob({ ...alert, ...device }, priority));
-    await enqueueJobs(jobQueue, transaction, pushAlertQueue, pushJobs);
+    if (!readers[0]) return;
+    const { orgId, userId, receivedAt, isExcess } = readers[0];
+    const request = { requestId, userId, urgency, receivedAt };
+
+    const delaySeconds = isExcess ? await getCombinedDelaySeconds(transaction, request) : 0;
+    if (delaySeconds === undefined) return;
+    const subject = isExcess ? { isCombined: true as const } : { requestId };
+    const alerts = readers.map(({ recipientId }) => ({ orgId, userId, recipientId, urgency, isReminder: false as const, ...subject }));
+    const priority = await getAlertPriority(transaction, request);
+    await enqueueAlerts(dependencies, transaction, alerts, { priority, delaySeconds });
 }

@@ -1,11 +1,18 @@
-import type { SupportAlert } from '@nookwell/contract';
+import type { Urgency } from '@nookwell/contract';
 import { defineQueue } from '../../../jobs/job-queue.ts';
 
-/** `userId` is the request's author, so deleting their data deletes the job. */
-export type AlertJob = SupportAlert & { orgId: string; userId: string; recipientId: string };
+/** `userId` is the author, so deleting their data deletes the alert. */
+export type AlertSubject =
+    // One request.
+    | { isReminder: false; isCombined?: false; userId: string; requestId: string; urgency: Urgency }
+    // An author's excess requests of one urgency.
+    | { isReminder: false; isCombined: true; userId: string; urgency: Urgency }
+    // All of the recipient's open urgent requests.
+    | { isReminder: true; isCombined?: false; urgency: 'urgent' };
+
+export type Alert = AlertSubject & { orgId: string; recipientId: string };
 
 /** There is one push job per device, so that a retry for one device does not alert the others twice. */
-export type PushAlertJob = AlertJob & { sessionId: string };
+export type PushAlertJob = Alert & { sessionId: string };
 
-export const mailAlertQueue = defineQueue<AlertJob>('support-alert-mail');
 export const pushAlertQueue = defineQueue<PushAlertJob>('support-alert-push');

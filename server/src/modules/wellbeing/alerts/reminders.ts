@@ -1,46 +1,78 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { subHours } from 'date-fns/subHours';
+import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
-import { notifyAdmins } from './notify-admins.ts';
+import { acquireAdvisoryLock } from '../../../database/advisory-lock.ts';
+import { selectRequestReaders } from '../support/readers.ts';
+import { enqueueAlerts } from './enqueue-alerts.ts';
 
-const FREQUENT_INTERVAL_MS = 15 * millisecondsInMinute;
-const FREQUENT_PERIOD_MS = 2 * millisecondsInHour;
-const REMINDER_PERIOD_MS = FREQUENT_PERIOD_MS + 24 * millisecondsInHour;
+// A request sends a reminder every 15 minutes for 2 hours, then hourly for a day.
+const FREQUENT_INTERVAL_MINUTES = 15;
+const FREQUENT_PERIOD_HOURS = 2;
+const INFREQUENT_INTERVAL_MINUTES = 60;
+const REMINDER_PERIOD_HOURS = FREQUENT_PERIOD_HOURS + 24;
 
-/** Returns the first reminder time after `now`: every 15 minutes for 2 hours, then hourly for a day, then null. */
-export function getNextReminderAt(receivedAt: Date, now: Date): string | null {
-    const elapsedMs = now.getTime() - receivedAt.getTime();
-    if (elapsedMs >= REMINDER_PERIOD_MS) return null;
-    const intervalMs = elapsedMs < FREQUENT_PERIOD_MS ? FREQUENT_INTERVAL_MS : millisecondsInHour;
-    const offsetMs = (Math.floor(elapsedMs / intervalMs) + 1) * intervalMs;
-    return new Date(receivedAt.getTime() + offsetMs).toISOString();
+export function getFirstReminderAt(receivedAt: Date): string {
+    return addMinutes(receivedAt, FREQUENT_INTERVAL_MINUTES).toISOString();
 }
 
-/** Returns false when no reminder is due. The row lock makes each reminder go out once across replicas. */
-function sendNextReminder(dependencies: ServerDependencies, now: Date): Promise<boolean> {
+function selectRemindedRequests(database: Database) {
+    return database.selectFrom('supportRequests').where('status', '=', 'open').where('nextReminderAt', 'is not', null);
+}
+
+/** Counts each request's next reminder from this one, so that requests of different ages share their reminders. */
+async function rescheduleReminders(transaction: Database, orgId: string, now: Date): Promise<void> {
+    // The job runs once a minute, so a time later in its minute would delay each reminder by one run.
+    const getTimeAfter = (minutes: number) => addMinutes(startOfMinute(now), minutes).toISOString();
+    // An administrator is updating a locked request. Waiting for it could deadlock with an update of several.
+    const requestIds = selectRemindedRequests(transaction).select('id').where('orgId', '=', orgId).forNoKeyUpdate().skipLocked();
+    await transaction
+        .updateTable('supportRequests')
+        .set('nextReminderAt', builder =>
+            builder
+                .case()
+                .when('receivedAt', '>', subHours(now, FREQUENT_PERIOD_HOURS).toISOString())
+                .then(builder.cast<string>(builder.val(getTimeAfter(FREQUENT_INTERVAL_MINUTES)), 'timestamptz'))
+                .when('receivedAt', '>', subHours(now, REMINDER_PERIOD_HOURS).toISOString())
+                .then(builder.cast<string>(builder.val(getTimeAfter(INFREQUENT_INTERVAL_MINUTES)), 'timestamptz'))
+                .end()
+        )
+        .where('id', 'in', requestIds)
+        .execute();
+}
+
+/** Sends each reader one reminder for all of their open urgent requests. The lock makes it one across replicas. */
+function remindOrganisation(dependencies: ServerDependencies, orgId: string, now: Date): Promise<void> {
     return dependencies.database.transaction().execute(async transaction => {
-        const request = await transaction
-            .selectFrom('supportRequests')
-            .select(['id', 'urgency', 'receivedAt'])
-            .where('status', '=', 'open')
+        await acquireAdvisoryLock(transaction, `support reminders ${orgId}`);
+        const dueRequest = await selectRemindedRequests(transaction)
+            .select('id')
+            .where('orgId', '=', orgId)
             .where('nextReminderAt', '<=', now.toISOString())
             .limit(1)
-            .forNoKeyUpdate()
-            .skipLocked()
             .executeTakeFirst();
-        if (!request) return false;
+        if (!dueRequest) return;
 
-        await transaction
-            .updateTable('supportRequests')
-            .set({ nextReminderAt: getNextReminderAt(new Date(request.receivedAt), now) })
-            .where('id', '=', request.id)
+        const readers = await selectRequestReaders(transaction)
+            .select('users.id')
+            .distinct()
+            .where('supportRequests.orgId', '=', orgId)
+            .where('supportRequests.status', '=', 'open')
+            .where('supportRequests.nextReminderAt', 'is not', null)
             .execute();
-        await notifyAdmins(dependencies, transaction, request.id, request.urgency, { isReminder: true });
-        return true;
+        const alerts = readers.map(({ id }) => ({ orgId, recipientId: id, urgency: 'urgent', isReminder: true }) as const);
+        await enqueueAlerts(dependencies, transaction, alerts, { priority: 'normal' });
+        await rescheduleReminders(transaction, orgId, now);
     });
 }
 
 export async function sendDueReminders(dependencies: ServerDependencies): Promise<void> {
     const now = dependencies.clock.now();
-    let hasSentReminder = true;
-    while (hasSentReminder) hasSentReminder = await sendNextReminder(dependencies, now);
+    const organisations = await selectRemindedRequests(dependencies.database)
+        .select('orgId')
+        .distinct()
+        .where('nextReminderAt', '<=', now.toISOString())
+        .execute();
+    for (const { orgId } of organisations) await remindOrganisation(dependencies, orgId, now);
 }

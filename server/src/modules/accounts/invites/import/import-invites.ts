@@ -5,17 +5,17 @@ import type { MemberCaller } from '../../../../http/caller.ts';
 import { recordAuditEvent } from '../../../audit/audit-log/record-audit-event.ts';
 import { lockOrganisation } from '../../organisations/lock-organisation.ts';
 import { issueInvites } from '../issue-invites.ts';
-import { enqueueInviteMails } from '../jobs.ts';
+import { enqueueInviteMails } from '../mail.ts';
 import type { InviteSender } from '../mail-limits.ts';
 import { selectUnusedInvites } from '../queries.ts';
 import type { ImportEntry } from './entries.ts';
 
-/** Maps each address that needs no invite to the reason. An expired invite is no reason. */
+/** Maps each address that needs no invite to the reason. An invite that expired after its mail is no reason. */
 async function getSkipReasons(database: Database, orgId: string, now: Date): Promise<Map<string, SkipReason>> {
     // Invites are read first, so that one accepted meanwhile appears in at least one of the two results.
     const invites = await selectUnusedInvites(database, orgId)
         .select('email')
-        .where('expiresAt', '>', now.toISOString())
+        .where(builder => builder('expiresAt', '>', now.toISOString()).or('mailStatus', '=', 'pending'))
         .execute();
     const members = await database
         .selectFrom('users')

@@ -1,0 +1,3 @@
+export { inviteMail } from './accounts/invites/mail.ts';
+export { assessmentMail } from './assessments/reassessment/mail.ts';
+export { alertMail } from './wellbeing/alerts/delivery.ts';

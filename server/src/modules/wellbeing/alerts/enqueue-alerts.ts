@@ -1,0 +1,46 @@
+import type { Urgency } from '@nookwell/contract';
+import type { Database } from '../../../database/connection.ts';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import { enqueueJobs } from '../../../jobs/job-queue.ts';
+import { enqueueMails } from '../../../mail/outbox.ts';
+import { alertMail } from './delivery.ts';
+import { pushAlertQueue, type Alert } from './queues.ts';
+
+// With exponential backoff these retries end before the next reminder, so an outage ends without a backlog of them.
+const REMINDER_PUSH_RETRY_LIMIT = 8;
+
+/** Enqueues each alert on every channel. They commit or roll back with `transaction`. */
+export async function enqueueAlerts(
+    { jobQueue, pushSender }: ServerDependencies,
+    transaction: Database,
+    alerts: Alert[],
+    { priority, delaySeconds = 0 }: { priority: Urgency; delaySeconds?: number }
+): Promise<void> {
+    await enqueueMails(transaction, alertMail, alerts, {
+        priority,
+        delaySeconds,
+        // A pending reminder covers the requests that are open when it is sent, so a recipient needs only one.
+        getDeduplicationKey: alert => (alert.isReminder ? alert.recipientId : undefined),
+    });
+    if (!pushSender || alerts.length === 0) return;
+
+    const sessions = await transaction
+        .selectFrom('sessions')
+        .select(['id', 'userId'])
+        .where('userId', 'in', alerts.map(alert => alert.recipientId))
+        .where('pushToken', 'is not', null)
+        .execute();
+    const jobs = alerts.flatMap(alert =>
+        sessions
+            .filter(session => session.userId === alert.recipientId)
+            .map(session => ({
+                data: { ...alert, sessionId: session.id },
+                priority: priority === 'urgent' ? 2 : 1,
+                startAfter: delaySeconds,
+                // Workers that fetch at the same moment race for a group, so a group must not mix priorities.
+                group: { id: `${alert.recipientId} ${priority}` },
+                ...(alert.isReminder && { retryLimit: REMINDER_PUSH_RETRY_LIMIT }),
+            }))
+    );
+    await enqueueJobs(jobQueue, transaction, pushAlertQueue, jobs);
+}
