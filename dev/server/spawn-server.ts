@@ -5,6 +5,8 @@ import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import rootPackage from '../../package.json' with { type: 'json' };
+import type { MailLimits } from '../../server/src/mail/mailer.ts';
+import { HIGH_MAIL_LIMITS } from './fake-mailer.ts';
 
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const [, ...START_ARGUMENTS] = rootPackage.scripts.start.split(' ');
@@ -13,18 +15,28 @@ const MEMORY_SAMPLE_INTERVAL_MS = 100;
 interface SpawnOptions {
     databaseUrl: string;
     smtpUrl: string;
+    mailLimits?: MailLimits;
     nodeFlags?: string[];
     /** Receives each line of stdout and stderr. */
     onOutputLine?: (line: string) => void;
 }
 
 /** Runs the command of `npm start` in a process of its own, on a free loopback port. */
-export function spawnServer({ databaseUrl, smtpUrl, nodeFlags = [], onOutputLine }: SpawnOptions) {
+export function spawnServer({
+    databaseUrl,
+    smtpUrl,
+    mailLimits = HIGH_MAIL_LIMITS,
+    nodeFlags = [],
+    onOutputLine,
+}: SpawnOptions) {
     const child = spawn(process.execPath, [...nodeFlags, ...START_ARGUMENTS], {
         cwd: ROOT_DIRECTORY,
         env: {
             DATABASE_URL: databaseUrl,
             SMTP_URL: smtpUrl,
+            SMTP_MAX_CONNECTIONS: String(mailLimits.connections),
+            SMTP_MAX_PER_MINUTE: String(mailLimits.perMinute),
+            SMTP_MAX_PER_DAY: String(mailLimits.perDay),
             MAIL_FROM: 'nookwell@example.com',
             PUBLIC_URL: 'https://nookwell.example.com',
             ORGANISATION_CREATORS: '*',

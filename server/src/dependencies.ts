@@ -20,6 +20,7 @@ export interface ServerDependencies {
     /** Serves `POST /support` alone, so that it succeeds while `database` is exhausted. */
     supportDatabase: Database;
     jobQueue: PgBoss;
+    /** In a request it sends at the priority of a sign-in code. All other mail goes through `enqueueMails`. */
     mailer: Mailer;
     pushSender?: PushSender;
     clock: Clock;

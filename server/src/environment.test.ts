@@ -13,6 +13,9 @@ it('listens on loopback and lists no organisation creator by default', () => {
         ...REQUIRED_VARIABLES,
         HOST: '127.0.0.1',
         PORT: 3000,
+        SMTP_MAX_CONNECTIONS: 3,
+        SMTP_MAX_PER_MINUTE: 30,
+        SMTP_MAX_PER_DAY: 10_000,
         ORGANISATION_CREATORS: [],
     });
 });

@@ -1,5 +1,8 @@
 import { emailSchema } from '@nookwell/contract';
 import * as z from 'zod';
+import { MICROSOFT_365_LIMITS } from './mail/mailer.ts';
+
+const mailLimitSchema = z.coerce.number({ error: 'must be a positive whole number' }).int().positive();
 
 const httpsUrlSchema = z.url({ protocol: /^https$/, normalize: true, error: 'must be an https:// URL' });
 
@@ -13,6 +16,9 @@ const emailDomainSchema = z
 const environmentSchema = z.object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+    SMTP_MAX_CONNECTIONS: mailLimitSchema.default(MICROSOFT_365_LIMITS.connections),
+    SMTP_MAX_PER_MINUTE: mailLimitSchema.default(MICROSOFT_365_LIMITS.perMinute),
+    SMTP_MAX_PER_DAY: mailLimitSchema.default(MICROSOFT_365_LIMITS.perDay),
     MAIL_FROM: z.string({ error: 'is required' }).includes('@', { error: 'must contain an e-mail address' }),
     PUBLIC_URL: httpsUrlSchema
         .regex(/^[^?#]*$/, 'must have no query or fragment')

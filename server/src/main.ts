@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { systemClock } from './clock.ts';
 import { parseEnvironment } from './environment.ts';
 import { createLogger } from './logger.ts';
-import { createSmtpMailer } from './mail/mailer.ts';
+import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { startServer } from './server.ts';
 
 async function runServer(): Promise<void> {
@@ -16,7 +16,11 @@ async function runServer(): Promise<void> {
             playStoreUrl: environment.PLAY_STORE_URL,
         },
         databaseUrl: environment.DATABASE_URL,
-        mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+        mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM, {
+            connections: environment.SMTP_MAX_CONNECTIONS,
+            perMinute: environment.SMTP_MAX_PER_MINUTE,
+            perDay: environment.SMTP_MAX_PER_DAY,
+        }),
         clock: systemClock,
         logger,
         host: environment.HOST,

@@ -5,12 +5,16 @@ import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import type { ServerDependencies, ServerSettings } from './dependencies.ts';
 import { createJobQueue } from './jobs/job-queue.ts';
+import { startMailDispatcher } from './mail/dispatcher.ts';
 import type { Mailer } from './mail/mailer.ts';
+import * as mailTypes from './modules/mail-types.ts';
 import * as workerModules from './modules/workers.ts';
 import type { PushSender } from './push-sender.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const SUPPORT_POOL_SIZE = 4;
+// The dispatcher has connections of its own, so that slow requests cannot delay mail.
+const MAIL_POOL_SIZE = 2;
 
 export interface ServerOptions extends AppOptions {
     settings: ServerSettings;
@@ -39,23 +43,18 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const database = connectDatabase(databaseUrl, logger);
     const supportDatabase = connectDatabase(databaseUrl, logger, { poolSize: SUPPORT_POOL_SIZE });
     const jobQueue = createJobQueue(databaseUrl, logger);
-    const dependencies = {
-        settings: options.settings,
-        database,
-        supportDatabase,
-        jobQueue,
-        mailer,
-        pushSender,
-        clock,
-        logger,
-    };
+    const mailDatabase = connectDatabase(databaseUrl, logger, { poolSize: MAIL_POOL_SIZE });
+    const services = { settings: options.settings, supportDatabase, jobQueue, pushSender, clock, logger };
+    const dispatcher = startMailDispatcher({ ...services, database: mailDatabase, mailer }, Object.values(mailTypes));
+    const dependencies = { ...services, database, mailer: dispatcher.mailer };
     const app = await createApp(dependencies, options);
 
     async function stopServer(): Promise<void> {
         const timeout = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
         await app.close();
         clearTimeout(timeout);
-        await jobQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS });
+        await Promise.all([jobQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS }), dispatcher.stop(SHUTDOWN_TIMEOUT_MS)]);
+        await mailDatabase.destroy();
         await database.destroy();
         await supportDatabase.destroy();
     }

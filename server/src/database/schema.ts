@@ -2,9 +2,17 @@ import type { AssessmentTables } from './assessment-tables.ts';
 import type { AuditTables } from './audit-tables.ts';
 import type { AuthenticationTables } from './authentication-tables.ts';
 import type { ContentTables } from './content-tables.ts';
+import type { MailTables } from './mail-tables.ts';
 import type { OrganisationTables } from './organisation-tables.ts';
 import type { WellbeingTables } from './wellbeing-tables.ts';
 
 /** Timestamps are ISO strings and dates are `YYYY-MM-DD`. PostgreSQL maintains the `GeneratedAlways` columns. */
 export interface DatabaseSchema
-    extends AuthenticationTables, OrganisationTables, AuditTables, ContentTables, AssessmentTables, WellbeingTables {}
+    extends
+        AuthenticationTables,
+        OrganisationTables,
+        AuditTables,
+        ContentTables,
+        AssessmentTables,
+        WellbeingTables,
+        MailTables {}

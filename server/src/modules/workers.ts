@@ -1,4 +1,4 @@
-export { startInviteWorkers } from './accounts/invites/jobs.ts';
+export { startMailWorkers } from '../mail/jobs.ts';
 export { startOrganisationWorkers } from './accounts/organisations/jobs.ts';
 export { startPurgeWorkers } from './accounts/purge/jobs.ts';
 export { startReassessmentWorkers } from './assessments/reassessment/jobs.ts';
