@@ -89,6 +89,3 @@ export const supportQuerySchema = pageQuerySchema.extend({
 /** The whole payload of a push alert: it holds no name, category or message. */
 export const supportAlertSchema = z.object({ requestId: z.string(), urgency: urgencySchema, isReminder: z.boolean() });
 export type SupportAlert = z.infer<typeof supportAlertSchema>;
-
-/** Followed by a request's id, it opens that request in the app. */
-export const SUPPORT_LINK_PREFIX = 'nookwell://support/';

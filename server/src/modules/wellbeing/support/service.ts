@@ -13,7 +13,7 @@ import { resolveInputTime } from '../../accounts/members/queued-input.ts';
 import { lockUser } from '../../accounts/members/user-state.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
 import { notifyAdmins } from '../alerts/notify-admins.ts';
-import { getNextReminderAt } from '../alerts/reminders.ts';
+import { getFirstReminderAt } from '../alerts/reminders.ts';
 import { findExcessRequests, isExcessRequest } from './excess-requests.ts';
 import {
     createRequestNotFoundError,
@@ -36,7 +36,7 @@ export function createSupportRequest(
         const user = await lockUser(transaction, orgId, userId);
         const now = dependencies.clock.now();
         const createdAt = resolveInputTime(input.createdAt, user, now);
-        const nextReminderAt = input.urgency === 'urgent' ? getNextReminderAt(now, now) : null;
+        const nextReminderAt = input.urgency === 'urgent' ? getFirstReminderAt(now) : null;
         const isExcess = await isExcessRequest(transaction, { userId, urgency: input.urgency }, now);
         const request = await transaction
             .insertInto('supportRequests')
