@@ -6,6 +6,9 @@ import { SMTPServer } from 'smtp-server';
 const MAIL_TIMEOUT_MS = 60_000;
 
 interface SmtpSinkHooks {
+    /** If the promise rejects, the greeting is the error's `responseCode`. */
+    onConnect?: () => Promise<void>;
+    onClose?: () => void;
     /** The reply to RCPT TO waits for the result; if the promise rejects, the reply is the error's `responseCode`. */
     onRecipient?: (recipient: string) => Promise<void>;
     /** Receives each message; the reply to it waits for the result. */
@@ -13,12 +16,15 @@ interface SmtpSinkHooks {
 }
 
 /** An SMTP server on loopback that accepts every message, unless a hook delays or rejects it. */
-export async function startSmtpSink({ onRecipient = async () => undefined, onMail }: SmtpSinkHooks = {}) {
+export async function startSmtpSink(hooks: SmtpSinkHooks = {}) {
+    const { onConnect = async () => undefined, onClose, onRecipient = async () => undefined, onMail } = hooks;
     const emitter = new EventEmitter();
     const server = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 1,
+        onConnect: (_session, callback) => onConnect().then(() => callback(), callback),
+        onClose: () => onClose?.(),
         onRcptTo: ({ address }, _session, callback) => onRecipient(address).then(() => callback(), callback),
         onData(stream, { envelope }, callback) {
             const recipient = envelope.rcptTo[0]?.address ?? '';

@@ -14,7 +14,14 @@ interface ErrorSummary {
 /** Omits the message and details: PostgreSQL, SMTP and zod errors quote the values that caused them. */
 export function summariseError(error: unknown): ErrorSummary {
     if (!(error instanceof Object)) return { type: typeof error };
-    const { code, responseCode, command, constraint, message = '', stack = '' } = error as Partial<Error> & ErrorSummary;
+    const {
+        code,
+        responseCode,
+        command,
+        constraint,
+        message = '',
+        stack = '',
+    } = error as Partial<Error> & ErrorSummary;
     const stackFrames = stack
         .replace(message, '')
         .split('\n')

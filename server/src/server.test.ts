@@ -31,7 +31,7 @@ async function failMailsToNewAddress() {
     return email;
 }
 
-it('stores no SMTP error message with a failed job', async () => {
+it('stores no SMTP error message with a failed mail', async () => {
     await failMailsToNewAddress();
 
     expect(await findTablesContaining(server.database, 'is busy')).toEqual([]);

@@ -9,6 +9,13 @@ import { BulkInviteScreen } from './BulkInviteScreen';
 const createInvitedRows = count =>
     Array.from({ length: count }, (_value, index) => ({ email: `invited${index}@example.com`, role: 'employee' }));
 const importInvites = { invited: createInvitedRows(3), skipped: [{ rowNumber: 4, reason: 'already_member' }] };
+const PENDING_DELIVERY = {
+    pendingCount: 2,
+    sentCount: 1,
+    failedCount: 0,
+    estimatedCompletionAt: null,
+    isDelayed: false,
+};
 
 function renderBulkInvite(responses = {}) {
     return renderScreen(BulkInviteScreen, { role: 'admin', responses: { importInvites, ...responses } });
@@ -87,7 +94,7 @@ test('keeps the pasted text when the list has too many rows', async () => {
 });
 
 test('shows the progress while e-mails are pending', async () => {
-    await renderBulkInvite({ getInviteDelivery: { pendingCount: 2, sentCount: 1, failedCount: 0 } });
+    await renderBulkInvite({ getInviteDelivery: PENDING_DELIVERY });
     await previewPastedList();
 
     await pressButton('Send 3 invites');
@@ -96,11 +103,24 @@ test('shows the progress while e-mails are pending', async () => {
 });
 
 test('reports undelivered e-mails when sending has finished', async () => {
-    await renderBulkInvite({ getInviteDelivery: { pendingCount: 0, sentCount: 2, failedCount: 1 } });
+    await renderBulkInvite({ getInviteDelivery: { ...PENDING_DELIVERY, pendingCount: 0, failedCount: 1 } });
     await previewPastedList();
 
     await pressButton('Send 3 invites');
 
     expect(screen.getByText('3 people invited')).toBeOnTheScreen();
     expect(screen.getByText("1 of your open invites couldn't be e-mailed.")).toBeOnTheScreen();
+});
+
+test.each([
+    [{ estimatedCompletionAt: '2020-01-01T00:00:00Z' }, 'The last invite should go out within a few minutes.'],
+    [{ estimatedCompletionAt: new Date(2099, 2, 5, 14, 32).toISOString() }, /on 5 March 2099 at about 14:35/],
+    [{ estimatedCompletionAt: '2020-01-01T00:00:00Z', isDelayed: true }, /The mail server isn't taking e-mails/],
+])('says when the last invite goes out, given %j', async (delivery, expectedText) => {
+    await renderBulkInvite({ getInviteDelivery: { ...PENDING_DELIVERY, ...delivery } });
+    await previewPastedList();
+
+    await pressButton('Send 3 invites');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -13,7 +13,9 @@ export function getMailUsage(database: Database): Promise<MailUsage> {
     return database
         .selectNoFrom([
             sql<number>`(select count(*) from smtp_connections where expires_at > now())`.as('connectionCount'),
-            sql<number>`(select count(*) from sent_mails where sent_at > now() - interval '1 minute')`.as('minuteCount'),
+            sql<number>`(select count(*) from sent_mails where sent_at > now() - interval '1 minute')`.as(
+                'minuteCount'
+            ),
             sql<number>`coalesce((select max(sequence_number) from sent_mails) + 1 - (
                 select sequence_number from sent_mails where sent_at > now() - interval '1 day' order by sent_at limit 1
             ), 0)`.as('dayCount'),

@@ -1,6 +1,7 @@
 import { SMTPServer } from 'smtp-server';
 import { expect, it, onTestFinished } from 'vitest';
-import { createSmtpMailer } from './smtp-mailer.ts';
+import { summariseError } from '../logger.ts';
+import { createSmtpMailer, isTlsRequired } from './smtp-mailer.ts';
 
 const MAIL = { to: 'one@example.com', subject: 'Subject', text: 'Text', html: 'Text' };
 const PASSWORD = 'p@ss/w#rd';
@@ -59,4 +60,28 @@ it('sends no password to a server whose certificate is not trusted', async () =>
 
     await expect(sendMail('smtps', '')).rejects.toThrow(/certificate/);
     expect(logins).toEqual([]);
+});
+
+it.each([
+    ['smtp://smtp.example.com:587', true],
+    ['smtp://user:password@192.0.2.1:25', true],
+    ['smtp://[2001:db8::1]', true],
+    ['smtp://localhost.example.com', true],
+    ['smtp://127.0.0.1.example.com', true],
+    ['smtp://localhost:password@smtp.example.com', true],
+    ['smtp://smtp.example.com?ignoreTLS=false', true],
+    ['smtp://smtp.example.com?ignoreTLS=true', false],
+    ['smtp://LOCALHOST:25', false],
+    ['smtp://127.0.0.2:25', false],
+    ['smtp://[::1]:25', false],
+])('for %s, isTlsRequired is %s', (smtpUrl, isRequired) => {
+    expect(isTlsRequired(smtpUrl)).toBe(isRequired);
+});
+
+it('names STARTTLS in the logged summary of a refusal', async () => {
+    const { sendMail } = await startSmtpServer({ disabledCommands: ['STARTTLS'] });
+
+    const error = await sendMail('smtp', 'requireTLS=true').catch(cause => cause);
+
+    expect(summariseError(error)).toMatchObject({ code: 'ETLS', command: 'STARTTLS' });
 });

@@ -1,8 +1,9 @@
 import { text as readText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, it } from 'vitest';
-import { createSmtpMailer } from './smtp-mailer.ts';
+import { isRecipientRejected } from './mailer.ts';
 import { renderMail } from './render-mail.ts';
+import { createSmtpMailer } from './smtp-mailer.ts';
 
 const deliveries = [];
 const smtpServer = new SMTPServer({
@@ -62,4 +63,24 @@ it('escapes every value in the HTML part and none in the text part', () => {
 
     expect(mail.html).not.toContain('<img');
     expect(mail.text).toContain(markup);
+});
+
+it.each([
+    ['550 5.1.1 <one@example.com>: Recipient address rejected: User unknown', true],
+    ['550-5.1.1 The email account that you tried to reach does not exist', true],
+    ['550 5.1.10 RESOLVER.ADR.RecipientNotFound', true],
+    ['501 5.1.3 Invalid address', true],
+    ['550 Requested action not taken: mailbox unavailable', true],
+    ['554 5.7.1 Relay access denied', false],
+    ['530 5.7.0 Authentication required', false],
+    ['550 5.1.0 Sender address rejected: User unknown', false],
+    ['550 5.1.8 Access denied, bad outbound sender', false],
+    ['550 5.4.5 Daily user sending limit exceeded', false],
+    ['550 relay not permitted', false],
+    ['550 Unknown sender', false],
+    ['450 4.1.1 User unknown', false],
+])('for the RCPT TO reply %s, isRecipientRejected is %s', (reply, isRejected) => {
+    const error = Object.assign(new Error(reply), { command: 'RCPT TO', responseCode: parseInt(reply) });
+
+    expect(isRecipientRejected(error)).toBe(isRejected);
 });

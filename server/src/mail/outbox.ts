@@ -89,14 +89,18 @@ export async function listNextMails(
         .select(['id', 'type', 'priority', 'orgId', 'concurrencyKey', 'failureCount', 'payload'])
         .where('priority', '=', priority)
         .where('nextAttemptAt', '<=', sql<string>`now()`)
-        .where(sql<boolean>`concurrency_key not in (select concurrency_key from smtp_connections where expires_at > now())`)
+        .where(
+            sql<boolean>`concurrency_key not in (select concurrency_key from smtp_connections where expires_at > now())`
+        )
         .orderBy('orgId')
         .orderBy('batchSize')
         .orderBy('sequenceNumber')
         .limit(limit);
     const laterMails = previousOrgId ? await query.where('orgId', '>', previousOrgId).execute() : [];
     const mails = laterMails.length > 0 ? laterMails : await query.execute();
-    return mails.filter((mail, index) => index === mails.findIndex(other => other.concurrencyKey === mail.concurrencyKey));
+    return mails.filter(
+        (mail, index) => index === mails.findIndex(other => other.concurrencyKey === mail.concurrencyKey)
+    );
 }
 
 export type OutboxMail = Awaited<ReturnType<typeof listNextMails>>[number];
@@ -108,7 +112,10 @@ export async function deleteMail(database: Database, mailId: string): Promise<vo
 export async function scheduleRetry(database: Database, mail: OutboxMail, delaySeconds: number): Promise<void> {
     await database
         .updateTable('outboxMails')
-        .set({ failureCount: mail.failureCount + 1, nextAttemptAt: sql`now() + make_interval(secs => ${delaySeconds})` })
+        .set({
+            failureCount: mail.failureCount + 1,
+            nextAttemptAt: sql`now() + make_interval(secs => ${delaySeconds})`,
+        })
         .where('id', '=', mail.id)
         .execute();
 }

@@ -5,7 +5,7 @@ import { releaseConnection, reserveConnections } from './connections.ts';
 import { isDeferred, type Mail } from './mailer.ts';
 
 // Both are below the app's 15 s request timeout.
-const START_TIMEOUT_MS = 10_000;
+const START_TIMEOUT_MS = 11_000;
 const RESPONSE_TIMEOUT_MS = 13_000;
 const DEFERRAL_DELAY_MS = 500;
 

@@ -41,7 +41,7 @@ it('stores and alerts once when a request that was cut inside its transaction is
     const body = createSupportBody();
     const response = await database.transaction().execute(async transaction => {
         // The request inserts its row, and then waits for this lock to insert its alert.
-        await sql`lock table pgboss.job in share mode`.execute(transaction);
+        await sql`lock table outbox_mails in share mode`.execute(transaction);
         const pendingResponse = sendRequest(body);
         await waitUntil(async () => {
             const { rows } = await sql`

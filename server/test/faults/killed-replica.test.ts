@@ -10,7 +10,9 @@ const EMPLOYEE_COUNT = 20;
 const RESPONSE_COUNT_BEFORE_KILL = 100;
 
 it('stores each of 1,000 retried items once when one of two replicas is killed', async () => {
-    const { database, startReplica } = await createDeployment(onTestFinished);
+    const { database, smtpProxy, startReplica } = await createDeployment(onTestFinished);
+    // Without SMTP every alert stays in the outbox, where it can be counted.
+    smtpProxy.cutConnections();
     const [killedReplica, survivingReplica] = await Promise.all([startReplica(), startReplica()]);
     const { addEmployee } = await killedReplica.createOrganisation();
     const employees = [];
@@ -42,18 +44,21 @@ it('stores each of 1,000 retried items once when one of two replicas is killed',
     const { rows: records } = await sql`
         select id from check_ins union all select id from support_requests
     `.execute(database);
-    const { rows: alerts } = await sql`
-        select data ->> 'requestId' as id from pgboss.job where name = 'support-alert-mail'
-    `.execute(database);
-    const requestIds = retryIds.filter((_, index) => items[index].route === apiRoutes.createSupportRequest);
+    const singleRequests = await database
+        .selectFrom('supportRequests')
+        .select('id')
+        .where('isExcess', '=', false)
+        .execute();
+    const pendingMails = await database.selectFrom('outboxMails').select('payload').execute();
+    const alertedIds = pendingMails.flatMap(({ payload }) => payload.requestId ?? []);
     expect(firstIds).toContain(undefined);
     expect(firstIds.filter((id, index) => id !== undefined && id !== retryIds[index])).toEqual([]);
     expect(new Set(retryIds).size).toBe(ITEM_COUNT);
     expect(records.map(({ id }) => id).sort()).toEqual(retryIds.toSorted());
-    expect(alerts.map(({ id }) => id).sort()).toEqual(requestIds.toSorted());
+    expect(alertedIds.sort()).toEqual(singleRequests.map(({ id }) => id).sort());
 });
 
-it('alerts every administrator after the worker that holds their jobs is killed', async () => {
+it('alerts every administrator after the replica that is sending their mails is killed', async () => {
     const { database, mailServer, startReplica } = await createDeployment(onTestFinished);
     const replica = await startReplica();
     const { owner, addAdministrator, addEmployee } = await replica.createOrganisation();
@@ -65,14 +70,10 @@ it('alerts every administrator after the worker that holds their jobs is killed'
 
     await replica.stop('SIGKILL');
     mailServer.hooks.onRecipient = undefined;
-    // Moving the start back by a minute replaces waiting for that minute.
-    const { rows: heldJobs } = await sql`
-        update pgboss.job set started_on = started_on - interval '1 minute'
-        where name = 'support-alert-mail' and state = 'active' returning expire_seconds
-    `.execute(database);
+    // Moving the expiry back by 15 s replaces waiting for that time.
+    await sql`update smtp_connections set expires_at = expires_at - interval '15 seconds'`.execute(database);
     await startReplica();
 
     for (const { email } of administrators) await mailServer.waitForMailTo(email);
-    expect(heldJobs.map(job => job.expireSeconds <= 60)).toEqual([true, true, true]);
     expect(mailServer.mails).toHaveLength(administrators.length);
 });

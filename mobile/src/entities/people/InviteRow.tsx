@@ -13,8 +13,9 @@ const STATUS_ICONS: Record<InviteStatus, { name: IconName; tone?: TextTone }> = 
     expired: { name: 'alert-triangle', tone: 'warning' },
 };
 
+/** Sending its e-mail renews an invite, so one that is still pending does not show as expired. */
 export function getInviteStatus(invite: Invite): InviteStatus {
-    return isPast(invite.expiresAt) ? 'expired' : invite.mailStatus;
+    return invite.mailStatus !== 'pending' && isPast(invite.expiresAt) ? 'expired' : invite.mailStatus;
 }
 
 export function InviteRow({ invite, onPress }: { invite: Invite; onPress?: () => void }) {

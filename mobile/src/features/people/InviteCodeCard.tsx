@@ -1,5 +1,7 @@
-import { INVITE_LINK_PREFIX, type Invite } from '@nookwell/contract';
+import { getLinkPageUrl, type Invite } from '@nookwell/contract';
+import { httpClient } from '@shared/api/http-client';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useLanguage } from '@shared/hooks/locale/use-language';
 import { useMe } from '@shared/hooks/session';
 import { announceMessage } from '@shared/lib/accessibility';
 import { Button, Card, FieldError, Text } from '@shared/ui';
@@ -11,12 +13,13 @@ import { Share, View } from 'react-native';
 export function InviteCodeCard({ invite: { code, email, expiresAt } }: { invite: Invite }) {
     const { t } = useTranslation('people');
     const { formatDate } = useFormatters();
+    const language = useLanguage();
     const { organisation } = useMe();
     const message = t('invite.shareMessage', {
         organisation: organisation.name,
         email,
         code,
-        link: INVITE_LINK_PREFIX + code,
+        link: getLinkPageUrl(httpClient.getUri(), language, `join/${code}`),
     });
     const shareMutation = useMutation({ mutationFn: () => Share.share({ message }) });
     const copyMutation = useMutation({

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useInviteDelivery } from '@shared/hooks/people/use-invites';
 import { Banner, Button, EmptyState, ErrorNotice, ProgressBar, Screen, SuccessState, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
+import { InviteDeliveryEstimate } from './InviteDeliveryEstimate';
 
 /** Polls the e-mail delivery status of an import that created `invitedCount` invites. */
 export function InviteDeliveryProgress({ invitedCount }: { invitedCount: number }) {
@@ -22,6 +23,13 @@ export function InviteDeliveryProgress({ invitedCount }: { invitedCount: number 
                     <Text variant="caption" tone="muted" className="text-center">
                         {progressText}
                     </Text>
+                    {delivery?.isDelayed ? (
+                        <Banner isAlert tone="warning" icon="clock" title={t('bulk.delayed')} />
+                    ) : (
+                        delivery?.estimatedCompletionAt && (
+                            <InviteDeliveryEstimate completionAt={delivery.estimatedCompletionAt} />
+                        )
+                    )}
                     <ErrorNotice error={error} />
                 </EmptyState>
             ) : (

@@ -5,6 +5,8 @@ import { createApiListQuery, createApiQuery, invalidateRoutes } from '@shared/ap
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 const DELIVERY_POLL_INTERVAL_MS = 1000;
+const LONG_DELIVERY_POLL_INTERVAL_MS = 15_000;
+const LONG_DELIVERY_PENDING_COUNT = 100;
 const PENDING_LIST_POLL_INTERVAL_MS = 5000;
 
 function invalidateInvites(): Promise<void> {
@@ -79,6 +81,11 @@ export function useInviteDelivery() {
     return useQuery({
         ...createApiQuery(apiRoutes.getInviteDelivery),
         gcTime: 0,
-        refetchInterval: ({ state }) => (state.data?.pendingCount === 0 ? false : DELIVERY_POLL_INTERVAL_MS),
+        refetchInterval: ({ state: { data } }) => {
+            if (data?.pendingCount === 0) return false;
+            return data && data.pendingCount > LONG_DELIVERY_PENDING_COUNT
+                ? LONG_DELIVERY_POLL_INTERVAL_MS
+                : DELIVERY_POLL_INTERVAL_MS;
+        },
     });
 }

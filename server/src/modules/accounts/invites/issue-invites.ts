@@ -19,7 +19,12 @@ export function getInviteExpiry(now: Date): string {
     return addHours(now, INVITE_LIFETIME_HOURS).toISOString();
 }
 
-export async function auditAdministratorInvites(transaction: Database, caller: MemberCaller, recipients: Recipient[], now: Date): Promise<void> {
+export async function auditAdministratorInvites(
+    transaction: Database,
+    caller: MemberCaller,
+    recipients: Recipient[],
+    now: Date
+): Promise<void> {
     const createdAt = now.toISOString();
     for (const { email } of recipients.filter(({ role }) => role === 'admin')) {
         await recordAuditEvent(transaction, { caller, type: 'administrator_invited', detail: email, createdAt });

@@ -23,7 +23,11 @@ function findUnsentInvite(database: Database, inviteId: string) {
         .executeTakeFirst();
 }
 
-function renderInviteMail(invite: NonNullable<Awaited<ReturnType<typeof findUnsentInvite>>>, expiresAt: string, publicUrl: string): Mail {
+function renderInviteMail(
+    invite: NonNullable<Awaited<ReturnType<typeof findUnsentInvite>>>,
+    expiresAt: string,
+    publicUrl: string
+): Mail {
     const { email, code, role, language, timezone, organisation, inviterEmail } = invite;
     const t = getMessages(language);
     const expiry = formatLongDate(expiresAt, language, timezone);

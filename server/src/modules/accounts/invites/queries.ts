@@ -47,7 +47,7 @@ export function listInvites(
     { search, ...pageQuery }: PageQuery & { search?: string }
 ): Promise<Page<Invite>> {
     let query = selectUnusedInvites(database, orgId).select(INVITE_COLUMNS);
-    if (search) query = query.where(sql`strpos(email, fold_text(${search}) collate "default")`, '>', 0);
+    if (search) query = query.where(sql`strpos(fold_text(email), fold_text(${search}))`, '>', 0);
     return getPage(query, pageQuery, {
         columns: ['email'],
         direction: 'asc',

@@ -31,7 +31,7 @@ describe('POST /invites', () => {
         expect(server.mailer.getMailsTo(invite.email)).toMatchObject([
             {
                 subject: 'Join Example Ltd on Nookwell',
-                text: expect.stringContaining(`nookwell://join/${invite.code}`),
+                text: expect.stringContaining(`https://nookwell.example.com/open/en/join/${invite.code}`),
             },
         ]);
     });
@@ -42,6 +42,17 @@ describe('POST /invites', () => {
         await server.waitForJobs();
 
         expect(server.mailer.getMailsTo(invite.email)[0].text).toContain(owner.email);
+    });
+
+    it.each([
+        ['admin', 1],
+        ['employee', 0],
+    ])('with role %s writes %i audit events', async (role, expectedCount) => {
+        const { invite } = await createInvite(role);
+
+        const events = server.database.selectFrom('auditEvents').select('type').where('detail', '=', invite.email);
+
+        expect(await events.execute()).toEqual(Array(expectedCount).fill({ type: 'administrator_invited' }));
     });
 
     it('invalidates the earlier invite of the address', async () => {
@@ -83,6 +94,7 @@ describe('POST /invites/accept', () => {
 
     it('returns 410 after 7 days', async () => {
         const { invitee, invite } = await createInvite();
+        await server.waitForJobs();
 
         server.clock.advance({ days: 7 });
 
@@ -215,6 +227,8 @@ describe('mail delivery', () => {
             pendingCount: 0,
             sentCount: 1,
             failedCount: 1,
+            estimatedCompletionAt: null,
+            isDelayed: false,
         });
     });
 

@@ -14,8 +14,8 @@ export async function enqueueReminders({ database, clock }: ServerDependencies):
         do {
             claimedCount = await database.transaction().execute(async transaction => {
                 const reminders = await claimReminders(transaction, type, clock.now(), CLAIM_BATCH_SIZE);
-const payloads = reminders.map(reminder => ({ ...reminder, type }));
-await enqueueMails(transaction, assessmentMail, payloads, { priority: 'bulk' });
+                const payloads = reminders.map(reminder => ({ ...reminder, type }));
+                await enqueueMails(transaction, assessmentMail, payloads, { priority: 'bulk' });
                 return reminders.length;
             });
         } while (claimedCount === CLAIM_BATCH_SIZE);

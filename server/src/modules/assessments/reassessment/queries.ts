@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import { hasAssessmentExpired } from '../../accounts/members/assessment-due.ts';
+import { isOrganisationDeleted } from '../../accounts/organisations/is-deleted.ts';
 
 const EXPIRY_NOTICE_DAYS = 14;
 
@@ -78,5 +79,6 @@ export function findRecipient(database: Database, userId: string) {
         .select(['organisations.name as organisationName', 'timezone', 'assessmentValidityDays'])
         .where('users.id', '=', userId)
         .where('removedAt', 'is', null)
+        .where(({ not }) => not(isOrganisationDeleted))
         .executeTakeFirst();
 }

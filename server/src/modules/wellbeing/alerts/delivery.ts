@@ -3,6 +3,7 @@ import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MailType } from '../../../mail/outbox.ts';
 import { renderMail } from '../../../mail/render-mail.ts';
+import { isOrganisationDeleted } from '../../accounts/organisations/is-deleted.ts';
 import { SESSION_IDLE_TIMEOUT_MS } from '../../accounts/sign-in/sessions.ts';
 import { selectRequestReaders } from '../support/readers.ts';
 import { getMessages } from './messages.ts';
@@ -12,6 +13,7 @@ import type { Alert, PushAlertJob } from './queues.ts';
 function selectAlertedRequests(database: Database, alert: Alert) {
     const query = selectRequestReaders(database)
         .where('users.id', '=', alert.recipientId)
+        .where(({ not }) => not(isOrganisationDeleted))
         .where('supportRequests.orgId', '=', alert.orgId)
         .where('supportRequests.urgency', '=', alert.urgency)
         .where('supportRequests.status', 'in', alert.isReminder ? ['open'] : ['open', 'acknowledged']);
@@ -65,7 +67,10 @@ export const alertMail: MailType<Alert> = {
                     subject: title,
                     heading: title,
                     paragraphs: [body],
-                    action: { label: t('action'), url: getLinkPageUrl(settings.publicUrl, language, `support/${requestId}`) },
+                    action: {
+                        label: t('action'),
+                        url: getLinkPageUrl(settings.publicUrl, language, `support/${requestId}`),
+                    },
                     footer: t('footer'),
                 })
             );

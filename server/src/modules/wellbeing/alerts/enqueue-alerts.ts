@@ -27,7 +27,11 @@ export async function enqueueAlerts(
     const sessions = await transaction
         .selectFrom('sessions')
         .select(['id', 'userId'])
-        .where('userId', 'in', alerts.map(alert => alert.recipientId))
+        .where(
+            'userId',
+            'in',
+            alerts.map(alert => alert.recipientId)
+        )
         .where('pushToken', 'is not', null)
         .execute();
     const jobs = alerts.flatMap(alert =>

@@ -9,10 +9,12 @@ export const messages = {
         reminderTitle: 'Reminder: an urgent support request is waiting',
         reminderBody: 'Nobody has acknowledged this urgent request yet. Open Nookwell now to read and acknowledge it.',
         multipleReminderTitle: 'Reminder: urgent support requests are waiting',
-        multipleReminderBody: 'Nobody has acknowledged several urgent requests yet. Open Nookwell now to read and acknowledge them.',
+        multipleReminderBody:
+            'Nobody has acknowledged several urgent requests yet. Open Nookwell now to read and acknowledge them.',
         combinedNormalTitle: 'More support requests from one person',
         combinedUrgentTitle: 'More urgent support requests from one person',
-        combinedBody: 'One person has sent more than five requests within an hour, so their alerts are now combined. Open Nookwell to read them all.',
+        combinedBody:
+            'One person has sent more than five requests within an hour, so their alerts are now combined. Open Nookwell to read them all.',
         action: 'Open the request',
         footer: 'You get this e-mail because you are an administrator in Nookwell. The details are confidential, so they appear only in the app.',
     },
@@ -26,10 +28,12 @@ export const messages = {
         reminderBody:
             'Noch hat niemand diese dringende Anfrage bestätigt. Öffne Nookwell jetzt, um sie zu lesen und zu bestätigen.',
         multipleReminderTitle: 'Erinnerung: Dringende Anfragen warten',
-        multipleReminderBody: 'Mehrere dringende Anfragen hat noch niemand bestätigt. Öffne Nookwell jetzt, um sie zu lesen und zu bestätigen.',
+        multipleReminderBody:
+            'Mehrere dringende Anfragen hat noch niemand bestätigt. Öffne Nookwell jetzt, um sie zu lesen und zu bestätigen.',
         combinedNormalTitle: 'Weitere Anfragen von einer Person',
         combinedUrgentTitle: 'Weitere dringende Anfragen von einer Person',
-        combinedBody: 'Eine Person hat innerhalb einer Stunde mehr als fünf Anfragen gesendet. Die Hinweise dazu werden deshalb zusammengefasst. Öffne Nookwell, um alle zu lesen.',
+        combinedBody:
+            'Eine Person hat innerhalb einer Stunde mehr als fünf Anfragen gesendet. Die Hinweise dazu werden deshalb zusammengefasst. Öffne Nookwell, um alle zu lesen.',
         action: 'Anfrage öffnen',
         footer: 'Du bekommst diese E-Mail, weil du in Nookwell Admin bist. Die Einzelheiten sind vertraulich und stehen deshalb nur in der App.',
     },
@@ -43,10 +47,12 @@ export const messages = {
         reminderBody:
             'Nadie ha confirmado aún la recepción de esta solicitud urgente. Abre Nookwell ahora para leerla y confirmarla.',
         multipleReminderTitle: 'Recordatorio: hay solicitudes de apoyo urgentes en espera',
-        multipleReminderBody: 'Nadie ha confirmado aún la recepción de varias solicitudes urgentes. Abre Nookwell ahora para leerlas y confirmarlas.',
+        multipleReminderBody:
+            'Nadie ha confirmado aún la recepción de varias solicitudes urgentes. Abre Nookwell ahora para leerlas y confirmarlas.',
         combinedNormalTitle: 'Más solicitudes de apoyo de una persona',
         combinedUrgentTitle: 'Más solicitudes de apoyo urgentes de una persona',
-        combinedBody: 'Una persona ha enviado más de cinco solicitudes en una hora, así que sus avisos se agrupan. Abre Nookwell para leerlas todas.',
+        combinedBody:
+            'Una persona ha enviado más de cinco solicitudes en una hora, así que sus avisos se agrupan. Abre Nookwell para leerlas todas.',
         action: 'Abrir la solicitud',
         footer: 'Recibes este correo porque administras tu organización en Nookwell. Los detalles son confidenciales y solo aparecen en la aplicación.',
     },

@@ -70,7 +70,14 @@ export async function notifyAdmins(
     const delaySeconds = isExcess ? await getCombinedDelaySeconds(transaction, request) : 0;
     if (delaySeconds === undefined) return;
     const subject = isExcess ? { isCombined: true as const } : { requestId };
-    const alerts = readers.map(({ recipientId }) => ({ orgId, userId, recipientId, urgency, isReminder: false as const, ...subject }));
+    const alerts = readers.map(({ recipientId }) => ({
+        orgId,
+        userId,
+        recipientId,
+        urgency,
+        isReminder: false as const,
+        ...subject,
+    }));
     const priority = await getAlertPriority(transaction, request);
     await enqueueAlerts(dependencies, transaction, alerts, { priority, delaySeconds });
 }

@@ -26,7 +26,11 @@ async function rescheduleReminders(transaction: Database, orgId: string, now: Da
     // The job runs once a minute, so a time later in its minute would delay each reminder by one run.
     const getTimeAfter = (minutes: number) => addMinutes(startOfMinute(now), minutes).toISOString();
     // An administrator is updating a locked request. Waiting for it could deadlock with an update of several.
-    const requestIds = selectRemindedRequests(transaction).select('id').where('orgId', '=', orgId).forNoKeyUpdate().skipLocked();
+    const requestIds = selectRemindedRequests(transaction)
+        .select('id')
+        .where('orgId', '=', orgId)
+        .forNoKeyUpdate()
+        .skipLocked();
     await transaction
         .updateTable('supportRequests')
         .set('nextReminderAt', builder =>
@@ -61,7 +65,9 @@ function remindOrganisation(dependencies: ServerDependencies, orgId: string, now
             .where('supportRequests.status', '=', 'open')
             .where('supportRequests.nextReminderAt', 'is not', null)
             .execute();
-        const alerts = readers.map(({ id }) => ({ orgId, recipientId: id, urgency: 'urgent', isReminder: true }) as const);
+        const alerts = readers.map(
+            ({ id }) => ({ orgId, recipientId: id, urgency: 'urgent', isReminder: true }) as const
+        );
         await enqueueAlerts(dependencies, transaction, alerts, { priority: 'normal' });
         await rescheduleReminders(transaction, orgId, now);
     });
