@@ -5,6 +5,7 @@ import { HIGH_MAIL_LIMITS } from '../../../dev/server/fake-mailer.ts';
 import { createTestEmail, startTestServer } from '../../test/test-server.ts';
 import { waitUntil } from '../../test/wait-until.ts';
 import { createSupportRequest } from '../../test/wellbeing-requests.ts';
+import { acquireAdvisoryLock } from '../database/advisory-lock.ts';
 import { assessmentMail } from '../modules/assessments/reassessment/mail.ts';
 import { getMailUsage, purgeMailUsage } from './connections.ts';
 import { MICROSOFT_365_LIMITS } from './mailer.ts';
@@ -15,7 +16,11 @@ const { database, mailer } = server;
 
 afterEach(async () => {
     mailer.onSend = undefined;
-    await database.deleteFrom('outboxMails').execute();
+    await database.transaction().execute(async transaction => {
+        // The lock waits for a reservation in progress, whose mail would otherwise be sent during the next test.
+        await acquireAdvisoryLock(transaction, 'smtp connections');
+        await transaction.deleteFrom('outboxMails').execute();
+    });
     await resumeMail();
     await server.waitForJobs();
     await database.deleteFrom('sentMails').execute();

@@ -45,6 +45,7 @@ it('gives the reason for each skipped row', async () => {
 it('replaces expired invites', async () => {
     const { owner } = await server.createOrganisation();
     await owner.callApi(apiRoutes.importInvites, { bytes: CSV });
+    await server.waitForJobs();
     server.clock.advance({ days: 7 });
 
     expect((await owner.callApi(apiRoutes.importInvites, { bytes: CSV })).invited).toEqual(CSV_INVITES);
