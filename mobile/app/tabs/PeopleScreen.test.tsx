@@ -78,7 +78,7 @@ test('shares the code and link of an invite', async () => {
     await pressButton(new RegExp(formatEmail('invited1@example.com')));
     await pressButton('Share');
 
-    expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('nookwell://join/ABCD2345') });
+    expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('/open/en/join/ABCD2345') });
 });
 
 test('hides the code of an expired invite', async () => {

@@ -30,7 +30,7 @@ describe.each([
     });
 
     it('sends the pending reminder mail, and the next one that is due', () => {
-        const subject = 'Reminder: an urgent support request is waiting';
+        const subject = 'Reminder: urgent support requests are waiting';
 
         expect(getSubjects(getAlertMails(supportRequestIds.reminded))).toEqual([subject, subject]);
     });

@@ -3,6 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { findTablesContaining } from '../../../test/find-tables.ts';
 import { createPersonalRecords } from '../../../test/personal-records.ts';
 import { startTestServer } from '../../../test/test-server.ts';
+import { enqueueMails } from '../../mail/outbox.ts';
+import { alertMail } from '../wellbeing/alerts/delivery.ts';
 
 const server = await startTestServer();
 
@@ -12,6 +14,7 @@ async function createEmployeeWithRecords() {
     const employee = await addEmployee();
     const text = `text of ${employee.user.displayName}.`;
     const records = await createPersonalRecords(employee, owner, text);
+    await enqueuePendingAlert({ ...employee.user, ...records.supportRequest, userId: employee.user.id }, owner);
     const { assessment, riskItem } = records;
     await employee.callApi(apiRoutes.updateRiskItem, {
         params: { id: riskItem.id },
@@ -27,6 +30,12 @@ async function createEmployeeWithRecords() {
 }
 
 const findTables = (text: string) => findTablesContaining(server.database, text);
+
+/** A sent mail leaves no row, so this one is delayed. */
+function enqueuePendingAlert({ id: requestId, orgId, userId, urgency }, recipient) {
+    const alert = { requestId, orgId, userId, urgency, recipientId: recipient.user.id, isReminder: false };
+    return enqueueMails(server.database, alertMail, [alert], { priority: 'normal', delaySeconds: 3600 });
+}
 
 describe('GET /me/data', () => {
     it('holds every kind of record', async () => {
@@ -52,7 +61,7 @@ describe('DELETE /me/data', () => {
     it("leaves none of the user's content or record ids in any table", async () => {
         const { employee, text, records } = await createEmployeeWithRecords();
         const { assessment, draft, riskItem, action, checkIn, supportRequest } = records;
-        expect(await findTables(supportRequest.id)).toContain('pgboss.job');
+        expect(await findTables(supportRequest.id)).toContain('outbox_mails');
 
         await employee.callApi(apiRoutes.deleteMyData);
 
@@ -97,7 +106,11 @@ describe('DELETE /me/data', () => {
         await owner.callApi(apiRoutes.deleteMyData);
 
         expect(await employee.callApi(apiRoutes.downloadMyData)).toEqual(dataBefore);
-        expect(await findTables(records.supportRequest.id)).toEqual(['admin_notes', 'pgboss.job', 'support_requests']);
+        expect(await findTables(records.supportRequest.id)).toEqual([
+            'admin_notes',
+            'outbox_mails',
+            'support_requests',
+        ]);
     });
 
     function createQueuedItems({ answers, guide }, text: string) {
