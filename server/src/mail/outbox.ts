@@ -37,7 +37,7 @@ interface EnqueueOptions<Payload> {
 /** The mails commit or roll back with `transaction`. */
 export async function enqueueMails<Payload extends MailPayload>(
     transaction: Database,
-    type: MailType<Payload> | { name: string },
+    type: MailType<Payload>,
     payloads: NoInfer<Payload>[],
     { priority, delaySeconds = 0, getDeduplicationKey }: EnqueueOptions<Payload>
 ): Promise<void> {

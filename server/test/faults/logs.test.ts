@@ -60,7 +60,7 @@ it('logs no token, code, address, note or message in a run of every route and fa
     const logText = JSON.stringify(entries).toLowerCase();
     secrets.push(...mailServer.mails.flatMap(mail => getMailCode(mail) ?? []));
     expect(entries.map(entry => entry.msg)).toEqual(
-        expect.arrayContaining(['Server started', 'Request failed', 'Job failed', 'Server stopping'])
+        expect.arrayContaining(['Server started', 'Request failed', 'Mail failed', 'Server stopping'])
     );
     expect(secrets.filter(secret => logText.includes(secret.toLowerCase()))).toEqual([]);
 });
