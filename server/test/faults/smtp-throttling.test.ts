@@ -27,13 +27,11 @@ describe.each([
 
         await createSupportRequest(employee, { urgency: 'urgent' });
         const responses = await Promise.all(
-            emails
-                .slice(-6)
-                .map((email, index) =>
-                    createTestClient(replicas[index % replicaCount].url).requestRoute(apiRoutes.requestCode, {
-                        body: { email },
-                    })
-                )
+            emails.slice(-6).map((email, index) =>
+                createTestClient(replicas[index % replicaCount].url).requestRoute(apiRoutes.requestCode, {
+                    body: { email },
+                })
+            )
         );
 
         expect(responses.map(response => response.status)).toEqual(Array(6).fill(204));
