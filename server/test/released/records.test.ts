@@ -10,6 +10,13 @@ const releasedResponses = JSON.parse(await readReleasedFile('1.1.0', 'responses.
 
 /** Derive today's body from the released one, where a later release changed it on purpose. */
 const BODY_CHANGES = {
+    // The invite whose mail was pending is valid for 7 days from when that is sent.
+    '/invites': body => ({
+        ...body,
+        items: body.items.map(invite =>
+            invite.email === 'pending@example.com' ? { ...invite, expiresAt: '2025-06-18T10:00:00.000Z' } : invite
+        ),
+    }),
     // A day counts a person who was removed later.
     '/checkin-days/2025-05-12': () => ({ employeeCount: 7, checkedInCount: 1, flaggedCount: 1 }),
     '/checkin-days/2025-05-12/checkins': () => ({ items: [{ note: 'Written before the removal.' }] }),
