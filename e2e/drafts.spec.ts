@@ -20,7 +20,7 @@ test("merges an offline phone's answer with the other phone's", async ({ openApp
 
     await expect.poll(() => getDraftLabels(employee)).toEqual(['All day', 'There is none', 'Well below']);
     await pressButtons(offlinePage, 'Review');
-    await expect(offlinePage.getByText('3 of 3 answered')).toBeVisible();
+    await expect(offlinePage.getByRole('button', { name: /^Submit$/ })).toBeEnabled();
 });
 
 test('keeps a change after a lost response as a new draft, and submits it', async ({ openApp, owner, employee }) => {
@@ -29,7 +29,7 @@ test('keeps a change after a lost response as a new draft, and submits it', asyn
 
     await changeAnswerAfterLostResponse(page);
 
-    await expect(page.getByText(/Your assessment was submitted on .* without it: Low risk/)).toBeVisible();
+    await expect(page.getByRole('alert').filter({ hasText: 'without it: Low risk' })).toBeVisible();
     await expect.poll(() => getDraftLabels(employee)).toEqual(['All day', 'At eye level', 'There is none']);
     await pressButtons(page, /^Submit$/);
     await expect(getRiskCard(page, 'No smoke alarm')).toBeVisible();

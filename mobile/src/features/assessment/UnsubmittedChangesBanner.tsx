@@ -12,7 +12,7 @@ export function UnsubmittedChangesBanner({ onPress }: { onPress?: () => void }) 
     if (!count || !latest?.submittedAt || !latest.overallLevel) return null;
     return (
         <Banner
-            isAlert
+            isAlert={!onPress}
             tone="warning"
             icon="alert-circle"
             title={t('unsubmitted.title', { count })}

@@ -1,7 +1,8 @@
-import { apiRoutes } from '@nookwell/contract';
+import { apiRoutes, type AssessmentInput } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { registerRoute } from '../../../http/register-route.ts';
+import { createKeyedMutex } from '../../../keyed-mutex.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
 import { getEarlierActions } from '../actions/queries.ts';
 import { getUser } from '../../accounts/members/queries.ts';
@@ -16,8 +17,20 @@ import {
 import { saveDraft } from './save-draft.ts';
 import { submitAssessment } from './service.ts';
 
+const MAX_CONCURRENT_SAVE_ANSWER_COUNT = 50;
+
 export function registerAssessmentRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
     const { database } = dependencies;
+    const runExclusively = createKeyedMutex();
+
+    /** An organisation's long saves run one at a time: together they fill the event loop and delay support requests. */
+    function runSave<Result>(
+        orgId: string,
+        { answers }: AssessmentInput,
+        save: () => Promise<Result>
+    ): Promise<Result> {
+        return answers.length > MAX_CONCURRENT_SAVE_ANSWER_COUNT ? runExclusively(orgId, save) : save();
+    }
 
     registerRoute(app, apiRoutes.getAssessmentState, async ({ caller }) => {
         const { draft, latest } = await findUserAssessments(database, caller.userId);
@@ -31,10 +44,14 @@ export function registerAssessmentRoutes(app: FastifyInstance, dependencies: Ser
         };
     });
 
-    registerRoute(app, apiRoutes.saveDraft, ({ caller, body }) => saveDraft(dependencies, caller, body));
+    registerRoute(app, apiRoutes.saveDraft, ({ caller, body }) =>
+        runSave(caller.orgId, body, () => saveDraft(dependencies, caller, body))
+    );
 
     registerRoute(app, apiRoutes.submitAssessment, async ({ caller, body, reply }) => {
-        const { record, isRepeat } = await submitAssessment(dependencies, caller, body);
+        const { record, isRepeat } = await runSave(caller.orgId, body, () =>
+            submitAssessment(dependencies, caller, body)
+        );
         if (isRepeat) reply.code(200);
         return getAssessmentDetail(database, record);
     });
