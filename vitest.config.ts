@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
     test: {
-        // Each server test file holds up to 16 of PostgreSQL's 100 default connections.
+        // Each server test file holds up to 20 of PostgreSQL's 100 default connections.
         maxWorkers: 4,
         projects: [
             { test: { name: 'contract', include: ['contract/**/*.test.ts'] } },
