@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryClient } from '@shared/api/queries';
 import { usePreferenceStore } from '@shared/config/preference-store';
+import { useAssessmentDraft } from '@shared/hooks/assessment/use-assessment-draft';
 import { useAssessmentHistory } from '@shared/hooks/assessment/use-assessment-history';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { useQuestions } from '@shared/hooks/assessment/use-questions';
@@ -78,6 +79,15 @@ it.each(['riskItemUpdate', 'actionRequest'])('dates a queued %s at the time when
 
     const { request, enqueuedAt } = useOfflineQueueStore.getState().items.find(item => item.kind === kind);
     expect(request.body.createdAt).toBe(new Date(enqueuedAt).toISOString());
+});
+
+it('opens a queued draft with its answers', async () => {
+    await restoreFixture(queuedFixture);
+
+    const { result } = await renderHook(useAssessmentDraft, { wrapper: QueryProvider });
+
+    const { request } = queuedFixture.expected.queueItems.find(item => item.kind === 'assessmentDraft');
+    expect(result.current.draft).toMatchObject({ localId: request.body.localId, answers: request.body.answers });
 });
 
 it('restores queued items that the current routes accept', async () => {

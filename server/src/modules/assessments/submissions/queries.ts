@@ -35,7 +35,7 @@ type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
 /** The stored assessment. Response schemas strip the fields that a route does not declare. */
 export type AssessmentRecord = Assessment & AssessmentSummary & { answeredAt: string };
 
-export type OwnAssessmentRecord = AssessmentRecord & { draftContent: DraftContent };
+type OwnAssessmentRecord = AssessmentRecord & { draftContent: DraftContent };
 
 export function convertRow<Row extends SummaryRow>(row: Row) {
     const { displayName, signedOffAt, signedOffBy, signerName, signOffComment, ...fields } = row;
