@@ -122,7 +122,7 @@ test('keeps an offline edit and saves it after the reconnection', async ({ owner
     await getTextbox(page, 'Question').fill('Edited');
     await page.context().setOffline(true);
     await pressExactButton(page, 'Save');
-    await expect(page.getByText("We couldn't reach Nookwell")).toBeVisible();
+    await expect(page.getByText("We couldn't confirm the save")).toBeVisible();
 
     await page.context().setOffline(false);
     await pressExactButton(page, 'Save');
@@ -140,7 +140,7 @@ test('stores one guide, with the later edit, when Save is repeated after a lost 
     await getTextbox(page, 'Title').fill('First title');
     await getTextbox(page, 'Guide text').fill('Text');
     await pressExactButton(page, 'Save');
-    await expect(page.getByText("We couldn't reach Nookwell")).toBeVisible();
+    await expect(page.getByText("We couldn't confirm the save")).toBeVisible();
 
     await getTextbox(page, 'Title').fill('Second title');
     await pressExactButton(page, 'Save');

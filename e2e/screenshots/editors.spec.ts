@@ -17,6 +17,7 @@ test('question list states', async ({ owner, openApp }) => {
     await captureScreen(page, 'editors/questions');
 
     await pressExactButton(page, 'Reorder');
+    await page.getByText('Drag by the handle').waitFor();
     await captureScreen(page, 'editors/order-sections');
     await page.getByRole('radio', { name: 'Desk' }).click();
     await page.getByRole('button', { name: 'Move down' }).first().click();
@@ -44,6 +45,7 @@ test('saved question', async ({ owner, openApp }) => {
     const page = await openApp(owner);
     await openManageEntry(page, 'Questions');
     await page.getByRole('button', { name: question.text }).click();
+    await getTextbox(page, 'Question').waitFor();
     await captureScreen(page, 'editors/question', { height: 1000 });
     await getAnswerGroup(page, riskIndex + 1)
         .getByRole('button')
@@ -120,5 +122,6 @@ test('information pages', async ({ owner, openApp }) => {
     await page.getByText('3 pages').waitFor();
     await captureScreen(page, 'editors/pages');
     await pressExactButton(page, 'Reorder');
+    await page.getByText('Drag by the handle').waitFor();
     await captureScreen(page, 'editors/order-pages');
 });

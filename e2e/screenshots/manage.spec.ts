@@ -13,6 +13,7 @@ test('manage tab', async ({ seededOrganisation, openApp }) => {
 test('schedule editor', async ({ owner, openApp }) => {
     const page = await openApp(owner);
     await openManageEntry(page, 'Daily check-in');
+    await page.getByRole('switch', { name: 'Daily prompt' }).waitFor();
     await captureScreen(page, 'manage/schedule-off');
     await page.getByRole('switch', { name: 'Daily prompt' }).click();
     await captureScreen(page, 'manage/schedule');
@@ -25,6 +26,7 @@ test('schedule editor', async ({ owner, openApp }) => {
 test('organisation settings', async ({ owner, openApp }) => {
     const page = await openApp(owner);
     await openManageEntry(page, 'Organisation');
+    await getTextbox(page, 'Phone number').waitFor();
     await captureScreen(page, 'manage/organisation');
     await getTextbox(page, 'Days an assessment stays current').fill('0');
     await getTextbox(page, 'Phone number').fill('ask reception');
