@@ -41,6 +41,6 @@ test('order conflict', async ({ owner, openApp }) => {
     const ids = items.map(question => question.id).reverse();
     await owner.callApi(apiRoutes.reorderQuestions, { body: { ids, version: orderVersion } });
     await pressExactButton(page, 'Save order');
-    await page.getByText('Choose what to keep').waitFor();
+    await page.getByText('Someone else changed this too').waitFor();
     await captureScreen(page, 'editors/conflict-order');
 });

@@ -144,9 +144,5 @@ export function useRecordEditor<Stored extends VersionedRecord, Values extends F
     };
 }
 
-export type RecordEditor<Stored extends VersionedRecord, Values extends FieldValues, Body extends object> = ReturnType<
-    typeof useRecordEditor<Stored, Values, Body>
->;
-
 /** The part of an editor that does not depend on the kind of record. */
-export type EditorState = Omit<RecordEditor<VersionedRecord, FieldValues, object>, 'form'>;
+export type EditorState = Omit<ReturnType<typeof useRecordEditor<VersionedRecord, FieldValues, object>>, 'form'>;
