@@ -111,9 +111,11 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
                 />
             )}
             <ResendCodeButton email={email} isCodeExpired={isCodeExpired} onResent={resetField} />
-            <Text variant="caption" tone="muted" className="text-center">
-                {t('code.noMailHint')}
-            </Text>
+            {!error && (
+                <Text variant="caption" tone="muted" className="text-center">
+                    {t('code.noMailHint')}
+                </Text>
+            )}
         </Screen>
     );
 }

@@ -17,7 +17,7 @@ export function InviteRequired() {
     return (
         <Screen footer={<Button label={t('inviteRequired.back')} onPress={showInvites} />}>
             <Introduction
-                illustration="mailSent"
+                illustration="people"
                 title={t('inviteRequired.title')}
                 message={t('inviteRequired.message')}
             />
