@@ -28,6 +28,31 @@ describe('typed and pasted input', () => {
         expect(emailSchema.parse('o\uFB03ce@example.com')).toBe('office@example.com');
     });
 
+    it.each(['worker@müller.example', 'r&d@example.com', "o'brien+hr@example.com", 'a@пример.рф', 'a@उदाहरण.भारत'])(
+        'accepts the address %s',
+        email => {
+            expect(emailSchema.parse(email)).toBe(email);
+        }
+    );
+
+    it.each(['Worker@MÜLLER.example', 'worker@mu\u0308ller.example', 'worker@xn--mller-kva.example'])(
+        'reads the domain of %j in one form',
+        text => {
+            expect(emailSchema.parse(text)).toBe('worker@müller.example');
+        }
+    );
+
+    it.each([
+        'a..b@example.com',
+        'a.@example.com',
+        'a@example',
+        'a@example.com”',
+        '=a@example.com',
+        'a%b.com@example.com',
+    ])('rejects the address %s', text => {
+        expect(emailSchema.safeParse(text).success).toBe(false);
+    });
+
     it('leaves combining marks in their order, since sorting them takes quadratic time', () => {
         expect(normalisePastedText('x\u0301\u0316')).toBe('x\u0301\u0316');
     });
@@ -36,12 +61,31 @@ describe('typed and pasted input', () => {
         expect(emailSchema.safeParse('a@example.com\r\nBcc: b@example.com').success).toBe(false);
     });
 
-    it.each(['012345', ' 012 345\n', '012-345', '０１２３４５'])('reads the sign-in code %j', text => {
-        expect(signInCodeSchema.parse(text)).toBe('012345');
-    });
+    it.each(['012345', ' 012 345\n', '012-345', '０１２３４５', '٠١٢٣٤٥', '۰۱۲۳۴۵', '०१२३४५', '\u061C٠١٢ ٣٤٥'])(
+        'reads the sign-in code %j',
+        text => {
+            expect(signInCodeSchema.parse(text)).toBe('012345');
+        }
+    );
 
     it.each(['abcd2345', 'ABCD-2345', 'ABCD 2345 ', 'nookwell://join/ABCD2345'])('reads the invite code %j', text => {
         expect(inviteCodeSchema.parse(text)).toBe('ABCD2345');
+    });
+
+    it.each([
+        'https://nookwell.example.com/open/de/join/ABCD2345',
+        'https://scanner.example.com/?url=https%3A%2F%2Fnookwell.example.com%2Fopen%2Fen%2Fjoin%2FABCD2345&data=1',
+        'Join in the app: https://nookwell.example.com/open/en/join/ABCD2345.',
+    ])('reads the invite code of the link %s', text => {
+        expect(inviteCodeSchema.parse(text)).toBe('ABCD2345');
+    });
+
+    it.each(['\u200B\u200B', '\u200D \u2060', '\u3164', '\u2800', '\u0007'])('rejects the invisible name %j', text => {
+        expect(nameSchema.safeParse(text).success).toBe(false);
+    });
+
+    it.each(['علی\u200Cرضا', '👩\u200D💻', '李'])('keeps the name %j whole', text => {
+        expect(nameSchema.parse(text)).toBe(text);
     });
 
     it('puts a name on one line', () => {
@@ -71,6 +115,10 @@ describe('text limits', () => {
 
     it('reads blank optional text as null', () => {
         expect(checkInInputSchema.parse({ ...checkIn, note: ' \n' }).note).toBeNull();
+    });
+
+    it('reads invisible optional text as null', () => {
+        expect(checkInInputSchema.parse({ ...checkIn, note: '\u200B\n' }).note).toBeNull();
     });
 
     it('keeps text that holds characters PostgreSQL cannot store', () => {
