@@ -1,12 +1,13 @@
 import { apiRoutes } from '@nookwell/contract';
-import { addDays } from 'date-fns/addDays';
 import { selectInviteFile } from '../support/administration.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 
+const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
+
 test('invite delivery', async ({ openApp, owner }) => {
-    const estimatedCompletionAt = addDays(new Date(), 2).toISOString();
+    const estimatedCompletionAt = new Date(Date.now() + TWO_DAYS_MS).toISOString();
     const delivery = { pendingCount: 2, sentCount: 1, failedCount: 0, estimatedCompletionAt, isDelayed: false };
     const page = await openApp(owner);
     await page.route(`**${apiRoutes.getInviteDelivery.path}`, route =>

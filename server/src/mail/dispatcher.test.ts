@@ -161,6 +161,19 @@ describe('a waiting invite', () => {
         ]);
     });
 
+    it.each([
+        ['10 seconds', false],
+        ['2 minutes', true],
+    ])('that is being retried, %s after the last bulk mail, has isDelayed %s', async (age, isDelayed) => {
+        const { owner } = await server.createOrganisation();
+        await pauseMail();
+        await importInvites(owner, 'invited', 1);
+        await database.updateTable('outboxMails').set({ failureCount: 1 }).execute();
+        await recordSentMails(1, age);
+
+        expect(await owner.callApi(apiRoutes.getInviteDelivery)).toMatchObject({ isDelayed });
+    });
+
     it('fails after its last attempt', async () => {
         const { owner } = await server.createOrganisation();
         await pauseMail();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { secondsInMinute } from 'date-fns/constants';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import type { ServerDependencies } from '../dependencies.ts';
@@ -120,7 +121,10 @@ export async function scheduleRetry(database: Database, mail: OutboxMail, delayS
         .execute();
 }
 
-/** Estimates the time until the organisation's last bulk mail goes out. `isDelayed` is set while any is being retried. */
+/**
+ * Estimates the time until the organisation's last bulk mail goes out. `isDelayed` is set while one is being retried
+ * and no bulk mail has been sent for a minute.
+ */
 export async function getBulkMailForecast(
     database: Database,
     limits: MailLimits,
@@ -135,6 +139,10 @@ export async function getBulkMailForecast(
     const { mailCount = 0, failureCount = 0 } = backlogs.find(backlog => backlog.orgId === orgId) ?? {};
     // Each other organisation sends as many as this one meanwhile, or all that it has.
     const totalCount = backlogs.reduce((sum, backlog) => sum + Math.min(backlog.mailCount, mailCount), 0);
-    const remainingSeconds = estimateBulkSeconds(totalCount, limits, await getMailUsage(database));
-    return { remainingSeconds, isDelayed: failureCount > 0 };
+    const usage = await getMailUsage(database);
+    const isStalled = (usage.secondsSinceBulkMail ?? Infinity) > secondsInMinute;
+    return {
+        remainingSeconds: estimateBulkSeconds(totalCount, limits, usage),
+        isDelayed: failureCount > 0 && isStalled,
+    };
 }

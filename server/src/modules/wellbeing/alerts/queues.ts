@@ -2,7 +2,7 @@ import type { Urgency } from '@nookwell/contract';
 import { defineQueue } from '../../../jobs/job-queue.ts';
 
 /** `userId` is the author, so deleting their data deletes the alert. */
-export type AlertSubject =
+type AlertSubject =
     // One request.
     | { isReminder: false; isCombined?: false; userId: string; requestId: string; urgency: Urgency }
     // An author's excess requests of one urgency.
