@@ -4,6 +4,7 @@ import { startTestServer } from '../test/test-server.ts';
 import { createApp } from './app.ts';
 
 const server = await startTestServer();
+const serverBehindProxy = await startTestServer({ trustedProxies: ['127.0.0.2'] });
 const { owner } = await server.createOrganisation();
 
 describe('bad input', () => {
@@ -65,14 +66,14 @@ it('forbids caching and content sniffing', async () => {
     });
 });
 
-it('ignores X-Forwarded-For without trusted proxies', async () => {
+it('ignores X-Forwarded-For from a peer that is not a trusted proxy', async () => {
     const statuses = [];
     for (let index = 0; index < 6; index++) {
         const request = {
             body: { email: 'forwarded@example.com' },
             headers: { 'x-forwarded-for': `192.0.2.${index}` },
         };
-        statuses.push((await server.anonymous.requestRoute(apiRoutes.requestCode, request)).status);
+        statuses.push((await serverBehindProxy.anonymous.requestRoute(apiRoutes.requestCode, request)).status);
     }
 
     expect(statuses.at(-1)).toBe(429);

@@ -13,6 +13,11 @@ const emailDomainSchema = z
     .pipe(emailSchema)
     .transform(email => email.slice('user@'.length));
 
+const organisationCreatorSchema = z
+    .union([z.literal('*'), emailSchema, emailDomainSchema])
+    .catch('')
+    .refine(creator => creator !== '', 'must be a comma-separated list of e-mail addresses or domains, or *');
+
 const environmentSchema = z.object({
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
@@ -28,13 +33,7 @@ const environmentSchema = z.object({
     ORGANISATION_CREATORS: z
         .string()
         .transform(value => value.split(/[\s,;]+/).filter(Boolean))
-        .pipe(
-            z.array(
-                z.union([z.literal('*'), emailSchema, emailDomainSchema], {
-                    error: 'must be a comma-separated list of e-mail addresses or domains, or *',
-                })
-            )
-        )
+        .pipe(z.array(organisationCreatorSchema))
         .default([]),
     PORT: z.coerce.number({ error: 'must be a port number' }).int().min(0).max(65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
