@@ -25,6 +25,7 @@ export const COUNT_LIMITS = {
     trainingItemsPerOption: 10,
     trainingItems: 500,
     infoPages: 100,
+    supportContacts: 50,
     notesPerSupportRequest: 200,
     rowsPerInviteImport: 10_000,
     unusedInvites: 30_000,

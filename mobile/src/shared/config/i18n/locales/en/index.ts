@@ -3,6 +3,7 @@ import auth from './auth.json';
 import checkIn from './checkIn.json';
 import common from './common.json';
 import compliance from './compliance.json';
+import crisis from './crisis.json';
 import dashboard from './dashboard.json';
 import editors from './editors.json';
 import errors from './errors.json';
@@ -24,6 +25,7 @@ export const en = {
     checkIn,
     common,
     compliance,
+    crisis,
     dashboard,
     editors,
     errors,
