@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import type { RequiredScope } from '../rules/roles.ts';
 import type { Role } from '../schemas/user.ts';
 
 /** `verified` is a session with or without an organisation. Each role includes the ones before it. */
@@ -9,6 +10,8 @@ export type RouteDefinition = {
     path: string;
     summary: string;
     requiredRole: RequiredRole;
+    /** For the `admin` role. A route that names none requires `all`. */
+    requiredScope?: RequiredScope;
     params?: z.ZodType;
     query?: z.ZodType;
     body?: z.ZodType;

@@ -67,6 +67,10 @@ export const RISK_COLOURS = ['red', 'amber', 'green'] as const;
 export const riskColourSchema = z.enum(RISK_COLOURS);
 export type RiskColour = z.infer<typeof riskColourSchema>;
 
+export const ADMIN_SCOPES = ['all', 'wellbeing', 'workstation'] as const;
+export const adminScopeSchema = z.enum(ADMIN_SCOPES);
+export type AdminScope = z.infer<typeof adminScopeSchema>;
+
 export const personReferenceSchema = z.object({ id: z.string(), displayName: z.string() });
 export type PersonReference = z.infer<typeof personReferenceSchema>;
 

@@ -1,14 +1,16 @@
-import { apiRoutes, hasRole, type RequiredRole } from '@nookwell/contract';
+import { apiRoutes, type RequiredRole, type RequiredScope } from '@nookwell/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerDependencies } from '../dependencies.ts';
 import { createKeyedMutex } from '../keyed-mutex.ts';
 import { createSessionLookup } from '../modules/accounts/sign-in/session-lookup.ts';
+import { assertAccess } from './assert-access.ts';
 import type { VerifiedCaller } from './caller.ts';
 import { ApiError } from './errors.ts';
 
 declare module 'fastify' {
     interface FastifyContextConfig {
         requiredRole?: RequiredRole;
+        requiredScope?: RequiredScope;
         bodyType?: string;
     }
     interface FastifyRequest {
@@ -29,7 +31,7 @@ function createSupportSessionLookup(dependencies: ServerDependencies) {
     return (token: string) => runExclusively(token, () => getCaller(token));
 }
 
-/** Enforces `config.requiredRole` on every route registered afterwards, before its body is read. */
+/** Enforces `requiredRole` and `requiredScope` on every route registered afterwards, before its body is read. */
 export function registerAuthorisation(app: FastifyInstance, dependencies: ServerDependencies): void {
     const getDefaultCaller = createSessionLookup(dependencies);
     const getSupportCaller = createSupportSessionLookup(dependencies);
@@ -37,7 +39,7 @@ export function registerAuthorisation(app: FastifyInstance, dependencies: Server
     app.decorateRequest('caller', null);
 
     app.addHook('onRoute', route => {
-        const requiredRole = route.config?.requiredRole;
+        const { requiredRole, requiredScope } = route.config ?? {};
         if (!requiredRole) throw new Error(`route ${route.method} ${route.url} declares no requiredRole`);
         if (requiredRole === 'anonymous') return;
 
@@ -45,9 +47,7 @@ export function registerAuthorisation(app: FastifyInstance, dependencies: Server
         const getCaller = isSupportRoute ? getSupportCaller : getDefaultCaller;
         const authoriseRequest = async (request: FastifyRequest) => {
             const caller = await getCaller(getBearerToken(request));
-            if (requiredRole !== 'verified' && !(caller.role && hasRole(caller.role, requiredRole))) {
-                throw new ApiError('forbidden', `the route requires role ${requiredRole}`);
-            }
+            if (requiredRole !== 'verified') assertAccess(caller, requiredRole, requiredScope);
             request.caller = caller;
         };
         route.onRequest = [authoriseRequest, ...[route.onRequest ?? []].flat()];

@@ -1,4 +1,4 @@
-import type { RequiredRole, Role } from '@nookwell/contract';
+import type { AdminScope, RequiredRole, Role } from '@nookwell/contract';
 
 /** A session whose address is verified. `userId` is null until it creates or joins an organisation. */
 export interface VerifiedCaller {
@@ -12,6 +12,7 @@ export interface MemberCaller extends VerifiedCaller {
     orgId: string;
     displayName: string;
     role: Role;
+    adminScope: AdminScope;
     /** The organisation's IANA time zone. */
     timezone: string;
     assessmentValidityDays: number;

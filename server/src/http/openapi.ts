@@ -11,6 +11,10 @@ function getSuccessResponse({ status, fileType }: RouteDefinition): object {
     return status === 204 ? { 204: z.undefined() } : {};
 }
 
+function describeAccess({ requiredRole, requiredScope = 'all' }: RouteDefinition): string {
+    return `Required role: ${requiredRole}${requiredRole === 'admin' ? `, with scope ${requiredScope}` : ''}`;
+}
+
 /** Adds what the contract states but Fastify does not validate: names, roles, files and the error body. */
 const describeRoute: SwaggerTransform = document => {
     const [operationId, route] =
@@ -22,7 +26,7 @@ const describeRoute: SwaggerTransform = document => {
     const schema = {
         ...document.schema,
         operationId,
-        description: `Required role: ${route.requiredRole}`,
+        description: describeAccess(route),
         security: route.requiredRole === 'anonymous' ? [] : [{ session: [] }],
         response: { ...(document.schema.response as object), ...getSuccessResponse(route), default: errorBodySchema },
         ...(route.bodyType && { consumes: [route.bodyType], body: fileSchema }),

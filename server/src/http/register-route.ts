@@ -37,7 +37,7 @@ function addRoute<Route extends RouteDefinition>(app: FastifyInstance, route: Ro
     app.route({
         method: route.method,
         url: route.path,
-        config: { requiredRole: route.requiredRole, bodyType: route.bodyType },
+        config: { requiredRole: route.requiredRole, requiredScope: route.requiredScope, bodyType: route.bodyType },
         schema: createRouteSchema(route),
         bodyLimit: route.bodyType ? MAX_INVITE_IMPORT_BYTES : MAX_JSON_BODY_BYTES,
         onRequest: route.bodyType ? createUploadLimit(MAX_JSON_BODY_BYTES) : [],

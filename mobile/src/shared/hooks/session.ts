@@ -1,4 +1,4 @@
-import { hasRole, type Language, type Membership } from '@nookwell/contract';
+import { hasRole, hasScope, type Language, type Membership, type RequiredScope } from '@nookwell/contract';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -29,6 +29,10 @@ export function useMe(): Membership {
 
 export function useIsAdministrator(): boolean {
     return hasRole(useMe().user.role, 'admin');
+}
+
+export function useHasScope(requiredScope: RequiredScope): boolean {
+    return hasScope(useMe().user, requiredScope);
 }
 
 /** `user.muteReminder`, or the change to it that is still in the offline queue. */

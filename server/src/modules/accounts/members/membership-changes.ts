@@ -41,7 +41,7 @@ export async function applyRole(
         .where('id', '=', userId)
         .executeTakeFirstOrThrow();
     await recordRoleChange(transaction, user, createdAt);
-    await updateUser(transaction, userId, { role });
+    await updateUser(transaction, userId, role === 'owner' ? { role, adminScope: 'all' } : { role });
     if (role === 'employee') await revokeAdministratorGrants(transaction, userId, createdAt);
 }
 

@@ -3,6 +3,7 @@ import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { isOrganisationDeleted } from '../organisations/is-deleted.ts';
+import { isAdministratorWithScope } from './scope-condition.ts';
 
 export const USER_COLUMNS = [
     'id',
@@ -10,6 +11,7 @@ export const USER_COLUMNS = [
     'email',
     'displayName',
     'role',
+    'adminScope',
     'language',
     'muteReminder',
     'createdAt',
@@ -56,8 +58,7 @@ export function listAdministrators(database: Database, orgId: string): Promise<P
         .selectFrom('users')
         .select(['id', 'displayName'])
         .where('orgId', '=', orgId)
-        .where('role', '<>', 'employee')
-        .where('removedAt', 'is', null)
+        .where(isAdministratorWithScope('any'))
         .orderBy('displayName')
         .orderBy('id')
         .execute();
@@ -66,7 +67,7 @@ export function listAdministrators(database: Database, orgId: string): Promise<P
 export function updateUser(
     database: Database,
     userId: string,
-    changes: Partial<Pick<User, 'displayName' | 'language' | 'muteReminder' | 'role' | 'removedAt'>>
+    changes: Partial<Pick<User, 'displayName' | 'language' | 'muteReminder' | 'role' | 'adminScope' | 'removedAt'>>
 ): Promise<User> {
     return database
         .updateTable('users')

@@ -25,6 +25,7 @@ async function findSessions(database: Database, tokenHashes: readonly Buffer[]) 
             'users.orgId',
             'users.displayName',
             'users.role',
+            'users.adminScope',
             'users.removedAt',
             'users.dataDeletedAt',
             'organisations.deletedAt as organisationDeletedAt',
