@@ -8,22 +8,44 @@ export const CALLER_NAMES = [
     'otherEmployee',
     'administrator',
     'administratorOnOwnRecord',
+    'wellbeingAdministrator',
+    'workstationAdministrator',
     'owner',
     'otherOrganisationOwner',
     'removedAdministrator',
 ] as const;
 
-const allowAnyone = (status: number) => Array(CALLER_NAMES.length).fill(status);
-const allowMembers = (status: number) => [401, status, status, status, status, status, status, 401];
-const allowAdministrators = (status: number) => [401, 403, 403, status, status, status, status, 401];
-const allowOwners = (status: number) => [401, 403, 403, 403, 403, status, status, 401];
+// Each function returns the status per caller. `scope` is the route's `requiredScope`.
+const allowAnyone = (status: number) => Object.fromEntries(CALLER_NAMES.map(callerName => [callerName, status]));
+const allowMembers = (status: number) => ({ ...allowAnyone(status), anonymous: 401, removedAdministrator: 401 });
+const rejectOtherScopes = (scope: string, status: number) => ({
+    ...(!['any', 'wellbeing'].includes(scope) && { wellbeingAdministrator: status }),
+    ...(!['any', 'workstation'].includes(scope) && { workstationAdministrator: status }),
+});
+const allowAdministrators = (status: number, scope = 'all') => ({
+    ...allowMembers(status),
+    employee: 403,
+    otherEmployee: 403,
+    ...rejectOtherScopes(scope, 403),
+});
+const allowOwners = (status: number) => ({ ...allowMembers(403), owner: status, otherOrganisationOwner: status });
 // For a record that the request names by id.
-const allowItsMembers = (status: number) => [401, status, status, status, status, status, 404, 401];
-const allowItsAdministrators = (status: number) => [401, 403, 403, status, status, status, 404, 401];
-const allowItsOwner = (status: number) => [401, 403, 403, 403, 403, status, 404, 401];
-const allowAuthor = (status: number) => [401, status, 404, 404, status, 404, 404, 401];
-const allowAuthorAndAdministrators = (status: number) => [401, status, 404, status, status, status, 404, 401];
-const allowOtherAdministrators = (status: number) => [401, 403, 403, status, 403, status, 404, 401];
+const allowItsMembers = (status: number) => ({ ...allowMembers(status), otherOrganisationOwner: 404 });
+const allowItsAdministrators = (status: number, scope = 'all') => ({
+    ...allowAdministrators(status, scope),
+    otherOrganisationOwner: 404,
+});
+const allowItsOwner = (status: number) => ({ ...allowOwners(status), otherOrganisationOwner: 404 });
+const allowAuthor = (status: number) => ({ ...allowMembers(404), employee: status, administratorOnOwnRecord: status });
+const allowAuthorAndAdministrators = (status: number, scope = 'all') => ({
+    ...allowItsMembers(status),
+    otherEmployee: 404,
+    ...rejectOtherScopes(scope, 404),
+});
+const allowOtherAdministrators = (status: number, scope = 'all') => ({
+    ...allowItsAdministrators(status, scope),
+    administratorOnOwnRecord: 403,
+});
 
 const createBodyRequest = (body: object) => () => ({ body });
 const createRecordRequest = (recordName: string, body?: object) => records => ({
@@ -43,7 +65,7 @@ export const AUTHORISATION_MATRIX = {
     signOut: [allowMembers(204)],
     getMe: [allowMembers(200)],
     updateMe: [allowMembers(200), createBodyRequest({ muteReminder: true })],
-    deleteAccount: [[401, 204, 204, 204, 204, 409, 409, 401]],
+    deleteAccount: [{ ...allowMembers(204), owner: 409, otherOrganisationOwner: 409 }],
     listReceivedInvites: [allowMembers(200)],
     setPushToken: [allowMembers(204), createBodyRequest({ token: 'token' })],
     downloadMyData: [allowMembers(200)],
@@ -63,7 +85,10 @@ export const AUTHORISATION_MATRIX = {
         createBodyRequest({ enabled: true, time: '09:00', weekdays: [1], timezone: 'UTC', version: 1 }),
     ],
     transferOwnership: [allowItsOwner(200), ({ user }) => ({ body: { userId: user.id } })],
-    deleteOrganisation: [[401, 403, 403, 403, 403, 204, 400, 401], createBodyRequest({ name: 'Example Ltd' })],
+    deleteOrganisation: [
+        { ...allowOwners(204), otherOrganisationOwner: 400 },
+        createBodyRequest({ name: 'Example Ltd' }),
+    ],
     listAdministrators: [allowMembers(200)],
 
     listInvites: [allowAdministrators(200)],
@@ -74,83 +99,95 @@ export const AUTHORISATION_MATRIX = {
     importInvites: [allowAdministrators(200), () => ({ bytes: 'invited@example.com' })],
     getInviteDelivery: [allowAdministrators(200)],
 
-    listPeople: [allowAdministrators(200)],
-    countPeople: [allowAdministrators(200)],
-    getPerson: [allowItsAdministrators(200), createRecordRequest('user')],
+    listPeople: [allowAdministrators(200, 'any')],
+    countPeople: [allowAdministrators(200, 'any')],
+    getPerson: [allowItsAdministrators(200, 'any'), createRecordRequest('user')],
     changeRole: [allowItsAdministrators(200), createRecordRequest('user', { role: 'admin' })],
     removePerson: [allowItsAdministrators(204), createRecordRequest('user')],
     deletePersonData: [allowItsAdministrators(204), createRecordRequest('removedUser')],
-    listPersonAssessments: [allowItsAdministrators(200), createRecordRequest('user')],
-    listPersonTraining: [allowItsAdministrators(200), createRecordRequest('user')],
-    listPersonCheckIns: [allowItsAdministrators(200), createRecordRequest('user')],
-    requestReassessment: [allowItsAdministrators(200), createRecordRequest('user')],
+    listPersonAssessments: [allowItsAdministrators(200, 'any'), createRecordRequest('user')],
+    listPersonTraining: [allowItsAdministrators(200, 'workstation'), createRecordRequest('user')],
+    listPersonCheckIns: [allowItsAdministrators(200, 'wellbeing'), createRecordRequest('user')],
+    requestReassessment: [allowItsAdministrators(200, 'workstation'), createRecordRequest('user')],
 
     listQuestions: [allowMembers(200)],
-    createQuestion: [allowAdministrators(201), createBodyRequest(QUESTION_INPUT)],
-    updateQuestion: [allowItsAdministrators(200), createRecordRequest('question', { ...QUESTION_INPUT, version: 1 })],
-    setQuestionRetired: [allowItsAdministrators(200), createRecordRequest('question', { retired: true })],
+    createQuestion: [allowAdministrators(201, 'workstation'), createBodyRequest(QUESTION_INPUT)],
+    updateQuestion: [
+        allowItsAdministrators(200, 'workstation'),
+        createRecordRequest('question', { ...QUESTION_INPUT, version: 1 }),
+    ],
+    setQuestionRetired: [
+        allowItsAdministrators(200, 'workstation'),
+        createRecordRequest('question', { retired: true }),
+    ],
     reorderQuestions: [
-        [401, 403, 403, 200, 200, 200, 409, 401],
+        { ...allowAdministrators(200, 'workstation'), otherOrganisationOwner: 409 },
         ({ questionIds }) => ({ body: { ids: questionIds, version: 1 } }),
     ],
-    importStarterSet: [allowAdministrators(201)],
+    importStarterSet: [allowAdministrators(201, 'workstation')],
     listTraining: [allowMembers(200)],
     getTrainingItem: [allowItsMembers(200), createRecordRequest('guide')],
-    createTrainingItem: [allowAdministrators(201), createBodyRequest(GUIDE_INPUT)],
-    updateTrainingItem: [allowItsAdministrators(200), createRecordRequest('guide', { ...GUIDE_INPUT, version: 1 })],
-    deleteTrainingItem: [allowItsAdministrators(204), createRecordRequest('guide')],
+    createTrainingItem: [allowAdministrators(201, 'workstation'), createBodyRequest(GUIDE_INPUT)],
+    updateTrainingItem: [
+        allowItsAdministrators(200, 'workstation'),
+        createRecordRequest('guide', { ...GUIDE_INPUT, version: 1 }),
+    ],
+    deleteTrainingItem: [allowItsAdministrators(204, 'workstation'), createRecordRequest('guide')],
     setTrainingCompletion: [allowItsMembers(200), createRecordRequest('guide', { isCompleted: true })],
     listInfoPages: [allowMembers(200)],
     createInfoPage: [allowOwners(201), createBodyRequest(INFO_PAGE_INPUT)],
     updateInfoPage: [allowItsOwner(200), createRecordRequest('infoPage', { ...INFO_PAGE_INPUT, version: 1 })],
     deleteInfoPage: [allowItsOwner(204), createRecordRequest('infoPage')],
     reorderInfoPages: [
-        [401, 403, 403, 403, 403, 200, 409, 401],
+        { ...allowOwners(200), otherOrganisationOwner: 409 },
         ({ infoPage }) => ({ body: { ids: [infoPage.id], version: 1 } }),
     ],
 
     getAssessmentState: [allowMembers(200)],
-    saveDraft: [[401, 200, 200, 200, 200, 200, 400, 401], createAnswersRequest],
-    submitAssessment: [[401, 201, 201, 201, 201, 201, 400, 401], createAnswersRequest],
+    saveDraft: [{ ...allowMembers(200), otherOrganisationOwner: 400 }, createAnswersRequest],
+    submitAssessment: [{ ...allowMembers(201), otherOrganisationOwner: 400 }, createAnswersRequest],
     listAssessments: [allowMembers(200)],
-    getAssessment: [allowAuthorAndAdministrators(200), createRecordRequest('assessment')],
-    downloadAssessmentReport: [allowAuthorAndAdministrators(200), createRecordRequest('assessment')],
+    getAssessment: [allowAuthorAndAdministrators(200, 'any'), createRecordRequest('assessment')],
+    downloadAssessmentReport: [allowAuthorAndAdministrators(200, 'any'), createRecordRequest('assessment')],
     reportWorkspaceChange: [allowMembers(200), createBodyRequest({})],
-    listReviews: [allowAdministrators(200)],
-    signOffAssessment: [allowOtherAdministrators(200), createRecordRequest('assessment', {})],
+    listReviews: [allowAdministrators(200, 'workstation')],
+    signOffAssessment: [allowOtherAdministrators(200, 'workstation'), createRecordRequest('assessment', {})],
     listRiskItems: [allowMembers(200)],
     updateRiskItem: [allowAuthor(200), createRecordRequest('riskItem', { status: 'resolved' })],
     requestAction: [allowAuthor(200), createRecordRequest('riskItem', { kind: 'advice' })],
-    listActions: [allowAdministrators(200)],
-    getAction: [allowItsAdministrators(200), createRecordRequest('action')],
+    listActions: [allowAdministrators(200, 'workstation')],
+    getAction: [allowItsAdministrators(200, 'workstation'), createRecordRequest('action')],
     updateAction: [
-        allowItsAdministrators(200),
+        allowItsAdministrators(200, 'workstation'),
         createRecordRequest('action', { assigneeId: null, dueDate: null, isCompleted: true, version: 1 }),
     ],
 
     createCheckIn: [allowMembers(201), createBodyRequest({ localId: 'new', mood: 3, source: 'manual' })],
     listCheckIns: [allowMembers(200)],
-    getCheckInDay: [allowAdministrators(200), createDateRequest],
-    listDayCheckIns: [allowAdministrators(200), createDateRequest],
-    listDayAbsences: [allowAdministrators(200), createDateRequest],
+    getCheckInDay: [allowAdministrators(200, 'wellbeing'), createDateRequest],
+    listDayCheckIns: [allowAdministrators(200, 'wellbeing'), createDateRequest],
+    listDayAbsences: [allowAdministrators(200, 'wellbeing'), createDateRequest],
     // Those who have used this localId get their own record back.
     createSupportRequest: [
-        [401, 200, 201, 200, 200, 201, 201, 401],
+        { ...allowMembers(201), employee: 200, administrator: 200, administratorOnOwnRecord: 200 },
         createBodyRequest({ localId: 'request', category: 'other', urgency: 'normal' }),
     ],
     listSupportRequests: [allowMembers(200)],
-    getSupportRequest: [allowAuthorAndAdministrators(200), createRecordRequest('supportRequest')],
+    getSupportRequest: [allowAuthorAndAdministrators(200, 'wellbeing'), createRecordRequest('supportRequest')],
     updateSupportRequest: [
-        allowOtherAdministrators(200),
+        allowOtherAdministrators(200, 'wellbeing'),
         createRecordRequest('supportRequest', { status: 'acknowledged' }),
     ],
-    closeExcessRequests: [[401, 403, 403, 204, 404, 204, 404, 401], createRecordRequest('supportRequest')],
+    closeExcessRequests: [
+        { ...allowItsAdministrators(204, 'wellbeing'), administratorOnOwnRecord: 404 },
+        createRecordRequest('supportRequest'),
+    ],
 
-    getDashboard: [allowAdministrators(200)],
-    listOpenRisks: [allowAdministrators(200)],
-    getInsights: [allowAdministrators(200)],
+    getDashboard: [allowAdministrators(200, 'any')],
+    listOpenRisks: [allowAdministrators(200, 'any')],
+    getInsights: [allowAdministrators(200, 'any')],
     listAuditEvents: [allowAdministrators(200)],
-    exportPeople: [allowAdministrators(200)],
-    exportRisks: [allowAdministrators(200)],
-    exportTraining: [allowAdministrators(200)],
+    exportPeople: [allowAdministrators(200, 'any')],
+    exportRisks: [allowAdministrators(200, 'any')],
+    exportTraining: [allowAdministrators(200, 'workstation')],
 };
