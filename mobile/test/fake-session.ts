@@ -29,6 +29,7 @@ export function createMembership(user: Partial<User> = {}, organisation: Partial
             displayName: 'Employee 1',
             role: 'employee',
             language: 'en',
+            adminScope: 'all',
             muteReminder: false,
             createdAt: CREATED_AT,
             removedAt: null,

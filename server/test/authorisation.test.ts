@@ -43,6 +43,16 @@ async function createFixture() {
             records: { ...administratorRecords, ...sharedRecords },
             hiddenTexts: ['Private note on administrator text'],
         },
+        wellbeingAdministrator: {
+            client: await addAdministrator({ adminScope: 'wellbeing' }),
+            records,
+            hiddenTexts: [draft.id],
+        },
+        workstationAdministrator: {
+            client: await addAdministrator({ adminScope: 'workstation' }),
+            records,
+            hiddenTexts: ['Private note', draft.id, checkIn.id, supportRequest.id],
+        },
         owner: { client: owner, records, hiddenTexts: [draft.id] },
         otherOrganisationOwner: {
             client: (await server.createOrganisation({ name: 'Other Ltd' })).owner,
@@ -79,9 +89,9 @@ it.each(Object.entries(AUTHORISATION_MATRIX))('authorises %s', async (routeName,
     const results = {};
     const expectedResults = {};
 
-    for (const [index, callerName] of CALLER_NAMES.entries()) {
+    for (const callerName of CALLER_NAMES) {
         results[callerName] = await sendAs(callerName, apiRoutes[routeName], createRequest);
-        expectedResults[callerName] = { status: expectedStatuses[index], leakedTexts: [] };
+        expectedResults[callerName] = { status: expectedStatuses[callerName], leakedTexts: [] };
     }
 
     expect(results).toEqual(expectedResults);

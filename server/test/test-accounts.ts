@@ -1,4 +1,4 @@
-import { apiRoutes, type Language, type Role, type User } from '@nookwell/contract';
+import { apiRoutes, type AdminScope, type Language, type Role, type User } from '@nookwell/contract';
 import type { Clock } from '../src/clock.ts';
 import type { Database } from '../src/database/connection.ts';
 import { createSession } from '../src/modules/accounts/sign-in/sessions.ts';
@@ -32,7 +32,7 @@ export function createAccountFactory(serverUrl: string, database: Database, cloc
     async function addMember(
         orgId: string,
         role: Role,
-        fields: { displayName?: string; email?: string; language?: Language } = {}
+        fields: { displayName?: string; email?: string; language?: Language; adminScope?: AdminScope } = {}
     ) {
         const email = createTestEmail(role);
         const displayName = `${role === 'admin' ? 'Administrator' : 'Employee'} ${emailCount}`;

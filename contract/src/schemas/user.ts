@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../limits.ts';
 import {
+    adminScopeSchema,
     emailSchema,
     languageSchema,
     localIdSchema,
@@ -22,6 +23,8 @@ export const userSchema = z.object({
     email: z.string(),
     displayName: z.string(),
     role: roleSchema,
+    /** What an administrator handles. It has no effect for an employee, and is `all` for the owner. */
+    adminScope: adminScopeSchema.default('all'),
     /** The language of the user's e-mails and exports, and of a starter set that they import. */
     language: languageSchema,
     muteReminder: z.boolean(),

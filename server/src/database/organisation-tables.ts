@@ -1,4 +1,4 @@
-import type { GrantableRole, Invite, Language, Reassessment, RiskColour, Role } from '@nookwell/contract';
+import type { AdminScope, GrantableRole, Invite, Language, Reassessment, RiskColour, Role } from '@nookwell/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 interface OrganisationsTable {
@@ -32,6 +32,8 @@ interface UsersTable {
     /** The name and address without case or accents. */
     searchText: GeneratedAlways<string>;
     role: Role;
+    /** Kept through a demotion, so that a promotion cannot widen it. */
+    adminScope: Generated<AdminScope>;
     /** The time of the user's last row in `roleChanges`. */
     roleChangedAt: string | null;
     language: Generated<Language>;

@@ -10,7 +10,7 @@ export function runContentEdit<Result>(
     edit: (transaction: Database) => Promise<Result>
 ): Promise<Result> {
     return database.transaction().execute(async transaction => {
-        await lockOrganisation(transaction, caller, 'admin');
+        await lockOrganisation(transaction, caller, 'admin', 'workstation');
         return edit(transaction);
     });
 }

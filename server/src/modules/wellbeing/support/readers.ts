@@ -1,4 +1,5 @@
 import type { Database } from '../../../database/connection.ts';
+import { isAdministratorWithScope } from '../../accounts/members/scope-condition.ts';
 
 /**
  * Joins each request to its readers as `users`: the organisation's active administrators, except the request's author.
@@ -8,8 +9,7 @@ export function selectRequestReaders(database: Database) {
     return database
         .selectFrom('supportRequests')
         .innerJoin('users', 'users.orgId', 'supportRequests.orgId')
-        .where('users.role', '<>', 'employee')
-        .where('users.removedAt', 'is', null)
+        .where(isAdministratorWithScope('wellbeing'))
         .whereRef('users.id', '<>', 'supportRequests.userId');
 }
 
