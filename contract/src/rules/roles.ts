@@ -12,6 +12,9 @@ export function hasRole(role: Role, requiredRole: Role): boolean {
 export type RequiredScope = AdminScope | 'any';
 
 /** Whether the user is an administrator whose scope covers `requiredScope`. Scope `all` covers the others. */
-export function hasScope({ role, adminScope }: Pick<User, 'role' | 'adminScope'>, requiredScope: RequiredScope): boolean {
+export function hasScope(
+    { role, adminScope }: Pick<User, 'role' | 'adminScope'>,
+    requiredScope: RequiredScope
+): boolean {
     return hasRole(role, 'admin') && (requiredScope === 'any' || adminScope === 'all' || adminScope === requiredScope);
 }

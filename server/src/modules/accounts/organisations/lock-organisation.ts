@@ -9,7 +9,12 @@ import { createOrganisationDeletedError } from './is-deleted.ts';
  * Serialises changes to one organisation's membership, and returns the caller's current role.
  * The role and scope are checked again, since the transaction that held the lock may have changed them.
  */
-export async function lockOrganisation(transaction: Database, caller: MemberCaller, requiredRole: Role, requiredScope?: RequiredScope): Promise<Role> {
+export async function lockOrganisation(
+    transaction: Database,
+    caller: MemberCaller,
+    requiredRole: Role,
+    requiredScope?: RequiredScope
+): Promise<Role> {
     await transaction
         .selectFrom('organisations')
         .select('id')
