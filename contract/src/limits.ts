@@ -27,6 +27,8 @@ export const COUNT_LIMITS = {
     infoPages: 100,
     supportContacts: 50,
     notesPerSupportRequest: 200,
+    repliesPerSupportRequest: 200,
+    readersPerSupportRequest: 1000,
     rowsPerInviteImport: 10_000,
     unusedInvites: 30_000,
 } as const;

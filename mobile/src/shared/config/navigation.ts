@@ -4,10 +4,22 @@ import type {
     GrantableRole,
     PeopleFilter,
     RiskColour,
+    SupportCategory,
     SupportStatus,
 } from '@nookwell/contract';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SupportFormParams = {
+    message?: string;
+    category?: SupportCategory;
+    /** A rejected request, which the new one replaces in the queue. */
+    editLocalId?: string;
+    /** A request whose category, readers and contact choices the new one starts with. */
+    previousRequestId?: string;
+    /** A rejected reply, which the new request replaces in the queue. */
+    replyLocalId?: string;
+};
 
 export type EmployeeTabParamList = {
     Home: undefined;
@@ -47,7 +59,7 @@ export type RootStackParamList = {
 
     CheckIn: { source: CheckInSource; editLocalId?: string; promptTappedAt?: number };
     CheckInHistory: undefined;
-    SupportForm: { editLocalId?: string } | undefined;
+    SupportForm: SupportFormParams | undefined;
     SupportTracking: undefined;
     Outbox: undefined;
 
