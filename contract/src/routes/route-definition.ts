@@ -17,6 +17,8 @@ export type RouteDefinition = {
     body?: z.ZodType;
     /** The media type of a body that is bytes, not JSON. */
     bodyType?: string;
+    /** Further media types that the server accepts in place of `bodyType`. */
+    otherBodyTypes?: readonly string[];
     /** The success status. A 201 route that deduplicates answers a repeat with 200. */
     status: 200 | 201 | 204;
     response?: z.ZodType;

@@ -29,7 +29,7 @@ const describeRoute: SwaggerTransform = document => {
         description: describeAccess(route),
         security: route.requiredRole === 'anonymous' ? [] : [{ session: [] }],
         response: { ...(document.schema.response as object), ...getSuccessResponse(route), default: errorBodySchema },
-        ...(route.bodyType && { consumes: [route.bodyType], body: fileSchema }),
+        ...(route.bodyType && { consumes: [route.bodyType, ...(route.otherBodyTypes ?? [])], body: fileSchema }),
     };
     return jsonSchemaTransform({ ...document, schema });
 };

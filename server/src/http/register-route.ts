@@ -64,13 +64,15 @@ export function registerRoute<Route extends RouteDefinition>(
     route: Route,
     handle: RouteHandler<Route>
 ): void {
-    const { bodyType } = route;
+    const { bodyType, otherBodyTypes = [] } = route;
     if (!bodyType) return addRoute(app, route, handle);
 
     // A plugin scope keeps the parser from the other routes.
     void app.register(async scope => {
         scope.removeAllContentTypeParsers();
-        scope.addContentTypeParser(bodyType, { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+        scope.addContentTypeParser([bodyType, ...otherBodyTypes], { parseAs: 'buffer' }, (_request, bytes, done) =>
+            done(null, bytes)
+        );
         addRoute(scope, route, handle);
     });
 }
