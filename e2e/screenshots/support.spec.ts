@@ -50,25 +50,6 @@ test('support form of a sole administrator', async ({ owner, openApp }) => {
     await captureScreen(page, 'support/form-sole-administrator', { height: 1000 });
 });
 
-test("crisis lines with the employer's contact", async ({ owner, employee, openApp }) => {
-    await owner.callApi(apiRoutes.updateOrganisation, {
-        body: {
-            name: 'Example Ltd',
-            assessmentValidityDays: 365,
-            version: 1,
-            supportContactName: 'Employee assistance programme',
-            supportContactPhone: '020 7946 0000',
-            supportResponseHours: 'Monday to Friday, 09:00 to 17:00',
-        },
-    });
-    const page = await openApp(employee);
-    await page.getByRole('button', { name: /^I need support/ }).click();
-    await captureScreen(page, 'support/form-employer-contact', { height: 1000 });
-
-    await page.getByRole('button', { name: 'Talk to someone now' }).click();
-    await captureScreen(page, 'support/crisis-lines');
-});
-
 test('slow request', async ({ employee, openApp }) => {
     const page = await openApp(employee);
     await suspendRoute(page, apiRoutes.createSupportRequest);

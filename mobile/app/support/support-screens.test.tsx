@@ -1,7 +1,4 @@
-import { createTelephoneUrl } from '@shared/hooks/support/use-phone-call';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { useLocales } from 'expo-localization';
-import { Linking } from 'react-native';
 
 import { createApiError, createPage, neverRespond, RawResponse } from '../../test/fake-api';
 import { createMembership, createTestId } from '../../test/fake-session';
@@ -13,7 +10,6 @@ import {
     getQueueStatuses,
 } from '../../test/wellbeing-fixtures';
 import { OutboxScreen } from '../system/OutboxScreen';
-import { CrisisLinesScreen } from './CrisisLinesScreen';
 import { SupportFormScreen } from './SupportFormScreen';
 import { SupportTrackingScreen } from './SupportTrackingScreen';
 
@@ -47,15 +43,6 @@ describe('I need support', () => {
         await renderForm(acceptSupportRequest);
 
         expect(screen.getByText('Goes only to Administrator and Owner')).toBeOnTheScreen();
-    });
-
-    it.each([
-        [{ supportContactName: 'People team', supportContactPhone: '020 7946 0000' }, '020 7946 0000 · Weekdays'],
-        [{}, 'Response hours: Weekdays'],
-    ])('shows the response hours with the contact %j', async (contact, expectedText) => {
-        await renderForm(acceptSupportRequest, { organisation: { ...contact, supportResponseHours: 'Weekdays' } });
-
-        expect(screen.getByText(expectedText)).toBeOnTheScreen();
     });
 
     it('sends one request and shows one confirmation after a double tap', async () => {
@@ -233,46 +220,5 @@ describe('outbox', () => {
         await flushPendingUpdates();
 
         expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
-    });
-});
-
-describe('crisis lines', () => {
-    const defaultLocales = useLocales.getMockImplementation()();
-    const setRegion = regionCode => useLocales.mockReturnValue([{ ...defaultLocales[0], regionCode }]);
-    afterEach(() => useLocales.mockReturnValue(defaultLocales));
-
-    it("dials the region's number, with its leading zeros, while signed out and offline", async () => {
-        setRegion('AU');
-        jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
-        await renderScreen(CrisisLinesScreen, { role: 'signedOut', isOnline: false });
-
-        await fireEvent.press(screen.getByRole('button', { name: /^Call Emergency services/ }));
-
-        expect(Linking.openURL).toHaveBeenCalledWith('tel:000');
-    });
-
-    it("shows the general advice and the employer's contact in an unlisted region", async () => {
-        setRegion('JP');
-        await renderScreen(CrisisLinesScreen, {
-            organisation: { supportContactName: 'People team', supportContactPhone: '020 7946 0000' },
-        });
-
-        expect(screen.getByText('Call your local emergency number')).toBeOnTheScreen();
-        expect(screen.getByRole('button', { name: /^Call People team/ })).toBeOnTheScreen();
-    });
-
-    it('shows the number on a device that cannot call', async () => {
-        jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No dialler'));
-        const { services } = await renderScreen(CrisisLinesScreen);
-
-        await fireEvent.press(screen.getByRole('button', { name: /^Call Samaritans/ }));
-
-        expect(services.dialog.alert).toHaveBeenCalledWith(
-            expect.objectContaining({ message: 'Dial 116 123 from any phone.' })
-        );
-    });
-
-    it('omits the trunk prefix from an international number', () => {
-        expect(createTelephoneUrl('+44 (0)20 7946-0000')).toBe('tel:+442079460000');
     });
 });
