@@ -23,6 +23,7 @@ export * from './schemas/question.ts';
 export * from './schemas/report.ts';
 export * from './schemas/risk.ts';
 export * from './schemas/support.ts';
+export * from './schemas/team.ts';
 export * from './schemas/text.ts';
 export * from './schemas/training.ts';
 export * from './schemas/user.ts';

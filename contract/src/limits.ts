@@ -31,6 +31,7 @@ export const COUNT_LIMITS = {
     readersPerSupportRequest: 1000,
     rowsPerInviteImport: 10_000,
     unusedInvites: 30_000,
+    teams: 500,
 } as const;
 
 export const MAX_INVITE_IMPORT_BYTES = 5 * 1024 * 1024;

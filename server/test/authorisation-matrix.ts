@@ -99,6 +99,23 @@ export const AUTHORISATION_MATRIX = {
     importInvites: [allowAdministrators(200), () => ({ bytes: 'invited@example.com' })],
     getInviteDelivery: [allowAdministrators(200)],
 
+    listTeams: [allowAdministrators(200, 'any')],
+    countTeamPeople: [allowAdministrators(200)],
+    createTeam: [allowAdministrators(201), createBodyRequest({ name: 'New team' })],
+    renameTeam: [allowItsAdministrators(200), createRecordRequest('team', { name: 'Renamed team', version: 1 })],
+    mergeTeam: [
+        allowItsAdministrators(200),
+        ({ team, otherTeam }) => ({
+            params: { id: team.id },
+            body: { version: 1, targetId: otherTeam.id, targetVersion: 1 },
+        }),
+    ],
+    deleteTeam: [allowItsAdministrators(204), createRecordRequest('team')],
+    setPersonTeam: [
+        allowItsAdministrators(204),
+        ({ user, team }) => ({ params: { id: user.id }, body: { teamId: team.id, previousTeamId: null } }),
+    ],
+
     listPeople: [allowAdministrators(200, 'any')],
     countPeople: [allowAdministrators(200, 'any')],
     getPerson: [allowItsAdministrators(200, 'any'), createRecordRequest('user')],

@@ -17,6 +17,8 @@ async function createFixture() {
     const administratorRecords = await createPersonalRecords(administrator, owner, 'administrator text');
     const sharedRecords = {
         removedUser: removedAdministrator.user,
+        team: await owner.callApi(apiRoutes.createTeam, { body: { name: 'Sales' } }),
+        otherTeam: await owner.callApi(apiRoutes.createTeam, { body: { name: 'Finance' } }),
         questionIds: [employeeRecords.question.id, administratorRecords.question.id],
         invite: await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
         infoPage: await owner.callApi(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),

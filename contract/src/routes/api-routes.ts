@@ -5,6 +5,7 @@ import { inviteRoutes } from './invite-routes.ts';
 import { organisationRoutes } from './organisation-routes.ts';
 import { peopleRoutes } from './people-routes.ts';
 import { reportRoutes } from './report-routes.ts';
+import { teamRoutes } from './team-routes.ts';
 import { wellbeingRoutes } from './wellbeing-routes.ts';
 
 /** The server registers these routes and the app calls them, so both sides share one set of types. */
@@ -13,6 +14,7 @@ export const apiRoutes = {
     ...organisationRoutes,
     ...inviteRoutes,
     ...peopleRoutes,
+    ...teamRoutes,
     ...contentRoutes,
     ...assessmentRoutes,
     ...wellbeingRoutes,

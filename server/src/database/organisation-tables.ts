@@ -38,6 +38,7 @@ interface UsersTable {
     roleChangedAt: string | null;
     language: Generated<Language>;
     muteReminder: Generated<boolean>;
+    teamId: string | null;
     /** Set and cleared together with `reassessmentRequestedAt`. */
     reassessmentReason: Reassessment['reason'] | null;
     reassessmentRequestedAt: string | null;
@@ -60,6 +61,8 @@ interface InvitesTable {
     language: Generated<Language>;
     mailStatus: Generated<Invite['mailStatus']>;
     invitedBy: string | null;
+    /** Passes to the user on joining. */
+    teamId: string | null;
     createdAt: string;
     expiresAt: string;
     usedBy: string | null;

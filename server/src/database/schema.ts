@@ -4,6 +4,7 @@ import type { AuthenticationTables } from './authentication-tables.ts';
 import type { ContentTables } from './content-tables.ts';
 import type { MailTables } from './mail-tables.ts';
 import type { OrganisationTables } from './organisation-tables.ts';
+import type { TeamTables } from './team-tables.ts';
 import type { WellbeingTables } from './wellbeing-tables.ts';
 
 /** Timestamps are ISO strings and dates are `YYYY-MM-DD`. PostgreSQL maintains the `GeneratedAlways` columns. */
@@ -11,6 +12,7 @@ export interface DatabaseSchema
     extends
         AuthenticationTables,
         OrganisationTables,
+        TeamTables,
         AuditTables,
         ContentTables,
         AssessmentTables,

@@ -94,6 +94,7 @@ export type RootStackParamList = {
     PersonTraining: { userId: string };
     InvitePerson: { role?: GrantableRole } | undefined;
     BulkInvite: undefined;
+    Teams: undefined;
     CheckInReview: undefined;
     OpenRisks: { colour?: Exclude<RiskColour, 'green'>; section?: string; title?: string } | undefined;
     AssessmentStatus: undefined;

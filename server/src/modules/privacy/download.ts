@@ -95,6 +95,16 @@ function listEarlierMemberships(database: Database, userIds: string[]) {
         .execute();
 }
 
+function listOwnTeams(database: Database, userIds: string[]) {
+    return database
+        .selectFrom('users')
+        .innerJoin('teams', 'teams.id', 'users.teamId')
+        .select(['users.id as userId', 'teams.name'])
+        .where('users.id', 'in', userIds)
+        .orderBy('users.createdAt')
+        .execute();
+}
+
 function listRoleChanges(database: Database, userIds: string[]) {
     return database
         .selectFrom('roleChanges')
@@ -116,6 +126,7 @@ export function collectPersonalData(database: Database, caller: MemberCaller, no
                 organisationName: (await getOrganisation(transaction, caller.orgId)).name,
                 user: await getUser(transaction, caller, caller.userId),
                 earlierMemberships: await listEarlierMemberships(transaction, userIds),
+                teams: await listOwnTeams(transaction, userIds),
                 roleChanges: await listRoleChanges(transaction, userIds),
                 checkIns: await listCheckIns(transaction, userIds),
                 supportRequests: await listSupportRequests(transaction, userIds),

@@ -13,6 +13,8 @@ const INVITE_LIFETIME_HOURS = 7 * 24;
 export interface Recipient {
     email: string;
     role: GrantableRole;
+    /** Defaults to the team of the invite that this one replaces. */
+    teamId?: string | null;
 }
 
 export function getInviteExpiry(now: Date): string {
@@ -38,16 +40,17 @@ async function insertInvites(
     recipients: Recipient[],
     now: Date
 ): Promise<string[]> {
-    const rows = recipients.map(({ email, role }) => ({
+    const rows = recipients.map(({ email, role, teamId }) => ({
         email,
         role,
+        team_id: teamId,
         code: generateCode(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH),
     }));
     const { rows: invites } = await sql<{ id: string; email: string }>`
-        insert into invites (org_id, code, email, role, language, invited_by, created_at, expires_at)
-        select inviter.org_id, recipient.code, recipient.email, recipient.role, inviter.language, inviter.id,
-            ${now.toISOString()}, ${getInviteExpiry(now)}
-        from json_to_recordset(${JSON.stringify(rows)}) as recipient (email text, role user_role, code text)
+        insert into invites (org_id, code, email, role, team_id, language, invited_by, created_at, expires_at)
+        select inviter.org_id, recipient.code, recipient.email, recipient.role, recipient.team_id,
+            inviter.language, inviter.id, ${now.toISOString()}, ${getInviteExpiry(now)}
+        from json_to_recordset(${JSON.stringify(rows)}) as recipient (email text, role user_role, team_id uuid, code text)
         join users as inviter on inviter.id = ${caller.userId}
         on conflict (code) do nothing
         returning id, email
@@ -68,12 +71,13 @@ export async function issueInvites(
     recipients: Recipient[],
     now: Date
 ): Promise<string[]> {
-    await transaction
+    const replacedInvites = await transaction
         .updateTable('invites')
         .set({ revokedAt: now.toISOString() })
         .where('orgId', '=', caller.orgId)
         .where('email', 'in', sql<string>`(select unnest(${recipients.map(recipient => recipient.email)}::text[]))`)
         .where(isUnused)
+        .returning(['email', 'teamId'])
         .execute();
 
     const { unusedCount } = await selectUnusedInvites(transaction, caller.orgId)
@@ -83,5 +87,10 @@ export async function issueInvites(
         throw new ApiError('limit_reached', `an organisation can have ${COUNT_LIMITS.unusedInvites} unused invites`);
     }
     await auditAdministratorInvites(transaction, caller, recipients, now);
-    return insertInvites(transaction, caller, recipients, now);
+    const teamIdsByEmail = new Map(replacedInvites.map(({ email, teamId }) => [email, teamId]));
+    const recipientsWithTeams = recipients.map(recipient => ({
+        ...recipient,
+        teamId: recipient.teamId ?? teamIdsByEmail.get(recipient.email),
+    }));
+    return insertInvites(transaction, caller, recipientsWithTeams, now);
 }

@@ -11,6 +11,7 @@ interface NewMember {
     displayName: string;
     role: Role;
     language?: Language;
+    teamId?: string | null;
     createdAt: string;
 }
 

@@ -9,6 +9,7 @@ import editors from './editors.json';
 import errors from './errors.json';
 import home from './home.json';
 import info from './info.json';
+import inviteImport from './inviteImport.json';
 import manage from './manage.json';
 import people from './people.json';
 import privacy from './privacy.json';
@@ -17,6 +18,7 @@ import reports from './reports.json';
 import settings from './settings.json';
 import support from './support.json';
 import supportQueue from './supportQueue.json';
+import teams from './teams.json';
 import training from './training.json';
 
 export const es = {
@@ -31,6 +33,7 @@ export const es = {
     errors,
     home,
     info,
+    inviteImport,
     manage,
     people,
     privacy,
@@ -39,5 +42,6 @@ export const es = {
     settings,
     support,
     supportQueue,
+    teams,
     training,
 };
