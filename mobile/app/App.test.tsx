@@ -1,6 +1,6 @@
 import { refreshMe } from '@shared/lib/session/membership';
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createReceivedRequest } from '../test/administration-fixtures';
@@ -8,9 +8,9 @@ import { createPage, neverRespond } from '../test/fake-api';
 import { createFakeServices } from '../test/fake-services';
 import { createMembership, createTestId } from '../test/fake-session';
 import { advanceTime, renderApp, SCHEDULE } from '../test/render-app';
-import { renderScreen } from '../test/render-screen';
 import { fillField, pressButton } from '../test/user-actions';
 import { createSupportRecord } from '../test/wellbeing-fixtures';
+import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './system/ErrorBoundary';
 
 jest.mock('expo-video', () => ({}));
@@ -162,11 +162,11 @@ describe('shell', () => {
             throw new Error('Rendering failed');
         }
 
-        await renderScreen(() => (
+        await render(<AppProviders services={createFakeServices()}>
             <ErrorBoundary>
                 <FailingScreen />
-            </ErrorBoundary>
-        ));
+            </ErrorBoundary></AppProviders>
+        );
 
         expect(screen.getByRole('button', { name: /^Call Emergency services/ })).toBeOnTheScreen();
     });

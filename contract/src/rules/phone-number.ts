@@ -1,4 +1,4 @@
-import { parseIncompletePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { isSupportedCountry, parseIncompletePhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 // Short codes and internal numbers belong to no numbering plan, so the library does not parse all of them.
 const PLAIN_NUMBER_PATTERN = /^\+?[ ()./-]*\d[\d ()./-]*$/;
@@ -21,4 +21,9 @@ export function getDialString(text: string): string | undefined {
         ? number
         : typedDigits.slice(0, typedDigits.length - extension.length);
     return extension ? `${mainNumber},${extension}` : mainNumber;
+}
+
+/** Whether `code` is the upper-case ISO 3166-1 code of a country or territory that has a numbering plan. */
+export function isCountryCode(code: string): boolean {
+    return isSupportedCountry(code);
 }

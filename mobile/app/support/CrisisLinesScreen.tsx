@@ -4,15 +4,15 @@ import { Illustration } from '@shared/ui/illustrations';
 import { useTranslation } from 'react-i18next';
 
 export function CrisisLinesScreen() {
-    const { t } = useTranslation('support');
+    const { t } = useTranslation(['crisis', 'support']);
     return (
-        <Screen title={t('crisis.title')}>
-            <Illustration name="support" height={150} />
+        <Screen title={t('support:crisis.title')}>
+            <Illustration name="support" height={120} />
             <Text tone="muted" className="px-4 pb-2 text-center">
-                {t('crisis.introduction')}
+                {t('introduction')}
             </Text>
             <CrisisLineList hasTitle={false} />
-            <Hint text={t('crisis.privacy')} />
+            <Hint text={t('privacy')} />
         </Screen>
     );
 }

@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { Button } from '@shared/ui';
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +8,12 @@ import { RecoveryView } from './RecoveryView';
 function ErrorFallback({ onRetry }: { onRetry: () => void }) {
     const { t } = useTranslation(['home', 'common']);
     return (
-        <RecoveryView title={t('recovery.crashTitle')} message={t('recovery.crashMessage')}>
-            <Button icon="refresh-cw" label={t('common:actions.retry')} onPress={onRetry} />
-        </RecoveryView>
+        // The country sheet reads the navigation context, and the app's own container was unmounted by the error.
+        <NavigationContainer documentTitle={{ enabled: false }}>
+            <RecoveryView title={t('recovery.crashTitle')} message={t('recovery.crashMessage')}>
+                <Button icon="refresh-cw" label={t('common:actions.retry')} onPress={onRetry} />
+            </RecoveryView>
+        </NavigationContainer>
     );
 }
 

@@ -1,31 +1,48 @@
-import { useCrisisLines } from '@shared/hooks/support/use-crisis-lines';
+import { useCountryChoice } from '@shared/hooks/support/use-country-code';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { RowGroup } from '@shared/ui';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { EmployerContactRow, hasSupportContact, PhoneRow } from './phone-rows';
+import { CountryNumbers } from './CountryNumbers';
+import { CountrySheet } from './CountrySheet';
+import { EmployerContactRow, hasSupportContact } from './phone-rows';
 
-/** Requires no connection, session or navigator. A member also sees their employer's own contact. */
-export function CrisisLineList({ hasTitle = true }: { hasTitle?: boolean }) {
-    const { t } = useTranslation('support');
-    const crisisLines = useCrisisLines();
+interface CrisisLineListProps {
+    hasTitle?: boolean;
+    /** Omits the text line and the employer's contacts. */
+    isCompact?: boolean;
+}
+
+/** The numbers of the person's own country. Requires no connection or session; a member also sees their employer's. */
+export function CrisisLineList({ hasTitle = true, isCompact = false }: CrisisLineListProps) {
+    const { t } = useTranslation(['crisis', 'support']);
+    const { countryCode, chooseCountry } = useCountryChoice();
     const organisation = useSessionStore(state => state.me?.organisation);
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     return (
-        <RowGroup title={hasTitle ? t('crisis.title') : undefined}>
-            <PhoneRow
-                name={t('crisis.emergency')}
-                phoneNumber={crisisLines?.emergencyNumber ?? null}
-                detail={crisisLines ? null : t('crisis.localEmergency')}
+        <View className="gap-3">
+            <CountryNumbers
+                countryCode={countryCode}
+                title={hasTitle ? t('support:crisis.title') : undefined}
+                hasTextLine={!isCompact}
+                onChangeCountry={() => setIsSheetOpen(true)}
             />
-            {crisisLines && (
-                <PhoneRow
-                    name={crisisLines.crisisLineName}
-                    phoneNumber={crisisLines.crisisLineNumber}
-                    detail={t('crisis.dayAndNight')}
+            {!isCompact && organisation && hasSupportContact(organisation) && (
+                <RowGroup>
+                    <EmployerContactRow organisation={organisation} />
+                </RowGroup>
+            )}
+            {isSheetOpen && (
+                <CountrySheet
+                    title={t('country.title')}
+                    value={countryCode}
+                    onSelect={chooseCountry}
+                    onClose={() => setIsSheetOpen(false)}
                 />
             )}
-            {organisation && hasSupportContact(organisation) && <EmployerContactRow organisation={organisation} />}
-        </RowGroup>
+        </View>
     );
 }

@@ -1,8 +1,19 @@
 import type { Organisation } from '@nookwell/contract';
+import { CRISIS_DIRECTORY_URL, type CrisisLine, type TextLine } from '@shared/constants/crisis-lines';
+import { useDeviceServices } from '@shared/context/device-services';
 import { usePhoneCall } from '@shared/hooks/support/use-phone-call';
-import { Icon, Row } from '@shared/ui';
+import { useOpenUrl } from '@shared/hooks/use-open-url';
+import { Icon, Row, type IconName } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Linking, Platform, View } from 'react-native';
+
+function ActionIcon({ name }: { name: IconName }) {
+    return (
+        <View className="size-11 items-center justify-center rounded-full bg-foreground">
+            <Icon name={name} size={19} tone="inverse" />
+        </View>
+    );
+}
 
 interface PhoneRowProps {
     name: string;
@@ -11,7 +22,7 @@ interface PhoneRowProps {
 }
 
 export function PhoneRow({ name, phoneNumber, detail }: PhoneRowProps) {
-    const { t } = useTranslation('support');
+    const { t } = useTranslation('crisis');
     const startCall = usePhoneCall();
     const subtitle = [phoneNumber, detail].filter(Boolean).join(' · ');
     if (!phoneNumber) return <Row title={name} subtitle={subtitle} />;
@@ -20,14 +31,69 @@ export function PhoneRow({ name, phoneNumber, detail }: PhoneRowProps) {
         <Row
             title={name}
             subtitle={subtitle}
-            label={t('crisis.callLabel', { name, details: subtitle })}
+            label={t('call.label', { name, details: subtitle })}
             hasChevron={false}
             onPress={() => startCall(phoneNumber)}
-            accessory={
-                <View className="size-11 items-center justify-center rounded-full bg-foreground">
-                    <Icon name="phone" size={19} tone="inverse" />
-                </View>
-            }
+            accessory={<ActionIcon name="phone" />}
+        />
+    );
+}
+
+export function CrisisLineRow({ line }: { line: CrisisLine }) {
+    const { t } = useTranslation('crisis');
+    const hours = t(line.hasUnconfirmedHours ? 'line.notes.hoursUnconfirmed' : 'line.dayAndNight');
+    return (
+        <PhoneRow
+            name={line.name ?? t('line.unnamed')}
+            phoneNumber={line.phoneNumber}
+            detail={line.note ? `${t(`line.notes.${line.note}`)} · ${hours}` : hours}
+        />
+    );
+}
+
+function createSmsUrl({ phoneNumber, keyword }: TextLine): string {
+    const url = `sms:${phoneNumber.replaceAll(' ', '')}`;
+    // iOS reads the body after an ampersand, and Android after a question mark.
+    return keyword ? `${url}${Platform.OS === 'ios' ? '&' : '?'}body=${keyword}` : url;
+}
+
+export function TextLineRow({ line }: { line: TextLine }) {
+    const { t } = useTranslation(['crisis', 'support']);
+    const { dialog } = useDeviceServices();
+    const { phoneNumber, keyword } = line;
+    const recipient = keyword ? t('textLine.withKeyword', { keyword, phoneNumber }) : phoneNumber;
+
+    function openMessage() {
+        Linking.openURL(createSmsUrl(line)).catch(() =>
+            dialog.alert({
+                title: t('textLine.failedTitle'),
+                message: t('textLine.failedMessage', { recipient }),
+                buttonLabel: t('support:confirmation.ok'),
+            })
+        );
+    }
+
+    return (
+        <Row
+            title={t('textLine.title')}
+            subtitle={`${recipient} · ${t('line.dayAndNight')}`}
+            hasChevron={false}
+            onPress={openMessage}
+            accessory={<ActionIcon name="message-circle" />}
+        />
+    );
+}
+
+export function DirectoryRow() {
+    const { t } = useTranslation('crisis');
+    const openUrl = useOpenUrl();
+    return (
+        <Row
+            title={t('directory.title')}
+            subtitle={t('directory.subtitle')}
+            hasChevron={false}
+            onPress={() => openUrl(CRISIS_DIRECTORY_URL)}
+            accessory={<ActionIcon name="external-link" />}
         />
     );
 }
@@ -37,12 +103,12 @@ export function hasSupportContact(organisation: Organisation): boolean {
 }
 
 export function EmployerContactRow({ organisation }: { organisation: Organisation }) {
-    const { t } = useTranslation('support');
+    const { t } = useTranslation('crisis');
     return (
         <PhoneRow
             name={organisation.supportContactName ?? organisation.name}
             phoneNumber={organisation.supportContactPhone}
-            detail={organisation.supportResponseHours ?? t('crisis.employerContact')}
+            detail={organisation.supportResponseHours ?? t('contacts.employer')}
         />
     );
 }

@@ -11,6 +11,7 @@ it('loads preferences stored in format version 1', async () => {
     expect(await loadPreferences('{"state":{"theme":"dark","language":"es"},"version":1}')).toEqual({
         theme: 'dark',
         language: 'es',
+        countryChoice: null,
     });
 });
 
@@ -18,6 +19,7 @@ it('resets only the invalid preference', async () => {
     expect(await loadPreferences('{"state":{"theme":"sepia","language":"de"},"version":1}')).toEqual({
         theme: 'system',
         language: 'de',
+        countryChoice: null,
     });
 });
 

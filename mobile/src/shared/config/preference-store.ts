@@ -6,6 +6,8 @@ import { persist, type PersistStorage } from 'zustand/middleware';
 const preferencesSchema = z.object({
     theme: z.enum(['system', 'light', 'dark']).catch('system'),
     language: z.enum(['system', 'en', 'de', 'es']).catch('system'),
+    /** The country whose crisis numbers the person chose, and the phone's time zone at that moment. */
+    countryChoice: z.object({ countryCode: z.string(), timeZone: z.string().nullable() }).nullable().catch(null),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -20,9 +22,9 @@ const storage: PersistStorage<Preferences> = {
     removeItem: name => AsyncStorage.removeItem(name),
 };
 
-/** Preferences of the device. They hold no personal data and persist after a sign-out. */
+/** Preferences of the device. They identify nobody, and persist after a sign-out. */
 export const usePreferenceStore = create<Preferences>()(
-    persist((): Preferences => ({ theme: 'system', language: 'system' }), {
+    persist((): Preferences => ({ theme: 'system', language: 'system', countryChoice: null }), {
         name: 'nookwell.preferences',
         version: 1,
         storage,

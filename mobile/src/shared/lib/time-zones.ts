@@ -1,16 +1,13 @@
 import type { Language } from '@shared/config/i18n/resources';
-import { TIME_ZONE_NAMES } from '@shared/config/i18n/time-zone-names';
+import { CITY_NAMES } from '@shared/config/i18n/time-zone-names';
 import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
+import { getCountryName } from './countries';
 import { matchesSearchText, normaliseSearchText } from './search-text';
 
 type TimeZone = (typeof rawTimeZones)[number];
 
 function translateCity(city: string, language: Language): string {
-    return TIME_ZONE_NAMES[language].cities[city] ?? city;
-}
-
-function translateCountry({ countryCode, countryName }: TimeZone, language: Language): string {
-    return TIME_ZONE_NAMES[language].countries[countryCode] ?? countryName;
+    return CITY_NAMES[language][city] ?? city;
 }
 
 /** `America/New_York` becomes `New York`, or `Nueva York` in Spanish. */
@@ -37,10 +34,16 @@ export function findSupportedTimeZone(name: string): string | null {
     return aliases.find(isTimeZoneSupported) ?? null;
 }
 
-export function getTimeZoneCountry(name: string, language: Language): string | undefined {
+/** The ISO 3166-1 code, or `undefined` for a zone without a country, such as `UTC`. */
+export function getTimeZoneCountryCode(name: string): string | undefined {
     const timeZone =
         rawTimeZones.find(zone => zone.name === name) ?? rawTimeZones.find(zone => zone.group.includes(name));
-    return timeZone && translateCountry(timeZone, language);
+    return timeZone?.countryCode;
+}
+
+export function getTimeZoneCountry(name: string, language: Language): string | undefined {
+    const countryCode = getTimeZoneCountryCode(name);
+    return countryCode && getCountryName(countryCode, language);
 }
 
 function getSearchTerms(zone: TimeZone, language: Language): string[] {
@@ -51,7 +54,7 @@ function getSearchTerms(zone: TimeZone, language: Language): string[] {
         zone.abbreviation,
         ...zone.group,
         ...zone.mainCities,
-        translateCountry(zone, language),
+        getCountryName(zone.countryCode, language),
         ...zone.group.map(name => getTimeZoneCity(name, language)),
         ...zone.mainCities.map(city => translateCity(city, language)),
     ];

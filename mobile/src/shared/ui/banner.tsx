@@ -1,6 +1,7 @@
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useAnnouncement } from '@shared/lib/accessibility';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
@@ -18,9 +19,20 @@ interface BannerProps {
     action?: { label: string; icon?: IconName; onPress: () => void; variant?: 'primary' | 'danger' | 'surface' };
     /** Announces the banner when it appears. */
     isAlert?: boolean;
+    /** Small buttons, for a banner with several actions. */
+    children?: ReactNode;
 }
 
-export function Banner({ title, message, icon, tone = 'neutral', onPress, action, isAlert = false }: BannerProps) {
+export function Banner({
+    title,
+    message,
+    icon,
+    tone = 'neutral',
+    onPress,
+    action,
+    isAlert = false,
+    children,
+}: BannerProps) {
     const { className, textTone } = STATUS_TONES[tone];
     const isLargeText = useIsLargeText();
     const fullText = message ? `${title} ${message}` : title;
@@ -45,6 +57,7 @@ export function Banner({ title, message, icon, tone = 'neutral', onPress, action
                     ) : null}
                 </View>
                 {action && <Button size="small" variant={tone === 'danger' ? 'danger' : 'primary'} {...action} />}
+                {children}
             </View>
             {onPress && <Icon name="chevron-right" tone={textTone} />}
         </>

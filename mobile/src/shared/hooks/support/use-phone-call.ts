@@ -9,14 +9,14 @@ export function createTelephoneUrl(phoneNumber: string): string {
 
 /** Returns a function that opens the dialler, or shows the number on a device that cannot call. */
 export function usePhoneCall(): (phoneNumber: string) => void {
-    const { t } = useTranslation('support');
+    const { t } = useTranslation(['crisis', 'support']);
     const { dialog } = useDeviceServices();
     return phoneNumber => {
         Linking.openURL(createTelephoneUrl(phoneNumber)).catch(() =>
             dialog.alert({
-                title: t('crisis.callFailedTitle'),
-                message: t('crisis.callFailedMessage', { phoneNumber }),
-                buttonLabel: t('confirmation.ok'),
+                title: t('call.failedTitle'),
+                message: t('call.failedMessage', { phoneNumber }),
+                buttonLabel: t('support:confirmation.ok'),
             })
         );
     };
