@@ -14,6 +14,8 @@ const ANDROID_PERMISSIONS = [
     // The daily prompt fires at the scheduled minute and is rescheduled after a reboot.
     'android.permission.SCHEDULE_EXACT_ALARM',
     'android.permission.RECEIVE_BOOT_COMPLETED',
+    // WorkManager keeps the phone awake while the background task sends the offline queue.
+    'android.permission.WAKE_LOCK',
 ];
 
 // The project template and library manifests merge these in; the app uses none of them.
@@ -116,6 +118,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
                     enableRemoteNotifications: false,
                 },
             ],
+            'expo-background-task',
             ['expo-secure-store', { faceIDPermission: false }],
             ['expo-localization', { supportedLocales: ['en', 'de', 'es'] }],
             ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],

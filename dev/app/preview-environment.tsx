@@ -7,6 +7,7 @@ import type { DevEnvironment } from './dev-environment';
 import { FakeDateTimeInput } from './fakes/FakeDateTimeInput';
 import { FakeDialogHost } from './fakes/FakeDialogHost';
 import { FakeNotificationHost } from './fakes/FakeNotificationHost';
+import { backgroundTaskControls, fakeBackgroundTask } from './fakes/fake-background-task';
 import { fakeDialog } from './fakes/fake-dialog';
 import { fakeFileExchange } from './fakes/fake-file-exchange';
 import { setFontScale } from './fakes/fake-font-scale';
@@ -38,6 +39,7 @@ export function createPreviewEnvironment(): DevEnvironment {
 
     window.nookwellPreview = Object.assign(window.nookwellPreview ?? {}, {
         ...notificationControls,
+        ...backgroundTaskControls,
         startSession,
         setFontScale,
         setLanguage: (language: Language) => updatePreferences({ language }),
@@ -50,6 +52,7 @@ export function createPreviewEnvironment(): DevEnvironment {
             secureStorage: fakeSecureStorage,
             notifications: fakeNotificationScheduler,
             pushGateway: createFakePushGateway(apiUrl, fakeNotificationScheduler),
+            backgroundTask: fakeBackgroundTask,
             dialog: fakeDialog,
             DateTimeInput: FakeDateTimeInput,
             files: fakeFileExchange,

@@ -162,10 +162,12 @@ describe('shell', () => {
             throw new Error('Rendering failed');
         }
 
-        await render(<AppProviders services={createFakeServices()}>
-            <ErrorBoundary>
-                <FailingScreen />
-            </ErrorBoundary></AppProviders>
+        await render(
+            <AppProviders services={createFakeServices()}>
+                <ErrorBoundary>
+                    <FailingScreen />
+                </ErrorBoundary>
+            </AppProviders>
         );
 
         expect(screen.getByRole('button', { name: /^Call Emergency services/ })).toBeOnTheScreen();

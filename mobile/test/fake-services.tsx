@@ -52,12 +52,24 @@ function createFakeNotificationScheduler(initialPermission: NotificationPermissi
     };
 }
 
+function createFakeBackgroundTask() {
+    const backgroundTask = {
+        isRegistered: false,
+        run: (): Promise<void> => Promise.reject(new Error('backgroundTask.define has not been called')),
+        define: (runTask: () => Promise<void>) => void (backgroundTask.run = runTask),
+        register: jest.fn(async () => void (backgroundTask.isRegistered = true)),
+        unregister: jest.fn(async () => void (backgroundTask.isRegistered = false)),
+    };
+    return backgroundTask;
+}
+
 /** `dialog.confirm` resolves to true until a test changes its mock. */
 export function createFakeServices({ permission = 'granted' as NotificationPermission } = {}) {
     return {
         secureStorage: createInMemorySecureStorage(),
         notifications: createFakeNotificationScheduler(permission),
         pushGateway: { register: jest.fn(async () => 'push-token'), onReceive: jest.fn(() => () => undefined) },
+        backgroundTask: createFakeBackgroundTask(),
         dialog: { alert: jest.fn(async () => undefined), confirm: jest.fn(async () => true) },
         DateTimeInput,
         files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => undefined) },

@@ -22,6 +22,8 @@ function useNotificationNavigation(): void {
             notifications.onTap(payload => {
                 if (payload.type === 'checkInPrompt') {
                     navigation.navigate('CheckIn', { source: 'scheduled', promptTappedAt: Date.now() });
+                } else if (payload.type === 'unsentItems') {
+                    navigation.navigate('Outbox');
                 } else if (isAdministrator) {
                     // `navigate` would replace a request that is already open, together with its unsaved note.
                     navigation.dispatch(StackActions.push('SupportRequest', { requestId: payload.requestId }));

@@ -11,6 +11,7 @@ import {
 
 const payloadSchema: z.ZodType<NotificationPayload> = z.union([
     z.object({ type: z.literal('checkInPrompt') }),
+    z.object({ type: z.literal('unsentItems') }),
     // The data of a remote push is the server's alert, which has no type field.
     z.object({ type: z.literal('supportAlert').default('supportAlert'), requestId: z.string() }),
 ]);
@@ -37,14 +38,11 @@ export function createNativeNotificationScheduler(): NotificationScheduler {
 
     return {
         async setChannelNames(names) {
-            await Notifications.setNotificationChannelAsync('checkInPrompt', {
-                name: names.checkInPrompt,
-                importance: Notifications.AndroidImportance.DEFAULT,
-            });
-            await Notifications.setNotificationChannelAsync('supportAlert', {
-                name: names.supportAlert,
-                importance: Notifications.AndroidImportance.HIGH,
-            });
+            const { DEFAULT, HIGH } = Notifications.AndroidImportance;
+            for (const [channelId, name] of Object.entries(names)) {
+                const importance = channelId === 'checkInPrompt' ? DEFAULT : HIGH;
+                await Notifications.setNotificationChannelAsync(channelId, { name, importance });
+            }
         },
 
         getPermission: async () => convertPermissionStatus(await Notifications.getPermissionsAsync()),

@@ -2,7 +2,8 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { SecureStorage } from './types';
 
-// THIS_DEVICE_ONLY keeps the session token and the encryption keys out of backups.
+// AFTER_FIRST_UNLOCK lets the background task read the session token and the encryption keys on a locked phone.
+// THIS_DEVICE_ONLY keeps them out of backups.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const nativeSecureStorage: SecureStorage = {

@@ -40,7 +40,7 @@ describe('dialog', () => {
     });
 });
 
-it('keeps secure values out of backups', async () => {
+it('stores secure values readable on a locked phone, and out of backups', async () => {
     await nativeSecureStorage.setItem('key', 'value');
 
     expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'value', {

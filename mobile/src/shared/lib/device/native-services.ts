@@ -1,4 +1,5 @@
 import { NativeDateTimeInput } from './NativeDateTimeInput';
+import { nativeBackgroundTask } from './native-background-task';
 import { nativeDialog } from './native-dialog';
 import { createNativeFileExchange } from './native-files';
 import { createNativeNotificationScheduler, nativePushGateway } from './native-notifications';
@@ -10,6 +11,7 @@ export function createNativeServices(): DeviceServices {
         secureStorage: nativeSecureStorage,
         notifications: createNativeNotificationScheduler(),
         pushGateway: nativePushGateway,
+        backgroundTask: nativeBackgroundTask,
         dialog: nativeDialog,
         DateTimeInput: NativeDateTimeInput,
         files: createNativeFileExchange(),

@@ -9,7 +9,8 @@ export interface SecureStorage {
 /** `undetermined` means that the system still allows the app to ask. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-export type NotificationPayload = { type: 'checkInPrompt' } | { type: 'supportAlert'; requestId: string };
+export type NotificationPayload =
+    { type: 'checkInPrompt' } | { type: 'supportAlert'; requestId: string } | { type: 'unsentItems' };
 
 export interface LocalNotification {
     /** Scheduling an existing `id` replaces that notification. */
@@ -22,8 +23,8 @@ export interface LocalNotification {
 }
 
 export interface NotificationScheduler {
-    /** Creates or renames the Android channel of each payload type. */
-    setChannelNames(names: Record<NotificationPayload['type'], string>): Promise<void>;
+    /** Creates or renames the Android channel of each payload type in `names`. */
+    setChannelNames(names: Partial<Record<NotificationPayload['type'], string>>): Promise<void>;
     getPermission(): Promise<NotificationPermission>;
     requestPermission(): Promise<NotificationPermission>;
     /** Opens the app's page in the phone's settings. */
@@ -47,6 +48,14 @@ export interface PushGateway {
     register(): Promise<string | null>;
     /** Reports each support alert that arrives while the app runs. Returns the unsubscribe function. */
     onReceive(listener: (alert: { requestId: string }) => void): () => void;
+}
+
+export interface BackgroundTask {
+    /** Must be called while the bundle is first evaluated, because the system can start the app only to run the task. */
+    define(runTask: () => Promise<void>): void;
+    /** Lets the system run the task periodically while the app is in the background. It may never do so. */
+    register(): Promise<void>;
+    unregister(): Promise<void>;
 }
 
 interface AlertOptions {
@@ -103,6 +112,7 @@ export interface DeviceServices {
     secureStorage: SecureStorage;
     notifications: NotificationScheduler;
     pushGateway: PushGateway;
+    backgroundTask: BackgroundTask;
     dialog: Dialog;
     DateTimeInput: ComponentType<DateTimeInputProps>;
     files: FileExchange;

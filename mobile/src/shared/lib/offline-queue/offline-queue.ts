@@ -57,6 +57,11 @@ export async function flushOfflineQueue(): Promise<void> {
     await processor?.flushItems();
 }
 
+/** Resolves once each queued item has had an attempt that ended. */
+export async function drainOfflineQueue(): Promise<void> {
+    await processor?.drainItems();
+}
+
 /** Adds the item to the store synchronously, persists it, then attempts it. It replaces an item of the same target. */
 export function enqueueItem<Kind extends QueueKind>(kind: Kind, request: QueueRequest<Kind>): Promise<EnqueueResult> {
     return getProcessor().enqueueItem(kind, request);

@@ -159,6 +159,10 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         return pTimeout(attemptItem(item), { milliseconds: timeoutMs, fallback: () => 'queued' as const });
     }
 
+    async function waitForAttempts(): Promise<void> {
+        await Promise.all([...inFlightAttempts.values()].map(({ result }) => result));
+    }
+
     async function flushItems(): Promise<void> {
         cancelRetry();
         if (hasUnreadRecords) await loadItems();
@@ -167,6 +171,12 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
             await attemptItemWithTimeout(item, FLUSH_STEP_TIMEOUT_MS);
         }
         if (hasUnreadRecords || getItems().some(({ status }) => status === 'queued')) scheduleRetry();
+    }
+
+    /** `flushItems` that also waits for every attempt to end, so that the system does not suspend one in flight. */
+    async function drainItems(): Promise<void> {
+        await flushItems();
+        await waitForAttempts();
     }
 
     async function enqueueItem<Kind extends QueueKind>(
@@ -215,7 +225,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         lastEnqueuedAt = lastClearedTime;
         state = 'paused';
         try {
-            await Promise.all([...inFlightAttempts.values()].map(({ result }) => result));
+            await waitForAttempts();
             await task();
             const isUnsentProfileChange = (item: QueueItem) => item.status === 'queued' && isProfileChange(item);
             await discardItems(item => item.enqueuedAt <= lastClearedTime && !isUnsentProfileChange(item));
@@ -236,7 +246,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         store.setState({ items: [] });
     }
 
-    return { loadItems, flushItems, enqueueItem, discardItems, clearItemsAfter, close: closeProcessor };
+    return { loadItems, flushItems, drainItems, enqueueItem, discardItems, clearItemsAfter, close: closeProcessor };
 }
 
 export type QueueProcessor = ReturnType<typeof createQueueProcessor>;

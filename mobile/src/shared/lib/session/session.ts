@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { addTokenRejectionListener } from '@shared/api/authentication';
 import type { ApiError } from '@shared/api/errors';
 import { queryClient } from '@shared/api/queries';
@@ -63,6 +65,8 @@ function getEndReason({ code, reason }: ApiError): SessionState['endReason'] {
 }
 
 function handleTokenRejection(error: ApiError): void {
+    // Ending the session would erase an unsent request with nobody to tell. The next resume gets the same response.
+    if (AppState.currentState === 'background') return;
     if (error.status === 401) void endSession(getEndReason(error));
     else if (error.code === 'forbidden') void refreshMe();
 }
