@@ -28,3 +28,4 @@ export * from './schemas/text.ts';
 export * from './schemas/training.ts';
 export * from './schemas/user.ts';
 export * from './schemas/version.ts';
+export * from './schemas/working-days.ts';

@@ -4,6 +4,7 @@ import { contentRoutes } from './content-routes.ts';
 import { inviteRoutes } from './invite-routes.ts';
 import { organisationRoutes } from './organisation-routes.ts';
 import { peopleRoutes } from './people-routes.ts';
+import { personalRoutes } from './personal-routes.ts';
 import { reportRoutes } from './report-routes.ts';
 import { teamRoutes } from './team-routes.ts';
 import { wellbeingRoutes } from './wellbeing-routes.ts';
@@ -11,6 +12,7 @@ import { wellbeingRoutes } from './wellbeing-routes.ts';
 /** The server registers these routes and the app calls them, so both sides share one set of types. */
 export const apiRoutes = {
     ...accountRoutes,
+    ...personalRoutes,
     ...organisationRoutes,
     ...inviteRoutes,
     ...peopleRoutes,

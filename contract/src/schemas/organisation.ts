@@ -17,12 +17,22 @@ function isTimeZoneName(timezone: string): boolean {
 
 const timezoneSchema = z.string().trim().max(64).refine(isTimeZoneName, 'timezone must be an IANA time zone name');
 
+/** A phone's own zone. An unknown name is ignored, because it must not cause a check-in to be rejected. */
+export const deviceTimezoneSchema = timezoneSchema.optional().catch(undefined);
+
+export const weekdaysInputSchema = z
+    .array(z.int().min(1).max(7))
+    .max(7)
+    .overwrite(weekdays => [...new Set(weekdays)].sort());
+
 const checkInScheduleSchema = z.object({
     enabled: z.boolean(),
     time: z.string(),
     /** ISO 8601: 1 is Monday, 7 is Sunday. */
     weekdays: z.array(z.int()),
     timezone: z.string(),
+    /** Whether `time` and the day of a check-in follow each person's own time zone instead of `timezone`. */
+    isLocalTime: z.boolean().default(false),
 });
 export type CheckInSchedule = z.infer<typeof checkInScheduleSchema>;
 
@@ -30,11 +40,10 @@ export const checkInScheduleInputSchema = z
     .object({
         enabled: z.boolean(),
         time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time must be HH:mm'),
-        weekdays: z
-            .array(z.int().min(1).max(7))
-            .max(7)
-            .overwrite(weekdays => [...new Set(weekdays)].sort()),
+        weekdays: weekdaysInputSchema,
         timezone: timezoneSchema,
+        /** Omitting it keeps the current value. */
+        isLocalTime: z.boolean().optional(),
     })
     .refine(schedule => !schedule.enabled || schedule.weekdays.length > 0, {
         path: ['weekdays'],

@@ -9,6 +9,7 @@ import { QuestionsScreen } from '../manage/QuestionsScreen';
 import { ScheduleEditorScreen } from '../manage/ScheduleEditorScreen';
 import { TrainingEditorScreen } from '../manage/TrainingEditorScreen';
 import { TrainingListScreen } from '../manage/TrainingListScreen';
+import { TransferOwnershipScreen } from '../manage/TransferOwnershipScreen';
 import { Stack } from './stack';
 
 export const manageScreens = (
@@ -24,5 +25,6 @@ export const manageScreens = (
         <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
         <Stack.Screen name="OrganisationSettings" component={OrganisationSettingsScreen} />
         <Stack.Screen name="DeleteOrganisation" component={DeleteOrganisationScreen} />
+        <Stack.Screen name="TransferOwnership" component={TransferOwnershipScreen} />
     </Stack.Group>
 );

@@ -9,6 +9,7 @@ interface OrganisationsTable {
     /** `HH:mm`. */
     scheduleTime: Generated<string>;
     scheduleWeekdays: Generated<number[]>;
+    scheduleIsLocalTime: Generated<boolean>;
     assessmentValidityDays: Generated<number>;
     supportContactName: string | null;
     supportContactPhone: string | null;
@@ -29,6 +30,8 @@ interface UsersTable {
     orgId: string;
     email: string;
     displayName: string;
+    /** Shared with the earlier users of someone who was removed and joined again. */
+    personId: Generated<string>;
     /** The name and address without case or accents. */
     searchText: GeneratedAlways<string>;
     role: Role;

@@ -5,6 +5,7 @@ import type { ContentTables } from './content-tables.ts';
 import type { MailTables } from './mail-tables.ts';
 import type { OrganisationTables } from './organisation-tables.ts';
 import type { TeamTables } from './team-tables.ts';
+import type { PersonalTables } from './personal-tables.ts';
 import type { WellbeingTables } from './wellbeing-tables.ts';
 
 /** Timestamps are ISO strings and dates are `YYYY-MM-DD`. PostgreSQL maintains the `GeneratedAlways` columns. */
@@ -13,6 +14,7 @@ export interface DatabaseSchema
         AuthenticationTables,
         OrganisationTables,
         TeamTables,
+        PersonalTables,
         AuditTables,
         ContentTables,
         AssessmentTables,

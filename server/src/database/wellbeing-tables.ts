@@ -14,7 +14,9 @@ interface CheckInsTable {
     source: CheckInSource;
     createdAt: string;
     receivedAt: string;
-    /** The date of `createdAt` in the time zone that the organisation had on receipt. */
+    /** The person's own time zone, if the schedule was in local time on receipt. */
+    timezone: string | null;
+    /** The date of `createdAt` in `timezone`, or else in the time zone that the organisation had on receipt. */
     calendarDate: string;
 }
 

@@ -15,6 +15,8 @@ export interface MemberCaller extends VerifiedCaller {
     adminScope: AdminScope;
     /** The organisation's IANA time zone. */
     timezone: string;
+    /** Whether a check-in and a day off count for each person's own date. */
+    isLocalTime: boolean;
     assessmentValidityDays: number;
     dataDeletedAt: string | null;
 }

@@ -1,3 +1,4 @@
+export { emailChangeMail } from './accounts/email-change/mail.ts';
 export { inviteMail } from './accounts/invites/mail.ts';
 export { assessmentMail } from './assessments/reassessment/mail.ts';
 export { alertMail } from './wellbeing/alerts/delivery.ts';

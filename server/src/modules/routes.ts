@@ -1,9 +1,11 @@
+export { registerEmailChangeRoutes } from './accounts/email-change/routes.ts';
 export { registerInviteRoutes } from './accounts/invites/routes.ts';
 export { registerLinkPageRoutes } from './accounts/link-page/routes.ts';
 export { registerMemberRoutes } from './accounts/members/routes.ts';
 export { registerOrganisationRoutes } from './accounts/organisations/routes.ts';
 export { registerSignInRoutes } from './accounts/sign-in/routes.ts';
 export { registerTeamRoutes } from './accounts/teams/routes.ts';
+export { registerWorkingDaysRoutes } from './accounts/working-days/routes.ts';
 export { registerActionRoutes } from './assessments/actions/routes.ts';
 export { registerReassessmentRoutes } from './assessments/reassessment/routes.ts';
 export { registerReviewRoutes } from './assessments/reviews/routes.ts';

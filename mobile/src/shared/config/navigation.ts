@@ -56,6 +56,8 @@ export type RootStackParamList = {
     AccessHistory: undefined;
     DeleteData: undefined;
     DeleteAccount: undefined;
+    ChangeEmail: undefined;
+    ConfirmEmail: { email: string };
 
     CheckIn: { source: CheckInSource; editLocalId?: string; promptTappedAt?: number };
     CheckInHistory: undefined;
@@ -87,6 +89,7 @@ export type RootStackParamList = {
     ScheduleEditor: undefined;
     OrganisationSettings: undefined;
     DeleteOrganisation: undefined;
+    TransferOwnership: undefined;
 
     SupportRequest: { requestId: string };
     Person: { userId: string };

@@ -4,11 +4,13 @@ import { listOwnUserIds } from '../audit/access-history/own-user-ids.ts';
 import { selectAccessEvents } from '../audit/access-history/queries.ts';
 import { getUser, USER_COLUMNS } from '../accounts/members/queries.ts';
 import { getOrganisation } from '../accounts/organisations/queries.ts';
+import { listEmailChanges } from '../accounts/email-change/queries.ts';
+import { listWorkingPatterns } from '../accounts/working-days/queries.ts';
 
 function listCheckIns(database: Database, userIds: string[]) {
     return database
         .selectFrom('checkIns')
-        .select(['id', 'mood', 'workingSafely', 'note', 'source', 'isFlagged', 'createdAt', 'receivedAt'])
+        .select(['id', 'mood', 'workingSafely', 'note', 'source', 'isFlagged', 'createdAt', 'receivedAt', 'timezone'])
         .where('userId', 'in', userIds)
         .orderBy('createdAt')
         .execute();
@@ -128,6 +130,8 @@ export function collectPersonalData(database: Database, caller: MemberCaller, no
                 earlierMemberships: await listEarlierMemberships(transaction, userIds),
                 teams: await listOwnTeams(transaction, userIds),
                 roleChanges: await listRoleChanges(transaction, userIds),
+                emailChanges: await listEmailChanges(transaction, userIds),
+                workingDays: await listWorkingPatterns(transaction, userIds),
                 checkIns: await listCheckIns(transaction, userIds),
                 supportRequests: await listSupportRequests(transaction, userIds),
                 assessments: await listAssessments(transaction, userIds),

@@ -5,7 +5,7 @@ import { revokeAdministratorGrants } from '../accounts/members/membership-change
 import { endSessions } from '../accounts/sign-in/sessions.ts';
 
 /** Risk items, actions, administrator notes and undelivered alerts cascade from these tables. */
-const RECORD_TABLES = ['checkIns', 'supportRequests', 'assessments', 'trainingCompletions'] as const;
+const RECORD_TABLES = ['checkIns', 'supportRequests', 'assessments', 'trainingCompletions', 'workingPatterns'] as const;
 
 /** These events show that their subject had an assessment. */
 const ASSESSMENT_EVENT_TYPES: AuditEventType[] = [

@@ -29,6 +29,8 @@ export const QUEUE_KINDS = {
     nameChange: { route: apiRoutes.updateMe, target: 'user', staleRoutes: [] },
     reminderMute: { route: apiRoutes.updateMe, target: 'user', staleRoutes: [] },
     languageChange: { route: apiRoutes.updateMe, target: 'user', staleRoutes: [] },
+    workingWeekdays: { route: apiRoutes.updateWorkingDays, target: 'user', staleRoutes: [apiRoutes.getWorkingDays] },
+    awayUntil: { route: apiRoutes.updateWorkingDays, target: 'user', staleRoutes: [apiRoutes.getWorkingDays] },
 } satisfies Record<
     string,
     { route: RouteDefinition; target: 'localId' | 'id' | 'user'; staleRoutes: RouteDefinition[] }

@@ -100,6 +100,8 @@ const format2Schema = z.discriminatedUnion('kind', [
         body: z.looseObject({ kind: z.enum(['equipment', 'eye_test', 'advice']), note: optionalText, createdAt }),
     }),
     createItemSchema('languageChange', { body: z.looseObject({ language: z.enum(['en', 'de', 'es']).optional() }) }),
+    createItemSchema('workingWeekdays', { body: z.looseObject({ weekdays: z.array(z.number()).optional() }) }),
+    createItemSchema('awayUntil', { body: z.looseObject({ awayUntil: optionalText }) }),
 ]);
 
 /** An item in the current format. `tsc` fails when a route's request type and this type diverge. */

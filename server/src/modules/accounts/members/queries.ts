@@ -23,11 +23,15 @@ export function createUserNotFoundError(userId: string): ApiError {
     return new ApiError('not_found', `user ${userId} does not exist`);
 }
 
-export function findActiveUser(database: Database, email: string): Promise<User | undefined> {
+export function findActiveUser(
+    database: Database,
+    value: string,
+    column: 'email' | 'id' = 'email'
+): Promise<User | undefined> {
     return database
         .selectFrom('users')
         .select(USER_COLUMNS)
-        .where('email', '=', email)
+        .where(column, '=', value)
         .where('removedAt', 'is', null)
         .where(({ not }) => not(isOrganisationDeleted))
         .executeTakeFirst();

@@ -12,7 +12,7 @@ export function registerMemberRoutes(app: FastifyInstance, dependencies: ServerD
     const { database, clock } = dependencies;
 
     registerRoute(app, apiRoutes.getMe, async ({ caller }) => {
-        const user = caller.userId === null ? undefined : await findActiveUser(database, caller.email);
+        const user = caller.userId === null ? undefined : await findActiveUser(database, caller.userId, 'id');
         if (!user) return { organisation: null, user: null };
         return { organisation: await getOrganisation(database, user.orgId), user };
     });

@@ -19,6 +19,7 @@ export function registerOrganisationRoutes(app: FastifyInstance, dependencies: S
             scheduleEnabled: body.enabled,
             scheduleTime: body.time,
             scheduleWeekdays: body.weekdays,
+            scheduleIsLocalTime: body.isLocalTime,
             timezone: body.timezone,
             version: body.version,
         })

@@ -1,7 +1,6 @@
 import type { apiRoutes, Membership, Organisation, ParsedRouteRequest } from '@nookwell/contract';
-import { sql, type Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
-import { isDataException } from '../../../database/errors.ts';
 import type { DatabaseSchema } from '../../../database/schema.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { assertCurrentVersion } from '../../../http/assert-version.ts';
@@ -13,15 +12,11 @@ import { authoriseOrganisationCreation } from '../sign-in/organisation-creators.
 import { createMember } from '../members/create-member.ts';
 import { lockOrganisation } from './lock-organisation.ts';
 import { getOrganisation } from './queries.ts';
+import { isTimeZoneKnown } from './time-zone.ts';
 
-/** The contract checks the name against Node's time zone data, which can differ from PostgreSQL's. */
 async function assertTimeZoneKnown(database: Database, timezone: string): Promise<void> {
-    try {
-        await sql`select now() at time zone ${timezone}`.execute(database);
-    } catch (error) {
-        if (!isDataException(error)) throw error;
-        throw new ApiError('invalid_request', `timezone ${timezone} is unknown to the database`);
-    }
+    if (await isTimeZoneKnown(database, timezone)) return;
+    throw new ApiError('invalid_request', `timezone ${timezone} is unknown to the database`);
 }
 
 export function createOrganisation(

@@ -30,6 +30,7 @@ async function findSessions(database: Database, tokenHashes: readonly Buffer[]) 
             'users.dataDeletedAt',
             'organisations.deletedAt as organisationDeletedAt',
             'organisations.timezone',
+            'organisations.scheduleIsLocalTime as isLocalTime',
             'organisations.assessmentValidityDays',
         ])
         .where('sessions.tokenHash', 'in', tokenHashes)

@@ -15,14 +15,14 @@ describe('GET /checkin-days/:date', () => {
         const [employee] = [await addEmployee(), await addEmployee()];
         await createCheckIn(employee);
         await createCheckIn(employee);
-        const expectedCounts = { employeeCount: 2, checkedInCount: 1, flaggedCount: 0 };
+        const expectedCounts = { employeeCount: 2, checkedInCount: 1, flaggedCount: 0, notWorkingCount: 0 };
         expect(await owner.callApi(apiRoutes.getCheckInDay, { params })).toEqual(expectedCounts);
     });
 
     it("counts an administrator's flagged check-in, but not the administrator", async () => {
         const { owner, addAdministrator } = await server.createOrganisation();
         await createCheckIn(await addAdministrator(), { mood: 1 });
-        const expectedCounts = { employeeCount: 0, checkedInCount: 0, flaggedCount: 1 };
+        const expectedCounts = { employeeCount: 0, checkedInCount: 0, flaggedCount: 1, notWorkingCount: 0 };
         expect(await owner.callApi(apiRoutes.getCheckInDay, { params })).toEqual(expectedCounts);
     });
 
@@ -41,7 +41,7 @@ describe('GET /checkin-days/:date', () => {
         const employee = await addEmployee();
         await createCheckIn(employee, { mood: 1 });
         await removePerson(owner, employee);
-        const expectedCounts = { employeeCount: 0, checkedInCount: 0, flaggedCount: 0 };
+        const expectedCounts = { employeeCount: 0, checkedInCount: 0, flaggedCount: 0, notWorkingCount: 0 };
         expect(await owner.callApi(apiRoutes.getCheckInDay, { params })).toEqual(expectedCounts);
     });
 });

@@ -13,6 +13,7 @@ export const CHECK_IN_COLUMNS = [
     'checkIns.source',
     'checkIns.createdAt',
     'checkIns.receivedAt',
+    'checkIns.timezone',
 ] as const;
 
 export function getCheckIn(database: Database, userId: string, localId: string): Promise<CheckIn> {
