@@ -1,5 +1,5 @@
-import { useRequestCode } from '@shared/hooks/auth/use-auth-mutations';
 import { Button, ErrorNotice, showToast } from '@shared/ui';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,14 +23,14 @@ function useCooldown() {
 
 interface ResendCodeButtonProps {
     email: string;
+    requestCode: UseMutationResult<unknown, Error, string>;
     /** Makes this the main action, with no cooldown. */
     isCodeExpired: boolean;
     onResent: () => void;
 }
 
-export function ResendCodeButton({ email, isCodeExpired, onResent }: ResendCodeButtonProps) {
+export function ResendCodeButton({ email, requestCode, isCodeExpired, onResent }: ResendCodeButtonProps) {
     const { t } = useTranslation('auth');
-    const requestCode = useRequestCode();
     const { remainingSeconds, restartCooldown } = useCooldown();
     const isCoolingDown = remainingSeconds > 0 && !isCodeExpired;
 

@@ -1,6 +1,7 @@
 import { checkInScheduleInputSchema, getIsoWeekday, getPromptTimes, type CheckInSchedule } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useLanguage } from '@shared/hooks/locale/use-language';
+import { useDeviceTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
 import { getTimeZoneCity } from '@shared/lib/time-zones';
 import { Banner } from '@shared/ui';
 import { useState } from 'react';
@@ -13,7 +14,9 @@ export function PromptPreview({ schedule }: { schedule: CheckInSchedule }) {
     const { formatClockTime, formatTime, formatWeekday } = useFormatters();
     const [now] = useState(() => new Date());
     const isValid = checkInScheduleInputSchema.safeParse(schedule).success;
-    const [prompt] = isValid ? getPromptTimes(schedule, now, null, 1) : [];
+    const deviceTimeZone = useDeviceTimeZone();
+    const timezone = (schedule.isLocalTime && deviceTimeZone) || schedule.timezone;
+    const [prompt] = isValid ? getPromptTimes({ ...schedule, timezone }, now, null, 1) : [];
     if (!prompt) return null;
 
     const time = formatClockTime(schedule.time);

@@ -7,7 +7,7 @@ import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useLanguage } from '@shared/hooks/locale/use-language';
 import { scheduleApi } from '@shared/hooks/manage/use-organisation-mutations';
 import { findSupportedTimeZone, getTimeZoneCity } from '@shared/lib/time-zones';
-import { FieldError, Row, RowGroup, SectionHeading, SwitchRow } from '@shared/ui';
+import { FieldError, Hint, Row, RowGroup, SectionHeading, SwitchRow } from '@shared/ui';
 import { Illustration } from '@shared/ui/illustrations';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -19,7 +19,7 @@ import { WeekdayPicker } from './WeekdayPicker';
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function ScheduleForm({ organisation }: { organisation: Organisation }) {
-    const { t } = useTranslation('manage');
+    const { t } = useTranslation(['manage', 'prompts']);
     const language = useLanguage();
     const { DateTimeInput } = useDeviceServices();
     const { formatClockTime, formatWeekdays } = useFormatters();
@@ -44,10 +44,11 @@ export function ScheduleForm({ organisation }: { organisation: Organisation }) {
         time: { label: t('schedule.time'), format: formatClockTime },
         weekdays: { label: t('schedule.weekdays'), format: formatWeekdays },
         timezone: { label: t('schedule.timeZone'), format: name => getTimeZoneCity(name, language) },
+        isLocalTime: { label: t('prompts:localTime.title') },
     };
-    const [enabled, time, weekdays, timezone] = useWatch({
+    const [enabled, time, weekdays, timezone, isLocalTime = false] = useWatch({
         control,
-        name: ['enabled', 'time', 'weekdays', 'timezone'],
+        name: ['enabled', 'time', 'weekdays', 'timezone', 'isLocalTime'],
     });
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -79,6 +80,14 @@ export function ScheduleForm({ organisation }: { organisation: Organisation }) {
                     value={getTimeZoneCity(timezone, language)}
                     onPress={() => setIsSheetOpen(true)}
                 />
+                <SwitchRow
+                    title={t('prompts:localTime.title')}
+                    subtitle={t(isLocalTime ? 'prompts:localTime.onHint' : 'prompts:localTime.offHint', {
+                        city: getTimeZoneCity(timezone, language),
+                    })}
+                    value={isLocalTime}
+                    onValueChange={value => setValue('isLocalTime', value, EDIT_OPTIONS)}
+                />
             </RowGroup>
             <FieldError message={errors.timezone?.message ?? errors.time?.message} />
             {enabled && (
@@ -90,9 +99,10 @@ export function ScheduleForm({ organisation }: { organisation: Organisation }) {
                         onChange={value => setValue('weekdays', value, EDIT_OPTIONS)}
                     />
                     <FieldError message={errors.weekdays?.message} />
-                    <PromptPreview schedule={{ enabled, time, weekdays, timezone }} />
+                    <PromptPreview schedule={{ enabled, time, weekdays, timezone, isLocalTime }} />
                 </>
             )}
+            <Hint icon="smartphone" text={t('prompts:updateHint')} />
             <TimeZoneSheet
                 isOpen={isSheetOpen}
                 value={timezone}

@@ -1,9 +1,10 @@
 import { ExactAlarmBanner } from '@features/device/ExactAlarmBanner';
-import { getDuePrompt, getPromptTimes } from '@nookwell/contract';
+import { getCalendarDate, getDuePrompt, getPromptTimes, isWorkingDay } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useNotificationPermission } from '@shared/hooks/prompts/use-notification-permission';
-import { useIsReminderMuted, useMe } from '@shared/hooks/session';
+import { usePromptSchedule } from '@shared/hooks/prompts/use-prompt-schedule';
+import { useIsReminderMuted } from '@shared/hooks/session';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { Banner } from '@shared/ui';
 import { getISODay } from 'date-fns/getISODay';
@@ -15,12 +16,13 @@ export function PromptBanner({ lastCheckInAt }: { lastCheckInAt: string | null }
     const navigation = useNavigation();
     const { formatTime, formatWeekday } = useFormatters();
     const { permission, requestPermission } = useNotificationPermission();
-    const { organisation } = useMe();
+    const { schedule, isLoading } = usePromptSchedule();
     const isMuted = useIsReminderMuted();
     const now = useCurrentTime();
 
-    if (isMuted) return null;
-    const duePrompt = getDuePrompt(organisation.checkInSchedule, now, lastCheckInAt);
+    if (isMuted || isLoading || !isWorkingDay(schedule.workingDays, getCalendarDate(now, schedule.timezone)))
+        return null;
+    const duePrompt = getDuePrompt(schedule, now, lastCheckInAt);
     if (duePrompt) {
         return (
             <Banner
@@ -32,7 +34,7 @@ export function PromptBanner({ lastCheckInAt }: { lastCheckInAt: string | null }
     }
 
     if (permission === undefined) return null;
-    const [nextPrompt] = getPromptTimes(organisation.checkInSchedule, now, lastCheckInAt, 1);
+    const [nextPrompt] = getPromptTimes(schedule, now, lastCheckInAt, 1);
     if (!nextPrompt) return null;
     if (permission === 'granted') return <ExactAlarmBanner />;
 

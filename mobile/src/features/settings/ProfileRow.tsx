@@ -1,4 +1,5 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
+import { useNavigation } from '@react-navigation/native';
 import { useDisplayName, useMe } from '@shared/hooks/session';
 import { formatEmail } from '@shared/lib/format-email';
 import { Row, RowGroup } from '@shared/ui';
@@ -8,6 +9,7 @@ import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function ProfileRow() {
     const { t } = useTranslation(['settings', 'common']);
+    const navigation = useNavigation();
     const { user, organisation } = useMe();
     const displayName = useDisplayName();
     const [isEditing, setIsEditing] = useState(false);
@@ -20,6 +22,7 @@ export function ProfileRow() {
                     subtitle={`${formatEmail(user.email)}\n${t(`common:roles.${user.role}`)} · ${organisation.name}`}
                 />
                 <Row icon="edit-2" title={t('name.title')} onPress={() => setIsEditing(true)} />
+                <Row icon="mail" title={t('email.title')} onPress={() => navigation.navigate('ChangeEmail')} />
             </RowGroup>
             {isEditing && <DisplayNameSheet onClose={() => setIsEditing(false)} />}
         </>

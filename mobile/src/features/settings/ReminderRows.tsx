@@ -2,7 +2,8 @@ import { getPromptTimes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useLanguage } from '@shared/hooks/locale/use-language';
-import { useIsAdministrator, useIsReminderMuted, useMe } from '@shared/hooks/session';
+import { useOwnTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
+import { useHasScope, useIsReminderMuted, useMe } from '@shared/hooks/session';
 import { enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { getTimeZoneCity } from '@shared/lib/time-zones';
 import { Row, RowGroup, SwitchRow } from '@shared/ui';
@@ -15,8 +16,8 @@ export function ReminderRows() {
     const { formatClockTime, formatTime, formatWeekdays } = useFormatters();
     const schedule = useMe().organisation.checkInSchedule;
     const isMuted = useIsReminderMuted();
-    const openEditor = useIsAdministrator() ? () => navigation.navigate('ScheduleEditor') : undefined;
-    const [nextPrompt] = getPromptTimes(schedule, new Date(), null, 1);
+    const openEditor = useHasScope('all') ? () => navigation.navigate('ScheduleEditor') : undefined;
+    const [nextPrompt] = getPromptTimes({ ...schedule, timezone: useOwnTimeZone() }, new Date(), null, 1);
 
     if (!nextPrompt) {
         return (
@@ -29,7 +30,8 @@ export function ReminderRows() {
     const scheduledTime = formatClockTime(schedule.time);
     const localTime = formatTime(nextPrompt.promptAt);
     const subtitleLines = [formatWeekdays(schedule.weekdays)];
-    if (localTime !== scheduledTime)
+    if (schedule.isLocalTime) subtitleLines.push(t('reminder.ownTime'));
+    else if (localTime !== scheduledTime)
         subtitleLines.push(t('reminder.localTime', { city: getTimeZoneCity(schedule.timezone, language), localTime }));
 
     return (

@@ -1,4 +1,4 @@
-import { getCalendarDate, getPromptTimes, type CheckInSchedule } from '@nookwell/contract';
+import { getCalendarDate, getPromptTimes, type PromptSchedule } from '@nookwell/contract';
 import pLimit from 'p-limit';
 
 import type { NotificationScheduler } from './device/types';
@@ -6,7 +6,7 @@ import type { NotificationScheduler } from './device/types';
 const PROMPT_ID_PREFIX = 'check-in-prompt-';
 
 interface PromptPlan {
-    schedule: CheckInSchedule;
+    schedule: PromptSchedule;
     lastCheckInAt: string | null;
     title: string;
     body: string;

@@ -1,13 +1,12 @@
 import { CodeInput } from '@features/auth/CodeInput';
-import { findSignInCode } from '@features/auth/parse-code-input';
+import { PasteCodeButton } from '@features/auth/PasteCodeButton';
 import { ResendCodeButton } from '@features/auth/ResendCodeButton';
 import { SIGN_IN_CODE_LENGTH } from '@nookwell/contract';
 import { hasErrorCode } from '@shared/api/errors';
-import { useVerifyCode } from '@shared/hooks/auth/use-auth-mutations';
+import { useRequestCode, useVerifyCode } from '@shared/hooks/auth/use-auth-mutations';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
 import { formatEmail } from '@shared/lib/format-email';
-import { Banner, Button, ErrorNotice, Introduction, Screen, showToast, Text } from '@shared/ui';
-import { getStringAsync } from 'expo-clipboard';
+import { Banner, Button, ErrorNotice, Introduction, Screen, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +20,7 @@ const isCodeError = (error: unknown) => hasErrorCode(error, 'invalid_code', 'cod
 export function CodeEntry({ email, invite }: CodeEntryProps) {
     const { t } = useTranslation('auth');
     const getErrorMessage = useErrorMessage();
+    const requestCode = useRequestCode();
     const verifyCode = useVerifyCode();
     const [code, setCode] = useState('');
     const [isInviteOmitted, setIsInviteOmitted] = useState(false);
@@ -50,12 +50,6 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
         setCode(nextCode);
         if (nextCode.length === SIGN_IN_CODE_LENGTH) submitCode(nextCode, activeInvite);
         else verifyCode.reset();
-    }
-
-    async function pasteCode() {
-        const pastedCode = findSignInCode(await getStringAsync());
-        if (pastedCode) handleChange(pastedCode);
-        else showToast(t('code.nothingToPaste'), 'danger');
     }
 
     // A rejected invite does not consume the sign-in code.
@@ -100,17 +94,13 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
             ) : (
                 !isCodeRejected && <ErrorNotice error={error} />
             )}
-            {!isCodeExpired && (
-                <Button
-                    variant="secondary"
-                    size="small"
-                    icon="clipboard"
-                    className="mt-1 self-center"
-                    label={t('code.paste')}
-                    onPress={pasteCode}
-                />
-            )}
-            <ResendCodeButton email={email} isCodeExpired={isCodeExpired} onResent={resetField} />
+            {!isCodeExpired && <PasteCodeButton onPaste={handleChange} />}
+            <ResendCodeButton
+                email={email}
+                requestCode={requestCode}
+                isCodeExpired={isCodeExpired}
+                onResent={resetField}
+            />
             {!error && (
                 <Text variant="caption" tone="muted" className="text-center">
                     {t('code.noMailHint')}

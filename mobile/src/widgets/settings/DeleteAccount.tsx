@@ -21,7 +21,7 @@ export function DeleteAccount() {
                 >
                     <Button
                         label={t('deleteAccount.chooseOwner')}
-                        onPress={() => navigation.navigate('AdminTabs', { screen: 'People' }, { pop: true })}
+                        onPress={() => navigation.navigate('TransferOwnership')}
                     />
                     <Button
                         variant="dangerSoft"

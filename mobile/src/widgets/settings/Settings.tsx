@@ -4,13 +4,20 @@ import { PreferenceRows } from '@features/settings/PreferenceRows';
 import { ProfileRow } from '@features/settings/ProfileRow';
 import { ReminderRows } from '@features/settings/ReminderRows';
 import { SignOutRow } from '@features/settings/SignOutRow';
+import { WorkingDaysRows } from '@features/settings/WorkingDaysRows';
+import { apiRoutes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
+import { invalidateRoutes } from '@shared/api/queries';
 import { getPrivacyPolicyUrl } from '@shared/config/privacy-policy-url';
 import { useOpenUrl } from '@shared/hooks/use-open-url';
 import { refreshMe } from '@shared/lib/session/membership';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { Row, RowGroup, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
+
+function refreshSettings() {
+    return Promise.all([refreshMe(), invalidateRoutes(apiRoutes.getWorkingDays)]);
+}
 
 export function Settings() {
     const { t } = useTranslation(['settings', 'privacy', 'auth']);
@@ -19,13 +26,14 @@ export function Settings() {
     const privacyPolicyUrl = getPrivacyPolicyUrl();
     const unsupportedTimeZone = useSessionStore(state => state.unsupportedTimeZone);
     return (
-        <Screen title={t('title')} onRefresh={refreshMe}>
+        <Screen title={t('title')} onRefresh={refreshSettings}>
             <ProfileRow />
             <RowGroup>
                 <Row icon="phone" title={t('crisisLines')} onPress={() => navigation.navigate('CrisisLines')} />
             </RowGroup>
             {unsupportedTimeZone && <TimeZoneBanner timeZone={unsupportedTimeZone} />}
             <ReminderRows />
+            <WorkingDaysRows />
             <PreferenceRows />
             <RowGroup title={t('privacy')}>
                 <Row

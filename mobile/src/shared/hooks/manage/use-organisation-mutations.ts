@@ -1,6 +1,6 @@
 import {
     apiRoutes,
-    type CheckInSchedule,
+    type checkInScheduleInputSchema,
     type Organisation,
     type organisationSettingsSchema,
 } from '@nookwell/contract';
@@ -30,7 +30,7 @@ export const organisationApi: RecordApi<Organisation, z.input<typeof organisatio
     refreshQueries: refreshOrganisation,
 };
 
-export const scheduleApi: RecordApi<Organisation, CheckInSchedule> = {
+export const scheduleApi: RecordApi<Organisation, z.input<typeof checkInScheduleInputSchema>> = {
     fetchRecord: fetchOrganisation,
     updateRecord: (_organisation, body) => callApi(apiRoutes.updateSchedule, { body }),
     refreshQueries: refreshOrganisation,

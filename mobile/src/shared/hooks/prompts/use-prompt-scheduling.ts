@@ -1,21 +1,21 @@
 import { useDeviceServices } from '@shared/context/device-services';
 import { useCheckIns } from '@shared/hooks/check-in/use-check-ins';
-import { useIsReminderMuted, useMe } from '@shared/hooks/session';
+import { useIsReminderMuted } from '@shared/hooks/session';
 import { subscribeToResume } from '@shared/lib/app-events';
 import { schedulePromptNotifications } from '@shared/lib/prompt-scheduler';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNotificationPermission } from './use-notification-permission';
+import { usePromptSchedule } from './use-prompt-schedule';
 
-/** Synchronises the phone's pending prompts with the schedule, the user's check-ins and the language. */
+/** Synchronises the phone's pending prompts with the schedule, the user's working days and check-ins, and the language. */
 export function usePromptScheduling(): void {
     const { t } = useTranslation('prompts');
     const { notifications } = useDeviceServices();
-    const { organisation } = useMe();
     const { permission } = useNotificationPermission();
     const lastCheckInAt = useCheckIns().checkIns[0]?.createdAt ?? null;
-    const schedule = organisation.checkInSchedule;
+    const { schedule } = usePromptSchedule();
     const isMuted = useIsReminderMuted();
 
     useEffect(() => {

@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { acquireAdvisoryLock } from '../../../database/advisory-lock.ts';
 import type { Database } from '../../../database/connection.ts';
-import { getRetryAfterMs, recordEvents, type Counter } from '../rate-limits/counters.ts';
+import { assertWithinLimits, getRetryAfterMs, recordEvents, type Counter } from '../rate-limits/counters.ts';
 
 export interface SignInClient {
     email: string;
@@ -17,18 +17,30 @@ const UNKNOWN_ADDRESS_BUDGET: Counter[] = [
     { name: 'codes to unknown addresses', subject: 'day', windowMs: millisecondsInDay, maximum: 200 },
 ];
 
-export function getCodeRequestCounters({ email, network }: SignInClient): Counter[] {
+function getCodeRequestCounters({ email, network }: SignInClient): Counter[] {
     return [
         { ...CODE_REQUESTS, subject: `${email} ${network}`, maximum: 5 },
         { ...CODE_REQUESTS, subject: email, maximum: 25 },
     ];
 }
 
-export function getWrongAttemptCounters({ email, network }: SignInClient, maximumPerNetwork = 20): Counter[] {
+function getWrongAttemptCounters({ email, network }: SignInClient, maximumPerNetwork = 20): Counter[] {
     return [
         { ...WRONG_ATTEMPTS, subject: `${email} ${network}`, maximum: maximumPerNetwork },
         { ...WRONG_ATTEMPTS, subject: email, maximum: 100 },
     ];
+}
+
+/** Counts a request for a code and returns the ids of its events, or throws `rate_limited`. Requires `lockEmail`. */
+export async function recordCodeRequest(
+    transaction: Database,
+    client: SignInClient,
+    now: Date,
+    extraCounters: Counter[] = []
+): Promise<number[]> {
+    const counters = [...getCodeRequestCounters(client), ...extraCounters];
+    await assertWithinLimits(transaction, [...getWrongAttemptCounters(client), ...counters], now);
+    return recordEvents(transaction, counters, now);
 }
 
 /**

@@ -6,16 +6,11 @@ import type { FairQueue } from '../../../http/fair-queue.ts';
 import { isRecipientRejected } from '../../../mail/mailer.ts';
 import { isUnused } from '../invites/queries.ts';
 import { findActiveUser } from '../members/queries.ts';
-import { assertWithinLimits, deleteEvents, recordEvents } from '../rate-limits/counters.ts';
+import { deleteEvents } from '../rate-limits/counters.ts';
 import type { CodeMailer } from './code-mailer.ts';
 import { lockEmail } from './lock-email.ts';
 import { isOrganisationCreator } from './organisation-creators.ts';
-import {
-    getCodeRequestCounters,
-    getWrongAttemptCounters,
-    reserveUnknownAddressMail,
-    type SignInClient,
-} from './rate-limits.ts';
+import { recordCodeRequest, reserveUnknownAddressMail, type SignInClient } from './rate-limits.ts';
 import { createSignInCode, deleteCode, deleteEarlierCodes } from './sign-in-codes.ts';
 
 /** An expired invite counts, so that its recipient can sign in and read that they need a new one. */
@@ -33,12 +28,10 @@ async function isMemberOrInvited(database: Database, email: string): Promise<boo
 /** Stores a code even if it is not to be sent, so that verification answers the same for every address. */
 function issueCode({ database, clock, settings }: ServerDependencies, client: SignInClient) {
     const { email } = client;
-    const counters = getCodeRequestCounters(client);
     const now = clock.now();
     return database.transaction().execute(async transaction => {
         await lockEmail(transaction, email);
-        await assertWithinLimits(transaction, [...getWrongAttemptCounters(client), ...counters], now);
-        const eventIds = await recordEvents(transaction, counters, now);
+        const eventIds = await recordCodeRequest(transaction, client, now);
         const isKnown = isOrganisationCreator(settings, email) || (await isMemberOrInvited(transaction, email));
         const budgetEventIds = isKnown ? [] : await reserveUnknownAddressMail(transaction, now);
         return {
@@ -47,6 +40,22 @@ function issueCode({ database, clock, settings }: ServerDependencies, client: Si
             isOverBudget: budgetEventIds === undefined,
         };
     });
+}
+
+/** Deletes a code whose mail failed with `error`, and returns the error to respond with. */
+export async function discardUnsentCode(
+    { database, logger }: ServerDependencies,
+    { codeId, eventIds }: { codeId: number; eventIds: number[] },
+    error: unknown
+): Promise<ApiError> {
+    await deleteCode(database, codeId);
+    if (isRecipientRejected(error)) {
+        logger.warn({ error }, 'SMTP server rejected the recipient of a sign-in code');
+        return new ApiError('email_rejected', 'the mail server does not accept mail for this address');
+    }
+    // Retries during an outage must not lock the person out after it.
+    await deleteEvents(database, eventIds);
+    return new ApiError('mail_unavailable', 'the code could not be sent', { cause: error });
 }
 
 /** Sends the mail within the request, because a job would have to store the code. */
@@ -63,14 +72,7 @@ export async function requestSignInCode(
     try {
         await (isOverBudget ? codeMailer.simulateSend() : codeMailer.sendCode(email, language, code));
     } catch (error) {
-        await runInTurn(email, () => deleteCode(database, codeId));
-        if (isRecipientRejected(error)) {
-            logger.warn({ error }, 'SMTP server rejected the recipient of a sign-in code');
-            throw new ApiError('email_rejected', 'the mail server does not accept mail for this address');
-        }
-        // Retries during an outage must not lock the person out after it.
-        await runInTurn(email, () => deleteEvents(database, eventIds));
-        throw new ApiError('mail_unavailable', 'the sign-in code could not be sent', { cause: error });
+        throw await runInTurn(email, () => discardUnsentCode(dependencies, { codeId, eventIds }, error));
     }
 
     if (isOverBudget) logger.warn('Sign-in code not sent: the budget for unknown addresses is used up');

@@ -7,7 +7,8 @@ import { generateCode, hashSecret } from './secrets.ts';
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_WRONG_ATTEMPT_COUNT = 5;
 
-interface CodeAttempt {
+export interface CodeAttempt {
+    /** What the code is stored under: the address, or for a change of address the user's id and the new address. */
     email: string;
     code: string;
     localId?: string;

@@ -14,6 +14,7 @@ import { getPage, mapPage } from '../../../database/pagination.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { getPageByName } from '../../accounts/members/page-by-name.ts';
 import { wasActiveAt, wasEmployeeAt } from '../../accounts/members/role-history.ts';
+import { isWorkingOn } from '../../accounts/working-days/conditions.ts';
 import { CHECK_IN_COLUMNS } from './queries.ts';
 
 const dayKeySchema = z.tuple([z.boolean(), timestampInputSchema, idSchema]);
@@ -22,7 +23,10 @@ function getDayEnd(date: string, timezone: string): string {
     return getZonedInstant(addCalendarDays(date, 1), '00:00', timezone).toISOString();
 }
 
-/** Counts users as they were at the end of `date`. Someone who joined later was not expected to check in. */
+/**
+ * Counts users as they were at the end of `date`. Someone who joined later was not expected to check in. Someone who
+ * was not working is left out of the rate even if they checked in, but their flagged check-ins count.
+ */
 export function countDay(database: Database, { orgId, timezone }: MemberCaller, date: string) {
     const dayEnd = getDayEnd(date, timezone);
     const dayTotals = database
@@ -31,17 +35,29 @@ export function countDay(database: Database, { orgId, timezone }: MemberCaller, 
         .where('orgId', '=', orgId)
         .where('calendarDate', '=', date)
         .groupBy('userId');
-    return database
+    const people = database
         .selectFrom('users')
         .leftJoin(dayTotals.as('day'), 'day.userId', 'users.id')
-        .select(eb => [
-            eb.fn.countAll<number>().filterWhere(wasEmployeeAt(dayEnd)).as('employeeCount'),
-            eb.fn.count<number>('day.userId').filterWhere(wasEmployeeAt(dayEnd)).as('checkedInCount'),
-            eb.fn.coalesce(eb.fn.sum<number | null>('day.flaggedCount'), eb.lit(0)).as('flaggedCount'),
-        ])
+        .select(['day.flaggedCount', wasEmployeeAt(dayEnd).as('isEmployee'), isWorkingOn(date).as('isWorking')])
         .where('orgId', '=', orgId)
         .where(wasActiveAt(dayEnd))
-        .where(eb => eb.or([eb('createdAt', '<', dayEnd), eb('day.userId', 'is not', null)]))
+        .where(eb => eb.or([eb('createdAt', '<', dayEnd), eb('day.userId', 'is not', null)]));
+    return database
+        .with(
+            cte => cte('people').materialized(),
+            () => people
+        )
+        .selectFrom('people')
+        .select(({ fn, lit }) => {
+            const employeeCount = fn.countAll<number>().filterWhere('isEmployee', '=', true);
+            const workingCount = employeeCount.filterWhere('isWorking', '=', true);
+            return [
+                workingCount.as('employeeCount'),
+                workingCount.filterWhere('flaggedCount', 'is not', null).as('checkedInCount'),
+                employeeCount.filterWhere('isWorking', '=', false).as('notWorkingCount'),
+                fn.coalesce(fn.sum<number | null>('flaggedCount'), lit(0)).as('flaggedCount'),
+            ];
+        })
         .executeTakeFirstOrThrow();
 }
 
@@ -81,6 +97,7 @@ export function listDayAbsences(
         .where('orgId', '=', orgId)
         .where('createdAt', '<', dayEnd)
         .where(wasEmployeeAt(dayEnd))
+        .where(isWorkingOn(date))
         .where('lastCheckInDate', 'is distinct from', date)
         .where(eb => {
             const dayCheckIn = eb

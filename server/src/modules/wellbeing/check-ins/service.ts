@@ -9,9 +9,10 @@ import { CHECK_IN_COLUMNS, getCheckIn } from './queries.ts';
 /** A repeated `localId` returns the stored check-in. */
 export function createCheckIn(
     { database, clock }: ServerDependencies,
-    { orgId, userId, timezone }: MemberCaller,
+    { orgId, userId, timezone, isLocalTime }: MemberCaller,
     input: z.output<typeof checkInInputSchema>
 ): Promise<{ checkIn: CheckIn; isRepeat: boolean }> {
+    const ownTimezone = isLocalTime ? input.timezone : undefined;
     return database.transaction().execute(async transaction => {
         const user = await lockUser(transaction, orgId, userId);
         const now = clock.now();
@@ -24,7 +25,8 @@ export function createCheckIn(
                 userId,
                 createdAt,
                 receivedAt: now.toISOString(),
-                calendarDate: getCalendarDate(createdAt, timezone),
+                timezone: ownTimezone ?? null,
+                calendarDate: getCalendarDate(createdAt, ownTimezone ?? timezone),
                 isFlagged: isCheckInFlagged(input),
             })
             .onConflict(conflict => conflict.columns(['userId', 'localId']).doNothing())

@@ -1,0 +1,5 @@
+import { TransferOwnership } from '@widgets/settings/TransferOwnership';
+
+export function TransferOwnershipScreen() {
+    return <TransferOwnership />;
+}

@@ -1,0 +1,5 @@
+import { ChangeEmail } from '@widgets/settings/ChangeEmail';
+
+export function ChangeEmailScreen() {
+    return <ChangeEmail />;
+}
