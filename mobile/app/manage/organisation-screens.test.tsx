@@ -47,6 +47,7 @@ describe('ScheduleEditorScreen', () => {
         await pressButton('Save');
 
         expect(api.getRequests('updateSchedule')[0].body).toEqual({
+            isLocalTime: false,
             enabled: true,
             time: '08:30',
             weekdays: [1, 7],

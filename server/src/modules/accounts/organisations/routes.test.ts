@@ -59,7 +59,7 @@ describe('settings', () => {
 
         expect(
             (await owner.callApi(apiRoutes.updateSchedule, { body: { ...body, version: 1 } })).checkInSchedule
-        ).toEqual(body);
+        ).toEqual({ ...body, isLocalTime: false });
     });
 
     it.each([{ time: '24:00' }, { weekdays: [0] }, { timezone: 'Europe/Nowhere' }])(
