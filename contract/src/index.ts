@@ -24,6 +24,7 @@ export * from './schemas/report.ts';
 export * from './schemas/risk.ts';
 export * from './schemas/support.ts';
 export * from './schemas/team.ts';
+export * from './schemas/support-contact.ts';
 export * from './schemas/text.ts';
 export * from './schemas/training.ts';
 export * from './schemas/user.ts';

@@ -35,8 +35,10 @@ async function seedContent(owner: Member): Promise<void> {
         body: {
             name,
             assessmentValidityDays,
-            supportContactName: 'People team',
-            supportContactPhone: '020 7946 0000',
+            supportContacts: [
+                { id: 'people-team', name: 'People team', phone: '020 7946 0000' },
+                { id: 'counselling', name: 'Counselling service', phone: '0808 157 0000', countryCode: 'GB' },
+            ],
             supportResponseHours: 'Weekdays, 09:00 to 17:00',
             version: organisation.version,
         },

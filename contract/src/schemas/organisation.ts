@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { MAX_ASSESSMENT_VALIDITY_DAYS, TEXT_LIMITS } from '../limits.ts';
-import { getDialString } from '../rules/phone-number.ts';
 import { languageSchema, nameSchema, timestampSchema } from './common.ts';
-import { allowBlank, createLineSchema, normalisePastedText } from './text.ts';
+import { supportContactListInputSchema, supportContactSchema } from './support-contact.ts';
+import { allowBlank, createLineSchema } from './text.ts';
 import { versionInputSchema, versionSchema } from './version.ts';
 
 /** Rejects UTC offsets such as `+01:00`, whose sign PostgreSQL reads inverted. */
@@ -58,8 +58,7 @@ export const organisationSchema = z.object({
     createdAt: timestampSchema,
     checkInSchedule: checkInScheduleSchema,
     assessmentValidityDays: z.int(),
-    supportContactName: z.string().nullable(),
-    supportContactPhone: z.string().nullable(),
+    supportContacts: z.array(supportContactSchema),
     supportResponseHours: z.string().nullable(),
     isStarterSetImported: z.boolean(),
     /** How many times a person's data has been deleted. */
@@ -79,15 +78,8 @@ export const organisationInputSchema = z.object({
 export const organisationSettingsSchema = z.object({
     name: nameSchema,
     assessmentValidityDays: z.int().min(1).max(MAX_ASSESSMENT_VALIDITY_DAYS),
-    supportContactName: allowBlank(createLineSchema(TEXT_LIMITS.contact)),
-    supportContactPhone: allowBlank(
-        createLineSchema(40)
-            .overwrite(normalisePastedText)
-            .refine(
-                text => text === '' || getDialString(text) !== undefined,
-                'supportContactPhone must be a phone number'
-            )
-    ),
+    /** When omitted, the stored contacts stay. */
+    supportContacts: supportContactListInputSchema.optional(),
     supportResponseHours: allowBlank(createLineSchema(TEXT_LIMITS.contact)),
 });
 

@@ -1,5 +1,14 @@
-import type { AdminScope, GrantableRole, Invite, Language, Reassessment, RiskColour, Role } from '@nookwell/contract';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type {
+    AdminScope,
+    GrantableRole,
+    Invite,
+    Language,
+    Reassessment,
+    RiskColour,
+    Role,
+    SupportContact,
+} from '@nookwell/contract';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 interface OrganisationsTable {
     id: Generated<string>;
@@ -11,8 +20,7 @@ interface OrganisationsTable {
     scheduleWeekdays: Generated<number[]>;
     scheduleIsLocalTime: Generated<boolean>;
     assessmentValidityDays: Generated<number>;
-    supportContactName: string | null;
-    supportContactPhone: string | null;
+    supportContacts: JSONColumnType<SupportContact[], string | undefined>;
     supportResponseHours: string | null;
     isStarterSetImported: Generated<boolean>;
     dataDeletionCount: Generated<number>;

@@ -38,11 +38,24 @@ const BODY_CHANGES = {
     ],
 };
 
+/** The organisation's one support contact is now the only item of `supportContacts`. */
+function convertSupportContact(body) {
+    if (!body.organisation) return body;
+    const { supportContactName: name, supportContactPhone: phone, ...organisation } = body.organisation;
+    const contact = { id: organisation.id, name, phone, hours: organisation.supportResponseHours, countryCode: null };
+    return { ...body, organisation: { ...organisation, supportContacts: name || phone ? [contact] : [] } };
+}
+
 // The requests are repeated in their recorded order, because a read can add to the audit log or an access history.
 const reads = [];
 for (const { caller, path, body } of releasedResponses) {
     const response = await server.createClient(caller).sendRequest('GET', path);
-    reads.push({ title: `GET ${path} as ${caller}`, path, releasedBody: BODY_CHANGES[path]?.(body) ?? body, response });
+    reads.push({
+        title: `GET ${path} as ${caller}`,
+        path,
+        releasedBody: convertSupportContact(BODY_CHANGES[path]?.(body) ?? body),
+        response,
+    });
 }
 
 const csvReads = reads.filter(({ path }) => path.endsWith('.csv'));

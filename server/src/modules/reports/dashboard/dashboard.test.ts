@@ -126,7 +126,7 @@ it.each([
     [
         'hasSupportContact',
         apiRoutes.updateOrganisation,
-        { name: 'Example Ltd', assessmentValidityDays: 365, supportContactName: 'HR', version: 1 },
+        { name: 'Example Ltd', assessmentValidityDays: 365, supportContacts: [{ id: 'hr', name: 'HR' }], version: 1 },
     ],
 ])('sets setup.%s', async (flag, route, body) => {
     const { owner } = await server.createOrganisation();

@@ -62,9 +62,7 @@ function getSetup(database: Database, orgId: string): Promise<Dashboard['setup']
             or([exists(invites), exists(members.where('role', '<>', 'owner'))]).as('hasInvitedPeople'),
             exists(members.where('role', '=', 'admin')).as('hasSecondAdministrator'),
             'scheduleEnabled as hasSchedule',
-            or([eb('supportContactName', 'is not', null), eb('supportContactPhone', 'is not', null)]).as(
-                'hasSupportContact'
-            ),
+            eb(eb.fn('jsonb_array_length', ['supportContacts']), '>', 0).as('hasSupportContact'),
         ])
         .where('id', '=', orgId)
         .$castTo<Dashboard['setup']>()
