@@ -26,9 +26,10 @@ test('schedule editor', async ({ owner, openApp }) => {
 test('organisation settings', async ({ owner, openApp }) => {
     const page = await openApp(owner);
     await openManageEntry(page, 'Organisation');
-    await getTextbox(page, 'Phone number').waitFor();
+    await getTextbox(page, 'Organisation name').waitFor();
     await captureScreen(page, 'manage/organisation');
     await getTextbox(page, 'Days an assessment stays current').fill('0');
+    await pressExactButton(page, 'Add a contact');
     await getTextbox(page, 'Phone number').fill('ask reception');
     await pressExactButton(page, 'Save');
     await captureScreen(page, 'manage/organisation-invalid');

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { organisationSettingsSchema } from '../schemas/organisation.ts';
+import { supportContactInputSchema } from '../schemas/support-contact.ts';
 import { getDialString } from './phone-number.ts';
 
-const phoneSchema = organisationSettingsSchema.shape.supportContactPhone;
+const phoneSchema = supportContactInputSchema.shape.phone;
 
 it.each([
     ['(+49) 30 123456', '+4930123456'],

@@ -147,9 +147,9 @@ describe('the organisation', () => {
     }
 
     test('opens its settings on a fresh copy', async () => {
-        await renderEditor(OrganisationSettingsScreen, { supportContactName: 'People team' });
+        await renderEditor(OrganisationSettingsScreen, { supportResponseHours: 'Weekdays' });
 
-        expect(screen.getByLabelText('Name or team')).toHaveDisplayValue('People team');
+        expect(screen.getByLabelText('When requests are answered')).toHaveDisplayValue('Weekdays');
     });
 
     test('merges the time of its schedule with changed weekdays', async () => {

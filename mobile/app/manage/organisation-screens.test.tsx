@@ -81,15 +81,14 @@ describe('OrganisationSettingsScreen', () => {
         expect(api.getRequests('updateOrganisation')[0].body.assessmentValidityDays).toBe(180);
     });
 
-    test('saves blank contact fields as null', async () => {
+    test('saves blank response hours as null', async () => {
         const { api } = await renderManageScreen('admin', OrganisationSettingsScreen);
         await pressButton('Save');
 
         expect(api.getRequests('updateOrganisation')[0].body).toEqual({
             name: 'Example Ltd',
             assessmentValidityDays: organisation.assessmentValidityDays,
-            supportContactName: null,
-            supportContactPhone: null,
+            supportContacts: [],
             supportResponseHours: null,
             version: 1,
         });

@@ -43,11 +43,14 @@ function QueryProvider({ children }) {
     return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 
-it('restores the token and the membership', async () => {
+it('restores the token and the membership, with its support contact as a list', async () => {
     await restoreFixture(queuedFixture);
 
     const { token, membership } = queuedFixture.expected;
-    expect(useSessionStore.getState()).toMatchObject({ status: 'member', token, me: membership });
+    const { supportContactName: name, supportContactPhone: phone, ...organisation } = membership.organisation;
+    const supportContacts = [{ name, phone, hours: organisation.supportResponseHours, countryCode: null }];
+    const me = { ...membership, organisation: { ...organisation, supportContacts } };
+    expect(useSessionStore.getState()).toMatchObject({ status: 'member', token, me });
 });
 
 it('revokes the token of a session that was signed out offline', async () => {

@@ -1,35 +1,23 @@
-import type { FieldDescriptions } from '@features/editors/ConflictChoices';
+import { formatNumberedList, type FieldDescriptions } from '@features/editors/ConflictChoices';
 import { EditorScreen } from '@features/editors/EditorScreen';
-import { organisationSettingsSchema, TEXT_LIMITS, type Organisation } from '@nookwell/contract';
+import { TEXT_LIMITS, type Organisation } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
+import { useContactCountryName } from '@shared/hooks/manage/use-contact-country-name';
 import { organisationApi } from '@shared/hooks/manage/use-organisation-mutations';
 import { useMe } from '@shared/hooks/session';
-import { getNextFieldProps } from '@shared/lib/get-next-field-props';
-import { parseIntegerInput } from '@shared/lib/parse-integer-input';
-import { FormTextField, Row, RowGroup, SectionHeading, Text } from '@shared/ui';
+import { FormTextField, Row, RowGroup } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 
-const organisationFormSchema = organisationSettingsSchema.extend({
-    assessmentValidityDays: z
-        .string()
-        .transform(parseIntegerInput)
-        .pipe(organisationSettingsSchema.shape.assessmentValidityDays),
-});
+import { ContactList } from './ContactList';
+import { createOrganisationValues, organisationFormSchema, type createContactValues } from './organisation-values';
 
-function createOrganisationValues(organisation: Organisation) {
-    return {
-        name: organisation.name,
-        assessmentValidityDays: String(organisation.assessmentValidityDays),
-        supportContactName: organisation.supportContactName ?? '',
-        supportContactPhone: organisation.supportContactPhone ?? '',
-        supportResponseHours: organisation.supportResponseHours ?? '',
-    };
-}
+type ContactValues = ReturnType<typeof createContactValues>;
+type ConflictValues = ReturnType<typeof createOrganisationValues> & Omit<ContactValues, 'id'>;
 
 export function OrganisationForm({ organisation }: { organisation: Organisation }) {
-    const { t } = useTranslation('manage');
+    const { t } = useTranslation(['manage', 'crisis']);
+    const getContactCountryName = useContactCountryName();
     const navigation = useNavigation();
     const { user } = useMe();
     const editor = useScreenEditor({
@@ -37,21 +25,34 @@ export function OrganisationForm({ organisation }: { organisation: Organisation 
         api: organisationApi,
         schema: organisationFormSchema,
         getValues: createOrganisationValues,
-        formatMessages: { supportContactPhone: t('organisation.invalidPhone') },
+        formatMessages: { name: t('crisis:contacts.nameOrPhone'), phone: t('organisation.invalidPhone') },
         savedMessage: t('organisation.saved'),
     });
     const { form } = editor;
     const { control } = form;
-    const fields: FieldDescriptions<ReturnType<typeof createOrganisationValues>> = {
-        name: { label: t('organisation.name') },
+    const formatContact = ({ name, phone, hours, countryCode }: ContactValues) =>
+        [name, phone, hours, getContactCountryName(countryCode)].filter(Boolean).join(' · ');
+    const fields: FieldDescriptions<ConflictValues> = {
+        // Both the organisation and each contact have a name.
+        name: { label: t('crisis:contacts.name') },
         assessmentValidityDays: { label: t('organisation.validity') },
-        supportContactName: { label: t('organisation.contactName') },
-        supportContactPhone: { label: t('organisation.contactPhone') },
+        supportContacts: {
+            label: t('crisis:contacts.heading'),
+            format: contacts => formatNumberedList(contacts.map(formatContact)),
+        },
+        phone: { label: t('organisation.contactPhone') },
+        hours: { label: t('crisis:contacts.hours') },
+        countryCode: { label: t('crisis:contacts.country'), format: getContactCountryName },
         supportResponseHours: { label: t('organisation.responseHours') },
     };
 
+    function getContactTitle(contactId: string): string {
+        const index = form.getValues('supportContacts').findIndex(({ id }) => id === contactId);
+        return t('crisis:contacts.title', { number: index + 1 });
+    }
+
     return (
-        <EditorScreen title={t('organisation.title')} editor={editor} fields={fields}>
+        <EditorScreen title={t('organisation.title')} editor={editor} fields={fields} getItemName={getContactTitle}>
             <FormTextField
                 control={control}
                 name="name"
@@ -69,39 +70,17 @@ export function OrganisationForm({ organisation }: { organisation: Organisation 
                 inputMode="numeric"
                 enterKeyHint="done"
             />
-
-            <SectionHeading title={t('organisation.support')} />
-            <Text variant="caption" tone="muted" className="-mt-2">
-                {t('organisation.supportHint')}
-            </Text>
-            <FormTextField
-                control={control}
-                name="supportContactName"
-                label={t('organisation.contactName')}
-                placeholder={t('organisation.contactNameExample')}
-                maxCharacters={TEXT_LIMITS.contact}
-                autoComplete="off"
-                {...getNextFieldProps(form, 'supportContactPhone')}
-            />
-            <FormTextField
-                control={control}
-                name="supportContactPhone"
-                label={t('organisation.contactPhone')}
-                // The phone pad has no letters for an extension, and no brackets on iOS.
-                keyboardType="numbers-and-punctuation"
-                autoCapitalize="none"
-                autoCorrect={false}
-                autoComplete="off"
-                {...getNextFieldProps(form, 'supportResponseHours')}
-            />
             <FormTextField
                 control={control}
                 name="supportResponseHours"
                 label={t('organisation.responseHours')}
+                hint={t('organisation.supportHint')}
                 placeholder={t('organisation.responseHoursExample')}
                 maxCharacters={TEXT_LIMITS.contact}
                 enterKeyHint="done"
             />
+
+            <ContactList form={form} />
 
             <RowGroup title={t('organisation.data')}>
                 <Row

@@ -1,13 +1,12 @@
 import { useCountryChoice } from '@shared/hooks/support/use-country-code';
-import { useSessionStore } from '@shared/lib/session/session-store';
-import { RowGroup } from '@shared/ui';
+import { useSupportContacts } from '@shared/hooks/support/use-support-contacts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CountryNumbers } from './CountryNumbers';
 import { CountrySheet } from './CountrySheet';
-import { EmployerContactRow, hasSupportContact } from './phone-rows';
+import { SupportContactList } from './SupportContactList';
 
 interface CrisisLineListProps {
     hasTitle?: boolean;
@@ -19,7 +18,7 @@ interface CrisisLineListProps {
 export function CrisisLineList({ hasTitle = true, isCompact = false }: CrisisLineListProps) {
     const { t } = useTranslation(['crisis', 'support']);
     const { countryCode, chooseCountry } = useCountryChoice();
-    const organisation = useSessionStore(state => state.me?.organisation);
+    const contacts = useSupportContacts();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     return (
@@ -30,11 +29,7 @@ export function CrisisLineList({ hasTitle = true, isCompact = false }: CrisisLin
                 hasTextLine={!isCompact}
                 onChangeCountry={() => setIsSheetOpen(true)}
             />
-            {!isCompact && organisation && hasSupportContact(organisation) && (
-                <RowGroup>
-                    <EmployerContactRow organisation={organisation} />
-                </RowGroup>
-            )}
+            {!isCompact && <SupportContactList contacts={contacts} />}
             {isSheetOpen && (
                 <CountrySheet
                     title={t('country.title')}

@@ -1,21 +1,22 @@
 import { useMe } from '@shared/hooks/session';
-import { Hint, RowGroup } from '@shared/ui';
+import { useSupportContacts } from '@shared/hooks/support/use-support-contacts';
+import { Hint } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-import { EmployerContactRow, hasSupportContact } from './phone-rows';
+import { SupportContactList } from './SupportContactList';
 
-/** Shows the organisation's support contact and `supportResponseHours`, where they are set. */
+/** The support contacts for the person's country, and `supportResponseHours` unless a contact shows the same text. */
 export function EmployerContact() {
     const { t } = useTranslation('support');
-    const { organisation } = useMe();
-    const hours = organisation.supportResponseHours;
+    const contacts = useSupportContacts();
+    const hours = useMe().organisation.supportResponseHours;
 
-    if (hasSupportContact(organisation)) {
-        return (
-            <RowGroup>
-                <EmployerContactRow organisation={organisation} />
-            </RowGroup>
-        );
-    }
-    return hours ? <Hint icon="clock" text={t('readers.responseHours', { hours })} /> : null;
+    return (
+        <>
+            {hours && !contacts.some(contact => contact.hours === hours) && (
+                <Hint icon="clock" text={t('readers.responseHours', { hours })} />
+            )}
+            <SupportContactList contacts={contacts} />
+        </>
+    );
 }

@@ -1,4 +1,3 @@
-import type { Organisation } from '@nookwell/contract';
 import { CRISIS_DIRECTORY_URL, type CrisisLine, type TextLine } from '@shared/constants/crisis-lines';
 import { useDeviceServices } from '@shared/context/device-services';
 import { usePhoneCall } from '@shared/hooks/support/use-phone-call';
@@ -94,21 +93,6 @@ export function DirectoryRow() {
             hasChevron={false}
             onPress={() => openUrl(CRISIS_DIRECTORY_URL)}
             accessory={<ActionIcon name="external-link" />}
-        />
-    );
-}
-
-export function hasSupportContact(organisation: Organisation): boolean {
-    return organisation.supportContactName !== null || organisation.supportContactPhone !== null;
-}
-
-export function EmployerContactRow({ organisation }: { organisation: Organisation }) {
-    const { t } = useTranslation('crisis');
-    return (
-        <PhoneRow
-            name={organisation.supportContactName ?? organisation.name}
-            phoneNumber={organisation.supportContactPhone}
-            detail={organisation.supportResponseHours ?? t('contacts.employer')}
         />
     );
 }

@@ -1,11 +1,10 @@
-import { membershipSchema } from '@nookwell/contract';
-
 import { queryClient } from '@shared/api/queries';
 import { closeOfflineQueue, openOfflineQueue } from '@shared/lib/offline-queue/offline-queue';
 import { restoreQueryCache, saveQueryCache, startQueryPersistence } from '@shared/lib/storage/query-persistence';
 import { openUserStorage } from '@shared/lib/storage/user-storage';
 
 import { getSecureStorage, useSessionStore, type UserData } from './session-store';
+import { STORED_MEMBERSHIP_SCHEMAS } from './stored-membership';
 
 const MEMBERSHIP_RECORD_NAME = 'membership';
 
@@ -17,7 +16,7 @@ export async function openUserData(userId: string, refreshProfile: () => Promise
     const userData: UserData = {
         userId,
         // The membership is a cache of GET /me, so a storage failure only prevents an offline start.
-        readMembership: () => storage.read(MEMBERSHIP_RECORD_NAME, { 1: membershipSchema }).catch(() => null),
+        readMembership: () => storage.read(MEMBERSHIP_RECORD_NAME, STORED_MEMBERSHIP_SCHEMAS).catch(() => null),
         saveMembership: membership => storage.write(MEMBERSHIP_RECORD_NAME, membership).catch(() => undefined),
         async resetQueryCache() {
             void queryClient.resetQueries();

@@ -46,7 +46,7 @@ describe('settings', () => {
     it('shows changed settings to employees', async () => {
         const { owner, addEmployee } = await server.createOrganisation();
         const employee = await addEmployee();
-        const body = { name: 'Renamed Ltd', assessmentValidityDays: 180, supportContactPhone: '+44 20 7946 0000' };
+        const body = { name: 'Renamed Ltd', assessmentValidityDays: 180, supportResponseHours: 'Weekdays' };
 
         await owner.callApi(apiRoutes.updateOrganisation, { body: { ...body, version: 1 } });
 

@@ -11,7 +11,10 @@ export function registerOrganisationRoutes(app: FastifyInstance, dependencies: S
     );
 
     registerRoute(app, apiRoutes.updateOrganisation, ({ caller, body }) =>
-        updateOrganisation(dependencies, caller, 'settings_changed', body)
+        updateOrganisation(dependencies, caller, 'settings_changed', {
+            ...body,
+            supportContacts: body.supportContacts && JSON.stringify(body.supportContacts),
+        })
     );
 
     registerRoute(app, apiRoutes.updateSchedule, ({ caller, body }) =>
