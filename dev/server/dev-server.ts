@@ -22,7 +22,7 @@ export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
 async function registerDevRoutes(app: FastifyInstance, pushSender: FakePushSender): Promise<void> {
     await app.register(cors, {
         methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-        exposedHeaders: ['retry-after', 'content-disposition'],
+        exposedHeaders: ['retry-after', 'content-disposition', 'etag'],
         maxAge: 600,
     });
     app.get<{ Querystring: { token: string } }>('/dev/push-alerts', request => ({

@@ -1,3 +1,5 @@
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
 import helmet from '@fastify/helmet';
 import { fastify, type FastifyInstance } from 'fastify';
 import type { ServerDependencies } from './dependencies.ts';
@@ -47,7 +49,18 @@ export async function createApp(dependencies: ServerDependencies, options: AppOp
             useDefaults: false,
             directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
         },
+        // These concern only HTML documents, and would be a third of an unchanged response.
+        crossOriginOpenerPolicy: false,
+        originAgentCluster: false,
+        xDnsPrefetchControl: false,
+        xDownloadOptions: false,
+        xFrameOptions: false,
+        xPermittedCrossDomainPolicies: false,
+        xXssProtection: false,
     });
+    await app.register(etag, { weak: true });
+    // A compressed request could unpack to more than its limit.
+    await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
     app.addHook('onRequest', async (_request, reply) => {
         reply.header('cache-control', 'no-store');
     });

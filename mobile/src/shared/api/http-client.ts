@@ -2,6 +2,7 @@ import type { RouteDefinition, RouteRequest, RouteResponse } from '@nookwell/con
 import { create as createAxios, type AxiosRequestConfig } from 'axios';
 
 import { getSessionToken, reportTokenRejection } from './authentication';
+import { entityTags, getEntityTag } from './entity-tags';
 import { createResponseError, NetworkError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -32,9 +33,15 @@ interface CallOptions {
     signal?: AbortSignal;
     /** Replaces the session's token. */
     token?: string;
+    /** An earlier result of the same request, which is returned if the API reports no change. */
+    cachedBody?: unknown;
 }
 
 export const httpClient = createAxios({ timeout: REQUEST_TIMEOUT_MS, validateStatus: () => true });
+
+function isNotModified({ status }: { status: number }, { cachedBody }: CallOptions): boolean {
+    return status === 304 && getEntityTag(cachedBody) !== undefined;
+}
 
 async function sendRequest(route: RouteDefinition, request: UntypedRequest, options: CallOptions) {
     const token = route.requiredRole === 'anonymous' ? null : (options.token ?? getSessionToken());
@@ -46,6 +53,7 @@ async function sendRequest(route: RouteDefinition, request: UntypedRequest, opti
         data: request.body instanceof Uint8Array ? request.body.slice().buffer : request.body,
         headers: {
             Authorization: token ? `Bearer ${token}` : undefined,
+            'If-None-Match': getEntityTag(options.cachedBody),
             // false stops axios from adding a form content type to a request without a body.
             'Content-Type': request.body === undefined ? false : (route.bodyType ?? 'application/json'),
         },
@@ -58,7 +66,7 @@ async function sendRequest(route: RouteDefinition, request: UntypedRequest, opti
     const response = await httpClient.request(config).catch((error: Error) => {
         throw new NetworkError(`${route.method} ${route.path} failed: ${error.message}`);
     });
-    if (response.status >= 200 && response.status < 300) return response;
+    if ((response.status >= 200 && response.status < 300) || isNotModified(response, options)) return response;
 
     const error = createResponseError(route, response);
     if (token) reportTokenRejection(token, error);
@@ -68,10 +76,12 @@ async function sendRequest(route: RouteDefinition, request: UntypedRequest, opti
 /** `callApi` for a route that is known only at run time. */
 export async function callRoute(route: RouteDefinition, request: UntypedRequest, options: CallOptions = {}) {
     const response = await sendRequest(route, request, options);
+    if (isNotModified(response, options)) return options.cachedBody;
     if (!route.response && response.status === route.status) return undefined;
 
     const result = route.response?.safeParse(response.data);
     if (!result?.success) throw new NetworkError(`${route.method} ${route.path} returned an unexpected response`);
+    if (response.headers.etag) entityTags.set(result.data as object, response.headers.etag);
     return result.data;
 }
 

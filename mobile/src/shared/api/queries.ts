@@ -1,6 +1,14 @@
 import type { Page, RouteDefinition, RouteResponse } from '@nookwell/contract';
-import { infiniteQueryOptions, QueryCache, QueryClient, queryOptions, type InfiniteData } from '@tanstack/react-query';
+import {
+    infiniteQueryOptions,
+    QueryCache,
+    QueryClient,
+    queryOptions,
+    replaceEqualDeep,
+    type InfiniteData,
+} from '@tanstack/react-query';
 
+import { getEntityTag, getRevalidatedBody } from './entity-tags';
 import { hasErrorCode } from './errors';
 import { callRoute, type ApiArguments, type UntypedRequest } from './http-client';
 
@@ -18,6 +26,8 @@ export const queryClient = new QueryClient({
         queries: {
             networkMode: 'always',
             retry: false,
+            // The default would store a copy, which has no entity tag.
+            structuralSharing: (oldData, data) => (getEntityTag(getRevalidatedBody(data)) ? data : replaceEqualDeep(oldData, data)),
             staleTime: STALE_TIME_MS,
             refetchOnReconnect: 'always',
             refetchOnWindowFocus: 'always',
@@ -53,7 +63,10 @@ export function createApiQuery<Route extends RouteDefinition>(
     const request = (typedRequest ?? {}) as UntypedRequest;
     return queryOptions({
         ...createBaseOptions(route, 'single', request, options),
-        queryFn: ({ signal }) => callRoute(route, request, { signal }) as Promise<RouteResponse<Route>>,
+        queryFn: ({ signal, queryKey }) =>
+            callRoute(route, request, { signal, cachedBody: queryClient.getQueryData(queryKey) }) as Promise<
+                RouteResponse<Route>
+            >,
     });
 }
 
@@ -74,9 +87,10 @@ export function createApiListQuery<Route extends RouteDefinition>(
     const request = (typedRequest ?? {}) as UntypedRequest;
     return infiniteQueryOptions({
         ...createBaseOptions(route, 'pages', request, options),
-        queryFn: ({ pageParam, signal }) => {
+        queryFn: ({ pageParam, signal, queryKey }) => {
             const query = { ...request.query, cursor: pageParam ?? undefined };
-            return callRoute(route, { ...request, query }, { signal }) as Promise<Page<PageItem<Route>>>;
+            const cachedBody = pageParam ? undefined : getRevalidatedBody(queryClient.getQueryData(queryKey));
+            return callRoute(route, { ...request, query }, { signal, cachedBody }) as Promise<Page<PageItem<Route>>>;
         },
         initialPageParam: null as string | null,
         getNextPageParam: lastPage => lastPage.nextCursor,

@@ -4,8 +4,10 @@ import type { Query } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import * as z from 'zod';
 
+import { entityTags, getEntityTag, getRevalidatedBody } from '@shared/api/entity-tags';
 import { queryClient, type ApiQueryKey } from '@shared/api/queries';
 
+import { version as appVersion } from '../../../../package.json';
 import { omitInfoPageTexts, readInfoPageTexts, removeOtherInfoPageTexts, writeInfoPageTexts } from './info-page-texts';
 import type { UserStorage } from './user-storage';
 
@@ -18,6 +20,9 @@ const storedQuerySchema = z.object({
     queryKey: z.tuple([z.string(), z.enum(['single', 'pages']), z.looseObject({})]),
     data: z.unknown(),
     updatedAt: z.number(),
+    entityTag: z.string().optional(),
+    /** Another version may have dropped fields that this one reads, so its `entityTag` does not describe `data`. */
+    appVersion: z.string().optional(),
 });
 type StoredQuery = z.infer<typeof storedQuerySchema>;
 
@@ -58,6 +63,8 @@ function selectStoredQueries(queries: Query[]): StoredQuery[] {
             queryKey: [path, shape, { ...request }],
             data: isInfoPageList(queryKey) ? omitInfoPageTexts(state.data as Page<InfoPage>) : state.data,
             updatedAt: state.dataUpdatedAt,
+            entityTag: getEntityTag(getRevalidatedBody(state.data)),
+            appVersion,
         };
         const byteCount = new TextEncoder().encode(JSON.stringify(storedQuery)).length;
         if (totalByteCount + byteCount > MAX_CACHE_BYTE_COUNT) continue;
@@ -78,6 +85,7 @@ async function restoreStoredQueries(storage: UserStorage): Promise<void> {
     for (const storedQuery of storedQueries ?? []) {
         const data = await readStoredData(storage, storedQuery);
         if (data === undefined) continue;
+        if (storedQuery.entityTag && storedQuery.appVersion === appVersion) { entityTags.set(getRevalidatedBody(data), storedQuery.entityTag); }
         const options = queryClient.defaultQueryOptions({
             queryKey: storedQuery.queryKey,
             initialData: data,
