@@ -27,7 +27,8 @@ export const queryClient = new QueryClient({
             networkMode: 'always',
             retry: false,
             // The default would store a copy, which has no entity tag.
-            structuralSharing: (oldData, data) => (getEntityTag(getRevalidatedBody(data)) ? data : replaceEqualDeep(oldData, data)),
+            structuralSharing: (oldData, data) =>
+                getEntityTag(getRevalidatedBody(data)) ? data : replaceEqualDeep(oldData, data),
             staleTime: STALE_TIME_MS,
             refetchOnReconnect: 'always',
             refetchOnWindowFocus: 'always',

@@ -85,7 +85,9 @@ async function restoreStoredQueries(storage: UserStorage): Promise<void> {
     for (const storedQuery of storedQueries ?? []) {
         const data = await readStoredData(storage, storedQuery);
         if (data === undefined) continue;
-        if (storedQuery.entityTag && storedQuery.appVersion === appVersion) { entityTags.set(getRevalidatedBody(data), storedQuery.entityTag); }
+        if (storedQuery.entityTag && storedQuery.appVersion === appVersion) {
+            entityTags.set(getRevalidatedBody(data), storedQuery.entityTag);
+        }
         const options = queryClient.defaultQueryOptions({
             queryKey: storedQuery.queryKey,
             initialData: data,
