@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactList } from './ContactList';
 import { createOrganisationValues, organisationFormSchema, type createContactValues } from './organisation-values';
+import { TransferOwnershipRow } from './TransferOwnershipRow';
 
 type ContactValues = ReturnType<typeof createContactValues>;
 type ConflictValues = ReturnType<typeof createOrganisationValues> & Omit<ContactValues, 'id'>;
@@ -30,8 +31,8 @@ export function OrganisationForm({ organisation }: { organisation: Organisation 
     });
     const { form } = editor;
     const { control } = form;
-    const formatContact = ({ name, phone, hours, countryCode }: ContactValues) =>
-        [name, phone, hours, getContactCountryName(countryCode)].filter(Boolean).join(' · ');
+    const formatContact = ({ name, phone, countryCode }: ContactValues) =>
+        `${name || phone} (${getContactCountryName(countryCode)})`;
     const fields: FieldDescriptions<ConflictValues> = {
         // Both the organisation and each contact have a name.
         name: { label: t('crisis:contacts.name') },
@@ -88,6 +89,7 @@ export function OrganisationForm({ organisation }: { organisation: Organisation 
                     title={t('organisation.deletionCount')}
                     value={String(organisation.dataDeletionCount)}
                 />
+                {user.role === 'owner' && <TransferOwnershipRow />}
                 {user.role === 'owner' && (
                     <Row
                         icon="trash-2"

@@ -19,7 +19,7 @@ interface BannerProps {
     action?: { label: string; icon?: IconName; onPress: () => void; variant?: 'primary' | 'danger' | 'surface' };
     /** Announces the banner when it appears. */
     isAlert?: boolean;
-    /** Small buttons, for a banner with several actions. */
+    /** Small buttons under the text, for a banner with several actions. */
     children?: ReactNode;
 }
 
@@ -57,7 +57,7 @@ export function Banner({
                     ) : null}
                 </View>
                 {action && <Button size="small" variant={tone === 'danger' ? 'danger' : 'primary'} {...action} />}
-                {children}
+                {children ? <View className="basis-full flex-row flex-wrap gap-2">{children}</View> : null}
             </View>
             {onPress && <Icon name="chevron-right" tone={textTone} />}
         </>
