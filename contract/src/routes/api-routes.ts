@@ -1,10 +1,12 @@
 import { accountRoutes } from './account-routes.ts';
 import { assessmentRoutes } from './assessment-routes.ts';
 import { contentRoutes } from './content-routes.ts';
+import { funnelRoutes } from './funnel-routes.ts';
 import { inviteRoutes } from './invite-routes.ts';
 import { organisationRoutes } from './organisation-routes.ts';
 import { peopleRoutes } from './people-routes.ts';
 import { personalRoutes } from './personal-routes.ts';
+import { reminderRoutes } from './reminder-routes.ts';
 import { reportRoutes } from './report-routes.ts';
 import { teamRoutes } from './team-routes.ts';
 import { wellbeingRoutes } from './wellbeing-routes.ts';
@@ -16,6 +18,8 @@ export const apiRoutes = {
     ...organisationRoutes,
     ...inviteRoutes,
     ...peopleRoutes,
+    ...funnelRoutes,
+    ...reminderRoutes,
     ...teamRoutes,
     ...contentRoutes,
     ...assessmentRoutes,

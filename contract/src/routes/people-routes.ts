@@ -24,6 +24,7 @@ export const peopleRoutes = {
         summary: 'Count the people of each filter',
         requiredRole: 'admin',
         requiredScope: 'any',
+        query: peopleQuerySchema.pick({ teamId: true }),
         status: 200,
         response: peopleCountsSchema,
     },

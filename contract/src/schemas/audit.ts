@@ -29,6 +29,7 @@ const auditEventTypeSchema = z.enum([
     'pages_reordered',
     'assessment_signed_off',
     'reassessment_requested',
+    'reminders_sent',
     'settings_changed',
     'schedule_changed',
     'assessment_exported',

@@ -12,6 +12,7 @@ import {
 } from './common.ts';
 import { inviteCodeSchema } from './invite.ts';
 import { organisationSchema } from './organisation.ts';
+import { teamFilterSchema } from './team.ts';
 import { createLineSchema, normalisePastedText } from './text.ts';
 
 const roleSchema = z.enum(['employee', 'admin', 'owner']);
@@ -72,6 +73,7 @@ export const personSchema = userSchema
         lastAssessmentAt: timestampSchema.nullable(),
         overallLevel: riskColourSchema.nullable(),
         isAssessmentDue: z.boolean(),
+        teamId: z.string().nullable().default(null),
         lastCheckInAt: timestampSchema.nullable(),
     });
 export type Person = z.infer<typeof personSchema>;
@@ -85,7 +87,11 @@ export const peopleQuerySchema = pageQuerySchema.extend({
     filter: peopleFilterSchema.default('all'),
     role: roleSchema.optional(),
     isAssessmentDue: z.stringbool().optional(),
+    ...teamFilterSchema.shape,
 });
+
+/** What a list of members or invites is narrowed to, besides its filter. */
+export type PeopleSearch = Pick<z.output<typeof peopleQuerySchema>, 'search' | 'teamId'>;
 
 export const peopleCountsSchema = z.record(z.enum([...peopleFilterSchema.options, 'invited']), z.int());
 export type PeopleCounts = z.infer<typeof peopleCountsSchema>;

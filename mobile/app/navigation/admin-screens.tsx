@@ -3,6 +3,7 @@ import { AuditLogScreen } from '../admin/AuditLogScreen';
 import { BulkInviteScreen } from '../admin/BulkInviteScreen';
 import { CheckInReviewScreen } from '../admin/CheckInReviewScreen';
 import { ExportsScreen } from '../admin/ExportsScreen';
+import { FunnelScreen } from '../admin/FunnelScreen';
 import { InsightsScreen } from '../admin/InsightsScreen';
 import { InvitePersonScreen } from '../admin/InvitePersonScreen';
 import { OpenRisksScreen } from '../admin/OpenRisksScreen';
@@ -10,6 +11,7 @@ import { PersonScreen } from '../admin/PersonScreen';
 import { PersonCheckInsScreen } from '../admin/PersonCheckInsScreen';
 import { PersonTrainingScreen } from '../admin/PersonTrainingScreen';
 import { SupportRequestScreen } from '../admin/SupportRequestScreen';
+import { TeamRankingScreen } from '../admin/TeamRankingScreen';
 import { ActionsScreen } from '../compliance/ActionsScreen';
 import { ReviewQueueScreen } from '../compliance/ReviewQueueScreen';
 import { Stack } from './stack';
@@ -26,6 +28,8 @@ export const adminScreens = (
         <Stack.Screen name="Actions" component={ActionsScreen} />
         <Stack.Screen name="CheckInReview" component={CheckInReviewScreen} />
         <Stack.Screen name="AssessmentStatus" component={AssessmentStatusScreen} />
+        <Stack.Screen name="Funnel" component={FunnelScreen} />
+        <Stack.Screen name="TeamRanking" component={TeamRankingScreen} />
         <Stack.Screen name="OpenRisks" component={OpenRisksScreen} />
         <Stack.Screen name="Insights" component={InsightsScreen} />
         <Stack.Screen name="Exports" component={ExportsScreen} />

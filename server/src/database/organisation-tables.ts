@@ -23,6 +23,9 @@ interface OrganisationsTable {
     supportContacts: JSONColumnType<SupportContact[], string | undefined>;
     supportResponseHours: string | null;
     isStarterSetImported: Generated<boolean>;
+    hasAutomaticReminders: Generated<boolean>;
+    /** When the automatic reminders were last switched on. */
+    remindersResumedAt: string | null;
     dataDeletionCount: Generated<number>;
     /** Ends all access. A job then deletes the records, and finally this row. */
     deletedAt: string | null;
@@ -53,6 +56,10 @@ interface UsersTable {
     /** Set and cleared together with `reassessmentRequestedAt`. */
     reassessmentReason: Reassessment['reason'] | null;
     reassessmentRequestedAt: string | null;
+    /** The last mail about their assessment. */
+    remindedAt: string | null;
+    /** False for a member who joined before release 1.2.0, who gets no automatic reminders. */
+    hasReminderSchedule: Generated<boolean>;
     createdAt: string;
     /** Final: a person who joins again gets a new row. */
     removedAt: string | null;
@@ -71,6 +78,9 @@ interface InvitesTable {
     role: GrantableRole;
     language: Generated<Language>;
     mailStatus: Generated<Invite['mailStatus']>;
+    /** Starts the automatic reminders. Null for an invite that was sent before release 1.2.0. */
+    firstSentAt: string | null;
+    lastSentAt: string | null;
     invitedBy: string | null;
     /** Passes to the user on joining. */
     teamId: string | null;

@@ -1,4 +1,5 @@
 export { registerEmailChangeRoutes } from './accounts/email-change/routes.ts';
+export { registerFunnelRoutes } from './accounts/funnel/routes.ts';
 export { registerInviteRoutes } from './accounts/invites/routes.ts';
 export { registerLinkPageRoutes } from './accounts/link-page/routes.ts';
 export { registerMemberRoutes } from './accounts/members/routes.ts';
@@ -8,6 +9,7 @@ export { registerTeamRoutes } from './accounts/teams/routes.ts';
 export { registerWorkingDaysRoutes } from './accounts/working-days/routes.ts';
 export { registerActionRoutes } from './assessments/actions/routes.ts';
 export { registerReassessmentRoutes } from './assessments/reassessment/routes.ts';
+export { registerReminderRoutes } from './assessments/reminders/routes.ts';
 export { registerReviewRoutes } from './assessments/reviews/routes.ts';
 export { registerRiskRoutes } from './assessments/risks/routes.ts';
 export { registerAssessmentRoutes } from './assessments/submissions/routes.ts';

@@ -32,6 +32,7 @@ const EVENT_ICONS: Record<AuditEventType, IconName> = {
     pages_reordered: 'list',
     assessment_signed_off: 'check-circle',
     reassessment_requested: 'refresh-cw',
+    reminders_sent: 'mail',
     settings_changed: 'settings',
     schedule_changed: 'bell',
     assessment_exported: 'download',
@@ -45,6 +46,7 @@ export function AuditEventRow({ event }: { event: AuditEvent }) {
     const { formatTime } = useFormatters();
 
     function formatDetail(detail: string): string {
+        if (event.type === 'reminders_sent') return t('audit.recipientCount', { count: Number(detail) });
         if (event.type === 'invites_imported') return t('audit.inviteCount', { count: Number(detail) });
         const role = event.type === 'role_changed' && grantableRoleSchema.safeParse(detail).data;
         return role ? t(`common:roles.${role}`) : detail;

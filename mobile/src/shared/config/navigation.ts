@@ -1,6 +1,7 @@
 import type {
     ActionFilter,
     CheckInSource,
+    FunnelFilter,
     GrantableRole,
     PeopleFilter,
     RiskColour,
@@ -101,6 +102,8 @@ export type RootStackParamList = {
     CheckInReview: undefined;
     OpenRisks: { colour?: Exclude<RiskColour, 'green'>; section?: string; title?: string } | undefined;
     AssessmentStatus: undefined;
+    Funnel: { filter: FunnelFilter };
+    TeamRanking: undefined;
     Insights: undefined;
     Exports: undefined;
     AuditLog: undefined;

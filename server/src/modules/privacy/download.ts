@@ -107,6 +107,16 @@ function listOwnTeams(database: Database, userIds: string[]) {
         .execute();
 }
 
+function listLastReminders(database: Database, userIds: string[]) {
+    return database
+        .selectFrom('users')
+        .select('remindedAt')
+        .where('id', 'in', userIds)
+        .where('remindedAt', 'is not', null)
+        .orderBy('remindedAt')
+        .execute();
+}
+
 function listRoleChanges(database: Database, userIds: string[]) {
     return database
         .selectFrom('roleChanges')
@@ -132,6 +142,7 @@ export function collectPersonalData(database: Database, caller: MemberCaller, no
                 roleChanges: await listRoleChanges(transaction, userIds),
                 emailChanges: await listEmailChanges(transaction, userIds),
                 workingDays: await listWorkingPatterns(transaction, userIds),
+                lastReminders: await listLastReminders(transaction, userIds),
                 checkIns: await listCheckIns(transaction, userIds),
                 supportRequests: await listSupportRequests(transaction, userIds),
                 assessments: await listAssessments(transaction, userIds),

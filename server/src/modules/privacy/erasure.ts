@@ -35,7 +35,7 @@ export async function eraseRecords(transaction: Database, { orgId, userIds, crea
     // This update comes first: an insert in progress holds the row's lock, and a later one sees dataDeletedAt.
     await transaction
         .updateTable('users')
-        .set({ dataDeletedAt: createdAt, reassessmentReason: null, reassessmentRequestedAt: null })
+        .set({ dataDeletedAt: createdAt, reassessmentReason: null, reassessmentRequestedAt: null, remindedAt: null })
         .where('id', 'in', userIds)
         .execute();
     for (const table of RECORD_TABLES) await transaction.deleteFrom(table).where('userId', 'in', userIds).execute();

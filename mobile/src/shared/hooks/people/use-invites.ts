@@ -2,6 +2,7 @@ import { apiRoutes, type InviteImportResult, type RouteRequest } from '@nookwell
 import { useIsFocused } from '@react-navigation/native';
 import { callApi } from '@shared/api/http-client';
 import { createApiListQuery, createApiQuery, invalidateRoutes } from '@shared/api/queries';
+import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 const DELIVERY_POLL_INTERVAL_MS = 1000;
@@ -10,13 +11,21 @@ const LONG_DELIVERY_PENDING_COUNT = 100;
 const PENDING_LIST_POLL_INTERVAL_MS = 5000;
 
 function invalidateInvites(): Promise<void> {
-    return invalidateRoutes(apiRoutes.listInvites, apiRoutes.countPeople);
+    return invalidateRoutes(
+        apiRoutes.getFunnel,
+        apiRoutes.listFunnelEntries,
+        apiRoutes.getReminderReach,
+        apiRoutes.listInvites,
+        apiRoutes.countPeople
+    );
 }
 
 /** Polls while a listed invite's e-mail is pending. The previous rows stay on screen while a new `search` loads. */
 export function useInvites(search: string) {
     return useInfiniteQuery({
-        ...createApiListQuery(apiRoutes.listInvites, { query: { search: search || undefined } }),
+        ...createApiListQuery(apiRoutes.listInvites, {
+            query: { search: search || undefined, teamId: useTeamFilter()?.id },
+        }),
         enabled: useIsFocused(),
         placeholderData: keepPreviousData,
         refetchInterval: ({ state }) =>

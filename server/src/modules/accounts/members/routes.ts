@@ -29,7 +29,9 @@ export function registerMemberRoutes(app: FastifyInstance, dependencies: ServerD
 
     registerRoute(app, apiRoutes.listPeople, ({ caller, query }) => listPeople(database, caller, query, clock.now()));
 
-    registerRoute(app, apiRoutes.countPeople, ({ caller }) => countPeople(database, caller, clock.now()));
+    registerRoute(app, apiRoutes.countPeople, ({ caller, query }) =>
+        countPeople(database, caller, query.teamId, clock.now())
+    );
 
     registerRoute(app, apiRoutes.getPerson, ({ caller, params }) =>
         getPerson(database, caller, params.id, clock.now())

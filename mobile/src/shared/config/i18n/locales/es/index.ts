@@ -14,6 +14,7 @@ import manage from './manage.json';
 import people from './people.json';
 import privacy from './privacy.json';
 import prompts from './prompts.json';
+import reminders from './reminders.json';
 import reports from './reports.json';
 import settings from './settings.json';
 import support from './support.json';
@@ -38,6 +39,7 @@ export const es = {
     people,
     privacy,
     prompts,
+    reminders,
     reports,
     settings,
     support,
