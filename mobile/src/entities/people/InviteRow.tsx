@@ -14,11 +14,11 @@ const STATUS_ICONS: Record<InviteStatus, { name: IconName; tone?: TextTone }> = 
 };
 
 /** Sending its e-mail renews an invite, so one that is still pending does not show as expired. */
-export function getInviteStatus(invite: Invite): InviteStatus {
+export function getInviteStatus(invite: Pick<Invite, 'mailStatus' | 'expiresAt'>): InviteStatus {
     return invite.mailStatus !== 'pending' && isPast(invite.expiresAt) ? 'expired' : invite.mailStatus;
 }
 
-export function InviteRow({ invite, onPress }: { invite: Invite; onPress?: () => void }) {
+export function InviteRow({ invite, onPress }: { invite: Omit<Invite, 'code'>; onPress?: () => void }) {
     const { t } = useTranslation(['people', 'common']);
     const status = getInviteStatus(invite);
     return (

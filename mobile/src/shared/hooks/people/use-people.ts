@@ -1,12 +1,14 @@
 import { apiRoutes, type PeopleFilter } from '@nookwell/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { createApiListQuery, createApiQuery } from '@shared/api/queries';
+import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 /** The previous rows stay on screen while a new `search` loads. */
 export function usePeople(filter: PeopleFilter, search: string) {
+    const query = { filter, search: search || undefined, teamId: useTeamFilter()?.id };
     return useInfiniteQuery({
-        ...createApiListQuery(apiRoutes.listPeople, { query: { filter, search: search || undefined } }),
+        ...createApiListQuery(apiRoutes.listPeople, { query }),
         enabled: useIsFocused(),
         placeholderData: keepPreviousData,
     });
@@ -22,7 +24,8 @@ export function useEmployeesByAssessment(isDue: boolean) {
 }
 
 export function usePeopleCounts() {
-    return useQuery({ ...createApiQuery(apiRoutes.countPeople), enabled: useIsFocused() });
+    const query = { teamId: useTeamFilter()?.id };
+    return useQuery({ ...createApiQuery(apiRoutes.countPeople, { query }), enabled: useIsFocused() });
 }
 
 export function usePerson(userId: string) {

@@ -18,7 +18,7 @@ function findUnsentInvite(database: Database, inviteId: string) {
         .where(isUnused)
         .where('mailStatus', '<>', 'sent')
         .innerJoin('organisations', 'organisations.id', 'invites.orgId')
-        .select(['email', 'code', 'role', 'language', 'timezone', 'name as organisation'])
+        .select(['email', 'code', 'role', 'language', 'lastSentAt', 'timezone', 'name as organisation'])
         .select(selectInviterEmail())
         .executeTakeFirst();
 }
@@ -34,7 +34,7 @@ function renderInviteMail(
     return renderMail({
         to: email,
         language,
-        subject: t('subject', { organisation }),
+        subject: t(invite.lastSentAt ? 'reminderSubject' : 'subject', { organisation }),
         heading: t('heading'),
         paragraphs: [t(`${role}Introduction`, { organisation }), t('inviter', { inviterEmail }), t('instruction')],
         code,
@@ -64,7 +64,9 @@ export const inviteMail: MailType<{ orgId: string; inviteId: string }> = {
             if (isLastAttempt || isRecipientRejected(error)) await inviteUpdate.set({ mailStatus: 'failed' }).execute();
             throw error;
         }
-        await inviteUpdate.set({ mailStatus: 'sent', expiresAt }).execute();
+        const sentAt = clock.now().toISOString();
+        const firstSentAt = invite.lastSentAt ? undefined : sentAt;
+        await inviteUpdate.set({ mailStatus: 'sent', expiresAt, firstSentAt, lastSentAt: sentAt }).execute();
     },
 };
 

@@ -3,6 +3,7 @@ import { createTranslator } from '../../../i18n/translator.ts';
 export const messages = {
     en: {
         subject: 'Join {{organisation}} on Nookwell',
+        reminderSubject: 'Reminder: join {{organisation}} on Nookwell',
         heading: "You're invited",
         employeeIntroduction:
             '{{organisation}} uses Nookwell to keep people safe and well while they work from home. Check your workspace, check in, and ask for support in confidence.',
@@ -15,6 +16,7 @@ export const messages = {
     },
     de: {
         subject: 'Tritt {{organisation}} bei Nookwell bei',
+        reminderSubject: 'Erinnerung: Tritt {{organisation}} bei Nookwell bei',
         heading: 'Du bist eingeladen',
         employeeIntroduction:
             '{{organisation}} nutzt Nookwell, damit alle im Homeoffice sicher und gesund arbeiten. Prüfe deinen Arbeitsplatz, checke ein und bitte vertraulich um Unterstützung.',
@@ -29,6 +31,7 @@ export const messages = {
     },
     es: {
         subject: 'Únete a {{organisation}} en Nookwell',
+        reminderSubject: 'Recordatorio: únete a {{organisation}} en Nookwell',
         heading: 'Tienes una invitación',
         employeeIntroduction:
             '{{organisation}} usa Nookwell para cuidar la seguridad y el bienestar de quienes trabajan desde casa. Revisa tu puesto, cuenta cómo estás y pide apoyo de forma confidencial.',

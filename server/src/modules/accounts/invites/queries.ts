@@ -1,5 +1,5 @@
-import type { Invite, Page, PageQuery, ReceivedInvite } from '@nookwell/contract';
-import { sql, type ExpressionBuilder } from 'kysely';
+import type { Invite, Page, PageQuery, PeopleSearch, ReceivedInvite } from '@nookwell/contract';
+import { expressionBuilder, sql, type ExpressionBuilder } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage } from '../../../database/pagination.ts';
@@ -41,19 +41,26 @@ export function selectInviterEmail() {
     )`.as('inviterEmail');
 }
 
-export function listInvites(
-    database: Database,
-    orgId: string,
-    { search, ...pageQuery }: PageQuery & { search?: string }
-): Promise<Page<Invite>> {
-    let query = selectUnusedInvites(database, orgId).select(INVITE_COLUMNS);
-    if (search) query = query.where(sql`strpos(fold_text(email), fold_text(${search}))`, '>', 0);
-    return getPage(query, pageQuery, {
+export function matchesInviteSearch({ search, teamId }: PeopleSearch) {
+    const eb = expressionBuilder<DatabaseSchema, 'invites'>();
+    return eb.and([
+        ...(search ? [eb(sql`strpos(fold_text(email), fold_text(${search}))`, '>', 0)] : []),
+        ...(teamId ? [eb('teamId', '=', teamId)] : []),
+    ]);
+}
+
+/** Runs `query` for one page in the order of the addresses. */
+export function getInvitePage(query: ReturnType<typeof selectUnusedInvites>, pageQuery: PageQuery): Promise<Page<Invite>> {
+    return getPage(query.select(INVITE_COLUMNS), pageQuery, {
         columns: ['email'],
         direction: 'asc',
         keySchema: emailKeySchema,
         getKey: row => [row.email],
     });
+}
+
+export function listInvites(database: Database, orgId: string, query: PageQuery & PeopleSearch): Promise<Page<Invite>> {
+    return getInvitePage(selectUnusedInvites(database, orgId).where(matchesInviteSearch(query)), query);
 }
 
 export function listReceivedInvites(database: Database, email: string, now: Date): Promise<ReceivedInvite[]> {

@@ -1,5 +1,7 @@
 import type { apiRoutes, Invite, Membership, ParsedRouteRequest, RouteResponse } from '@nookwell/contract';
 import { addSeconds } from 'date-fns/addSeconds';
+import { sql } from 'kysely';
+import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller, VerifiedCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
@@ -39,7 +41,16 @@ export function createInvite(
     });
 }
 
-/** Keeps the code, which the administrator may already have shared. */
+/** Marks the unused ones of `inviteIds` for another mail. Each keeps its code, which may already have been shared. */
+export function renewInvites(transaction: Database, orgId: string, inviteIds: string[], now: Date) {
+    return transaction
+        .updateTable('invites')
+        .set({ expiresAt: getInviteExpiry(now), mailStatus: 'pending' })
+        .where('id', '=', sql<string>`any(${inviteIds}::uuid[])`)
+        .where('orgId', '=', orgId)
+        .where(isUnused);
+}
+
 export function resendInvite(
     dependencies: ServerDependencies,
     caller: MemberCaller & InviteSender,
@@ -47,12 +58,7 @@ export function resendInvite(
 ): Promise<Invite> {
     return dependencies.database.transaction().execute(async transaction => {
         await lockOrganisation(transaction, caller, 'admin');
-        const invite = await transaction
-            .updateTable('invites')
-            .set({ expiresAt: getInviteExpiry(dependencies.clock.now()), mailStatus: 'pending' })
-            .where('id', '=', inviteId)
-            .where('orgId', '=', caller.orgId)
-            .where(isUnused)
+        const invite = await renewInvites(transaction, caller.orgId, [inviteId], dependencies.clock.now())
             .returning(INVITE_COLUMNS)
             .executeTakeFirstOrThrow(() => createNotFoundError(inviteId));
         await enqueueInviteMails(dependencies, transaction, caller, [inviteId]);

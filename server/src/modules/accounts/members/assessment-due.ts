@@ -9,7 +9,7 @@ export function hasAssessmentExpired(validityDays: number | Expression<number>, 
     )`;
 }
 
-export function isAssessmentDue(validityDays: number, now: Date) {
+export function isAssessmentDue(validityDays: number | Expression<number>, now: Date) {
     return sql<boolean>`(
         users.last_assessment_at is null
         or users.reassessment_requested_at is not null

@@ -1,10 +1,10 @@
-import type { Page, PeopleCounts, PeopleFilter, peopleQuerySchema, Person } from '@nookwell/contract';
+import type { Page, PeopleCounts, PeopleFilter, peopleQuerySchema, PeopleSearch, Person } from '@nookwell/contract';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import type { DatabaseSchema } from '../../../database/schema.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
-import { selectUnusedInvites } from '../invites/queries.ts';
+import { matchesInviteSearch, selectUnusedInvites } from '../invites/queries.ts';
 import { isAssessmentDue } from './assessment-due.ts';
 import { createUserNotFoundError } from './queries.ts';
 import { getPageByName } from './page-by-name.ts';
@@ -12,7 +12,7 @@ import { getPageByName } from './page-by-name.ts';
 const eb = expressionBuilder<DatabaseSchema, 'users'>();
 const isActive = eb('removedAt', 'is', null);
 
-function getFilterCondition(filter: PeopleFilter, caller: MemberCaller, now: Date): Expression<SqlBool> {
+export function getFilterCondition(filter: PeopleFilter, caller: MemberCaller, now: Date): Expression<SqlBool> {
     switch (filter) {
         case 'all':
             return isActive;
@@ -33,7 +33,13 @@ function getSearchCondition(word: string): Expression<SqlBool> {
     return sql`search_text like '%' || ${escapedWord} || '%' escape '!'`;
 }
 
-function selectPeople(database: Database, caller: MemberCaller, now: Date) {
+/** Every word of `search` must match, in any order. */
+export function matchesPeopleSearch({ search, teamId }: PeopleSearch): Expression<SqlBool> {
+    const wordConditions = (search?.match(/[^\s,]+/g) ?? []).map(getSearchCondition);
+    return eb.and([...wordConditions, ...(teamId ? [eb('teamId', '=', teamId)] : [])]);
+}
+
+export function selectPeople(database: Database, caller: MemberCaller, now: Date) {
     return database
         .selectFrom('users')
         .select([
@@ -42,6 +48,7 @@ function selectPeople(database: Database, caller: MemberCaller, now: Date) {
             'email',
             'displayName',
             'role',
+            'teamId',
             'createdAt',
             'removedAt',
             'lastAssessmentAt',
@@ -54,17 +61,15 @@ function selectPeople(database: Database, caller: MemberCaller, now: Date) {
         .where('orgId', '=', caller.orgId);
 }
 
-/** Every word of `search` must match, in any order. */
 export function listPeople(
     database: Database,
     caller: MemberCaller,
-    { filter, search, role, isAssessmentDue: isDue, ...pageQuery }: z.output<typeof peopleQuerySchema>,
+    { filter, search, teamId, role, isAssessmentDue: isDue, ...pageQuery }: z.output<typeof peopleQuerySchema>,
     now: Date
 ): Promise<Page<Person>> {
-    let query = selectPeople(database, caller, now).where(getFilterCondition(filter, caller, now));
+    let query = selectPeople(database, caller, now).where(getFilterCondition(filter, caller, now)).where(matchesPeopleSearch({ search, teamId }));
     if (role) query = query.where('role', '=', role);
     if (isDue !== undefined) query = query.where(isAssessmentDue(caller.assessmentValidityDays, now), '=', isDue);
-    for (const word of search?.match(/[^\s,]+/g) ?? []) query = query.where(getSearchCondition(word));
     return getPageByName(query, pageQuery);
 }
 
@@ -74,10 +79,10 @@ export function getPerson(database: Database, caller: MemberCaller, userId: stri
         .executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
 }
 
-export async function countPeople(database: Database, caller: MemberCaller, now: Date): Promise<PeopleCounts> {
+export async function countPeople(database: Database, caller: MemberCaller, teamId: string | undefined, now: Date): Promise<PeopleCounts> {
     const countFilter = (filter: PeopleFilter) =>
         eb.fn.countAll<number>().filterWhere(getFilterCondition(filter, caller, now));
-    const inviteCount = selectUnusedInvites(database, caller.orgId).select(eb.fn.countAll<number>().as('count'));
+    const inviteCount = selectUnusedInvites(database, caller.orgId).where(matchesInviteSearch({ teamId })).select(eb.fn.countAll<number>().as('count'));
     const { highRisk, ...counts } = await database
         .selectFrom('users')
         .select([
@@ -89,6 +94,7 @@ export async function countPeople(database: Database, caller: MemberCaller, now:
             inviteCount.as('invited'),
         ])
         .where('orgId', '=', caller.orgId)
+        .where(matchesPeopleSearch({ teamId }))
         .$narrowType<{ invited: number }>()
         .executeTakeFirstOrThrow();
     return { ...counts, high_risk: highRisk };

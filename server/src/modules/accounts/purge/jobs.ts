@@ -2,9 +2,10 @@ import { subDays } from 'date-fns/subDays';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { scheduleJob } from '../../../jobs/job-queue.ts';
+import { isUnused } from '../invites/queries.ts';
 import { SESSION_IDLE_TIMEOUT_MS } from '../sign-in/sessions.ts';
 
-// An expired invite stays listed for this long, so that an administrator can resend it.
+// For a used or revoked invite. An unused one is kept, because the funnel counts it as a person who has not joined.
 const EXPIRED_INVITE_RETENTION_DAYS = 30;
 
 export async function purgeExpiredRecords({ database, clock }: ServerDependencies): Promise<void> {
@@ -17,6 +18,7 @@ export async function purgeExpiredRecords({ database, clock }: ServerDependencie
         .execute();
     await database
         .deleteFrom('invites')
+        .where(builder => builder.not(isUnused(builder)))
         .where('expiresAt', '<', subDays(now, EXPIRED_INVITE_RETENTION_DAYS).toISOString())
         .execute();
 }

@@ -2,12 +2,18 @@ import type { Reassessment } from '@nookwell/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
-import { hasAssessmentExpired } from '../../accounts/members/assessment-due.ts';
+import { hasAssessmentExpired, isAssessmentDue } from '../../accounts/members/assessment-due.ts';
 import { isOrganisationDeleted } from '../../accounts/organisations/is-deleted.ts';
+import { isWorkingAt } from '../../accounts/working-days/conditions.ts';
 
 const EXPIRY_NOTICE_DAYS = 14;
 
 export type ReminderType = 'expiring' | 'overdue';
+
+/** A condition on `users`: their organisation has an assessment to fill in. */
+export const hasQuestions = sql<boolean>`exists (
+    select from questions where questions.org_id = users.org_id and not retired
+)`;
 
 export function getReassessment(user: {
     reassessmentReason: Reassessment['reason'] | null;
@@ -47,7 +53,9 @@ export function claimReminders(transaction: Database, type: ReminderType, now: D
         .select('assessments.id')
         .where('status', '=', sql.lit('submitted'))
         .where('removedAt', 'is', null)
-        .where('overdueReminderSentAt', 'is', null);
+        .where('overdueReminderSentAt', 'is', null)
+        .where(hasQuestions)
+        .where(isWorkingAt(now));
     dueAssessments =
         type === 'overdue'
             ? dueAssessments.where(hasExpired)
@@ -70,13 +78,15 @@ export function claimReminders(transaction: Database, type: ReminderType, now: D
 }
 
 /** Undefined for a removed user. `assessmentId` and `submittedAt` are those of the latest submission. */
-export function findRecipient(database: Database, userId: string) {
+export function findRecipient(database: Database, userId: string, now: Date) {
+    const isDue = isAssessmentDue(sql.ref<number>('assessmentValidityDays'), now);
     return database
         .selectFrom('users')
         .innerJoin('organisations', 'organisations.id', 'users.orgId')
         .leftJoin('assessments', join => join.onRef('userId', '=', 'users.id').on('status', '=', 'submitted'))
         .select(['email', 'language', 'reassessmentReason', 'assessments.id as assessmentId', 'submittedAt'])
         .select(['organisations.name as organisationName', 'timezone', 'assessmentValidityDays'])
+        .select(sql<boolean>`${isDue} and ${hasQuestions} and ${isWorkingAt(now)}`.as('isRemindable'))
         .where('users.id', '=', userId)
         .where('removedAt', 'is', null)
         .where(({ not }) => not(isOrganisationDeleted))

@@ -1,0 +1,5 @@
+import { TeamRanking } from '@widgets/funnel/TeamRanking';
+
+export function TeamRankingScreen() {
+    return <TeamRanking />;
+}

@@ -1,0 +1,25 @@
+import { ProgressBar, Text } from '@shared/ui';
+import { View } from 'react-native';
+
+interface FunnelBarProps {
+    title: string;
+    value: string;
+    /** From 0 to 1. */
+    share: number;
+}
+
+export function FunnelBar({ title, value, share }: FunnelBarProps) {
+    return (
+        <View className="gap-1.5">
+            <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+                <Text variant="strong" className="shrink">
+                    {title}
+                </Text>
+                <Text variant="title">{value}</Text>
+            </View>
+            <View aria-hidden>
+                <ProgressBar progress={share} label={title} />
+            </View>
+        </View>
+    );
+}

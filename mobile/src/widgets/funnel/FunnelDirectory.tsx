@@ -1,0 +1,41 @@
+import { PeopleSearchField, usePeopleSearch } from '@features/people/PeopleSearchField';
+import { ReminderSettingsSheet } from '@features/reminders/ReminderSettingsSheet';
+import { TeamFilterChip } from '@features/teams/TeamFilterChip';
+import { FUNNEL_FILTERS, type FunnelFilter } from '@nookwell/contract';
+import { useFunnel } from '@shared/hooks/funnel/use-funnel';
+import { useTeamFilter } from '@shared/hooks/teams/use-teams';
+import { Chips, Screen } from '@shared/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FunnelEntryList } from './FunnelEntryList';
+
+/** The people behind each figure of the funnel. */
+export function FunnelDirectory({ initialFilter }: { initialFilter: FunnelFilter }) {
+    const { t } = useTranslation('reminders');
+    const [filter, setFilter] = useState(initialFilter);
+    const [areSettingsOpen, setAreSettingsOpen] = useState(false);
+    const searchState = usePeopleSearch();
+    const teamId = useTeamFilter()?.id;
+    const { data: funnel } = useFunnel();
+    const options = FUNNEL_FILTERS.map(value => ({ value, label: t(`filter.${value}`), count: funnel?.[value] }));
+
+    return (
+        <Screen
+            title={t('funnel.title')}
+            body="fixed"
+            action={{ icon: 'bell', label: t('settings.title'), onPress: () => setAreSettingsOpen(true) }}
+            subheader={
+                <>
+                    <PeopleSearchField state={searchState} count={funnel?.[filter]} />
+                    <Chips label={t('filter.label')} options={options} value={filter} onChange={setFilter} />
+                    <TeamFilterChip />
+                </>
+            }
+        >
+            {!searchState.isTooLong && (
+                <FunnelEntryList key={`${filter} ${teamId}`} filter={filter} search={searchState.search} />
+            )}
+            {areSettingsOpen && <ReminderSettingsSheet onClose={() => setAreSettingsOpen(false)} />}
+        </Screen>
+    );
+}
