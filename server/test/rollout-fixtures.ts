@@ -56,6 +56,12 @@ export function getReminderMails(server, { email }) {
 export async function setAwayUntil(server, { user }, awayUntil: string) {
     await server.database
         .insertInto('workingPatterns')
-        .values({ orgId: user.orgId, userId: user.id, startDate: '2020-01-01', weekdays: [1, 2, 3, 4, 5, 6, 7], awayUntil })
+        .values({
+            orgId: user.orgId,
+            userId: user.id,
+            startDate: '2020-01-01',
+            weekdays: [1, 2, 3, 4, 5, 6, 7],
+            awayUntil,
+        })
         .execute();
 }

@@ -9,15 +9,10 @@ export const reminderAudienceSchema = peopleQuerySchema.pick({ search: true, tea
 });
 export type ReminderAudience = z.output<typeof reminderAudienceSchema>;
 
+const MEMBER_EXCLUSIONS = ['pending', 'recently_mailed', 'day_off', 'no_questions'] as const;
+
 /** Why a person who has not joined, or whose assessment is due, gets no reminder now. */
-export const REMINDER_EXCLUSIONS = [
-    'pending',
-    'recently_mailed',
-    'day_off',
-    'no_questions',
-    'administrator_invite',
-    'out_of_scope',
-] as const;
+export const REMINDER_EXCLUSIONS = [...MEMBER_EXCLUSIONS, 'administrator_invite', 'out_of_scope'] as const;
 export type ReminderExclusion = (typeof REMINDER_EXCLUSIONS)[number];
 
 export const reminderReachSchema = z.object({
@@ -27,7 +22,7 @@ export const reminderReachSchema = z.object({
 export type ReminderReach = z.infer<typeof reminderReachSchema>;
 
 export const personReminderSchema = z.object({
-    status: z.enum(['available', 'not_due', ...REMINDER_EXCLUSIONS]),
+    status: z.enum(['available', 'not_due', ...MEMBER_EXCLUSIONS]),
     /** When they were last e-mailed about their assessment. */
     remindedAt: timestampSchema.nullable(),
 });

@@ -14,7 +14,11 @@ export function TeamFunnelRow({ team, funnel, onPress }: TeamFunnel & { onPress:
     const { formatPercent } = useFormatters();
     const name = team?.name ?? t('teams.noTeam');
     const share = calculateShare(funnel.assessed, funnel.invited);
-    const summary = t('teams.summary', { assessedCount: funnel.assessed, invitedCount: funnel.invited, joinedCount: funnel.joined });
+    const summary = t('teams.summary', {
+        assessedCount: funnel.assessed,
+        invitedCount: funnel.invited,
+        joinedCount: funnel.joined,
+    });
     const content = (
         <>
             <FunnelBar title={name} value={formatPercent(share)} share={share} />
@@ -25,7 +29,11 @@ export function TeamFunnelRow({ team, funnel, onPress }: TeamFunnel & { onPress:
     );
     if (!team) return <View className={CLASS_NAME}>{content}</View>;
     return (
-        <SpringPressable label={`${name} ${formatPercent(share)} ${summary}`} onPress={() => onPress(team)} className={CLASS_NAME}>
+        <SpringPressable
+            label={`${name} ${formatPercent(share)} ${summary}`}
+            onPress={() => onPress(team)}
+            className={CLASS_NAME}
+        >
             {content}
         </SpringPressable>
     );

@@ -29,7 +29,9 @@ export function PeopleSearchField({ state, count }: PeopleSearchFieldProps) {
                 value={state.text}
                 onChangeText={state.setText}
             />
-            {state.isTooLong && <FieldError message={t('common:validation.tooLong', { maximum: TEXT_LIMITS.search })} />}
+            {state.isTooLong && (
+                <FieldError message={t('common:validation.tooLong', { maximum: TEXT_LIMITS.search })} />
+            )}
         </>
     );
 }

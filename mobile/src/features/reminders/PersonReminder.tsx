@@ -21,7 +21,13 @@ function ReminderRow({ userId }: { userId: string }) {
                 <Row
                     icon="bell"
                     title={t('person.lastReminder')}
-                    subtitle={status === 'pending' ? t('person.sending') : remindedAt ? formatDateTime(remindedAt) : t('person.never')}
+                    subtitle={
+                        status === 'pending'
+                            ? t('person.sending')
+                            : remindedAt
+                              ? formatDateTime(remindedAt)
+                              : t('person.never')
+                    }
                     trailing={
                         isAvailable && (
                             <Button

@@ -18,7 +18,11 @@ export function RemindAllCard({ filter, search }: { filter: ReminderAudience['fi
     const query = useReminderReach(audience);
     const mutation = useSendReminders();
     if (!query.data) {
-        return query.isError && <Banner tone="warning" icon="refresh-cw" title={t('reach.failed')} onPress={query.refetch} />;
+        return (
+            query.isError && (
+                <Banner tone="warning" icon="refresh-cw" title={t('reach.failed')} onPress={query.refetch} />
+            )
+        );
     }
 
     const { recipientCount, excludedCounts } = query.data;

@@ -47,7 +47,10 @@ export function FunnelEntryList({ filter, search }: { filter: FunnelFilter; sear
                 query={{ ...query, refetch: refreshFunnel }}
                 renderItem={renderEntry}
                 getSectionKey={entry => entry.type}
-                header={hasEntries && !ASSESSED_FILTERS.includes(filter) && <RemindAllCard filter={filter} search={search} />}
+                header={
+                    hasEntries &&
+                    !ASSESSED_FILTERS.includes(filter) && <RemindAllCard filter={filter} search={search} />
+                }
                 footer={hasEntries && !query.hasNextPage && <Hint icon="users" text={t('funnel.hint')} />}
                 empty={
                     <EmptyState

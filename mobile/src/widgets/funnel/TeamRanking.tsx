@@ -23,7 +23,13 @@ export function TeamRanking() {
                 keyExtractor={({ team }) => team?.id ?? 'none'}
                 renderItem={teamFunnel => <TeamFunnelRow {...teamFunnel} onPress={openTeam} />}
                 footer={Boolean(query.data?.length) && <Hint icon="bar-chart-2" text={t('teams.hint')} />}
-                empty={<EmptyState illustration="people" title={t('empty.invited.title')} message={t('empty.invited.message')} />}
+                empty={
+                    <EmptyState
+                        illustration="people"
+                        title={t('empty.invited.title')}
+                        message={t('empty.invited.message')}
+                    />
+                }
             />
         </Screen>
     );

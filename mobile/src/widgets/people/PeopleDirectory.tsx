@@ -38,12 +38,20 @@ export function PeopleDirectory({ params }: { params: { filter?: DirectoryFilter
         <Screen
             title={t('title')}
             body="fixed"
-            action={canInvite ? { icon: 'user-plus', label: t('invite.action'), onPress: () => navigation.navigate('InvitePerson') } : undefined}
+            action={
+                canInvite
+                    ? {
+                          icon: 'user-plus',
+                          label: t('invite.action'),
+                          onPress: () => navigation.navigate('InvitePerson'),
+                      }
+                    : undefined
+            }
             subheader={
                 <>
                     <PeopleSearchField state={searchState} count={counts?.[filter]} />
                     <Chips label={t('filterLabel')} options={options} value={filter} onChange={setFilter} />
-<TeamFilterChip />
+                    <TeamFilterChip />
                 </>
             }
         >

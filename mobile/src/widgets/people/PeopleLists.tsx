@@ -26,7 +26,12 @@ const EMPTY_ILLUSTRATIONS: Record<DirectoryFilter, IllustrationName> = {
 };
 
 function refreshDirectory(): Promise<void> {
-    return invalidateRoutes(apiRoutes.listPeople, apiRoutes.listInvites, apiRoutes.countPeople, apiRoutes.getReminderReach);
+    return invalidateRoutes(
+        apiRoutes.listPeople,
+        apiRoutes.listInvites,
+        apiRoutes.countPeople,
+        apiRoutes.getReminderReach
+    );
 }
 
 function EmptyDirectory({ filter, search }: { filter: DirectoryFilter; search: string }) {
@@ -36,8 +41,16 @@ function EmptyDirectory({ filter, search }: { filter: DirectoryFilter; search: s
     const team = useTeamFilter();
     if (team) {
         return (
-            <EmptyState illustration="search" title={t('noMatches.title')} message={t('reminders:teams.noMatches', { name: team.name })}>
-                <Button variant="secondary" label={t('reminders:teams.showAll')} onPress={() => setTeamFilter(undefined)} />
+            <EmptyState
+                illustration="search"
+                title={t('noMatches.title')}
+                message={t('reminders:teams.noMatches', { name: team.name })}
+            >
+                <Button
+                    variant="secondary"
+                    label={t('reminders:teams.showAll')}
+                    onPress={() => setTeamFilter(undefined)}
+                />
             </EmptyState>
         );
     }

@@ -27,7 +27,9 @@ export function useFunnelEntries(filter: FunnelFilter, search: string) {
         enabled: useIsFocused(),
         placeholderData: keepPreviousData,
         refetchInterval: ({ state }) =>
-            state.data?.pages.some(({ items }) => items.some(item => item.type === 'invite' && item.mailStatus === 'pending'))
+            state.data?.pages.some(({ items }) =>
+                items.some(item => item.type === 'invite' && item.mailStatus === 'pending')
+            )
                 ? PENDING_POLL_INTERVAL_MS
                 : false,
         staleTime: 0,

@@ -32,7 +32,15 @@ async function addPeople(rollout, teamId = null) {
     return { invited: await rollout.invite({ teamId }), joined, assessed, signedOff };
 }
 
-const EXPECTED_FUNNEL = { invited: 4, joined: 3, assessed: 2, signed_off: 1, outstanding: 2, not_joined: 1, not_assessed: 1 };
+const EXPECTED_FUNNEL = {
+    invited: 4,
+    joined: 3,
+    assessed: 2,
+    signed_off: 1,
+    outstanding: 2,
+    not_joined: 1,
+    not_assessed: 1,
+};
 
 describe('figures', () => {
     it('counts each person in every stage that they have reached', async () => {
@@ -118,7 +126,10 @@ describe('lists', () => {
         const member = await rollout.addEmployee({ displayName: 'Quartz' });
         const invite = await rollout.invite({ email: 'quartz@example.com' });
 
-        expect(await listEmails(rollout.owner, { filter: 'invited', search: 'QUARTZ' })).toEqual([member.email, invite.email]);
+        expect(await listEmails(rollout.owner, { filter: 'invited', search: 'QUARTZ' })).toEqual([
+            member.email,
+            invite.email,
+        ]);
     });
 
     it('withholds invite codes from a workstation administrator', async () => {
@@ -165,7 +176,9 @@ describe('teams', async () => {
     });
 
     it('filters the invites', async () => {
-        expect((await owner.callApi(apiRoutes.listInvites, { query })).items).toMatchObject([{ id: salesPeople.invited.id }]);
+        expect((await owner.callApi(apiRoutes.listInvites, { query })).items).toMatchObject([
+            { id: salesPeople.invited.id },
+        ]);
     });
 
     it("filters People's counts", async () => {

@@ -50,7 +50,10 @@ export function matchesInviteSearch({ search, teamId }: PeopleSearch) {
 }
 
 /** Runs `query` for one page in the order of the addresses. */
-export function getInvitePage(query: ReturnType<typeof selectUnusedInvites>, pageQuery: PageQuery): Promise<Page<Invite>> {
+export function getInvitePage(
+    query: ReturnType<typeof selectUnusedInvites>,
+    pageQuery: PageQuery
+): Promise<Page<Invite>> {
     return getPage(query.select(INVITE_COLUMNS), pageQuery, {
         columns: ['email'],
         direction: 'asc',

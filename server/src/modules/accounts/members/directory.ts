@@ -67,7 +67,9 @@ export function listPeople(
     { filter, search, teamId, role, isAssessmentDue: isDue, ...pageQuery }: z.output<typeof peopleQuerySchema>,
     now: Date
 ): Promise<Page<Person>> {
-    let query = selectPeople(database, caller, now).where(getFilterCondition(filter, caller, now)).where(matchesPeopleSearch({ search, teamId }));
+    let query = selectPeople(database, caller, now)
+        .where(getFilterCondition(filter, caller, now))
+        .where(matchesPeopleSearch({ search, teamId }));
     if (role) query = query.where('role', '=', role);
     if (isDue !== undefined) query = query.where(isAssessmentDue(caller.assessmentValidityDays, now), '=', isDue);
     return getPageByName(query, pageQuery);
@@ -79,10 +81,17 @@ export function getPerson(database: Database, caller: MemberCaller, userId: stri
         .executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
 }
 
-export async function countPeople(database: Database, caller: MemberCaller, teamId: string | undefined, now: Date): Promise<PeopleCounts> {
+export async function countPeople(
+    database: Database,
+    caller: MemberCaller,
+    teamId: string | undefined,
+    now: Date
+): Promise<PeopleCounts> {
     const countFilter = (filter: PeopleFilter) =>
         eb.fn.countAll<number>().filterWhere(getFilterCondition(filter, caller, now));
-    const inviteCount = selectUnusedInvites(database, caller.orgId).where(matchesInviteSearch({ teamId })).select(eb.fn.countAll<number>().as('count'));
+    const inviteCount = selectUnusedInvites(database, caller.orgId)
+        .where(matchesInviteSearch({ teamId }))
+        .select(eb.fn.countAll<number>().as('count'));
     const { highRisk, ...counts } = await database
         .selectFrom('users')
         .select([

@@ -12,7 +12,9 @@ it.each([
     ['sessions', { days: 90 }],
 ])('keeps %s for %j', async (table, retention) => {
     const { owner } = await server.createOrganisation();
-    const { id } = await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'employee' } });
+    const { id } = await owner.callApi(apiRoutes.createInvite, {
+        body: { email: createTestEmail(), role: 'employee' },
+    });
     await owner.callApi(apiRoutes.revokeInvite, { params: { id } });
     await server.anonymous.callApi(apiRoutes.requestCode, { body: { email: createTestEmail() } });
 

@@ -9,7 +9,8 @@ export const messages = {
         requestedSubject: 'Please assess your workspace',
         requestedIntroduction: '{{organisation}} has asked you for a new assessment of your home workspace.',
         reminderSubject: 'Reminder: please assess your workspace',
-        reminderIntroduction: 'Your home workspace assessment for {{organisation}} is still to do. It shows what would make your workspace safer and more comfortable.',
+        reminderIntroduction:
+            'Your home workspace assessment for {{organisation}} is still to do. It shows what would make your workspace safer and more comfortable.',
         instruction:
             'Open Nookwell on your phone and start the assessment from Home. Your answers are saved as you go, so you can stop and come back.',
         action: 'Open Nookwell',
@@ -25,7 +26,8 @@ export const messages = {
         requestedSubject: 'Bitte beurteile deinen Arbeitsplatz',
         requestedIntroduction: '{{organisation}} bittet dich um eine neue Beurteilung deines Heimarbeitsplatzes.',
         reminderSubject: 'Erinnerung: Bitte beurteile deinen Arbeitsplatz',
-        reminderIntroduction: 'Die Beurteilung deines Heimarbeitsplatzes für {{organisation}} steht noch aus. Sie zeigt, was deinen Arbeitsplatz sicherer und bequemer macht.',
+        reminderIntroduction:
+            'Die Beurteilung deines Heimarbeitsplatzes für {{organisation}} steht noch aus. Sie zeigt, was deinen Arbeitsplatz sicherer und bequemer macht.',
         instruction:
             'Öffne Nookwell auf deinem Handy und beginne die Beurteilung auf der Startseite. Deine Antworten werden laufend gespeichert, du kannst also jederzeit unterbrechen.',
         action: 'Nookwell öffnen',
@@ -40,7 +42,8 @@ export const messages = {
         requestedSubject: 'Evalúa tu puesto de trabajo',
         requestedIntroduction: '{{organisation}} te pide una nueva evaluación de tu puesto en casa.',
         reminderSubject: 'Recordatorio: evalúa tu puesto de trabajo',
-        reminderIntroduction: 'Tienes pendiente la evaluación de tu puesto en casa para {{organisation}}. Te mostrará cómo hacerlo más seguro y cómodo.',
+        reminderIntroduction:
+            'Tienes pendiente la evaluación de tu puesto en casa para {{organisation}}. Te mostrará cómo hacerlo más seguro y cómodo.',
         instruction:
             'Abre Nookwell en tu teléfono y empieza la evaluación desde Inicio. Tus respuestas se guardan sobre la marcha, así que puedes parar y seguir después.',
         action: 'Abrir Nookwell',

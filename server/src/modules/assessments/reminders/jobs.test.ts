@@ -24,12 +24,17 @@ async function listReminderDays(person, dayCount: number) {
     for (let day = 1; day <= dayCount; day++) {
         const previousCount = getReminderMails(server, person).length;
         await runJobAfter({ days: 1 });
-        days.push(...getReminderMails(server, person).slice(previousCount).map(() => day));
+        days.push(
+            ...getReminderMails(server, person)
+                .slice(previousCount)
+                .map(() => day)
+        );
     }
     return days;
 }
 
-const getDateAfter = (dayCount: number) => addCalendarDays(getCalendarDate(server.clock.now(), 'Europe/London'), dayCount);
+const getDateAfter = (dayCount: number) =>
+    addCalendarDays(getCalendarDate(server.clock.now(), 'Europe/London'), dayCount);
 const setAutomatic = (owner, isAutomatic) => owner.callApi(apiRoutes.updateReminderSettings, { body: { isAutomatic } });
 
 describe('an invite', () => {
@@ -123,7 +128,7 @@ describe('a member', () => {
         expect(await listReminderDays(employee, 8)).toEqual([5, 7]);
     });
 
-    it("gets no reminder whose turn in the outbox comes on a day off", async () => {
+    it('gets no reminder whose turn in the outbox comes on a day off', async () => {
         const employee = await (await createRollout(server)).addEmployee();
         await setAwayUntil(server, employee, getDateAfter(1));
         const payload = { orgId: employee.user.orgId, userId: employee.user.id, type: 'reminder' };
@@ -163,16 +168,19 @@ describe("the owner's switch", () => {
         expect(await owner.callApi(apiRoutes.getReminderSettings)).toEqual({ isAutomatic: true });
     });
 
-    it.each(['invite', 'addEmployee'])('sends nothing while off, and no missed reminder afterwards (%s)', async addPerson => {
-        const rollout = await createRollout(server);
-        const person = await rollout[addPerson]();
-        await setAutomatic(rollout.owner, false);
-        expect(await listReminderDays(person, 10)).toEqual([]);
+    it.each(['invite', 'addEmployee'])(
+        'sends nothing while off, and no missed reminder afterwards (%s)',
+        async addPerson => {
+            const rollout = await createRollout(server);
+            const person = await rollout[addPerson]();
+            await setAutomatic(rollout.owner, false);
+            expect(await listReminderDays(person, 10)).toEqual([]);
 
-        await setAutomatic(rollout.owner, true);
+            await setAutomatic(rollout.owner, true);
 
-        expect(await listReminderDays(person, 5)).toEqual([4]);
-    });
+            expect(await listReminderDays(person, 5)).toEqual([4]);
+        }
+    );
 
     it('drops no reminder when it is set to on again', async () => {
         const rollout = await createRollout(server);
@@ -204,9 +212,13 @@ it('sends every reminder as bulk mail', async () => {
 
     await runJobAfter({ days: 3 });
 
-    expect(await server.database.selectFrom('sentMails').select('priority').distinct().execute()).toEqual([{ priority: 'bulk' }]);
+    expect(await server.database.selectFrom('sentMails').select('priority').distinct().execute()).toEqual([
+        { priority: 'bulk' },
+    ]);
 });
 
 it('is scheduled hourly', async () => {
-    expect(await server.dependencies.jobQueue.getSchedules('automatic-reminders')).toMatchObject([{ cron: '35 * * * *' }]);
+    expect(await server.dependencies.jobQueue.getSchedules('automatic-reminders')).toMatchObject([
+        { cron: '35 * * * *' },
+    ]);
 });

@@ -49,9 +49,15 @@ describe('POST /reminders', () => {
     it('acts on the team and the search', async () => {
         const { invite, addEmployee, createTeam, sendReminders } = await createRollout(server);
         const teamId = (await createTeam('Sales')).id;
-        const matches = [await invite({ teamId, email: 'quartz1@example.com' }), await addEmployee({ teamId, displayName: 'Quartz' })];
+        const matches = [
+            await invite({ teamId, email: 'quartz1@example.com' }),
+            await addEmployee({ teamId, displayName: 'Quartz' }),
+        ];
         const otherNames = [await invite({ teamId }), await addEmployee({ teamId })];
-        const otherTeams = [await invite({ email: 'quartz2@example.com' }), await addEmployee({ displayName: 'Quartz' })];
+        const otherTeams = [
+            await invite({ email: 'quartz2@example.com' }),
+            await addEmployee({ displayName: 'Quartz' }),
+        ];
         server.clock.advance({ days: 1 });
 
         await sendReminders({ filter: 'outstanding', teamId, search: 'quartz' });
@@ -74,7 +80,9 @@ describe('POST /reminders', () => {
         const { invited, joined, owner, ...rollout } = await createOutstandingRollout();
         const callers = [owner, await rollout.addAdministrator()];
 
-        const counts = await Promise.all(callers.map(caller => rollout.sendReminders({ filter: 'outstanding' }, caller)));
+        const counts = await Promise.all(
+            callers.map(caller => rollout.sendReminders({ filter: 'outstanding' }, caller))
+        );
 
         expect(counts.toSorted()).toEqual([0, 2]);
         expect(countReminders(invited, joined)).toEqual([1, 1]);
@@ -126,7 +134,10 @@ describe('POST /reminders', () => {
         await invite({ role: 'admin' });
         server.clock.advance({ days: 1 });
 
-        expect(await getReach({ filter: 'invites' })).toEqual({ recipientCount: 0, excludedCounts: { administrator_invite: 1 } });
+        expect(await getReach({ filter: 'invites' })).toEqual({
+            recipientCount: 0,
+            excludedCounts: { administrator_invite: 1 },
+        });
     });
 
     it('resends no invite for a workstation administrator', async () => {
@@ -160,7 +171,9 @@ describe('POST /reminders', () => {
         await sendReminders();
         await sendReminders();
 
-        expect((await listAuditEvents(owner)).filter(event => event.type === 'reminders_sent')).toMatchObject([{ detail: '2' }]);
+        expect((await listAuditEvents(owner)).filter(event => event.type === 'reminders_sent')).toMatchObject([
+            { detail: '2' },
+        ]);
     });
 });
 
@@ -203,7 +216,11 @@ describe('POST /users/:id/reminder', () => {
 
     it.each([
         ['has submitted', 'not_due', ({ submit, joined }) => submit(joined)],
-        ['was removed', 'not_due', ({ owner, joined }) => owner.callApi(apiRoutes.removePerson, { params: joined.user })],
+        [
+            'was removed',
+            'not_due',
+            ({ owner, joined }) => owner.callApi(apiRoutes.removePerson, { params: joined.user }),
+        ],
         ['is away', 'day_off', ({ joined }) => setAwayUntil(server, joined, '2099-01-01')],
     ])('sends nothing to a person who %s', async (_description, status, changeState) => {
         const rollout = await createOutstandingRollout();
@@ -215,7 +232,8 @@ describe('POST /users/:id/reminder', () => {
 
     it("includes the time in the person's download, until they delete their data", async () => {
         const { owner, joined } = await createOutstandingRollout();
-        const getLastReminders = async () => JSON.parse((await joined.requestRoute(apiRoutes.downloadMyData)).text).lastReminders;
+        const getLastReminders = async () =>
+            JSON.parse((await joined.requestRoute(apiRoutes.downloadMyData)).text).lastReminders;
         await remindPerson(owner, joined);
         expect(await getLastReminders()).toEqual([{ remindedAt: server.clock.now().toISOString() }]);
 

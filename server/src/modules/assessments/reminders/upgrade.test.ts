@@ -7,7 +7,8 @@ import { enqueueAutomaticReminders } from './jobs.ts';
 
 const { manifest, database, mailer, createClient } = await startUpgradedServer('1.1.0');
 
-const listRemindedEmails = () => mailer.mails.filter(mail => /^Reminder: (join|please)/.test(mail.subject)).map(mail => mail.to);
+const listRemindedEmails = () =>
+    mailer.mails.filter(mail => /^Reminder: (join|please)/.test(mail.subject)).map(mail => mail.to);
 
 it('reminds nobody whom release 1.1.0 had invited or admitted', async () => {
     const clock = new FakeClock(manifest.time);
