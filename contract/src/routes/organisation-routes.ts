@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { createPageSchema, idSchema, nameSchema, personReferenceSchema } from '../schemas/common.ts';
+import { createPageSchema, idSchema, nameSchema, administratorSchema } from '../schemas/common.ts';
 import {
     checkInScheduleUpdateSchema,
     organisationInputSchema,
@@ -57,9 +57,9 @@ export const organisationRoutes = {
     listAdministrators: {
         method: 'GET',
         path: '/administrators',
-        summary: 'List everyone who can read confidential records',
+        summary: 'List the administrators with their scopes',
         requiredRole: 'employee',
         status: 200,
-        response: createPageSchema(personReferenceSchema),
+        response: createPageSchema(administratorSchema),
     },
 } as const satisfies RouteTable;

@@ -90,3 +90,7 @@ export type Page<Item> = { items: Item[]; nextCursor: string | null };
 export function createOrderSchema(maximumCount: number) {
     return z.object({ ids: z.array(idSchema).max(maximumCount) });
 }
+
+/** A phone's cache may lack `adminScope`. */
+export const administratorSchema = personReferenceSchema.extend({ adminScope: adminScopeSchema.default('all') });
+export type Administrator = z.infer<typeof administratorSchema>;

@@ -1,18 +1,19 @@
 import * as z from 'zod';
 import { riskColourSchema } from './common.ts';
 
+/** Risks and actions count within the caller's scope. A figure outside it is null. */
 export const dashboardSchema = z.object({
     /** Active users with the employee role: the denominator of the next two counts. */
     employeeCount: z.int(),
-    checkedInTodayCount: z.int(),
-    currentAssessmentCount: z.int(),
+    checkedInTodayCount: z.int().nullable(),
+    currentAssessmentCount: z.int().nullable(),
     openRedCount: z.int(),
     /** Sections that have an open risk, most red items first. */
     openRisksBySection: z.array(z.object({ section: z.string(), redCount: z.int(), amberCount: z.int() })),
     /** Unacknowledged requests, without the caller's own. */
     openRequestCount: z.int(),
     openUrgentRequestCount: z.int(),
-    pendingReviewCount: z.int(),
+    pendingReviewCount: z.int().nullable(),
     overdueActionCount: z.int(),
     setup: z.object({
         hasQuestions: z.boolean(),
@@ -31,9 +32,9 @@ const trendWeekSchema = z.object({
     weekStart: z.string(),
     /** Risk items that were open at the end of the week. */
     openRiskCount: z.int(),
-    /** The share of employees, 0 to 1, who checked in at least once in the week. */
-    checkInRate: z.number(),
-    /** Null when fewer than `MIN_PEOPLE_PER_AVERAGE` people checked in. */
+    /** The share of employees, 0 to 1, who checked in at least once in the week. Null for scope `workstation`. */
+    checkInRate: z.number().nullable(),
+    /** Null when fewer than `MIN_PEOPLE_PER_AVERAGE` people checked in, and for scope `workstation`. */
     averageMood: z.number().nullable(),
 });
 export type TrendWeek = z.infer<typeof trendWeekSchema>;

@@ -1,8 +1,9 @@
-import type { Role } from '@nookwell/contract';
+import type { AdminScope, Role } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import { endSessions } from '../sign-in/sessions.ts';
 import { updateUser } from './queries.ts';
 import { recordRoleChange } from './role-history.ts';
+import { riskItemScope } from './visibility.ts';
 
 // The writes of each change, without its checks or audit event. A request and a replay after a restore share them.
 
@@ -12,9 +13,8 @@ interface MembershipChange {
     createdAt: string;
 }
 
-/** Revokes the user's unused invites for administrators, and unassigns their open actions. */
-export async function revokeAdministratorGrants(transaction: Database, userId: string, now: string): Promise<void> {
-    // Otherwise a former administrator could regain the role through an invite of their own.
+/** Otherwise the user could regain the role or scope through an invite of their own. */
+async function revokeAdministratorInvites(transaction: Database, userId: string, now: string): Promise<void> {
     await transaction
         .updateTable('invites')
         .set({ revokedAt: now })
@@ -22,12 +22,42 @@ export async function revokeAdministratorGrants(transaction: Database, userId: s
         .where('role', '=', 'admin')
         .where('usedAt', 'is', null)
         .execute();
-    await transaction
+}
+
+function unassignOpenActions(transaction: Database) {
+    return transaction
         .updateTable('actions')
-        .set(builder => ({ assigneeId: null, version: builder('version', '+', 1) }))
-        .where('assigneeId', '=', userId)
-        .where('completedAt', 'is', null)
+        .set(builder => ({ assigneeId: null, version: builder('actions.version', '+', 1) }))
+        .where('completedAt', 'is', null);
+}
+
+/** Revokes the user's unused invites for administrators, and unassigns their open actions. */
+export async function revokeAdministratorGrants(transaction: Database, userId: string, now: string): Promise<void> {
+    await revokeAdministratorInvites(transaction, userId, now);
+    await unassignOpenActions(transaction).where('assigneeId', '=', userId).execute();
+}
+
+/** Call it when a scope or a question's confidentiality has changed. */
+export async function unassignActionsOutsideScope(transaction: Database, orgId: string): Promise<void> {
+    await unassignOpenActions(transaction)
+        .from(['users', 'riskItems'])
+        .where('actions.orgId', '=', orgId)
+        .whereRef('users.id', '=', 'assigneeId')
+        .whereRef('riskItems.id', '=', 'riskItemId')
+        .where('users.adminScope', '<>', 'all')
+        .where('users.adminScope', '<>', riskItemScope)
         .execute();
+}
+
+export async function applyScope(
+    transaction: Database,
+    { orgId, userId, createdAt }: MembershipChange,
+    adminScope: AdminScope
+): Promise<void> {
+    await updateUser(transaction, userId, { adminScope });
+    if (adminScope === 'all') return;
+    await revokeAdministratorInvites(transaction, userId, createdAt);
+    await unassignActionsOutsideScope(transaction, orgId);
 }
 
 export async function applyRole(

@@ -1,4 +1,4 @@
-import type { PersonReference, User } from '@nookwell/contract';
+import type { Administrator, RequiredScope, User } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
@@ -56,13 +56,13 @@ export function selectEmployees(database: Database, orgId: string) {
         .where('removedAt', 'is', null);
 }
 
-/** The active administrators, the owner included, by name. */
-export function listAdministrators(database: Database, orgId: string): Promise<PersonReference[]> {
+/** The active administrators whose scope covers `requiredScope`, the owner included, by name. */
+export function listAdministrators(database: Database, orgId: string, requiredScope: RequiredScope = 'any'): Promise<Administrator[]> {
     return database
         .selectFrom('users')
-        .select(['id', 'displayName'])
+        .select(['id', 'displayName', 'adminScope'])
         .where('orgId', '=', orgId)
-        .where(isAdministratorWithScope('any'))
+        .where(isAdministratorWithScope(requiredScope))
         .orderBy('displayName')
         .orderBy('id')
         .execute();

@@ -43,7 +43,7 @@ export function registerMemberRoutes(app: FastifyInstance, dependencies: ServerD
     }));
 
     registerRoute(app, apiRoutes.changeRole, ({ caller, params, body }) =>
-        changeRole(dependencies, caller, params.id, body.role)
+        changeRole(dependencies, caller, params.id, body)
     );
 
     registerRoute(app, apiRoutes.removePerson, ({ caller, params }) => removePerson(dependencies, caller, params.id));

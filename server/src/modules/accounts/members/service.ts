@@ -1,4 +1,4 @@
-import type { GrantableRole, Membership, User } from '@nookwell/contract';
+import type { apiRoutes, Membership, ParsedRouteRequest, User } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
@@ -7,7 +7,7 @@ import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { recordReplayableChange } from '../../audit/replay-log/replayable-change.ts';
 import { lockOrganisation } from '../organisations/lock-organisation.ts';
 import { getOrganisation } from '../organisations/queries.ts';
-import { applyOwnershipTransfer, applyRemoval, applyRole } from './membership-changes.ts';
+import { applyOwnershipTransfer, applyRemoval, applyRole, applyScope } from './membership-changes.ts';
 import { getUser } from './queries.ts';
 
 export function assertNotOwner({ role }: Pick<User, 'role'>): void {
@@ -20,31 +20,36 @@ async function getActiveUser(transaction: Database, caller: MemberCaller, userId
     return user;
 }
 
+/** Only the owner changes a scope. A promotion without `adminScope` keeps the person's stored one. */
 export function changeRole(
     { database, clock, logger }: ServerDependencies,
     caller: MemberCaller,
     userId: string,
-    role: GrantableRole
+    input: ParsedRouteRequest<typeof apiRoutes.changeRole>['body']
 ): Promise<User> {
     const createdAt = clock.now().toISOString();
     const change = { orgId: caller.orgId, userId, createdAt };
+    const auditEvent = { caller, subjectId: userId, createdAt };
     return database.transaction().execute(async transaction => {
-        await lockOrganisation(transaction, caller, 'admin');
+        await lockOrganisation(transaction, caller, input.adminScope ? 'owner' : 'admin');
         const user = await getActiveUser(transaction, caller, userId);
         assertNotOwner(user);
-        if (user.role === role) return user;
+        const { role = user.role, adminScope = user.adminScope } = input;
+        if (input.adminScope && role !== 'admin') throw new ApiError('invalid_request', 'adminScope requires role admin');
 
-        await applyRole(transaction, change, role);
-        await recordAuditEvent(transaction, {
-            caller,
-            type: 'role_changed',
-            subjectId: userId,
-            detail: role,
-            createdAt,
-        });
-        if (role === 'employee')
+        if (role !== user.role) {
+            await applyRole(transaction, change, role);
+            await recordAuditEvent(transaction, { ...auditEvent, type: 'role_changed', detail: role });
+        }
+        if (adminScope !== user.adminScope) {
+            await applyScope(transaction, change, adminScope);
+            await recordAuditEvent(transaction, { ...auditEvent, type: 'scope_changed', detail: adminScope });
+            await recordReplayableChange(transaction, logger, { type: 'scope_changed', adminScope, ...change });
+        }
+        if (role === 'employee' && user.role === 'admin') {
             await recordReplayableChange(transaction, logger, { type: 'person_demoted', ...change });
-        return { ...user, role };
+        }
+        return { ...user, role, adminScope };
     });
 }
 

@@ -17,6 +17,7 @@ import type { DatabaseSchema } from '../../../database/schema.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { isActiveUser } from '../../accounts/members/active-user.ts';
+import { isActionVisible, isRiskItemVisible, riskItemScope } from '../../accounts/members/visibility.ts';
 
 const RECENT_COMPLETION_DAYS = 30;
 
@@ -36,7 +37,7 @@ function selectSummaries(database: Database, orgId: string) {
         .innerJoin('riskItems', 'riskItems.id', 'actions.riskItemId')
         .innerJoin('users', 'users.id', 'actions.userId')
         .select(['actions.userId', 'users.displayName', 'assessmentId', 'title as riskTitle', 'colour', 'dueSortDate'])
-        .select('users.removedAt')
+        .select(['users.removedAt', riskItemScope.as('scope')])
         .where('actions.orgId', '=', orgId)
         .where(eb => eb.or([eb('users.removedAt', 'is', null), eb('completedAt', 'is not', null)]));
 }
@@ -60,6 +61,7 @@ function convertSummary(row: SummaryRow, today: string): ActionSummary {
     return {
         ...convertActionWithRisk(row),
         person,
+        scope: row.scope,
         isPersonRemoved: row.removedAt !== null,
         isOverdue,
     };
@@ -99,25 +101,27 @@ export async function getEarlierActions(database: Database, { orgId, userId }: M
     };
 }
 
-export async function getActionSummary(database: Database, orgId: string, actionId: string, today: string) {
-    const row = await selectSummaries(database, orgId)
+export async function getActionSummary(database: Database, caller: MemberCaller, actionId: string, today: string) {
+    const row = await selectSummaries(database, caller.orgId)
+        .where(isRiskItemVisible(caller))
         .where('actions.id', '=', actionId)
         .executeTakeFirstOrThrow(() => new ApiError('not_found', `action ${actionId} does not exist`));
     return convertSummary(row, today);
 }
 
-/** Selects the actions of active users that are not completed. */
-export function isOpenAction(orgId: string, dueBefore?: string) {
+/** Selects the actions of active users that are not completed, within the caller's scope. */
+export function isOpenAction(caller: MemberCaller, dueBefore?: string) {
     const eb = expressionBuilder<DatabaseSchema, 'actions'>();
-    const isOpen = eb('actions.orgId', '=', orgId)
+    const isOpen = eb('actions.orgId', '=', caller.orgId)
         .and('completedAt', 'is', null)
-        .and(isActiveUser('actions.userId', orgId));
+        .and(isActiveUser('actions.userId', caller.orgId))
+        .and(isActionVisible(caller));
     return dueBefore ? isOpen.and('dueSortDate', '<', dueBefore) : isOpen;
 }
 
 /** Earliest due date first; actions without one come last, oldest first. */
-function listOpenActions(database: Database, orgId: string, pageQuery: PageQuery, dueBefore?: string) {
-    return getPage(selectSummaries(database, orgId).where(isOpenAction(orgId, dueBefore)), pageQuery, {
+function listOpenActions(database: Database, caller: MemberCaller, pageQuery: PageQuery, dueBefore?: string) {
+    return getPage(selectSummaries(database, caller.orgId).where(isOpenAction(caller, dueBefore)), pageQuery, {
         columns: ['dueSortDate', 'actions.createdAt', 'actions.id'],
         direction: 'asc',
         keySchema: dueDateKeySchema,
@@ -126,8 +130,9 @@ function listOpenActions(database: Database, orgId: string, pageQuery: PageQuery
 }
 
 /** Most recently completed first. */
-function listCompletedActions(database: Database, orgId: string, pageQuery: PageQuery) {
-    return getPage(selectSummaries(database, orgId).where('completedAt', 'is not', null), pageQuery, {
+function listCompletedActions(database: Database, caller: MemberCaller, pageQuery: PageQuery) {
+    const query = selectSummaries(database, caller.orgId).where('completedAt', 'is not', null).where(isRiskItemVisible(caller));
+    return getPage(query, pageQuery, {
         columns: ['completedAt', 'actions.id'],
         direction: 'desc',
         keySchema: timestampAndIdKeySchema,
@@ -138,13 +143,13 @@ function listCompletedActions(database: Database, orgId: string, pageQuery: Page
 /** `today` is the date in the organisation's time zone. */
 export async function listActions(
     database: Database,
-    orgId: string,
+    caller: MemberCaller,
     query: PageQuery & { status: ActionFilter },
     today: string
 ): Promise<Page<ActionSummary>> {
     const page =
         query.status === 'completed'
-            ? await listCompletedActions(database, orgId, query)
-            : await listOpenActions(database, orgId, query, query.status === 'overdue' ? today : undefined);
+            ? await listCompletedActions(database, caller, query)
+            : await listOpenActions(database, caller, query, query.status === 'overdue' ? today : undefined);
     return mapPage(page, row => convertSummary(row, today));
 }

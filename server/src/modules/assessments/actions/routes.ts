@@ -16,7 +16,7 @@ export function registerActionRoutes(app: FastifyInstance, dependencies: ServerD
     });
 
     registerRoute(app, apiRoutes.listActions, async ({ caller, query }) => {
-        const page = await listActions(database, caller.orgId, query, getCalendarDate(clock.now(), caller.timezone));
+        const page = await listActions(database, caller, query, getCalendarDate(clock.now(), caller.timezone));
         const personIds = page.items.map(action => action.person.id);
         await recordView(dependencies, caller, 'risks', personIds);
         return page;
@@ -24,7 +24,7 @@ export function registerActionRoutes(app: FastifyInstance, dependencies: ServerD
 
     registerRoute(app, apiRoutes.getAction, async ({ caller, params }) => {
         const today = getCalendarDate(clock.now(), caller.timezone);
-        const action = await getActionSummary(database, caller.orgId, params.id, today);
+        const action = await getActionSummary(database, caller, params.id, today);
         await recordView(dependencies, caller, 'risks', [action.person.id]);
         return action;
     });

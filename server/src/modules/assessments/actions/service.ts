@@ -45,34 +45,35 @@ export function requestAction(
     });
 }
 
-async function assertAdministrator(database: Database, orgId: string, assigneeId: string): Promise<void> {
-    const administrators = await listAdministrators(database, orgId);
+async function assertAssignable(database: Database, orgId: string, { scope }: ActionSummary, assigneeId: string): Promise<void> {
+    const administrators = await listAdministrators(database, orgId, scope);
     if (!administrators.some(administrator => administrator.id === assigneeId)) {
-        throw new ApiError('invalid_request', `assigneeId ${assigneeId} is not an administrator of the organisation`);
+        throw new ApiError('invalid_request', `assigneeId ${assigneeId} is not an administrator with adminScope ${scope} or all`);
     }
 }
 
 /** The stored assignee stays valid after losing the role, so that the action can still be completed. */
 export function updateAction(
     { database, clock }: ServerDependencies,
-    { orgId, timezone }: MemberCaller,
+    caller: MemberCaller,
     actionId: string,
     { isCompleted, version, ...fields }: z.output<typeof actionUpdateSchema>
 ): Promise<ActionSummary> {
+    const { orgId, timezone } = caller;
     const now = clock.now();
     const today = getCalendarDate(now, timezone);
     return database.transaction().execute(async transaction => {
-        const { person } = await getActionSummary(transaction, orgId, actionId, today);
+        const { person } = await getActionSummary(transaction, caller, actionId, today);
         const { removedAt } = await lockUser(transaction, orgId, person.id);
         // A demotion unassigns an action without the lock of its user.
         await transaction.selectFrom('actions').where('id', '=', actionId).forNoKeyUpdate().execute();
-        const action = await getActionSummary(transaction, orgId, actionId, today);
+        const action = await getActionSummary(transaction, caller, actionId, today);
         assertCurrentVersion(action.version, version);
         if (removedAt && !isCompleted) {
             throw new ApiError('invalid_request', `isCompleted must stay true, because user ${person.id} was removed`);
         }
         if (fields.assigneeId && fields.assigneeId !== action.assignee?.id) {
-            await assertAdministrator(transaction, orgId, fields.assigneeId);
+            await assertAssignable(transaction, orgId, action, fields.assigneeId);
         }
 
         const completedAt = isCompleted ? (action.completedAt ?? now.toISOString()) : null;
@@ -82,6 +83,6 @@ export function updateAction(
             .where('id', '=', actionId)
             .execute();
         if (action.completedAt && !isCompleted) await carryOverOpenActions(transaction, person.id);
-        return getActionSummary(transaction, orgId, actionId, today);
+        return getActionSummary(transaction, caller, actionId, today);
     });
 }

@@ -11,7 +11,9 @@ import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage } from '../../../database/pagination.ts';
 import type { DatabaseSchema } from '../../../database/schema.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
 import { isActiveUser } from '../../accounts/members/active-user.ts';
+import { getVisibleColumns } from '../../accounts/members/visibility.ts';
 import { convertRow, selectSummaries } from '../submissions/queries.ts';
 
 const reviewKeySchema = z.tuple([riskColourSchema, timestampInputSchema, idSchema]);
@@ -30,11 +32,11 @@ export function isPendingReview(orgId: string) {
 /** Red first, then the oldest. */
 export async function listPendingReviews(
     database: Database,
-    orgId: string,
+    caller: MemberCaller,
     pageQuery: PageQuery
 ): Promise<Page<AssessmentSummary>> {
-    const page = await getPage(selectSummaries(database).where(isPendingReview(orgId)), pageQuery, {
-        columns: ['assessments.overallLevel', 'submittedAt', 'assessments.id'],
+    const page = await getPage(selectSummaries(database, caller).where(isPendingReview(caller.orgId)), pageQuery, {
+        columns: [getVisibleColumns(caller).overallLevel, 'submittedAt', 'assessments.id'],
         direction: 'asc',
         keySchema: reviewKeySchema,
         getKey: row => [row.overallLevel, row.submittedAt, row.id],

@@ -7,7 +7,7 @@ import { signOffAssessment } from './service.ts';
 
 export function registerReviewRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
     registerRoute(app, apiRoutes.listReviews, ({ caller, query }) =>
-        listPendingReviews(dependencies.database, caller.orgId, query)
+        listPendingReviews(dependencies.database, caller, query)
     );
 
     registerRoute(app, apiRoutes.signOffAssessment, ({ caller, params, body }) =>

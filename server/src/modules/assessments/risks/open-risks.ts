@@ -10,27 +10,30 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage } from '../../../database/pagination.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
 import { isActiveUser } from '../../accounts/members/active-user.ts';
+import { isRiskItemVisible } from '../../accounts/members/visibility.ts';
 
 const riskKeySchema = z.tuple([riskColourSchema, z.int(), idSchema]);
 
-/** The open items of active users' latest assessments. */
-export function selectOpenRisks(database: Database, orgId: string) {
+/** The open items of active users' latest assessments, within the caller's scope. */
+export function selectOpenRisks(database: Database, caller: MemberCaller) {
     return database
         .selectFrom('riskItems')
-        .where('riskItems.orgId', '=', orgId)
+        .where('riskItems.orgId', '=', caller.orgId)
         .where('status', '=', 'open')
         .where('supersededAt', 'is', null)
-        .where(isActiveUser('riskItems.userId', orgId));
+        .where(isActiveUser('riskItems.userId', caller.orgId))
+        .where(isRiskItemVisible(caller));
 }
 
 /** Red first, then the highest severity: the order of the index risk_items_open. */
 export async function listOpenRisks(
     database: Database,
-    orgId: string,
+    caller: MemberCaller,
     { colour, section, title, ...pageQuery }: ParsedRouteRequest<typeof apiRoutes.listOpenRisks>['query']
 ): Promise<Page<OpenRisk>> {
-    let query = selectOpenRisks(database, orgId)
+    let query = selectOpenRisks(database, caller)
         .innerJoin('users', 'users.id', 'riskItems.userId')
         .select(['riskItems.id', 'assessmentId', 'section', 'title', 'colour', 'severity', 'userId', 'displayName']);
     if (colour) query = query.where('colour', '=', colour);

@@ -18,7 +18,7 @@ export function registerRiskRoutes(app: FastifyInstance, { database, clock }: Se
     );
 
     registerRoute(app, apiRoutes.listOpenRisks, async ({ caller, query }) => {
-        const page = await listOpenRisks(database, caller.orgId, query);
+        const page = await listOpenRisks(database, caller, query);
         // A row names a person and reveals one of their answers.
         const personIds = page.items.map(risk => risk.person.id);
         await recordView({ database, clock }, caller, 'risks', personIds);

@@ -15,19 +15,23 @@ import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage, timestampAndIdKeySchema } from '../../../database/pagination.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
+import { getVisibleColumns, type Viewer } from '../../accounts/members/visibility.ts';
 import { listRiskItems } from '../risks/queries.ts';
+import { filterAnswers } from './filter-answers.ts';
 
-export function selectSummaries(database: Database) {
+export function selectSummaries(database: Database, viewer: Viewer) {
+    const { overallLevel, score, redCount, amberCount, signOffComment } = getVisibleColumns(viewer);
     return database
         .selectFrom('assessments')
         .innerJoin('users', 'users.id', 'assessments.userId')
-        .select(['assessments.id', 'assessments.orgId', 'assessments.overallLevel', 'userId', 'status', 'score'])
-        .select(['redCount', 'amberCount', 'startedAt', 'submittedAt', 'signedOffAt', 'signedOffBy', 'signOffComment'])
+        .select(['assessments.id', 'assessments.orgId', 'userId', 'status', 'startedAt', 'submittedAt'])
+        .select([overallLevel.as('overallLevel'), score.as('score'), redCount.as('redCount'), amberCount.as('amberCount')])
+        .select(['signedOffAt', 'signedOffBy', signOffComment.as('signOffComment')])
         .select(['users.displayName', 'assessments.signerName']);
 }
 
-function selectAssessments(database: Database) {
-    return selectSummaries(database).select(['localId', 'answers', 'answeredAt']);
+function selectAssessments(database: Database, viewer: Viewer) {
+    return selectSummaries(database, viewer).select(['localId', 'answers', 'answeredAt']);
 }
 
 type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
@@ -51,7 +55,7 @@ export function convertRow<Row extends SummaryRow>(row: Row) {
 
 /** Reads the user's draft, their latest submission and the assessment with `localId`, in one snapshot. */
 export async function findUserAssessments(database: Database, userId: string, localId?: string) {
-    const rows = await selectAssessments(database)
+    const rows = await selectAssessments(database, { userId, adminScope: 'all' })
         .select('draftContent')
         .where('userId', '=', userId)
         .where(eb => eb.or([eb('status', '<>', 'superseded'), ...(localId ? [eb('localId', '=', localId)] : [])]))
@@ -67,13 +71,16 @@ export async function findUserAssessments(database: Database, userId: string, lo
     };
 }
 
-/** A draft is not found, and neither is another person's assessment unless the caller is an administrator. */
+/**
+ * A draft is not found, and neither is another person's assessment unless the caller is an administrator.
+ * `answers` is complete: `getAssessmentDetail` limits it to the caller's scope.
+ */
 export async function getSubmittedAssessment(
     database: Database,
     caller: MemberCaller,
     assessmentId: string
 ): Promise<AssessmentRecord> {
-    const row = await selectAssessments(database)
+    const row = await selectAssessments(database, caller)
         .where('assessments.id', '=', assessmentId)
         .where('assessments.orgId', '=', caller.orgId)
         .where('status', '<>', 'draft')
@@ -82,10 +89,10 @@ export async function getSubmittedAssessment(
     return convertRow(row);
 }
 
-export function findPreviousAssessment(database: Database, { userId, submittedAt }: Assessment) {
+export function findPreviousAssessment(database: Database, viewer: Viewer, { userId, submittedAt }: Assessment) {
     return database
         .selectFrom('assessments')
-        .select(['submittedAt', 'score', 'answers'])
+        .select(['id', 'orgId', 'submittedAt', 'answers', getVisibleColumns(viewer).score.as('score')])
         .where('userId', '=', userId)
         .where('submittedAt', '<', submittedAt)
         .orderBy('submittedAt', 'desc')
@@ -94,24 +101,27 @@ export function findPreviousAssessment(database: Database, { userId, submittedAt
         .executeTakeFirst();
 }
 
-export async function getAssessmentDetail(database: Database, record: AssessmentRecord): Promise<AssessmentDetail> {
+export async function getAssessmentDetail(database: Database, viewer: Viewer, record: AssessmentRecord): Promise<AssessmentDetail> {
     const riskItems = await listRiskItems(database, record.id);
-    const previous = await findPreviousAssessment(database, record);
+    const previous = await findPreviousAssessment(database, viewer, record);
     const comparison = previous && {
         previousSubmittedAt: previous.submittedAt,
         previousScore: previous.score,
         improvements: findImprovements(previous.answers, record.answers),
         regressions: findRegressions(previous.answers, record.answers),
     };
-    return { ...record, riskItems, comparison: comparison ?? null };
+    const detail = { ...record, riskItems, comparison: comparison ?? null };
+    if (viewer.adminScope === 'all' || viewer.userId === record.userId) return detail;
+    return filterAnswers(database, detail, previous, viewer.adminScope);
 }
 
 export async function listSubmittedAssessments(
     database: Database,
+    viewer: Viewer,
     userId: string,
     pageQuery: PageQuery
 ): Promise<Page<AssessmentSummary>> {
-    const query = selectSummaries(database).where('userId', '=', userId).where('submittedAt', 'is not', null);
+    const query = selectSummaries(database, viewer).where('userId', '=', userId).where('submittedAt', 'is not', null);
     const page = await getPage(query, pageQuery, {
         columns: ['submittedAt', 'assessments.id'],
         direction: 'desc',

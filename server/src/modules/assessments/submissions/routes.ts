@@ -37,7 +37,7 @@ export function registerAssessmentRoutes(app: FastifyInstance, dependencies: Ser
         return {
             draft: draft ?? null,
             latest: latest
-                ? { ...(await getAssessmentDetail(database, latest)), draftContent: latest.draftContent }
+                ? { ...(await getAssessmentDetail(database, caller, latest)), draftContent: latest.draftContent }
                 : null,
             reassessment: getReassessment(await getUserState(database, caller.orgId, caller.userId)),
             ...(await getEarlierActions(database, caller, dependencies.clock.now())),
@@ -53,21 +53,21 @@ export function registerAssessmentRoutes(app: FastifyInstance, dependencies: Ser
             submitAssessment(dependencies, caller, body)
         );
         if (isRepeat) reply.code(200);
-        return getAssessmentDetail(database, record);
+        return getAssessmentDetail(database, caller, record);
     });
 
     registerRoute(app, apiRoutes.listAssessments, ({ caller, query }) =>
-        listSubmittedAssessments(database, caller.userId, query)
+        listSubmittedAssessments(database, caller, caller.userId, query)
     );
 
     registerRoute(app, apiRoutes.listPersonAssessments, async ({ caller, params, query }) => {
         const person = await getUser(database, caller, params.id);
-        return listSubmittedAssessments(database, person.id, query);
+        return listSubmittedAssessments(database, caller, person.id, query);
     });
 
     registerRoute(app, apiRoutes.getAssessment, async ({ caller, params }) => {
         const record = await getSubmittedAssessment(database, caller, params.id);
         await recordView(dependencies, caller, 'assessment', [record.userId]);
-        return getAssessmentDetail(database, record);
+        return getAssessmentDetail(database, caller, record);
     });
 }

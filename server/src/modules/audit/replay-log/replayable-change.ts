@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { adminScopeSchema } from '@nookwell/contract';
 import type { Logger } from 'pino';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
@@ -10,11 +11,12 @@ const changeSchema = z.intersection(
     z.discriminatedUnion('type', [
         z.object({ type: z.enum(['data_deleted', 'account_deleted']), userIds: z.array(z.uuid()).min(1) }),
         z.object({ type: z.enum(['person_removed', 'person_demoted', 'ownership_transferred']), userId: z.uuid() }),
+        z.object({ type: z.literal('scope_changed'), userId: z.uuid(), adminScope: adminScopeSchema }),
         z.object({ type: z.literal('organisation_deleted') }),
     ])
 );
 
-/** A change that a restore must not undo: it deletes data or ends access. It holds ids only. */
+/** A change that a restore must not undo: it deletes data or limits access. It holds no personal text. */
 export type ReplayableChange = z.infer<typeof changeSchema>;
 
 /** A stored format: the log of any released version must stay replayable. */

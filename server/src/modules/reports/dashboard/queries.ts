@@ -1,4 +1,4 @@
-import { getCalendarDate, type Dashboard } from '@nookwell/contract';
+import { getCalendarDate, hasScope, type Dashboard } from '@nookwell/contract';
 import { expressionBuilder } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { DatabaseSchema } from '../../../database/schema.ts';
@@ -26,8 +26,8 @@ function countEmployees(database: Database, caller: MemberCaller, now: Date) {
         .executeTakeFirstOrThrow();
 }
 
-function countOpenRisksBySection(database: Database, orgId: string) {
-    return selectOpenRisks(database, orgId)
+function countOpenRisksBySection(database: Database, caller: MemberCaller) {
+    return selectOpenRisks(database, caller)
         .select([
             'section',
             rowCount.filterWhere('colour', '=', 'red').as('redCount'),
@@ -73,7 +73,7 @@ export async function getDashboard(database: Database, caller: MemberCaller, now
     const { orgId } = caller;
     const [employeeCounts, openRisksBySection, requestCounts, reviewCounts, actionCounts, setup] = await Promise.all([
         countEmployees(database, caller, now),
-        countOpenRisksBySection(database, orgId),
+        countOpenRisksBySection(database, caller),
         countOpenRequests(database, caller),
         database
             .selectFrom('assessments')
@@ -82,7 +82,7 @@ export async function getDashboard(database: Database, caller: MemberCaller, now
             .executeTakeFirstOrThrow(),
         database
             .selectFrom('actions')
-            .where(isOpenAction(orgId, getCalendarDate(now, caller.timezone)))
+            .where(isOpenAction(caller, getCalendarDate(now, caller.timezone)))
             .select(rowCount.as('overdueActionCount'))
             .executeTakeFirstOrThrow(),
         getSetup(database, orgId),
@@ -96,5 +96,7 @@ export async function getDashboard(database: Database, caller: MemberCaller, now
         openRisksBySection,
         openRedCount,
         setup,
+        ...(!hasScope(caller, 'wellbeing') && { checkedInTodayCount: null }),
+        ...(!hasScope(caller, 'workstation') && { currentAssessmentCount: null, pendingReviewCount: null }),
     };
 }

@@ -52,6 +52,7 @@ function composeSummary(context: ReportContext): Block[] {
     return [
         { type: 'tiles', tiles },
         { type: 'fields', fields },
+        ...(context.isWorkstationCopy ? [{ type: 'paragraph', text: t('report.workstationOnly') } as const] : []),
     ];
 }
 

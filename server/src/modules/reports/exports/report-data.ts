@@ -1,6 +1,8 @@
 import type { AssessmentDetail, RecordedAnswer, TrainingSummary } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
+import { assertAccess } from '../../../http/assert-access.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
+import { filterAnswers } from '../../assessments/submissions/filter-answers.ts';
 import {
     findPreviousAssessment,
     getAssessmentDetail,
@@ -8,12 +10,13 @@ import {
 } from '../../assessments/submissions/queries.ts';
 import { getOrganisation } from '../../accounts/organisations/queries.ts';
 import { listTraining } from '../../content/training/queries.ts';
-import { getConfidentialQuestionIds, listWithheldQuestionIds } from './confidentiality.ts';
 
 export type ReportData = {
     /** In an employer's copy, it holds nothing of the confidential answers but their part of the level and score. */
     assessment: AssessmentDetail;
     isOwnCopy: boolean;
+    /** The caller's scope is `workstation`, so not even a level, score or count includes a confidential answer. */
+    isWorkstationCopy: boolean;
     organisationName: string;
     riskCount: number;
     resolvedRiskCount: number;
@@ -23,24 +26,9 @@ export type ReportData = {
     training: TrainingSummary[];
 };
 
-async function createEmployerCopy(database: Database, assessment: AssessmentDetail): Promise<AssessmentDetail> {
-    const withheldIds = new Set(await listWithheldQuestionIds(database, assessment));
-    const isShown = ({ questionId }: { questionId: string }) => !withheldIds.has(questionId);
-    // A change reveals the earlier answer too.
-    const previous = await findPreviousAssessment(database, assessment);
-    const previousIds = new Set(getConfidentialQuestionIds(previous?.answers ?? []));
-    const isChangeShown = (change: { questionId: string }) => isShown(change) && !previousIds.has(change.questionId);
-    const { answers, riskItems, comparison } = assessment;
-    return {
-        ...assessment,
-        answers: answers.filter(isShown),
-        riskItems: riskItems.filter(isShown),
-        comparison: comparison && {
-            ...comparison,
-            improvements: comparison.improvements.filter(isChangeShown),
-            regressions: comparison.regressions.filter(isChangeShown),
-        },
-    };
+async function createEmployerCopy(database: Database, caller: MemberCaller, detail: AssessmentDetail) {
+    assertAccess(caller, 'admin', 'workstation');
+    return filterAnswers(database, detail, await findPreviousAssessment(database, caller, detail), 'workstation');
 }
 
 export async function getReportData(
@@ -48,14 +36,16 @@ export async function getReportData(
     caller: MemberCaller,
     assessmentId: string
 ): Promise<ReportData> {
-    const detail = await getAssessmentDetail(database, await getSubmittedAssessment(database, caller, assessmentId));
+    const record = await getSubmittedAssessment(database, caller, assessmentId);
+    const detail = await getAssessmentDetail(database, caller, record);
     const isOwnCopy = detail.userId === caller.userId;
-    const assessment = isOwnCopy ? detail : await createEmployerCopy(database, detail);
+    const assessment = isOwnCopy ? detail : await createEmployerCopy(database, caller, detail);
     const linkedIds = new Set(assessment.riskItems.flatMap(riskItem => riskItem.trainingIds));
     const library = await listTraining(database, caller.orgId, detail.userId);
     return {
         assessment,
         isOwnCopy,
+        isWorkstationCopy: !isOwnCopy && caller.adminScope === 'workstation',
         organisationName: (await getOrganisation(database, caller.orgId)).name,
         riskCount: detail.riskItems.length,
         resolvedRiskCount: detail.riskItems.filter(riskItem => riskItem.status === 'resolved').length,

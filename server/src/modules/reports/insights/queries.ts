@@ -3,6 +3,7 @@ import {
     getCalendarDate,
     getWeekStart,
     getZonedInstant,
+    hasScope,
     MIN_PEOPLE_PER_AVERAGE,
     TREND_WEEK_COUNT,
     type Insights,
@@ -12,6 +13,7 @@ import { sql, type Expression } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { wasEmployeeAt } from '../../accounts/members/role-history.ts';
+import { isRiskItemVisible } from '../../accounts/members/visibility.ts';
 import { selectOpenRisks } from '../../assessments/risks/open-risks.ts';
 
 const COMMON_RISK_COUNT = 10;
@@ -25,8 +27,8 @@ function sumCounts(groups: { count: number }[]): number {
     return groups.reduce((countSum, group) => countSum + group.count, 0);
 }
 
-function listCommonRisks(database: Database, orgId: string): Promise<Insights['commonRisks']> {
-    const personRisks = selectOpenRisks(database, orgId).select(['userId', 'title', 'section', 'colour']).distinct();
+function listCommonRisks(database: Database, caller: MemberCaller): Promise<Insights['commonRisks']> {
+    const personRisks = selectOpenRisks(database, caller).select(['userId', 'title', 'section', 'colour']).distinct();
     return database
         .selectFrom(personRisks.as('personRisks'))
         .select(eb => ['title', 'section', 'colour', eb.fn.countAll<number>().as('personCount')])
@@ -39,7 +41,7 @@ function listCommonRisks(database: Database, orgId: string): Promise<Insights['c
 }
 
 /** An item stops being open when it is resolved, its assessment is superseded or its user is removed. */
-function countRisksByLifetime(database: Database, orgId: string, weekEnds: string[]) {
+function countRisksByLifetime(database: Database, caller: MemberCaller, weekEnds: string[]) {
     return database
         .selectFrom('riskItems')
         .innerJoin('users', 'users.id', 'riskItems.userId')
@@ -50,7 +52,8 @@ function countRisksByLifetime(database: Database, orgId: string, weekEnds: strin
             ),
             eb.fn.countAll<number>().as('count'),
         ])
-        .where('riskItems.orgId', '=', orgId)
+        .where('riskItems.orgId', '=', caller.orgId)
+        .where(isRiskItemVisible(caller))
         .groupBy(['openedIndex', 'closedIndex'])
         .execute();
 }
@@ -88,6 +91,7 @@ function summariseCheckInWeeks(database: Database, { orgId, timezone }: MemberCa
 
 export async function getInsights(database: Database, caller: MemberCaller, now: Date): Promise<Insights> {
     const { orgId, timezone } = caller;
+    const hasCheckIns = hasScope(caller, 'wellbeing');
     const weekCount = 2 * TREND_WEEK_COUNT;
     const firstWeekStart = addCalendarDays(getWeekStart(getCalendarDate(now, timezone)), -7 * (weekCount - 1));
     const weekStarts = Array.from({ length: weekCount }, (_, index) => addCalendarDays(firstWeekStart, 7 * index));
@@ -99,10 +103,10 @@ export async function getInsights(database: Database, caller: MemberCaller, now:
         .execute(async transaction => {
             await sql`set local max_parallel_workers_per_gather = 0`.execute(transaction);
             return {
-                commonRisks: await listCommonRisks(transaction, orgId),
-                riskGroups: await countRisksByLifetime(transaction, orgId, weekEnds),
+                commonRisks: await listCommonRisks(transaction, caller),
+                riskGroups: await countRisksByLifetime(transaction, caller, weekEnds),
                 employeeCounts: await countEmployeesByWeek(transaction, orgId, weekEnds),
-                checkInWeeks: await summariseCheckInWeeks(transaction, caller, firstWeekStart),
+                checkInWeeks: hasCheckIns ? await summariseCheckInWeeks(transaction, caller, firstWeekStart) : [],
             };
         });
 
@@ -116,7 +120,7 @@ export async function getInsights(database: Database, caller: MemberCaller, now:
             weekStart,
             openRiskCount: sumCounts(openGroups),
             // A phone whose clock is behind can date a check-in before its user joined.
-            checkInRate: personCount / Math.max(employeeCount, personCount, 1),
+            checkInRate: hasCheckIns ? personCount / Math.max(employeeCount, personCount, 1) : null,
             averageMood: personCount >= MIN_PEOPLE_PER_AVERAGE ? averageMood : null,
         };
     });

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import type { AccessEvent, AuditEventType, Language } from '@nookwell/contract';
+import { hasScope, type AccessEvent, type AuditEventType, type Language } from '@nookwell/contract';
 import { stringify } from 'csv-stringify/sync';
 import { sql } from 'kysely';
 import type { Clock } from '../../../../clock.ts';
@@ -24,6 +24,8 @@ export type CsvExport = {
     recordType: AccessEvent['recordType'];
     /** The columns after the person's name and e-mail address. */
     columns: MessageKey[];
+    /** Follow `columns` if the caller's scope covers `wellbeing`. */
+    wellbeingColumns?: MessageKey[];
     listRows: (context: ExportContext, userIds: string[]) => Promise<ExportRow[]>;
 };
 
@@ -45,8 +47,10 @@ function listPeopleAfter(database: Database, orgId: string, lastEmail: string) {
         .execute();
 }
 
-async function* generateChunks(context: ExportContext, { columns, recordType, listRows }: CsvExport) {
+async function* generateChunks(context: ExportContext, csvExport: CsvExport) {
     const { database, caller, t } = context;
+    const { recordType, listRows, wellbeingColumns = [] } = csvExport;
+    const columns = [...csvExport.columns, ...(hasScope(caller, 'wellbeing') ? wellbeingColumns : [])];
     const headerKeys: MessageKey[] = ['field.name', 'field.email', ...columns];
     yield stringify([headerKeys.map(key => t(key))], { ...CSV_OPTIONS, bom: true });
 

@@ -1,30 +1,33 @@
 import { getAssessmentExpiry, getCalendarDate, type RiskColour } from '@nookwell/contract';
 import { sql } from 'kysely';
 import { isAssessmentDue } from '../../../accounts/members/assessment-due.ts';
+import { getVisibleColumns, isRiskItemVisible, type Viewer } from '../../../accounts/members/visibility.ts';
 import { selectCalendarDate, type CsvExport, type ExportContext, type ExportRow } from './csv-export.ts';
 
-function countOpenRisks(colour: RiskColour) {
+function countOpenRisks(viewer: Viewer, colour: RiskColour) {
     return sql<number>`(
-        select count(*) from risk_items where assessment_id = assessments.id and status = 'open' and colour = ${colour}
+        select count(*) from risk_items
+        where assessment_id = assessments.id and status = 'open' and colour = ${colour} and ${isRiskItemVisible(viewer)}
     )`;
 }
 
 async function listPeopleRows({ database, clock, caller, t }: ExportContext, userIds: string[]): Promise<ExportRow[]> {
     const { timezone, assessmentValidityDays } = caller;
+    const visibleColumns = getVisibleColumns(caller);
     const people = await database
         .selectFrom('users')
         .leftJoin('assessments', join => join.onRef('userId', '=', 'users.id').on('status', '=', sql.lit('submitted')))
-        .select(['users.id', 'users.role', 'submittedAt', 'assessments.overallLevel'])
+        .select(['users.id', 'users.role', 'submittedAt', visibleColumns.overallLevel.as('overallLevel')])
         .select([
-            'score',
+            visibleColumns.score.as('score'),
             isAssessmentDue(assessmentValidityDays, clock.now()).as('isDue'),
             'signerName',
             selectCalendarDate('users.createdAt', timezone).as('joinedDate'),
             selectCalendarDate('users.lastCheckInAt', timezone).as('lastCheckInDate'),
             selectCalendarDate('submittedAt', timezone).as('submittedDate'),
             selectCalendarDate('signedOffAt', timezone).as('signedOffDate'),
-            countOpenRisks('red').as('openRedCount'),
-            countOpenRisks('amber').as('openAmberCount'),
+            countOpenRisks(caller, 'red').as('openRedCount'),
+            countOpenRisks(caller, 'amber').as('openAmberCount'),
         ])
         .where('users.id', 'in', userIds)
         .execute();
@@ -65,7 +68,7 @@ export const peopleExport: CsvExport = {
         'field.openAmber',
         'field.signedOff',
         'field.signedOffBy',
-        'field.lastCheckIn',
     ],
+    wellbeingColumns: ['field.lastCheckIn'],
     listRows: listPeopleRows,
 };

@@ -1,5 +1,5 @@
 import type { RiskItem } from '@nookwell/contract';
-import { isRiskItemWithheld } from '../confidentiality.ts';
+import { isRiskItemConfidential, isRiskItemVisible } from '../../../accounts/members/visibility.ts';
 import { translateSection, type Translate } from '../messages.ts';
 import { selectCalendarDate, type CsvExport, type ExportContext, type ExportRow } from './csv-export.ts';
 
@@ -17,6 +17,7 @@ function selectRisks({ database, caller }: ExportContext, userIds: string[]) {
         .select(selectCalendarDate('riskItems.createdAt', caller.timezone).as('submittedDate'))
         .where('riskItems.orgId', '=', caller.orgId)
         .where('riskItems.userId', 'in', userIds)
+        .where(isRiskItemVisible(caller))
         .where(eb =>
             eb.or([eb('supersededAt', 'is', null), eb('actions.id', 'is not', null).and('completedAt', 'is', null)])
         )
@@ -40,7 +41,7 @@ async function listDetailedRows(context: ExportContext, userIds: string[]): Prom
         .select(['title', 'severity', 'resolvedNote', 'kind', 'note', 'dueDate', 'completionNote', 'displayName'])
         .select(selectCalendarDate('resolvedAt', caller.timezone).as('resolvedDate'))
         .select(selectCalendarDate('completedAt', caller.timezone).as('completedDate'))
-        .where(eb => eb.not(isRiskItemWithheld))
+        .where(eb => eb.not(isRiskItemConfidential))
         .orderBy('severity', 'desc')
         .orderBy('title')
         .execute();
@@ -68,7 +69,7 @@ async function listCountRows(context: ExportContext, userIds: string[]): Promise
     const { t } = context;
     const groups = await selectRisks(context, userIds)
         .select(({ fn }) => fn.countAll<number>().as('riskCount'))
-        .where(isRiskItemWithheld)
+        .where(isRiskItemConfidential)
         .groupBy(['riskItems.userId', 'riskItems.createdAt', 'supersededAt', 'section', 'colour', 'status'])
         .orderBy('section')
         .orderBy('status')
