@@ -2,9 +2,8 @@ import * as z from 'zod';
 import { assessmentSummarySchema, reassessmentSchema } from '../schemas/assessment.ts';
 import { checkInSchema } from '../schemas/check-in.ts';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../schemas/common.ts';
-import { grantableRoleSchema } from '../schemas/invite.ts';
 import { trainingSummarySchema } from '../schemas/training.ts';
-import { peopleCountsSchema, peopleQuerySchema, personSchema, userSchema } from '../schemas/user.ts';
+import { peopleCountsSchema, peopleQuerySchema, personSchema, roleChangeSchema, userSchema } from '../schemas/user.ts';
 import type { RouteTable } from './route-definition.ts';
 
 export const peopleRoutes = {
@@ -41,10 +40,10 @@ export const peopleRoutes = {
     changeRole: {
         method: 'PATCH',
         path: '/users/:id',
-        summary: "Change a person's role",
+        summary: "Change a person's role or, as the owner, an administrator's scope",
         requiredRole: 'admin',
         params: idParamsSchema,
-        body: z.object({ role: grantableRoleSchema }),
+        body: roleChangeSchema,
         status: 200,
         response: userSchema,
     },

@@ -3,6 +3,7 @@ import { timestampSchema } from './common.ts';
 
 const auditEventTypeSchema = z.enum([
     'role_changed',
+    'scope_changed',
     'ownership_transferred',
     'person_removed',
     'person_data_deleted',

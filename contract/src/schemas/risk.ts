@@ -55,6 +55,8 @@ export type ActionWithRisk = z.infer<typeof actionWithRiskSchema>;
 /** One row of the Actions list. An action stays listed when its assessment is superseded. */
 export const actionSummarySchema = actionWithRiskSchema.extend({
     person: personReferenceSchema,
+    /** The scope that handles the action, and that its assignee's scope must cover. */
+    scope: z.enum(['wellbeing', 'workstation']),
     /** A removed person's action is listed only if it is completed, and cannot be reopened. */
     isPersonRemoved: z.boolean(),
     isOverdue: z.boolean(),

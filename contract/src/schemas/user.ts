@@ -10,7 +10,7 @@ import {
     riskColourSchema,
     timestampSchema,
 } from './common.ts';
-import { inviteCodeSchema } from './invite.ts';
+import { grantableRoleSchema, inviteCodeSchema } from './invite.ts';
 import { organisationSchema } from './organisation.ts';
 import { teamFilterSchema } from './team.ts';
 import { createLineSchema, normalisePastedText } from './text.ts';
@@ -47,6 +47,12 @@ export const profileUpdateSchema = z
     .object({ displayName: nameSchema, language: languageSchema, muteReminder: z.boolean() })
     .partial();
 
+export const roleChangeSchema = z
+    .object({ role: grantableRoleSchema, adminScope: adminScopeSchema })
+    .partial()
+    .refine(change => change.role ?? change.adminScope, 'role or adminScope is required');
+export type RoleChange = z.infer<typeof roleChangeSchema>;
+
 export const SIGN_IN_CODE_LENGTH = 6;
 
 export const signInCodeSchema = z
@@ -70,10 +76,13 @@ export const codeVerificationSchema = z.object({
 export const personSchema = userSchema
     .pick({ id: true, orgId: true, email: true, displayName: true, role: true, createdAt: true, removedAt: true })
     .extend({
+        adminScope: adminScopeSchema,
         lastAssessmentAt: timestampSchema.nullable(),
+        /** Of the answers within the caller's scope. */
         overallLevel: riskColourSchema.nullable(),
         isAssessmentDue: z.boolean(),
         teamId: z.string().nullable().default(null),
+        /** Always null for a caller with scope `workstation`. */
         lastCheckInAt: timestampSchema.nullable(),
     });
 export type Person = z.infer<typeof personSchema>;

@@ -76,6 +76,7 @@ interface InvitesTable {
     code: string;
     email: string;
     role: GrantableRole;
+    adminScope: Generated<AdminScope>;
     language: Generated<Language>;
     mailStatus: Generated<Invite['mailStatus']>;
     /** Starts the automatic reminders. Null for an invite that was sent before release 1.2.0. */

@@ -1,4 +1,4 @@
-import { grantableRoleSchema, type AuditEvent, type AuditEventType } from '@nookwell/contract';
+import { adminScopeSchema, grantableRoleSchema, type AuditEvent, type AuditEventType } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { formatEmail } from '@shared/lib/format-email';
 import { Row, type IconName } from '@shared/ui';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 const EVENT_ICONS: Record<AuditEventType, IconName> = {
     role_changed: 'shield',
+    scope_changed: 'eye',
     ownership_transferred: 'key',
     person_removed: 'user-x',
     person_data_deleted: 'trash-2',
@@ -42,12 +43,13 @@ const EVENT_ICONS: Record<AuditEventType, IconName> = {
 };
 
 export function AuditEventRow({ event }: { event: AuditEvent }) {
-    const { t } = useTranslation(['reports', 'common']);
+    const { t } = useTranslation(['reports', 'common', 'scopes']);
     const { formatTime } = useFormatters();
 
     function formatDetail(detail: string): string {
         if (event.type === 'reminders_sent') return t('audit.recipientCount', { count: Number(detail) });
         if (event.type === 'invites_imported') return t('audit.inviteCount', { count: Number(detail) });
+        if (event.type === 'scope_changed') return t(`scopes:name.${adminScopeSchema.parse(detail)}`);
         const role = event.type === 'role_changed' && grantableRoleSchema.safeParse(detail).data;
         return role ? t(`common:roles.${role}`) : detail;
     }

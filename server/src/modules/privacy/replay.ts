@@ -1,7 +1,7 @@
 import type { PgBoss } from 'pg-boss';
 import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
-import { applyOwnershipTransfer, applyRemoval, applyRole } from '../accounts/members/membership-changes.ts';
+import { applyOwnershipTransfer, applyRemoval, applyRole, applyScope } from '../accounts/members/membership-changes.ts';
 import { applyOrganisationDeletion } from '../accounts/organisations/deletion.ts';
 import { markChangeApplied, type ChangeEntry, type ReplayableChange } from '../audit/replay-log/replayable-change.ts';
 import { eraseAccount, eraseRecords } from './erasure.ts';
@@ -48,6 +48,9 @@ async function applyChange(jobQueue: PgBoss, transaction: Database, change: Repl
         case 'person_demoted':
             await assertNoOwner(transaction, [change.userId]);
             return applyRole(transaction, change, 'employee');
+        case 'scope_changed':
+            await assertNoOwner(transaction, [change.userId]);
+            return applyScope(transaction, change, change.adminScope);
         case 'ownership_transferred':
             return applyOwnershipTransfer(transaction, change);
         case 'organisation_deleted':

@@ -42,6 +42,9 @@ async function applyMe(token: string, { user, organisation }: Me, meUpdatedAt: n
     if (hasRole(previousMe.user.role, 'admin') && !hasRole(user.role, 'admin')) {
         queryClient.removeQueries({ predicate: query => !query.meta?.isPersisted });
     }
+    if (previousMe.user.adminScope !== user.adminScope) {
+        void queryClient.resetQueries({ predicate: query => !query.meta?.isPersisted });
+    }
     if (previousMe.user.dataDeletedAt !== user.dataDeletedAt) {
         await Promise.all([discardSentItems(), userData.resetQueryCache()]);
     }

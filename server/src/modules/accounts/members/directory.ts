@@ -8,6 +8,7 @@ import { matchesInviteSearch, selectUnusedInvites } from '../invites/queries.ts'
 import { isAssessmentDue } from './assessment-due.ts';
 import { createUserNotFoundError } from './queries.ts';
 import { getPageByName } from './page-by-name.ts';
+import { getVisiblePersonColumns } from './visibility.ts';
 
 const eb = expressionBuilder<DatabaseSchema, 'users'>();
 const isActive = eb('removedAt', 'is', null);
@@ -17,7 +18,7 @@ export function getFilterCondition(filter: PeopleFilter, caller: MemberCaller, n
         case 'all':
             return isActive;
         case 'high_risk':
-            return isActive.and('overallLevel', '=', 'red');
+            return isActive.and(getVisiblePersonColumns(caller).overallLevel, '=', 'red');
         case 'due':
             return isActive.and(isAssessmentDue(caller.assessmentValidityDays, now));
         case 'administrators':
@@ -52,8 +53,9 @@ export function selectPeople(database: Database, caller: MemberCaller, now: Date
             'createdAt',
             'removedAt',
             'lastAssessmentAt',
-            'overallLevel',
-            'lastCheckInAt',
+            'adminScope',
+            getVisiblePersonColumns(caller).overallLevel.as('overallLevel'),
+            getVisiblePersonColumns(caller).lastCheckInAt.as('lastCheckInAt'),
         ])
         .select(
             isActive.and(isAssessmentDue(caller.assessmentValidityDays, now)).$castTo<boolean>().as('isAssessmentDue')

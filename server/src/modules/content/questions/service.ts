@@ -15,6 +15,8 @@ import type { ServerDependencies } from '../../../dependencies.ts';
 import { assertCurrentVersion } from '../../../http/assert-version.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
+import { assertAccess } from '../../../http/assert-access.ts';
+import { unassignActionsOutsideScope } from '../../accounts/members/membership-changes.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { listTrainingIds } from '../training/queries.ts';
 import { assertCompleteOrder, assertWithinLimit, findIdByLocalId, runContentEdit } from '../content-edit.ts';
@@ -87,6 +89,8 @@ export function updateQuestion(
         assertCurrentVersion(question.version, input.version);
         const options = await createOptions(transaction, caller.orgId, input.options, question.options);
         const isConfidential = resolveIsConfidential(question, input);
+        // Otherwise scope `workstation` could give itself the question's later answers.
+        if (question.isConfidential && !isConfidential) assertAccess(caller, 'admin', 'all');
         await preserveSectionOrder(transaction, caller.orgId, () =>
             transaction
                 .updateTable('questions')
@@ -94,6 +98,7 @@ export function updateQuestion(
                 .where('id', '=', questionId)
                 .execute()
         );
+        if (isConfidential !== question.isConfidential) await unassignActionsOutsideScope(transaction, caller.orgId);
         // An order that was arranged before this change would move the question's new section.
         if (input.section !== question.section) {
             await incrementOrderVersion(transaction, caller.orgId, 'questionOrderVersion');

@@ -16,6 +16,7 @@ import privacy from './privacy.json';
 import prompts from './prompts.json';
 import reminders from './reminders.json';
 import reports from './reports.json';
+import scopes from './scopes.json';
 import settings from './settings.json';
 import support from './support.json';
 import supportQueue from './supportQueue.json';
@@ -41,6 +42,7 @@ export const en = {
     prompts,
     reminders,
     reports,
+    scopes,
     settings,
     support,
     supportQueue,
