@@ -28,6 +28,7 @@ const DOCUMENT_TITLE = { formatter: () => 'Nookwell' };
 export function RootNavigator() {
     const status = useSessionStore(state => state.status);
     const isAdministrator = useSessionStore(({ me }) => me !== null && hasRole(me.user.role, 'admin'));
+    const adminScope = useSessionStore(({ me }) => me?.user.adminScope);
     const theme = useNavigationTheme();
     const isMotionReduced = useReducedMotion();
     const [isReady, setIsReady] = useState(false);
@@ -50,8 +51,9 @@ export function RootNavigator() {
                 {isMember && isAdministrator && (
                     <>
                         <Stack.Screen name="AdminTabs" component={AdminTabs} />
-                        {adminScreens}
-                        {manageScreens}
+{/* A change of scope closes these screens, and leaves the person's own forms open. */}
+<Stack.Group navigationKey={adminScope}>{adminScreens}
+{manageScreens}</Stack.Group>
                     </>
                 )}
                 {isMember && (

@@ -1,6 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { AdminTabParamList, EmployeeTabParamList } from '@shared/config/navigation';
+import { useHasScope } from '@shared/hooks/session';
 import { useOpenSupportRequests } from '@shared/hooks/support-queue/use-open-support-requests';
+import { useScopeUpdates } from '@shared/hooks/use-scope-updates';
 
 import { DashboardScreen } from '../tabs/DashboardScreen';
 import { HomeScreen } from '../tabs/HomeScreen';
@@ -33,14 +35,16 @@ export function EmployeeTabs() {
 
 export function AdminTabs() {
     const openSupportCount = useOpenSupportRequests().data?.items.length ?? 0;
+    const hasSupportQueue = useHasScope('wellbeing');
+    useScopeUpdates();
     return (
         <AdminTab.Navigator {...NAVIGATOR_PROPS}>
             <AdminTab.Screen name="Dashboard" component={DashboardScreen} />
-            <AdminTab.Screen
+            {hasSupportQueue && <AdminTab.Screen
                 name="SupportQueue"
                 component={SupportQueueScreen}
                 options={{ tabBarBadge: openSupportCount }}
-            />
+            />}
             <AdminTab.Screen name="People" component={PeopleScreen} />
             <AdminTab.Screen name="Manage" component={ManageScreen} />
             <AdminTab.Screen name="MyHome" component={HomeScreen} />

@@ -1,20 +1,45 @@
-import { grantableRoleSchema, type GrantableRole } from '@nookwell/contract';
-import { Choice, ChoiceGroup } from '@shared/ui';
+import { ScopeChoices } from '@entities/scopes/ScopeChoices';
+import { grantableRoleSchema, type AdminScope, type GrantableRole } from '@nookwell/contract';
+import { Choice, ChoiceGroup, SectionHeading } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-export function RoleChoices({ value, onChange }: { value: GrantableRole; onChange: (role: GrantableRole) => void }) {
-    const { t } = useTranslation(['people', 'common']);
+interface RoleChoicesProps {
+    value: GrantableRole;
+    onChange: (role: GrantableRole) => void;
+    /** The scope that comes with the admin role. */
+    adminScope?: AdminScope;
+    /** Offers the scopes while the admin role is selected. */
+    onScopeChange?: (adminScope: AdminScope) => void;
+}
+
+export function RoleChoices({ value, onChange, adminScope = 'all', onScopeChange }: RoleChoicesProps) {
+    const { t } = useTranslation(['people', 'common', 'scopes']);
+    const hasScopeChoices = onScopeChange && value === 'admin';
+
+    function describeRole(role: GrantableRole): string {
+        if (role === 'employee' || adminScope === 'all') return t(`role.${role}`);
+        return t(hasScopeChoices ? 'scopes:adminRole' : `scopes:description.${adminScope}`);
+    }
+
     return (
-        <ChoiceGroup label={t('role.label')}>
-            {grantableRoleSchema.options.map(role => (
-                <Choice
-                    key={role}
-                    label={t(`common:roles.${role}`)}
-                    description={t(`role.${role}`)}
-                    isSelected={role === value}
-                    onPress={() => onChange(role)}
-                />
-            ))}
-        </ChoiceGroup>
+        <>
+            <ChoiceGroup label={t('role.label')}>
+                {grantableRoleSchema.options.map(role => (
+                    <Choice
+                        key={role}
+                        label={t(`common:roles.${role}`)}
+                        description={describeRole(role)}
+                        isSelected={role === value}
+                        onPress={() => onChange(role)}
+                    />
+                ))}
+            </ChoiceGroup>
+            {hasScopeChoices && (
+                <>
+                    <SectionHeading title={t('scopes:label')} />
+                    <ScopeChoices value={adminScope} onChange={onScopeChange} />
+                </>
+            )}
+        </>
     );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAssessmentDraft } from '@shared/hooks/assessment/use-assessment-draft';
 import { useQuestions } from '@shared/hooks/assessment/use-questions';
-import { useIsAdministrator } from '@shared/hooks/session';
+import { useHasScope } from '@shared/hooks/session';
 import { Button, EmptyState } from '@shared/ui';
 import type { IllustrationName } from '@shared/ui/illustrations';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +9,10 @@ import { useTranslation } from 'react-i18next';
 export function NoQuestionsState() {
     const { t } = useTranslation('assessment');
     const navigation = useNavigation();
-    const isAdministrator = useIsAdministrator();
+    const canEditQuestions = useHasScope('workstation');
     return (
         <EmptyState illustration="questions" title={t('notSetUp.title')} message={t('notSetUp.message')}>
-            {isAdministrator && (
+            {canEditQuestions && (
                 <Button icon="plus" label={t('notSetUp.action')} onPress={() => navigation.navigate('Questions')} />
             )}
         </EmptyState>

@@ -1,4 +1,4 @@
-import { addCalendarDays, getCalendarDate, TEXT_LIMITS, type PersonReference } from '@nookwell/contract';
+import { addCalendarDays, getCalendarDate, hasScope, TEXT_LIMITS, type ActionSummary, type PersonReference } from '@nookwell/contract';
 import { useDeviceServices } from '@shared/context/device-services';
 import { useMe } from '@shared/hooks/session';
 import { useAdministrators } from '@shared/hooks/support/use-administrators';
@@ -12,11 +12,12 @@ const DEFAULT_DUE_DAY_COUNT = 7;
 interface ActionFieldsProps {
     control: Control<ActionValues, unknown, ActionBody>;
     storedAssignee: PersonReference | null;
+    scope: ActionSummary['scope'];
     /** A removed person's action cannot be reopened. */
     isPersonRemoved: boolean;
 }
 
-export function ActionFields({ control, storedAssignee, isPersonRemoved }: ActionFieldsProps) {
+export function ActionFields({ control, storedAssignee, scope, isPersonRemoved }: ActionFieldsProps) {
     const { t } = useTranslation('compliance');
     const { DateTimeInput } = useDeviceServices();
     const { timezone } = useMe().organisation.checkInSchedule;
@@ -27,7 +28,7 @@ export function ActionFields({ control, storedAssignee, isPersonRemoved }: Actio
     const { field: completionField } = useController({ control, name: 'isCompleted' });
 
     // The current assignee is listed first, also when they are no longer an administrator.
-    const otherAdministrators = administratorsQuery.data?.items.filter(({ id }) => id !== storedAssignee?.id) ?? [];
+    const otherAdministrators = administratorsQuery.data?.items.filter(({ id, adminScope }) => id !== storedAssignee?.id && hasScope({ role: 'admin', adminScope }, scope)) ?? [];
     const assigneeOptions = [storedAssignee ?? [], otherAdministrators]
         .flat()
         .map(({ id, displayName }) => ({ value: id, label: displayName }));

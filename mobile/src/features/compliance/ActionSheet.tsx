@@ -77,11 +77,12 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
                 <ConflictChoices editor={editor} fields={fields} />
             ) : (
                 <QueryView query={query}>
-                    {({ isPersonRemoved }) => (
+                    {({ scope, isPersonRemoved }) => (
                         <ActionFields
                             control={editor.form.control}
                             storedAssignee={editor.record?.assignee ?? null}
-                            isPersonRemoved={isPersonRemoved}
+                            scope={scope}
+ isPersonRemoved={isPersonRemoved}
                         />
                     )}
                 </QueryView>

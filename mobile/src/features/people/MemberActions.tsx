@@ -5,7 +5,7 @@ import {
     useRequestReassessment,
     useTransferOwnership,
 } from '@shared/hooks/people/use-person-mutations';
-import { useMe } from '@shared/hooks/session';
+import { useHasScope, useMe } from '@shared/hooks/session';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { Row, RowGroup, showToast, type IconName } from '@shared/ui';
@@ -14,6 +14,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { RoleSheet } from './RoleSheet';
+import { ScopeSheet } from './ScopeSheet';
 
 interface ConfirmedActionRowProps {
     action: 'reassess' | 'transfer' | 'remove';
@@ -59,26 +60,32 @@ function ConfirmedActionRow({ action, icon, name, mutation }: ConfirmedActionRow
 
 /** The administrator's actions for an active member. */
 export function MemberActions({ person }: { person: Person }) {
-    const { t } = useTranslation(['people', 'common']);
+    const { t } = useTranslation(['people', 'common', 'scopes']);
     const { user } = useMe();
-    const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
+    const canManagePeople = useHasScope('all');
+    const hasWorkstationScope = useHasScope('workstation');
+    const [openSheet, setOpenSheet] = useState<'role' | 'scope' | null>(null);
     const reassessmentMutation = useRequestReassessment(person.id);
     const transferMutation = useTransferOwnership(person.id);
     const removalMutation = useRemovePerson(person.id);
     const { role, displayName: name } = person;
     const isSelf = user.id === person.id;
     const isOwner = role === 'owner';
+    const canReassess = hasWorkstationScope && !isSelf && !person.isAssessmentDue;
+    const closeSheet = () => setOpenSheet(null);
+    if (!canManagePeople && !canReassess) return null;
 
     return (
         <>
-            <RowGroup title={t('person.manage')} footer={isOwner ? t('person.ownerNote') : undefined}>
-                <Row
+            <RowGroup title={t('person.manage')} footer={isOwner && canManagePeople ? t('person.ownerNote') : undefined}>
+{canManagePeople && <Row
                     icon="shield"
                     title={t('role.label')}
                     value={t(`common:roles.${role}`)}
-                    onPress={isOwner ? undefined : () => setIsRoleSheetOpen(true)}
-                />
-                {!isSelf && !person.isAssessmentDue && (
+                    onPress={isOwner ? undefined : () => setOpenSheet('role')}
+                />}
+{canManagePeople && role === 'admin' && <Row icon="eye" title={t('scopes:label')} value={t(`scopes:name.${person.adminScope}`)} onPress={user.role === 'owner' ? () => setOpenSheet('scope') : undefined} />}
+                {canReassess && (
                     <ConfirmedActionRow
                         action="reassess"
                         icon="refresh-cw"
@@ -89,13 +96,14 @@ export function MemberActions({ person }: { person: Person }) {
                 {user.role === 'owner' && !isOwner && (
                     <ConfirmedActionRow action="transfer" icon="key" name={name} mutation={transferMutation} />
                 )}
-                {!isSelf && !isOwner && (
+                {canManagePeople && !isSelf && !isOwner && (
                     <ConfirmedActionRow action="remove" icon="user-x" name={name} mutation={removalMutation} />
                 )}
             </RowGroup>
-            {isRoleSheetOpen && !isOwner && (
-                <RoleSheet userId={person.id} currentRole={role} onClose={() => setIsRoleSheetOpen(false)} />
+            {openSheet === 'role' && !isOwner && (
+                <RoleSheet userId={person.id} currentRole={role} currentScope={person.adminScope} onClose={closeSheet} />
             )}
+{openSheet === 'scope' && role === 'admin' && <ScopeSheet person={person} onClose={closeSheet} />}
         </>
     );
 }

@@ -1,5 +1,5 @@
 import { RoleChoices } from '@entities/people/RoleChoices';
-import type { GrantableRole } from '@nookwell/contract';
+import type { AdminScope, GrantableRole } from '@nookwell/contract';
 import { useChangeRole } from '@shared/hooks/people/use-person-mutations';
 import { useMe } from '@shared/hooks/session';
 import { Banner, Button, ErrorNotice, Sheet, showToast } from '@shared/ui';
@@ -9,20 +9,26 @@ import { useTranslation } from 'react-i18next';
 export function RoleSheet({
     userId,
     currentRole,
+    currentScope,
     onClose,
 }: {
     userId: string;
     currentRole: GrantableRole;
+    currentScope: AdminScope;
     onClose: () => void;
 }) {
     const { t } = useTranslation(['people', 'common']);
     const [role, setRole] = useState(currentRole);
+    const [adminScope, setAdminScope] = useState(currentScope);
     const roleMutation = useChangeRole(userId);
-    const isSelf = useMe().user.id === userId;
+    const { user } = useMe();
+    const isSelf = user.id === userId;
+    const canChooseScope = user.role === 'owner' && currentRole === 'employee';
     const isDemotion = currentRole === 'admin' && role === 'employee';
 
     function saveRole() {
-        roleMutation.mutate(role, {
+        const change = adminScope === currentScope ? { role } : { role, adminScope };
+        roleMutation.mutate(change, {
             onSuccess() {
                 onClose();
                 showToast(t('role.success'));
@@ -44,7 +50,7 @@ export function RoleSheet({
                 />
             }
         >
-            <RoleChoices value={role} onChange={setRole} />
+            <RoleChoices value={role} onChange={setRole} adminScope={adminScope} onScopeChange={canChooseScope ? setAdminScope : undefined} />
             {isDemotion && (
                 <Banner
                     isAlert

@@ -15,10 +15,11 @@ export function AssessmentStatusList() {
     const { data: dashboard, refetch: refetchCounts } = useDashboard();
     const openPerson = useCallback((userId: string) => navigation.navigate('Person', { userId }), [navigation]);
 
-    const dueCount = dashboard && dashboard.employeeCount - dashboard.currentAssessmentCount;
+    const currentCount = dashboard?.currentAssessmentCount ?? undefined;
+    const dueCount = dashboard && dashboard.employeeCount - (currentCount ?? 0);
     const options = [
         { value: 'due', label: t('assessments.due.label'), count: dueCount },
-        { value: 'current', label: t('assessments.current.label'), count: dashboard?.currentAssessmentCount },
+        { value: 'current', label: t('assessments.current.label'), count: currentCount },
     ] as const;
     const emptyKind = dashboard?.employeeCount === 0 ? 'noEmployees' : status;
 

@@ -1,9 +1,14 @@
+import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { SetupChecklist } from '@features/dashboard/SetupChecklist';
 import { NotificationPermissionBanner } from '@features/prompts/NotificationPermissionBanner';
+import { apiRoutes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
+import { invalidateRoutes } from '@shared/api/queries';
 import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
 import { useIsOnline } from '@shared/hooks/network';
+import { useHasScope } from '@shared/hooks/session';
 import { useOpenSupportRequests } from '@shared/hooks/support-queue/use-open-support-requests';
+import { refreshMe } from '@shared/lib/session/membership';
 import { Banner, QueryView, Screen, Skeleton, SkeletonRows } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,40 +27,47 @@ function FiguresSkeleton() {
     );
 }
 
+function SupportRequests({ hasFigures }: { hasFigures: boolean }) {
+    const { t } = useTranslation('dashboard');
+    const query = useOpenSupportRequests();
+    const requests = query.data?.items;
+    const isQueueOutdated = !useIsOnline() || query.isError;
+    return (
+        <>
+            {isQueueOutdated && (hasFigures || requests) && (
+                <Banner tone="warning" icon="refresh-cw" title={t('requests.unavailable')} onPress={query.refetch} />
+            )}
+            {query.isPending && <Skeleton className="h-20" />}
+            {requests && (requests.length > 0 || !isQueueOutdated) && <OpenRequests requests={requests} />}
+        </>
+    );
+}
+
 /** Requests and figures load separately, so that a failure of the figures never hides an urgent request. */
 export function Dashboard() {
     const { t } = useTranslation('dashboard');
     const navigation = useNavigation();
+    const hasWellbeingScope = useHasScope('wellbeing');
+    const canSetUp = useHasScope('all');
     const dashboardQuery = useDashboard();
-    const requestsQuery = useOpenSupportRequests();
-    const requests = requestsQuery.data?.items;
-    const isQueueOutdated = !useIsOnline() || requestsQuery.isError;
 
     return (
         <Screen
             title={t('title')}
             action={{ icon: 'settings', label: t('settings'), onPress: () => navigation.navigate('Settings') }}
-            onRefresh={() => Promise.all([dashboardQuery.refetch(), requestsQuery.refetch()])}
+            onRefresh={() => Promise.all([dashboardQuery.refetch(), invalidateRoutes(apiRoutes.listSupportRequests), refreshMe()])}
         >
-            {isQueueOutdated && (dashboardQuery.data ?? requests) && (
-                <Banner
-                    tone="warning"
-                    icon="refresh-cw"
-                    title={t('requests.unavailable')}
-                    onPress={requestsQuery.refetch}
-                />
-            )}
-            {requestsQuery.isPending && <Skeleton className="h-20" />}
-            {requests && (requests.length > 0 || !isQueueOutdated) && <OpenRequests requests={requests} />}
+            {hasWellbeingScope && <SupportRequests hasFigures={dashboardQuery.data !== undefined} />}
             <QueryView query={dashboardQuery} skeleton={<FiguresSkeleton />}>
                 {dashboard => {
-                    const checklist = <SetupChecklist setup={dashboard.setup} />;
+                    const checklist = canSetUp && <SetupChecklist setup={dashboard.setup} />;
                     const isNewOrganisation = !dashboard.setup.hasQuestions || !dashboard.setup.hasInvitedPeople;
                     return (
                         <>
                             {isNewOrganisation && checklist}
                             <DashboardFigures dashboard={dashboard} />
-                            <NotificationPermissionBanner />
+                            <ScopeNotice />
+                            {hasWellbeingScope && <NotificationPermissionBanner />}
                             {!isNewOrganisation && checklist}
                         </>
                     );

@@ -64,23 +64,23 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
     const { t } = useTranslation('dashboard');
     const { formatNumber } = useFormatters();
     const navigation = useNavigation();
-    const { employeeCount, overdueActionCount } = dashboard;
+    const { employeeCount, checkedInTodayCount, currentAssessmentCount, pendingReviewCount, overdueActionCount } = dashboard;
     return (
         <>
             <FadeIn index={1}>
                 <View className="flex-row flex-wrap gap-3">
-                    <ShareTile
+                    {checkedInTodayCount !== null && <ShareTile
                         title={t('figures.checkedIn')}
-                        count={dashboard.checkedInTodayCount}
+                        count={checkedInTodayCount}
                         totalCount={employeeCount}
                         onPress={() => navigation.navigate('CheckInReview')}
-                    />
-                    <ShareTile
+                    />}
+                    {currentAssessmentCount !== null && <ShareTile
                         title={t('figures.assessed')}
-                        count={dashboard.currentAssessmentCount}
+                        count={currentAssessmentCount}
                         totalCount={employeeCount}
                         onPress={() => navigation.navigate('AssessmentStatus')}
-                    />
+                    />}
                 </View>
             </FadeIn>
             <FadeIn index={2}>
@@ -88,12 +88,12 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
             </FadeIn>
             <FadeIn index={3}>
                 <RowGroup>
-                    <Row
+                    {pendingReviewCount !== null && <Row
                         icon="clipboard"
                         title={t('followUp.reviews')}
-                        value={formatNumber(dashboard.pendingReviewCount)}
+                        value={formatNumber(pendingReviewCount)}
                         onPress={() => navigation.navigate('ReviewQueue')}
-                    />
+                    />}
                     <Row
                         icon="tool"
                         title={t('followUp.overdueActions')}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuestions } from '@shared/hooks/assessment/use-questions';
 import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { useMe } from '@shared/hooks/session';
+import { useHasScope, useMe } from '@shared/hooks/session';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { refreshMe } from '@shared/lib/session/membership';
@@ -44,12 +44,16 @@ export function ManageMenu() {
     const { formatClockTime, formatWeekdays } = useFormatters();
     const isLargeText = useIsLargeText();
     const { user, organisation } = useMe();
+    const hasFullScope = useHasScope('all');
+    const hasWorkstationScope = useHasScope('workstation');
+    const hasWellbeingScope = useHasScope('wellbeing');
     const questionsQuery = useQuestions();
     const libraryQuery = useTrainingLibrary();
     const dashboardQuery = useDashboard();
 
     const schedule = organisation.checkInSchedule;
-    const { pendingReviewCount = 0, overdueActionCount = 0 } = dashboardQuery.data ?? {};
+    const pendingReviewCount = dashboardQuery.data?.pendingReviewCount ?? 0;
+    const overdueActionCount = dashboardQuery.data?.overdueActionCount ?? 0;
     const tileClassName = isLargeText ? 'basis-full' : 'grow basis-[8rem]';
 
     return (
@@ -60,7 +64,7 @@ export function ManageMenu() {
                 Promise.all([questionsQuery.refetch(), libraryQuery.refetch(), dashboardQuery.refetch(), refreshMe()])
             }
         >
-            <View className="flex-row flex-wrap gap-3">
+            {hasWorkstationScope && <View className="flex-row flex-wrap gap-3">
                 <FadeIn index={0} className={tileClassName}>
                     <EditorTile
                         icon="clipboard"
@@ -85,8 +89,8 @@ export function ManageMenu() {
                         onPress={() => navigate('TrainingList')}
                     />
                 </FadeIn>
-            </View>
-            <RowGroup>
+            </View>}
+            {hasFullScope && <RowGroup>
                 <Row
                     icon="bell"
                     title={t('schedule.title')}
@@ -111,9 +115,9 @@ export function ManageMenu() {
                     subtitle={organisation.name}
                     onPress={() => navigate('OrganisationSettings')}
                 />
-            </RowGroup>
+            </RowGroup>}
             <RowGroup title={t('menu.followUp')}>
-                <Row
+                {hasWorkstationScope && <Row
                     icon="check-square"
                     title={t('menu.reviews')}
                     trailing={
@@ -122,7 +126,7 @@ export function ManageMenu() {
                         )
                     }
                     onPress={() => navigate('ReviewQueue')}
-                />
+                />}
                 <Row
                     icon="tool"
                     title={t('menu.actions')}
@@ -137,12 +141,12 @@ export function ManageMenu() {
                     }
                     onPress={() => navigate('Actions')}
                 />
-                <Row icon="smile" title={t('menu.checkIns')} onPress={() => navigate('CheckInReview')} />
+                {hasWellbeingScope && <Row icon="smile" title={t('menu.checkIns')} onPress={() => navigate('CheckInReview')} />}
             </RowGroup>
             <RowGroup title={t('menu.reports')}>
                 <Row icon="trending-up" title={t('menu.insights')} onPress={() => navigate('Insights')} />
-                <Row icon="download" title={t('menu.exports')} onPress={() => navigate('Exports')} />
-                <Row icon="list" title={t('menu.auditLog')} onPress={() => navigate('AuditLog')} />
+                {hasWorkstationScope && <Row icon="download" title={t('menu.exports')} onPress={() => navigate('Exports')} />}
+                {hasFullScope && <Row icon="list" title={t('menu.auditLog')} onPress={() => navigate('AuditLog')} />}
             </RowGroup>
         </Screen>
     );

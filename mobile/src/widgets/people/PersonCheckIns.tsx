@@ -2,6 +2,7 @@ import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
 import { useNavigation } from '@react-navigation/native';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { usePersonCheckIns } from '@shared/hooks/people/use-people';
+import { useHasScope } from '@shared/hooks/session';
 import { Button, EmptyState, QueryList, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { PersonCaption } from './PersonCaption';
@@ -10,6 +11,7 @@ export function PersonCheckIns({ userId }: { userId: string }) {
     const { t } = useTranslation('people');
     const navigation = useNavigation();
     const { formatDay } = useCheckInDates();
+    const canEditSchedule = useHasScope('all');
     const query = usePersonCheckIns(userId);
     return (
         <Screen title={t('person.checkIns')} body="fixed" subheader={<PersonCaption userId={userId} />}>
@@ -22,11 +24,11 @@ export function PersonCheckIns({ userId }: { userId: string }) {
                         title={t('person.noCheckInsTitle')}
                         message={t('person.noCheckInsMessage')}
                     >
-                        <Button
+                        {canEditSchedule && <Button
                             variant="secondary"
                             label={t('person.editSchedule')}
                             onPress={() => navigation.navigate('ScheduleEditor')}
-                        />
+                        />}
                     </EmptyState>
                 }
             />

@@ -1,13 +1,14 @@
 import { AssessmentRow } from '@entities/assessment/AssessmentRow';
 import { PersonProfile } from '@entities/people/PersonProfile';
 import { useActivityLabels } from '@entities/people/use-activity-labels';
+import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { DeletePersonData } from '@features/people/DeletePersonData';
 import { MemberActions } from '@features/people/MemberActions';
 import { apiRoutes, type Person } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
 import { usePerson, usePersonAssessments } from '@shared/hooks/people/use-people';
-import { useMe } from '@shared/hooks/session';
+import { useHasScope, useMe } from '@shared/hooks/session';
 import { ErrorNotice, QueryView, Row, RowGroup, Screen, SectionHeading, Skeleton, SkeletonRows } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,21 +51,23 @@ function RecordRows({ person }: { person: Person }) {
     const { t } = useTranslation('people');
     const navigation = useNavigation();
     const { checkInLabel } = useActivityLabels(person);
+    const hasTraining = useHasScope('workstation');
+    const hasCheckIns = useHasScope('wellbeing');
     const isSelf = useMe().user.id === person.id;
     return (
         <RowGroup title={t('person.records')} footer={isSelf || person.removedAt ? undefined : t('person.accessHint')}>
-            <Row
+            {hasTraining && <Row
                 icon="play-circle"
                 title={t('person.training')}
                 subtitle={t('person.trainingHint')}
                 onPress={() => navigation.navigate('PersonTraining', { userId: person.id })}
-            />
-            <Row
+            />}
+            {hasCheckIns && <Row
                 icon="smile"
                 title={t('person.checkIns')}
                 subtitle={checkInLabel}
                 onPress={() => navigation.navigate('PersonCheckIns', { userId: person.id })}
-            />
+            />}
         </RowGroup>
     );
 }
@@ -86,6 +89,7 @@ function PersonSkeleton() {
 export function PersonDetail({ userId }: { userId: string }) {
     const { t } = useTranslation('people');
     const query = usePerson(userId);
+    const canManagePeople = useHasScope('all');
     return (
         <Screen
             title={t('person.title')}
@@ -97,7 +101,9 @@ export function PersonDetail({ userId }: { userId: string }) {
                         <PersonProfile person={person} />
                         <AssessmentRows userId={userId} />
                         <RecordRows person={person} />
-                        {person.removedAt ? <DeletePersonData person={person} /> : <MemberActions person={person} />}
+                        {!person.removedAt && <MemberActions person={person} />}
+{person.removedAt && canManagePeople && <DeletePersonData person={person} />}
+<ScopeNotice />
                     </>
                 )}
             </QueryView>

@@ -51,13 +51,15 @@ function AdministratorRows() {
         ) : (
             <SkeletonRows rowCount={2} />
         );
+    const hasNarrowedScope = query.data.items.some(({ adminScope }) => adminScope !== 'all');
     return (
         <RowGroup footer={t('whoSeesWhat.administratorsFooter')}>
-            {query.data.items.map(({ id, displayName }) => (
+            {query.data.items.map(({ id, displayName, adminScope }) => (
                 <Row
                     key={id}
                     leading={<Avatar name={displayName} size={36} />}
                     title={displayName}
+                    subtitle={hasNarrowedScope ? t(`whoSeesWhat.scope.${adminScope}`) : undefined}
                     value={id === user.id ? t('whoSeesWhat.you') : undefined}
                 />
             ))}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useExport, type ExportKind } from '@shared/hooks/reports/use-export';
+import { useHasScope } from '@shared/hooks/session';
 import { Banner, ErrorNotice, IconButton, Row, RowGroup, Screen, type IconName } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,8 @@ const EXPORTS: { kind: ExportKind; icon: IconName }[] = [
 ];
 
 export function ExportList() {
-    const { t } = useTranslation('reports');
+    const { t } = useTranslation(['reports', 'scopes']);
+    const hasFullScope = useHasScope('all');
     const navigation = useNavigation();
     const { mutate: exportFile, error, isPending, variables: lastKind } = useExport();
     const openPeople = () =>
@@ -47,7 +49,7 @@ export function ExportList() {
                     onPress={openPeople}
                 />
             </RowGroup>
-            <Banner icon="lock" title={t('exports.privacyTitle')} message={t('exports.privacyMessage')} />
+            <Banner icon="lock" title={t('exports.privacyTitle')} message={t(hasFullScope ? 'exports.privacyMessage' : 'scopes:exports')} />
         </Screen>
     );
 }

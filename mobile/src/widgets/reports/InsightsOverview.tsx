@@ -1,10 +1,12 @@
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
+import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { TrendCard } from '@features/reports/TrendCard';
 import { MIN_PEOPLE_PER_AVERAGE, type Insights } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useInsights } from '@shared/hooks/reports/use-reports';
+import { useHasScope } from '@shared/hooks/session';
 import { EmptyState, QueryView, Row, RowGroup, Screen, Skeleton } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
@@ -38,8 +40,9 @@ function InsightsBody({ insights }: { insights: Insights }) {
     const { t } = useTranslation(['reports', 'dashboard']);
     const navigation = useNavigation();
     const { formatNumber, formatPercent } = useFormatters();
+    const hasCheckIns = useHasScope('wellbeing');
     const hasActivity = [...insights.weeks, ...insights.previousWeeks].some(
-        week => week.openRiskCount > 0 || week.checkInRate > 0
+        week => week.openRiskCount > 0 || (week.checkInRate ?? 0) > 0
     );
     if (!hasActivity && insights.commonRisks.length === 0) {
         return (
@@ -56,7 +59,7 @@ function InsightsBody({ insights }: { insights: Insights }) {
                 formatValue={formatNumber}
                 link={{ label: t('dashboard:risks.seeAll'), onPress: () => navigation.navigate('OpenRisks') }}
             />
-            <TrendCard
+            {hasCheckIns && <><TrendCard
                 insights={insights}
                 metric="checkInRate"
                 title={t('insights.checkInRate')}
@@ -72,8 +75,9 @@ function InsightsBody({ insights }: { insights: Insights }) {
                 minimum={1}
                 maximum={5}
                 formatValue={mood => formatNumber(mood, 1)}
-            />
+            /></>}
             {insights.commonRisks.length > 0 && <CommonRisks risks={insights.commonRisks} />}
+<ScopeNotice />
         </>
     );
 }

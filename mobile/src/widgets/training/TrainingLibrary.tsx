@@ -3,7 +3,7 @@ import { apiRoutes, type TrainingSummary } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { refetchStaleRoutes } from '@shared/api/queries';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
-import { useIsAdministrator } from '@shared/hooks/session';
+import { useHasScope } from '@shared/hooks/session';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { useRefreshOnReturn } from '@shared/hooks/use-refresh-on-return';
 import { findRecommendedItems } from '@shared/lib/assessment/recommended-training';
@@ -27,7 +27,7 @@ function CompletionCard({ library }: { library: readonly TrainingSummary[] }) {
 export function TrainingLibrary() {
     const { t } = useTranslation('training');
     const navigation = useNavigation();
-    const isAdministrator = useIsAdministrator();
+    const canEditTraining = useHasScope('workstation');
     const query = useTrainingLibrary();
     useRefreshOnReturn(refreshLibrary);
     const { assessment } = useLatestAssessment();
@@ -41,9 +41,9 @@ export function TrainingLibrary() {
         <EmptyState
             illustration="training"
             title={t('empty.title')}
-            message={isAdministrator ? t('empty.administratorMessage') : t('empty.message')}
+            message={canEditTraining ? t('empty.administratorMessage') : t('empty.message')}
         >
-            {isAdministrator && (
+            {canEditTraining && (
                 <Button icon="plus" label={t('empty.action')} onPress={() => navigation.navigate('TrainingEditor')} />
             )}
         </EmptyState>

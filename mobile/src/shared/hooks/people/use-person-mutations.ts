@@ -1,4 +1,4 @@
-import { apiRoutes, type GrantableRole } from '@nookwell/contract';
+import { apiRoutes, type RoleChange } from '@nookwell/contract';
 import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes, queryClient } from '@shared/api/queries';
 import { refreshMe } from '@shared/lib/session/membership';
@@ -27,7 +27,7 @@ async function refreshMembership(): Promise<void> {
 
 export function useChangeRole(userId: string) {
     return useMutation({
-        mutationFn: (role: GrantableRole) => callApi(apiRoutes.changeRole, { params: { id: userId }, body: { role } }),
+        mutationFn: (body: RoleChange) => callApi(apiRoutes.changeRole, { params: { id: userId }, body }),
         onSuccess: refreshMembership,
     });
 }
