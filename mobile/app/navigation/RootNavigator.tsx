@@ -51,9 +51,11 @@ export function RootNavigator() {
                 {isMember && isAdministrator && (
                     <>
                         <Stack.Screen name="AdminTabs" component={AdminTabs} />
-{/* A change of scope closes these screens, and leaves the person's own forms open. */}
-<Stack.Group navigationKey={adminScope}>{adminScreens}
-{manageScreens}</Stack.Group>
+                        {/* A change of scope closes these screens, and leaves the person's own forms open. */}
+                        <Stack.Group navigationKey={adminScope}>
+                            {adminScreens}
+                            {manageScreens}
+                        </Stack.Group>
                     </>
                 )}
                 {isMember && (

@@ -40,11 +40,13 @@ export function AdminTabs() {
     return (
         <AdminTab.Navigator {...NAVIGATOR_PROPS}>
             <AdminTab.Screen name="Dashboard" component={DashboardScreen} />
-            {hasSupportQueue && <AdminTab.Screen
-                name="SupportQueue"
-                component={SupportQueueScreen}
-                options={{ tabBarBadge: openSupportCount }}
-            />}
+            {hasSupportQueue && (
+                <AdminTab.Screen
+                    name="SupportQueue"
+                    component={SupportQueueScreen}
+                    options={{ tabBarBadge: openSupportCount }}
+                />
+            )}
             <AdminTab.Screen name="People" component={PeopleScreen} />
             <AdminTab.Screen name="Manage" component={ManageScreen} />
             <AdminTab.Screen name="MyHome" component={HomeScreen} />

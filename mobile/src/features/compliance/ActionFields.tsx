@@ -1,4 +1,11 @@
-import { addCalendarDays, getCalendarDate, hasScope, TEXT_LIMITS, type ActionSummary, type PersonReference } from '@nookwell/contract';
+import {
+    addCalendarDays,
+    getCalendarDate,
+    hasScope,
+    TEXT_LIMITS,
+    type ActionSummary,
+    type PersonReference,
+} from '@nookwell/contract';
 import { useDeviceServices } from '@shared/context/device-services';
 import { useMe } from '@shared/hooks/session';
 import { useAdministrators } from '@shared/hooks/support/use-administrators';
@@ -28,7 +35,10 @@ export function ActionFields({ control, storedAssignee, scope, isPersonRemoved }
     const { field: completionField } = useController({ control, name: 'isCompleted' });
 
     // The current assignee is listed first, also when they are no longer an administrator.
-    const otherAdministrators = administratorsQuery.data?.items.filter(({ id, adminScope }) => id !== storedAssignee?.id && hasScope({ role: 'admin', adminScope }, scope)) ?? [];
+    const otherAdministrators =
+        administratorsQuery.data?.items.filter(
+            ({ id, adminScope }) => id !== storedAssignee?.id && hasScope({ role: 'admin', adminScope }, scope)
+        ) ?? [];
     const assigneeOptions = [storedAssignee ?? [], otherAdministrators]
         .flat()
         .map(({ id, displayName }) => ({ value: id, label: displayName }));

@@ -82,7 +82,7 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
                             control={editor.form.control}
                             storedAssignee={editor.record?.assignee ?? null}
                             scope={scope}
- isPersonRemoved={isPersonRemoved}
+                            isPersonRemoved={isPersonRemoved}
                         />
                     )}
                 </QueryView>

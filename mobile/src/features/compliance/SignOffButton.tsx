@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 export function SignOffButton({ assessment, onPress }: { assessment: AssessmentDetail; onPress: () => void }) {
     const { t } = useTranslation('compliance');
     const isOwnAssessment = useMe().user.id === assessment.userId;
-    const signerCount = useAdministrators().data?.items.filter(({ adminScope }) => adminScope !== 'wellbeing').length ?? 1;
+    const signerCount =
+        useAdministrators().data?.items.filter(({ adminScope }) => adminScope !== 'wellbeing').length ?? 1;
     if (isOwnAssessment && signerCount > 1) return <Hint icon="info" text={t('signOff.ownAssessment')} />;
     return <Button icon="user-check" label={t('signOff.action')} onPress={onPress} />;
 }

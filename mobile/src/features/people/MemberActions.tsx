@@ -77,14 +77,26 @@ export function MemberActions({ person }: { person: Person }) {
 
     return (
         <>
-            <RowGroup title={t('person.manage')} footer={isOwner && canManagePeople ? t('person.ownerNote') : undefined}>
-{canManagePeople && <Row
-                    icon="shield"
-                    title={t('role.label')}
-                    value={t(`common:roles.${role}`)}
-                    onPress={isOwner ? undefined : () => setOpenSheet('role')}
-                />}
-{canManagePeople && role === 'admin' && <Row icon="eye" title={t('scopes:label')} value={t(`scopes:name.${person.adminScope}`)} onPress={user.role === 'owner' ? () => setOpenSheet('scope') : undefined} />}
+            <RowGroup
+                title={t('person.manage')}
+                footer={isOwner && canManagePeople ? t('person.ownerNote') : undefined}
+            >
+                {canManagePeople && (
+                    <Row
+                        icon="shield"
+                        title={t('role.label')}
+                        value={t(`common:roles.${role}`)}
+                        onPress={isOwner ? undefined : () => setOpenSheet('role')}
+                    />
+                )}
+                {canManagePeople && role === 'admin' && (
+                    <Row
+                        icon="eye"
+                        title={t('scopes:label')}
+                        value={t(`scopes:name.${person.adminScope}`)}
+                        onPress={user.role === 'owner' ? () => setOpenSheet('scope') : undefined}
+                    />
+                )}
                 {canReassess && (
                     <ConfirmedActionRow
                         action="reassess"
@@ -101,9 +113,14 @@ export function MemberActions({ person }: { person: Person }) {
                 )}
             </RowGroup>
             {openSheet === 'role' && !isOwner && (
-                <RoleSheet userId={person.id} currentRole={role} currentScope={person.adminScope} onClose={closeSheet} />
+                <RoleSheet
+                    userId={person.id}
+                    currentRole={role}
+                    currentScope={person.adminScope}
+                    onClose={closeSheet}
+                />
             )}
-{openSheet === 'scope' && role === 'admin' && <ScopeSheet person={person} onClose={closeSheet} />}
+            {openSheet === 'scope' && role === 'admin' && <ScopeSheet person={person} onClose={closeSheet} />}
         </>
     );
 }

@@ -50,7 +50,12 @@ export function RoleSheet({
                 />
             }
         >
-            <RoleChoices value={role} onChange={setRole} adminScope={adminScope} onScopeChange={canChooseScope ? setAdminScope : undefined} />
+            <RoleChoices
+                value={role}
+                onChange={setRole}
+                adminScope={adminScope}
+                onScopeChange={canChooseScope ? setAdminScope : undefined}
+            />
             {isDemotion && (
                 <Banner
                     isAlert

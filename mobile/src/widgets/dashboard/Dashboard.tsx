@@ -55,7 +55,9 @@ export function Dashboard() {
         <Screen
             title={t('title')}
             action={{ icon: 'settings', label: t('settings'), onPress: () => navigation.navigate('Settings') }}
-            onRefresh={() => Promise.all([dashboardQuery.refetch(), invalidateRoutes(apiRoutes.listSupportRequests), refreshMe()])}
+            onRefresh={() =>
+                Promise.all([dashboardQuery.refetch(), invalidateRoutes(apiRoutes.listSupportRequests), refreshMe()])
+            }
         >
             {hasWellbeingScope && <SupportRequests hasFigures={dashboardQuery.data !== undefined} />}
             <QueryView query={dashboardQuery} skeleton={<FiguresSkeleton />}>

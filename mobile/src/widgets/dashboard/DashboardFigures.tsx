@@ -64,23 +64,28 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
     const { t } = useTranslation('dashboard');
     const { formatNumber } = useFormatters();
     const navigation = useNavigation();
-    const { employeeCount, checkedInTodayCount, currentAssessmentCount, pendingReviewCount, overdueActionCount } = dashboard;
+    const { employeeCount, checkedInTodayCount, currentAssessmentCount, pendingReviewCount, overdueActionCount } =
+        dashboard;
     return (
         <>
             <FadeIn index={1}>
                 <View className="flex-row flex-wrap gap-3">
-                    {checkedInTodayCount !== null && <ShareTile
-                        title={t('figures.checkedIn')}
-                        count={checkedInTodayCount}
-                        totalCount={employeeCount}
-                        onPress={() => navigation.navigate('CheckInReview')}
-                    />}
-                    {currentAssessmentCount !== null && <ShareTile
-                        title={t('figures.assessed')}
-                        count={currentAssessmentCount}
-                        totalCount={employeeCount}
-                        onPress={() => navigation.navigate('AssessmentStatus')}
-                    />}
+                    {checkedInTodayCount !== null && (
+                        <ShareTile
+                            title={t('figures.checkedIn')}
+                            count={checkedInTodayCount}
+                            totalCount={employeeCount}
+                            onPress={() => navigation.navigate('CheckInReview')}
+                        />
+                    )}
+                    {currentAssessmentCount !== null && (
+                        <ShareTile
+                            title={t('figures.assessed')}
+                            count={currentAssessmentCount}
+                            totalCount={employeeCount}
+                            onPress={() => navigation.navigate('AssessmentStatus')}
+                        />
+                    )}
                 </View>
             </FadeIn>
             <FadeIn index={2}>
@@ -88,12 +93,14 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
             </FadeIn>
             <FadeIn index={3}>
                 <RowGroup>
-                    {pendingReviewCount !== null && <Row
-                        icon="clipboard"
-                        title={t('followUp.reviews')}
-                        value={formatNumber(pendingReviewCount)}
-                        onPress={() => navigation.navigate('ReviewQueue')}
-                    />}
+                    {pendingReviewCount !== null && (
+                        <Row
+                            icon="clipboard"
+                            title={t('followUp.reviews')}
+                            value={formatNumber(pendingReviewCount)}
+                            onPress={() => navigation.navigate('ReviewQueue')}
+                        />
+                    )}
                     <Row
                         icon="tool"
                         title={t('followUp.overdueActions')}

@@ -64,69 +64,75 @@ export function ManageMenu() {
                 Promise.all([questionsQuery.refetch(), libraryQuery.refetch(), dashboardQuery.refetch(), refreshMe()])
             }
         >
-            {hasWorkstationScope && <View className="flex-row flex-wrap gap-3">
-                <FadeIn index={0} className={tileClassName}>
-                    <EditorTile
-                        icon="clipboard"
-                        title={t('editors:questions.title')}
-                        caption={
-                            questionsQuery.data?.length
-                                ? t('menu.questionCount', { count: questionsQuery.data.length })
-                                : t('menu.questionsHint')
-                        }
-                        onPress={() => navigate('Questions')}
-                    />
-                </FadeIn>
-                <FadeIn index={1} className={tileClassName}>
-                    <EditorTile
-                        icon="play-circle"
-                        title={t('editors:training.title')}
-                        caption={
-                            libraryQuery.data?.length
-                                ? t('menu.trainingCount', { count: libraryQuery.data.length })
-                                : t('menu.trainingHint')
-                        }
-                        onPress={() => navigate('TrainingList')}
-                    />
-                </FadeIn>
-            </View>}
-            {hasFullScope && <RowGroup>
-                <Row
-                    icon="bell"
-                    title={t('schedule.title')}
-                    subtitle={
-                        schedule.enabled
-                            ? `${formatClockTime(schedule.time)} · ${formatWeekdays(schedule.weekdays)}`
-                            : t('menu.scheduleOff')
-                    }
-                    onPress={() => navigate('ScheduleEditor')}
-                />
-                {user.role === 'owner' && (
+            {hasWorkstationScope && (
+                <View className="flex-row flex-wrap gap-3">
+                    <FadeIn index={0} className={tileClassName}>
+                        <EditorTile
+                            icon="clipboard"
+                            title={t('editors:questions.title')}
+                            caption={
+                                questionsQuery.data?.length
+                                    ? t('menu.questionCount', { count: questionsQuery.data.length })
+                                    : t('menu.questionsHint')
+                            }
+                            onPress={() => navigate('Questions')}
+                        />
+                    </FadeIn>
+                    <FadeIn index={1} className={tileClassName}>
+                        <EditorTile
+                            icon="play-circle"
+                            title={t('editors:training.title')}
+                            caption={
+                                libraryQuery.data?.length
+                                    ? t('menu.trainingCount', { count: libraryQuery.data.length })
+                                    : t('menu.trainingHint')
+                            }
+                            onPress={() => navigate('TrainingList')}
+                        />
+                    </FadeIn>
+                </View>
+            )}
+            {hasFullScope && (
+                <RowGroup>
                     <Row
-                        icon="info"
-                        title={t('editors:info.title')}
-                        subtitle={t('menu.infoHint')}
-                        onPress={() => navigate('InfoPages')}
+                        icon="bell"
+                        title={t('schedule.title')}
+                        subtitle={
+                            schedule.enabled
+                                ? `${formatClockTime(schedule.time)} · ${formatWeekdays(schedule.weekdays)}`
+                                : t('menu.scheduleOff')
+                        }
+                        onPress={() => navigate('ScheduleEditor')}
+                    />
+                    {user.role === 'owner' && (
+                        <Row
+                            icon="info"
+                            title={t('editors:info.title')}
+                            subtitle={t('menu.infoHint')}
+                            onPress={() => navigate('InfoPages')}
+                        />
+                    )}
+                    <Row
+                        icon="briefcase"
+                        title={t('organisation.title')}
+                        subtitle={organisation.name}
+                        onPress={() => navigate('OrganisationSettings')}
+                    />
+                </RowGroup>
+            )}
+            <RowGroup title={t('menu.followUp')}>
+                {hasWorkstationScope && (
+                    <Row
+                        icon="check-square"
+                        title={t('menu.reviews')}
+                        trailing={
+                            pendingReviewCount > 0 && (
+                                <Badge label={t('menu.pendingReviews', { count: pendingReviewCount })} />
+                            )
+                        }
+                        onPress={() => navigate('ReviewQueue')}
                     />
                 )}
-                <Row
-                    icon="briefcase"
-                    title={t('organisation.title')}
-                    subtitle={organisation.name}
-                    onPress={() => navigate('OrganisationSettings')}
-                />
-            </RowGroup>}
-            <RowGroup title={t('menu.followUp')}>
-                {hasWorkstationScope && <Row
-                    icon="check-square"
-                    title={t('menu.reviews')}
-                    trailing={
-                        pendingReviewCount > 0 && (
-                            <Badge label={t('menu.pendingReviews', { count: pendingReviewCount })} />
-                        )
-                    }
-                    onPress={() => navigate('ReviewQueue')}
-                />}
                 <Row
                     icon="tool"
                     title={t('menu.actions')}
@@ -141,11 +147,15 @@ export function ManageMenu() {
                     }
                     onPress={() => navigate('Actions')}
                 />
-                {hasWellbeingScope && <Row icon="smile" title={t('menu.checkIns')} onPress={() => navigate('CheckInReview')} />}
+                {hasWellbeingScope && (
+                    <Row icon="smile" title={t('menu.checkIns')} onPress={() => navigate('CheckInReview')} />
+                )}
             </RowGroup>
             <RowGroup title={t('menu.reports')}>
                 <Row icon="trending-up" title={t('menu.insights')} onPress={() => navigate('Insights')} />
-                {hasWorkstationScope && <Row icon="download" title={t('menu.exports')} onPress={() => navigate('Exports')} />}
+                {hasWorkstationScope && (
+                    <Row icon="download" title={t('menu.exports')} onPress={() => navigate('Exports')} />
+                )}
                 {hasFullScope && <Row icon="list" title={t('menu.auditLog')} onPress={() => navigate('AuditLog')} />}
             </RowGroup>
         </Screen>

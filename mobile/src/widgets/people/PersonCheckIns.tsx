@@ -24,11 +24,13 @@ export function PersonCheckIns({ userId }: { userId: string }) {
                         title={t('person.noCheckInsTitle')}
                         message={t('person.noCheckInsMessage')}
                     >
-                        {canEditSchedule && <Button
-                            variant="secondary"
-                            label={t('person.editSchedule')}
-                            onPress={() => navigation.navigate('ScheduleEditor')}
-                        />}
+                        {canEditSchedule && (
+                            <Button
+                                variant="secondary"
+                                label={t('person.editSchedule')}
+                                onPress={() => navigation.navigate('ScheduleEditor')}
+                            />
+                        )}
                     </EmptyState>
                 }
             />

@@ -56,18 +56,22 @@ function RecordRows({ person }: { person: Person }) {
     const isSelf = useMe().user.id === person.id;
     return (
         <RowGroup title={t('person.records')} footer={isSelf || person.removedAt ? undefined : t('person.accessHint')}>
-            {hasTraining && <Row
-                icon="play-circle"
-                title={t('person.training')}
-                subtitle={t('person.trainingHint')}
-                onPress={() => navigation.navigate('PersonTraining', { userId: person.id })}
-            />}
-            {hasCheckIns && <Row
-                icon="smile"
-                title={t('person.checkIns')}
-                subtitle={checkInLabel}
-                onPress={() => navigation.navigate('PersonCheckIns', { userId: person.id })}
-            />}
+            {hasTraining && (
+                <Row
+                    icon="play-circle"
+                    title={t('person.training')}
+                    subtitle={t('person.trainingHint')}
+                    onPress={() => navigation.navigate('PersonTraining', { userId: person.id })}
+                />
+            )}
+            {hasCheckIns && (
+                <Row
+                    icon="smile"
+                    title={t('person.checkIns')}
+                    subtitle={checkInLabel}
+                    onPress={() => navigation.navigate('PersonCheckIns', { userId: person.id })}
+                />
+            )}
         </RowGroup>
     );
 }
@@ -102,8 +106,8 @@ export function PersonDetail({ userId }: { userId: string }) {
                         <AssessmentRows userId={userId} />
                         <RecordRows person={person} />
                         {!person.removedAt && <MemberActions person={person} />}
-{person.removedAt && canManagePeople && <DeletePersonData person={person} />}
-<ScopeNotice />
+                        {person.removedAt && canManagePeople && <DeletePersonData person={person} />}
+                        <ScopeNotice />
                     </>
                 )}
             </QueryView>

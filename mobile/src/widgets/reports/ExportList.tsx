@@ -49,7 +49,11 @@ export function ExportList() {
                     onPress={openPeople}
                 />
             </RowGroup>
-            <Banner icon="lock" title={t('exports.privacyTitle')} message={t(hasFullScope ? 'exports.privacyMessage' : 'scopes:exports')} />
+            <Banner
+                icon="lock"
+                title={t('exports.privacyTitle')}
+                message={t(hasFullScope ? 'exports.privacyMessage' : 'scopes:exports')}
+            />
         </Screen>
     );
 }

@@ -59,25 +59,29 @@ function InsightsBody({ insights }: { insights: Insights }) {
                 formatValue={formatNumber}
                 link={{ label: t('dashboard:risks.seeAll'), onPress: () => navigation.navigate('OpenRisks') }}
             />
-            {hasCheckIns && <><TrendCard
-                insights={insights}
-                metric="checkInRate"
-                title={t('insights.checkInRate')}
-                note={t('insights.checkInRateNote')}
-                maximum={1}
-                formatValue={formatPercent}
-            />
-            <TrendCard
-                insights={insights}
-                metric="averageMood"
-                title={t('insights.averageMood')}
-                note={t('insights.averageMoodNote', { count: MIN_PEOPLE_PER_AVERAGE })}
-                minimum={1}
-                maximum={5}
-                formatValue={mood => formatNumber(mood, 1)}
-            /></>}
+            {hasCheckIns && (
+                <>
+                    <TrendCard
+                        insights={insights}
+                        metric="checkInRate"
+                        title={t('insights.checkInRate')}
+                        note={t('insights.checkInRateNote')}
+                        maximum={1}
+                        formatValue={formatPercent}
+                    />
+                    <TrendCard
+                        insights={insights}
+                        metric="averageMood"
+                        title={t('insights.averageMood')}
+                        note={t('insights.averageMoodNote', { count: MIN_PEOPLE_PER_AVERAGE })}
+                        minimum={1}
+                        maximum={5}
+                        formatValue={mood => formatNumber(mood, 1)}
+                    />
+                </>
+            )}
             {insights.commonRisks.length > 0 && <CommonRisks risks={insights.commonRisks} />}
-<ScopeNotice />
+            <ScopeNotice />
         </>
     );
 }

@@ -87,7 +87,9 @@ it.each([
     expect(assessment).toMatchObject({ ...result, answers: { length: titles.length } });
     expect(person.overallLevel).toBe(result.overallLevel);
     expect((await callApi(apiRoutes.listOpenRisks)).items.map(risk => risk.title)).toEqual(titles);
-    expect((await callApi(apiRoutes.listActions)).items.map(action => action.riskTitle).sort()).toEqual(titles.toSorted());
+    expect((await callApi(apiRoutes.listActions)).items.map(action => action.riskTitle).sort()).toEqual(
+        titles.toSorted()
+    );
 });
 
 it('orders and pages the reviews of scope workstation by the visible level', async () => {

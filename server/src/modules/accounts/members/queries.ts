@@ -57,7 +57,11 @@ export function selectEmployees(database: Database, orgId: string) {
 }
 
 /** The active administrators whose scope covers `requiredScope`, the owner included, by name. */
-export function listAdministrators(database: Database, orgId: string, requiredScope: RequiredScope = 'any'): Promise<Administrator[]> {
+export function listAdministrators(
+    database: Database,
+    orgId: string,
+    requiredScope: RequiredScope = 'any'
+): Promise<Administrator[]> {
     return database
         .selectFrom('users')
         .select(['id', 'displayName', 'adminScope'])

@@ -35,7 +35,8 @@ export function changeRole(
         const user = await getActiveUser(transaction, caller, userId);
         assertNotOwner(user);
         const { role = user.role, adminScope = user.adminScope } = input;
-        if (input.adminScope && role !== 'admin') throw new ApiError('invalid_request', 'adminScope requires role admin');
+        if (input.adminScope && role !== 'admin')
+            throw new ApiError('invalid_request', 'adminScope requires role admin');
 
         if (role !== user.role) {
             await applyRole(transaction, change, role);

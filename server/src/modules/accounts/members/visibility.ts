@@ -49,7 +49,10 @@ export function getVisibleColumns(viewer: Viewer) {
         sql`(select ${aggregate} from risk_items where assessment_id = assessments.id and ${isRiskItemVisible(viewer)})`;
 
     return {
-        overallLevel: restrictColumn<RiskColour | null>('overallLevel', aggregateItems(sql`coalesce(min(colour), 'green')`)),
+        overallLevel: restrictColumn<RiskColour | null>(
+            'overallLevel',
+            aggregateItems(sql`coalesce(min(colour), 'green')`)
+        ),
         score: restrictColumn<number>('score', aggregateItems(sql`coalesce(sum(severity), 0)`)),
         redCount: restrictColumn<number>('redCount', aggregateItems(sql`count(*) filter (where colour = 'red')`)),
         amberCount: restrictColumn<number>('amberCount', aggregateItems(sql`count(*) filter (where colour = 'amber')`)),
@@ -69,6 +72,8 @@ export function getVisiblePersonColumns(viewer: Viewer) {
     )`;
     return {
         overallLevel: viewer.adminScope === 'all' ? sql<RiskColour | null>`users.overall_level` : narrowedLevel,
-        lastCheckInAt: sql<string | null>`${viewer.adminScope === 'workstation' ? sql`null` : sql`users.last_check_in_at`}`,
+        lastCheckInAt: sql<
+            string | null
+        >`${viewer.adminScope === 'workstation' ? sql`null` : sql`users.last_check_in_at`}`,
     };
 }

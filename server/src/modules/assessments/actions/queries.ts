@@ -131,7 +131,9 @@ function listOpenActions(database: Database, caller: MemberCaller, pageQuery: Pa
 
 /** Most recently completed first. */
 function listCompletedActions(database: Database, caller: MemberCaller, pageQuery: PageQuery) {
-    const query = selectSummaries(database, caller.orgId).where('completedAt', 'is not', null).where(isRiskItemVisible(caller));
+    const query = selectSummaries(database, caller.orgId)
+        .where('completedAt', 'is not', null)
+        .where(isRiskItemVisible(caller));
     return getPage(query, pageQuery, {
         columns: ['completedAt', 'actions.id'],
         direction: 'desc',

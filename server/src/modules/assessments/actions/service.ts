@@ -45,10 +45,18 @@ export function requestAction(
     });
 }
 
-async function assertAssignable(database: Database, orgId: string, { scope }: ActionSummary, assigneeId: string): Promise<void> {
+async function assertAssignable(
+    database: Database,
+    orgId: string,
+    { scope }: ActionSummary,
+    assigneeId: string
+): Promise<void> {
     const administrators = await listAdministrators(database, orgId, scope);
     if (!administrators.some(administrator => administrator.id === assigneeId)) {
-        throw new ApiError('invalid_request', `assigneeId ${assigneeId} is not an administrator with adminScope ${scope} or all`);
+        throw new ApiError(
+            'invalid_request',
+            `assigneeId ${assigneeId} is not an administrator with adminScope ${scope} or all`
+        );
     }
 }
 

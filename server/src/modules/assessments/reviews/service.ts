@@ -23,8 +23,14 @@ export function signOffAssessment(
         if (status === 'superseded') {
             throw new ApiError('assessment_superseded', `assessment ${assessmentId} has been superseded`);
         }
-        if (userId === caller.userId && (await listAdministrators(transaction, caller.orgId, 'workstation')).length > 1) {
-            throw new ApiError('own_record', 'only the sole administrator who can sign off may sign off their own assessment');
+        if (
+            userId === caller.userId &&
+            (await listAdministrators(transaction, caller.orgId, 'workstation')).length > 1
+        ) {
+            throw new ApiError(
+                'own_record',
+                'only the sole administrator who can sign off may sign off their own assessment'
+            );
         }
 
         const createdAt = clock.now().toISOString();
@@ -40,6 +46,10 @@ export function signOffAssessment(
             .execute();
         await recordAuditEvent(transaction, { caller, type: 'assessment_signed_off', subjectId: userId, createdAt });
         await recordView({ database: transaction, clock }, caller, 'assessment', [userId]);
-        return getAssessmentDetail(transaction, caller, await getSubmittedAssessment(transaction, caller, assessmentId));
+        return getAssessmentDetail(
+            transaction,
+            caller,
+            await getSubmittedAssessment(transaction, caller, assessmentId)
+        );
     });
 }

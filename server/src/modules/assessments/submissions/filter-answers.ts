@@ -20,7 +20,10 @@ async function getConfidentialQuestionIds(database: Database, assessment: Answer
         )
         .execute();
     const confidentialAnswers = assessment.answers.filter(answer => answer.isConfidential);
-    return new Set([...questions.map(question => question.id), ...confidentialAnswers.map(answer => answer.questionId)]);
+    return new Set([
+        ...questions.map(question => question.id),
+        ...confidentialAnswers.map(answer => answer.questionId),
+    ]);
 }
 
 /** Keeps the answers, risk items and changes that `scope` handles. */

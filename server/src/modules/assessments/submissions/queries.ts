@@ -25,7 +25,12 @@ export function selectSummaries(database: Database, viewer: Viewer) {
         .selectFrom('assessments')
         .innerJoin('users', 'users.id', 'assessments.userId')
         .select(['assessments.id', 'assessments.orgId', 'userId', 'status', 'startedAt', 'submittedAt'])
-        .select([overallLevel.as('overallLevel'), score.as('score'), redCount.as('redCount'), amberCount.as('amberCount')])
+        .select([
+            overallLevel.as('overallLevel'),
+            score.as('score'),
+            redCount.as('redCount'),
+            amberCount.as('amberCount'),
+        ])
         .select(['signedOffAt', 'signedOffBy', signOffComment.as('signOffComment')])
         .select(['users.displayName', 'assessments.signerName']);
 }
@@ -101,7 +106,11 @@ export function findPreviousAssessment(database: Database, viewer: Viewer, { use
         .executeTakeFirst();
 }
 
-export async function getAssessmentDetail(database: Database, viewer: Viewer, record: AssessmentRecord): Promise<AssessmentDetail> {
+export async function getAssessmentDetail(
+    database: Database,
+    viewer: Viewer,
+    record: AssessmentRecord
+): Promise<AssessmentDetail> {
     const riskItems = await listRiskItems(database, record.id);
     const previous = await findPreviousAssessment(database, viewer, record);
     const comparison = previous && {

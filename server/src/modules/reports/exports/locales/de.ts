@@ -68,7 +68,8 @@ export const MESSAGES_DE = {
     'report.copy': 'Diese Kopie',
     'report.ownCopy': 'Persönliche Kopie mit allen Antworten, erstellt am {{date}}',
     'report.employerCopy': 'Kopie für den Arbeitgeber, erstellt am {{date}}',
-    'report.workstationOnly': 'Diese Kopie lässt vertrauliche Fragen aus. Stufe, Punktzahl und Anzahlen gelten nur für die übrigen Antworten.',
+    'report.workstationOnly':
+        'Diese Kopie lässt vertrauliche Fragen aus. Stufe, Punktzahl und Anzahlen gelten nur für die übrigen Antworten.',
     'report.signOff': 'Freigabe',
     'report.signedBy': 'Freigegeben von {{name}}',
     'report.signedByDeletedUser': 'Freigegeben von einem früheren Admin',

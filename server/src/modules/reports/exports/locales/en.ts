@@ -68,7 +68,8 @@ export const MESSAGES_EN = {
     'report.copy': 'This copy',
     'report.ownCopy': 'Personal copy with all answers, created on {{date}}',
     'report.employerCopy': 'Employer’s copy, created on {{date}}',
-    'report.workstationOnly': 'This copy leaves out confidential questions. Its level, score and counts cover the other answers only.',
+    'report.workstationOnly':
+        'This copy leaves out confidential questions. Its level, score and counts cover the other answers only.',
     'report.signOff': 'Sign-off',
     'report.signedBy': 'Signed off by {{name}}',
     'report.signedByDeletedUser': 'Signed off by a former administrator',

@@ -68,7 +68,8 @@ export const MESSAGES_ES = {
     'report.copy': 'Esta copia',
     'report.ownCopy': 'Copia personal con todas las respuestas, creada el {{date}}',
     'report.employerCopy': 'Copia de la empresa, creada el {{date}}',
-    'report.workstationOnly': 'Esta copia omite las preguntas confidenciales. El nivel, la puntuación y los recuentos solo incluyen las demás respuestas.',
+    'report.workstationOnly':
+        'Esta copia omite las preguntas confidenciales. El nivel, la puntuación y los recuentos solo incluyen las demás respuestas.',
     'report.signOff': 'Aprobación',
     'report.signedBy': 'Aprobada por {{name}}',
     'report.signedByDeletedUser': 'Aprobada por un antiguo administrador',
