@@ -24,6 +24,7 @@ const ACTION = createAction({
     colour: 'red',
     isOverdue: false,
     isPersonRemoved: false,
+    scope: 'workstation',
 });
 
 function renderCompliance(Screen, responses = {}, role = 'admin') {

@@ -28,6 +28,7 @@ await createCheckIn(deletedEmployee, { note: 'text of a deleted account' });
 const removedEmployee = await addEmployee();
 await createCheckIn(removedEmployee, { note: 'text of a removed person' });
 const demotedAdministrator = await addAdministrator();
+const narrowedAdministrator = await addAdministrator();
 const successor = await addAdministrator();
 const employeeWithEarlierDeletion = await addEmployee();
 await employeeWithEarlierDeletion.callApi(apiRoutes.deleteMyData);
@@ -47,6 +48,9 @@ await deletedEmployee.callApi(apiRoutes.deleteAccount);
 await owner.callApi(apiRoutes.removePerson, { params: { id: removedEmployee.user.id } });
 await owner.callApi(apiRoutes.deletePersonData, { params: { id: removedEmployee.user.id } });
 await owner.callApi(apiRoutes.changeRole, { params: { id: demotedAdministrator.user.id }, body: { role: 'employee' } });
+for (const adminScope of ['wellbeing', 'workstation']) {
+    await owner.callApi(apiRoutes.changeRole, { params: { id: narrowedAdministrator.user.id }, body: { adminScope } });
+}
 await owner.callApi(apiRoutes.revokeInvite, { params: { id: invite.id } });
 await owner.callApi(apiRoutes.transferOwnership, { body: { userId: successor.user.id } });
 await successor.callApi(apiRoutes.removePerson, { params: { id: owner.user.id } });
@@ -90,6 +94,10 @@ it("ends a removed person's access again", async () => {
 
 it('demotes a demoted administrator again', async () => {
     expect((await requestMe(demotedAdministrator)).body.user.role).toBe('employee');
+});
+
+it('sets the last scope of an administrator again', async () => {
+    expect((await requestMe(narrowedAdministrator)).body.user.adminScope).toBe('workstation');
 });
 
 it('transfers ownership before it removes the former owner', async () => {

@@ -5,6 +5,7 @@ import { hasErrorCode } from '@shared/api/errors';
 import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useCreateInvite } from '@shared/hooks/people/use-invites';
+import { useMe } from '@shared/hooks/session';
 import { Button, ErrorNotice, FormTextField, Row, RowGroup, Screen, SectionHeading, Text } from '@shared/ui';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,11 +23,14 @@ export function InviteForm({
     const navigation = useNavigation();
     const form = useSchemaForm(inviteInputSchema, { email: '', role: initialRole });
     const { field: roleField } = useController({ control: form.control, name: 'role' });
+    const { field: scopeField } = useController({ control: form.control, name: 'adminScope' });
+    const isOwner = useMe().user.role === 'owner';
     const inviteMutation = useCreateInvite();
     useDiscardGuard(Boolean(form.formState.dirtyFields.email));
 
-    const sendInvite = form.handleSubmit(body => {
+    const sendInvite = form.handleSubmit(({ adminScope, ...recipient }) => {
         if (inviteMutation.isPending) return;
+        const body = recipient.role === 'admin' ? { ...recipient, adminScope } : recipient;
         inviteMutation.mutate(body, {
             onSuccess: onInvited,
             onError: error =>
@@ -57,7 +61,7 @@ export function InviteForm({
                 enterKeyHint="done"
             />
             <SectionHeading title={t('role.label')} />
-            <RoleChoices value={roleField.value} onChange={roleField.onChange} />
+            <RoleChoices value={roleField.value} onChange={roleField.onChange} adminScope={scopeField.value} onScopeChange={isOwner ? scopeField.onChange : undefined} />
             <SectionHeading title={t('invite.bulkHeading')} />
             <RowGroup>
                 <Row

@@ -154,3 +154,31 @@ it('lets the owner sign off their own assessment when no other scope covers it',
 
     expect(signOff.isSelfSigned).toBe(true);
 });
+
+it('gives an invited administrator their scope from the start', async () => {
+    const { owner } = await server.createOrganisation();
+    const recipient = await server.signInAsVerified();
+    const body = { email: recipient.email, role: 'admin', adminScope: 'wellbeing' };
+    const { code } = await owner.callApi(apiRoutes.createInvite, { body });
+
+    const { user } = await recipient.callApi(apiRoutes.acceptInvite, { body: { inviteCode: code, displayName: 'Name' } });
+
+    expect(user).toMatchObject({ role: 'admin', adminScope: 'wellbeing' });
+});
+
+it('refuses an invite with a scope from anyone but the owner', async () => {
+    const administrator = await (await server.createOrganisation()).addAdministrator();
+    const body = { email: createTestEmail(), role: 'admin', adminScope: 'all' };
+
+    expect((await administrator.requestRoute(apiRoutes.createInvite, { body })).status).toBe(403);
+});
+
+it("keeps the owner's choice of scope when another administrator replaces the invite", async () => {
+    const { owner, addAdministrator } = await server.createOrganisation();
+    const body = { email: createTestEmail(), role: 'admin' };
+    await owner.callApi(apiRoutes.createInvite, { body: { ...body, adminScope: 'workstation' } });
+
+    const invite = await (await addAdministrator()).callApi(apiRoutes.createInvite, { body });
+
+    expect(invite.adminScope).toBe('workstation');
+});
