@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { assessmentSummarySchema, reassessmentSchema } from '../schemas/assessment.ts';
 import { checkInSchema } from '../schemas/check-in.ts';
 import { createPageSchema, idParamsSchema, pageQuerySchema } from '../schemas/common.ts';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { emailSchema, languageSchema, nameSchema, timestampSchema } from './common.ts';
+import { adminScopeSchema, emailSchema, languageSchema, nameSchema, timestampSchema } from './common.ts';
 import { normalisePastedText } from './text.ts';
 
 export const INVITE_CODE_LENGTH = 8;
@@ -30,6 +30,7 @@ export const inviteSchema = z.object({
     code: z.string(),
     orgId: z.string(),
     role: grantableRoleSchema,
+    adminScope: adminScopeSchema,
     email: z.string(),
     createdAt: timestampSchema,
     expiresAt: timestampSchema,
@@ -38,7 +39,12 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-export const inviteInputSchema = z.object({ email: emailSchema, role: grantableRoleSchema });
+export const inviteInputSchema = z.object({
+    email: emailSchema,
+    role: grantableRoleSchema,
+    /** Only the owner may set it. */
+    adminScope: adminScopeSchema.optional(),
+});
 
 export const inviteAcceptanceSchema = z.object({
     inviteCode: inviteCodeSchema,

@@ -19,12 +19,15 @@ export function getInviteStatus(invite: Pick<Invite, 'mailStatus' | 'expiresAt'>
 }
 
 export function InviteRow({ invite, onPress }: { invite: Omit<Invite, 'code'>; onPress?: () => void }) {
-    const { t } = useTranslation(['people', 'common']);
+    const { t } = useTranslation(['people', 'common', 'scopes']);
     const status = getInviteStatus(invite);
+    const scopeLabel = invite.role === 'admin' && invite.adminScope !== 'all' && t(`scopes:name.${invite.adminScope}`);
     return (
         <Row
             title={formatEmail(invite.email)}
-            subtitle={`${t(`common:roles.${invite.role}`)} · ${t(`invite.status.${status}`)}`}
+            subtitle={[t(`common:roles.${invite.role}`), scopeLabel, t(`invite.status.${status}`)]
+                .filter(Boolean)
+                .join(' · ')}
             leading={<Icon {...STATUS_ICONS[status]} />}
             hasChevron={false}
             onPress={onPress}

@@ -1,6 +1,7 @@
 import { isConfidentialByDefault, questionInputSchema, TEXT_LIMITS, type Question } from '@nookwell/contract';
 import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
 import { questionApi, useSetQuestionRetired } from '@shared/hooks/editors/use-question-mutations';
+import { useHasScope } from '@shared/hooks/session';
 import { Banner, ErrorNotice, FormTextField, Hint, RowGroup, showToast, SwitchRow } from '@shared/ui';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,8 @@ import { SectionRow } from './SectionRow';
 import { useQuestionFields } from './use-question-fields';
 
 export function QuestionForm({ question }: { question?: Question }) {
-    const { t } = useTranslation('editors');
+    const { t } = useTranslation(['editors', 'scopes']);
+    const isConfidentialityLocked = !useHasScope('all') && question?.isConfidential === true;
     const editor = useScreenEditor({
         record: question,
         api: questionApi,
@@ -93,7 +95,10 @@ export function QuestionForm({ question }: { question?: Question }) {
                     render={({ field }) => (
                         <SwitchRow
                             title={t('question.confidential')}
-                            subtitle={t('question.confidentialHint')}
+                            subtitle={t(
+                                isConfidentialityLocked ? 'scopes:confidentialLock' : 'question.confidentialHint'
+                            )}
+                            disabled={isConfidentialityLocked}
                             value={field.value === true}
                             onValueChange={field.onChange}
                         />

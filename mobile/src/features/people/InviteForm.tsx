@@ -61,7 +61,12 @@ export function InviteForm({
                 enterKeyHint="done"
             />
             <SectionHeading title={t('role.label')} />
-            <RoleChoices value={roleField.value} onChange={roleField.onChange} adminScope={scopeField.value} onScopeChange={isOwner ? scopeField.onChange : undefined} />
+            <RoleChoices
+                value={roleField.value}
+                onChange={roleField.onChange}
+                adminScope={scopeField.value}
+                onScopeChange={isOwner ? scopeField.onChange : undefined}
+            />
             <SectionHeading title={t('invite.bulkHeading')} />
             <RowGroup>
                 <Row

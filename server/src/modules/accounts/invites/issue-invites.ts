@@ -1,4 +1,10 @@
-import { COUNT_LIMITS, INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, type GrantableRole } from '@nookwell/contract';
+import {
+    COUNT_LIMITS,
+    INVITE_CODE_ALPHABET,
+    INVITE_CODE_LENGTH,
+    type AdminScope,
+    type GrantableRole,
+} from '@nookwell/contract';
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
@@ -13,6 +19,8 @@ const INVITE_LIFETIME_HOURS = 7 * 24;
 export interface Recipient {
     email: string;
     role: GrantableRole;
+    /** Defaults to `all` from the owner, and otherwise to the scope of the invite that this one replaces. */
+    adminScope?: AdminScope;
     /** Defaults to the team of the invite that this one replaces. */
     teamId?: string | null;
 }
@@ -40,17 +48,19 @@ async function insertInvites(
     recipients: Recipient[],
     now: Date
 ): Promise<string[]> {
-    const rows = recipients.map(({ email, role, teamId }) => ({
+    const rows = recipients.map(({ email, role, adminScope = 'all', teamId }) => ({
         email,
         role,
+        admin_scope: adminScope,
         team_id: teamId,
         code: generateCode(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH),
     }));
     const { rows: invites } = await sql<{ id: string; email: string }>`
-        insert into invites (org_id, code, email, role, team_id, language, invited_by, created_at, expires_at)
-        select inviter.org_id, recipient.code, recipient.email, recipient.role, recipient.team_id,
+        insert into invites (org_id, code, email, role, admin_scope, team_id, language, invited_by, created_at, expires_at)
+        select inviter.org_id, recipient.code, recipient.email, recipient.role, recipient.admin_scope, recipient.team_id,
             inviter.language, inviter.id, ${now.toISOString()}, ${getInviteExpiry(now)}
-        from json_to_recordset(${JSON.stringify(rows)}) as recipient (email text, role user_role, team_id uuid, code text)
+        from json_to_recordset(${JSON.stringify(rows)})
+            as recipient (email text, role user_role, admin_scope admin_scope, team_id uuid, code text)
         join users as inviter on inviter.id = ${caller.userId}
         on conflict (code) do nothing
         returning id, email
@@ -77,7 +87,7 @@ export async function issueInvites(
         .where('orgId', '=', caller.orgId)
         .where('email', 'in', sql<string>`(select unnest(${recipients.map(recipient => recipient.email)}::text[]))`)
         .where(isUnused)
-        .returning(['email', 'teamId'])
+        .returning(['email', 'teamId', 'adminScope'])
         .execute();
 
     const { unusedCount } = await selectUnusedInvites(transaction, caller.orgId)
@@ -87,10 +97,14 @@ export async function issueInvites(
         throw new ApiError('limit_reached', `an organisation can have ${COUNT_LIMITS.unusedInvites} unused invites`);
     }
     await auditAdministratorInvites(transaction, caller, recipients, now);
-    const teamIdsByEmail = new Map(replacedInvites.map(({ email, teamId }) => [email, teamId]));
-    const recipientsWithTeams = recipients.map(recipient => ({
-        ...recipient,
-        teamId: recipient.teamId ?? teamIdsByEmail.get(recipient.email),
-    }));
-    return insertInvites(transaction, caller, recipientsWithTeams, now);
+    const replacedInvitesByEmail = new Map(replacedInvites.map(invite => [invite.email, invite]));
+    const completeRecipients = recipients.map(recipient => {
+        const replacedInvite = replacedInvitesByEmail.get(recipient.email);
+        return {
+            ...recipient,
+            teamId: recipient.teamId ?? replacedInvite?.teamId,
+            adminScope: caller.role === 'owner' ? recipient.adminScope : replacedInvite?.adminScope,
+        };
+    });
+    return insertInvites(transaction, caller, completeRecipients, now);
 }

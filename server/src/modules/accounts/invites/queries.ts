@@ -12,6 +12,7 @@ export const INVITE_COLUMNS = [
     'code',
     'orgId',
     'role',
+    'adminScope',
     'email',
     'createdAt',
     'expiresAt',

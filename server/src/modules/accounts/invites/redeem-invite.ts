@@ -16,9 +16,9 @@ interface InviteRedemption {
 export async function redeemInvite(transaction: Database, redemption: InviteRedemption, now: Date): Promise<User> {
     const { email, inviteCode, displayName } = redemption;
     const createdAt = now.toISOString();
-    const { id, orgId, role, teamId, language } = await transaction
+    const { id, language, ...grant } = await transaction
         .selectFrom('invites')
-        .select(['id', 'orgId', 'role', 'teamId', 'language'])
+        .select(['id', 'orgId', 'role', 'adminScope', 'teamId', 'language'])
         .where('code', '=', inviteCode)
         .where('email', '=', email)
         .where(isUnused)
@@ -26,7 +26,7 @@ export async function redeemInvite(transaction: Database, redemption: InviteRede
         .forUpdate()
         .executeTakeFirstOrThrow(() => new ApiError('invite_invalid', 'Invite no longer valid'));
 
-    const member = { orgId, email, displayName, role, teamId, language: redemption.language ?? language, createdAt };
+    const member = { ...grant, email, displayName, language: redemption.language ?? language, createdAt };
     const user = await createMember(transaction, member);
     await transaction.updateTable('invites').set({ usedBy: user.id, usedAt: createdAt }).where('id', '=', id).execute();
     return user;

@@ -27,7 +27,10 @@ export function createInvite(
     recipient: Recipient
 ): Promise<Invite> {
     return dependencies.database.transaction().execute(async transaction => {
-        await lockOrganisation(transaction, caller, 'admin');
+        await lockOrganisation(transaction, caller, recipient.adminScope ? 'owner' : 'admin');
+        if (recipient.adminScope && recipient.role !== 'admin') {
+            throw new ApiError('invalid_request', 'adminScope requires role admin');
+        }
         if ((await findActiveUser(transaction, recipient.email))?.orgId === caller.orgId) {
             throw new ApiError('already_member', 'the address belongs to a member of the organisation');
         }

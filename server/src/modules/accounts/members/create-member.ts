@@ -1,4 +1,5 @@
-import type { Language, Role, User } from '@nookwell/contract';
+import type { AdminScope, Language, Role, User } from '@nookwell/contract';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import { claimEmail, findPersonId } from './claim-email.ts';
 import { USER_COLUMNS } from './queries.ts';
@@ -8,6 +9,7 @@ interface NewMember {
     email: string;
     displayName: string;
     role: Role;
+    adminScope?: AdminScope;
     language?: Language;
     teamId?: string | null;
     createdAt: string;

@@ -161,7 +161,9 @@ it('gives an invited administrator their scope from the start', async () => {
     const body = { email: recipient.email, role: 'admin', adminScope: 'wellbeing' };
     const { code } = await owner.callApi(apiRoutes.createInvite, { body });
 
-    const { user } = await recipient.callApi(apiRoutes.acceptInvite, { body: { inviteCode: code, displayName: 'Name' } });
+    const { user } = await recipient.callApi(apiRoutes.acceptInvite, {
+        body: { inviteCode: code, displayName: 'Name' },
+    });
 
     expect(user).toMatchObject({ role: 'admin', adminScope: 'wellbeing' });
 });
