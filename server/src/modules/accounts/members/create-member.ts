@@ -1,5 +1,4 @@
 import type { AdminScope, Language, Role, User } from '@nookwell/contract';
-import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import { claimEmail, findPersonId } from './claim-email.ts';
 import { USER_COLUMNS } from './queries.ts';
