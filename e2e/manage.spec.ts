@@ -18,6 +18,7 @@ test('saves the daily schedule', async ({ owner, openApp }) => {
     const { organisation } = await owner.callApi(apiRoutes.getMe);
     expect(organisation.checkInSchedule).toEqual({
         enabled: true,
+        isLocalTime: false,
         time: '08:30',
         weekdays: [1, 2, 3, 4],
         timezone: 'Europe/Madrid',
