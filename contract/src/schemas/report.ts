@@ -3,8 +3,10 @@ import { riskColourSchema } from './common.ts';
 
 /** Risks and actions count within the caller's scope. A figure outside it is null. */
 export const dashboardSchema = z.object({
-    /** Active users with the employee role: the denominator of the next two counts. */
+    /** Active users with the employee role: the denominator of `currentAssessmentCount`. */
     employeeCount: z.int(),
+    /** The employees who are working today: the denominator of `checkedInTodayCount`. */
+    workingTodayCount: z.int().nullable().default(null),
     checkedInTodayCount: z.int().nullable(),
     currentAssessmentCount: z.int().nullable(),
     openRedCount: z.int(),

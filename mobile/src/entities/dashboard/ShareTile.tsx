@@ -9,16 +9,18 @@ interface ShareTileProps {
     title: string;
     count: number;
     totalCount: number;
+    /** The caption while `totalCount` is 0. */
+    emptyText?: string;
     onPress: () => void;
 }
 
-export function ShareTile({ title, count, totalCount, onPress }: ShareTileProps) {
+export function ShareTile({ title, count, totalCount, emptyText, onPress }: ShareTileProps) {
     const { t } = useTranslation('dashboard');
     const { formatPercent } = useFormatters();
     const share = calculateShare(count, totalCount);
     const isLargeText = useIsLargeText();
     const shareText = formatPercent(share);
-    const countText = totalCount > 0 ? t('figures.share', { count, totalCount }) : t('figures.noEmployees');
+    const countText = totalCount > 0 ? t('figures.share', { count, totalCount }) : (emptyText ?? t('figures.noEmployees'));
     return (
         <Card
             label={`${title} ${shareText} ${countText}`}

@@ -3,7 +3,6 @@ import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
 import {
     useRemovePerson,
     useRequestReassessment,
-    useTransferOwnership,
 } from '@shared/hooks/people/use-person-mutations';
 import { useHasScope, useMe } from '@shared/hooks/session';
 import { useTheme } from '@shared/hooks/theme/use-theme';
@@ -17,7 +16,7 @@ import { RoleSheet } from './RoleSheet';
 import { ScopeSheet } from './ScopeSheet';
 
 interface ConfirmedActionRowProps {
-    action: 'reassess' | 'transfer' | 'remove';
+    action: 'reassess' | 'remove';
     icon: IconName;
     name: string;
     mutation: UseMutationResult<unknown, Error, void>;
@@ -66,7 +65,6 @@ export function MemberActions({ person }: { person: Person }) {
     const hasWorkstationScope = useHasScope('workstation');
     const [openSheet, setOpenSheet] = useState<'role' | 'scope' | null>(null);
     const reassessmentMutation = useRequestReassessment(person.id);
-    const transferMutation = useTransferOwnership(person.id);
     const removalMutation = useRemovePerson(person.id);
     const { role, displayName: name } = person;
     const isSelf = user.id === person.id;
@@ -105,10 +103,7 @@ export function MemberActions({ person }: { person: Person }) {
                         mutation={reassessmentMutation}
                     />
                 )}
-                {user.role === 'owner' && !isOwner && (
-                    <ConfirmedActionRow action="transfer" icon="key" name={name} mutation={transferMutation} />
-                )}
-                {canManagePeople && !isSelf && !isOwner && (
+                                {canManagePeople && !isSelf && !isOwner && (
                     <ConfirmedActionRow action="remove" icon="user-x" name={name} mutation={removalMutation} />
                 )}
             </RowGroup>

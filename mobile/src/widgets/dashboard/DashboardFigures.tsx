@@ -1,8 +1,10 @@
 import { SectionRiskBar } from '@entities/dashboard/SectionRiskBar';
 import { ShareTile } from '@entities/dashboard/ShareTile';
+import { FunnelCard } from '@features/funnel/FunnelCard';
 import type { Dashboard } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useHasScope } from '@shared/hooks/session';
 import { Badge, Card, FadeIn, Icon, Row, RowGroup, SpringPressable, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -61,7 +63,8 @@ function OpenRisksCard({ dashboard: { openRedCount, openRisksBySection } }: { da
 }
 
 export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
-    const { t } = useTranslation('dashboard');
+    const { t } = useTranslation(['dashboard', 'prompts']);
+    const hasFunnel = useHasScope('workstation');
     const { formatNumber } = useFormatters();
     const navigation = useNavigation();
     const { employeeCount, checkedInTodayCount, currentAssessmentCount, pendingReviewCount, overdueActionCount } =
@@ -74,7 +77,8 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
                         <ShareTile
                             title={t('figures.checkedIn')}
                             count={checkedInTodayCount}
-                            totalCount={employeeCount}
+                            totalCount={dashboard.workingTodayCount ?? employeeCount}
+emptyText={employeeCount > 0 ? t('prompts:review.nobodyWorking') : undefined}
                             onPress={() => navigation.navigate('CheckInReview')}
                         />
                     )}
@@ -88,6 +92,7 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
                     )}
                 </View>
             </FadeIn>
+            {hasFunnel && <FunnelCard />}
             <FadeIn index={2}>
                 <OpenRisksCard dashboard={dashboard} />
             </FadeIn>

@@ -1,3 +1,4 @@
+import { ReminderSettingsRow } from '@features/reminders/ReminderSettingsRow';
 import { useNavigation } from '@react-navigation/native';
 import { useQuestions } from '@shared/hooks/assessment/use-questions';
 import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
@@ -147,7 +148,8 @@ export function ManageMenu() {
                     }
                     onPress={() => navigate('Actions')}
                 />
-                {hasWellbeingScope && (
+                {hasWorkstationScope && <ReminderSettingsRow />}
+{hasWellbeingScope && (
                     <Row icon="smile" title={t('menu.checkIns')} onPress={() => navigate('CheckInReview')} />
                 )}
             </RowGroup>

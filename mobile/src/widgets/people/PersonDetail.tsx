@@ -4,6 +4,7 @@ import { useActivityLabels } from '@entities/people/use-activity-labels';
 import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { DeletePersonData } from '@features/people/DeletePersonData';
 import { MemberActions } from '@features/people/MemberActions';
+import { PersonReminder } from '@features/reminders/PersonReminder';
 import { apiRoutes, type Person } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
@@ -104,6 +105,7 @@ export function PersonDetail({ userId }: { userId: string }) {
                     <>
                         <PersonProfile person={person} />
                         <AssessmentRows userId={userId} />
+<PersonReminder person={person} />
                         <RecordRows person={person} />
                         {!person.removedAt && <MemberActions person={person} />}
                         {person.removedAt && canManagePeople && <DeletePersonData person={person} />}

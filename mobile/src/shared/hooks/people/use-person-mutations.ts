@@ -32,13 +32,6 @@ export function useChangeRole(userId: string) {
     });
 }
 
-export function useTransferOwnership(userId: string) {
-    return useMutation({
-        mutationFn: () => callApi(apiRoutes.transferOwnership, { body: { userId } }),
-        onSuccess: refreshMembership,
-    });
-}
-
 export function useRequestReassessment(userId: string) {
     return useMutation({
         mutationFn: () => callApi(apiRoutes.requestReassessment, { params: { id: userId } }),

@@ -9,6 +9,7 @@ import { selectEmployees } from '../../accounts/members/queries.ts';
 import { isOpenAction } from '../../assessments/actions/queries.ts';
 import { isPendingReview } from '../../assessments/reviews/queries.ts';
 import { selectOpenRisks } from '../../assessments/risks/open-risks.ts';
+import { countDay } from '../../wellbeing/check-ins/day-queries.ts';
 import { selectQueue } from '../../wellbeing/support/queries.ts';
 
 const rowCount = expressionBuilder<DatabaseSchema, keyof DatabaseSchema>().fn.countAll<number>();
@@ -18,12 +19,15 @@ function countEmployees(database: Database, caller: MemberCaller, now: Date) {
     return selectEmployees(database, caller.orgId)
         .select(eb => [
             rowCount.as('employeeCount'),
-            rowCount
-                .filterWhere('lastCheckInDate', '>=', getCalendarDate(now, caller.timezone))
-                .as('checkedInTodayCount'),
             rowCount.filterWhere(eb.not(isDue)).as('currentAssessmentCount'),
         ])
         .executeTakeFirstOrThrow();
+}
+
+async function countToday(database: Database, caller: MemberCaller, now: Date) {
+    if (!hasScope(caller, 'wellbeing')) return { workingTodayCount: null, checkedInTodayCount: null };
+    const { employeeCount, checkedInCount } = await countDay(database, caller, getCalendarDate(now, caller.timezone));
+    return { workingTodayCount: employeeCount, checkedInTodayCount: checkedInCount };
 }
 
 function countOpenRisksBySection(database: Database, caller: MemberCaller) {
@@ -71,8 +75,9 @@ function getSetup(database: Database, orgId: string): Promise<Dashboard['setup']
 
 export async function getDashboard(database: Database, caller: MemberCaller, now: Date): Promise<Dashboard> {
     const { orgId } = caller;
-    const [employeeCounts, openRisksBySection, requestCounts, reviewCounts, actionCounts, setup] = await Promise.all([
+    const [employeeCounts, todayCounts, openRisksBySection, requestCounts, reviewCounts, actionCounts, setup] = await Promise.all([
         countEmployees(database, caller, now),
+        countToday(database, caller, now),
         countOpenRisksBySection(database, caller),
         countOpenRequests(database, caller),
         database
@@ -96,7 +101,7 @@ export async function getDashboard(database: Database, caller: MemberCaller, now
         openRisksBySection,
         openRedCount,
         setup,
-        ...(!hasScope(caller, 'wellbeing') && { checkedInTodayCount: null }),
+        ...todayCounts,
         ...(!hasScope(caller, 'workstation') && { currentAssessmentCount: null, pendingReviewCount: null }),
     };
 }

@@ -14,6 +14,7 @@ import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { wasEmployeeAt } from '../../accounts/members/role-history.ts';
 import { isRiskItemVisible } from '../../accounts/members/visibility.ts';
+import { countWeeksOff } from '../../accounts/working-days/queries.ts';
 import { selectOpenRisks } from '../../assessments/risks/open-risks.ts';
 
 const COMMON_RISK_COUNT = 10;
@@ -98,7 +99,7 @@ export async function getInsights(database: Database, caller: MemberCaller, now:
     const weekEnds = weekStarts.map(date => getZonedInstant(addCalendarDays(date, 7), '00:00', timezone).toISOString());
 
     // One connection and no parallel workers, so that a large organisation occupies one database process.
-    const { commonRisks, riskGroups, employeeCounts, checkInWeeks } = await database
+    const { commonRisks, riskGroups, employeeCounts, checkInWeeks, weeksOff } = await database
         .transaction()
         .execute(async transaction => {
             await sql`set local max_parallel_workers_per_gather = 0`.execute(transaction);
@@ -107,12 +108,15 @@ export async function getInsights(database: Database, caller: MemberCaller, now:
                 riskGroups: await countRisksByLifetime(transaction, caller, weekEnds),
                 employeeCounts: await countEmployeesByWeek(transaction, orgId, weekEnds),
                 checkInWeeks: hasCheckIns ? await summariseCheckInWeeks(transaction, caller, firstWeekStart) : [],
+                weeksOff: await countWeeksOff(transaction, caller, firstWeekStart, weekStarts.at(-1) ?? firstWeekStart),
             };
         });
 
     const trendWeeks = weekStarts.map((weekStart, index): TrendWeek => {
         const { personCount = 0, averageMood = null } = checkInWeeks.find(week => week.weekStart === weekStart) ?? {};
-        const employeeCount = employeeCounts[index] ?? 0;
+        const weekOff = weeksOff.find(week => week.weekStart === weekStart);
+        const workingCount = (employeeCounts[index] ?? 0) - (weekOff?.employeeCount ?? 0);
+        const checkedInCount = personCount - (weekOff?.checkedInCount ?? 0);
         const openGroups = riskGroups.filter(
             ({ openedIndex, closedIndex }) => openedIndex <= index && (closedIndex === null || closedIndex > index)
         );
@@ -120,7 +124,7 @@ export async function getInsights(database: Database, caller: MemberCaller, now:
             weekStart,
             openRiskCount: sumCounts(openGroups),
             // A phone whose clock is behind can date a check-in before its user joined.
-            checkInRate: hasCheckIns ? personCount / Math.max(employeeCount, personCount, 1) : null,
+            checkInRate: hasCheckIns ? checkedInCount / Math.max(workingCount, checkedInCount, 1) : null,
             averageMood: personCount >= MIN_PEOPLE_PER_AVERAGE ? averageMood : null,
         };
     });

@@ -23,7 +23,7 @@ async function listPeopleRows({ database, clock, caller, t }: ExportContext, use
             isAssessmentDue(assessmentValidityDays, clock.now()).as('isDue'),
             'signerName',
             selectCalendarDate('users.createdAt', timezone).as('joinedDate'),
-            selectCalendarDate('users.lastCheckInAt', timezone).as('lastCheckInDate'),
+            'users.lastCheckInDate',
             selectCalendarDate('submittedAt', timezone).as('submittedDate'),
             selectCalendarDate('signedOffAt', timezone).as('signedOffDate'),
             countOpenRisks(caller, 'red').as('openRedCount'),
