@@ -20,7 +20,8 @@ export function ShareTile({ title, count, totalCount, emptyText, onPress }: Shar
     const share = calculateShare(count, totalCount);
     const isLargeText = useIsLargeText();
     const shareText = formatPercent(share);
-    const countText = totalCount > 0 ? t('figures.share', { count, totalCount }) : (emptyText ?? t('figures.noEmployees'));
+    const countText =
+        totalCount > 0 ? t('figures.share', { count, totalCount }) : (emptyText ?? t('figures.noEmployees'));
     return (
         <Card
             label={`${title} ${shareText} ${countText}`}

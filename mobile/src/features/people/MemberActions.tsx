@@ -1,9 +1,6 @@
 import type { Person } from '@nookwell/contract';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
-import {
-    useRemovePerson,
-    useRequestReassessment,
-} from '@shared/hooks/people/use-person-mutations';
+import { useRemovePerson, useRequestReassessment } from '@shared/hooks/people/use-person-mutations';
 import { useHasScope, useMe } from '@shared/hooks/session';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
@@ -103,7 +100,7 @@ export function MemberActions({ person }: { person: Person }) {
                         mutation={reassessmentMutation}
                     />
                 )}
-                                {canManagePeople && !isSelf && !isOwner && (
+                {canManagePeople && !isSelf && !isOwner && (
                     <ConfirmedActionRow action="remove" icon="user-x" name={name} mutation={removalMutation} />
                 )}
             </RowGroup>

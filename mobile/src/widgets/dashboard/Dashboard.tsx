@@ -56,7 +56,11 @@ export function Dashboard() {
             title={t('title')}
             action={{ icon: 'settings', label: t('settings'), onPress: () => navigation.navigate('Settings') }}
             onRefresh={() =>
-                Promise.all([dashboardQuery.refetch(), invalidateRoutes(apiRoutes.listSupportRequests, apiRoutes.getFunnel), refreshMe()])
+                Promise.all([
+                    dashboardQuery.refetch(),
+                    invalidateRoutes(apiRoutes.listSupportRequests, apiRoutes.getFunnel),
+                    refreshMe(),
+                ])
             }
         >
             {hasWellbeingScope && <SupportRequests hasFigures={dashboardQuery.data !== undefined} />}

@@ -78,7 +78,7 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
                             title={t('figures.checkedIn')}
                             count={checkedInTodayCount}
                             totalCount={dashboard.workingTodayCount ?? employeeCount}
-emptyText={employeeCount > 0 ? t('prompts:review.nobodyWorking') : undefined}
+                            emptyText={employeeCount > 0 ? t('prompts:review.nobodyWorking') : undefined}
                             onPress={() => navigation.navigate('CheckInReview')}
                         />
                     )}

@@ -149,7 +149,7 @@ export function ManageMenu() {
                     onPress={() => navigate('Actions')}
                 />
                 {hasWorkstationScope && <ReminderSettingsRow />}
-{hasWellbeingScope && (
+                {hasWellbeingScope && (
                     <Row icon="smile" title={t('menu.checkIns')} onPress={() => navigate('CheckInReview')} />
                 )}
             </RowGroup>

@@ -105,7 +105,7 @@ export function PersonDetail({ userId }: { userId: string }) {
                     <>
                         <PersonProfile person={person} />
                         <AssessmentRows userId={userId} />
-<PersonReminder person={person} />
+                        <PersonReminder person={person} />
                         <RecordRows person={person} />
                         {!person.removedAt && <MemberActions person={person} />}
                         {person.removedAt && canManagePeople && <DeletePersonData person={person} />}

@@ -17,10 +17,7 @@ const rowCount = expressionBuilder<DatabaseSchema, keyof DatabaseSchema>().fn.co
 function countEmployees(database: Database, caller: MemberCaller, now: Date) {
     const isDue = isAssessmentDue(caller.assessmentValidityDays, now);
     return selectEmployees(database, caller.orgId)
-        .select(eb => [
-            rowCount.as('employeeCount'),
-            rowCount.filterWhere(eb.not(isDue)).as('currentAssessmentCount'),
-        ])
+        .select(eb => [rowCount.as('employeeCount'), rowCount.filterWhere(eb.not(isDue)).as('currentAssessmentCount')])
         .executeTakeFirstOrThrow();
 }
 
@@ -75,23 +72,24 @@ function getSetup(database: Database, orgId: string): Promise<Dashboard['setup']
 
 export async function getDashboard(database: Database, caller: MemberCaller, now: Date): Promise<Dashboard> {
     const { orgId } = caller;
-    const [employeeCounts, todayCounts, openRisksBySection, requestCounts, reviewCounts, actionCounts, setup] = await Promise.all([
-        countEmployees(database, caller, now),
-        countToday(database, caller, now),
-        countOpenRisksBySection(database, caller),
-        countOpenRequests(database, caller),
-        database
-            .selectFrom('assessments')
-            .where(isPendingReview(orgId))
-            .select(rowCount.as('pendingReviewCount'))
-            .executeTakeFirstOrThrow(),
-        database
-            .selectFrom('actions')
-            .where(isOpenAction(caller, getCalendarDate(now, caller.timezone)))
-            .select(rowCount.as('overdueActionCount'))
-            .executeTakeFirstOrThrow(),
-        getSetup(database, orgId),
-    ]);
+    const [employeeCounts, todayCounts, openRisksBySection, requestCounts, reviewCounts, actionCounts, setup] =
+        await Promise.all([
+            countEmployees(database, caller, now),
+            countToday(database, caller, now),
+            countOpenRisksBySection(database, caller),
+            countOpenRequests(database, caller),
+            database
+                .selectFrom('assessments')
+                .where(isPendingReview(orgId))
+                .select(rowCount.as('pendingReviewCount'))
+                .executeTakeFirstOrThrow(),
+            database
+                .selectFrom('actions')
+                .where(isOpenAction(caller, getCalendarDate(now, caller.timezone)))
+                .select(rowCount.as('overdueActionCount'))
+                .executeTakeFirstOrThrow(),
+            getSetup(database, orgId),
+        ]);
     const openRedCount = openRisksBySection.reduce((redCount, section) => redCount + section.redCount, 0);
     return {
         ...employeeCounts,
