@@ -200,6 +200,12 @@ export const AUTHORISATION_MATRIX = {
     getCheckInDay: [allowAdministrators(200, 'wellbeing'), createDateRequest],
     listDayCheckIns: [allowAdministrators(200, 'wellbeing'), createDateRequest],
     listDayAbsences: [allowAdministrators(200, 'wellbeing'), createDateRequest],
+    listSignals: [allowAdministrators(200, 'wellbeing')],
+    getSignalEntry: [allowOtherAdministrators(200, 'wellbeing'), createRecordRequest('user')],
+    recordContact: [
+        allowOtherAdministrators(201, 'wellbeing'),
+        createRecordRequest('user', { localId: 'new', note: 'Called', lastSignalId: 1_000_000 }),
+    ],
     // Those who have used this localId get their own record back.
     createSupportRequest: [
         { ...allowMembers(201), employee: 200, administrator: 200, administratorOnOwnRecord: 200 },

@@ -33,7 +33,7 @@ export async function createPersonalRecords(member, administrator, text: string)
     const [{ action }] = (await member.callApi(apiRoutes.listRiskItems)).items;
 
     const checkIn = await member.callApi(apiRoutes.createCheckIn, {
-        body: { localId: 'check-in', mood: 2, source: 'manual', note: text },
+        body: { localId: 'check-in', mood: 2, workingSafely: false, source: 'manual', note: text },
     });
     const supportRequest = await member.callApi(apiRoutes.createSupportRequest, {
         body: { localId: 'request', category: 'workload', urgency: 'urgent', message: text },

@@ -9,6 +9,7 @@ import { personalRoutes } from './personal-routes.ts';
 import { reminderRoutes } from './reminder-routes.ts';
 import { reportRoutes } from './report-routes.ts';
 import { teamRoutes } from './team-routes.ts';
+import { signalRoutes } from './signal-routes.ts';
 import { wellbeingRoutes } from './wellbeing-routes.ts';
 
 /** The server registers these routes and the app calls them, so both sides share one set of types. */
@@ -25,6 +26,7 @@ export const apiRoutes = {
     ...assessmentRoutes,
     ...wellbeingRoutes,
     ...reportRoutes,
+    ...signalRoutes,
 };
 
 export type RouteName = keyof typeof apiRoutes;

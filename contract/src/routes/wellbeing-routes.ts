@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { checkInDaySchema, checkInInputSchema, checkInSchema, reviewedCheckInSchema } from '../schemas/check-in.ts';
+import {
+    checkInDaySchema,
+    checkInInputSchema,
+    checkInSchema,
+    dayCheckInsQuerySchema,
+    reviewedCheckInSchema,
+} from '../schemas/check-in.ts';
 import {
     calendarDateSchema,
     createPageSchema,
@@ -51,7 +57,7 @@ export const wellbeingRoutes = {
         requiredRole: 'admin',
         requiredScope: 'wellbeing',
         params: z.object({ date: calendarDateSchema }),
-        query: pageQuerySchema,
+        query: dayCheckInsQuerySchema,
         status: 200,
         response: createPageSchema(reviewedCheckInSchema),
     },

@@ -60,7 +60,7 @@ export const accessEventSchema = z.object({
     /** The name at the time. The name and address are null when that person has deleted their account. */
     administratorName: z.string().nullable(),
     administratorEmail: z.string().nullable().default(null),
-    recordType: z.enum(['assessment', 'check_ins', 'support_request', 'people_list', 'risks', 'training']),
+    recordType: z.enum(['assessment', 'check_ins', 'support_request', 'people_list', 'risks', 'signals', 'training']),
     accessType: z.enum(['opened', 'exported']),
     createdAt: timestampSchema,
 });

@@ -1,6 +1,12 @@
 import * as z from 'zod';
 import { TEXT_LIMITS } from '../limits.ts';
-import { localIdSchema, personReferenceSchema, timestampInputSchema, timestampSchema } from './common.ts';
+import {
+    localIdSchema,
+    pageQuerySchema,
+    personReferenceSchema,
+    timestampInputSchema,
+    timestampSchema,
+} from './common.ts';
 import { deviceTimezoneSchema } from './organisation.ts';
 import { allowBlank, createParagraphSchema } from './text.ts';
 
@@ -45,4 +51,10 @@ export const checkInDaySchema = z.object({
     /** Employees who had the day off or were away. The two counts above leave them out. */
     notWorkingCount: z.int().default(0),
     flaggedCount: z.int(),
+    /** The check-ins that are neither flagged nor have a note. A mood with none is omitted. */
+    otherMoods: z.array(z.object({ mood: z.int(), count: z.int() })),
 });
+
+/** `notable` selects the check-ins that are flagged or have a note. */
+export const dayCheckInsQuerySchema = pageQuerySchema.extend({ filter: z.enum(['all', 'notable']).default('all') });
+export type DayCheckInsQuery = z.output<typeof dayCheckInsQuerySchema>;

@@ -10,6 +10,8 @@ import { OpenRisksScreen } from '../admin/OpenRisksScreen';
 import { PersonScreen } from '../admin/PersonScreen';
 import { PersonCheckInsScreen } from '../admin/PersonCheckInsScreen';
 import { PersonTrainingScreen } from '../admin/PersonTrainingScreen';
+import { SignalEntryScreen } from '../admin/SignalEntryScreen';
+import { SignalsScreen } from '../admin/SignalsScreen';
 import { SupportRequestScreen } from '../admin/SupportRequestScreen';
 import { TeamRankingScreen } from '../admin/TeamRankingScreen';
 import { ActionsScreen } from '../compliance/ActionsScreen';
@@ -27,6 +29,8 @@ export const adminScreens = (
         <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
         <Stack.Screen name="Actions" component={ActionsScreen} />
         <Stack.Screen name="CheckInReview" component={CheckInReviewScreen} />
+        <Stack.Screen name="Signals" component={SignalsScreen} />
+        <Stack.Screen name="SignalEntry" component={SignalEntryScreen} />
         <Stack.Screen name="AssessmentStatus" component={AssessmentStatusScreen} />
         <Stack.Screen name="Funnel" component={FunnelScreen} />
         <Stack.Screen name="TeamRanking" component={TeamRankingScreen} />

@@ -6,6 +6,7 @@ import type { MailTables } from './mail-tables.ts';
 import type { OrganisationTables } from './organisation-tables.ts';
 import type { TeamTables } from './team-tables.ts';
 import type { PersonalTables } from './personal-tables.ts';
+import type { SignalTables } from './signal-tables.ts';
 import type { WellbeingTables } from './wellbeing-tables.ts';
 
 /** Timestamps are ISO strings and dates are `YYYY-MM-DD`. PostgreSQL maintains the `GeneratedAlways` columns. */
@@ -19,4 +20,5 @@ export interface DatabaseSchema
         ContentTables,
         AssessmentTables,
         WellbeingTables,
+        SignalTables,
         MailTables {}

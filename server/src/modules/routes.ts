@@ -23,5 +23,6 @@ export { registerPersonalDataRoutes } from './privacy/routes.ts';
 export { registerDashboardRoutes } from './reports/dashboard/routes.ts';
 export { registerExportRoutes } from './reports/exports/routes.ts';
 export { registerInsightsRoutes } from './reports/insights/routes.ts';
+export { registerSignalRoutes } from './reports/signals/routes.ts';
 export { registerCheckInRoutes } from './wellbeing/check-ins/routes.ts';
 export { registerSupportRoutes } from './wellbeing/support/routes.ts';

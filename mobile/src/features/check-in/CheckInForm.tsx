@@ -71,6 +71,9 @@ export function CheckInForm({ initialValues, onSubmit }: CheckInFormProps) {
                     )}
                 />
             </View>
+            <Text variant="footnote" tone="muted" className="px-1">
+                {t('form.rule')}
+            </Text>
             <FormTextField
                 control={control}
                 name="note"

@@ -57,7 +57,7 @@ function RequestActionSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose
 }
 
 /** Renders nothing for a risk item that is resolved or already has an action. */
-export function RequestActionButton({ riskItem, isOnCard = false }: { riskItem: RiskItem; isOnCard?: boolean }) {
+export function RequestActionButton({ riskItem, isOnCard }: { riskItem: RiskItem; isOnCard: boolean }) {
     const { t } = useTranslation('assessment');
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     if (riskItem.status === 'resolved' || riskItem.action) return null;

@@ -46,15 +46,21 @@ function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () =
     );
 }
 
+interface ResolveButtonProps {
+    riskItem: RiskItem;
+    isOnCard: boolean;
+    isSecondary?: boolean;
+}
+
 /** Resolves an open risk item with a note, or reopens a resolved one. */
-export function ResolveButton({ riskItem, isOnCard = false }: { riskItem: RiskItem; isOnCard?: boolean }) {
+export function ResolveButton({ riskItem, isOnCard, isSecondary = false }: ResolveButtonProps) {
     const { t } = useTranslation('assessment');
     const requestConfirmation = useConfirmation();
     const enqueueChange = useEnqueueChange();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const isOpen = riskItem.status === 'open';
     const label = isOpen ? t('risk.resolve') : t('risk.undo');
-    const undoVariant = isOnCard ? 'surface' : 'secondary';
+    const secondaryVariant = isOnCard ? 'surface' : 'secondary';
 
     function confirmNoteDeletion(): Promise<boolean> {
         return requestConfirmation({
@@ -74,8 +80,8 @@ export function ResolveButton({ riskItem, isOnCard = false }: { riskItem: RiskIt
     return (
         <>
             <Button
-                size={isOnCard ? 'small' : 'large'}
-                variant={isOpen ? 'primary' : undoVariant}
+                size={isOnCard || isSecondary ? 'small' : 'large'}
+                variant={isOpen && !isSecondary ? 'primary' : secondaryVariant}
                 icon={isOpen ? 'check' : 'rotate-ccw'}
                 label={label}
                 accessibilityLabel={`${label}: ${riskItem.title}`}

@@ -60,7 +60,7 @@ export type RootStackParamList = {
     ChangeEmail: undefined;
     ConfirmEmail: { email: string };
 
-    CheckIn: { source: CheckInSource; editLocalId?: string; promptTappedAt?: number };
+    CheckIn: { source: CheckInSource; mood?: number; editLocalId?: string; promptTappedAt?: number };
     CheckInHistory: undefined;
     SupportForm: SupportFormParams | undefined;
     SupportTracking: undefined;
@@ -100,6 +100,8 @@ export type RootStackParamList = {
     BulkInvite: undefined;
     Teams: undefined;
     CheckInReview: undefined;
+    Signals: undefined;
+    SignalEntry: { userId: string };
     OpenRisks: { colour?: Exclude<RiskColour, 'green'>; section?: string; title?: string } | undefined;
     AssessmentStatus: undefined;
     Funnel: { filter: FunnelFilter };

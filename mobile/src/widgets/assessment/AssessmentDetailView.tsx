@@ -8,7 +8,7 @@ import { SignOffSheet } from '@features/compliance/SignOffSheet';
 import type { Action, RiskItem } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useAssessmentDetail } from '@shared/hooks/assessment/use-assessment-detail';
-import { useIsAdministrator, useMe } from '@shared/hooks/session';
+import { useHasScope, useMe } from '@shared/hooks/session';
 import { Avatar, Banner, Row, RowGroup, Screen, SegmentedControl } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,8 @@ export function AssessmentDetailView({ assessmentId, initialView = 'risks' }: As
     const { t } = useTranslation(['assessment', 'compliance']);
     const navigation = useNavigation();
     const { user } = useMe();
-    const isAdministrator = useIsAdministrator();
+    const hasWorkstationScope = useHasScope('workstation');
+    const hasFullScope = useHasScope('all');
     const query = useAssessmentDetail(assessmentId);
     const assessment = query.data;
     const shareAction = useShareReport(assessment);
@@ -70,18 +71,25 @@ export function AssessmentDetailView({ assessmentId, initialView = 'risks' }: As
             onChange={setView}
         />
     );
-    const footer = isAdministrator && isAwaitingSignOff && (
+    const canManageActions = isOwnAssessment ? hasFullScope : hasWorkstationScope;
+    const footer = hasWorkstationScope && isAwaitingSignOff && (
         <SignOffButton assessment={assessment} onPress={() => setIsSignOffOpen(true)} />
     );
 
     return (
-        <Screen body="fixed" title={t('detail.title')} action={shareAction} subheader={viewControl} footer={footer}>
+        <Screen
+            body="fixed"
+            title={t('detail.title')}
+            action={isOwnAssessment || hasWorkstationScope ? shareAction : undefined}
+            subheader={viewControl}
+            footer={footer}
+        >
             <AssessmentRecordList
                 key={view}
                 query={query}
                 view={view}
                 header={header}
-                onManageAction={isAdministrator ? openAction : undefined}
+                onManageAction={canManageActions ? openAction : undefined}
             />
             {isSignOffOpen && assessment && (
                 <SignOffSheet assessment={assessment} onClose={() => setIsSignOffOpen(false)} />

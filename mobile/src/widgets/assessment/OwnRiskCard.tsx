@@ -1,16 +1,20 @@
 import { ActionProgress } from '@entities/action/ActionProgress';
 import { RiskCard } from '@entities/risk/RiskCard';
 import { TrainingRow } from '@entities/training/TrainingRow';
-import { RequestActionButton } from '@features/risk/RequestActionButton';
-import { ResolveButton } from '@features/risk/ResolveButton';
+import { RiskButtons } from '@features/risk/RiskButtons';
 import { useNavigation } from '@react-navigation/native';
 import { useLinkedTraining } from '@shared/hooks/training/use-training';
 import type { LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+interface OwnRiskCardProps {
+    riskItem: LocalRiskItem;
+    isConfidential: boolean;
+}
+
 /** One of the user's current risk items, with its linked training and its actions. */
-export const OwnRiskCard = memo(function OwnRiskCard({ riskItem }: { riskItem: LocalRiskItem }) {
+export const OwnRiskCard = memo(function OwnRiskCard({ riskItem, isConfidential }: OwnRiskCardProps) {
     const navigation = useNavigation();
     const trainingItems = useLinkedTraining(riskItem.trainingIds);
     return (
@@ -29,8 +33,7 @@ export const OwnRiskCard = memo(function OwnRiskCard({ riskItem }: { riskItem: L
                     <ActionProgress action={riskItem.action} isQueued={riskItem.isActionQueued} />
                 </View>
             )}
-            <ResolveButton riskItem={riskItem} isOnCard />
-            <RequestActionButton riskItem={riskItem} isOnCard />
+            <RiskButtons riskItem={riskItem} isConfidential={isConfidential} isOnCard />
         </RiskCard>
     );
 });

@@ -31,6 +31,8 @@ export function RiskAssessmentView() {
     const { query, assessment, dueReason } = useLatestAssessment();
     const shareAction = useShareReport(assessment);
     const riskItems = useOrderedRiskItems(assessment?.riskItems ?? []);
+    const isConfidential = ({ questionId }: RiskItem) =>
+        assessment?.answers.find(answer => answer.questionId === questionId)?.isConfidential === true;
 
     const header = assessment && (
         <>
@@ -70,7 +72,7 @@ export function RiskAssessmentView() {
                 layout="cards"
                 query={query}
                 items={riskItems}
-                renderItem={riskItem => <OwnRiskCard riskItem={riskItem} />}
+                renderItem={riskItem => <OwnRiskCard riskItem={riskItem} isConfidential={isConfidential(riskItem)} />}
                 header={header}
                 footer={footer}
                 skeleton={<ResultSkeleton />}

@@ -4,8 +4,7 @@ import { ResultSkeleton } from '@entities/assessment/ResultSkeleton';
 import { ResolutionNote } from '@entities/risk/ResolutionNote';
 import { RiskRating } from '@entities/risk/RiskRating';
 import { TrainingRow } from '@entities/training/TrainingRow';
-import { RequestActionButton } from '@features/risk/RequestActionButton';
-import { ResolveButton } from '@features/risk/ResolveButton';
+import { RiskButtons } from '@features/risk/RiskButtons';
 import type { RecordedAnswer } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
@@ -51,10 +50,17 @@ function RiskItemBody({ riskItem, answer }: { riskItem: LocalRiskItem; answer: R
             )}
             {(section === 'wellbeing' || answer?.isConfidential) && (
                 <RowGroup>
+                    {!(answer?.isConfidential && status === 'open') && (
+                        <Row
+                            icon="life-buoy"
+                            title={t('risk.support')}
+                            onPress={() => navigation.navigate('SupportForm')}
+                        />
+                    )}
                     <Row
-                        icon="life-buoy"
-                        title={t('risk.support')}
-                        onPress={() => navigation.navigate('SupportForm')}
+                        icon="phone"
+                        title={t('risk.crisisLines')}
+                        onPress={() => navigation.navigate('CrisisLines')}
                     />
                 </RowGroup>
             )}
@@ -75,12 +81,7 @@ export function RiskItemView({ riskItemId }: { riskItemId: string }) {
     const riskItem = assessment?.riskItems.find(({ id }) => id === riskItemId);
     const answer = assessment?.answers.find(({ questionId }) => questionId === riskItem?.questionId);
 
-    const footer = riskItem && (
-        <>
-            <ResolveButton riskItem={riskItem} />
-            <RequestActionButton riskItem={riskItem} />
-        </>
-    );
+    const footer = riskItem && <RiskButtons riskItem={riskItem} isConfidential={answer?.isConfidential === true} />;
     const content = riskItem ? (
         <RiskItemBody riskItem={riskItem} answer={answer} />
     ) : (

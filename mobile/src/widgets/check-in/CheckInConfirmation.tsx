@@ -1,38 +1,32 @@
 import { DeliveryBadge } from '@entities/check-in/DeliveryBadge';
+import { SupportOffer } from '@features/check-in/SupportOffer';
 import { isCheckInFlagged } from '@nookwell/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
-import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
+import { useAnnouncement } from '@shared/lib/accessibility';
 import { getDeliveryStatus, getRejectionError, type QueueItem } from '@shared/lib/offline-queue/queue-item';
-import { Banner, Button, Card, EmptyState, Screen, SuccessState, Text } from '@shared/ui';
+import { Banner, Button, EmptyState, Screen, SuccessState, Text } from '@shared/ui';
+import { Illustration } from '@shared/ui/illustrations';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-function SupportOffer() {
-    const { t } = useTranslation(['checkIn', 'support']);
-    const navigation = useNavigation();
-    const isLargeText = useIsLargeText();
-    // The negative margin cancels the padding of the state layout, which has none with large text.
+/** Replaces the success tick after a flagged check-in. */
+function FlaggedState({ isSafe, children }: { isSafe: boolean; children: ReactNode }) {
+    const { t } = useTranslation('checkIn');
+    const title = t(isSafe ? 'confirmation.lowTitle' : 'confirmation.notSafeTitle');
+    useAnnouncement(title);
     return (
-        <Card className={isLargeText ? 'mx-0 mt-3' : '-mx-4 mt-3'}>
-            <Text variant="title" role="heading">
-                {t('confirmation.supportTitle')}
+        <View className="gap-2 pb-2">
+            <Illustration name="wellbeing" height={110} />
+            <Text variant="subheading" className="pt-2 text-center">
+                {title}
             </Text>
-            <Text variant="caption" tone="muted" className="pb-2">
-                {t('confirmation.supportMessage')}
+            <Text tone="muted" className="text-center">
+                {t('confirmation.flaggedMessage')}
             </Text>
-            <Button
-                icon="life-buoy"
-                label={t('support:title')}
-                onPress={() => navigation.dispatch(StackActions.replace('SupportForm'))}
-            />
-            <Button
-                icon="phone"
-                variant="surface"
-                label={t('support:crisis.title')}
-                onPress={() => navigation.navigate('CrisisLines')}
-            />
-        </Card>
+            {children}
+        </View>
     );
 }
 
@@ -42,7 +36,19 @@ export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn
     const navigation = useNavigation();
     const getErrorMessage = useErrorMessage();
     const status = getDeliveryStatus(item);
-    const isFlagged = isCheckInFlagged(item.request.body);
+    const checkIn = item.request.body;
+    const isFlagged = isCheckInFlagged(checkIn);
+    const isQueued = status === 'queued';
+
+    const supportOffer = isFlagged && (
+        <SupportOffer
+            title={t('confirmation.supportTitle')}
+            message={t('confirmation.supportMessage')}
+            onRequestSupport={() =>
+                navigation.dispatch(StackActions.replace('SupportForm', { message: checkIn.note ?? undefined }))
+            }
+        />
+    );
 
     if (status === 'rejected') {
         return (
@@ -55,38 +61,41 @@ export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn
                     illustration="error"
                     title={t('confirmation.rejectedTitle')}
                     message={getErrorMessage(getRejectionError(item))}
-                >
-                    {isFlagged && <SupportOffer />}
-                </EmptyState>
+                />
+                {supportOffer}
             </Screen>
         );
     }
 
-    const isQueued = status === 'queued';
+    const delivery = (
+        <>
+            <View aria-live="polite" className="items-center gap-2">
+                <DeliveryBadge status={status} />
+                {isQueued && item.isPersisted && (
+                    <Text variant="caption" tone="muted" className="text-center">
+                        {t('confirmation.queued')}
+                    </Text>
+                )}
+            </View>
+            {isQueued && !item.isPersisted && (
+                <Banner isAlert tone="danger" icon="alert-circle" title={t('home:outbox.notPersisted')} />
+            )}
+        </>
+    );
     return (
         <Screen
             title={t('title')}
             leading="close"
-            footer={
-                <Button
-                    label={t('common:actions.done')}
-                    variant={isFlagged ? 'secondary' : 'primary'}
-                    onPress={() => navigation.goBack()}
-                />
-            }
+            footer={<Button label={t('common:actions.done')} variant="secondary" onPress={() => navigation.goBack()} />}
         >
-            <SuccessState
-                title={t('confirmation.title')}
-                message={isQueued && item.isPersisted ? t('confirmation.queued') : t('confirmation.message')}
-            >
-                <View aria-live="polite" className="items-center">
-                    <DeliveryBadge status={status} />
-                </View>
-                {isQueued && !item.isPersisted && (
-                    <Banner isAlert tone="danger" icon="alert-circle" title={t('home:outbox.notPersisted')} />
-                )}
-                {isFlagged && <SupportOffer />}
-            </SuccessState>
+            {isFlagged ? (
+                <FlaggedState isSafe={checkIn.workingSafely !== false}>{delivery}</FlaggedState>
+            ) : (
+                <SuccessState title={t('confirmation.title')} message={t('confirmation.message')}>
+                    {delivery}
+                </SuccessState>
+            )}
+            {supportOffer}
         </Screen>
     );
 }

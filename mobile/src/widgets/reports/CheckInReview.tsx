@@ -5,12 +5,24 @@ import { apiRoutes, isCheckInFlagged, type ReviewedCheckIn } from '@nookwell/con
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
-import { useDayAbsences, useDayCheckIns } from '@shared/hooks/reports/use-check-in-review';
+import { useCheckInDay, useDayAbsences, useDayCheckIns } from '@shared/hooks/reports/use-check-in-review';
+import { useHasScope } from '@shared/hooks/session';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
-import { Button, EmptyState, Hint, QueryList, Row, Screen, SectionHeading, SegmentedControl } from '@shared/ui';
+import {
+    Button,
+    EmptyState,
+    ErrorNotice,
+    Hint,
+    QueryList,
+    Row,
+    Screen,
+    SectionHeading,
+    SegmentedControl,
+} from '@shared/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DaySummary } from './DaySummary';
+import { MoodDistribution } from './MoodDistribution';
 
 const TABS = ['present', 'absent'] as const;
 
@@ -22,9 +34,14 @@ interface DayListProps {
 
 /** Both tabs render one list instance, so that the controls in `header` stay mounted and keep the focus. */
 function DayList({ date, tab, header }: DayListProps) {
-    const { t } = useTranslation('reports');
+    const { t } = useTranslation(['reports', 'checkIn']);
     const navigation = useNavigation();
-    const checkInsQuery = useDayCheckIns(date, tab === 'present');
+    const canEditSchedule = useHasScope('all');
+    // Naming everyone is logged in their access history, so it is asked for per day.
+    const [namedDate, setNamedDate] = useState<string | null>(null);
+    const isEveryoneNamed = namedDate === date;
+    const checkInsQuery = useDayCheckIns(date, isEveryoneNamed ? 'all' : 'notable', tab === 'present');
+    const dayQuery = useCheckInDay(date);
     const absencesQuery = useDayAbsences(date, tab === 'absent');
     const refetch = () =>
         invalidateRoutes(apiRoutes.getCheckInDay, apiRoutes.listDayCheckIns, apiRoutes.listDayAbsences);
@@ -54,15 +71,26 @@ function DayList({ date, tab, header }: DayListProps) {
     }
 
     const checkIns = checkInsQuery.data ?? [];
+    const unnamedMoods = isEveryoneNamed ? [] : dayQuery.data?.otherMoods;
+    const unflaggedHeading = t(isEveryoneNamed ? 'checkIn:review.otherHeading' : 'checkIn:review.notesHeading');
     const renderHeading = (checkIn: ReviewedCheckIn) => (
-        <SectionHeading title={t(isCheckInFlagged(checkIn) ? 'checkIns.flaggedHeading' : 'checkIns.otherHeading')} />
+        <SectionHeading title={isCheckInFlagged(checkIn) ? t('checkIn:review.flaggedHeading') : unflaggedHeading} />
+    );
+    const footer = !checkInsQuery.hasNextPage && (
+        <>
+            {unnamedMoods && unnamedMoods.length > 0 && (
+                <MoodDistribution moodCounts={unnamedMoods} onShowNames={() => setNamedDate(date)} />
+            )}
+            {!unnamedMoods && <ErrorNotice error={dayQuery.error} onRetry={dayQuery.refetch} />}
+            {checkIns.length > 0 && <Hint icon="eye" text={t('checkIns.accessHint')} />}
+        </>
     );
     return (
         <QueryList
             query={{ ...checkInsQuery, refetch }}
             header={header}
             getSectionKey={checkIn => String(isCheckInFlagged(checkIn))}
-            renderSectionHeader={checkIns.some(isCheckInFlagged) ? renderHeading : undefined}
+            renderSectionHeader={checkIns.some(isCheckInFlagged) || !isEveryoneNamed ? renderHeading : undefined}
             renderItem={checkIn => (
                 <ReviewedCheckInRow
                     checkIn={checkIn}
@@ -70,15 +98,22 @@ function DayList({ date, tab, header }: DayListProps) {
                     onPress={() => openPerson(checkIn.person.id)}
                 />
             )}
-            footer={checkIns.length > 0 && <Hint icon="eye" text={t('checkIns.accessHint')} />}
+            footer={checkInsQuery.data && footer}
             empty={
-                <EmptyState
-                    illustration="checkIns"
-                    title={t('checkIns.emptyTitle')}
-                    message={t('checkIns.emptyMessage')}
-                >
-                    <Button label={t('checkIns.editSchedule')} onPress={() => navigation.navigate('ScheduleEditor')} />
-                </EmptyState>
+                unnamedMoods?.length === 0 && (
+                    <EmptyState
+                        illustration="checkIns"
+                        title={t('checkIns.emptyTitle')}
+                        message={t('checkIns.emptyMessage')}
+                    >
+                        {canEditSchedule && (
+                            <Button
+                                label={t('checkIns.editSchedule')}
+                                onPress={() => navigation.navigate('ScheduleEditor')}
+                            />
+                        )}
+                    </EmptyState>
+                )
             }
         />
     );

@@ -6,6 +6,7 @@ import { getUser, USER_COLUMNS } from '../accounts/members/queries.ts';
 import { getOrganisation } from '../accounts/organisations/queries.ts';
 import { listEmailChanges } from '../accounts/email-change/queries.ts';
 import { listWorkingPatterns } from '../accounts/working-days/queries.ts';
+import { collectSignalData } from './download-signals.ts';
 
 function listCheckIns(database: Database, userIds: string[]) {
     return database
@@ -144,6 +145,7 @@ export function collectPersonalData(database: Database, caller: MemberCaller, no
                 workingDays: await listWorkingPatterns(transaction, userIds),
                 lastReminders: await listLastReminders(transaction, userIds),
                 checkIns: await listCheckIns(transaction, userIds),
+                ...(await collectSignalData(transaction, userIds)),
                 supportRequests: await listSupportRequests(transaction, userIds),
                 assessments: await listAssessments(transaction, userIds),
                 riskItems: await listRiskItems(transaction, caller.orgId, userIds),

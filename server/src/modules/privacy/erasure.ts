@@ -5,7 +5,15 @@ import { revokeAdministratorGrants } from '../accounts/members/membership-change
 import { endSessions } from '../accounts/sign-in/sessions.ts';
 
 /** Risk items, actions, administrator notes and undelivered alerts cascade from these tables. */
-const RECORD_TABLES = ['checkIns', 'supportRequests', 'assessments', 'trainingCompletions', 'workingPatterns'] as const;
+const RECORD_TABLES = [
+    'checkIns',
+    'supportRequests',
+    'assessments',
+    'trainingCompletions',
+    'workingPatterns',
+    'signals',
+    'signalContacts',
+] as const;
 
 /** These events show that their subject had an assessment. */
 const ASSESSMENT_EVENT_TYPES: AuditEventType[] = [
@@ -21,6 +29,7 @@ const RECORDED_NAMES = [
     { table: 'assessments', idColumn: 'signedOffBy', nameColumn: 'signerName' },
     { table: 'supportRequests', idColumn: 'acknowledgedBy', nameColumn: 'acknowledgedByName' },
     { table: 'adminNotes', idColumn: 'authorId', nameColumn: 'authorName' },
+    { table: 'signalContacts', idColumn: 'authorId', nameColumn: 'authorName' },
 ] as const;
 
 interface Erasure {

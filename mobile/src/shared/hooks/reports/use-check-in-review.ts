@@ -1,4 +1,4 @@
-import { apiRoutes } from '@nookwell/contract';
+import { apiRoutes, type DayCheckInsQuery } from '@nookwell/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { createApiListQuery, createApiQuery } from '@shared/api/queries';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
@@ -14,9 +14,9 @@ export function useCheckInDay(date: string) {
 }
 
 /** Reading is logged in the listed people's access history, so it runs only while the screen is focused. */
-export function useDayCheckIns(date: string, isEnabled: boolean) {
+export function useDayCheckIns(date: string, filter: DayCheckInsQuery['filter'], isEnabled: boolean) {
     return useInfiniteQuery({
-        ...createApiListQuery(apiRoutes.listDayCheckIns, { params: { date } }),
+        ...createApiListQuery(apiRoutes.listDayCheckIns, { params: { date }, query: { filter } }),
         ...POLL_OPTIONS,
         enabled: useIsFocused() && isEnabled,
     });

@@ -30,6 +30,12 @@ export function requestAction(
         if (storedAction) return { action: storedAction, isRepeat: true };
 
         assertCurrentRiskItem(riskItem);
+        if (riskItem.isConfidential && fields.kind === 'equipment') {
+            throw new ApiError(
+                'invalid_request',
+                `kind must not be equipment for confidential risk item ${riskItemId}`
+            );
+        }
         const row = await transaction
             .insertInto('actions')
             .values({

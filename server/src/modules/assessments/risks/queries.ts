@@ -69,7 +69,7 @@ export async function insertRiskItems(
 
 export function lockOwnRiskItem(transaction: Database, userId: string, riskItemId: string) {
     return selectRiskItems(transaction)
-        .select(['createdAt', 'supersededAt'])
+        .select(['createdAt', 'supersededAt', 'isConfidential'])
         .where('id', '=', riskItemId)
         .where('userId', '=', userId)
         .forNoKeyUpdate()

@@ -20,6 +20,7 @@ import { insertRiskItems } from '../risks/queries.ts';
 import { loadNamedQuestions } from './load-questions.ts';
 import { getSubmittedAssessment, type AssessmentRecord } from './queries.ts';
 import { addCurrentWording, assertSubmittable, recordAnswers } from './record-answers.ts';
+import { recordAnswerSignals } from './record-signals.ts';
 import { beginSave, keepLateChanges, writeAssessment, type Save } from './save-draft.ts';
 
 function calculateResult(answers: RecordedAnswer[]) {
@@ -96,6 +97,7 @@ export function submitAssessment(
             ...calculateResult(answers),
         });
         await insertRiskItems(transaction, { orgId, userId, assessmentId, createdAt: submittedAt }, answers);
+        await recordAnswerSignals(transaction, caller, answers, submittedAt);
         if (user.reassessmentReason) await setReassessment(transaction, userId, null);
         return { record: await getSubmittedAssessment(transaction, caller, assessmentId), isRepeat: false };
     });

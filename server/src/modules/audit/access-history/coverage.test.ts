@@ -10,6 +10,7 @@ const server = await startTestServer();
 const EMPLOYEE_TEXT = 'employee text';
 const READING_ROUTE_NAMES = [
     ...Object.keys(apiRoutes).filter(routeName => apiRoutes[routeName].method === 'GET'),
+    'recordContact',
     'signOffAssessment',
     'updateAction',
     'updateSupportRequest',
@@ -38,11 +39,13 @@ it("records every response that gives an administrator an employee's text, check
         exportRisks: true,
         getAction: true,
         getAssessment: true,
+        getSignalEntry: true,
         getSupportRequest: true,
         listActions: true,
         listDayCheckIns: true,
         listOpenRisks: true,
         listPersonCheckIns: true,
+        recordContact: true,
         signOffAssessment: true,
         updateAction: true,
         updateSupportRequest: true,

@@ -3,11 +3,13 @@ import {
     getZonedInstant,
     idSchema,
     timestampInputSchema,
+    type DayCheckInsQuery,
     type Page,
     type PageQuery,
     type PersonReference,
     type ReviewedCheckIn,
 } from '@nookwell/contract';
+import { sql, type SqlBool } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage } from '../../../database/pagination.ts';
@@ -18,6 +20,9 @@ import { isWorkingOn } from '../../accounts/working-days/conditions.ts';
 import { CHECK_IN_COLUMNS } from './queries.ts';
 
 const dayKeySchema = z.tuple([z.boolean(), timestampInputSchema, idSchema]);
+
+/** The condition of the index `check_ins_notable`. */
+const isNotable = sql<SqlBool>`(is_flagged or note is not null)`;
 
 function getDayEnd(date: string, timezone: string): string {
     return getZonedInstant(addCalendarDays(date, 1), '00:00', timezone).toISOString();
@@ -61,20 +66,36 @@ export function countDay(database: Database, { orgId, timezone }: MemberCaller, 
         .executeTakeFirstOrThrow();
 }
 
-/** Lists the check-ins of the users who were active at the end of `date`: flagged first, then newest first. */
-export async function listDayCheckIns(
-    database: Database,
-    { orgId, timezone }: MemberCaller,
-    date: string,
-    pageQuery: PageQuery
-): Promise<Page<ReviewedCheckIn>> {
-    const query = database
+/** The check-ins of the users who were active at the end of `date`. */
+function selectDayCheckIns(database: Database, { orgId, timezone }: MemberCaller, date: string) {
+    return database
         .selectFrom('checkIns')
         .innerJoin('users', 'users.id', 'checkIns.userId')
-        .select([...CHECK_IN_COLUMNS, 'isFlagged', 'displayName'])
         .where('checkIns.orgId', '=', orgId)
         .where('calendarDate', '=', date)
         .where(wasActiveAt(getDayEnd(date, timezone)));
+}
+
+/** Counts by mood the check-ins that are neither flagged nor have a note. */
+export function countOtherMoods(database: Database, caller: MemberCaller, date: string) {
+    return selectDayCheckIns(database, caller, date)
+        .select(({ fn }) => ['mood', fn.countAll<number>().as('count')])
+        .where(({ not }) => not(isNotable))
+        .groupBy('mood')
+        .orderBy('mood', 'desc')
+        .execute();
+}
+
+/** Flagged first, then newest first. */
+export async function listDayCheckIns(
+    database: Database,
+    caller: MemberCaller,
+    date: string,
+    { filter, ...pageQuery }: DayCheckInsQuery
+): Promise<Page<ReviewedCheckIn>> {
+    const query = selectDayCheckIns(database, caller, date)
+        .select([...CHECK_IN_COLUMNS, 'isFlagged', 'displayName'])
+        .$if(filter === 'notable', builder => builder.where(isNotable));
     const page = await getPage(query, pageQuery, {
         columns: ['isFlagged', 'checkIns.createdAt', 'checkIns.id'],
         direction: 'desc',

@@ -5,7 +5,7 @@ import type { MemberCaller } from '../../../http/caller.ts';
 import { registerRoute } from '../../../http/register-route.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
 import { getUser } from '../../accounts/members/queries.ts';
-import { countDay, listDayAbsences, listDayCheckIns } from './day-queries.ts';
+import { countDay, countOtherMoods, listDayAbsences, listDayCheckIns } from './day-queries.ts';
 import { listCheckIns } from './queries.ts';
 import { createCheckIn } from './service.ts';
 
@@ -32,7 +32,10 @@ export function registerCheckInRoutes(app: FastifyInstance, dependencies: Server
         return page;
     });
 
-    registerRoute(app, apiRoutes.getCheckInDay, ({ caller, params }) => countDay(database, caller, params.date));
+    registerRoute(app, apiRoutes.getCheckInDay, async ({ caller, params }) => ({
+        ...(await countDay(database, caller, params.date)),
+        otherMoods: await countOtherMoods(database, caller, params.date),
+    }));
 
     registerRoute(app, apiRoutes.listDayCheckIns, async ({ caller, params, query }) => {
         const page = await listDayCheckIns(database, caller, params.date, query);

@@ -5,6 +5,7 @@ import type { MemberCaller } from '../../../http/caller.ts';
 import { resolveInputTime } from '../../accounts/members/queued-input.ts';
 import { lockUser } from '../../accounts/members/user-state.ts';
 import { CHECK_IN_COLUMNS, getCheckIn } from './queries.ts';
+import { recordCheckInSignals } from './record-signals.ts';
 
 /** A repeated `localId` returns the stored check-in. */
 export function createCheckIn(
@@ -17,6 +18,7 @@ export function createCheckIn(
         const user = await lockUser(transaction, orgId, userId);
         const now = clock.now();
         const createdAt = resolveInputTime(input.createdAt, user, now);
+        const calendarDate = getCalendarDate(createdAt, ownTimezone ?? timezone);
         const checkIn = await transaction
             .insertInto('checkIns')
             .values({
@@ -26,12 +28,13 @@ export function createCheckIn(
                 createdAt,
                 receivedAt: now.toISOString(),
                 timezone: ownTimezone ?? null,
-                calendarDate: getCalendarDate(createdAt, ownTimezone ?? timezone),
+                calendarDate,
                 isFlagged: isCheckInFlagged(input),
             })
             .onConflict(conflict => conflict.columns(['userId', 'localId']).doNothing())
             .returning(CHECK_IN_COLUMNS)
             .executeTakeFirst();
+        if (checkIn) await recordCheckInSignals(transaction, checkIn, calendarDate);
         return { checkIn: checkIn ?? (await getCheckIn(transaction, userId, input.localId)), isRepeat: !checkIn };
     });
 }

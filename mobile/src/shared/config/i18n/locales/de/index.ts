@@ -18,6 +18,7 @@ import reminders from './reminders.json';
 import reports from './reports.json';
 import scopes from './scopes.json';
 import settings from './settings.json';
+import signals from './signals.json';
 import support from './support.json';
 import supportQueue from './supportQueue.json';
 import teams from './teams.json';
@@ -44,6 +45,7 @@ export const de = {
     reports,
     scopes,
     settings,
+    signals,
     support,
     supportQueue,
     teams,

@@ -1,0 +1,5 @@
+import { SignalList } from '@widgets/signals/SignalList';
+
+export function SignalsScreen() {
+    return <SignalList />;
+}

@@ -1,0 +1,42 @@
+import { apiRoutes } from '@nookwell/contract';
+import { expect, it } from 'vitest';
+import { startTestServer } from '../../../../test/test-server.ts';
+import { createCheckIn } from '../../../../test/wellbeing-requests.ts';
+
+const server = await startTestServer();
+const params = { date: '2027-01-13' };
+
+async function createDay() {
+    const { owner, addEmployee } = await server.createOrganisation();
+    const [notableEmployee, otherEmployee] = [await addEmployee(), await addEmployee()];
+    await createCheckIn(notableEmployee, { mood: 1 });
+    await createCheckIn(notableEmployee, { mood: 4, note: 'Busy' });
+    for (const mood of [3, 5, 5]) await createCheckIn(otherEmployee, { mood });
+    return { owner, otherEmployee };
+}
+
+it('lists only flagged check-ins and those with a note', async () => {
+    const { owner } = await createDay();
+
+    const { items } = await owner.callApi(apiRoutes.listDayCheckIns, { params, query: { filter: 'notable' } });
+
+    expect(items).toMatchObject([{ mood: 1 }, { note: 'Busy' }]);
+});
+
+it('counts the other check-ins by mood', async () => {
+    const { owner } = await createDay();
+
+    expect((await owner.callApi(apiRoutes.getCheckInDay, { params })).otherMoods).toEqual([
+        { mood: 5, count: 2 },
+        { mood: 3, count: 1 },
+    ]);
+});
+
+it('records no access to a person who is only counted', async () => {
+    const { owner, otherEmployee } = await createDay();
+
+    await owner.callApi(apiRoutes.getCheckInDay, { params });
+    await owner.callApi(apiRoutes.listDayCheckIns, { params, query: { filter: 'notable' } });
+
+    expect((await otherEmployee.callApi(apiRoutes.listAccessEvents)).items).toEqual([]);
+});
