@@ -31,7 +31,7 @@ test("shows the organisation's day in the history in Sydney", async ({ openApp, 
 test("shows the organisation's day in the review in Sydney", async ({ openApp, owner }) => {
     const page = await openApp(owner, SYDNEY_PHONE);
 
-    await pressButtons(page, 'Checked in today');
+    await pressButtons(page, 'Checked in today', 'Show names');
 
     await expect(page.getByText('Sunday, 11 January')).toBeVisible();
     await expect(page.getByText('Good · 22:30 (London time)')).toBeVisible();

@@ -16,7 +16,7 @@ test('opens the check-in review from the dashboard, flagged check-ins first', as
     await addMember('Employee 3');
     const page = await openApp(owner);
 
-    await pressButtons(page, 'Checked in today 67% 2 of 3');
+    await pressButtons(page, 'Checked in today 67% 2 of 3', 'Show names');
 
     await expect(page.getByRole('button', { name: /^Employee/ })).toHaveText([/Employee 2/, /Employee 1/]);
 });

@@ -19,7 +19,7 @@ test('Home and history in another time zone', async ({ employee, openApp }) => {
 
 test('review in another time zone', async ({ owner, openApp }) => {
     const page = await openApp(owner, SYDNEY_PHONE);
-    await pressButtons(page, 'Checked in today');
+    await pressButtons(page, 'Checked in today', 'Show names');
     await page.getByText('(London time)').waitFor();
     await captureScreen(page, 'check-in/review-other-zone');
 });

@@ -20,7 +20,7 @@ const getToday = () => getCalendarDate(new Date(), 'Europe/London');
 
 describe('check-in review', () => {
     const responses = {
-        getCheckInDay: { employeeCount: 4, checkedInCount: 2, flaggedCount: 1 },
+        getCheckInDay: { employeeCount: 4, checkedInCount: 2, flaggedCount: 1, otherMoods: [{ mood: 4, count: 1 }] },
         listDayCheckIns: createPage([
             createReviewedCheckIn(1, { mood: 2, workingSafely: false, note: 'No heating.' }),
             createReviewedCheckIn(2),
@@ -34,6 +34,19 @@ describe('check-in review', () => {
 
         for (const text of ['No heating.', 'Low mood', 'Not working safely'])
             expect(screen.getByText(text)).toBeOnTheScreen();
+    });
+
+    test('names everyone only when asked, and for that day only', async () => {
+        const { api } = await renderReview();
+
+        await pressButton('Show names');
+        await pressButton('Previous day');
+
+        expect(api.getRequests('listDayCheckIns').map(({ query }) => query.filter)).toEqual([
+            'notable',
+            'all',
+            'notable',
+        ]);
     });
 
     test('lists who has not checked in', async () => {

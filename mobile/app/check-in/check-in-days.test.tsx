@@ -41,7 +41,7 @@ describe('check-in review', () => {
         return renderScreen(CheckInReviewScreen, {
             role: 'admin',
             responses: {
-                getCheckInDay: { employeeCount: 4, checkedInCount: 0, flaggedCount: 0 },
+                getCheckInDay: { employeeCount: 4, checkedInCount: 0, flaggedCount: 0, otherMoods: [] },
                 listDayCheckIns: createPage([]),
             },
         });

@@ -10,7 +10,7 @@ import { getMoodKey } from './moods';
 
 export function OwnCheckInRow({ checkIn }: { checkIn: CheckInEntry }) {
     const { t } = useTranslation('checkIn');
-    const { formatDateTime } = useCheckInDates();
+    const { formatDateTime } = useCheckInDates(checkIn.timezone);
     const { mood, note, workingSafely, createdAt, deliveryStatus } = checkIn;
 
     return (

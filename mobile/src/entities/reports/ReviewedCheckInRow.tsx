@@ -14,12 +14,12 @@ interface ReviewedCheckInRowProps {
 
 /** Another user's check-in, with its note and the reasons for which it is flagged. */
 export function ReviewedCheckInRow({
-    checkIn: { mood, workingSafely, note, createdAt },
+    checkIn: { mood, workingSafely, note, createdAt, timezone },
     title,
     onPress,
 }: ReviewedCheckInRowProps) {
     const { t } = useTranslation(['reports', 'checkIn']);
-    const { formatTime } = useCheckInDates();
+    const { formatTime } = useCheckInDates(timezone);
     const isMoodLow = mood <= MAX_FLAGGED_MOOD;
     const details = [t(`checkIn:${getMoodKey(mood)}`), workingSafely && t('checkIns.safe'), formatTime(createdAt)];
     return (

@@ -13,8 +13,11 @@ export function RecentMoods({ moods }: { moods: SignalEntry['moods'] }) {
     const { formatDate } = useFormatters();
     const { getDate, getZoneCaption } = useCheckInDates();
     const now = useCurrentTime();
+    const today = getDate(now);
+    // A person in a time zone further east can be a day ahead.
+    const endDate = moods.find(({ date }) => date > today)?.date ?? today;
     const days = Array.from({ length: ENTRY_MOOD_DAY_COUNT }, (_, index) => {
-        const date = addCalendarDays(getDate(now), index + 1 - ENTRY_MOOD_DAY_COUNT);
+        const date = addCalendarDays(endDate, index + 1 - ENTRY_MOOD_DAY_COUNT);
         return { date, mood: moods.find(day => day.date === date)?.mood ?? null };
     });
 
@@ -29,7 +32,7 @@ export function RecentMoods({ moods }: { moods: SignalEntry['moods'] }) {
                         aria-label={`${formatDate(date)}: ${t(`checkIn:${mood ? getMoodKey(mood) : 'week.noCheckIn'}`)}`}
                         className="w-[14.28%]"
                     >
-                        <DayFace date={date} mood={mood} isToday={date === getDate(now)} marksLowMood />
+                        <DayFace date={date} mood={mood} isToday={date === today} marksLowMood />
                     </View>
                 ))}
             </View>

@@ -5,6 +5,7 @@ import { ISO_WEEKDAYS } from '@shared/constants/weekdays';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import type { CheckInEntry } from '@shared/hooks/check-in/use-check-ins';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useOwnTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
 import { useMe } from '@shared/hooks/session';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { getDailyMoods } from '@shared/lib/daily-moods';
@@ -20,8 +21,9 @@ export function CheckInWeek({ checkIns, onPress }: { checkIns: readonly CheckInE
     const { formatWeekday } = useFormatters();
     const schedule = useMe().organisation.checkInSchedule;
     const now = useCurrentTime();
-    const zoneCaption = useCheckInDates().getZoneCaption(now);
-    const today = getCalendarDate(now, schedule.timezone);
+    const ownTimezone = useOwnTimeZone();
+    const zoneCaption = useCheckInDates(ownTimezone).getZoneCaption(now);
+    const today = getCalendarDate(now, ownTimezone);
     const weekStart = getWeekStart(today);
     const moodsByDate = getDailyMoods(checkIns, weekStart, schedule.timezone);
 

@@ -3,6 +3,7 @@ import { getMoodKey } from '@entities/check-in/moods';
 import { addCalendarDays, getCalendarDate } from '@nookwell/contract';
 import { RECENT_DAY_COUNT, type CheckInEntry } from '@shared/hooks/check-in/use-check-ins';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useOwnTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
 import { useMe } from '@shared/hooks/session';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { getDailyMoods } from '@shared/lib/daily-moods';
@@ -16,7 +17,7 @@ export function MoodChart({ checkIns }: { checkIns: readonly CheckInEntry[] }) {
     const { t } = useTranslation('checkIn');
     const { formatShortDate } = useFormatters();
     const { timezone } = useMe().organisation.checkInSchedule;
-    const startDate = addCalendarDays(getCalendarDate(useCurrentTime(), timezone), 1 - RECENT_DAY_COUNT);
+    const startDate = addCalendarDays(getCalendarDate(useCurrentTime(), useOwnTimeZone()), 1 - RECENT_DAY_COUNT);
     const points = [...getDailyMoods(checkIns, startDate, timezone)].reverse();
     if (points.length < MIN_POINT_COUNT) return null;
 

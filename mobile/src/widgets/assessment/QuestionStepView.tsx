@@ -6,7 +6,7 @@ import { useInitialFocus } from '@shared/hooks/use-initial-focus';
 import { useAnnouncement } from '@shared/lib/accessibility';
 import type { QuestionStep } from '@shared/lib/assessment/question-steps';
 import { Banner, Button, FadeIn, Hint } from '@shared/ui';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -30,7 +30,7 @@ export function QuestionStepView({
     const { t } = useTranslation('assessment');
     const navigation = useNavigation();
     const headingRef = useInitialFocus();
-    const scrollViewRef = useRef<ScrollView>(null);
+    const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
     const isMotionReduced = useReducedMotion();
 
     const offersSupport = option && isSignalAnswer({ ...question, colour: option.riskColour });

@@ -1,6 +1,7 @@
 import { CheckInForm, type CheckInValues } from '@features/check-in/CheckInForm';
 import type { CheckInSource } from '@nookwell/contract';
 import { useQueueItem } from '@shared/hooks/offline-queue';
+import { useLocalScheduleTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
 import { createLocalId } from '@shared/lib/local-id';
 import { getCreationTimestamp, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { useState } from 'react';
@@ -20,6 +21,7 @@ export function CheckInFlow({ source, editLocalId, promptTappedAt }: CheckInFlow
     const [isSubmitted, setIsSubmitted] = useState(false);
     const [previousTappedAt, setPreviousTappedAt] = useState(promptTappedAt);
     const item = useQueueItem('checkIn', localId);
+    const timezone = useLocalScheduleTimeZone();
 
     if (promptTappedAt !== previousTappedAt) {
         setPreviousTappedAt(promptTappedAt);
@@ -28,7 +30,9 @@ export function CheckInFlow({ source, editLocalId, promptTappedAt }: CheckInFlow
     }
 
     function submitCheckIn(values: CheckInValues) {
-        void enqueueItem('checkIn', { body: { ...values, createdAt: getCreationTimestamp(), localId, source } });
+        void enqueueItem('checkIn', {
+            body: { ...values, createdAt: getCreationTimestamp(), localId, source, timezone },
+        });
         setIsSubmitted(true);
     }
 

@@ -1,12 +1,12 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
 import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
 import { DayPicker } from '@features/reports/DayPicker';
-import { apiRoutes, isCheckInFlagged, type ReviewedCheckIn } from '@nookwell/contract';
+import { apiRoutes, getCalendarDate, isCheckInFlagged, type ReviewedCheckIn } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { useCheckInDay, useDayAbsences, useDayCheckIns } from '@shared/hooks/reports/use-check-in-review';
-import { useHasScope } from '@shared/hooks/session';
+import { useHasScope, useMe } from '@shared/hooks/session';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import {
     Button,
@@ -25,6 +25,8 @@ import { DaySummary } from './DaySummary';
 import { MoodDistribution } from './MoodDistribution';
 
 const TABS = ['present', 'absent'] as const;
+/** No date on earth is later than this zone's. */
+const EASTERNMOST_TIME_ZONE = 'Pacific/Kiritimati';
 
 interface DayListProps {
     date: string;
@@ -120,20 +122,26 @@ function DayList({ date, tab, header }: DayListProps) {
 }
 
 export function CheckInReview() {
-    const { t } = useTranslation('reports');
+    const { t } = useTranslation(['reports', 'prompts']);
+    const { isLocalTime } = useMe().organisation.checkInSchedule;
     const { getDate, getZoneCaption } = useCheckInDates();
     const now = useCurrentTime();
     const today = getDate(now);
-    const zoneCaption = getZoneCaption(now);
+    const latestDate = isLocalTime ? getCalendarDate(now, EASTERNMOST_TIME_ZONE) : today;
+    const zoneCaption = isLocalTime ? t('prompts:review.localDays') : getZoneCaption(now);
     // Null follows the current day past midnight.
-    const [earlierDate, setEarlierDate] = useState<string | null>(null);
-    const date = earlierDate ?? today;
+    const [otherDate, setOtherDate] = useState<string | null>(null);
+    const date = otherDate ?? today;
     const [tab, setTab] = useState<DayListProps['tab']>('present');
     const options = TABS.map(value => ({ value, label: t(`checkIns.${value}`) }));
 
     const header = (
         <>
-            <DayPicker value={date} maximum={today} onChange={value => setEarlierDate(value < today ? value : null)} />
+            <DayPicker
+                value={date}
+                maximum={latestDate}
+                onChange={value => setOtherDate(value === today ? null : value)}
+            />
             <SegmentedControl label={t('checkIns.listLabel')} options={options} value={tab} onChange={setTab} />
             <DaySummary date={date} />
             {zoneCaption && <Hint icon="globe" text={zoneCaption} />}

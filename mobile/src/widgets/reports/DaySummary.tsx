@@ -2,16 +2,17 @@ import { getIsoWeekday } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useCheckInDay } from '@shared/hooks/reports/use-check-in-review';
 import { calculateShare } from '@shared/lib/calculate-share';
-import { Badge, Card, ProgressBar, Skeleton, Text } from '@shared/ui';
+import { Badge, Card, Hint, ProgressBar, Skeleton, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 export function DaySummary({ date }: { date: string }) {
-    const { t } = useTranslation(['reports', 'checkIn']);
+    const { t } = useTranslation(['reports', 'checkIn', 'prompts']);
     const { formatDate, formatPercent, formatWeekday } = useFormatters();
     const { data: day, isPending } = useCheckInDay(date);
     if (!day) return isPending ? <Skeleton className="h-36" /> : null;
-    if (day.employeeCount === 0) return null;
+    const notWorkingText = day.notWorkingCount > 0 && t('prompts:review.notWorking', { count: day.notWorkingCount });
+    if (day.employeeCount === 0) return notWorkingText && <Hint icon="calendar" text={notWorkingText} />;
 
     const share = calculateShare(day.checkedInCount, day.employeeCount);
     return (
@@ -33,7 +34,7 @@ export function DaySummary({ date }: { date: string }) {
                 {t('checkIns.share', { count: day.checkedInCount, totalCount: day.employeeCount })}
             </Text>
             <Text variant="footnote" tone="muted">
-                {t('checkIn:review.rateHint')}
+                {t('checkIn:review.rateHint')} {notWorkingText}
             </Text>
         </Card>
     );

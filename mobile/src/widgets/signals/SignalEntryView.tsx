@@ -3,7 +3,7 @@ import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
 import { ReasonRow } from '@entities/signals/ReasonRow';
 import { RecentMoods } from '@entities/signals/RecentMoods';
 import { ContactSheet } from '@features/signals/ContactSheet';
-import type { SignalEntry } from '@nookwell/contract';
+import type { CheckIn, SignalEntry } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
@@ -31,10 +31,14 @@ function Contacts({ contacts }: { contacts: SignalEntry['contacts'] }) {
     );
 }
 
+function DatedCheckInRow({ checkIn }: { checkIn: CheckIn }) {
+    const { formatDay } = useCheckInDates(checkIn.timezone);
+    return <ReviewedCheckInRow checkIn={checkIn} title={formatDay(checkIn.createdAt)} />;
+}
+
 function EntryBody({ entry: { person, reasons, moods, checkIns, contacts } }: { entry: SignalEntry }) {
     const { t } = useTranslation('signals');
     const navigation = useNavigation();
-    const { formatDay } = useCheckInDates();
     return (
         <>
             <View className="items-center gap-3 pt-1">
@@ -60,7 +64,7 @@ function EntryBody({ entry: { person, reasons, moods, checkIns, contacts } }: { 
             <RecentMoods moods={moods} />
             <RowGroup>
                 {checkIns.map(checkIn => (
-                    <ReviewedCheckInRow key={checkIn.id} checkIn={checkIn} title={formatDay(checkIn.createdAt)} />
+                    <DatedCheckInRow key={checkIn.id} checkIn={checkIn} />
                 ))}
                 <Row
                     title={t('entry.allCheckIns')}

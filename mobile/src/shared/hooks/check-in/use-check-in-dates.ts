@@ -2,18 +2,21 @@ import { getCalendarDate, getIsoWeekday } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useLanguage } from '@shared/hooks/locale/use-language';
 import { useMe } from '@shared/hooks/session';
-import { getTimeZoneCity } from '@shared/lib/time-zones';
+import { findSupportedTimeZone, getTimeZoneCity } from '@shared/lib/time-zones';
 import { formatISO } from 'date-fns/formatISO';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 /**
- * A check-in belongs to a day in the organisation's time zone, so its date and time are shown in that zone. The zone is
- * named wherever the phone would show another value.
+ * A check-in belongs to a day in `ownTimezone`, or else in the organisation's time zone, so its date and time are shown
+ * in that zone. The zone is named wherever the phone would show another value.
  */
-export function useCheckInDates() {
+export function useCheckInDates(ownTimezone?: string | null) {
     const { t } = useTranslation('checkIn');
     const formatters = useFormatters();
-    const { timezone } = useMe().organisation.checkInSchedule;
+    const { checkInSchedule } = useMe().organisation;
+    const supportedTimezone = useMemo(() => ownTimezone && findSupportedTimeZone(ownTimezone), [ownTimezone]);
+    const timezone = supportedTimezone || checkInSchedule.timezone;
     const city = getTimeZoneCity(timezone, useLanguage());
 
     const getDate = (instant: Date | string) => getCalendarDate(instant, timezone);

@@ -9,17 +9,18 @@ import { useEffect, useMemo } from 'react';
 /** The period that the week on Home and the mood chart need in full. */
 export const RECENT_DAY_COUNT = 14;
 
-export type CheckInEntry = Pick<CheckIn, 'localId' | 'mood' | 'workingSafely' | 'note' | 'createdAt'> & {
+export type CheckInEntry = Pick<CheckIn, 'localId' | 'mood' | 'workingSafely' | 'note' | 'createdAt' | 'timezone'> & {
     deliveryStatus: DeliveryStatus;
 };
 
 function convertQueueItem(item: QueueItem<'checkIn'>): CheckInEntry {
-    const { localId, mood, workingSafely = null, note = null, createdAt } = item.request.body;
+    const { localId, mood, workingSafely = null, note = null, timezone = null, createdAt } = item.request.body;
     return {
         localId,
         mood,
         workingSafely,
         note,
+        timezone,
         createdAt: createdAt ?? new Date(item.enqueuedAt).toISOString(),
         deliveryStatus: getDeliveryStatus(item),
     };
