@@ -29,7 +29,9 @@ async function submitAssessment(employee: Member, questions: Question[], riskPro
 async function seedAssessment(employee: Member, index: number, administrator: Member, questions: Question[]) {
     const riskProbability = RISK_PROBABILITIES[index % RISK_PROBABILITIES.length]!;
     const { id, riskItems, submittedAt } = await submitAssessment(employee, questions, riskProbability);
-    const [firstRisk, secondRisk] = riskItems.filter(riskItem => riskItem.colour === 'amber');
+    const [firstRisk, secondRisk] = riskItems.filter(
+        ({ colour, section }) => colour === 'amber' && section !== 'wellbeing'
+    );
     if (firstRisk) {
         await employee.callApi(apiRoutes.updateRiskItem, {
             params: { id: firstRisk.id },
@@ -77,7 +79,7 @@ async function seedCheckIns(employee: Member): Promise<void> {
                 localId: randomUUID(),
                 source: 'scheduled',
                 mood: selectSeededItem(MOODS, 'mood', name, ageDays),
-                workingSafely: getSeededFraction('safety', name, ageDays) > 0.03,
+                workingSafely: ageDays >= 7 || getSeededFraction('safety', name, ageDays) > 0.03,
                 note: hasNote ? selectSeededItem(CHECK_IN_NOTES, 'text', name, ageDays) : null,
                 createdAt: createdAt.toISOString(),
             },
