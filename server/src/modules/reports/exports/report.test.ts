@@ -29,7 +29,7 @@ async function getReportText(client, assessment) {
 async function completeAction({ employee, owner }, { id }, note, completionNote) {
     const action = await employee.callApi(apiRoutes.requestAction, {
         params: { id },
-        body: { kind: 'equipment', note },
+        body: { kind: 'advice', note },
     });
     const body = { assigneeId: owner.user.id, dueDate: '2027-02-01', isCompleted: true, completionNote, version: 1 };
     await owner.callApi(apiRoutes.updateAction, { params: action, body });
