@@ -1,8 +1,9 @@
 import { apiRoutes } from '@nookwell/contract';
 import { expect, it } from 'vitest';
 import { AUTHORISATION_MATRIX, CALLER_NAMES } from './authorisation-matrix.ts';
+import { createOrganisationRecords } from './organisation-records.ts';
 import { createPersonalRecords } from './personal-records.ts';
-import { createTestEmail, startTestServer } from './test-server.ts';
+import { startTestServer } from './test-server.ts';
 
 const server = await startTestServer();
 
@@ -17,11 +18,8 @@ async function createFixture() {
     const administratorRecords = await createPersonalRecords(administrator, owner, 'administrator text');
     const sharedRecords = {
         removedUser: removedAdministrator.user,
-        team: await owner.callApi(apiRoutes.createTeam, { body: { name: 'Sales' } }),
-        otherTeam: await owner.callApi(apiRoutes.createTeam, { body: { name: 'Finance' } }),
         questionIds: [employeeRecords.question.id, administratorRecords.question.id],
-        invite: await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
-        infoPage: await owner.callApi(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),
+        ...(await createOrganisationRecords(owner)),
     };
 
     const { assessment, draft, riskItem, checkIn, supportRequest, user } = employeeRecords;

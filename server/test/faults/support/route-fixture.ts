@@ -1,7 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
-import { AUTHORISATION_MATRIX, CALLER_NAMES } from '../../authorisation-matrix.ts';
+import { AUTHORISATION_MATRIX } from '../../authorisation-matrix.ts';
+import { createOrganisationRecords } from '../../organisation-records.ts';
 import { createPersonalRecords } from '../../personal-records.ts';
-import { createTestEmail } from '../../test-accounts.ts';
 
 /** An organisation with one record of every kind. Each text that its employee writes is `text`. */
 export async function createRouteFixture(replica, text: string) {
@@ -15,14 +15,13 @@ export async function createRouteFixture(replica, text: string) {
         ...personalRecords,
         removedUser: removedEmployee.user,
         questionIds: [personalRecords.question.id],
-        invite: await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
-        infoPage: await owner.callApi(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),
+        ...(await createOrganisationRecords(owner)),
     };
 
     /** Returns the route's request from the authorisation matrix, and a client that is allowed to send it. */
     function getValidRequest(routeName: string) {
         const [statuses, createRequest] = AUTHORISATION_MATRIX[routeName];
-        const isOwnerAllowed = statuses[CALLER_NAMES.indexOf('owner')] < 300;
+        const isOwnerAllowed = statuses.owner < 300;
         return { client: isOwnerAllowed ? owner : employee, request: createRequest?.(records) ?? {} };
     }
 

@@ -1,0 +1,12 @@
+import { apiRoutes } from '@nookwell/contract';
+import { createTestEmail } from './test-accounts.ts';
+
+/** The records of the authorisation matrix that belong to no one person. */
+export async function createOrganisationRecords(owner) {
+    return {
+        team: await owner.callApi(apiRoutes.createTeam, { body: { name: 'Sales' } }),
+        otherTeam: await owner.callApi(apiRoutes.createTeam, { body: { name: 'Finance' } }),
+        invite: await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
+        infoPage: await owner.callApi(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),
+    };
+}
