@@ -18,6 +18,7 @@ export * from './schemas/audit.ts';
 export * from './schemas/check-in.ts';
 export * from './schemas/common.ts';
 export * from './schemas/funnel.ts';
+export * from './schemas/drawing.ts';
 export * from './schemas/info-page.ts';
 export * from './schemas/invite.ts';
 export * from './schemas/organisation.ts';

@@ -23,6 +23,7 @@ interface OrganisationsTable {
     supportContacts: JSONColumnType<SupportContact[], string | undefined>;
     supportResponseHours: string | null;
     isStarterSetImported: Generated<boolean>;
+    hasStarterSetAdditions: Generated<boolean>;
     hasAutomaticReminders: Generated<boolean>;
     /** When the automatic reminders were last switched on. */
     remindersResumedAt: string | null;

@@ -1,5 +1,6 @@
 import type {
     ActionFilter,
+    ActivityName,
     CheckInSource,
     FunnelFilter,
     GrantableRole,
@@ -75,6 +76,7 @@ export type RootStackParamList = {
     AssessmentHistory: undefined;
     AssessmentDetail: { assessmentId: string; view?: 'risks' | 'answers' };
     TrainingItem: { trainingId: string };
+    Activity: { trainingId: string; activityName: ActivityName };
     InfoPage: { pageId: string };
     ReviewQueue: undefined;
     Actions: { status?: ActionFilter } | undefined;
