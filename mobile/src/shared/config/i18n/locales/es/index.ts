@@ -1,3 +1,4 @@
+import activities from './activities.json';
 import assessment from './assessment.json';
 import auth from './auth.json';
 import checkIn from './checkIn.json';
@@ -5,6 +6,7 @@ import common from './common.json';
 import compliance from './compliance.json';
 import crisis from './crisis.json';
 import dashboard from './dashboard.json';
+import drawings from './drawings.json';
 import editors from './editors.json';
 import errors from './errors.json';
 import home from './home.json';
@@ -25,6 +27,7 @@ import teams from './teams.json';
 import training from './training.json';
 
 export const es = {
+    activities,
     assessment,
     auth,
     checkIn,
@@ -32,6 +35,7 @@ export const es = {
     compliance,
     crisis,
     dashboard,
+    drawings,
     editors,
     errors,
     home,
