@@ -68,7 +68,7 @@ export const contentRoutes = {
     importStarterSet: {
         method: 'POST',
         path: '/orgs/current/starter-set',
-        summary: 'Import the assessment template and its guides, once',
+        summary: 'Import the assessment template and its guides once, or their additions if hasStarterSetAdditions',
         requiredRole: 'admin',
         requiredScope: 'workstation',
         status: 201,

@@ -61,6 +61,8 @@ export const organisationSchema = z.object({
     supportContacts: z.array(supportContactSchema),
     supportResponseHours: z.string().nullable(),
     isStarterSetImported: z.boolean(),
+    /** The starter set has grown since it was imported. Another import adds what is new. */
+    hasStarterSetAdditions: z.boolean().default(false),
     /** How many times a person's data has been deleted. */
     dataDeletionCount: z.int(),
     /** Of the settings and the schedule together. */

@@ -4,6 +4,7 @@ import { AssessmentScreen } from '../assessment/AssessmentScreen';
 import { RiskAssessmentScreen } from '../assessment/RiskAssessmentScreen';
 import { RiskItemScreen } from '../assessment/RiskItemScreen';
 import { InfoPageScreen } from '../info/InfoPageScreen';
+import { ActivityScreen } from '../training/ActivityScreen';
 import { TrainingItemScreen } from '../training/TrainingItemScreen';
 import { Stack } from './stack';
 
@@ -20,6 +21,7 @@ export const assessmentScreens = (
             component={TrainingItemScreen}
             options={{ fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="InfoPage" component={InfoPageScreen} />
     </Stack.Group>
 );
