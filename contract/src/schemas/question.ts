@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { COUNT_LIMITS, TEXT_LIMITS } from '../limits.ts';
 import { idSchema, localIdSchema, riskColourSchema, timestampSchema } from './common.ts';
+import { drawingInputSchema, storedNameSchema } from './drawing.ts';
 import { allowBlank, createLineSchema, createParagraphSchema } from './text.ts';
 import { versionInputSchema, versionSchema } from './version.ts';
 
@@ -44,6 +45,8 @@ export const questionSchema = z.object({
     retired: z.boolean(),
     /** An employer's exports give its answers as counts only. A copy cached without the field promises nothing. */
     isConfidential: z.boolean().default(false),
+    /** A `DrawingName`, or null for the drawing of `section`. */
+    drawing: storedNameSchema,
     options: z.array(optionSchema),
     createdAt: timestampSchema,
     version: versionSchema,
@@ -72,6 +75,7 @@ export const questionInputSchema = z.object({
     required: z.boolean(),
     /** If omitted: the default of `section`, but a confidential question stays confidential. */
     isConfidential: z.boolean().optional(),
+    drawing: drawingInputSchema,
     options: z.array(optionInputSchema).min(2).max(COUNT_LIMITS.optionsPerQuestion),
 });
 export type QuestionInput = z.input<typeof questionInputSchema>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { MAX_TRAINING_DURATION_MIN, TEXT_LIMITS } from '../limits.ts';
 import { localIdSchema, markdownSchema, timestampSchema, titleSchema } from './common.ts';
+import { ACTIVITY_NAMES, drawingInputSchema, storedNameSchema } from './drawing.ts';
 import { createLineSchema } from './text.ts';
 import { versionInputSchema, versionSchema } from './version.ts';
 
@@ -12,6 +13,10 @@ export const trainingItemSchema = z.object({
     videoUrl: z.string().nullable(),
     markdown: z.string().nullable(),
     durationMin: z.int().nullable(),
+    /** A `DrawingName`. */
+    cover: storedNameSchema,
+    /** The `ActivityName` that a guide starts. Its `markdown` is then the introduction. */
+    activity: storedNameSchema,
     version: versionSchema,
 });
 export type TrainingItem = z.infer<typeof trainingItemSchema>;
@@ -31,10 +36,17 @@ export const videoUrlSchema = createLineSchema(TEXT_LIMITS.url)
 const trainingFields = {
     title: titleSchema,
     durationMin: z.int().min(1).max(MAX_TRAINING_DURATION_MIN).nullable().default(null),
+    cover: drawingInputSchema,
 };
 
 const videoInputSchema = z.object({ type: z.literal('video'), ...trainingFields, videoUrl: videoUrlSchema });
-const guideInputSchema = z.object({ type: z.literal('guide'), ...trainingFields, markdown: markdownSchema });
+const guideInputSchema = z.object({
+    type: z.literal('guide'),
+    ...trainingFields,
+    markdown: markdownSchema,
+    /** An update that omits it keeps the stored name. */
+    activity: z.enum(ACTIVITY_NAMES).nullable().optional(),
+});
 
 export const trainingInputSchema = z.discriminatedUnion('type', [videoInputSchema, guideInputSchema]);
 export type TrainingInput = z.input<typeof trainingInputSchema>;

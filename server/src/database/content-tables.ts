@@ -10,6 +10,7 @@ interface QuestionsTable {
     required: boolean;
     retired: Generated<boolean>;
     isConfidential: boolean;
+    drawing: string | null;
     options: JSONColumnType<Option[]>;
     createdAt: Generated<string>;
     version: Generated<number>;
@@ -24,6 +25,8 @@ interface TrainingItemsTable {
     videoUrl: string | null;
     markdown: string | null;
     durationMin: number | null;
+    cover: string | null;
+    activity: string | null;
     version: Generated<number>;
     /** The row of a deleted item stays, without its content, as the title of its completions. */
     deletedAt: string | null;

@@ -6,6 +6,7 @@ import { assertWithinLimit } from '../content-edit.ts';
 
 type NewQuestion = Pick<Question, 'section' | 'text' | 'required' | 'options' | 'createdAt'> & {
     isConfidential?: boolean;
+    drawing?: string | null;
     localId?: string;
 };
 

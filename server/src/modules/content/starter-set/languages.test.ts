@@ -11,9 +11,9 @@ function listTexts(questions) {
         .filter(text => text !== undefined);
 }
 
-/** The marker of each heading and list item, in order. */
+/** The marker of each heading and list item, and each diagram, in order. */
 function getOutline({ markdown }) {
-    return markdown.match(/^(#+|-|\d+\.) /gm);
+    return markdown.match(/^(#+|-|\d+\.) |^!\[.*/gm);
 }
 
 describe.each(LANGUAGES)('the starter set in %s', async language => {
@@ -56,7 +56,7 @@ describe.each(LANGUAGES.filter(language => language !== 'en'))('the translation 
         expect(texts.filter(text => englishTexts.includes(text))).toEqual([]);
     });
 
-    it('keeps the headings and list items of each English guide', async () => {
+    it('keeps the headings, list items and diagrams of each English guide', async () => {
         const expectedOutlines = (await readTemplateGuides('en')).map(getOutline);
 
         expect((await readTemplateGuides(language)).map(getOutline)).toEqual(expectedOutlines);

@@ -1,5 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import type { Language } from '@nookwell/contract';
+import type { ActivityName, DrawingName, Language } from '@nookwell/contract';
+
+interface GuideMetadata {
+    titles: Record<Language, string>;
+    durationMin: number;
+    cover: DrawingName;
+    activity?: ActivityName;
+    /** Release 1.1.0 did not have it. */
+    isAddition?: true;
+}
 
 /** Each key is the name of a Markdown file in `guides/<language>/`. */
 const GUIDE_METADATA = {
@@ -10,6 +19,7 @@ const GUIDE_METADATA = {
             es: 'Prepara la mesa, el teclado y el ratón',
         },
         durationMin: 3,
+        cover: 'desk',
     },
     'chair-setup': {
         titles: {
@@ -18,6 +28,7 @@ const GUIDE_METADATA = {
             es: 'Ajusta tu silla en cinco pasos',
         },
         durationMin: 3,
+        cover: 'chair',
     },
     'aches-and-adjustments': {
         titles: {
@@ -26,14 +37,17 @@ const GUIDE_METADATA = {
             es: 'Molestias, dolores y cómo pedir adaptaciones',
         },
         durationMin: 3,
+        cover: 'aches',
     },
     'screen-setup': {
         titles: { en: 'Get your screen right', de: 'Den Bildschirm richtig einstellen', es: 'Coloca bien tu pantalla' },
         durationMin: 3,
+        cover: 'screen',
     },
     'breaks-and-switching-off': {
         titles: { en: 'Take breaks and switch off', de: 'Pausen machen und abschalten', es: 'Haz pausas y desconecta' },
         durationMin: 3,
+        cover: 'breaks',
     },
     'light-and-eyes': {
         titles: {
@@ -42,6 +56,7 @@ const GUIDE_METADATA = {
             es: 'Buena luz y vista descansada',
         },
         durationMin: 4,
+        cover: 'lighting',
     },
     'room-comfort': {
         titles: {
@@ -50,6 +65,7 @@ const GUIDE_METADATA = {
             es: 'Una habitación despejada, cálida y ventilada',
         },
         durationMin: 2,
+        cover: 'air',
     },
     'electrical-checks': {
         titles: {
@@ -58,6 +74,7 @@ const GUIDE_METADATA = {
             es: 'La revisión eléctrica de cinco minutos',
         },
         durationMin: 5,
+        cover: 'electrical',
     },
     'fire-and-first-aid': {
         titles: {
@@ -66,6 +83,7 @@ const GUIDE_METADATA = {
             es: 'Prepárate para un incendio o un accidente',
         },
         durationMin: 4,
+        cover: 'fire',
     },
     'work-pressure': {
         titles: {
@@ -74,6 +92,7 @@ const GUIDE_METADATA = {
             es: 'Cuando el trabajo te supera',
         },
         durationMin: 3,
+        cover: 'workload',
     },
     'staying-connected': {
         titles: {
@@ -82,20 +101,62 @@ const GUIDE_METADATA = {
             es: 'Mantén el contacto desde casa',
         },
         durationMin: 2,
+        cover: 'videoCall',
     },
     'getting-support': {
         titles: { en: 'Where to find support', de: 'Wo du Hilfe findest', es: 'Dónde encontrar apoyo' },
         durationMin: 3,
+        cover: 'support',
     },
-} satisfies Record<string, { titles: Record<Language, string>; durationMin: number }>;
+    'hands-and-wrists': {
+        titles: {
+            en: 'Look after your hands and wrists',
+            de: 'Hände und Handgelenke schonen',
+            es: 'Cuida tus manos y muñecas',
+        },
+        durationMin: 3,
+        cover: 'mouse',
+        isAddition: true,
+    },
+    'quieter-workspace': {
+        titles: {
+            en: 'A quieter place to work',
+            de: 'Ein ruhigerer Arbeitsplatz',
+            es: 'Un lugar de trabajo más silencioso',
+        },
+        durationMin: 2,
+        cover: 'noise',
+        isAddition: true,
+    },
+    'desk-setup-activity': {
+        titles: { en: 'Set up your desk', de: 'Richte deinen Schreibtisch ein', es: 'Prepara tu puesto' },
+        durationMin: 4,
+        cover: 'workstation',
+        activity: 'deskSetup',
+        isAddition: true,
+    },
+    'movement-break': {
+        titles: {
+            en: 'Two-minute movement break',
+            de: 'Zwei Minuten Bewegung',
+            es: 'Pausa activa de dos minutos',
+        },
+        durationMin: 2,
+        cover: 'stretch',
+        activity: 'movementBreak',
+        isAddition: true,
+    },
+} satisfies Record<string, GuideMetadata>;
 
 export type GuideName = keyof typeof GUIDE_METADATA;
 
-export function readTemplateGuides(language: Language) {
+export type TemplateGuide = Omit<GuideMetadata, 'titles'> & { name: string; title: string; markdown: string };
+
+export function readTemplateGuides(language: Language): Promise<TemplateGuide[]> {
     return Promise.all(
-        Object.entries(GUIDE_METADATA).map(async ([name, { titles, durationMin }]) => {
+        Object.entries<GuideMetadata>(GUIDE_METADATA).map(async ([name, { titles, ...metadata }]) => {
             const markdown = await readFile(new URL(`guides/${language}/${name}.md`, import.meta.url), 'utf8');
-            return { name, title: titles[language], durationMin, markdown: markdown.trim() };
+            return { ...metadata, name, title: titles[language], markdown: markdown.trim() };
         })
     );
 }

@@ -1,3 +1,4 @@
+import type { DrawingName } from '@nookwell/contract';
 import type { GuideName } from './template-guides.ts';
 
 type GreenOption = { label: string; riskColour: 'green'; riskTitle: string };
@@ -15,4 +16,11 @@ type RiskOption = {
  * The index of the green option varies between questions, so that the order does not reveal the colour. Each text is
  * also its own key in `translations/<language>/<section>.json`.
  */
-export type TemplateQuestion = { text: string; isOptional?: true; options: (GreenOption | RiskOption)[] };
+export type TemplateQuestion = {
+    text: string;
+    drawing?: DrawingName;
+    isOptional?: true;
+    /** Release 1.1.0 did not have it. */
+    isAddition?: true;
+    options: (GreenOption | RiskOption)[];
+};

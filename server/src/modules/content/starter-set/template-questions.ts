@@ -18,6 +18,8 @@ const QUESTIONS_BY_SECTION: Record<StandardSection, TemplateQuestion[]> = {
     wellbeing: WELLBEING_QUESTIONS,
 };
 
-export const TEMPLATE_QUESTIONS = STANDARD_SECTIONS.flatMap(section =>
+export type SectionQuestion = TemplateQuestion & { section: string };
+
+export const TEMPLATE_QUESTIONS: SectionQuestion[] = STANDARD_SECTIONS.flatMap(section =>
     QUESTIONS_BY_SECTION[section].map(question => ({ section, ...question }))
 );

@@ -1,4 +1,4 @@
-import { STANDARD_SECTIONS } from '@nookwell/contract';
+import { findDiagramName, STANDARD_SECTIONS } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
 import { readTemplateGuides } from './template-guides.ts';
 import { TEMPLATE_QUESTIONS } from './template-questions.ts';
@@ -14,6 +14,18 @@ function getQuestionShare(predicate) {
 describe('template questions', () => {
     it('covers the standard sections in order', () => {
         expect([...new Set(TEMPLATE_QUESTIONS.map(question => question.section))]).toEqual(STANDARD_SECTIONS);
+    });
+
+    it('has at most 38 questions', () => {
+        expect(TEMPLATE_QUESTIONS.length).toBeLessThanOrEqual(38);
+    });
+
+    it('gives each workstation question a drawing of its own', () => {
+        const drawings = TEMPLATE_QUESTIONS.filter(({ section }) => section !== 'wellbeing').map(
+            ({ drawing }) => drawing
+        );
+
+        expect([...new Set(drawings)].filter(Boolean)).toEqual(drawings);
     });
 
     it('gives each question exactly one green option', () => {
@@ -57,6 +69,8 @@ describe('template questions', () => {
 
     it.each([
         ['desk', ['table', 'legroom', 'below elbow height', 'mouse', 'walkway', 'fresh air', '16 °C']],
+        ['desk', ['tilt', 'hard to read', 'moves smoothly', 'pointer speed', 'forearms', 'noise']],
+        ['screen', ['tilt or swivel', 'brightness', 'contrast']],
         ['chair', ['adjustable', 'lower back', '2 to 3 cm', 'footrest', 'tingling', 'adjustments']],
         ['screen', ['eye level', 'arm’s length', 'laptop', 'flicker', 'software', '5 to 10 minutes', 'eye test']],
         ['lighting', ['enough light', 'glare', 'window', 'blind', 'desk lamp']],
@@ -71,6 +85,16 @@ describe('template questions', () => {
 });
 
 describe('template guides', () => {
+    it('gives each guide a cover of its own', () => {
+        expect(new Set(guides.map(({ cover }) => cover)).size).toBe(guides.length);
+    });
+
+    it.each(guides.filter(({ activity }) => !activity))('has diagrams that the app has in $name', ({ markdown }) => {
+        const urls = markdown.match(/drawing:\w+/g);
+
+        expect(urls.filter(url => !findDiagramName(url))).toEqual([]);
+    });
+
     it('links each guide from an option', () => {
         expect(new Set(riskOptions.flatMap(option => option.guideNames))).toEqual(
             new Set(guides.map(({ name }) => name))

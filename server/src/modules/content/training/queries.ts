@@ -1,6 +1,7 @@
 import { COUNT_LIMITS, type TrainingItem, type TrainingSummary } from '@nookwell/contract';
-import { sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
+import type { ContentTables } from '../../../database/content-tables.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { assertWithinLimit } from '../content-edit.ts';
 
@@ -16,7 +17,8 @@ export function listTraining(
         .leftJoin('trainingCompletions', join =>
             join.onRef('trainingId', '=', 'trainingItems.id').on('userId', '=', userId)
         )
-        .select(['id', 'orgId', 'type', 'title', 'videoUrl', 'durationMin', 'version', 'completedAt'])
+        .select(['id', 'orgId', 'type', 'title', 'videoUrl', 'durationMin', 'cover', 'activity', 'version'])
+        .select('completedAt')
         .select(sql<boolean>`deleted_at is not null`.as('isDeleted'))
         .where('orgId', '=', orgId)
         .where(expression => expression('deletedAt', 'is', null).or('completedAt', 'is not', null))
@@ -55,7 +57,7 @@ export function getTrainingItem(
 export async function insertTrainingItems(
     transaction: Database,
     orgId: string,
-    items: (Omit<TrainingItem, 'orgId' | 'version'> & { localId?: string })[]
+    items: Omit<Insertable<ContentTables['trainingItems']>, 'orgId'>[]
 ): Promise<void> {
     const storedIds = await listTrainingIds(transaction, orgId);
     assertWithinLimit(storedIds.length + items.length, COUNT_LIMITS.trainingItems, 'training items');

@@ -39,13 +39,14 @@ export function updateTrainingItem(
     input: z.output<typeof trainingUpdateSchema>
 ): Promise<TrainingItem> {
     return runContentEdit(database, caller, async transaction => {
-        const { id, orgId, version } = await getTrainingItem(transaction, caller.orgId, trainingId);
+        const { id, orgId, version, activity } = await getTrainingItem(transaction, caller.orgId, trainingId);
         assertCurrentVersion(version, input.version);
-        const fields = { ...EMPTY_CONTENT, ...input, version: version + 1 };
+        const keptActivity = input.type === 'guide' ? activity : null;
+        const fields = { ...EMPTY_CONTENT, activity: keptActivity, ...input, version: version + 1 };
         await transaction.updateTable('trainingItems').set(fields).where('id', '=', id).execute();
         const createdAt = clock.now().toISOString();
         await recordAuditEvent(transaction, { caller, type: 'training_edited', detail: input.title, createdAt });
-        return { id, orgId, ...fields };
+        return getTrainingItem(transaction, orgId, id);
     });
 }
 

@@ -3,6 +3,7 @@ import type { TemplateQuestion } from '../template-question.ts';
 export const CHAIR_QUESTIONS: TemplateQuestion[] = [
     {
         text: 'What do you usually sit on to work?',
+        drawing: 'seats',
         options: [
             {
                 label: 'A steady chair that doesn’t adjust, such as a dining chair',
@@ -37,6 +38,7 @@ export const CHAIR_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'While you type, what supports your lower back?',
+        drawing: 'lowerBack',
         options: [
             {
                 label: 'The backrest or a cushion',
@@ -49,7 +51,7 @@ export const CHAIR_QUESTIONS: TemplateQuestion[] = [
                 severity: 2,
                 riskTitle: 'Sitting away from the backrest',
                 advice: 'Sit right back, then pull the chair in and bring the keyboard towards you. If you lean in to read, make the text larger.',
-                guideNames: ['chair-setup'],
+                guideNames: ['chair-setup', 'desk-setup-activity'],
             },
             {
                 label: 'I sit back, but there is a gap or no backrest',
@@ -57,12 +59,13 @@ export const CHAIR_QUESTIONS: TemplateQuestion[] = [
                 severity: 2,
                 riskTitle: 'Lower back unsupported',
                 advice: 'Move the backrest until its curve fits the small of your back, around belt height. If it doesn’t move, fill the gap with a small cushion or a rolled towel.',
-                guideNames: ['chair-setup'],
+                guideNames: ['chair-setup', 'desk-setup-activity'],
             },
         ],
     },
     {
         text: 'Sit right back in your seat. How are your legs and feet?',
+        drawing: 'legsAndFeet',
         options: [
             {
                 label: 'My feet dangle or rest on the chair’s base',
@@ -70,7 +73,7 @@ export const CHAIR_QUESTIONS: TemplateQuestion[] = [
                 severity: 2,
                 riskTitle: 'Feet unsupported',
                 advice: 'Keep the seat at the height that suits your arms, and bring the floor up to your feet with a footrest. A sturdy box will do until you have one.',
-                guideNames: ['chair-setup'],
+                guideNames: ['chair-setup', 'desk-setup-activity'],
             },
             {
                 label: 'The seat presses into the back of my knees',
@@ -78,7 +81,7 @@ export const CHAIR_QUESTIONS: TemplateQuestion[] = [
                 severity: 2,
                 riskTitle: 'Seat presses behind the knees',
                 advice: 'Slide the seat back if it adjusts, or put a firm cushion behind you, until 2 to 3 cm are free behind your knees.',
-                guideNames: ['chair-setup'],
+                guideNames: ['chair-setup', 'desk-setup-activity'],
             },
             {
                 label: 'Feet flat, with 2 to 3 cm free behind my knees',
@@ -89,6 +92,7 @@ export const CHAIR_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'In the past month, have you had aches, pain, tingling or numbness during or after work?',
+        drawing: 'aches',
         options: [
             {
                 label: 'Now and then, and it goes when I move or rest',
@@ -96,7 +100,12 @@ export const CHAIR_QUESTIONS: TemplateQuestion[] = [
                 severity: 3,
                 riskTitle: 'Occasional aches or tingling',
                 advice: 'Note where you feel it and what you were doing, check your chair and screen, and take short breaks more often. If it keeps coming back over the next two weeks, tell your employer.',
-                guideNames: ['aches-and-adjustments', 'breaks-and-switching-off'],
+                guideNames: [
+                    'aches-and-adjustments',
+                    'breaks-and-switching-off',
+                    'desk-setup-activity',
+                    'movement-break',
+                ],
             },
             {
                 label: 'On most days, or it carries on after work',
@@ -115,6 +124,7 @@ export const CHAIR_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'Do you need any adjustments to work comfortably, for example for a disability, an injury, pregnancy or your height?',
+        drawing: 'adjustments',
         isOptional: true,
         options: [
             {

@@ -3,6 +3,7 @@ import type { TemplateQuestion } from '../template-question.ts';
 export const DESK_QUESTIONS: TemplateQuestion[] = [
     {
         text: 'Where do you do most of your work?',
+        drawing: 'workLocation',
         options: [
             {
                 label: 'On a sofa or a bed',
@@ -29,6 +30,7 @@ export const DESK_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'What is the space under your work surface like?',
+        drawing: 'legroom',
         options: [
             {
                 label: 'Boxes, drawers or equipment take up some of it',
@@ -55,6 +57,7 @@ export const DESK_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'How do you type and point for most of the day?',
+        drawing: 'inputDevices',
         options: [
             {
                 label: 'Separate keyboard just below elbow height, mouse beside it',
@@ -75,12 +78,97 @@ export const DESK_QUESTIONS: TemplateQuestion[] = [
                 severity: 2,
                 riskTitle: 'Reaching for the keyboard or mouse',
                 advice: 'Raise your chair until the keys are just below your elbows, and bring the mouse right beside the keyboard. Your shoulders should be relaxed and your wrists straight.',
-                guideNames: ['desk-setup'],
+                guideNames: ['desk-setup', 'desk-setup-activity'],
+            },
+        ],
+    },
+    {
+        text: 'How is your keyboard to type on?',
+        drawing: 'keyboard',
+        isAddition: true,
+        options: [
+            {
+                label: 'My wrists bend up or down, and I haven’t found a tilt that helps',
+                riskColour: 'amber',
+                severity: 2,
+                riskTitle: 'Wrists bent while typing',
+                advice: 'Try the keyboard with its feet folded away, then with them out, and keep the tilt that leaves your wrists straight. If neither does, check your chair height and ask for a keyboard that adjusts.',
+                guideNames: ['hands-and-wrists', 'desk-setup-activity'],
+            },
+            {
+                label: 'Some keys stick, need force or are hard to read',
+                riskColour: 'amber',
+                severity: 1,
+                riskTitle: 'Worn or stiff keys',
+                advice: 'Unplug the keyboard and clean it. If keys still stick, or their letters have worn away, ask for a replacement instead of pressing harder or leaning in to look.',
+                guideNames: ['hands-and-wrists'],
+            },
+            {
+                label: 'Light, clear keys, at a tilt that keeps my wrists straight',
+                riskColour: 'green',
+                riskTitle: 'A comfortable keyboard',
+            },
+        ],
+    },
+    {
+        text: 'How is your mouse or trackpad to use?',
+        drawing: 'mouse',
+        isAddition: true,
+        options: [
+            {
+                label: 'It suits my hand and my work, and moves smoothly',
+                riskColour: 'green',
+                riskTitle: 'A mouse that suits you',
+            },
+            {
+                label: 'The pointer jumps, or is too fast or too slow',
+                riskColour: 'amber',
+                severity: 1,
+                riskTitle: 'Pointer is hard to control',
+                advice: 'Clean the sensor, try a mouse mat, and change the pointer speed in your computer’s settings until a small, relaxed movement crosses the screen.',
+                guideNames: ['hands-and-wrists'],
+            },
+            {
+                label: 'I grip it tightly, or my hand gets tired',
+                riskColour: 'amber',
+                severity: 2,
+                riskTitle: 'Mouse strains your hand',
+                advice: 'Rest your hand on it loosely, and let go when you aren’t using it. If it is too small, too large or made for the other hand, ask to try another shape or a trackball.',
+                guideNames: ['hands-and-wrists'],
+            },
+        ],
+    },
+    {
+        text: 'When you use the mouse or pause from typing, where do your forearms rest?',
+        drawing: 'forearms',
+        isAddition: true,
+        options: [
+            {
+                label: 'Nowhere, as I hold them in the air',
+                riskColour: 'amber',
+                severity: 2,
+                riskTitle: 'Forearms unsupported',
+                advice: 'Holding your arms up tires your shoulders and neck. Leave a hand’s length of desk in front of the keyboard and mouse, or set the armrests level with the desk.',
+                guideNames: ['hands-and-wrists', 'desk-setup-activity'],
+            },
+            {
+                label: 'Along the desk or on armrests, with my shoulders relaxed',
+                riskColour: 'green',
+                riskTitle: 'Wrists and forearms supported',
+            },
+            {
+                label: 'On the edge of the desk, which presses into them',
+                riskColour: 'amber',
+                severity: 2,
+                riskTitle: 'Desk edge presses on your arms',
+                advice: 'Raise your chair until your forearms lie level on the desk instead of sloping up to its edge. If the edge is sharp, cover it with a padded desk mat.',
+                guideNames: ['hands-and-wrists', 'desk-setup-activity'],
             },
         ],
     },
     {
         text: 'What is on the floor around your workspace?',
+        drawing: 'floor',
         options: [
             {
                 label: 'A few bags, papers or a loose rug',
@@ -107,6 +195,7 @@ export const DESK_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'How is the air in the room while you work?',
+        drawing: 'air',
         options: [
             {
                 label: 'Often below 16 °C, or cold enough to stiffen my hands',
@@ -128,6 +217,34 @@ export const DESK_QUESTIONS: TemplateQuestion[] = [
                 label: 'Comfortable, and I can let fresh air in',
                 riskColour: 'green',
                 riskTitle: 'Comfortable temperature and fresh air',
+            },
+        ],
+    },
+    {
+        text: 'How is the noise where you work?',
+        drawing: 'noise',
+        isAddition: true,
+        options: [
+            {
+                label: 'People, traffic or building work often distract me',
+                riskColour: 'amber',
+                severity: 2,
+                riskTitle: 'Distracting noise',
+                advice: 'Close the door, move away from the source and agree quiet times at home. If calls are hard to follow, ask for a headset instead of turning the volume up.',
+                guideNames: ['quieter-workspace'],
+            },
+            {
+                label: 'Quiet enough to concentrate and take calls',
+                riskColour: 'green',
+                riskTitle: 'A quiet enough place to work',
+            },
+            {
+                label: 'My equipment hums, whines or rattles',
+                riskColour: 'amber',
+                severity: 1,
+                riskTitle: 'Noisy equipment',
+                advice: 'Keep its vents clear, and move printers and drives away from where you sit. Report a fan that has become louder. A buzzing plug or charger is a fault: stop using it.',
+                guideNames: ['quieter-workspace'],
             },
         ],
     },

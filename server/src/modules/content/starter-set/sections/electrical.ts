@@ -3,6 +3,7 @@ import type { TemplateQuestion } from '../template-question.ts';
 export const ELECTRICAL_QUESTIONS: TemplateQuestion[] = [
     {
         text: 'Look over the plugs, cables, chargers and sockets you use for work. What do you find?',
+        drawing: 'cables',
         options: [
             {
                 label: 'They all look intact',
@@ -37,6 +38,7 @@ export const ELECTRICAL_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'How is your work equipment plugged in?',
+        drawing: 'sockets',
         options: [
             {
                 label: 'Through one extension lead plugged into another',
@@ -63,6 +65,7 @@ export const ELECTRICAL_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'Where do your laptop and phone usually charge?',
+        drawing: 'charging',
         options: [
             {
                 label: 'On a bed, sofa, cushion or carpet',
@@ -89,6 +92,7 @@ export const ELECTRICAL_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'If a drink, vase or watering can tipped over near your workspace, where would it spill?',
+        drawing: 'liquids',
         options: [
             {
                 label: 'Away from anything electrical',

@@ -3,6 +3,7 @@ import type { TemplateQuestion } from '../template-question.ts';
 export const FIRE_QUESTIONS: TemplateQuestion[] = [
     {
         text: 'What smoke alarms does your home have?',
+        drawing: 'smokeAlarm',
         options: [
             {
                 label: 'One on each floor, not tested in the past month',
@@ -37,6 +38,7 @@ export const FIRE_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'If a fire started while you were working, how would you get out?',
+        drawing: 'exit',
         options: [
             {
                 label: 'By a clear route that I have planned',
@@ -63,6 +65,7 @@ export const FIRE_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'Do you use a portable heater, an open fire or candles where you work?',
+        drawing: 'heatSources',
         options: [
             {
                 label: 'Yes, within a metre of curtains, clothes, paper or furniture',
@@ -89,6 +92,7 @@ export const FIRE_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'If you were hurt while working alone, what would you have to hand?',
+        drawing: 'injury',
         options: [
             {
                 label: 'A phone, but no first aid supplies',

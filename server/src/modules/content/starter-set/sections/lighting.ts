@@ -3,6 +3,7 @@ import type { TemplateQuestion } from '../template-question.ts';
 export const LIGHTING_QUESTIONS: TemplateQuestion[] = [
     {
         text: 'On a dull day or after dark, how is the light where you work?',
+        drawing: 'evening',
         options: [
             {
                 label: 'I can read papers easily, with a lamp if I need one',
@@ -29,6 +30,7 @@ export const LIGHTING_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'Do you see reflections or glare on your screen?',
+        drawing: 'glare',
         options: [
             {
                 label: 'At certain times of day',
@@ -55,6 +57,7 @@ export const LIGHTING_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'Where is the nearest window when you sit at your screen?',
+        drawing: 'windows',
         options: [
             {
                 label: 'In front of me or behind me, with nothing to shade it',

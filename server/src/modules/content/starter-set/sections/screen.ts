@@ -3,6 +3,7 @@ import type { TemplateQuestion } from '../template-question.ts';
 export const SCREEN_QUESTIONS: TemplateQuestion[] = [
     {
         text: 'Sit upright and look straight ahead. Where is your main screen?',
+        drawing: 'screenPosition',
         options: [
             {
                 label: 'It’s a laptop, flat on the desk or on my lap',
@@ -10,7 +11,7 @@ export const SCREEN_QUESTIONS: TemplateQuestion[] = [
                 severity: 3,
                 riskTitle: 'Laptop screen too low',
                 advice: 'Looking down for hours strains your neck. Raise the laptop on a stand or a stable stack of books until the top of the screen is at eye level, and use a separate keyboard and mouse.',
-                guideNames: ['screen-setup'],
+                guideNames: ['screen-setup', 'desk-setup-activity'],
             },
             {
                 label: 'An arm’s length away, with its top at eye level',
@@ -23,7 +24,7 @@ export const SCREEN_QUESTIONS: TemplateQuestion[] = [
                 severity: 2,
                 riskTitle: 'Screen too high, too low or to one side',
                 advice: 'Put the screen you use most directly in front of you, with its top at about eye level. With varifocals, a little lower is usually more comfortable.',
-                guideNames: ['screen-setup'],
+                guideNames: ['screen-setup', 'desk-setup-activity'],
             },
             {
                 label: 'Much nearer or further than an arm’s length',
@@ -31,12 +32,13 @@ export const SCREEN_QUESTIONS: TemplateQuestion[] = [
                 severity: 1,
                 riskTitle: 'Screen too near or too far',
                 advice: 'Sit back and reach out: your fingertips should about touch the screen. If you can’t read it from there, make the text larger instead of leaning in.',
-                guideNames: ['screen-setup'],
+                guideNames: ['screen-setup', 'desk-setup-activity'],
             },
         ],
     },
     {
         text: 'How does text look on your screen?',
+        drawing: 'screenText',
         options: [
             {
                 label: 'Small, faint or blurred',
@@ -62,7 +64,36 @@ export const SCREEN_QUESTIONS: TemplateQuestion[] = [
         ],
     },
     {
+        text: 'What can you adjust on your screen?',
+        drawing: 'screenControls',
+        isAddition: true,
+        options: [
+            {
+                label: 'Its angle, brightness and contrast, as far as I need to',
+                riskColour: 'green',
+                riskTitle: 'A screen that adjusts',
+            },
+            {
+                label: 'The picture, but it won’t tilt or swivel to where I need it',
+                riskColour: 'amber',
+                severity: 2,
+                riskTitle: 'Screen won’t tilt or swivel',
+                advice: 'Turn the whole screen to face you for now, and don’t prop it on anything unsteady. Ask for a stand or an arm that tilts and swivels.',
+                guideNames: ['screen-setup'],
+            },
+            {
+                label: 'I don’t know how to change the brightness or contrast',
+                riskColour: 'amber',
+                severity: 1,
+                riskTitle: 'Brightness and contrast not set',
+                advice: 'Look for buttons on the edge or back of the screen, or open your computer’s display settings. Set it so that a white page is about as bright as paper beside it.',
+                guideNames: ['screen-setup'],
+            },
+        ],
+    },
+    {
         text: 'How do you get on with the software you use for work?',
+        drawing: 'software',
         options: [
             {
                 label: 'It does the job and I know how to use it',
@@ -89,6 +120,7 @@ export const SCREEN_QUESTIONS: TemplateQuestion[] = [
     },
     {
         text: 'On a usual day, how often do you get away from the screen?',
+        drawing: 'breaks',
         options: [
             {
                 label: 'Every two or three hours',
@@ -96,7 +128,7 @@ export const SCREEN_QUESTIONS: TemplateQuestion[] = [
                 severity: 2,
                 riskTitle: 'Long spells at the screen',
                 advice: 'Aim for 5 to 10 minutes away each hour. Short, frequent breaks help more than one long one, and a call taken standing up counts.',
-                guideNames: ['breaks-and-switching-off'],
+                guideNames: ['breaks-and-switching-off', 'movement-break'],
             },
             {
                 label: 'For 5 to 10 minutes in most hours',
@@ -109,12 +141,13 @@ export const SCREEN_QUESTIONS: TemplateQuestion[] = [
                 severity: 3,
                 riskTitle: 'Very few breaks',
                 advice: 'Start with one break in the morning and one in the afternoon, booked in your calendar, then build up to one each hour. If your workload leaves no room, raise it with your manager.',
-                guideNames: ['breaks-and-switching-off'],
+                guideNames: ['breaks-and-switching-off', 'movement-break'],
             },
         ],
     },
     {
         text: 'Screen users can usually ask their employer to pay for an eye test. Which describes you?',
+        drawing: 'eyeTest',
         options: [
             {
                 label: 'I would like a test, as my eyes get tired or I get headaches',
