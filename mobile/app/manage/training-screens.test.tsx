@@ -65,6 +65,7 @@ describe('TrainingEditorScreen', () => {
             title: 'Chair set-up',
             videoUrl: 'https://example.com/chair.mp4',
             durationMin: 4,
+            cover: null,
         });
     });
 

@@ -1,3 +1,4 @@
+import { findDrawingName } from '@nookwell/contract';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { Badge, Choice, ChoiceGroup, Text } from '@shared/ui';
 import { getSectionIllustration, Illustration } from '@shared/ui/illustrations';
@@ -9,7 +10,13 @@ import { useWindowDimensions, View } from 'react-native';
 const MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING = 760;
 
 interface QuestionViewProps {
-    question: { section: string; text: string; required: boolean; options: readonly { id: string; label: string }[] };
+    question: {
+        section: string;
+        drawing?: string | null;
+        text: string;
+        required: boolean;
+        options: readonly { id: string; label: string }[];
+    };
     selectedOptionId: string | null | undefined;
     onSelect: (optionId: string) => void;
     headingRef?: ComponentProps<typeof Text>['ref'];
@@ -26,12 +33,11 @@ export const QuestionView = memo(function QuestionView({
     const isShortWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING;
     const isLargeText = useIsLargeText();
     const isCompact = isShortWindow || question.options.length > 4;
+    const drawingName = findDrawingName(question.drawing) ?? getSectionIllustration(question.section);
 
     return (
         <View className="gap-4">
-            {!isLargeText && (
-                <Illustration name={getSectionIllustration(question.section)} height={isCompact ? 110 : 170} />
-            )}
+            {!isLargeText && <Illustration name={drawingName} height={isCompact ? 110 : 170} />}
             <View className="gap-2">
                 {!question.required && <Badge label={t('flow.optional')} />}
                 <Text ref={headingRef} variant="subheading">

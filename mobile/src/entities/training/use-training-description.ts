@@ -1,8 +1,10 @@
-import type { TrainingItem } from '@nookwell/contract';
+import { findActivityName, type TrainingItem } from '@nookwell/contract';
 import { useTranslation } from 'react-i18next';
 
-/** The type and the duration, such as "Guide · 3 min". */
-export function useTrainingDescription({ type, durationMin }: Pick<TrainingItem, 'type' | 'durationMin'>): string {
+/** The kind and the duration, such as "Guide · 3 min". */
+export function useTrainingDescription(item: Pick<TrainingItem, 'type' | 'durationMin' | 'activity'>): string {
     const { t } = useTranslation('training');
-    return durationMin === null ? t(`type.${type}`) : `${t(`type.${type}`)} · ${t('duration', { durationMin })}`;
+    const { durationMin } = item;
+    const kind = t(findActivityName(item.activity) ? 'type.activity' : `type.${item.type}`);
+    return durationMin === null ? kind : `${kind} · ${t('duration', { durationMin })}`;
 }

@@ -7,11 +7,18 @@ export function EmptyPreview() {
     return <EmptyState illustration="search" title={t('emptyPreview.title')} message={t('emptyPreview.message')} />;
 }
 
+interface ContentPreviewProps {
+    title: string;
+    cover?: ReactNode;
+    children: ReactNode;
+}
+
 /** A guide, video or page under its title. Without `children` it renders `EmptyPreview`. */
-export function ContentPreview({ title, children }: { title: string; children: ReactNode }) {
+export function ContentPreview({ title, cover, children }: ContentPreviewProps) {
     if (!children) return <EmptyPreview />;
     return (
         <>
+            {cover}
             {title.trim() !== '' && (
                 <Text variant="heading" role="heading" className="mt-2">
                     {title}

@@ -6,7 +6,8 @@ import { useMemo, useRef } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { applyMarkdownFormat, type MarkdownFormat, type TextSelection } from './markdown-formats';
+import { DiagramButton } from './DiagramButton';
+import { applyMarkdownFormat, insertDiagram, type MarkdownFormat, type TextSelection } from './markdown-formats';
 
 const FORMAT_BUTTONS: { format: MarkdownFormat; icon: IconName }[] = [
     { format: 'heading', icon: 'type' },
@@ -53,11 +54,15 @@ export function MarkdownField<Values extends FieldValues, Output>({
     const text = String(value);
     const selectionRef = useRef<TextSelection | null>(null);
 
-    function formatSelection(format: MarkdownFormat) {
+    function editSelection(edit: (selection: TextSelection) => string) {
         const selection = selectionRef.current ?? { start: text.length, end: text.length };
         // The edit invalidates the offsets until the input reports its next selection.
         selectionRef.current = null;
-        onChange(applyMarkdownFormat(text, selection, format, t('markdown.placeholder')));
+        onChange(edit(selection));
+    }
+
+    function formatSelection(format: MarkdownFormat) {
+        editSelection(selection => applyMarkdownFormat(text, selection, format, t('markdown.placeholder')));
     }
 
     return (
@@ -71,6 +76,7 @@ export function MarkdownField<Values extends FieldValues, Output>({
                         onPress={() => formatSelection(format)}
                     />
                 ))}
+                <DiagramButton onSelect={name => editSelection(selection => insertDiagram(text, selection, name))} />
             </View>
             <TextField
                 ref={ref}

@@ -3,9 +3,11 @@ import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
 import { questionApi, useSetQuestionRetired } from '@shared/hooks/editors/use-question-mutations';
 import { useHasScope } from '@shared/hooks/session';
 import { Banner, ErrorNotice, FormTextField, Hint, RowGroup, showToast, SwitchRow } from '@shared/ui';
-import { Controller } from 'react-hook-form';
+import { getSectionIllustration, Illustration } from '@shared/ui/illustrations';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DestructiveAction } from './DestructiveAction';
+import { DrawingRow, PICTURE_HEIGHT } from './DrawingRow';
 import { EditorScreen } from './EditorScreen';
 import { OptionList } from './OptionList';
 import { createQuestionValues } from './question-values';
@@ -26,6 +28,7 @@ export function QuestionForm({ question }: { question?: Question }) {
         savedMessage: t('question.saved'),
     });
     const { form } = editor;
+    const sectionDrawing = getSectionIllustration(useWatch({ control: form.control, name: 'section' }));
     const fields = useQuestionFields();
     const retireMutation = useSetQuestionRetired();
 
@@ -81,6 +84,21 @@ export function QuestionForm({ question }: { question?: Question }) {
                     control={form.control}
                     name="section"
                     render={({ field }) => <SectionRow value={field.value} onChange={selectSection} />}
+                />
+                <Controller
+                    control={form.control}
+                    name="drawing"
+                    render={({ field }) => (
+                        <DrawingRow
+                            title={t('question.drawing')}
+                            value={field.value ?? null}
+                            defaultOption={{
+                                label: t('question.sectionDrawing'),
+                                picture: <Illustration name={sectionDrawing} height={PICTURE_HEIGHT} />,
+                            }}
+                            onChange={field.onChange}
+                        />
+                    )}
                 />
                 <Controller
                     control={form.control}

@@ -39,9 +39,9 @@ function OptionResult({ option }: { option: OptionValues }) {
 /** The unsaved question as an employee sees it, and the result of the answer that is tapped. */
 export function QuestionPreview({ form: { control } }: { form: QuestionFormApi }) {
     const { t } = useTranslation('editors');
-    const [section, text, required, optionValues] = useWatch({
+    const [section, drawing, text, required, optionValues] = useWatch({
         control,
-        name: ['section', 'text', 'required', 'options'],
+        name: ['section', 'drawing', 'text', 'required', 'options'],
     });
     const [selectedOptionId, setSelectedOptionId] = useState<string>();
     if (text.trim() === '') return <EmptyPreview />;
@@ -55,7 +55,7 @@ export function QuestionPreview({ form: { control } }: { form: QuestionFormApi }
     return (
         <>
             <QuestionView
-                question={{ section, text, required, options }}
+                question={{ section, drawing, text, required, options }}
                 selectedOptionId={selectedOptionId}
                 onSelect={setSelectedOptionId}
             />

@@ -2,7 +2,7 @@ import { useImportStarterSet } from '@shared/hooks/editors/use-question-mutation
 import { MutationButton, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-export function StarterSetButton({ variant }: { variant: 'primary' | 'surface' }) {
+export function StarterSetButton({ variant, label }: { variant: 'primary' | 'surface'; label?: string }) {
     const { t } = useTranslation('editors');
     const mutation = useImportStarterSet();
 
@@ -16,6 +16,11 @@ export function StarterSetButton({ variant }: { variant: 'primary' | 'surface' }
     }
 
     return (
-        <MutationButton mutation={mutation} variant={variant} label={t('starterSet.use')} onPress={importStarterSet} />
+        <MutationButton
+            mutation={mutation}
+            variant={variant}
+            label={label ?? t('starterSet.use')}
+            onPress={importStarterSet}
+        />
     );
 }

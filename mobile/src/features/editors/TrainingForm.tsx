@@ -1,16 +1,21 @@
 import { isMediaFileUrl, TEXT_LIMITS, videoUrlSchema, type TrainingItem } from '@nookwell/contract';
+import { TRAINING_ICONS } from '@entities/training/training-icons';
 import { TrainingVideo } from '@features/training/TrainingVideo';
 import { useAllQuestions } from '@shared/hooks/editors/use-all-questions';
 import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
 import { trainingItemApi, useDeleteTrainingItem } from '@shared/hooks/editors/use-training-mutations';
 import { getNextFieldProps } from '@shared/lib/get-next-field-props';
-import { Banner, Chips, FormTextField } from '@shared/ui';
+import { Banner, Chips, FormTextField, Icon, RowGroup } from '@shared/ui';
+import { Illustration } from '@shared/ui/illustrations';
 import { MarkdownView } from '@shared/ui/markdown-view';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActivityRow } from './ActivityRow';
 import { ContentPreview } from './ContentPreview';
 import type { FieldDescriptions } from './ConflictChoices';
 import { DestructiveAction } from './DestructiveAction';
+import { DrawingRow, PICTURE_HEIGHT } from './DrawingRow';
 import { EditorScreen } from './EditorScreen';
 import { MarkdownField } from './MarkdownField';
 import { createTrainingValues, trainingFormSchema } from './training-values';
@@ -39,7 +44,7 @@ function DeleteTrainingAction({ item, onDeleted }: { item: TrainingItem; onDelet
 }
 
 export function TrainingForm({ item }: { item?: TrainingItem }) {
-    const { t } = useTranslation('editors');
+    const { t } = useTranslation(['editors', 'drawings', 'activities']);
     const editor = useScreenEditor({
         record: item,
         api: trainingItemApi,
@@ -57,11 +62,19 @@ export function TrainingForm({ item }: { item?: TrainingItem }) {
         videoUrl: { label: t('training.videoUrl') },
         markdown: { label: t('training.markdown') },
         durationMin: { label: t('training.duration') },
+        cover: {
+            label: t('training.cover'),
+            format: name => (name ? t(`drawings:names.${name}`) : t('training.noCover')),
+        },
+        activity: {
+            label: t('training.activity'),
+            format: name => (name ? t(`activities:names.${name}`) : t('training.noActivity')),
+        },
     };
 
-    const [type, title, markdown, videoUrlText] = useWatch({
+    const [type, title, markdown, videoUrlText, cover, activity] = useWatch({
         control,
-        name: ['type', 'title', 'markdown', 'videoUrl'],
+        name: ['type', 'title', 'markdown', 'videoUrl', 'cover', 'activity'],
     });
     const videoUrl = videoUrlSchema.safeParse(videoUrlText).data;
 
@@ -71,7 +84,7 @@ export function TrainingForm({ item }: { item?: TrainingItem }) {
             editor={editor}
             fields={fields}
             preview={
-                <ContentPreview title={title}>
+                <ContentPreview title={title} cover={type === 'guide' && cover && <Illustration name={cover} />}>
                     {type === 'video'
                         ? videoUrl && <TrainingVideo videoUrl={videoUrl} title={title} />
                         : markdown.trim() && <MarkdownView markdown={markdown} />}
@@ -127,6 +140,27 @@ export function TrainingForm({ item }: { item?: TrainingItem }) {
                 inputMode="numeric"
                 enterKeyHint="done"
             />
+            <RowGroup>
+                <DrawingRow
+                    title={t('training.cover')}
+                    value={cover ?? null}
+                    defaultOption={{
+                        label: t('training.noCover'),
+                        picture: (
+                            <View className="items-center justify-center" style={{ height: PICTURE_HEIGHT }}>
+                                <Icon name={TRAINING_ICONS[type]} size={32} />
+                            </View>
+                        ),
+                    }}
+                    onChange={name => form.setValue('cover', name, { shouldDirty: true })}
+                />
+                {type === 'guide' && (
+                    <ActivityRow
+                        value={activity ?? null}
+                        onChange={name => form.setValue('activity', name, { shouldDirty: true })}
+                    />
+                )}
+            </RowGroup>
             {record && (
                 <DeleteTrainingAction item={record} onDeleted={() => editor.closeEditor(t('training.deleted'))} />
             )}

@@ -28,12 +28,12 @@ function TrainingChoices({ items, trainingIds, onToggle }: TrainingChoicesProps 
                 <Hint icon="info" text={t('links.limit', { maximum: COUNT_LIMITS.trainingItemsPerOption })} />
             )}
             <ChoiceGroup type="checkbox" label={t('links.title')}>
-                {matches.slice(0, MAX_VISIBLE_ITEMS).map(({ id, title, type }) => (
+                {matches.slice(0, MAX_VISIBLE_ITEMS).map(({ id, title, type, activity }) => (
                     <Choice
                         key={id}
                         type="checkbox"
                         label={title}
-                        description={t(`training.types.${type}`)}
+                        description={t(activity ? 'training.activity' : `training.types.${type}`)}
                         isSelected={trainingIds.includes(id)}
                         disabled={isAtLimit && !trainingIds.includes(id)}
                         onPress={() => onToggle(id)}
@@ -55,24 +55,21 @@ export function TrainingLinkSheet({
     const navigation = useNavigation();
     const library = useTrainingLibrary();
 
-    function openTrainingEditor() {
-        onClose();
-        navigation.navigate('TrainingEditor');
-    }
+    // The sheet stays open behind the editor, so that the new item can be linked on return.
+    const footer = (
+        <View className="gap-2 pt-3">
+            <Button
+                variant={library.data?.length ? 'secondary' : 'primary'}
+                icon="plus"
+                label={t('training.add')}
+                onPress={() => navigation.navigate('TrainingEditor')}
+            />
+            {library.data?.length ? <Button label={t('common:actions.done')} onPress={onClose} /> : null}
+        </View>
+    );
 
     return (
-        <Sheet
-            isOpen={isOpen}
-            onClose={onClose}
-            title={t('links.title')}
-            footer={
-                library.data?.length ? (
-                    <View className="pt-3">
-                        <Button label={t('common:actions.done')} onPress={onClose} />
-                    </View>
-                ) : null
-            }
-        >
+        <Sheet isOpen={isOpen} onClose={onClose} title={t('links.title')} footer={footer}>
             <QueryView query={library}>
                 {items =>
                     items.length > 0 ? (
@@ -82,9 +79,7 @@ export function TrainingLinkSheet({
                             illustration="training"
                             title={t('training.emptyTitle')}
                             message={t('links.emptyMessage')}
-                        >
-                            <Button icon="plus" label={t('training.add')} onPress={openTrainingEditor} />
-                        </EmptyState>
+                        />
                     )
                 }
             </QueryView>

@@ -1,4 +1,4 @@
-import { applyMarkdownFormat } from './markdown-formats';
+import { applyMarkdownFormat, insertDiagram } from './markdown-formats';
 
 test.each([
     ['prefixes the line of the caret', 'one\ntwo', 5, 5, 'heading', 'one\n## two'],
@@ -9,4 +9,12 @@ test.each([
     ['inserts the placeholder at the caret', 'see ', 4, 4, 'link', 'see [text](https://)'],
 ])('%s', (_title, text, start, end, format, expectedText) => {
     expect(applyMarkdownFormat(text, { start, end }, format, 'text')).toBe(expectedText);
+});
+
+test.each([
+    ['', 0, '![](drawing:wrists)'],
+    ['1. One\n2. Two', 4, '1. One\n\n![](drawing:wrists)\n\n2. Two'],
+    ['One\n\n\n\nTwo', 5, 'One\n\n![](drawing:wrists)\n\nTwo'],
+])('inserts a diagram into %j at offset %i as a paragraph', (text, offset, expectedText) => {
+    expect(insertDiagram(text, { start: offset, end: offset }, 'wrists')).toBe(expectedText);
 });

@@ -1,3 +1,5 @@
+import { DIAGRAM_URL_PREFIX, type DiagramName } from '@nookwell/contract';
+
 export type MarkdownFormat = 'heading' | 'bold' | 'list' | 'link';
 
 export interface TextSelection {
@@ -7,11 +9,15 @@ export interface TextSelection {
 
 const LINE_PREFIXES = { heading: '## ', list: '- ' };
 
+function findLineEnd(text: string, offset: number): number {
+    const nextBreakIndex = text.indexOf('\n', offset);
+    return nextBreakIndex === -1 ? text.length : nextBreakIndex;
+}
+
 /** Adds `prefix` to each selected line, or removes it when all of them have it. */
 function toggleLinePrefix(text: string, { start, end }: TextSelection, prefix: string): string {
     const lineStart = text.slice(0, start).lastIndexOf('\n') + 1;
-    const nextBreakIndex = text.indexOf('\n', end);
-    const lineEnd = nextBreakIndex === -1 ? text.length : nextBreakIndex;
+    const lineEnd = findLineEnd(text, end);
     const lines = text.slice(lineStart, lineEnd).split('\n');
     const isApplied = lines.every(line => line.startsWith(prefix));
     const formattedLines = lines.map(line => {
@@ -37,4 +43,12 @@ export function applyMarkdownFormat(
     const label = content || placeholder;
     const markup = format === 'bold' ? `**${label}**` : `[${label}](https://)`;
     return text.slice(0, start) + markup + text.slice(start + content.length);
+}
+
+/** Adds the diagram as a paragraph of its own, after the line in which `selection` ends. */
+export function insertDiagram(text: string, selection: TextSelection, name: DiagramName): string {
+    const lineEnd = findLineEnd(text, selection.end);
+    const textBefore = text.slice(0, lineEnd).trimEnd();
+    const textAfter = text.slice(lineEnd).replace(/^\n+/, '');
+    return [textBefore, `![](${DIAGRAM_URL_PREFIX}${name})`, textAfter].filter(Boolean).join('\n\n');
 }

@@ -1,4 +1,10 @@
-import type { Question, QuestionInput, questionInputSchema, RiskColour } from '@nookwell/contract';
+import {
+    findDrawingName,
+    type Question,
+    type QuestionInput,
+    type questionInputSchema,
+    type RiskColour,
+} from '@nookwell/contract';
 import type { UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
@@ -25,6 +31,7 @@ export function createQuestionValues(question: Question | undefined): QuestionIn
             text: '',
             required: true,
             isConfidential: false,
+            drawing: null,
             options: [createOptionValues('green'), createOptionValues('amber')],
         };
     }
@@ -34,6 +41,8 @@ export function createQuestionValues(question: Question | undefined): QuestionIn
         text,
         required,
         isConfidential,
+        // An unknown name becomes undefined, which a save leaves as it is.
+        drawing: question.drawing === null ? null : findDrawingName(question.drawing),
         options: options.map(option => ({ ...option, riskTitle: option.riskTitle ?? '', advice: option.advice ?? '' })),
     };
 }

@@ -1,4 +1,10 @@
-import { trainingInputSchema, type TrainingInput, type TrainingItem } from '@nookwell/contract';
+import {
+    findActivityName,
+    findDrawingName,
+    trainingInputSchema,
+    type TrainingInput,
+    type TrainingItem,
+} from '@nookwell/contract';
 import { parseIntegerInput } from '@shared/lib/parse-integer-input';
 import * as z from 'zod';
 
@@ -10,6 +16,9 @@ export function createTrainingValues(item: TrainingItem | undefined) {
         videoUrl: item?.videoUrl ?? '',
         markdown: item?.markdown ?? '',
         durationMin: String(item?.durationMin ?? ''),
+        // An unknown name becomes undefined, which a save leaves as it is.
+        cover: !item || item.cover === null ? null : findDrawingName(item.cover),
+        activity: !item || item.activity === null ? null : findActivityName(item.activity),
     };
 }
 

@@ -6,7 +6,7 @@ import { formatNumberedList, type FieldDescriptions } from './ConflictChoices';
 import type { OptionValues } from './question-values';
 
 export function useQuestionFields(): FieldDescriptions<QuestionInput & Omit<OptionValues, 'id'>> {
-    const { t } = useTranslation(['editors', 'assessment']);
+    const { t } = useTranslation(['editors', 'assessment', 'drawings']);
     const getSectionName = useSectionName();
     const library = useTrainingLibrary().data;
     const getTrainingTitle = (id: string) =>
@@ -16,6 +16,10 @@ export function useQuestionFields(): FieldDescriptions<QuestionInput & Omit<Opti
         section: { label: t('question.section'), format: getSectionName },
         required: { label: t('question.required') },
         isConfidential: { label: t('question.confidential') },
+        drawing: {
+            label: t('question.drawing'),
+            format: name => (name ? t(`drawings:names.${name}`) : t('question.sectionDrawing')),
+        },
         options: {
             label: t('question.answers'),
             format: options => formatNumberedList(options.map(({ label }) => label)),

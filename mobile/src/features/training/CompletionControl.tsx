@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 interface CompletionControlProps {
     completedAt: string | null;
+    variant?: 'primary' | 'secondary';
     onChange: (isCompleted: boolean) => void;
 }
 
-export function CompletionControl({ completedAt, onChange }: CompletionControlProps) {
+export function CompletionControl({ completedAt, variant, onChange }: CompletionControlProps) {
     const { t } = useTranslation('training');
     const { formatShortDate } = useFormatters();
-    if (completedAt === null) return <Button icon="check" label={t('markCompleted')} onPress={() => onChange(true)} />;
+    if (completedAt === null) {
+        return <Button variant={variant} icon="check" label={t('markCompleted')} onPress={() => onChange(true)} />;
+    }
     return (
         <Banner
             tone="success"

@@ -1,3 +1,4 @@
+import { findDiagramName } from '@nookwell/contract';
 import { MarkdownIt } from 'react-native-markdown-display';
 
 const OPENABLE_URL_PATTERN = /^(https:\/\/|mailto:|tel:)/i;
@@ -41,7 +42,7 @@ export function findUnopenableAddresses(markdown: string): string[] {
     const tokens = getInlineTokens(markdownParser.parse(markdown, {}));
     const addresses = tokens.flatMap((token, index) => {
         const url = token.attrGet('href') ?? token.attrGet('src');
-        if (!url || getOpenableUrl(url)) return [];
+        if (!url || getOpenableUrl(url) || (token.type === 'image' && findDiagramName(url))) return [];
         if (token.markup !== 'linkify') return formatAddress(url);
         const text = tokens[index + 1]?.content ?? '';
         return TYPED_ADDRESS_PATTERN.test(text) ? text : [];

@@ -1,9 +1,11 @@
+import { findDiagramName } from '@nookwell/contract';
 import { useOpenUrl } from '@shared/hooks/use-open-url';
 import { formatAddress, getOpenableUrl, markdownParser } from '@shared/lib/markdown';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { Text as InlineText, Platform, View } from 'react-native';
 import Markdown, { type ASTNode, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
+import { Diagram } from './illustrations';
 import { MarkdownImage } from './markdown-image';
 import { MarkdownTable } from './markdown-table';
 import { Text } from './text';
@@ -55,6 +57,12 @@ function renderLinkedImage(node: ASTNode, children: ReactNode[]) {
             <Text variant="caption">{url ? <OpenableLink url={url}>{address}</OpenableLink> : address}</Text>
         </View>
     );
+}
+
+function renderImage({ key, attributes: { src, alt } }: ASTNode) {
+    const diagramName = findDiagramName(src);
+    if (diagramName) return <Diagram key={key} name={diagramName} caption={alt} />;
+    return <MarkdownImage key={key} url={src} description={alt} />;
 }
 
 function renderTable(node: ASTNode, children: ReactNode[]) {
@@ -165,10 +173,10 @@ const RENDER_RULES: RenderRules = {
         </InlineText>
     ),
     link: renderLink,
-    image: node => <MarkdownImage key={node.key} url={node.attributes.src} description={node.attributes.alt} />,
+    image: renderImage,
 };
 
-/** Shows HTML as text, opens only https, mailto and tel links, and loads no image until it is tapped. */
+/** Shows HTML as text, opens only https, mailto and tel links, and loads no remote image until it is tapped. */
 export const MarkdownView = memo(function MarkdownView({ markdown }: { markdown: string }) {
     return (
         <Markdown markdownit={markdownParser} rules={RENDER_RULES}>

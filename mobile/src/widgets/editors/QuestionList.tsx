@@ -1,4 +1,5 @@
 import { StarterSetButton } from '@features/editors/StarterSetButton';
+import { StarterSetOffer } from '@features/editors/StarterSetOffer';
 import { groupQuestionsBySection, type Question } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
@@ -60,36 +61,41 @@ export function QuestionList() {
                 renderSectionHeader={question => <SectionHeading title={getSectionName(question.section)} />}
                 header={
                     questions.length > 0 && (
-                        <ListToolbar
-                            onReorder={
-                                !isRetiredSelected && activeQuestions.length > 1
-                                    ? () => navigation.navigate('QuestionOrder')
-                                    : undefined
-                            }
-                        >
-                            {retiredQuestions.length === 0 ? (
-                                <Text variant="title">{t('questions.count', { count: activeQuestions.length })}</Text>
-                            ) : (
-                                <View
-                                    role="radiogroup"
-                                    aria-label={t('questions.filter')}
-                                    className="shrink flex-row flex-wrap gap-x-1.5"
-                                >
-                                    <Chip
-                                        label={t('questions.active')}
-                                        count={activeQuestions.length}
-                                        isSelected={!isRetiredSelected}
-                                        onPress={() => setIsRetiredSelected(false)}
-                                    />
-                                    <Chip
-                                        label={t('questions.retired')}
-                                        count={retiredQuestions.length}
-                                        isSelected={isRetiredSelected}
-                                        onPress={() => setIsRetiredSelected(true)}
-                                    />
-                                </View>
-                            )}
-                        </ListToolbar>
+                        <>
+                            <StarterSetOffer />
+                            <ListToolbar
+                                onReorder={
+                                    !isRetiredSelected && activeQuestions.length > 1
+                                        ? () => navigation.navigate('QuestionOrder')
+                                        : undefined
+                                }
+                            >
+                                {retiredQuestions.length === 0 ? (
+                                    <Text variant="title">
+                                        {t('questions.count', { count: activeQuestions.length })}
+                                    </Text>
+                                ) : (
+                                    <View
+                                        role="radiogroup"
+                                        aria-label={t('questions.filter')}
+                                        className="shrink flex-row flex-wrap gap-x-1.5"
+                                    >
+                                        <Chip
+                                            label={t('questions.active')}
+                                            count={activeQuestions.length}
+                                            isSelected={!isRetiredSelected}
+                                            onPress={() => setIsRetiredSelected(false)}
+                                        />
+                                        <Chip
+                                            label={t('questions.retired')}
+                                            count={retiredQuestions.length}
+                                            isSelected={isRetiredSelected}
+                                            onPress={() => setIsRetiredSelected(true)}
+                                        />
+                                    </View>
+                                )}
+                            </ListToolbar>
+                        </>
                     )
                 }
                 footer={

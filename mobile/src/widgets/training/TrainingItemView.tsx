@@ -2,25 +2,29 @@ import { TRAINING_ICONS } from '@entities/training/training-icons';
 import { useTrainingDescription } from '@entities/training/use-training-description';
 import { CompletionControl } from '@features/training/CompletionControl';
 import { TrainingVideo } from '@features/training/TrainingVideo';
-import type { TrainingItem } from '@nookwell/contract';
+import { findActivityName, findDrawingName, type TrainingItem } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
 import { hasErrorCode } from '@shared/api/errors';
-import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
+import { useSetCompletion } from '@shared/hooks/training/use-set-completion';
 import { useTrainingItem, useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { announceMessage } from '@shared/lib/accessibility';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
-import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
-import { Badge, EmptyState, QueryView, Screen, SkeletonParagraphs, Text } from '@shared/ui';
+import { Badge, Button, EmptyState, QueryView, Screen, SkeletonParagraphs, Text } from '@shared/ui';
+import { Illustration } from '@shared/ui/illustrations';
 import { MarkdownView } from '@shared/ui/markdown-view';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActivityOutline } from './ActivityOutline';
 import { RelatedRisks } from './RelatedRisks';
 import { SuggestedTraining } from './SuggestedTraining';
 
 function TrainingHeading({ item }: { item: Omit<TrainingItem, 'markdown'> }) {
     const description = useTrainingDescription(item);
+    const cover = findDrawingName(item.cover);
     return (
         <View className="gap-3 py-1">
-            <Badge icon={TRAINING_ICONS[item.type]} label={description} />
+            {cover && item.type === 'guide' && <Illustration name={cover} />}
+            <Badge icon={findActivityName(item.activity) ? 'play' : TRAINING_ICONS[item.type]} label={description} />
             <Text variant="heading">{item.title}</Text>
         </View>
     );
@@ -28,15 +32,15 @@ function TrainingHeading({ item }: { item: Omit<TrainingItem, 'markdown'> }) {
 
 export function TrainingItemView({ trainingId }: { trainingId: string }) {
     const { t } = useTranslation('training');
-    const enqueueChange = useEnqueueChange();
+    const navigation = useNavigation();
+    const enqueueCompletion = useSetCompletion(trainingId);
     const query = useTrainingItem(trainingId);
     const summary = useTrainingLibrary().data?.find(({ id }) => id === trainingId);
     // `summary` has every field except `markdown`, so the screen renders before `query` resolves.
     const item = query.data ?? summary;
 
     function setCompletion(isCompleted: boolean) {
-        const body = { isCompleted, createdAt: getCreationTimestamp() };
-        void enqueueChange('trainingCompletion', { params: { id: trainingId }, body });
+        enqueueCompletion(isCompleted);
         if (!isCompleted) return;
         triggerSuccessHaptic();
         announceMessage(t('completed'));
@@ -51,8 +55,22 @@ export function TrainingItemView({ trainingId }: { trainingId: string }) {
     }
 
     const hasContent = Boolean(item?.videoUrl ?? query.data);
-    const footer = summary && hasContent && (
-        <CompletionControl completedAt={summary.completedAt} onChange={setCompletion} />
+    const activityName = findActivityName(item?.activity);
+    const completionControl = summary && hasContent && (
+        <CompletionControl
+            completedAt={summary.completedAt}
+            variant={activityName ? 'secondary' : 'primary'}
+            onChange={setCompletion}
+        />
+    );
+    const footer = activityName ? (
+        <Button
+            icon="play"
+            label={t('start')}
+            onPress={() => navigation.navigate('Activity', { trainingId, activityName })}
+        />
+    ) : (
+        completionControl
     );
     return (
         <Screen title={t('title')} footer={footer} onRefresh={query.refetch}>
@@ -68,6 +86,8 @@ export function TrainingItemView({ trainingId }: { trainingId: string }) {
                     {({ markdown }) => <MarkdownView markdown={markdown ?? ''} />}
                 </QueryView>
             )}
+            {activityName && <ActivityOutline activityName={activityName} />}
+            {activityName && completionControl}
             {hasContent && <RelatedRisks trainingId={trainingId} />}
             {hasContent && <SuggestedTraining trainingId={trainingId} />}
         </Screen>

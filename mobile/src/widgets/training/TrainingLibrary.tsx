@@ -1,14 +1,17 @@
+import { ActivityTile } from '@entities/training/ActivityTile';
 import { TrainingRow } from '@entities/training/TrainingRow';
-import { apiRoutes, type TrainingSummary } from '@nookwell/contract';
+import { apiRoutes, findActivityName, type TrainingSummary } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { refetchStaleRoutes } from '@shared/api/queries';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { useHasScope } from '@shared/hooks/session';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { useRefreshOnReturn } from '@shared/hooks/use-refresh-on-return';
 import { findRecommendedItems } from '@shared/lib/assessment/recommended-training';
 import { Button, Card, EmptyState, ProgressBar, QueryList, Screen, SectionHeading, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 const refreshLibrary = () => refetchStaleRoutes(apiRoutes.listTraining);
 
@@ -24,6 +27,20 @@ function CompletionCard({ library }: { library: readonly TrainingSummary[] }) {
     );
 }
 
+function ActivityTiles({ items, onOpen }: { items: TrainingSummary[]; onOpen: (item: TrainingSummary) => void }) {
+    const isLargeText = useIsLargeText();
+    if (items.length === 0) return null;
+    return (
+        <View className="flex-row flex-wrap gap-3">
+            {items.map(item => (
+                <View key={item.id} className={isLargeText ? 'basis-full' : 'grow basis-[8rem]'}>
+                    <ActivityTile item={item} onPress={() => onOpen(item)} />
+                </View>
+            ))}
+        </View>
+    );
+}
+
 export function TrainingLibrary() {
     const { t } = useTranslation('training');
     const navigation = useNavigation();
@@ -33,7 +50,10 @@ export function TrainingLibrary() {
     const { assessment } = useLatestAssessment();
 
     const library = query.data ?? [];
-    const recommendedItems = findRecommendedItems(library, assessment?.riskItems ?? []);
+    const activities = library.filter(item => findActivityName(item.activity));
+    const listedItems = library.filter(item => !activities.includes(item));
+    const recommendedItems = findRecommendedItems(listedItems, assessment?.riskItems ?? []);
+    const openItem = (item: TrainingSummary) => navigation.navigate('TrainingItem', { trainingId: item.id });
     const getGroup = (item: TrainingSummary) => (recommendedItems.includes(item) ? 'recommended' : 'library');
     const renderGroupHeading = (item: TrainingSummary) => <SectionHeading title={t(`group.${getGroup(item)}`)} />;
 
@@ -53,17 +73,19 @@ export function TrainingLibrary() {
         <Screen body="fixed" title={t('title')}>
             <QueryList
                 query={query}
-                items={[...new Set([...recommendedItems, ...library])]}
-                renderItem={item => (
-                    <TrainingRow
-                        item={item}
-                        onPress={() => navigation.navigate('TrainingItem', { trainingId: item.id })}
-                    />
-                )}
+                items={[...new Set([...recommendedItems, ...listedItems])]}
+                renderItem={item => <TrainingRow item={item} onPress={() => openItem(item)} />}
                 getSectionKey={getGroup}
                 renderSectionHeader={recommendedItems.length > 0 ? renderGroupHeading : undefined}
-                header={library.length > 0 && <CompletionCard library={library} />}
-                empty={empty}
+                header={
+                    library.length > 0 && (
+                        <>
+                            <CompletionCard library={library} />
+                            <ActivityTiles items={activities} onOpen={openItem} />
+                        </>
+                    )
+                }
+                empty={library.length === 0 ? empty : <></>}
             />
         </Screen>
     );

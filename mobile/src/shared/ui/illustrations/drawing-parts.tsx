@@ -3,7 +3,7 @@ import { G, Path, Rect } from 'react-native-svg';
 import type { DrawingProps } from './drawing-props';
 
 /** `x` and `y` locate the centre of the part's bottom edge in the view box. */
-interface PartProps extends DrawingProps {
+export interface PartProps extends DrawingProps {
     x: number;
     y: number;
 }

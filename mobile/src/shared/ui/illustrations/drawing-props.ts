@@ -4,3 +4,11 @@ import type { ColourTable } from '@shared/constants/colours';
 export interface DrawingProps {
     colours: ColourTable;
 }
+
+/** One frame of an animation that repeats. */
+export interface SceneProps extends DrawingProps {
+    /** The elapsed fraction of the cycle, from 0 to 1. */
+    phase: number;
+    /** How far the movement has gone, from 0 to 1. */
+    progress: number;
+}

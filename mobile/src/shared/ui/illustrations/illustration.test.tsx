@@ -1,6 +1,7 @@
 import { STANDARD_SECTIONS } from '@nookwell/contract';
 import { render, screen } from '@testing-library/react-native';
-import { DRAWINGS, getSectionIllustration, Illustration } from './illustration';
+import { DRAWINGS, getSectionIllustration } from './drawings';
+import { Illustration } from './illustration';
 
 test.each(Object.keys(DRAWINGS))('renders %s hidden from screen readers', async name => {
     await render(<Illustration name={name} />);

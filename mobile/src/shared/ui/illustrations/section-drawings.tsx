@@ -2,6 +2,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { Cat, FloorPlant, Mug, PottedPlant } from './drawing-parts';
 import type { DrawingProps } from './drawing-props';
+import { Laptop, Monitor } from './parts/equipment';
 
 export function DeskDrawing({ colours }: DrawingProps) {
     return (
@@ -57,30 +58,13 @@ export function ChairDrawing({ colours }: DrawingProps) {
 export function ScreenDrawing({ colours }: DrawingProps) {
     return (
         <>
-            {/* Desk and raised laptop */}
-            <Path d="M132 106h132M148 106l-4 56M250 106l4 56" />
-            <Rect x={186} y={97} width={42} height={9} rx={2} fill={colours.muted} />
-            <Rect x={190} y={88} width={36} height={9} rx={2} fill={colours.background} />
-            <Rect x={187} y={79} width={40} height={9} rx={2} fill={colours.muted} />
-            <Path d="M186 76h36l7-38" strokeWidth={4} />
-            <Path d="M148 102h24" strokeWidth={4} />
-            <Mug x={246} y={106} colours={colours} />
-            {/* Chair */}
-            <Path d="M61 68c-2 14 3 22 3 38" strokeWidth={6} />
-            <Path d="M62 100c-1 16 0 25 12 25M88 126v25M68 156l20-5 20 5" />
-            <Path d="M70 124h42" strokeWidth={6} />
-            <Circle cx={68} cy={159} r={2.5} />
-            <Circle cx={108} cy={159} r={2.5} />
-            {/* Person */}
-            <Path d="M72 106h46c7 0 11 4 11 11l-1 39h-9l-3-36H82c-6 0-10-5-10-14z" fill={colours.background} />
-            <Path d="M119 155h9l10 4v3h-19z" fill={colours.foreground} />
-            <Path d="M84 48v8" />
-            <Path d="M82 54c-9 1-12 20-11 53h25c1-26 0-53-14-53z" fill={colours.muted} />
-            <Path d="M84 67l8 26 44 4" />
-            <Circle cx={71} cy={27} r={5} fill={colours.foreground} />
-            <Circle cx={85} cy={37} r={12} fill={colours.background} />
-            <Path d="M74 42c-5-12 4-19 13-18 5 0 9 4 10 9-6 0-11-1-14-4 0 6-3 11-9 13z" fill={colours.foreground} />
-            <Path d="M105 38h114" stroke={colours.accent} strokeDasharray="2 7" />
+            <Monitor x={132} y={162} scale={1.15} colours={colours}>
+                <Rect x={-50} y={-94} width={38} height={52} rx={3} fill={colours.muted} />
+                <Path d="M-2-90h44" stroke={colours.accent} strokeWidth={3} />
+                <Path d="M-2-76h50M-2-65h38M-2-54h46" />
+            </Monitor>
+            <Laptop x={228} y={162} scale={1.2} colours={colours} />
+            <PottedPlant x={44} y={162} colours={colours} />
         </>
     );
 }

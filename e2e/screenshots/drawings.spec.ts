@@ -1,0 +1,67 @@
+import { apiRoutes } from '@nookwell/contract';
+import { openManageEntry } from '../support/administration.ts';
+import { createThreeQuestions, openRiskAssessment, submitOptions } from '../support/assessment.ts';
+import { captureScreen } from '../support/capture-screen.ts';
+import { openTab, pressButtons } from '../support/controls.ts';
+import { offerStarterSetAdditions } from '../support/drawings.ts';
+import { test } from '../support/fixtures.ts';
+
+test('covers and diagrams', async ({ openApp, owner, employee }) => {
+    await owner.callApi(apiRoutes.importStarterSet);
+    await submitOptions(
+        employee,
+        options =>
+            options.find(({ riskTitle }) => riskTitle === 'Feet unsupported') ??
+            options.find(({ riskColour }) => riskColour === 'green')
+    );
+    const page = await openApp(employee);
+    await openRiskAssessment(page);
+    await page.getByRole('button', { name: /^Set up your desk Activity/ }).waitFor();
+    await captureScreen(page, 'drawings/risk');
+    await pressButtons(page, /^Adjust your chair/, 'Mark as completed');
+    await captureScreen(page, 'drawings/guide', { height: 1700 });
+    await pressButtons(page, /^Back$/, /^Back$/);
+    await openTab(page, 'Training');
+    await captureScreen(page, 'drawings/library', { height: 1100 });
+});
+
+test('activity', async ({ openApp, owner, employee }) => {
+    await owner.callApi(apiRoutes.importStarterSet);
+    const page = await openApp(employee);
+    await openTab(page, 'Training');
+    await pressButtons(page, /^Set up your desk 4 min/);
+    await page.getByText('Seven steps take you').waitFor();
+    await captureScreen(page, 'drawings/activity-introduction', { height: 1100 });
+    await pressButtons(page, /^Start$/, /^Next$/, 'Pause');
+    await captureScreen(page, 'drawings/activity-step');
+    await captureScreen(page, 'drawings/activity-step-short', { height: 568 });
+    for (let stepNumber = 2; stepNumber <= 7; stepNumber += 1) {
+        await page.getByText(`Step ${stepNumber} of 7`, { exact: true }).waitFor();
+        await page.getByRole('button', { name: /^(Next|Finish)$/ }).press('Enter');
+    }
+    await captureScreen(page, 'drawings/activity-finished');
+});
+
+test('editors', async ({ openApp, owner }) => {
+    await createThreeQuestions(owner);
+    await offerStarterSetAdditions(owner);
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Questions');
+    await captureScreen(page, 'drawings/additions-offer');
+    await pressButtons(page, /^The starter set has new/);
+    await captureScreen(page, 'drawings/additions');
+    await pressButtons(page, 'Add them', /^How is your keyboard/, /^Drawing/);
+    await captureScreen(page, 'drawings/drawing-sheet');
+    await pressButtons(page, /^Close$/);
+    await page
+        .getByRole('radio', { name: 'Preview' })
+
+        .click();
+    await captureScreen(page, 'drawings/question');
+    await pressButtons(page, /^(Back|Close)$/, 'Write a question', 'Link training');
+    await captureScreen(page, 'drawings/link-sheet');
+    await pressButtons(page, 'Add training');
+    await captureScreen(page, 'drawings/guide-editor');
+    await pressButtons(page, 'Insert a drawing');
+    await captureScreen(page, 'drawings/diagram-sheet');
+});
