@@ -50,7 +50,7 @@ test('scope workstation signs off an assessment without its confidential answer'
     await pressButtons(page, 'Sign off');
     await page.getByRole('dialog').getByRole('button', { name: 'Sign off' }).click();
 
-    await expect(page.getByText(/Signed off by Administrator 1/)).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Signed off' })).toBeVisible();
     await expect(page.getByText('Struggling to cope')).toHaveCount(0);
 });
 

@@ -10,6 +10,7 @@ import { useHasScope } from '@shared/hooks/session';
 import { useOpenSupportRequests } from '@shared/hooks/support-queue/use-open-support-requests';
 import { refreshMe } from '@shared/lib/session/membership';
 import { Banner, QueryView, Screen, Skeleton, SkeletonRows } from '@shared/ui';
+import { SignalsCard } from '@widgets/signals/SignalsCard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DashboardFigures } from './DashboardFigures';
@@ -58,12 +59,13 @@ export function Dashboard() {
             onRefresh={() =>
                 Promise.all([
                     dashboardQuery.refetch(),
-                    invalidateRoutes(apiRoutes.listSupportRequests, apiRoutes.getFunnel),
+                    invalidateRoutes(apiRoutes.listSupportRequests, apiRoutes.listSignals, apiRoutes.getFunnel),
                     refreshMe(),
                 ])
             }
         >
             {hasWellbeingScope && <SupportRequests hasFigures={dashboardQuery.data !== undefined} />}
+            {hasWellbeingScope && <SignalsCard />}
             <QueryView query={dashboardQuery} skeleton={<FiguresSkeleton />}>
                 {dashboard => {
                     const checklist = canSetUp && <SetupChecklist setup={dashboard.setup} />;

@@ -20,6 +20,7 @@ const TOPIC_GROUPS = [
         topics: [
             ['assessment', 'clipboard'],
             ['checkIns', 'smile'],
+            ['signals', 'heart'],
             ['support', 'life-buoy'],
             ['training', 'play-circle'],
         ],
@@ -69,7 +70,7 @@ function AdministratorRows() {
 
 /** `isIntroduction` is true when the screen opens automatically after joining an organisation. */
 export function WhoSeesWhat({ isIntroduction = false }: { isIntroduction?: boolean }) {
-    const { t } = useTranslation('privacy');
+    const { t } = useTranslation(['privacy', 'signals']);
     const navigation = useNavigation();
     const { organisation } = useMe();
     return (
@@ -93,8 +94,8 @@ export function WhoSeesWhat({ isIntroduction = false }: { isIntroduction?: boole
                         <Row
                             key={topic}
                             icon={icon}
-                            title={t(`topics.${topic}.title`)}
-                            subtitle={t(`topics.${topic}.text`)}
+                            title={t(topic === 'signals' ? 'signals:title' : `topics.${topic}.title`)}
+                            subtitle={t(topic === 'signals' ? 'signals:rule' : `topics.${topic}.text`)}
                         />
                     ))}
                 </RowGroup>
