@@ -1,13 +1,15 @@
 import * as z from 'zod';
-import { TEXT_LIMITS } from '../limits.ts';
+import { COUNT_LIMITS, TEXT_LIMITS } from '../limits.ts';
+import { getDialString } from '../rules/phone-number.ts';
 import {
+    idSchema,
     localIdSchema,
     pageQuerySchema,
     personReferenceSchema,
     timestampInputSchema,
     timestampSchema,
 } from './common.ts';
-import { allowBlank, createParagraphSchema } from './text.ts';
+import { allowBlank, createLineSchema, createParagraphSchema, normalisePastedText } from './text.ts';
 
 export const SUPPORT_CATEGORIES = ['mental_health', 'physical_safety', 'workload', 'other'] as const;
 const supportCategorySchema = z.enum(SUPPORT_CATEGORIES);
@@ -27,6 +29,20 @@ const adminNoteSchema = z.object({
 });
 export type AdminNote = z.infer<typeof adminNoteSchema>;
 
+export const supportReplySchema = z.object({
+    id: z.string(),
+    localId: z.string(),
+    /** False for a reader's reply. */
+    isFromAuthor: z.boolean(),
+    /** The id, and the display name at the time. Both are null when the sender has deleted their account. */
+    senderId: z.string().nullable(),
+    senderName: z.string().nullable(),
+    text: z.string(),
+    /** The time of receipt. */
+    createdAt: timestampSchema,
+});
+export type SupportReply = z.infer<typeof supportReplySchema>;
+
 /** One author's open excess requests. `lastRequestId` is the newest, which `closeExcessRequests` takes. */
 const excessRequestsSchema = z.object({ count: z.int(), lastRequestId: z.string() });
 export type ExcessRequests = z.infer<typeof excessRequestsSchema>;
@@ -45,9 +61,29 @@ export const supportRequestSchema = z.object({
     acknowledgedBy: z.string().nullable(),
     acknowledgedAt: timestampSchema.nullable(),
     closedAt: timestampSchema.nullable(),
-    // The remaining fields are sent only to an administrator who is not the request's author.
-    person: personReferenceSchema.extend({ email: z.string(), removedAt: timestampSchema.nullish() }).optional(),
     acknowledgedByName: z.string().nullable().optional(),
+    closedBy: z.string().nullable().optional(),
+    closedByName: z.string().nullable().optional(),
+    /** The author's choice. Null stands for every administrator who handles wellbeing, later ones included. */
+    readerIds: z.array(z.string()).nullable().optional(),
+    // The next four fields are absent from the queue's list.
+    /** Who can read the request now. When it is empty, the author can choose again. */
+    readers: z.array(personReferenceSchema).optional(),
+    /** Oldest first. */
+    replies: z.array(supportReplySchema).optional(),
+    callbackPhone: z.string().nullable().optional(),
+    countryCode: z.string().nullable().optional(),
+    // The next three fields are sent only to the author.
+    isMailEnabled: z.boolean().optional(),
+    /** Counts the readers' replies and their closure. One is unread while it exceeds `seenUpdateCount`. */
+    updateCount: z.int().optional(),
+    seenUpdateCount: z.int().optional(),
+    // The remaining fields are sent only to a reader.
+    person: personReferenceSchema.extend({ email: z.string(), removedAt: timestampSchema.nullish() }).optional(),
+    /** The time of the author's last reply, until a reader replies or closes the request. */
+    authorRepliedAt: timestampSchema.nullable().optional(),
+    /** Whether the author's other data has been deleted, so that closing the request deletes it. */
+    isErasurePending: z.boolean().optional(),
     hasUndeliveredAlert: z.boolean().optional(),
     /** Whether the request followed five of its author's within an hour. It then sorts after the others. */
     isExcess: z.boolean().optional(),
@@ -58,6 +94,8 @@ export const supportRequestSchema = z.object({
 });
 export type SupportRequest = z.infer<typeof supportRequestSchema>;
 
+const readerIdsSchema = z.array(idSchema).min(1).max(COUNT_LIMITS.readersPerSupportRequest);
+
 export const supportRequestInputSchema = z.object({
     localId: localIdSchema,
     category: supportCategorySchema,
@@ -65,8 +103,28 @@ export const supportRequestInputSchema = z.object({
     message: allowBlank(createParagraphSchema(TEXT_LIMITS.supportMessage)),
     /** When the person tapped; the server caps it at the time of receipt. */
     createdAt: timestampInputSchema.optional(),
+    /** Only these administrators read it. One who cannot, on receipt, is omitted and never replaced by another. */
+    readerIds: readerIdsSchema.nullish(),
+    callbackPhone: allowBlank(
+        createLineSchema(40)
+            .overwrite(normalisePastedText)
+            .refine(text => text === '' || getDialString(text) !== undefined, 'callbackPhone must be a phone number')
+    ),
+    /** ISO 3166-1 alpha-2. Readers see that country's crisis numbers. */
+    countryCode: z.string().regex(/^[A-Z]{2}$/, 'countryCode must be two capital letters').nullish(),
+    /** Whether the author gets an e-mail about each update. */
+    isMailEnabled: z.boolean().default(true),
 });
 export type SupportRequestInput = z.input<typeof supportRequestInputSchema>;
+
+export const supportReplyInputSchema = z.object({
+    localId: localIdSchema,
+    text: createParagraphSchema(TEXT_LIMITS.supportMessage).min(1),
+});
+
+export const supportReadersInputSchema = z.object({ readerIds: readerIdsSchema });
+
+export const supportSeenInputSchema = z.object({ updateCount: z.int32().min(0) });
 
 export const adminNoteTextSchema = createParagraphSchema(TEXT_LIMITS.note).min(1);
 
@@ -82,7 +140,9 @@ export const supportUpdateSchema = z
 
 export const supportQuerySchema = pageQuerySchema.extend({
     status: supportStatusSchema.optional(),
-    /** Defaults to `queue` for an administrator, and to `own` for an employee. */
+    /** Lists only the requests whose author wrote the last reply. */
+    filter: z.literal('awaiting_reply').optional(),
+    /** Defaults to `queue` for an administrator who handles wellbeing, and otherwise to `own`. */
     scope: z.enum(['own', 'queue']).optional(),
 });
 

@@ -3,10 +3,12 @@ import type { MemberCaller } from '../../http/caller.ts';
 import { ApiError } from '../../http/errors.ts';
 import { getUser } from '../accounts/members/queries.ts';
 import { assertNotOwner } from '../accounts/members/service.ts';
+import { lockUser } from '../accounts/members/user-state.ts';
 import { lockOrganisation } from '../accounts/organisations/lock-organisation.ts';
 import { listOwnUserIds } from '../audit/access-history/own-user-ids.ts';
 import { recordAuditEvent } from '../audit/audit-log/record-audit-event.ts';
 import { recordReplayableChange } from '../audit/replay-log/replayable-change.ts';
+import { listRetainedRequestIds } from '../wellbeing/support/retention.ts';
 import { eraseAccount, eraseRecords } from './erasure.ts';
 
 /** Writes no audit event: the organisation keeps only a count. */
@@ -31,7 +33,9 @@ export function deleteRemovedPersonData(
         if (!removedAt) throw new ApiError('user_not_removed', `user ${userId} is active, and controls their own data`);
 
         const createdAt = clock.now().toISOString();
-        const erasure = { orgId: caller.orgId, userIds: [userId], createdAt };
+        await lockUser(transaction, caller.orgId, userId);
+        const retainedRequestIds = await listRetainedRequestIds(transaction, caller, userId);
+        const erasure = { orgId: caller.orgId, userIds: [userId], retainedRequestIds, createdAt };
         await eraseRecords(transaction, erasure);
         await recordAuditEvent(transaction, { caller, type: 'person_data_deleted', subjectId: userId, createdAt });
         await recordReplayableChange(transaction, logger, { type: 'data_deleted', ...erasure });

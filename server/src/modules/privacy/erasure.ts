@@ -1,13 +1,14 @@
 import type { AuditEventType } from '@nookwell/contract';
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { deleteJobs } from '../../jobs/job-queue.ts';
 import { revokeAdministratorGrants } from '../accounts/members/membership-changes.ts';
 import { endSessions } from '../accounts/sign-in/sessions.ts';
+import { retainRequests } from '../wellbeing/support/retention.ts';
 
-/** Risk items, actions, administrator notes and undelivered alerts cascade from these tables. */
+/** Risk items and actions cascade from these tables. */
 const RECORD_TABLES = [
     'checkIns',
-    'supportRequests',
     'assessments',
     'trainingCompletions',
     'workingPatterns',
@@ -28,6 +29,8 @@ const RECORDED_NAMES = [
     { table: 'accessEvents', idColumn: 'administratorId', nameColumn: 'administratorName' },
     { table: 'assessments', idColumn: 'signedOffBy', nameColumn: 'signerName' },
     { table: 'supportRequests', idColumn: 'acknowledgedBy', nameColumn: 'acknowledgedByName' },
+    { table: 'supportRequests', idColumn: 'closedBy', nameColumn: 'closedByName' },
+    { table: 'supportReplies', idColumn: 'senderId', nameColumn: 'senderName' },
     { table: 'adminNotes', idColumn: 'authorId', nameColumn: 'authorName' },
     { table: 'signalContacts', idColumn: 'authorId', nameColumn: 'authorName' },
 ] as const;
@@ -36,11 +39,13 @@ interface Erasure {
     orgId: string;
     /** The users of one person. */
     userIds: string[];
+    /** The support requests that stay until a reader closes them. */
+    retainedRequestIds?: string[];
     createdAt: string;
 }
 
 /** Requires `lockOrganisation`. */
-export async function eraseRecords(transaction: Database, { orgId, userIds, createdAt }: Erasure): Promise<void> {
+export async function eraseRecords(transaction: Database, { orgId, userIds, retainedRequestIds = [], createdAt }: Erasure): Promise<void> {
     // This update comes first: an insert in progress holds the row's lock, and a later one sees dataDeletedAt.
     await transaction
         .updateTable('users')
@@ -48,6 +53,13 @@ export async function eraseRecords(transaction: Database, { orgId, userIds, crea
         .where('id', 'in', userIds)
         .execute();
     for (const table of RECORD_TABLES) await transaction.deleteFrom(table).where('userId', 'in', userIds).execute();
+    await retainRequests(transaction, userIds, retainedRequestIds);
+    // Replies, administrator notes and undelivered alerts cascade.
+    await transaction
+        .deleteFrom('supportRequests')
+        .where('userId', 'in', userIds)
+        .$if(retainedRequestIds.length > 0, query => query.where('id', 'not in', retainedRequestIds))
+        .execute();
     await transaction.deleteFrom('accessEvents').where('subjectId', 'in', userIds).execute();
     await transaction
         .updateTable('auditEvents')
@@ -81,6 +93,14 @@ export async function eraseAccount(transaction: Database, { orgId, userIds, crea
             .updateTable(table)
             .set({ [idColumn]: null, [nameColumn]: null })
             .where(idColumn, 'in', userIds)
+            .execute();
+    }
+    for (const userId of userIds) {
+        await transaction
+            .updateTable('supportRequests')
+            .set({ readerIds: sql`array_remove(reader_ids, ${userId})` })
+            .where('orgId', '=', orgId)
+            .where('readerIds', '@>', eb => eb.val([userId]))
             .execute();
     }
     await transaction

@@ -4,6 +4,7 @@ import type { ServerDependencies } from '../../dependencies.ts';
 import { applyOwnershipTransfer, applyRemoval, applyRole, applyScope } from '../accounts/members/membership-changes.ts';
 import { applyOrganisationDeletion } from '../accounts/organisations/deletion.ts';
 import { markChangeApplied, type ChangeEntry, type ReplayableChange } from '../audit/replay-log/replayable-change.ts';
+import { eraseRetainedRequests } from '../wellbeing/support/retention.ts';
 import { eraseAccount, eraseRecords } from './erasure.ts';
 
 export interface ReplayResult {
@@ -39,6 +40,8 @@ async function applyChange(jobQueue: PgBoss, transaction: Database, change: Repl
     switch (change.type) {
         case 'data_deleted':
             return eraseRecords(transaction, change);
+        case 'requests_deleted':
+            return eraseRetainedRequests(transaction, change.requestIds);
         case 'account_deleted':
             await assertNoOwner(transaction, change.userIds);
             return eraseAccount(transaction, change);

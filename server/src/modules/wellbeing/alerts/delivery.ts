@@ -18,6 +18,9 @@ function selectAlertedRequests(database: Database, alert: Alert) {
         .where('supportRequests.urgency', '=', alert.urgency)
         .where('supportRequests.status', 'in', alert.isReminder ? ['open'] : ['open', 'acknowledged']);
     if (alert.isReminder) return query;
+    if (alert.isReply) {
+        return query.where('supportRequests.userId', '=', alert.userId).where('supportRequests.authorRepliedAt', 'is not', null);
+    }
     return alert.isCombined
         ? query.where('supportRequests.userId', '=', alert.userId).where('supportRequests.isExcess', '=', true)
         : query.where('supportRequests.id', '=', alert.requestId);
@@ -26,6 +29,9 @@ function selectAlertedRequests(database: Database, alert: Alert) {
 /** States the urgency only: lock screens and inboxes are not confidential. */
 function getAlertText(alert: Alert, hasMultipleRequests: boolean, language: Language) {
     const t = getMessages(language);
+    if (alert.isReply) {
+        return { title: t(alert.urgency === 'urgent' ? 'replyUrgentTitle' : 'replyNormalTitle'), body: t('replyBody') };
+    }
     if (alert.isCombined) {
         const title = t(alert.urgency === 'urgent' ? 'combinedUrgentTitle' : 'combinedNormalTitle');
         return { title, body: t('combinedBody') };

@@ -9,6 +9,13 @@ import { pushAlertQueue, type Alert } from './queues.ts';
 // With exponential backoff these retries end before the next reminder, so an outage ends without a backlog of them.
 const REMINDER_PUSH_RETRY_LIMIT = 8;
 
+/** A pending reminder or reply alert covers the requests that need it when it is sent, so a recipient needs only one. */
+function getDeduplicationKey(alert: Alert, delaySeconds: number): string | undefined {
+    if (alert.isReminder) return alert.recipientId;
+    // A postponed alert must not replace an immediate one.
+    return alert.isReply ? [alert.recipientId, alert.userId, alert.urgency, delaySeconds].join(' ') : undefined;
+}
+
 /** Enqueues each alert on every channel. They commit or roll back with `transaction`. */
 export async function enqueueAlerts(
     { jobQueue, pushSender }: ServerDependencies,
@@ -19,8 +26,7 @@ export async function enqueueAlerts(
     await enqueueMails(transaction, alertMail, alerts, {
         priority,
         delaySeconds,
-        // A pending reminder covers the requests that are open when it is sent, so a recipient needs only one.
-        getDeduplicationKey: alert => (alert.isReminder ? alert.recipientId : undefined),
+        getDeduplicationKey: alert => getDeduplicationKey(alert, delaySeconds),
     });
     if (!pushSender || alerts.length === 0) return;
 

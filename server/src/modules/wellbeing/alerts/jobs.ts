@@ -1,5 +1,6 @@
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { scheduleJob, startWorker } from '../../../jobs/job-queue.ts';
+import { reportReaderLosses } from '../support/reassignment.ts';
 import { sendPushAlert } from './delivery.ts';
 import { pushAlertQueue } from './queues.ts';
 import { sendDueReminders } from './reminders.ts';
@@ -12,4 +13,5 @@ export async function startAlertWorkers(dependencies: ServerDependencies): Promi
         await startWorker(dependencies, pushAlertQueue, job => sendPushAlert(dependencies, job), WORKER_OPTIONS);
     }
     await scheduleJob(dependencies, 'support-reminders', '* * * * *', () => sendDueReminders(dependencies));
+    await scheduleJob(dependencies, 'support-reader-losses', '* * * * *', () => reportReaderLosses(dependencies));
 }

@@ -1,6 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { subHours } from 'date-fns/subHours';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { acquireAdvisoryLock } from '../../../database/advisory-lock.ts';
@@ -13,6 +14,16 @@ const FREQUENT_PERIOD_HOURS = 2;
 const INFREQUENT_INTERVAL_MINUTES = 60;
 const REMINDER_PERIOD_HOURS = FREQUENT_PERIOD_HOURS + 24;
 
+/** Only requests with the same readers share reminders. Otherwise a reminder's time would reveal a hidden request. */
+interface ReaderGroup {
+    orgId: string;
+    readerIds: string[] | null;
+}
+
+function isInGroup({ orgId, readerIds }: ReaderGroup) {
+    return sql<boolean>`support_requests.org_id = ${orgId} and support_requests.reader_ids is not distinct from ${readerIds}`;
+}
+
 export function getFirstReminderAt(receivedAt: Date): string {
     return addMinutes(receivedAt, FREQUENT_INTERVAL_MINUTES).toISOString();
 }
@@ -22,13 +33,13 @@ function selectRemindedRequests(database: Database) {
 }
 
 /** Counts each request's next reminder from this one, so that requests of different ages share their reminders. */
-async function rescheduleReminders(transaction: Database, orgId: string, now: Date): Promise<void> {
+async function rescheduleReminders(transaction: Database, group: ReaderGroup, now: Date): Promise<void> {
     // The job runs once a minute, so a time later in its minute would delay each reminder by one run.
     const getTimeAfter = (minutes: number) => addMinutes(startOfMinute(now), minutes).toISOString();
     // An administrator is updating a locked request. Waiting for it could deadlock with an update of several.
     const requestIds = selectRemindedRequests(transaction)
         .select('id')
-        .where('orgId', '=', orgId)
+        .where(isInGroup(group))
         .forNoKeyUpdate()
         .skipLocked();
     await transaction
@@ -47,12 +58,13 @@ async function rescheduleReminders(transaction: Database, orgId: string, now: Da
 }
 
 /** Sends each reader one reminder for all of their open urgent requests. The lock makes it one across replicas. */
-function remindOrganisation(dependencies: ServerDependencies, orgId: string, now: Date): Promise<void> {
+function remindReaders(dependencies: ServerDependencies, group: ReaderGroup, now: Date): Promise<void> {
+    const { orgId } = group;
     return dependencies.database.transaction().execute(async transaction => {
         await acquireAdvisoryLock(transaction, `support reminders ${orgId}`);
         const dueRequest = await selectRemindedRequests(transaction)
             .select('id')
-            .where('orgId', '=', orgId)
+            .where(isInGroup(group))
             .where('nextReminderAt', '<=', now.toISOString())
             .limit(1)
             .executeTakeFirst();
@@ -61,7 +73,7 @@ function remindOrganisation(dependencies: ServerDependencies, orgId: string, now
         const readers = await selectRequestReaders(transaction)
             .select('users.id')
             .distinct()
-            .where('supportRequests.orgId', '=', orgId)
+            .where(isInGroup(group))
             .where('supportRequests.status', '=', 'open')
             .where('supportRequests.nextReminderAt', 'is not', null)
             .execute();
@@ -69,16 +81,16 @@ function remindOrganisation(dependencies: ServerDependencies, orgId: string, now
             ({ id }) => ({ orgId, recipientId: id, urgency: 'urgent', isReminder: true }) as const
         );
         await enqueueAlerts(dependencies, transaction, alerts, { priority: 'normal' });
-        await rescheduleReminders(transaction, orgId, now);
+        await rescheduleReminders(transaction, group, now);
     });
 }
 
 export async function sendDueReminders(dependencies: ServerDependencies): Promise<void> {
     const now = dependencies.clock.now();
-    const organisations = await selectRemindedRequests(dependencies.database)
-        .select('orgId')
+    const groups = await selectRemindedRequests(dependencies.database)
+        .select(['orgId', 'readerIds'])
         .distinct()
         .where('nextReminderAt', '<=', now.toISOString())
         .execute();
-    for (const { orgId } of organisations) await remindOrganisation(dependencies, orgId, now);
+    for (const group of groups) await remindReaders(dependencies, group, now);
 }

@@ -1,4 +1,4 @@
-import { apiRoutes, hasRole } from '@nookwell/contract';
+import { apiRoutes, hasScope } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { ApiError } from '../../../http/errors.ts';
@@ -6,6 +6,8 @@ import { registerRoute } from '../../../http/register-route.ts';
 import { createKeyedMutex } from '../../../keyed-mutex.ts';
 import { closeExcessRequests } from './excess-requests.ts';
 import { listOwnRequests, listQueue } from './queries.ts';
+import { reassignRequest } from './reassignment.ts';
+import { createReply, markUpdatesSeen } from './replies.ts';
 import { createSupportRequest, getSupportRequest, updateSupportRequest } from './service.ts';
 
 export function registerSupportRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
@@ -23,10 +25,10 @@ export function registerSupportRoutes(app: FastifyInstance, dependencies: Server
     });
 
     registerRoute(app, apiRoutes.listSupportRequests, ({ caller, query }) => {
-        const isAdministrator = hasRole(caller.role, 'admin');
-        const scope = query.scope ?? (isAdministrator ? 'queue' : 'own');
+        const hasQueue = hasScope(caller, 'wellbeing');
+        const scope = query.scope ?? (hasQueue ? 'queue' : 'own');
         if (scope === 'own') return listOwnRequests(database, caller.userId, query);
-        if (!isAdministrator) throw new ApiError('forbidden', 'scope queue requires the admin role');
+        if (!hasQueue) throw new ApiError('forbidden', 'scope queue requires role admin with scope wellbeing');
         return listQueue(database, caller, query);
     });
 
@@ -34,10 +36,24 @@ export function registerSupportRoutes(app: FastifyInstance, dependencies: Server
         getSupportRequest(dependencies, caller, params.id)
     );
 
-    registerRoute(app, apiRoutes.updateSupportRequest, async ({ caller, params, body }) => {
-        await updateSupportRequest(dependencies, caller, params.id, body);
+    registerRoute(app, apiRoutes.updateSupportRequest, ({ caller, params, body }) =>
+        updateSupportRequest(dependencies, caller, params.id, body)
+    );
+
+    registerRoute(app, apiRoutes.createSupportReply, async ({ caller, params, body, reply }) => {
+        const { supportReply, isRepeat } = await createReply(dependencies, caller, params.id, body);
+        if (isRepeat) reply.code(200);
+        return supportReply;
+    });
+
+    registerRoute(app, apiRoutes.setSupportReaders, async ({ caller, params, body }) => {
+        await reassignRequest(dependencies, caller, params.id, body.readerIds);
         return getSupportRequest(dependencies, caller, params.id);
     });
+
+    registerRoute(app, apiRoutes.markSupportSeen, ({ caller, params, body }) =>
+        markUpdatesSeen(database, caller, params.id, body.updateCount)
+    );
 
     registerRoute(app, apiRoutes.closeExcessRequests, ({ caller, params }) =>
         closeExcessRequests(dependencies, caller, params.id)

@@ -1,5 +1,6 @@
 import {
     COUNT_LIMITS,
+    hasScope,
     type SupportRequest,
     type supportRequestInputSchema,
     type supportUpdateSchema,
@@ -13,16 +14,12 @@ import { resolveInputTime } from '../../accounts/members/queued-input.ts';
 import { lockUser } from '../../accounts/members/user-state.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
 import { notifyAdmins } from '../alerts/notify-admins.ts';
+import { notifyAuthors } from '../alerts/notify-authors.ts';
 import { getFirstReminderAt } from '../alerts/reminders.ts';
 import { findExcessRequests, isExcessRequest } from './excess-requests.ts';
-import {
-    createRequestNotFoundError,
-    findRequestForAdministrator,
-    REQUEST_COLUMNS,
-    selectOwnRequests,
-    selectQueue,
-} from './queries.ts';
-import { selectReaders } from './readers.ts';
+import { addConversations, AUTHOR_COLUMNS, createRequestNotFoundError, getRequestView, lockRequest, selectOwnRequests } from './queries.ts';
+import { filterReaderIds, hasReader } from './readers.ts';
+import { acknowledgeRequest, completeClosure, createClosureUpdate } from './status-changes.ts';
 
 type SupportUpdate = z.output<typeof supportUpdateSchema>;
 
@@ -37,43 +34,46 @@ export function createSupportRequest(
         const now = dependencies.clock.now();
         const createdAt = resolveInputTime(input.createdAt, user, now);
         const nextReminderAt = input.urgency === 'urgent' ? getFirstReminderAt(now) : null;
-        const isExcess = await isExcessRequest(transaction, { userId, urgency: input.urgency }, now);
-        const request = await transaction
+        const readerIds = input.readerIds ? await filterReaderIds(transaction, { orgId, userId }, input.readerIds) : null;
+        const isExcess = await isExcessRequest(transaction, { userId, urgency: input.urgency, readerIds }, now);
+        const receivedAt = now.toISOString();
+        const newRow = await transaction
             .insertInto('supportRequests')
-            .values({ ...input, orgId, userId, createdAt, receivedAt: now.toISOString(), nextReminderAt, isExcess })
+            .values({ ...input, orgId, userId, readerIds, createdAt, receivedAt, nextReminderAt, isExcess })
             .onConflict(conflict => conflict.columns(['userId', 'localId']).doNothing())
-            .returning(REQUEST_COLUMNS)
+            .returning(AUTHOR_COLUMNS)
             .executeTakeFirst();
-        if (!request) {
-            const existingQuery = selectOwnRequests(transaction, userId).where('localId', '=', input.localId);
-            return { request: await existingQuery.executeTakeFirstOrThrow(), isRepeat: true };
-        }
+        if (newRow) await notifyAdmins(dependencies, transaction, newRow.id, newRow.urgency);
 
-        await notifyAdmins(dependencies, transaction, request.id, request.urgency);
-        return { request, isRepeat: false };
+        const storedQuery = selectOwnRequests(transaction, userId).where('localId', '=', input.localId);
+        const [request] = await addConversations(transaction, [newRow ?? (await storedQuery.executeTakeFirstOrThrow())]);
+        return { request: request!, isRepeat: !newRow };
     });
 }
 
-/** The author gets the author's view, whatever their role. An administrator's read is recorded. */
+/** A reader's read is recorded. */
 export async function getSupportRequest(
-    { database, clock }: ServerDependencies,
+    { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
     caller: MemberCaller,
     requestId: string
 ): Promise<SupportRequest> {
-    const ownRequest = await selectOwnRequests(database, caller.userId).where('id', '=', requestId).executeTakeFirst();
-    if (ownRequest) return ownRequest;
+    const request = await getRequestView(database, caller, requestId);
+    if (request.userId === caller.userId) return request;
 
-    const request = await findRequestForAdministrator(database, caller, requestId);
-    if (!request) throw createRequestNotFoundError(requestId);
     await recordView({ database, clock }, caller, 'support_request', [request.userId]);
     return { ...request, excessRequests: await findExcessRequests(database, caller, request.userId) };
 }
 
-async function assertAuthorMayUpdate(transaction: Database, requestId: string, update: SupportUpdate): Promise<void> {
-    const reader = await selectReaders(transaction, requestId).select('users.id').limit(1).executeTakeFirst();
-    if (reader || update.status !== 'closed' || update.adminNote !== undefined) {
-        throw new ApiError('own_record', 'only a sole administrator may update their own request, and only to closed');
-    }
+/** A reader may make any update. The author may only close a request that has no reader. */
+async function lockRequestForUpdate(transaction: Database, caller: MemberCaller, requestId: string, update: SupportUpdate) {
+    const request = await lockRequest(transaction, caller, requestId);
+    if (request && request.userId !== caller.userId) return request;
+    const isClosure = update.status === 'closed' && update.adminNote === undefined;
+    if (request && isClosure && !(await hasReader(transaction, requestId))) return request;
+
+    if (!hasScope(caller, 'wellbeing')) throw new ApiError('forbidden', 'the update requires role admin with scope wellbeing');
+    if (!request) throw createRequestNotFoundError(requestId);
+    throw new ApiError('own_record', 'the author may update a request only to closed, and only while it has no reader');
 }
 
 async function addAdminNote(
@@ -101,47 +101,32 @@ async function addAdminNote(
 
 /** The first acknowledgement and the first closure win; a repeat changes nothing. A closed request still takes notes. */
 export function updateSupportRequest(
-    { database, clock }: ServerDependencies,
+    dependencies: ServerDependencies,
     caller: MemberCaller,
     requestId: string,
-    update: SupportUpdate
-): Promise<void> {
-    const { userId, displayName } = caller;
+    { status, adminNote, localId }: SupportUpdate
+): Promise<SupportRequest> {
+    const { database, clock } = dependencies;
     const now = clock.now().toISOString();
     return database.transaction().execute(async transaction => {
-        const queueEntry = selectQueue(transaction, caller).where('supportRequests.id', '=', requestId);
-        const request = await transaction
-            .selectFrom('supportRequests')
-            .select(['userId', 'status'])
-            .where('id', '=', requestId)
-            .where(eb => eb('userId', '=', userId).or(eb.exists(queueEntry)))
-            .forNoKeyUpdate()
-            .executeTakeFirst();
-        if (!request) throw createRequestNotFoundError(requestId);
-        if (request.userId === userId) await assertAuthorMayUpdate(transaction, requestId, update);
+        const request = await lockRequestForUpdate(transaction, caller, requestId, { status, adminNote });
+        const newStatus = status === request.status ? undefined : status;
+        if (newStatus && request.status === 'closed') throw new ApiError('request_closed', 'a closed request does not reopen');
 
-        if (update.status && update.status !== request.status) {
-            if (request.status === 'closed') throw new ApiError('request_closed', 'a closed request does not reopen');
-            const fields =
-                update.status === 'closed'
-                    ? { closedAt: now }
-                    : { acknowledgedBy: userId, acknowledgedByName: displayName, acknowledgedAt: now };
-            await transaction
-                .updateTable('supportRequests')
-                .set({ status: update.status, ...fields })
-                .where('id', '=', requestId)
-                .execute();
+        if (adminNote !== undefined) {
+            const author = { authorId: caller.userId, authorName: caller.displayName };
+            await addAdminNote(transaction, { requestId, ...author, localId, text: adminNote, createdAt: now });
         }
-        if (update.adminNote !== undefined) {
-            const { localId, adminNote: text } = update;
-            await addAdminNote(transaction, {
-                requestId,
-                authorId: userId,
-                authorName: displayName,
-                localId,
-                text,
-                createdAt: now,
-            });
+        if (newStatus === 'acknowledged') {
+            await acknowledgeRequest(transaction, caller, requestId, now);
+            await notifyAuthors(transaction, [request]);
         }
+        const closedRequests =
+            newStatus === 'closed' ? await createClosureUpdate(transaction, caller, now).where('id', '=', requestId).execute() : [];
+
+        // `completeClosure` may delete the request, so it is read first.
+        const updatedRequest = await getSupportRequest({ database: transaction, clock }, caller, requestId);
+        await completeClosure(dependencies, transaction, caller, closedRequests);
+        return updatedRequest;
     });
 }
