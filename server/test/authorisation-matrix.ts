@@ -10,6 +10,7 @@ export const CALLER_NAMES = [
     'administratorOnOwnRecord',
     'wellbeingAdministrator',
     'workstationAdministrator',
+    'excludedAdministrator',
     'owner',
     'otherOrganisationOwner',
     'removedAdministrator',
@@ -212,13 +213,26 @@ export const AUTHORISATION_MATRIX = {
         createBodyRequest({ localId: 'request', category: 'other', urgency: 'normal' }),
     ],
     listSupportRequests: [allowMembers(200)],
-    getSupportRequest: [allowAuthorAndAdministrators(200, 'wellbeing'), createRecordRequest('supportRequest')],
+    getSupportRequest: [
+        { ...allowAuthorAndAdministrators(200, 'wellbeing'), excludedAdministrator: 404 },
+        createRecordRequest('supportRequest'),
+    ],
+    createSupportReply: [
+        { ...allowAuthorAndAdministrators(201, 'wellbeing'), excludedAdministrator: 404 },
+        createRecordRequest('supportRequest', { localId: 'new', text: 'Text' }),
+    ],
+    // The request still has readers.
+    setSupportReaders: [
+        allowAuthor(409),
+        ({ supportRequest, user }) => ({ params: { id: supportRequest.id }, body: { readerIds: [user.id] } }),
+    ],
+    markSupportSeen: [allowAuthor(204), createRecordRequest('supportRequest', { updateCount: 1 })],
     updateSupportRequest: [
-        allowOtherAdministrators(200, 'wellbeing'),
+        { ...allowOtherAdministrators(200, 'wellbeing'), excludedAdministrator: 404 },
         createRecordRequest('supportRequest', { status: 'acknowledged' }),
     ],
     closeExcessRequests: [
-        { ...allowItsAdministrators(204, 'wellbeing'), administratorOnOwnRecord: 404 },
+        { ...allowItsAdministrators(204, 'wellbeing'), administratorOnOwnRecord: 404, excludedAdministrator: 404 },
         createRecordRequest('supportRequest'),
     ],
 

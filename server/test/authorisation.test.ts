@@ -4,6 +4,7 @@ import { AUTHORISATION_MATRIX, CALLER_NAMES } from './authorisation-matrix.ts';
 import { createOrganisationRecords } from './organisation-records.ts';
 import { createPersonalRecords } from './personal-records.ts';
 import { startTestServer } from './test-server.ts';
+import { createSupportRequest } from './wellbeing-requests.ts';
 
 const server = await startTestServer();
 
@@ -16,6 +17,10 @@ async function createFixture() {
 
     const employeeRecords = await createPersonalRecords(employee, owner, 'employee text');
     const administratorRecords = await createPersonalRecords(administrator, owner, 'administrator text');
+    const restrictedRequest = await createSupportRequest(employee, {
+        message: 'restricted text',
+        readerIds: [owner.user.id],
+    });
     const sharedRecords = {
         removedUser: removedAdministrator.user,
         questionIds: [employeeRecords.question.id, administratorRecords.question.id],
@@ -54,6 +59,11 @@ async function createFixture() {
             hiddenTexts: ['Private note', draft.id, checkIn.id, supportRequest.id],
         },
         owner: { client: owner, records, hiddenTexts: [draft.id] },
+        excludedAdministrator: {
+            client: await addAdministrator(),
+            records: { ...records, supportRequest: restrictedRequest },
+            hiddenTexts: ['restricted text', restrictedRequest.id, draft.id],
+        },
         otherOrganisationOwner: {
             client: (await server.createOrganisation({ name: 'Other Ltd' })).owner,
             records,

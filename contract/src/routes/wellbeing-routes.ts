@@ -15,8 +15,12 @@ import {
 } from '../schemas/common.ts';
 import {
     supportQuerySchema,
+    supportReadersInputSchema,
+    supportReplyInputSchema,
+    supportReplySchema,
     supportRequestInputSchema,
     supportRequestSchema,
+    supportSeenInputSchema,
     supportUpdateSchema,
 } from '../schemas/support.ts';
 import type { RouteTable } from './route-definition.ts';
@@ -102,13 +106,41 @@ export const wellbeingRoutes = {
     updateSupportRequest: {
         method: 'PATCH',
         path: '/support/:id',
-        summary: 'Acknowledge or close a request, or add a private note',
-        requiredRole: 'admin',
-        requiredScope: 'wellbeing',
+        summary: 'Acknowledge, close or annotate a request as its reader; its author may close one that has no reader',
+        requiredRole: 'employee',
         params: idParamsSchema,
         body: supportUpdateSchema,
         status: 200,
         response: supportRequestSchema,
+    },
+    createSupportReply: {
+        method: 'POST',
+        path: '/support/:id/replies',
+        summary: 'Reply to an unclosed request as its author or a reader, once per localId',
+        requiredRole: 'employee',
+        params: idParamsSchema,
+        body: supportReplyInputSchema,
+        status: 201,
+        response: supportReplySchema,
+    },
+    setSupportReaders: {
+        method: 'PUT',
+        path: '/support/:id/readers',
+        summary: "Choose new readers for a request of the caller's that has none left",
+        requiredRole: 'employee',
+        params: idParamsSchema,
+        body: supportReadersInputSchema,
+        status: 200,
+        response: supportRequestSchema,
+    },
+    markSupportSeen: {
+        method: 'PUT',
+        path: '/support/:id/seen',
+        summary: "Record that the caller has seen their request's first updateCount updates",
+        requiredRole: 'employee',
+        params: idParamsSchema,
+        body: supportSeenInputSchema,
+        status: 204,
     },
     closeExcessRequests: {
         method: 'POST',

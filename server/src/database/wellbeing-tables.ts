@@ -1,5 +1,6 @@
 import type { CheckInSource, SupportCategory, SupportStatus, Urgency } from '@nookwell/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
+import type { SupportConversationColumns, SupportRepliesTable } from './support-tables.ts';
 
 /** Rows are inserted and deleted, never updated. */
 interface CheckInsTable {
@@ -29,7 +30,7 @@ interface CheckInWeeksTable {
     moodSum: GeneratedAlways<number>;
 }
 
-interface SupportRequestsTable {
+interface SupportRequestsTable extends SupportConversationColumns {
     id: Generated<string>;
     orgId: string;
     userId: string;
@@ -77,6 +78,7 @@ export interface WellbeingTables {
     checkIns: CheckInsTable;
     checkInWeeks: CheckInWeeksTable;
     supportRequests: SupportRequestsTable;
+    supportReplies: SupportRepliesTable;
     adminNotes: AdminNotesTable;
     undeliveredAlerts: UndeliveredAlertsTable;
 }

@@ -7,31 +7,12 @@ import { getOrganisation } from '../accounts/organisations/queries.ts';
 import { listEmailChanges } from '../accounts/email-change/queries.ts';
 import { listWorkingPatterns } from '../accounts/working-days/queries.ts';
 import { collectSignalData } from './download-signals.ts';
+import { listSupportRequests } from './support-download.ts';
 
 function listCheckIns(database: Database, userIds: string[]) {
     return database
         .selectFrom('checkIns')
         .select(['id', 'mood', 'workingSafely', 'note', 'source', 'isFlagged', 'createdAt', 'receivedAt', 'timezone'])
-        .where('userId', 'in', userIds)
-        .orderBy('createdAt')
-        .execute();
-}
-
-/** Administrator notes are never shown to the employee. */
-function listSupportRequests(database: Database, userIds: string[]) {
-    return database
-        .selectFrom('supportRequests')
-        .select([
-            'id',
-            'category',
-            'urgency',
-            'message',
-            'status',
-            'createdAt',
-            'receivedAt',
-            'acknowledgedAt',
-            'closedAt',
-        ])
         .where('userId', 'in', userIds)
         .orderBy('createdAt')
         .execute();

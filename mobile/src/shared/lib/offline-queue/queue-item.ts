@@ -17,6 +17,16 @@ export const QUEUE_KINDS = {
         target: 'localId',
         staleRoutes: [apiRoutes.listSupportRequests],
     },
+    authorReply: {
+        route: apiRoutes.createSupportReply,
+        target: 'localId',
+        staleRoutes: [apiRoutes.listSupportRequests],
+    },
+    readerReply: {
+        route: apiRoutes.createSupportReply,
+        target: 'localId',
+        staleRoutes: [apiRoutes.getSupportRequest, apiRoutes.listSupportRequests, apiRoutes.getDashboard],
+    },
     assessmentDraft: { route: apiRoutes.saveDraft, target: 'user', staleRoutes: [apiRoutes.getAssessmentState] },
     riskItemUpdate: { route: apiRoutes.updateRiskItem, target: 'id', staleRoutes: RISK_ROUTES },
     trainingCompletion: { route: apiRoutes.setTrainingCompletion, target: 'id', staleRoutes: [apiRoutes.listTraining] },

@@ -78,6 +78,11 @@ const draftAnswerSchema = z.looseObject({
     isConfidential: z.boolean().optional(),
 });
 
+const replyRequestShape = {
+    params: z.object({ id: z.string() }),
+    body: z.looseObject({ localId: z.string(), text: z.string() }),
+};
+
 /** Format 2 holds a draft's unsent changes instead of all of its answers, and dates risk updates and action requests. */
 const format2Schema = z.discriminatedUnion('kind', [
     ...unchangedItemSchemas,
@@ -99,6 +104,8 @@ const format2Schema = z.discriminatedUnion('kind', [
         params: z.object({ id: z.string() }),
         body: z.looseObject({ kind: z.enum(['equipment', 'eye_test', 'advice']), note: optionalText, createdAt }),
     }),
+    createItemSchema('authorReply', replyRequestShape),
+    createItemSchema('readerReply', replyRequestShape),
     createItemSchema('languageChange', { body: z.looseObject({ language: z.enum(['en', 'de', 'es']).optional() }) }),
     createItemSchema('workingWeekdays', { body: z.looseObject({ weekdays: z.array(z.number()).optional() }) }),
     createItemSchema('awayUntil', { body: z.looseObject({ awayUntil: optionalText }) }),

@@ -9,7 +9,12 @@ export const REPLAYABLE_CHANGE_MESSAGE = 'Replayable change';
 const changeSchema = z.intersection(
     z.object({ orgId: z.uuid(), createdAt: z.iso.datetime() }),
     z.discriminatedUnion('type', [
-        z.object({ type: z.enum(['data_deleted', 'account_deleted']), userIds: z.array(z.uuid()).min(1) }),
+        z.object({
+            type: z.enum(['data_deleted', 'account_deleted']),
+            userIds: z.array(z.uuid()).min(1),
+            retainedRequestIds: z.array(z.uuid()).optional(),
+        }),
+        z.object({ type: z.literal('requests_deleted'), requestIds: z.array(z.uuid()).min(1) }),
         z.object({ type: z.enum(['person_removed', 'person_demoted', 'ownership_transferred']), userId: z.uuid() }),
         z.object({ type: z.literal('scope_changed'), userId: z.uuid(), adminScope: adminScopeSchema }),
         z.object({ type: z.literal('organisation_deleted') }),
