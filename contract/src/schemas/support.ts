@@ -111,7 +111,10 @@ export const supportRequestInputSchema = z.object({
             .refine(text => text === '' || getDialString(text) !== undefined, 'callbackPhone must be a phone number')
     ),
     /** ISO 3166-1 alpha-2. Readers see that country's crisis numbers. */
-    countryCode: z.string().regex(/^[A-Z]{2}$/, 'countryCode must be two capital letters').nullish(),
+    countryCode: z
+        .string()
+        .regex(/^[A-Z]{2}$/, 'countryCode must be two capital letters')
+        .nullish(),
     /** Whether the author gets an e-mail about each update. */
     isMailEnabled: z.boolean().default(true),
 });

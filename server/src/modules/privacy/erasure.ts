@@ -45,7 +45,10 @@ interface Erasure {
 }
 
 /** Requires `lockOrganisation`. */
-export async function eraseRecords(transaction: Database, { orgId, userIds, retainedRequestIds = [], createdAt }: Erasure): Promise<void> {
+export async function eraseRecords(
+    transaction: Database,
+    { orgId, userIds, retainedRequestIds = [], createdAt }: Erasure
+): Promise<void> {
     // This update comes first: an insert in progress holds the row's lock, and a later one sees dataDeletedAt.
     await transaction
         .updateTable('users')

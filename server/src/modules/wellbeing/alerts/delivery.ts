@@ -19,7 +19,9 @@ function selectAlertedRequests(database: Database, alert: Alert) {
         .where('supportRequests.status', 'in', alert.isReminder ? ['open'] : ['open', 'acknowledged']);
     if (alert.isReminder) return query;
     if (alert.isReply) {
-        return query.where('supportRequests.userId', '=', alert.userId).where('supportRequests.authorRepliedAt', 'is not', null);
+        return query
+            .where('supportRequests.userId', '=', alert.userId)
+            .where('supportRequests.authorRepliedAt', 'is not', null);
     }
     return alert.isCombined
         ? query.where('supportRequests.userId', '=', alert.userId).where('supportRequests.isExcess', '=', true)

@@ -42,7 +42,8 @@ export const messages = {
             'Eine Person hat innerhalb einer Stunde mehr als fünf Anfragen gesendet. Die Hinweise dazu werden deshalb zusammengefasst. Öffne Nookwell, um alle zu lesen.',
         replyNormalTitle: 'Neue Nachricht zu einer Anfrage',
         replyUrgentTitle: 'Neue Nachricht zu einer dringenden Anfrage',
-        replyBody: 'Jemand, der um Unterstützung gebeten hat, hat noch einmal geschrieben. Öffne Nookwell, um die Nachricht zu lesen.',
+        replyBody:
+            'Jemand, der um Unterstützung gebeten hat, hat noch einmal geschrieben. Öffne Nookwell, um die Nachricht zu lesen.',
         updateTitle: 'Es gibt etwas Neues in Nookwell',
         updateBody: 'Öffne die App, um es zu sehen.',
         updateAction: 'Nookwell öffnen',

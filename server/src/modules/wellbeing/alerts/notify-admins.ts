@@ -44,7 +44,11 @@ function listRecipients(transaction: Database, request: AlertedRequest) {
         .select(({ exists, fn, selectFrom }) => [
             'users.id as recipientId',
             exists(openRequests).$castTo<boolean>().as('hasOpenRequest'),
-            selectFrom(excessRequests.as('excess')).select(fn.countAll<number>().as('count')).$asScalar().$notNull().as('excessCount'),
+            selectFrom(excessRequests.as('excess'))
+                .select(fn.countAll<number>().as('count'))
+                .$asScalar()
+                .$notNull()
+                .as('excessCount'),
         ])
         .execute();
 }

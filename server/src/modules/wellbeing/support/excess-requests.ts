@@ -31,7 +31,9 @@ export async function isExcessRequest(
         (await query.limit(rowCount).execute()).length === rowCount;
 
     if (!readerIds) return hasRowCount(recentRequests.where('readerIds', 'is', null), SEPARATE_REQUESTS_PER_HOUR);
-    const sharedRequests = recentRequests.where(eb => eb('readerIds', 'is', null).or('readerIds', '@>', eb.val(readerIds)));
+    const sharedRequests = recentRequests.where(eb =>
+        eb('readerIds', 'is', null).or('readerIds', '@>', eb.val(readerIds))
+    );
     return (
         (await hasRowCount(sharedRequests, SEPARATE_REQUESTS_PER_HOUR)) ||
         hasRowCount(recentRequests, SEPARATE_RESTRICTED_REQUESTS_PER_HOUR)

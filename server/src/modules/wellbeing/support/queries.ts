@@ -31,7 +31,13 @@ const REQUEST_COLUMNS = [
 
 const CONTACT_COLUMNS = ['supportRequests.callbackPhone', 'supportRequests.countryCode'] as const;
 
-export const AUTHOR_COLUMNS = [...REQUEST_COLUMNS, ...CONTACT_COLUMNS, 'isMailEnabled', 'updateCount', 'seenUpdateCount'] as const;
+export const AUTHOR_COLUMNS = [
+    ...REQUEST_COLUMNS,
+    ...CONTACT_COLUMNS,
+    'isMailEnabled',
+    'updateCount',
+    'seenUpdateCount',
+] as const;
 
 export const REPLY_COLUMNS = ['id', 'localId', 'isFromAuthor', 'senderId', 'senderName', 'text', 'createdAt'] as const;
 
@@ -170,7 +176,11 @@ async function findRequestForAdministrator(
 }
 
 /** The author gets the author's view, whatever their role. Throws unless the caller is the author or a reader. */
-export async function getRequestView(database: Database, caller: MemberCaller, requestId: string): Promise<SupportRequest> {
+export async function getRequestView(
+    database: Database,
+    caller: MemberCaller,
+    requestId: string
+): Promise<SupportRequest> {
     const ownRows = await selectOwnRequests(database, caller.userId).where('id', '=', requestId).execute();
     const [ownRequest] = await addConversations(database, ownRows);
     const request = ownRequest ?? (await findRequestForAdministrator(database, caller, requestId));

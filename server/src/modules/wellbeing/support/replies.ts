@@ -59,7 +59,9 @@ export function createReply(
             await requestUpdate.set({ authorRepliedAt: createdAt }).execute();
         } else {
             await acknowledgeRequest(transaction, caller, requestId, createdAt);
-            await requestUpdate.set(eb => ({ authorRepliedAt: null, updateCount: eb('updateCount', '+', 1) })).execute();
+            await requestUpdate
+                .set(eb => ({ authorRepliedAt: null, updateCount: eb('updateCount', '+', 1) }))
+                .execute();
             await notifyAuthors(transaction, [request]);
         }
         return { supportReply, isRepeat: false };
@@ -76,7 +78,10 @@ export async function markUpdatesSeen(
     await database
         .updateTable('supportRequests')
         .set(({ fn, val }) => ({
-            seenUpdateCount: fn<number>('greatest', ['seenUpdateCount', fn('least', ['updateCount', val(updateCount)])]),
+            seenUpdateCount: fn<number>('greatest', [
+                'seenUpdateCount',
+                fn('least', ['updateCount', val(updateCount)]),
+            ]),
         }))
         .where('id', '=', requestId)
         .where('userId', '=', userId)

@@ -28,7 +28,11 @@ export async function listRetainedRequestIds(
 /** Exempts the requests and their pending alert mails from the deletion of the data of `authorIds`. */
 export async function retainRequests(transaction: Database, authorIds: string[], requestIds: string[]): Promise<void> {
     if (requestIds.length === 0) return;
-    await transaction.updateTable('supportRequests').set({ isErasurePending: true }).where('id', 'in', requestIds).execute();
+    await transaction
+        .updateTable('supportRequests')
+        .set({ isErasurePending: true })
+        .where('id', 'in', requestIds)
+        .execute();
     // The alert of a deleted request is discarded when its turn comes.
     await transaction
         .updateTable('outboxMails')

@@ -17,7 +17,14 @@ import { notifyAdmins } from '../alerts/notify-admins.ts';
 import { notifyAuthors } from '../alerts/notify-authors.ts';
 import { getFirstReminderAt } from '../alerts/reminders.ts';
 import { findExcessRequests, isExcessRequest } from './excess-requests.ts';
-import { addConversations, AUTHOR_COLUMNS, createRequestNotFoundError, getRequestView, lockRequest, selectOwnRequests } from './queries.ts';
+import {
+    addConversations,
+    AUTHOR_COLUMNS,
+    createRequestNotFoundError,
+    getRequestView,
+    lockRequest,
+    selectOwnRequests,
+} from './queries.ts';
 import { filterReaderIds, hasReader } from './readers.ts';
 import { acknowledgeRequest, completeClosure, createClosureUpdate } from './status-changes.ts';
 
@@ -34,7 +41,9 @@ export function createSupportRequest(
         const now = dependencies.clock.now();
         const createdAt = resolveInputTime(input.createdAt, user, now);
         const nextReminderAt = input.urgency === 'urgent' ? getFirstReminderAt(now) : null;
-        const readerIds = input.readerIds ? await filterReaderIds(transaction, { orgId, userId }, input.readerIds) : null;
+        const readerIds = input.readerIds
+            ? await filterReaderIds(transaction, { orgId, userId }, input.readerIds)
+            : null;
         const isExcess = await isExcessRequest(transaction, { userId, urgency: input.urgency, readerIds }, now);
         const receivedAt = now.toISOString();
         const newRow = await transaction
@@ -46,7 +55,9 @@ export function createSupportRequest(
         if (newRow) await notifyAdmins(dependencies, transaction, newRow.id, newRow.urgency);
 
         const storedQuery = selectOwnRequests(transaction, userId).where('localId', '=', input.localId);
-        const [request] = await addConversations(transaction, [newRow ?? (await storedQuery.executeTakeFirstOrThrow())]);
+        const [request] = await addConversations(transaction, [
+            newRow ?? (await storedQuery.executeTakeFirstOrThrow()),
+        ]);
         return { request: request!, isRepeat: !newRow };
     });
 }
@@ -65,13 +76,19 @@ export async function getSupportRequest(
 }
 
 /** A reader may make any update. The author may only close a request that has no reader. */
-async function lockRequestForUpdate(transaction: Database, caller: MemberCaller, requestId: string, update: SupportUpdate) {
+async function lockRequestForUpdate(
+    transaction: Database,
+    caller: MemberCaller,
+    requestId: string,
+    update: SupportUpdate
+) {
     const request = await lockRequest(transaction, caller, requestId);
     if (request && request.userId !== caller.userId) return request;
     const isClosure = update.status === 'closed' && update.adminNote === undefined;
     if (request && isClosure && !(await hasReader(transaction, requestId))) return request;
 
-    if (!hasScope(caller, 'wellbeing')) throw new ApiError('forbidden', 'the update requires role admin with scope wellbeing');
+    if (!hasScope(caller, 'wellbeing'))
+        throw new ApiError('forbidden', 'the update requires role admin with scope wellbeing');
     if (!request) throw createRequestNotFoundError(requestId);
     throw new ApiError('own_record', 'the author may update a request only to closed, and only while it has no reader');
 }
@@ -111,7 +128,8 @@ export function updateSupportRequest(
     return database.transaction().execute(async transaction => {
         const request = await lockRequestForUpdate(transaction, caller, requestId, { status, adminNote });
         const newStatus = status === request.status ? undefined : status;
-        if (newStatus && request.status === 'closed') throw new ApiError('request_closed', 'a closed request does not reopen');
+        if (newStatus && request.status === 'closed')
+            throw new ApiError('request_closed', 'a closed request does not reopen');
 
         if (adminNote !== undefined) {
             const author = { authorId: caller.userId, authorName: caller.displayName };
@@ -122,7 +140,9 @@ export function updateSupportRequest(
             await notifyAuthors(transaction, [request]);
         }
         const closedRequests =
-            newStatus === 'closed' ? await createClosureUpdate(transaction, caller, now).where('id', '=', requestId).execute() : [];
+            newStatus === 'closed'
+                ? await createClosureUpdate(transaction, caller, now).where('id', '=', requestId).execute()
+                : [];
 
         // `completeClosure` may delete the request, so it is read first.
         const updatedRequest = await getSupportRequest({ database: transaction, clock }, caller, requestId);

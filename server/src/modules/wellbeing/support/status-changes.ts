@@ -26,7 +26,12 @@ export function createClosureUpdate(transaction: Database, { userId, displayName
         .updateTable('supportRequests')
         .set({ status: 'closed', closedAt, closedBy: userId, closedByName: displayName, authorRepliedAt: null })
         .set('updateCount', eb =>
-            eb.case().when('userId', '=', userId).thenRef('updateCount').else(eb('updateCount', '+', 1)).end()
+            eb
+                .case()
+                .when('userId', '=', userId)
+                .thenRef('updateCount')
+                .else(eb('updateCount', '+', 1))
+                .end()
         )
         .returning(['id', 'orgId', 'userId', 'isMailEnabled', 'isErasurePending']);
 }
