@@ -2,5 +2,5 @@ import type { ScreenProps } from '@shared/config/navigation';
 import { SupportForm } from '@widgets/support/SupportForm';
 
 export function SupportFormScreen({ route }: ScreenProps<'SupportForm'>) {
-    return <SupportForm editLocalId={route.params?.editLocalId} />;
+    return <SupportForm {...route.params} />;
 }

@@ -49,7 +49,13 @@ export function RequestSummary({ request }: { request: SupportRequest }) {
                 label={name ? t('request.acknowledgedBy', { name }) : t('request.acknowledged')}
                 timestamp={request.acknowledgedAt}
             />
-            <EventLine icon="archive" label={t('request.closed')} timestamp={request.closedAt} />
+            <EventLine
+                icon="archive"
+                label={
+                    request.closedByName ? t('request.closedBy', { name: request.closedByName }) : t('request.closed')
+                }
+                timestamp={request.closedAt}
+            />
         </Card>
     );
 }

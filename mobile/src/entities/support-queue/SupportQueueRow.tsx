@@ -22,6 +22,7 @@ export function SupportQueueRow({ request, onPress }: { request: SupportRequest;
     const isUnclosed = request.status !== 'closed';
     const subtitleLines = [
         summary,
+        request.authorRepliedAt && t('replies.awaiting'),
         isUnclosed && request.isExcess && t('excess.label'),
         isUnclosed && request.hasUndeliveredAlert && t('undelivered.title'),
     ];

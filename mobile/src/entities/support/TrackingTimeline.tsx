@@ -10,9 +10,10 @@ function getSteps({ status, record, queueItem }: TrackedRequest) {
         {
             name: status === 'sending' ? 'sending' : 'sent',
             completedAt: record?.receivedAt ?? (queueItem?.sentAt ? new Date(queueItem.sentAt) : null),
+            actorName: null,
         },
-        { name: 'acknowledged', completedAt: record?.acknowledgedAt },
-        { name: 'closed', completedAt: record?.closedAt },
+        { name: 'acknowledged', completedAt: record?.acknowledgedAt, actorName: record?.acknowledgedByName },
+        { name: 'closed', completedAt: record?.closedAt, actorName: record?.closedByName },
     ] as const;
     // A request can be closed without an acknowledgement, and that step will then never happen.
     return steps.filter(step => status !== 'closed' || step.completedAt);
@@ -25,7 +26,7 @@ export function TrackingTimeline({ request }: { request: TrackedRequest }) {
 
     return (
         <View role="list">
-            {steps.map(({ name, completedAt }, index) => {
+            {steps.map(({ name, completedAt, actorName }, index) => {
                 const nextStep = steps[index + 1];
                 return (
                     <View key={name} accessible role="listitem" className="flex-row gap-3">
@@ -53,7 +54,9 @@ export function TrackingTimeline({ request }: { request: TrackedRequest }) {
                             </Text>
                             {name !== 'sending' && (
                                 <Text variant="caption" tone="muted">
-                                    {completedAt ? formatDateTime(completedAt) : t('tracking.notYet')}
+                                    {completedAt
+                                        ? [actorName, formatDateTime(completedAt)].filter(Boolean).join(' · ')
+                                        : t('tracking.notYet')}
                                 </Text>
                             )}
                         </View>

@@ -3,7 +3,7 @@ import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useUpdateSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
 import { createLocalId } from '@shared/lib/local-id';
-import { FormSheet, FormTextField, Hint, Row, RowGroup, showToast, Text } from '@shared/ui';
+import { Banner, FormSheet, FormTextField, Icon, Row, RowGroup, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,12 +15,15 @@ function NoteRow({ note }: { note: AdminNote }) {
     const { t } = useTranslation('supportQueue');
     const { formatDateTime } = useFormatters();
     return (
-        <View className="gap-1 px-4.5 py-3.5">
-            <Text selectable>{note.text}</Text>
-            <Text
-                variant="caption"
-                tone="muted"
-            >{`${note.by ?? t('notes.formerAdministrator')} · ${formatDateTime(note.at)}`}</Text>
+        <View className="flex-row gap-3 px-4.5 py-3.5">
+            <Icon name="lock" tone="muted" />
+            <View className="flex-1 gap-1">
+                <Text selectable>{note.text}</Text>
+                <Text
+                    variant="caption"
+                    tone="muted"
+                >{`${note.by ?? t('notes.formerAdministrator')} · ${formatDateTime(note.at)}`}</Text>
+            </View>
         </View>
     );
 }
@@ -53,6 +56,7 @@ function NoteSheet({ requestId, hint, onClose }: { requestId: string; hint: stri
             onSubmit={saveNote}
             onClose={onClose}
         >
+            <Banner tone="warning" icon="lock" title={hint} />
             <FormTextField
                 control={form.control}
                 name="adminNote"
@@ -61,7 +65,6 @@ function NoteSheet({ requestId, hint, onClose }: { requestId: string; hint: stri
                 multiline
                 autoFocus
             />
-            <Hint text={hint} />
         </FormSheet>
     );
 }

@@ -1,12 +1,19 @@
 import type { SupportRequest } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useUpdateSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { Button, ErrorNotice, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
+function getCloseMessageKey({ isErasurePending, person }: SupportRequest) {
+    if (isErasurePending) return 'removed.erasureCloseMessage';
+    return person?.removedAt ? 'removed.closeMessage' : 'close.message';
+}
+
 /** Acknowledge and Close, for a request that is not closed. */
 export function RequestActions({ request }: { request: SupportRequest }) {
     const { t } = useTranslation('supportQueue');
+    const navigation = useNavigation();
     const requestConfirmation = useConfirmation();
     const updateMutation = useUpdateSupportRequest(request.id);
     const pendingStatus = updateMutation.isPending ? updateMutation.variables.status : undefined;
@@ -24,9 +31,7 @@ export function RequestActions({ request }: { request: SupportRequest }) {
     async function closeRequest() {
         const isConfirmed = await requestConfirmation({
             title: t('close.title'),
-            message: t(request.person?.removedAt ? 'removed.closeMessage' : 'close.message', {
-                name: request.person?.displayName,
-            }),
+            message: t(getCloseMessageKey(request), { name: request.person?.displayName }),
             confirmLabel: t('close.action'),
             isDestructive: true,
         });
@@ -34,7 +39,10 @@ export function RequestActions({ request }: { request: SupportRequest }) {
         // Success unmounts this component, after which `mutate` would not call its callbacks.
         // `updateMutation.error` holds a failure.
         updateMutation.mutateAsync({ status: 'closed' }).then(
-            () => showToast(t('close.success')),
+            ({ isErasurePending }) => {
+                showToast(t(isErasurePending ? 'removed.erased' : 'close.success'));
+                if (isErasurePending && navigation.isFocused()) navigation.goBack();
+            },
             () => undefined
         );
     }

@@ -1,4 +1,5 @@
 import { SupportQueueRow } from '@entities/support-queue/SupportQueueRow';
+import { RepliedRequests } from '@features/support-queue/RepliedRequests';
 import { MAX_PAGE_SIZE, type SupportRequest } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
@@ -75,6 +76,7 @@ export function OpenRequests({ requests }: OpenRequestsProps) {
                 ))}
                 {requests.length > MAX_ROW_COUNT && <Row title={t('requests.seeAll')} onPress={openQueue} />}
             </RowGroup>
+            <RepliedRequests />
         </>
     );
 }

@@ -1,4 +1,5 @@
 import { TrackingBadge } from '@entities/support/TrackingBadge';
+import { UnsentNotificationBanner } from '@features/device/UnsentNotificationBanner';
 import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useUnsentItems } from '@shared/hooks/offline-queue';
@@ -14,6 +15,7 @@ const CONTENT_STYLE = { flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBott
 function getTypedText({ kind, request }: QueueItem): string | null | undefined {
     if (kind === 'checkIn' || kind === 'actionRequest') return request.body.note;
     if (kind === 'supportRequest') return request.body.message;
+    if (kind === 'authorReply' || kind === 'readerReply') return request.body.text;
     if (kind === 'nameChange') return request.body.displayName;
     return kind === 'riskItemUpdate' ? request.body.resolvedNote : null;
 }
@@ -44,7 +46,7 @@ function OutboxCard({ item }: { item: QueueItem }) {
                     </Text>
                 </View>
             ) : null}
-            {isQueued && item.kind === 'supportRequest' && (
+            {isQueued && (item.kind === 'supportRequest' || item.kind === 'authorReply') && (
                 <Text variant="caption" tone="warning">
                     {t('support:confirmation.queuedMessage')}
                 </Text>
@@ -92,6 +94,7 @@ export function Outbox() {
                 keyExtractor={item => String(item.enqueuedAt)}
                 renderItem={({ item }) => <OutboxCard item={item} />}
                 contentContainerStyle={CONTENT_STYLE}
+                ListHeaderComponent={<UnsentNotificationBanner />}
                 ListEmptyComponent={
                     <EmptyState
                         illustration="allClear"

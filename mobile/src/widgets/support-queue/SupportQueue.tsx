@@ -1,7 +1,11 @@
 import { SupportQueueRow } from '@entities/support-queue/SupportQueueRow';
+import { RepliedRequests } from '@features/support-queue/RepliedRequests';
 import type { SupportStatus } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useOpenSupportRequests } from '@shared/hooks/support-queue/use-open-support-requests';
+import {
+    useOpenSupportRequests,
+    useRepliedSupportRequests,
+} from '@shared/hooks/support-queue/use-open-support-requests';
 import { useSupportQueue } from '@shared/hooks/support-queue/use-support-queue';
 import { Chips, EmptyState, QueryList, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +21,7 @@ export function SupportQueue({ status, onStatusChange }: SupportQueueProps) {
     const { t } = useTranslation(['supportQueue', 'support']);
     const navigation = useNavigation();
     const query = useSupportQueue(status);
+    const hasRepliedRequests = Boolean(useRepliedSupportRequests().data?.length);
     const openPage = useOpenSupportRequests().data;
     // The count is known only when one page holds every open request.
     const openCount = openPage?.nextCursor === null ? openPage.items.length || undefined : undefined;
@@ -35,6 +40,7 @@ export function SupportQueue({ status, onStatusChange }: SupportQueueProps) {
             <QueryList
                 key={status}
                 query={query}
+                header={status === 'open' && hasRepliedRequests && <RepliedRequests />}
                 renderItem={request => (
                     <SupportQueueRow
                         request={request}

@@ -2,48 +2,73 @@ import { CategoryPicker } from '@features/support/CategoryPicker';
 import { CrisisLineList } from '@features/support/CrisisLineList';
 import { EmergencyBanner } from '@features/support/EmergencyBanner';
 import { EmployerContact } from '@features/support/EmployerContact';
-import { SupportReadersHint } from '@features/support/SupportReadersHint';
+import { ReadersRow } from '@features/support/ReadersRow';
 import { supportRequestInputSchema, TEXT_LIMITS, urgencySchema } from '@nookwell/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { SupportFormParams } from '@shared/config/navigation';
 import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
-import { useQueueItem } from '@shared/hooks/offline-queue';
+import { useCountryCode } from '@shared/hooks/support/use-country-code';
 import { useSendSupportRequest } from '@shared/hooks/support/use-send-support-request';
-import { useSupportReaders } from '@shared/hooks/support/use-support-readers';
+import { useSupportFormDefaults } from '@shared/hooks/support/use-support-form-defaults';
+import { getChosenReaders, useSupportReaders } from '@shared/hooks/support/use-support-readers';
 import { createLocalId } from '@shared/lib/local-id';
-import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
-import { Banner, Button, FieldError, FormTextField, Screen, SegmentedControl, Text } from '@shared/ui';
-import { useRef } from 'react';
+import { discardItems, getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
+import {
+    Banner,
+    Button,
+    FieldError,
+    FormTextField,
+    RowGroup,
+    Screen,
+    SegmentedControl,
+    SwitchRow,
+    Text,
+} from '@shared/ui';
+import { useRef, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
-const formSchema = supportRequestInputSchema.pick({ category: true, urgency: true, message: true });
+const formSchema = supportRequestInputSchema.pick({
+    category: true,
+    urgency: true,
+    message: true,
+    callbackPhone: true,
+    isMailEnabled: true,
+});
 
-/** `editLocalId` names a rejected request, which the new submission replaces in the queue. */
-export function SupportForm({ editLocalId }: { editLocalId?: string }) {
+export function SupportForm(params: SupportFormParams) {
     const { t } = useTranslation('support');
     const navigation = useNavigation();
     const sendSupportRequest = useSendSupportRequest();
     const { readers, isSoleAdministrator } = useSupportReaders();
-    const rejectedBody = useQueueItem('supportRequest', editLocalId)?.request.body;
-    const { control, handleSubmit, formState } = useSchemaForm(formSchema, {
-        category: rejectedBody?.category,
-        urgency: rejectedBody?.urgency ?? 'normal',
-        message: rejectedBody?.message ?? '',
+    const countryCode = useCountryCode();
+    const { readerIds: initialReaderIds, ...defaultValues } = useSupportFormDefaults(params);
+    const [readerIds, setReaderIds] = useState(initialReaderIds);
+    const { control, handleSubmit, formState } = useSchemaForm(formSchema, defaultValues, {
+        callbackPhone: t('form.invalidPhone'),
     });
-    const { disableGuard } = useDiscardGuard(formState.dirtyFields.message === true);
+    const { disableGuard } = useDiscardGuard(formState.dirtyFields.message === true || Boolean(params.message));
+    // Only a follow-up, or a list that has changed since the choice, can leave the form without a reader.
+    const chosenCount = readers ? getChosenReaders(readers, readerIds).length : readerIds?.length;
+    const needsReaders = chosenCount === 0 && !isSoleAdministrator;
+    const [isSent, setIsSent] = useState(false);
     // A second tap can arrive before the render that disables the button.
     const hasSubmitted = useRef(false);
 
     function submitRequest(values: z.output<typeof formSchema>) {
-        if (hasSubmitted.current) return;
+        if (hasSubmitted.current || needsReaders) return;
         hasSubmitted.current = true;
+        setIsSent(true);
         void sendSupportRequest({
             ...values,
-            localId: editLocalId ?? createLocalId(),
+            readerIds: readerIds?.length ? readerIds : null,
+            countryCode,
+            localId: params.editLocalId ?? createLocalId(),
             createdAt: getCreationTimestamp(),
         });
+        if (params.replyLocalId) void discardItems('authorReply', params.replyLocalId);
         disableGuard();
         navigation.dispatch(StackActions.popTo('SupportTracking'));
     }
@@ -58,9 +83,10 @@ export function SupportForm({ editLocalId }: { editLocalId?: string }) {
             footer={
                 <>
                     <FieldError message={formState.errors.category && t('form.categoryRequired')} />
+                    <FieldError message={needsReaders && formState.isSubmitted ? t('readers.required') : undefined} />
                     <Button
                         label={t('form.send')}
-                        disabled={formState.isSubmitting || formState.isSubmitSuccessful}
+                        disabled={formState.isSubmitting || isSent}
                         onPress={() => handleSubmit(submitRequest)()}
                     />
                 </>
@@ -107,7 +133,29 @@ export function SupportForm({ editLocalId }: { editLocalId?: string }) {
             {!isSoleAdministrator && (
                 <>
                     <EmergencyBanner />
-                    <SupportReadersHint readers={readers} />
+                    <RowGroup>
+                        <ReadersRow readers={readers} readerIds={readerIds} onChange={setReaderIds} />
+                        <Controller
+                            control={control}
+                            name="isMailEnabled"
+                            render={({ field }) => (
+                                <SwitchRow
+                                    icon="mail"
+                                    title={t('form.mail')}
+                                    subtitle={t('form.mailExplanation')}
+                                    value={field.value === true}
+                                    onValueChange={field.onChange}
+                                />
+                            )}
+                        />
+                    </RowGroup>
+                    <FormTextField
+                        control={control}
+                        name="callbackPhone"
+                        label={t('form.callbackPhone')}
+                        keyboardType="phone-pad"
+                        autoComplete="tel"
+                    />
                     <EmployerContact />
                 </>
             )}

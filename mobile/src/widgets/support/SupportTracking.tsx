@@ -1,14 +1,35 @@
+import { UnsentNotificationBanner } from '@features/device/UnsentNotificationBanner';
 import { CrisisLineList } from '@features/support/CrisisLineList';
 import { useNavigation } from '@react-navigation/native';
-import { useOwnSupportRequests } from '@shared/hooks/support/use-own-support-requests';
+import { useOwnSupportRequests, type TrackedRequest } from '@shared/hooks/support/use-own-support-requests';
 import { useSupportReaders } from '@shared/hooks/support/use-support-readers';
 import { Button, EmptyState, QueryList, Screen, SectionHeading, Skeleton } from '@shared/ui';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TrackingCard } from './TrackingCard';
+import { OwnRequest } from './OwnRequest';
 
 const POLL_INTERVAL_MS = 5000;
+
+const needsAuthor = ({ record, isUnread, needsReaders }: TrackedRequest) => !record || isUnread || needsReaders;
+
+/** Sorts the requests that need their author first. They stay there for the visit, so nothing moves while it is read. */
+function useRequestSections(requests: TrackedRequest[]) {
+    const [pinnedLocalIds, setPinnedLocalIds] = useState<string[]>([]);
+    const newLocalIds = requests
+        .filter(request => needsAuthor(request) && !pinnedLocalIds.includes(request.localId))
+        .map(request => request.localId);
+    if (newLocalIds.length > 0) setPinnedLocalIds([...pinnedLocalIds, ...newLocalIds]);
+
+    const firstRequests = requests.filter(request => pinnedLocalIds.includes(request.localId));
+    const otherRequests = requests.filter(request => !firstRequests.includes(request));
+    const isCurrent = (request: TrackedRequest) => request === requests[0] || request.status !== 'closed';
+    return {
+        currentRequests: [...firstRequests, ...otherRequests.filter(isCurrent)],
+        earlierRequests: otherRequests.filter(request => !isCurrent(request)),
+    };
+}
 
 export function SupportTracking() {
     const { t } = useTranslation('support');
@@ -18,8 +39,7 @@ export function SupportTracking() {
     const openForm = () => navigation.navigate('SupportForm');
 
     // The crisis lines follow the current requests, so that a long history never moves them off the screen.
-    const currentRequests = requests.filter((request, index) => index === 0 || request.status !== 'closed');
-    const earlierRequests = requests.filter(request => !currentRequests.includes(request));
+    const { currentRequests, earlierRequests } = useRequestSections(requests);
 
     return (
         <Screen
@@ -36,8 +56,13 @@ export function SupportTracking() {
                 keyExtractor={request => request.localId}
                 renderItem={request => (
                     <View className="gap-3">
+                        {request === currentRequests[0] && <UnsentNotificationBanner />}
                         {request === earlierRequests[0] && <SectionHeading title={t('tracking.earlier')} />}
-                        <TrackingCard request={request} canClose={isSoleAdministrator} />
+                        <OwnRequest
+                            request={request}
+                            dataUpdatedAt={query.dataUpdatedAt}
+                            canClose={isSoleAdministrator}
+                        />
                         {request === currentRequests.at(-1) && <CrisisLineList />}
                     </View>
                 )}

@@ -3,15 +3,18 @@ import { TrackingBadge } from '@entities/support/TrackingBadge';
 import { TrackingTimeline } from '@entities/support/TrackingTimeline';
 import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
 import { CloseOwnRequestButton } from '@features/support/CloseOwnRequestButton';
+import { ReassignmentNotice } from '@features/support/ReassignmentNotice';
 import type { TrackedRequest } from '@shared/hooks/support/use-own-support-requests';
+import { useReaderNames } from '@shared/hooks/support/use-reader-names';
 import { getGroupProps } from '@shared/lib/accessibility';
-import { Card, Text } from '@shared/ui';
+import { Card, Hint, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 export function TrackingCard({ request, canClose }: { request: TrackedRequest; canClose: boolean }) {
     const { t } = useTranslation(['support', 'home']);
-    const { category, urgency, message, status, record, queueItem } = request;
+    const formatNames = useReaderNames();
+    const { category, urgency, message, status, needsReaders, record, queueItem } = request;
     const title = t(`category.${category}`);
     const isQueued = status === 'queued';
     const isUnsent = isQueued || status === 'rejected';
@@ -41,6 +44,7 @@ export function TrackingCard({ request, canClose }: { request: TrackedRequest; c
                         </Text>
                     </View>
                 )}
+                {needsReaders && record && <ReassignmentNotice requestId={record.id} />}
                 {!isUnsent && <TrackingTimeline request={request} />}
                 {status === 'sending' && <Text variant="label">{t('tracking.sendingAdvice')}</Text>}
                 {message ? (
@@ -48,8 +52,13 @@ export function TrackingCard({ request, canClose }: { request: TrackedRequest; c
                         <Text variant="caption">{message}</Text>
                     </View>
                 ) : null}
+                {record?.readerIds && record.readers?.length ? (
+                    <Hint text={t('readers.restricted', { names: formatNames(record.readers) })} />
+                ) : null}
                 {status === 'rejected' && queueItem && <RejectedItemActions item={queueItem} />}
-                {canClose && record && status !== 'closed' && <CloseOwnRequestButton requestId={record.id} />}
+                {(canClose || needsReaders) && record && status !== 'closed' && (
+                    <CloseOwnRequestButton requestId={record.id} />
+                )}
             </Card>
         </View>
     );

@@ -3,18 +3,18 @@ import { callApi } from '@shared/api/http-client';
 import { invalidateRoutes } from '@shared/api/queries';
 import { useDeviceServices } from '@shared/context/device-services';
 import { useNotificationPermission } from '@shared/hooks/prompts/use-notification-permission';
-import { useIsAdministrator } from '@shared/hooks/session';
+import { useHasScope } from '@shared/hooks/session';
 import { subscribeToResume } from '@shared/lib/app-events';
 import { useEffect } from 'react';
 
-/** Registers an administrator's phone for support alerts, and refreshes the queue when one arrives. */
+/** Registers the phone of an administrator who reads requests for their alerts, and refreshes the queue when one arrives. */
 export function usePushAlerts(): void {
     const { pushGateway } = useDeviceServices();
     const { permission } = useNotificationPermission();
-    const isAdministrator = useIsAdministrator();
+    const isReader = useHasScope('wellbeing');
 
     useEffect(() => {
-        if (!isAdministrator || permission === undefined) return;
+        if (!isReader || permission === undefined) return;
 
         async function registerToken() {
             const token = permission === 'granted' ? await pushGateway.register() : null;
@@ -25,12 +25,17 @@ export function usePushAlerts(): void {
 
         tryRegisterToken();
         return subscribeToResume(tryRegisterToken);
-    }, [pushGateway, permission, isAdministrator]);
+    }, [pushGateway, permission, isReader]);
 
     useEffect(() => {
-        if (!isAdministrator) return;
+        if (!isReader) return;
         return pushGateway.onReceive(
-            () => void invalidateRoutes(apiRoutes.listSupportRequests, apiRoutes.getDashboard)
+            () =>
+                void invalidateRoutes(
+                    apiRoutes.listSupportRequests,
+                    apiRoutes.getSupportRequest,
+                    apiRoutes.getDashboard
+                )
         );
-    }, [pushGateway, isAdministrator]);
+    }, [pushGateway, isReader]);
 }

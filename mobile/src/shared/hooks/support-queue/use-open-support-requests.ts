@@ -1,6 +1,6 @@
 import { apiRoutes, MAX_PAGE_SIZE } from '@nookwell/contract';
 import { createApiQuery } from '@shared/api/queries';
-import { useIsAdministrator } from '@shared/hooks/session';
+import { useHasScope } from '@shared/hooks/session';
 import { useQuery } from '@tanstack/react-query';
 
 export const SUPPORT_POLL_INTERVAL_MS = 30_000;
@@ -11,7 +11,19 @@ export function useOpenSupportRequests() {
         ...createApiQuery(apiRoutes.listSupportRequests, {
             query: { scope: 'queue', status: 'open', limit: MAX_PAGE_SIZE },
         }),
-        enabled: useIsAdministrator(),
+        enabled: useHasScope('wellbeing'),
+        refetchInterval: SUPPORT_POLL_INTERVAL_MS,
+    });
+}
+
+/** Other people's acknowledged requests whose author wrote the last reply. The open list holds the open ones. */
+export function useRepliedSupportRequests() {
+    return useQuery({
+        ...createApiQuery(apiRoutes.listSupportRequests, {
+            query: { scope: 'queue', filter: 'awaiting_reply', limit: MAX_PAGE_SIZE },
+        }),
+        select: page => page.items.filter(request => request.status === 'acknowledged'),
+        enabled: useHasScope('wellbeing'),
         refetchInterval: SUPPORT_POLL_INTERVAL_MS,
     });
 }

@@ -13,9 +13,10 @@ export function useSendSupportRequest(): (body: SupportRequestInput) => Promise<
     const { dialog } = useDeviceServices();
     const { fetchHasReader } = useSupportReaders();
 
-    function getSentConfirmation(hasReader: boolean | undefined) {
-        if (hasReader) return { title: t('confirmation.sentTitle'), message: t('confirmation.sentMessage') };
-        const message = t(hasReader === false ? 'confirmation.savedMessage' : 'confirmation.readersUnknownMessage');
+    function getSentConfirmation(hasReader: boolean | undefined, isRestricted: boolean) {
+        const keyPrefix = isRestricted ? 'confirmation.chosen' : 'confirmation';
+        if (hasReader) return { title: t('confirmation.sentTitle'), message: t(`${keyPrefix}.sentMessage`) };
+        const message = t(hasReader === false ? `${keyPrefix}.savedMessage` : `${keyPrefix}.readersUnknownMessage`);
         return { title: t('confirmation.savedTitle'), message };
     }
 
@@ -35,11 +36,13 @@ export function useSendSupportRequest(): (body: SupportRequestInput) => Promise<
     }
 
     return async body => {
-        const hasReader = fetchHasReader();
+        const hasReader = fetchHasReader(body.readerIds);
         const { isPersisted, firstAttempt } = await enqueueItem('supportRequest', { body });
         const status = await firstAttempt;
         const confirmation =
-            status === 'sent' ? getSentConfirmation(await hasReader) : getUnsentConfirmation(status, isPersisted);
+            status === 'sent'
+                ? getSentConfirmation(await hasReader, Boolean(body.readerIds))
+                : getUnsentConfirmation(status, isPersisted);
         await dialog.alert({ ...confirmation, buttonLabel: t('confirmation.ok') });
     };
 }
