@@ -1,4 +1,4 @@
-import { TrackingBadge } from '@entities/support/TrackingBadge';
+import { getBadgeStatus, TrackingBadge } from '@entities/support/TrackingBadge';
 import { UnsubmittedChangesBanner } from '@features/assessment/UnsubmittedChangesBanner';
 import { CheckInWeek } from '@features/check-in/CheckInWeek';
 import { OutboxBanner } from '@features/outbox/OutboxBanner';
@@ -9,7 +9,11 @@ import { queryClient, refetchStaleRoutes } from '@shared/api/queries';
 import { useCheckIns } from '@shared/hooks/check-in/use-check-ins';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useIsAdministrator } from '@shared/hooks/session';
-import { useOwnSupportRequests, type TrackedRequest } from '@shared/hooks/support/use-own-support-requests';
+import {
+    findActiveRequest,
+    useOwnSupportRequests,
+    type TrackedRequest,
+} from '@shared/hooks/support/use-own-support-requests';
 import { useRefreshOnReturn } from '@shared/hooks/use-refresh-on-return';
 import { refreshMe } from '@shared/lib/session/membership';
 import { synchroniseSession } from '@shared/lib/session/session';
@@ -36,7 +40,8 @@ function ActiveRequestCard({ request }: { request: TrackedRequest }) {
     const { t } = useTranslation(['home', 'support']);
     const navigation = useNavigation();
     const { formatDateTime } = useFormatters();
-    const { status, createdAt } = request;
+    const { createdAt } = request;
+    const status = getBadgeStatus(request);
 
     // `category` is confidential, and other people may see the Home screen.
     return (
@@ -56,7 +61,7 @@ export function Home() {
     const isAdministrator = useIsAdministrator();
     const { query: checkInQuery, checkIns } = useCheckIns();
     const { requests } = useOwnSupportRequests(SUPPORT_POLL_INTERVAL_MS);
-    const activeRequest = requests.find(request => request.status !== 'closed');
+    const activeRequest = findActiveRequest(requests);
     const lastCheckInAt = checkIns[0]?.createdAt ?? null;
     useRefreshOnReturn(refreshSummaries);
 
