@@ -13,7 +13,7 @@ test('support form, confirmation and tracking', async ({ owner, employee, addMem
     await fillUrgentRequest(page);
     await captureScreen(page, 'support/form');
 
-    await page.getByRole('button', { name: /^Goes only to/ }).click();
+    await page.getByRole('button', { name: /^Who will read this/ }).click();
     await captureScreen(page, 'support/readers');
     await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
