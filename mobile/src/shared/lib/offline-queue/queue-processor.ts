@@ -83,6 +83,11 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         return isPersisted;
     }
 
+    /** A record that could not be removed is sent again after a restart, and the API deduplicates it. */
+    function removeRecord(item: QueueItem): Promise<void> {
+        return storage.remove(getRecordName(item)).catch(() => undefined);
+    }
+
     async function loadRecord(name: string): Promise<void> {
         const item = await storage.read(name, STORED_QUEUE_ITEM_SCHEMAS);
         if (!item || state === 'closed' || discardedKeys.has(getItemKey(item))) return;
@@ -134,6 +139,8 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         updateItem(item, outcome);
         if (outcome.status === 'sent') onSent(item);
         if (outcome.status === 'queued') scheduleRetry();
+        // A reader's reply is about another person, so it is stored only until it is sent.
+        else if (outcome.status === 'sent' && item.kind === 'readerReply') await removeRecord(item);
         else await persistItem(item);
         return outcome.status;
     }
