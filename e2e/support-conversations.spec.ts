@@ -10,7 +10,12 @@ const REQUEST_ROW = /Employee 1.*Mental health/;
 const listOwnRequests = async member => (await member.callApi(apiRoutes.listSupportRequests)).items;
 const listReplyTexts = async member => (await listOwnRequests(member))[0].replies.map(reply => reply.text);
 
-test('a complaint that is written offline and excludes the owner reaches only the other administrator', async ({ owner, employee, addMember, openApp }) => {
+test('a complaint that is written offline and excludes the owner reaches only the other administrator', async ({
+    owner,
+    employee,
+    addMember,
+    openApp,
+}) => {
     const reader = await addMember('Reader', 'admin');
     const employeePage = await openApp(employee);
     await fillUrgentRequest(employeePage, 'The owner is bullying me.');
@@ -66,7 +71,11 @@ test("a reader's reply is stored once when its response is lost", async ({ owner
     expect(await listReplyTexts(employee)).toEqual(['I will call.']);
 });
 
-test('a reply that arrives after the closure becomes a new request to the same reader', async ({ employee, addMember, openApp }) => {
+test('a reply that arrives after the closure becomes a new request to the same reader', async ({
+    employee,
+    addMember,
+    openApp,
+}) => {
     const reader = await addMember('Reader', 'admin');
     const request = await createSupportRequest(employee, { readerIds: [reader.user.id], isMailEnabled: false });
     const page = await openApp(employee);
@@ -81,7 +90,11 @@ test('a reply that arrives after the closure becomes a new request to the same r
     await pressButtons(page, 'Send request');
     await dismissAlert(page);
 
-    expect((await listOwnRequests(employee))[0]).toMatchObject({ message: 'It happened again.', readerIds: [reader.user.id], isMailEnabled: false });
+    expect((await listOwnRequests(employee))[0]).toMatchObject({
+        message: 'It happened again.',
+        readerIds: [reader.user.id],
+        isMailEnabled: false,
+    });
     await expect(page.getByRole('button', { name: 'Send as a new request' })).toHaveCount(0);
 });
 
@@ -113,7 +126,12 @@ test('the author chooses again when the only reader is removed', async ({ owner,
     expect([(await listOwnRequests(nextReader)).length, (await listOwnRequests(owner)).length]).toEqual([1, 0]);
 });
 
-test("a complaint outlives the owner's deletion of its author until its reader closes it", async ({ owner, employee, addMember, openApp }) => {
+test("a complaint outlives the owner's deletion of its author until its reader closes it", async ({
+    owner,
+    employee,
+    addMember,
+    openApp,
+}) => {
     const reader = await addMember('Reader', 'admin');
     await createSupportRequest(employee, { readerIds: [reader.user.id] });
     await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });

@@ -12,7 +12,11 @@ async function createConversation(employee, reader) {
         callbackPhone: '07700 900123',
         countryCode: 'GB',
     });
-    await createReply(reader, request, "Thank you for telling me. I'm sorry this is happening. Can I call you at three?");
+    await createReply(
+        reader,
+        request,
+        "Thank you for telling me. I'm sorry this is happening. Can I call you at three?"
+    );
     await createReply(employee, request, 'Yes, please. After three is best.');
     return request;
 }
@@ -68,7 +72,10 @@ test('a request without a reader', async ({ owner, employee, addMember, openApp 
 test("the reader's conversation", async ({ employee, addMember, openApp }) => {
     const reader = await addMember('Administrator', 'admin');
     const request = await createConversation(employee, reader);
-    await reader.callApi(apiRoutes.updateSupportRequest, { params: { id: request.id }, body: { adminNote: 'Calling at three.' } });
+    await reader.callApi(apiRoutes.updateSupportRequest, {
+        params: { id: request.id },
+        body: { adminNote: 'Calling at three.' },
+    });
     const page = await openApp(reader);
     await page.getByText('New message, not answered yet').waitFor();
     await captureScreen(page, 'support/dashboard-new-message');

@@ -15,14 +15,17 @@ const ASSESSOR = { id: createTestId(13), displayName: 'Assessor', adminScope: 'w
 function renderForm(params = {}) {
     return renderScreen(SupportFormScreen, {
         params: { category: 'workload', ...params },
-        responses: { listAdministrators: createPage([ASSESSOR, OWNER, READER]), createSupportRequest: acceptSupportRequest },
+        responses: {
+            listAdministrators: createPage([ASSESSOR, OWNER, READER]),
+            createSupportRequest: acceptSupportRequest,
+        },
     });
 }
 
 const toggleReader = name => fireEvent.press(screen.getByRole('checkbox', { name }));
 
 async function toggleReaders(...names) {
-    await pressButton(/^Who will read this/);
+    await pressButton(/Who will read this/);
     for (const name of names) await toggleReader(name);
     await pressButton('Done');
 }
@@ -59,7 +62,9 @@ describe('the support form', () => {
         await toggleReaders('Owner');
         api.setResponses({ listAdministrators: createPage([OWNER]) });
         await pressButton('Send request');
-        expect(services.dialog.alert.mock.calls).toMatchObject([[{ message: expect.stringContaining('nobody has received it') }]]);
+        expect(services.dialog.alert.mock.calls).toMatchObject([
+            [{ message: expect.stringContaining('nobody has received it') }],
+        ]);
     });
 
     it('asks for readers when the request that it follows is unknown', async () => {
@@ -86,7 +91,11 @@ describe('a request without a reader', () => {
     const record = createSupportRecord({ readerIds: [READER.id], readers: [] });
     const renderTracking = () =>
         renderScreen(SupportTrackingScreen, {
-            responses: { listAdministrators: createPage([OWNER]), listSupportRequests: createPage([record]), setSupportReaders: { ...record, readers: [OWNER] } },
+            responses: {
+                listAdministrators: createPage([OWNER]),
+                listSupportRequests: createPage([record]),
+                setSupportReaders: { ...record, readers: [OWNER] },
+            },
         });
 
     it('goes to nobody until its author ticks someone', async () => {

@@ -14,13 +14,22 @@ const OWN_ID = createMembership().user.id;
 
 function createReply(fields = {}) {
     const sender = { isFromAuthor: false, senderId: createTestId(11), senderName: 'Reader' };
-    return { id: createTestId(20), localId: 'reply', ...sender, text: 'Can I call?', createdAt: new Date().toISOString(), ...fields };
+    return {
+        id: createTestId(20),
+        localId: 'reply',
+        ...sender,
+        text: 'Can I call?',
+        createdAt: new Date().toISOString(),
+        ...fields,
+    };
 }
 
 const createOwnPage = (fields = {}) => createPage([createSupportRecord({ userId: OWN_ID, ...fields })]);
 
 function renderTracking(fields = {}, responses = {}) {
-    return renderScreen(SupportTrackingScreen, { responses: { listSupportRequests: createOwnPage(fields), ...responses } });
+    return renderScreen(SupportTrackingScreen, {
+        responses: { listSupportRequests: createOwnPage(fields), ...responses },
+    });
 }
 
 async function advanceTime(durationMs) {
@@ -47,7 +56,9 @@ describe('the author', () => {
         await pressButton('Send message');
 
         const [{ body }] = api.getRequests('createSupportReply');
-        api.setResponses({ listSupportRequests: createOwnPage({ replies: [createReply({ ...body, senderId: OWN_ID })] }) });
+        api.setResponses({
+            listSupportRequests: createOwnPage({ replies: [createReply({ ...body, senderId: OWN_ID })] }),
+        });
         await advanceTime(5100);
 
         expect(screen.getAllByText('Yes, please')).toHaveLength(1);
@@ -56,7 +67,9 @@ describe('the author', () => {
     it('keeps the text when the request is closed while they type', async () => {
         const { api } = await renderTracking({}, { createSupportReply: createApiError('request_closed') });
         await typeAuthorReply('Yes, please');
-        api.setResponses({ listSupportRequests: createOwnPage({ status: 'closed', closedAt: new Date().toISOString() }) });
+        api.setResponses({
+            listSupportRequests: createOwnPage({ status: 'closed', closedAt: new Date().toISOString() }),
+        });
         await advanceTime(5100);
 
         await pressButton('Send message');
@@ -65,7 +78,9 @@ describe('the author', () => {
     });
 
     it('sees the last six of eight replies until they ask for the rest', async () => {
-        await renderTracking({ replies: Array.from({ length: 8 }, (_, index) => createReply({ id: createTestId(index) })) });
+        await renderTracking({
+            replies: Array.from({ length: 8 }, (_, index) => createReply({ id: createTestId(index) })),
+        });
         expect(screen.getAllByText('Can I call?')).toHaveLength(6);
         await pressButton('Show 2 earlier messages');
         expect(screen.getAllByText('Can I call?')).toHaveLength(8);
@@ -90,7 +105,10 @@ describe('a reader', () => {
     it('can save a reply that a closure rejected as a private note', async () => {
         const { api } = await sendReaderReply(createApiError('request_closed'));
         await pressButton('Save as a private note');
-        expect([api.getRequests('updateSupportRequest'), getQueueStatuses()]).toMatchObject([[{ body: { adminNote: 'I will call' } }], []]);
+        expect([api.getRequests('updateSupportRequest'), getQueueStatuses()]).toMatchObject([
+            [{ body: { adminNote: 'I will call' } }],
+            [],
+        ]);
     });
 
     it.each([
@@ -98,6 +116,8 @@ describe('a reader', () => {
         ['sent', ({ body }) => createReply(body), 0],
     ])('stores a %s reply on the phone only until it is sent', async (_status, response, expectedCount) => {
         await sendReaderReply(response);
-        expect((await AsyncStorage.getAllKeys()).filter(key => key.includes('readerReply'))).toHaveLength(expectedCount);
+        expect((await AsyncStorage.getAllKeys()).filter(key => key.includes('readerReply'))).toHaveLength(
+            expectedCount
+        );
     });
 });

@@ -1,4 +1,4 @@
-import type { AdminScope, Page, PersonReference } from '@nookwell/contract';
+import type { Administrator, Page, PersonReference } from '@nookwell/contract';
 import { useMe } from '@shared/hooks/session';
 
 import { useAdministrators } from './use-administrators';
@@ -14,7 +14,7 @@ export function getChosenReaders(readers: PersonReference[], readerIds: string[]
 export function useSupportReaders() {
     const { user } = useMe();
     const { data, refetch } = useAdministrators({ refetchInterval: POLL_INTERVAL_MS });
-    const getReaders = ({ items }: Page<PersonReference & { adminScope?: AdminScope }>) =>
+    const getReaders = ({ items }: Page<Administrator>) =>
         items.filter(({ id, adminScope }) => id !== user.id && adminScope !== 'workstation');
     const readers = data && getReaders(data);
 
