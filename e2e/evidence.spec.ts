@@ -23,7 +23,7 @@ test('goes from a CSV of invites, through an assessment, an action and its sign-
     await test.step('the owner imports a CSV file', async () => {
         await pressButtons(ownerPage, 'Invite your team', 'Invite many at once');
         await selectInviteFile(ownerPage, Buffer.from(`\uFEFFName;E-mail;Role\r\nEmployee 1;${email};employee\r\n`));
-        await pressButtons(ownerPage, 'Send 1 invite');
+        await pressButtons(ownerPage, 'No team column', 'Send 1 invite');
         await expect(ownerPage.getByText('1 person invited')).toBeVisible();
         await pressButtons(ownerPage, 'See the invites');
     });

@@ -6,10 +6,10 @@ export async function openPerson(page, displayName) {
     await page.getByRole('button', { name: new RegExp(`^${displayName}\\b`) }).click();
 }
 
-export async function selectInviteFile(page, buffer) {
+export async function selectInviteFile(page, buffer, name = 'team.csv') {
     const fileChooser = page.waitForEvent('filechooser');
-    await pressButtons(page, 'Choose a CSV file');
-    await (await fileChooser).setFiles({ name: 'team.csv', mimeType: 'text/csv', buffer });
+    await pressButtons(page, 'Choose a file');
+    await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
 /** Opens the entry of the Manage tab whose name starts with `entryName`. */

@@ -101,6 +101,7 @@ export const AUTHORISATION_MATRIX = {
     resendInvite: [allowItsAdministrators(200), createRecordRequest('invite')],
     revokeInvite: [allowItsAdministrators(204), createRecordRequest('invite')],
     acceptInvite: [allowMembers(410), ({ invite }) => ({ body: { inviteCode: invite.code, displayName: 'Name' } })],
+    listImportColumns: [allowAdministrators(200), () => ({ bytes: 'invited@example.com' })],
     importInvites: [allowAdministrators(200), () => ({ bytes: 'invited@example.com' })],
     getInviteDelivery: [allowAdministrators(200)],
 

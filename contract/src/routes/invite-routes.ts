@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { createPageSchema, idParamsSchema } from '../schemas/common.ts';
 import {
+    importLayoutSchema,
+    importSelectionSchema,
     inviteAcceptanceSchema,
     inviteDeliverySchema,
     inviteImportResultSchema,
@@ -9,6 +11,16 @@ import {
 } from '../schemas/invite.ts';
 import { membershipSchema, peopleQuerySchema } from '../schemas/user.ts';
 import type { RouteTable } from './route-definition.ts';
+
+// The server tells a workbook from text by its bytes.
+const IMPORT_BODY_TYPES = {
+    bodyType: 'text/csv',
+    otherBodyTypes: [
+        'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+        'application/octet-stream',
+        'text/plain',
+    ],
+} as const;
 
 export const inviteRoutes = {
     listInvites: {
@@ -55,13 +67,23 @@ export const inviteRoutes = {
         status: 200,
         response: membershipSchema,
     },
+    listImportColumns: {
+        method: 'POST',
+        path: '/invites/import/columns',
+        summary: "List a staff list's sheets, and its columns with sample values",
+        requiredRole: 'admin',
+        query: importSelectionSchema.pick({ sheet: true }),
+        ...IMPORT_BODY_TYPES,
+        status: 200,
+        response: importLayoutSchema,
+    },
     importInvites: {
         method: 'POST',
         path: '/invites/import',
-        summary: 'Invite the addresses of a CSV file or pasted list; dryRun previews',
+        summary: 'Invite the employees of a workbook, CSV file or list, and update teams; dryRun previews',
         requiredRole: 'admin',
-        query: z.object({ dryRun: z.stringbool().default(false) }),
-        bodyType: 'text/csv',
+        query: importSelectionSchema.extend({ dryRun: z.stringbool().default(false) }),
+        ...IMPORT_BODY_TYPES,
         status: 200,
         response: inviteImportResultSchema,
     },

@@ -58,10 +58,42 @@ export const receivedInviteSchema = inviteSchema
     .extend({ organisationName: z.string(), inviterEmail: z.string() });
 export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;
 
+/** Counts from 0. Unlike `z.coerce`, it does not read an empty parameter as 0. */
+const indexParameterSchema = z
+    .string()
+    .regex(/^\d{1,5}$/, 'must be an index from 0')
+    .transform(Number);
+
+export const importSelectionSchema = z.object({
+    /** Defaults to the first sheet of a workbook that holds an address. */
+    sheet: indexParameterSchema.optional(),
+    /** `all` reads every address of each line. Required when several columns hold addresses. */
+    emailColumn: z.union([z.literal('all'), indexParameterSchema]).optional(),
+    teamColumn: indexParameterSchema.optional(),
+});
+export type ImportSelection = z.infer<typeof importSelectionSchema>;
+
+const importColumnSchema = z.object({
+    index: z.int(),
+    /** The header, or an empty string. */
+    name: z.string(),
+    samples: z.array(z.string()),
+    hasAddresses: z.boolean(),
+});
+export type ImportColumn = z.infer<typeof importColumnSchema>;
+
+export const importLayoutSchema = z.object({
+    /** The sheets that hold addresses. A text file is one sheet without a name. */
+    sheets: z.array(z.object({ index: z.int(), name: z.string() })),
+    /** The filled columns. Empty for a plain list of addresses. */
+    columns: z.array(importColumnSchema),
+});
+export type ImportLayout = z.infer<typeof importLayoutSchema>;
+
 const skipReasonSchema = z.enum([
     'missing_email',
     'invalid_email',
-    'invalid_role',
+    'invalid_team',
     'duplicate',
     'already_member',
     'already_invited',
@@ -69,9 +101,15 @@ const skipReasonSchema = z.enum([
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
 export const inviteImportResultSchema = z.object({
-    invited: z.array(z.object({ email: z.string(), role: grantableRoleSchema })),
-    /** `rowNumber` counts from 1, as a spreadsheet does. */
-    skipped: z.array(z.object({ rowNumber: z.int(), reason: skipReasonSchema })),
+    invited: z.array(z.object({ email: z.string(), role: z.literal('employee'), team: z.string().nullable() })),
+    /** `rowNumber` counts from 1, as a spreadsheet does. `value` is the address cell. */
+    skipped: z.array(z.object({ rowNumber: z.int(), reason: skipReasonSchema, value: z.string() })),
+    /** The members and invited people among `skipped` who move to another team. */
+    teamChanges: z.array(
+        z.object({ rowNumber: z.int(), email: z.string(), team: z.string(), previousTeam: z.string().nullable() })
+    ),
+    /** The addresses among `invited` of people who were removed from the organisation. */
+    removedEmails: z.array(z.string()),
 });
 export type InviteImportResult = z.infer<typeof inviteImportResultSchema>;
 

@@ -14,6 +14,7 @@ import { SignalEntryScreen } from '../admin/SignalEntryScreen';
 import { SignalsScreen } from '../admin/SignalsScreen';
 import { SupportRequestScreen } from '../admin/SupportRequestScreen';
 import { TeamRankingScreen } from '../admin/TeamRankingScreen';
+import { TeamsScreen } from '../admin/TeamsScreen';
 import { ActionsScreen } from '../compliance/ActionsScreen';
 import { ReviewQueueScreen } from '../compliance/ReviewQueueScreen';
 import { Stack } from './stack';
@@ -26,6 +27,7 @@ export const adminScreens = (
         <Stack.Screen name="PersonTraining" component={PersonTrainingScreen} />
         <Stack.Screen name="InvitePerson" component={InvitePersonScreen} />
         <Stack.Screen name="BulkInvite" component={BulkInviteScreen} />
+        <Stack.Screen name="Teams" component={TeamsScreen} />
         <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
         <Stack.Screen name="Actions" component={ActionsScreen} />
         <Stack.Screen name="CheckInReview" component={CheckInReviewScreen} />

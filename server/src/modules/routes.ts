@@ -1,5 +1,6 @@
 export { registerEmailChangeRoutes } from './accounts/email-change/routes.ts';
 export { registerFunnelRoutes } from './accounts/funnel/routes.ts';
+export { registerImportRoutes } from './accounts/invites/import-routes.ts';
 export { registerInviteRoutes } from './accounts/invites/routes.ts';
 export { registerLinkPageRoutes } from './accounts/link-page/routes.ts';
 export { registerMemberRoutes } from './accounts/members/routes.ts';

@@ -43,13 +43,14 @@ const EVENT_ICONS: Record<AuditEventType, IconName> = {
 };
 
 export function AuditEventRow({ event }: { event: AuditEvent }) {
-    const { t } = useTranslation(['reports', 'common', 'scopes']);
+    const { t } = useTranslation(['reports', 'common', 'scopes', 'teams']);
     const { formatTime } = useFormatters();
 
     function formatDetail(detail: string): string {
         if (event.type === 'reminders_sent') return t('audit.recipientCount', { count: Number(detail) });
         if (event.type === 'invites_imported') return t('audit.inviteCount', { count: Number(detail) });
         if (event.type === 'scope_changed') return t(`scopes:name.${adminScopeSchema.parse(detail)}`);
+        if (event.type === 'teams_imported') return t('teams:personCount', { count: Number(detail) });
         const role = event.type === 'role_changed' && grantableRoleSchema.safeParse(detail).data;
         return role ? t(`common:roles.${role}`) : detail;
     }

@@ -40,7 +40,7 @@ function EditorTile({ icon, title, caption, onPress }: EditorTileProps) {
 }
 
 export function ManageMenu() {
-    const { t } = useTranslation(['manage', 'editors']);
+    const { t } = useTranslation(['manage', 'editors', 'teams']);
     const { navigate } = useNavigation();
     const { formatClockTime, formatWeekdays } = useFormatters();
     const isLargeText = useIsLargeText();
@@ -113,6 +113,12 @@ export function ManageMenu() {
                             onPress={() => navigate('InfoPages')}
                         />
                     )}
+                    <Row
+                        icon="users"
+                        title={t('teams:title')}
+                        subtitle={t('teams:menuHint')}
+                        onPress={() => navigate('Teams')}
+                    />
                     <Row
                         icon="briefcase"
                         title={t('organisation.title')}

@@ -5,6 +5,7 @@ import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { DeletePersonData } from '@features/people/DeletePersonData';
 import { MemberActions } from '@features/people/MemberActions';
 import { PersonReminder } from '@features/reminders/PersonReminder';
+import { PersonTeamRow } from '@features/teams/PersonTeamRow';
 import { apiRoutes, type Person } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
@@ -104,6 +105,7 @@ export function PersonDetail({ userId }: { userId: string }) {
                 {person => (
                     <>
                         <PersonProfile person={person} />
+                        <PersonTeamRow person={person} />
                         <AssessmentRows userId={userId} />
                         <PersonReminder person={person} />
                         <RecordRows person={person} />

@@ -1,4 +1,4 @@
-import { apiRoutes, type InviteImportResult, type RouteRequest } from '@nookwell/contract';
+import { apiRoutes, type RouteRequest } from '@nookwell/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { callApi } from '@shared/api/http-client';
 import { createApiListQuery, createApiQuery, invalidateRoutes } from '@shared/api/queries';
@@ -54,34 +54,6 @@ export function useRevokeInvite() {
     return useMutation({
         mutationFn: (id: string) => callApi(apiRoutes.revokeInvite, { params: { id } }),
         onSuccess: () => void invalidateInvites(),
-    });
-}
-
-/** With `isDryRun`, the server reports what it would do and invites nobody. */
-function importInvites(bytes: Uint8Array, isDryRun: boolean) {
-    const request = { query: { dryRun: String(isDryRun) }, body: bytes };
-    return callApi(apiRoutes.importInvites, request);
-}
-
-export function previewInvites(bytes: Uint8Array) {
-    return importInvites(bytes, true);
-}
-
-/** Returns `initialPreview` until `refetch` is called. */
-export function useInvitePreview(bytes: Uint8Array, initialPreview: InviteImportResult) {
-    return useQuery({
-        queryKey: [apiRoutes.importInvites.path],
-        queryFn: () => previewInvites(bytes),
-        initialData: initialPreview,
-        enabled: false,
-        gcTime: 0,
-    });
-}
-
-export function useImportInvites() {
-    return useMutation({
-        mutationFn: (bytes: Uint8Array) => importInvites(bytes, false),
-        onSuccess: invalidateInvites,
     });
 }
 

@@ -1,4 +1,4 @@
-import { apiRoutes, type Team } from '@nookwell/contract';
+import { apiRoutes, type Team, type TeamCounts } from '@nookwell/contract';
 import { createApiQuery, selectItems } from '@shared/api/queries';
 import { useQuery } from '@tanstack/react-query';
 import { create } from 'zustand';
@@ -26,4 +26,8 @@ export function useTeamFilter(): Team | undefined {
         enabled: teamId !== undefined,
     });
     return teams?.find(team => team.id === teamId);
+}
+
+export function useTeamCounts() {
+    return useQuery({ ...createApiQuery(apiRoutes.countTeamPeople), select: selectItems<TeamCounts>, staleTime: 0 });
 }

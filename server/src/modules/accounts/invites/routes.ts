@@ -2,8 +2,6 @@ import { apiRoutes } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { registerRoute } from '../../../http/register-route.ts';
-import { importInvites, previewImport } from './import/import-invites.ts';
-import { parseUpload } from './import/parse-upload.ts';
 import { listInvites, listReceivedInvites } from './queries.ts';
 import { acceptInvite, createInvite, getInviteDelivery, resendInvite, revokeInvite } from './service.ts';
 
@@ -23,13 +21,6 @@ export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerD
     registerRoute(app, apiRoutes.revokeInvite, ({ caller, params }) => revokeInvite(dependencies, caller, params.id));
 
     registerRoute(app, apiRoutes.getInviteDelivery, ({ caller }) => getInviteDelivery(dependencies, caller.orgId));
-
-    registerRoute(app, apiRoutes.importInvites, async ({ caller, query, body, reply }) => {
-        const entries = await parseUpload(caller.orgId, body);
-        return query.dryRun
-            ? previewImport(database, caller.orgId, entries, clock.now())
-            : importInvites(dependencies, { ...caller, ipAddress: reply.request.ip }, entries);
-    });
 
     registerRoute(app, apiRoutes.listReceivedInvites, async ({ caller }) => ({
         items: await listReceivedInvites(database, caller.email, clock.now()),

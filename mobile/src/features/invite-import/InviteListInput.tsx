@@ -1,14 +1,15 @@
-import { COUNT_LIMITS, MAX_INVITE_IMPORT_BYTES, type InviteImportResult } from '@nookwell/contract';
+import { COUNT_LIMITS, MAX_INVITE_IMPORT_BYTES } from '@nookwell/contract';
 import { useDeviceServices } from '@shared/context/device-services';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
-import { previewInvites } from '@shared/hooks/people/use-invites';
+import type { StaffList } from '@shared/hooks/people/use-invite-import';
 import { FileTooLargeError } from '@shared/lib/device/types';
 import { Banner, Button, Card, Screen, Text, TextField } from '@shared/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-// Android file providers report a CSV file under any of these types.
-const CSV_MIME_TYPES = [
+const MIME_TYPES = [
+    'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    // Android file providers report a CSV file under any of these types.
     'text/csv',
     'text/comma-separated-values',
     'text/tab-separated-values',
@@ -18,31 +19,26 @@ const CSV_MIME_TYPES = [
 ];
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-export interface PreviewedInviteList {
-    name: string;
-    bytes: Uint8Array;
-    preview: InviteImportResult;
-}
-
 interface InviteListInputProps {
     pastedText: string;
     onPastedTextChange: (text: string) => void;
-    onPreview: (list: PreviewedInviteList) => void;
+    /** A rejection is shown on this screen. */
+    onSubmit: (list: StaffList) => Promise<void>;
 }
 
-export function InviteListInput({ pastedText, onPastedTextChange, onPreview }: InviteListInputProps) {
-    const { t } = useTranslation('people');
+export function InviteListInput({ pastedText, onPastedTextChange, onSubmit }: InviteListInputProps) {
+    const { t } = useTranslation(['inviteImport', 'people']);
     const { files } = useDeviceServices();
     const getErrorMessage = useErrorMessage();
 
     function readPastedList() {
         const bytes = new TextEncoder().encode(pastedText);
         if (bytes.length > MAX_INVITE_IMPORT_BYTES) throw new FileTooLargeError(bytes.length, MAX_INVITE_IMPORT_BYTES);
-        return { name: t('bulk.pastedList'), bytes };
+        return { name: t('pastedList'), bytes };
     }
 
     const {
-        mutate: loadPreview,
+        mutate: submitList,
         error,
         isPending,
         variables: pendingSource,
@@ -51,51 +47,51 @@ export function InviteListInput({ pastedText, onPastedTextChange, onPreview }: I
             const list =
                 source === 'text'
                     ? readPastedList()
-                    : await files.pickFile({ mimeTypes: CSV_MIME_TYPES, maxByteCount: MAX_INVITE_IMPORT_BYTES });
+                    : await files.pickFile({ mimeTypes: MIME_TYPES, maxByteCount: MAX_INVITE_IMPORT_BYTES });
             if (!list) return;
             const { name, bytes } = list;
-            onPreview({ name: name ?? t('bulk.chosenFile'), bytes, preview: await previewInvites(bytes) });
+            await onSubmit({ name: name ?? t('chosenFile'), bytes });
         },
     });
 
     const errorMessage =
         error instanceof FileTooLargeError
-            ? t('bulk.tooLarge', { count: MAX_INVITE_IMPORT_BYTES / BYTES_PER_MEGABYTE })
+            ? t('tooLarge', { count: MAX_INVITE_IMPORT_BYTES / BYTES_PER_MEGABYTE })
             : error && getErrorMessage(error);
 
     return (
         <Screen
-            title={t('bulk.title')}
+            title={t('people:bulk.title')}
             footer={
                 <>
                     {errorMessage && <Banner isAlert tone="danger" icon="alert-circle" title={errorMessage} />}
                     <Button
-                        label={t('bulk.preview')}
+                        label={t('preview')}
                         isLoading={isPending && pendingSource === 'text'}
                         disabled={isPending || pastedText.trim() === ''}
-                        onPress={() => loadPreview('text')}
+                        onPress={() => submitList('text')}
                     />
                 </>
             }
         >
-            <Text variant="heading">{t('bulk.heading')}</Text>
-            <Text tone="muted">{t('bulk.introduction')}</Text>
+            <Text variant="heading">{t('heading')}</Text>
+            <Text tone="muted">{t('introduction')}</Text>
             <Card className="gap-3">
                 <Button
                     variant="surface"
                     icon="upload"
-                    label={t('bulk.chooseFile')}
+                    label={t('chooseFile')}
                     isLoading={isPending && pendingSource === 'file'}
                     disabled={isPending}
-                    onPress={() => loadPreview('file')}
+                    onPress={() => submitList('file')}
                 />
                 <Text variant="footnote" tone="muted" className="text-center">
-                    {t('bulk.fileHint', { count: COUNT_LIMITS.rowsPerInviteImport })}
+                    {t('fileHint', { count: COUNT_LIMITS.rowsPerInviteImport })}
                 </Text>
             </Card>
             <TextField
-                label={t('bulk.paste')}
-                hint={t('bulk.pasteHint')}
+                label={t('paste')}
+                hint={t('pasteHint')}
                 value={pastedText}
                 onChangeText={onPastedTextChange}
                 className="min-h-36"

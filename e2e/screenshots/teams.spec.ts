@@ -1,0 +1,62 @@
+import { apiRoutes } from '@nookwell/contract';
+import { openManageEntry, openPerson } from '../support/administration.ts';
+import { captureQueryStates } from '../support/capture-query-states.ts';
+import { captureScreen } from '../support/capture-screen.ts';
+import { getTextbox, openTab, pressButtons, pressExactButton } from '../support/controls.ts';
+import { test } from '../support/fixtures.ts';
+import { importTeams } from '../support/staff-list.ts';
+
+function createTeams(owner, employee, createEmail) {
+    return importTeams(owner, {
+        [owner.email]: 'Finance',
+        [employee.email]: 'Sales',
+        [createEmail('Employee 2')]: 'Sales',
+        [createEmail('Employee 3')]: 'Customer service and technical support, northern region',
+    });
+}
+
+test('no teams', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await captureQueryStates(page, 'teams/list', apiRoutes.listTeams, () => openManageEntry(page, 'Teams'));
+    await page.getByText('No teams yet').waitFor();
+    await captureScreen(page, 'teams/list-empty');
+});
+
+test('team editor', async ({ openApp, owner, employee, createEmail }) => {
+    await createTeams(owner, employee, createEmail);
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Teams');
+    await page.getByText('1 member · 1 invited').waitFor();
+    await captureScreen(page, 'teams/list');
+
+    await pressButtons(page, /^Sales/);
+    await getTextbox(page, 'Team name').fill('finance');
+    await pressExactButton(page, 'Save');
+    await page.getByRole('alert').waitFor();
+    await captureScreen(page, 'teams/editor-name-taken');
+
+    await pressButtons(page, 'Merge into another team');
+    await captureScreen(page, 'teams/merge');
+});
+
+test("a person's team", async ({ openApp, owner, employee, createEmail }) => {
+    await createTeams(owner, employee, createEmail);
+    const page = await openApp(owner);
+    await openPerson(page, 'Employee 1');
+    await page.getByRole('button', { name: 'Team Sales' }).waitFor();
+    await captureScreen(page, 'teams/person');
+
+    await pressButtons(page, 'Team Sales');
+    await captureScreen(page, 'teams/person-sheet');
+
+    await page.getByRole('searchbox', { name: 'Find or add a team' }).fill('Legal');
+    await captureScreen(page, 'teams/person-new-team');
+});
+
+test('team filter', async ({ openApp, owner, employee, createEmail }) => {
+    await createTeams(owner, employee, createEmail);
+    const page = await openApp(owner);
+    await openTab(page, 'People');
+    await pressButtons(page, 'All teams');
+    await captureScreen(page, 'teams/filter');
+});

@@ -1,0 +1,5 @@
+import { TeamList } from '@widgets/teams/TeamList';
+
+export function TeamsScreen() {
+    return <TeamList />;
+}
