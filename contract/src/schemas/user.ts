@@ -84,6 +84,8 @@ export const personSchema = userSchema
         teamId: z.string().nullable().default(null),
         /** Always null for a caller with scope `workstation`. */
         lastCheckInAt: timestampSchema.nullable(),
+        /** The `timezone` of that check-in. */
+        lastCheckInTimezone: z.string().nullable().default(null),
     });
 export type Person = z.infer<typeof personSchema>;
 

@@ -5,10 +5,10 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import { useTranslation } from 'react-i18next';
 
-export function useActivityLabels({ lastAssessmentAt, lastCheckInAt, removedAt }: Person) {
+export function useActivityLabels({ lastAssessmentAt, lastCheckInAt, lastCheckInTimezone, removedAt }: Person) {
     const { t } = useTranslation('people');
     const { formatShortDate } = useFormatters();
-    const { isDateLocal, formatDay, appendZone } = useCheckInDates();
+    const { isDateLocal, formatDay, appendZone } = useCheckInDates(lastCheckInTimezone);
 
     function getCheckInLabel(): string {
         if (!lastCheckInAt) return t('row.neverCheckedIn');

@@ -3,6 +3,7 @@ import { MOODS } from '@entities/check-in/moods';
 import { useNavigation } from '@react-navigation/native';
 import { useAssessmentSummary } from '@shared/hooks/assessment/use-assessment-summary';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
+import { useOwnTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
@@ -15,7 +16,7 @@ const QUESTIONS_PER_MINUTE = 5;
 function CheckInTile({ lastCheckInAt }: { lastCheckInAt: string | null }) {
     const { t } = useTranslation(['home', 'checkIn']);
     const navigation = useNavigation();
-    const { getDate, formatTime } = useCheckInDates();
+    const { getDate, formatTime } = useCheckInDates(useOwnTimeZone());
     const now = useCurrentTime();
     const title = t('checkIn:title');
     const caption =

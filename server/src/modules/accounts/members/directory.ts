@@ -56,6 +56,10 @@ export function selectPeople(database: Database, caller: MemberCaller, now: Date
             'adminScope',
             getVisiblePersonColumns(caller).overallLevel.as('overallLevel'),
             getVisiblePersonColumns(caller).lastCheckInAt.as('lastCheckInAt'),
+            sql<string | null>`(
+                select timezone from check_ins
+                where user_id = users.id and created_at = ${getVisiblePersonColumns(caller).lastCheckInAt} limit 1
+            )`.as('lastCheckInTimezone'),
         ])
         .select(
             isActive.and(isAssessmentDue(caller.assessmentValidityDays, now)).$castTo<boolean>().as('isAssessmentDue')
