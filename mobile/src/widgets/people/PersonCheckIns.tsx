@@ -1,4 +1,5 @@
 import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
+import type { CheckIn } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { usePersonCheckIns } from '@shared/hooks/people/use-people';
@@ -7,17 +8,21 @@ import { Button, EmptyState, QueryList, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { PersonCaption } from './PersonCaption';
 
+function DatedCheckInRow({ checkIn }: { checkIn: CheckIn }) {
+    const { formatDay } = useCheckInDates(checkIn.timezone);
+    return <ReviewedCheckInRow checkIn={checkIn} title={formatDay(checkIn.createdAt)} />;
+}
+
 export function PersonCheckIns({ userId }: { userId: string }) {
     const { t } = useTranslation('people');
     const navigation = useNavigation();
-    const { formatDay } = useCheckInDates();
     const canEditSchedule = useHasScope('all');
     const query = usePersonCheckIns(userId);
     return (
         <Screen title={t('person.checkIns')} body="fixed" subheader={<PersonCaption userId={userId} />}>
             <QueryList
                 query={query}
-                renderItem={checkIn => <ReviewedCheckInRow checkIn={checkIn} title={formatDay(checkIn.createdAt)} />}
+                renderItem={checkIn => <DatedCheckInRow checkIn={checkIn} />}
                 empty={
                     <EmptyState
                         illustration="checkIns"
