@@ -48,7 +48,7 @@ function CandidateList({ search }: { search: string }) {
             renderItem={person => (
                 <Row
                     title={person.displayName}
-                    subtitle={`${t(`common:roles.${person.role}`)} · ${formatEmail(person.email)}`}
+                    subtitle={`${formatEmail(person.email)}\n${t(`common:roles.${person.role}`)}`}
                     leading={<RowAvatar name={person.displayName} />}
                     trailing={
                         transfer.isPending &&
