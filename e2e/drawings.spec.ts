@@ -1,19 +1,13 @@
 import { apiRoutes } from '@nookwell/contract';
 import { openManageEntry } from './support/administration.ts';
-import { createGuide, createThreeQuestions, openRiskAssessment, submitOptions } from './support/assessment.ts';
+import { createGuide, createThreeQuestions, openRiskAssessment } from './support/assessment.ts';
 import { getTextbox, openTab, pressButtons, pressExactButton } from './support/controls.ts';
-import { offerStarterSetAdditions } from './support/drawings.ts';
+import { offerStarterSetAdditions, submitStarterSetRisk } from './support/drawings.ts';
 import { expect, test } from './support/fixtures.ts';
 import { restartWithoutApi } from './support/restart.ts';
 
 test('completes the desk set-up from the risk that it fixes', async ({ openApp, owner, employee }) => {
-    await owner.callApi(apiRoutes.importStarterSet);
-    await submitOptions(
-        employee,
-        options =>
-            options.find(({ riskTitle }) => riskTitle === 'Feet unsupported') ??
-            options.find(({ riskColour }) => riskColour === 'green')
-    );
+    await submitStarterSetRisk(owner, employee, 'Feet unsupported');
     const page = await openApp(employee);
     await openRiskAssessment(page);
 

@@ -1,19 +1,13 @@
 import { apiRoutes } from '@nookwell/contract';
 import { openManageEntry } from '../support/administration.ts';
-import { createThreeQuestions, openRiskAssessment, submitOptions } from '../support/assessment.ts';
+import { createThreeQuestions, openRiskAssessment } from '../support/assessment.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { openTab, pressButtons } from '../support/controls.ts';
-import { offerStarterSetAdditions } from '../support/drawings.ts';
+import { offerStarterSetAdditions, submitStarterSetRisk } from '../support/drawings.ts';
 import { test } from '../support/fixtures.ts';
 
 test('covers and diagrams', async ({ openApp, owner, employee }) => {
-    await owner.callApi(apiRoutes.importStarterSet);
-    await submitOptions(
-        employee,
-        options =>
-            options.find(({ riskTitle }) => riskTitle === 'Feet unsupported') ??
-            options.find(({ riskColour }) => riskColour === 'green')
-    );
+    await submitStarterSetRisk(owner, employee, 'Feet unsupported');
     const page = await openApp(employee);
     await openRiskAssessment(page);
     await page.getByRole('button', { name: /^Set up your desk Activity/ }).waitFor();

@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import pg from 'pg';
 import { getDatabaseUrl } from '../../dev/server/databases.ts';
+import { submitOptions } from './assessment.ts';
 
 /** Puts the organisation in the state that an upgrade leaves after an import of the earlier starter set. */
 export async function offerStarterSetAdditions(owner) {
@@ -12,4 +13,15 @@ export async function offerStarterSetAdditions(owner) {
         [organisation.id]
     );
     await client.end();
+}
+
+/** Imports the starter set, and submits green answers except for the one with `riskTitle`. */
+export async function submitStarterSetRisk(owner, employee, riskTitle) {
+    await owner.callApi(apiRoutes.importStarterSet);
+    await submitOptions(
+        employee,
+        options =>
+            options.find(option => option.riskTitle === riskTitle) ??
+            options.find(({ riskColour }) => riskColour === 'green')
+    );
 }
