@@ -51,6 +51,7 @@ export async function startDevServer({ databaseName, port, host, clock, isPersis
 
     return {
         url: server.url,
+        dependencies: server.dependencies,
         mailer,
         async stop(): Promise<void> {
             await server.stop();

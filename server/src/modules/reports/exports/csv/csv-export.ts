@@ -7,6 +7,7 @@ import type { Database } from '../../../../database/connection.ts';
 import type { MemberCaller } from '../../../../http/caller.ts';
 import { recordExport } from '../../../audit/access-history/record-access.ts';
 import { getMessages, type MessageKey, type Translate } from '../messages.ts';
+import { generateInviteRows } from './invite-rows.ts';
 
 const PEOPLE_PER_BATCH = 100;
 
@@ -22,6 +23,8 @@ export type CsvExport = {
     fileName: string;
     auditEventType: AuditEventType;
     recordType: AccessEvent['recordType'];
+    /** Appends a row without a name for each person who has not joined. */
+    includesInvites?: boolean;
     /** The columns after the person's name and e-mail address. */
     columns: MessageKey[];
     /** Follow `columns` if the caller's scope covers `wellbeing`. */
@@ -64,6 +67,12 @@ async function* generateChunks(context: ExportContext, csvExport: CsvExport) {
         );
         yield stringify(records, CSV_OPTIONS);
         people = await listPeopleAfter(database, caller.orgId, people.at(-1)!.email);
+    }
+
+    if (!csvExport.includesInvites) return;
+    for await (const rows of generateInviteRows(context)) {
+        const records = rows.map(({ email, cells }) => [null, email, ...columns.map(key => cells[key])]);
+        yield stringify(records, CSV_OPTIONS);
     }
 }
 

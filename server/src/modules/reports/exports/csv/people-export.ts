@@ -56,6 +56,7 @@ export const peopleExport: CsvExport = {
     fileName: 'people.csv',
     auditEventType: 'people_exported',
     recordType: 'people_list',
+    includesInvites: true,
     columns: [
         'field.role',
         'field.joined',

@@ -24,6 +24,7 @@ export const MESSAGES_DE = {
     'status.resolved': 'Behoben',
     'status.current': 'Aktuell',
     'status.due': 'Fällig',
+    'status.notJoined': 'Nicht beigetreten',
     'field.name': 'Name',
     'field.email': 'E-Mail',
     'field.role': 'Rolle',

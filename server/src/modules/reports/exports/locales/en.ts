@@ -24,6 +24,7 @@ export const MESSAGES_EN = {
     'status.resolved': 'Resolved',
     'status.current': 'Current',
     'status.due': 'Due',
+    'status.notJoined': 'Not joined',
     'field.name': 'Name',
     'field.email': 'E-mail',
     'field.role': 'Role',

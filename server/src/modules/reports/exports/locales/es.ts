@@ -24,6 +24,7 @@ export const MESSAGES_ES = {
     'status.resolved': 'Resuelto',
     'status.current': 'Vigente',
     'status.due': 'Pendiente',
+    'status.notJoined': 'Sin unirse',
     'field.name': 'Nombre',
     'field.email': 'Correo',
     'field.role': 'Rol',
