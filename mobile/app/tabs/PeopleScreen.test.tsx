@@ -110,3 +110,30 @@ test('keeps an invite when the revocation is cancelled', async () => {
     expect(api.getRequests('revokeInvite')).toEqual([]);
     expect(services.dialog.confirm).toHaveBeenCalledTimes(1);
 });
+
+describe('for a workstation administrator', () => {
+    function renderScopedPeople() {
+        const listPeople = createPage([createPerson(1), createPerson(2, { role: 'admin', adminScope: 'wellbeing' })]);
+        const user = { adminScope: 'workstation' };
+        return renderScreen(PeopleScreen, { role: 'admin', user, responses: { countPeople, listPeople } });
+    }
+
+    test('offers no invites', async () => {
+        await renderScopedPeople();
+
+        expect(screen.queryByRole('button', { name: 'Invite a person' })).toBeNull();
+        expect(screen.queryByRole('radio', { name: /Invited/ })).toBeNull();
+    });
+
+    test('says nothing about check-ins', async () => {
+        await renderScopedPeople();
+
+        expect(screen.getByRole('button', { name: /Employee 1/ })).not.toHaveTextContent(/check/i);
+    });
+
+    test("names another administrator's scope", async () => {
+        await renderScopedPeople();
+
+        expect(screen.getByRole('button', { name: /Employee 2/ })).toHaveTextContent(/Administrator · Wellbeing/);
+    });
+});

@@ -3,6 +3,7 @@ import { formatEmail } from '@shared/lib/format-email';
 import { Icon, Row, type IconName, type TextTone } from '@shared/ui';
 import { isPast } from 'date-fns/isPast';
 import { useTranslation } from 'react-i18next';
+import { useRoleLabel } from './use-role-label';
 
 type InviteStatus = Invite['mailStatus'] | 'expired';
 
@@ -19,15 +20,13 @@ export function getInviteStatus(invite: Pick<Invite, 'mailStatus' | 'expiresAt'>
 }
 
 export function InviteRow({ invite, onPress }: { invite: Omit<Invite, 'code'>; onPress?: () => void }) {
-    const { t } = useTranslation(['people', 'common', 'scopes']);
+    const { t } = useTranslation('people');
     const status = getInviteStatus(invite);
-    const scopeLabel = invite.role === 'admin' && invite.adminScope !== 'all' && t(`scopes:name.${invite.adminScope}`);
+    const roleLabel = useRoleLabel(invite);
     return (
         <Row
             title={formatEmail(invite.email)}
-            subtitle={[t(`common:roles.${invite.role}`), scopeLabel, t(`invite.status.${status}`)]
-                .filter(Boolean)
-                .join(' · ')}
+            subtitle={`${roleLabel} · ${t(`invite.status.${status}`)}`}
             leading={<Icon {...STATUS_ICONS[status]} />}
             hasChevron={false}
             onPress={onPress}

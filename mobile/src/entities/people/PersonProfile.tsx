@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CopyableEmail } from './CopyableEmail';
 import { useActivityLabels } from './use-activity-labels';
+import { useRoleLabel } from './use-role-label';
 
 export function PersonProfile({ person }: { person: Person }) {
-    const { t } = useTranslation(['people', 'common']);
+    const { t } = useTranslation('people');
     const { removalLabel } = useActivityLabels(person);
+    const roleLabel = useRoleLabel(person);
     return (
         <View className="items-center gap-3 pt-1">
             <Avatar name={person.displayName} size={80} />
@@ -22,10 +24,7 @@ export function PersonProfile({ person }: { person: Person }) {
                 {removalLabel ? (
                     <Badge icon="user-x" label={removalLabel} />
                 ) : (
-                    <Badge
-                        icon={person.role === 'employee' ? 'user' : 'shield'}
-                        label={t(`common:roles.${person.role}`)}
-                    />
+                    <Badge icon={person.role === 'employee' ? 'user' : 'shield'} label={roleLabel} />
                 )}
                 {person.overallLevel && <RiskLevelBadge level={person.overallLevel} />}
                 {person.isAssessmentDue && !person.removedAt && (

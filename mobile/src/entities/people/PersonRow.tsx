@@ -1,11 +1,13 @@
 import { RiskLevelBadge } from '@entities/risk/RiskBadges';
 import type { Person } from '@nookwell/contract';
+import { useHasScope } from '@shared/hooks/session';
 import { Badge, Row } from '@shared/ui';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RowAvatar } from './RowAvatar';
 import { useActivityLabels } from './use-activity-labels';
+import { useRoleLabel } from './use-role-label';
 
 export const PersonRow = memo(function PersonRow({
     person,
@@ -14,13 +16,19 @@ export const PersonRow = memo(function PersonRow({
     person: Person;
     onPress: (userId: string) => void;
 }) {
-    const { t } = useTranslation(['people', 'common']);
+    const { t } = useTranslation('people');
     const { assessmentLabel, checkInLabel, removalLabel } = useActivityLabels(person);
-    const roleLabel = person.role !== 'employee' && !person.removedAt && t(`common:roles.${person.role}`);
+    const roleLabel = useRoleLabel(person);
+    const canSeeCheckIns = useHasScope('wellbeing');
+    const lines = [
+        person.role !== 'employee' && !person.removedAt && roleLabel,
+        assessmentLabel,
+        removalLabel ?? (canSeeCheckIns && checkInLabel),
+    ];
     return (
         <Row
             title={person.displayName}
-            subtitle={[roleLabel, assessmentLabel, removalLabel ?? checkInLabel].filter(Boolean).join('\n')}
+            subtitle={lines.filter(Boolean).join('\n')}
             leading={<RowAvatar name={person.displayName} />}
             trailing={
                 !person.removedAt && (

@@ -1,5 +1,6 @@
 import { InviteRow } from '@entities/people/InviteRow';
 import { PersonRow } from '@entities/people/PersonRow';
+import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { InviteSheet } from '@features/people/InviteSheet';
 import { RemindAllCard } from '@features/reminders/RemindAllCard';
 import { apiRoutes, type Invite, type PeopleFilter } from '@nookwell/contract';
@@ -84,7 +85,7 @@ export function MemberList({ filter, search }: { filter: PeopleFilter; search: s
             header={canRemind && filter !== 'removed' && <RemindAllCard filter={filter} search={search} />}
             renderItem={person => <PersonRow person={person} onPress={openPerson} />}
             empty={emptyState}
-            footer={isSoleMember && emptyState}
+            footer={isSoleMember ? emptyState : <ScopeNotice />}
         />
     );
 }
