@@ -1,6 +1,6 @@
 import { updatePreferences } from '@shared/config/preference-store';
 import { startBackgroundDelivery } from '@shared/lib/offline-queue/background-delivery';
-import { discardItems } from '@shared/lib/offline-queue/offline-queue';
+import { discardItems, enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { signOut } from '@shared/lib/session/session';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { closeUserData } from '@shared/lib/session/user-data';
@@ -8,7 +8,7 @@ import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { createApiError } from '../test/fake-api';
-import { startFakeSession } from '../test/fake-session';
+import { createTestId, startFakeSession } from '../test/fake-session';
 import {
     acceptSupportRequest,
     enqueueCheckIn,
@@ -75,6 +75,16 @@ describe('the unsent notification', () => {
         await waitForFirstAttempt(enqueueSupportRequest());
 
         expect(getNotifications()).toMatchObject([{ title: 'Etwas wurde nicht gesendet' }]);
+    });
+
+    it.each(['authorReply', 'readerReply'])('is scheduled for an unsent %s', async kind => {
+        const { getNotifications } = await startOfflineSession();
+
+        await waitForFirstAttempt(
+            enqueueItem(kind, { params: { id: createTestId(2) }, body: { localId: 'reply', text: 'Hello' } })
+        );
+
+        expect(getNotifications()).toHaveLength(1);
     });
 
     it('is not scheduled for a check-in', async () => {

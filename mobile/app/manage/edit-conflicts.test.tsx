@@ -174,6 +174,7 @@ describe('an action', () => {
         dueDate: '2030-01-01',
         isOverdue: false,
         isPersonRemoved: false,
+        scope: 'workstation',
         version: 1,
     });
     const COMPLETION = { status: 'completed', completionNote: 'Posted' };
