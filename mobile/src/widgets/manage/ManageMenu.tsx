@@ -1,3 +1,4 @@
+import { StarterSetOffer } from '@features/editors/StarterSetOffer';
 import { ReminderSettingsRow } from '@features/reminders/ReminderSettingsRow';
 import { useNavigation } from '@react-navigation/native';
 import { useQuestions } from '@shared/hooks/assessment/use-questions';
@@ -65,6 +66,7 @@ export function ManageMenu() {
                 Promise.all([questionsQuery.refetch(), libraryQuery.refetch(), dashboardQuery.refetch(), refreshMe()])
             }
         >
+            <StarterSetOffer />
             {hasWorkstationScope && (
                 <View className="flex-row flex-wrap gap-3">
                     <FadeIn index={0} className={tileClassName}>
