@@ -36,7 +36,7 @@ test('review with local days and an absence', async ({ owner, employee, addMembe
     await setSchedule(owner, { isLocalTime: true });
     await employee.callApi(apiRoutes.updateWorkingDays, { body: { awayUntil: AWAY_UNTIL } });
     const page = await openApp(owner);
-    await page.getByText('Nobody is working today').waitFor();
+    await page.getByText('Nobody working').waitFor();
     await captureScreen(page, 'real-lives/dashboard-nobody-working', { height: 1200 });
 
     await createCheckIn(await addMember('Employee 2'), { mood: 2, timezone: 'Europe/Berlin' });
