@@ -82,6 +82,6 @@ test('unsent notification', async ({ employee, openApp }) => {
 
     await pressButtons(page, 'Allow');
     await page.clock.fastForward('05:01');
-    await page.getByRole('region', { name: 'Notification' }).waitFor();
-    await captureScreen(page, 'crisis/unsent-notification');
+    await page.getByRole('region', { name: 'Notification' }).getByText('Something has not been sent').click();
+    await captureScreen(page, 'crisis/unsent-outbox');
 });
