@@ -23,7 +23,7 @@ test("shows the organisation's day on Home in Sydney", async ({ openApp, employe
 test("shows the organisation's day in the history in Sydney", async ({ openApp, employee }) => {
     const page = await openApp(employee, SYDNEY_PHONE);
 
-    await pressButtons(page, 'Your week');
+    await pressButtons(page, 'Your week', '11 January: Good');
 
     await expect(page.getByText('Sun 11 Jan, 22:30 (London time)')).toBeVisible();
 });

@@ -1,4 +1,5 @@
-import { pressButtons } from './support/controls.ts';
+import { apiRoutes } from '@nookwell/contract';
+import { pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
 /** Returns the track's `[x, y]` for `mood`. The slider has no role, so `x` is that of the mood's radio button. */
@@ -40,4 +41,19 @@ test('a tap on the track selects the mood under it', async ({ openApp, employee 
     await page.mouse.click(...(await getTrackCoordinates(page, 'Low')));
 
     await expect(page.getByRole('radio', { name: 'Low', exact: true })).toBeChecked();
+});
+
+test('a check-in takes two taps, from Home back to Home', async ({ openApp, employee }) => {
+    const page = await openApp(employee);
+    await page.evaluate(() => {
+        window.tapCount = 0;
+        document.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
+    });
+
+    await pressExactButton(page, 'Mood: Good');
+    await pressExactButton(page, 'Check in');
+
+    await expect(page.getByRole('button', { name: /^Check-In You checked in at/ })).toBeVisible();
+    expect((await employee.callApi(apiRoutes.listCheckIns)).items).toMatchObject([{ mood: 4 }]);
+    expect(await page.evaluate(() => window.tapCount)).toBe(2);
 });

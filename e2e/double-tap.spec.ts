@@ -96,7 +96,7 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
         test('a double tap on Done does not switch to the tab underneath', async ({ openApp, employee }) => {
             const page = await openApp(employee, appOptions);
             await pressButtons(page, /^Check-In/);
-            await page.getByRole('radio', { name: 'Good', exact: true }).click();
+            await page.getByRole('radio', { name: 'Low', exact: true }).click();
             await getButton(page, 'Check in').click();
 
             await tapTwice(page, getButton(page, 'Done'), page.getByRole('tab', { name: 'Information' }));

@@ -23,9 +23,9 @@ test("employee B signs in on employee A's phone and sees none of A's records", a
 
     await test.step('A opens each record, which caches it, and signs out', async () => {
         await expect(page.getByRole('button', { name: /^Your request/ })).toBeVisible();
-        await pressButtons(page, 'Your week');
+        await pressButtons(page, 'Your week', 'with a note');
         await expect(page.getByText(CHECK_IN_NOTE)).toBeVisible();
-        await pressButtons(page, 'Back');
+        await pressButtons(page, 'Close', 'Back');
         await openTab(page, 'My Workplace');
         await expect(page.getByText(RISK_TITLE)).toBeVisible();
         await openTab(page, 'Home');

@@ -1,14 +1,26 @@
 import { apiRoutes } from '@nookwell/contract';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
+import { pressButtons, pressExactButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { failRoute } from '../support/network.ts';
+import { createPastCheckIns } from '../support/signals.ts';
 import { submitCheckIn } from '../support/wellbeing.ts';
 
 const openHistory = page => page.getByRole('button', { name: /^Your week/ }).click();
 
+/** Drops the timers of 2.5 s, one of which would close the confirmation during its capture. */
+function preventAutoClose(page) {
+    return page.evaluate(() => {
+        const { setTimeout } = window;
+        window.setTimeout = (callback, delayMs, ...rest) =>
+            delayMs === 2500 ? 0 : setTimeout(callback, delayMs, ...rest);
+    });
+}
+
 test('check-in form and confirmation', async ({ employee, openApp }) => {
     const page = await openApp(employee);
+    await preventAutoClose(page);
     await page.getByRole('button', { name: /^Check-In/ }).click();
     await captureScreen(page, 'check-in/form-empty');
 
@@ -36,6 +48,34 @@ test('low mood without a connection', async ({ employee, openApp }) => {
     await captureScreen(page, 'check-in/queued-flagged');
 });
 
+test('not working safely', async ({ employee, openApp }) => {
+    const page = await openApp(employee);
+    await page.getByRole('button', { name: /^Your week/ }).waitFor();
+    await captureScreen(page, 'check-in/home-tile');
+    await pressButtons(page, 'Mood: Okay');
+    await page.getByRole('radio', { name: 'No', exact: true }).click();
+    await pressExactButton(page, 'Check in');
+    await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+    await captureScreen(page, 'check-in/sent-not-safe');
+});
+
+test('history after low days', async ({ employee, openApp }) => {
+    await createPastCheckIns(employee, [
+        [5, 3],
+        [3, 2],
+        [2, 1],
+        [0, 2, 'I have not slept properly for a week.'],
+    ]);
+    const page = await openApp(employee);
+    await openHistory(page);
+    await page.getByRole('heading', { name: "You've had some hard days" }).waitFor();
+    await captureScreen(page, 'check-in/history-low-week', { height: 1000 });
+
+    await pressButtons(page, 'with a note');
+    await page.getByText('I have not slept').waitFor();
+    await captureScreen(page, 'check-in/history-day');
+});
+
 test('rejected check-in', async ({ employee, openApp }) => {
     const page = await openApp(employee);
     await failRoute(page, apiRoutes.createCheckIn, 400, 'invalid_request');
@@ -47,7 +87,8 @@ test('rejected check-in', async ({ employee, openApp }) => {
 test('history', async ({ seededOrganisation, openApp }) => {
     const page = await openApp(seededOrganisation.employees[0]);
     await openHistory(page);
-    await expect(page.getByRole('heading', { name: 'Mood, last 14 days' })).toBeVisible();
+    await pressButtons(page, 'Previous month');
+    await expect(page.getByRole('heading', { name: 'Mood over the month' })).toBeVisible();
     await captureScreen(page, 'check-in/history');
 });
 

@@ -63,7 +63,6 @@ test('home and outbox with unsent items', async ({ employee, openApp }) => {
     await expect(page.getByRole('button', { name: /^Your workplace/ })).toBeVisible();
     await page.context().setOffline(true);
     await submitCheckIn(page, 'Good');
-    await page.getByRole('button', { name: 'Done' }).click();
     await sendUrgentRequest(page);
     await dismissAlert(page);
     await page.getByRole('button', { name: 'Back' }).click();

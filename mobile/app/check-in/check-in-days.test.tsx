@@ -31,6 +31,8 @@ describe('check-in history', () => {
             responses: { listCheckIns: createPage([createCheckInRecord()]) },
         });
 
+        await pressButton(/January: Good/);
+
         expect(screen.getByText(text)).toBeOnTheScreen();
     });
 });

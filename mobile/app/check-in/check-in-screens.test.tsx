@@ -2,7 +2,9 @@ import { flushOfflineQueue } from '@shared/lib/offline-queue/offline-queue';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createApiError, createPage, neverRespond } from '../../test/fake-api';
+import { renderApp } from '../../test/render-app';
 import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
+import { pressButton } from '../../test/user-actions';
 import { acceptCheckIn, createCheckInRecord, enqueueCheckIn, getQueueStatuses } from '../../test/wellbeing-fixtures';
 import { CheckInHistoryScreen } from './CheckInHistoryScreen';
 import { CheckInScreen } from './CheckInScreen';
@@ -84,6 +86,20 @@ describe('Check-In', () => {
         expect(screen.queryAllByRole('button', { name: 'I need support' })).toHaveLength(expectedCount);
     });
 
+    it.each([
+        ['Good', 0],
+        ['Low', 1],
+    ])('for mood %s, leaves %i confirmations open after three seconds', async (mood, expectedCount) => {
+        jest.useFakeTimers();
+        await renderApp({ responses: { createCheckIn: acceptCheckIn } });
+        await pressButton(`Mood: ${mood}`);
+        await submitCheckIn({});
+
+        await act(() => jest.advanceTimersByTimeAsync(3000));
+
+        expect(screen.queryAllByRole('button', { name: 'Done' })).toHaveLength(expectedCount);
+    });
+
     it('returns to the form with the note after a rejection', async () => {
         await renderCheckIn(createApiError('invalid_request'));
         await submitCheckIn({ mood: 'Good', note: 'My note' });
@@ -95,6 +111,41 @@ describe('Check-In', () => {
 });
 
 describe('history', () => {
+    const createDayRecord = (date, mood) =>
+        createCheckInRecord({ localId: date, mood, createdAt: `${date}T12:00:00Z` });
+
+    it('loads the pages that an earlier month needs', async () => {
+        jest.useFakeTimers({ now: new Date('2027-03-10T18:00:00Z') });
+        const firstPage = { items: [createDayRecord('2027-02-20', 4)], nextCursor: 'next' };
+        const lastPage = createPage([createDayRecord('2027-02-02', 5)]);
+        await renderScreen(CheckInHistoryScreen, {
+            responses: { listCheckIns: ({ query }) => (query.cursor ? lastPage : firstPage) },
+        });
+
+        await pressButton('Previous month');
+
+        expect(screen.getByRole('button', { name: '2 February: Great' })).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+    });
+
+    it.each([
+        ['2027-03-04', 1],
+        ['2027-03-03', 0],
+    ])('after low days on 10 March, 8 March and %s, offers support %i times', async (date, expectedCount) => {
+        jest.useFakeTimers({ now: new Date('2027-03-10T18:00:00Z') });
+        const records = ['2027-03-10', '2027-03-08', date].map(lowDate => createDayRecord(lowDate, 2));
+
+        await renderScreen(CheckInHistoryScreen, { responses: { listCheckIns: createPage(records) } });
+
+        expect(screen.queryAllByRole('button', { name: 'I need support' })).toHaveLength(expectedCount);
+    });
+
+    it('shows a queued check-in without a connection', async () => {
+        await renderScreen(CheckInHistoryScreen, { beforeRender: async () => (await enqueueCheckIn()).firstAttempt });
+
+        expect(screen.getByText('Queued')).toBeOnTheScreen();
+    });
+
     it('shows the empty state', async () => {
         await renderScreen(CheckInHistoryScreen, { responses: { listCheckIns: createPage([]) } });
 
@@ -111,7 +162,7 @@ describe('history', () => {
 
         await renderScreen(CheckInHistoryScreen, { responses: { listCheckIns: createPage(records) } });
 
-        expect(screen.getByLabelText('Mood, last 14 days. 9 Mar: Low. 10 Mar: Great')).toBeOnTheScreen();
+        expect(screen.getByLabelText('Mood over the month. 9 Mar: Low. 10 Mar: Great')).toBeOnTheScreen();
     });
 
     it('keeps a sent check-in on screen while the list is being refetched', async () => {
@@ -124,6 +175,8 @@ describe('history', () => {
         await act(flushOfflineQueue);
         await flushPendingUpdates();
 
+        await pressButton(/with a note/);
+
         expect(screen.getByText('From the train')).toBeOnTheScreen();
         expect(screen.queryByText('Queued')).toBeNull();
     });
@@ -133,6 +186,8 @@ describe('history', () => {
             responses: { listCheckIns: createPage([createCheckInRecord({ localId: 'one', note: 'Once' })]) },
             beforeRender: async () => (await enqueueCheckIn({ localId: 'one', note: 'Once' })).firstAttempt,
         });
+
+        await pressButton(/with a note/);
 
         expect(screen.getAllByText('Once')).toHaveLength(1);
     });

@@ -13,16 +13,16 @@ const formSchema = checkInInputSchema.pick({ mood: true, workingSafely: true, no
 export type CheckInValues = Pick<CheckInInput, 'mood' | 'workingSafely' | 'note'>;
 
 interface CheckInFormProps {
-    initialValues?: CheckInValues;
+    initialValues: Partial<CheckInValues>;
     onSubmit: (values: CheckInValues) => void;
 }
 
 export function CheckInForm({ initialValues, onSubmit }: CheckInFormProps) {
     const { t } = useTranslation(['checkIn', 'common']);
     const { control, handleSubmit, formState } = useSchemaForm(formSchema, {
-        mood: initialValues?.mood,
-        workingSafely: initialValues?.workingSafely ?? null,
-        note: initialValues?.note ?? '',
+        mood: initialValues.mood,
+        workingSafely: initialValues.workingSafely ?? null,
+        note: initialValues.note ?? '',
     });
     // Only the note is guarded: the other fields take one tap to set again.
     useDiscardGuard(formState.dirtyFields.note === true);

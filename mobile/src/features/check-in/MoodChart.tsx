@@ -1,24 +1,15 @@
 import { MoodFace } from '@entities/check-in/MoodFace';
 import { getMoodKey } from '@entities/check-in/moods';
-import { addCalendarDays, getCalendarDate } from '@nookwell/contract';
-import { RECENT_DAY_COUNT, type CheckInEntry } from '@shared/hooks/check-in/use-check-ins';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { useOwnTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
-import { useMe } from '@shared/hooks/session';
-import { useCurrentTime } from '@shared/hooks/use-current-time';
-import { getDailyMoods } from '@shared/lib/daily-moods';
 import { Card, LineChart, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 const MIN_POINT_COUNT = 2;
 
-/** One point for each recent day that has a check-in. Renders nothing below `MIN_POINT_COUNT`. */
-export function MoodChart({ checkIns }: { checkIns: readonly CheckInEntry[] }) {
+/** `points` are `[date, mood]`, earliest first. Renders nothing below `MIN_POINT_COUNT`. */
+export function MoodChart({ points }: { points: readonly [string, number][] }) {
     const { t } = useTranslation('checkIn');
     const { formatShortDate } = useFormatters();
-    const { timezone } = useMe().organisation.checkInSchedule;
-    const startDate = addCalendarDays(getCalendarDate(useCurrentTime(), useOwnTimeZone()), 1 - RECENT_DAY_COUNT);
-    const points = [...getDailyMoods(checkIns, startDate, timezone)].reverse();
     if (points.length < MIN_POINT_COUNT) return null;
 
     return (

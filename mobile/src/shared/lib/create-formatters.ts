@@ -17,6 +17,7 @@ export function createFormatters(languageTag: string, t: TFunction) {
     const createDateFormat = (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(languageTag, options);
     const timeFormat = createDateFormat({ timeStyle: 'short' });
     const timeFormatsByZone = new Map<string, Intl.DateTimeFormat>();
+    const monthFormat = createDateFormat({ month: 'long', year: 'numeric' });
     const percentFormat = new Intl.NumberFormat(languageTag, { style: 'percent' });
     const weekdayFormats = {
         short: createDateFormat({ weekday: 'short' }),
@@ -71,6 +72,7 @@ export function createFormatters(languageTag: string, t: TFunction) {
         formatWeekday,
         formatWeekdays,
         formatDateTime: (value: DateInput) => `${formatDay(value)}, ${formatTime(value)}`,
+        formatMonth: (value: DateInput) => monthFormat.format(parseDate(value)),
         formatElapsedTime: ({ unit, count }: ElapsedTime) => t(`dates.${unit}`, { count }),
         /** Formats `HH:mm` in UTC, because Hermes's `Date` and `Intl` disagree on a zone's past offsets. */
         formatClockTime: (time: string) => formatZonedTime(`2000-01-01T${time}Z`, 'UTC'),

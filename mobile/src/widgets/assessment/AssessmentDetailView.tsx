@@ -1,6 +1,7 @@
 import { ComparisonCard } from '@entities/assessment/ComparisonCard';
 import { ResultCard } from '@entities/assessment/ResultCard';
 import { SignOffCard } from '@entities/assessment/SignOffCard';
+import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { useShareReport } from '@features/assessment/use-share-report';
 import { ActionSheet, type EditableAction } from '@features/compliance/ActionSheet';
 import { SignOffButton } from '@features/compliance/SignOffButton';
@@ -53,6 +54,7 @@ export function AssessmentDetailView({ assessmentId, initialView = 'risks' }: As
                     />
                 </RowGroup>
             )}
+            {!isOwnAssessment && <ScopeNotice />}
             {assessment.status === 'superseded' && <Banner icon="archive" title={t('detail.superseded')} />}
             {view === 'risks' && (
                 <>

@@ -1,15 +1,17 @@
 import { DeliveryBadge } from '@entities/check-in/DeliveryBadge';
 import { SupportOffer } from '@features/check-in/SupportOffer';
 import { isCheckInFlagged } from '@nookwell/contract';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
 import { useAnnouncement } from '@shared/lib/accessibility';
 import { getDeliveryStatus, getRejectionError, type QueueItem } from '@shared/lib/offline-queue/queue-item';
 import { Banner, Button, EmptyState, Screen, SuccessState, Text } from '@shared/ui';
 import { Illustration } from '@shared/ui/illustrations';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+const AUTO_CLOSE_DELAY_MS = 2500;
 
 /** Replaces the success tick after a flagged check-in. */
 function FlaggedState({ isSafe, children }: { isSafe: boolean; children: ReactNode }) {
@@ -30,7 +32,10 @@ function FlaggedState({ isSafe, children }: { isSafe: boolean; children: ReactNo
     );
 }
 
-/** Shows the current delivery status of `item`, which can change while the screen is open. */
+/**
+ * Shows the current delivery status of `item`, which can change while the screen is open. It closes itself unless it
+ * offers help or the check-in could be lost. Home then shows a check-in that is queued or rejected.
+ */
 export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn'>; onEdit: () => void }) {
     const { t } = useTranslation(['checkIn', 'home', 'common']);
     const navigation = useNavigation();
@@ -39,6 +44,14 @@ export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn
     const checkIn = item.request.body;
     const isFlagged = isCheckInFlagged(checkIn);
     const isQueued = status === 'queued';
+
+    const isStored = status === 'sent' || (status !== 'rejected' && item.isPersisted);
+    const closesItself = useIsFocused() && isStored && !isFlagged;
+    useEffect(() => {
+        if (!closesItself) return;
+        const timeoutId = setTimeout(() => navigation.goBack(), AUTO_CLOSE_DELAY_MS);
+        return () => clearTimeout(timeoutId);
+    }, [closesItself, navigation]);
 
     const supportOffer = isFlagged && (
         <SupportOffer

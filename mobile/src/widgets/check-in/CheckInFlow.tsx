@@ -10,13 +10,15 @@ import { CheckInConfirmation } from './CheckInConfirmation';
 
 interface CheckInFlowProps {
     source: CheckInSource;
+    /** The face that was tapped on Home. */
+    mood?: number;
     /** A rejected check-in, which the new submission replaces in the queue. */
     editLocalId?: string;
     /** Changes with each tap on the daily prompt. A tap replaces a confirmation with a new form, and keeps an open form. */
     promptTappedAt?: number;
 }
 
-export function CheckInFlow({ source, editLocalId, promptTappedAt }: CheckInFlowProps) {
+export function CheckInFlow({ source, mood, editLocalId, promptTappedAt }: CheckInFlowProps) {
     const [localId, setLocalId] = useState(() => editLocalId ?? createLocalId());
     const [isSubmitted, setIsSubmitted] = useState(false);
     const [previousTappedAt, setPreviousTappedAt] = useState(promptTappedAt);
@@ -37,5 +39,5 @@ export function CheckInFlow({ source, editLocalId, promptTappedAt }: CheckInFlow
     }
 
     if (isSubmitted && item) return <CheckInConfirmation item={item} onEdit={() => setIsSubmitted(false)} />;
-    return <CheckInForm initialValues={item?.request.body} onSubmit={submitCheckIn} />;
+    return <CheckInForm initialValues={item?.request.body ?? { mood }} onSubmit={submitCheckIn} />;
 }

@@ -1,5 +1,5 @@
 import { MoodFace } from '@entities/check-in/MoodFace';
-import { MOODS } from '@entities/check-in/moods';
+import { getMoodKey, MOODS } from '@entities/check-in/moods';
 import { useNavigation } from '@react-navigation/native';
 import { useAssessmentSummary } from '@shared/hooks/assessment/use-assessment-summary';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
@@ -7,7 +7,7 @@ import { useOwnTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
-import { Card, FadeIn, Icon, Text, type IconName } from '@shared/ui';
+import { Card, FadeIn, Icon, SpringPressable, Text, type IconName } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,13 +30,8 @@ function CheckInTile({ lastCheckInAt }: { lastCheckInAt: string | null }) {
                 tone="inverse"
                 label={`${title} ${caption}`}
                 onPress={() => navigation.navigate('CheckIn', { source: 'manual' })}
-                className="items-center gap-0.5 pb-6 pt-7"
+                className="items-center gap-0.5 pb-6 pt-20"
             >
-                <View className="flex-row gap-3 pb-3">
-                    {MOODS.map(mood => (
-                        <MoodFace key={mood} mood={mood} size={38} colour="background" />
-                    ))}
-                </View>
                 <Text variant="header" tone="inverse" className="text-center font-bold">
                     {title}
                 </Text>
@@ -44,6 +39,19 @@ function CheckInTile({ lastCheckInAt }: { lastCheckInAt: string | null }) {
                     {caption}
                 </Text>
             </Card>
+            {/* A screen reader cannot reach a button inside another, so the faces are siblings of the tile. */}
+            <View className="absolute top-5 flex-row self-center">
+                {MOODS.map(mood => (
+                    <SpringPressable
+                        key={mood}
+                        label={t('checkIn:moodShortcut', { mood: t(`checkIn:${getMoodKey(mood)}`) })}
+                        onPress={() => navigation.navigate('CheckIn', { source: 'manual', mood })}
+                        className="size-[3.25rem] items-center justify-center"
+                    >
+                        <MoodFace mood={mood} size={40} colour="background" />
+                    </SpringPressable>
+                ))}
+            </View>
         </FadeIn>
     );
 }

@@ -6,8 +6,8 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
 import { useEffect, useMemo } from 'react';
 
-/** The period that the week on Home and the mood chart need in full. */
-export const RECENT_DAY_COUNT = 14;
+/** Covers the week on Home and the window of a low week, in every time zone. */
+const RECENT_DAY_COUNT = 8;
 
 export type CheckInEntry = Pick<CheckIn, 'localId' | 'mood' | 'workingSafely' | 'note' | 'createdAt' | 'timezone'> & {
     deliveryStatus: DeliveryStatus;
@@ -26,14 +26,18 @@ function convertQueueItem(item: QueueItem<'checkIn'>): CheckInEntry {
     };
 }
 
-/** The user's check-ins, newest first, including those in the offline queue. */
-export function useCheckIns() {
+/** The user's check-ins, newest first, including those in the offline queue. It loads those from `startDate` on. */
+export function useCheckIns(startDate?: string) {
     const query = useInfiniteQuery(createApiListQuery(apiRoutes.listCheckIns, {}, { isPersisted: true }));
     const { data: records, dataUpdatedAt, hasNextPage, isFetching, isError, fetchNextPage } = query;
     const pendingItems = usePendingItems('checkIn', dataUpdatedAt);
 
     const oldestTime = Date.parse(records?.at(-1)?.createdAt ?? '');
-    const needsNextPage = hasNextPage && dataUpdatedAt - oldestTime < RECENT_DAY_COUNT * millisecondsInDay;
+    const startTime = Math.min(
+        dataUpdatedAt - RECENT_DAY_COUNT * millisecondsInDay,
+        startDate ? Date.parse(startDate) - millisecondsInDay : Infinity
+    );
+    const needsNextPage = hasNextPage && oldestTime > startTime;
     useEffect(() => {
         if (needsNextPage && !isFetching && !isError) void fetchNextPage({ cancelRefetch: false });
     }, [needsNextPage, isFetching, isError, fetchNextPage]);
@@ -45,5 +49,5 @@ export function useCheckIns() {
         return [...pendingEntries, ...storedEntries].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
     }, [records, pendingItems]);
 
-    return { query, checkIns };
+    return { query, checkIns, isComplete: records !== undefined && !needsNextPage };
 }
