@@ -27,7 +27,13 @@ export function DayFace({ date, mood, isToday, marksLowMood = false }: DayFacePr
                     {Number(date.slice(-2))}
                 </Text>
             </View>
-            <View className={mergeClassNames('size-8 rounded-full', isMarked && 'bg-warning-surface')}>
+            <View
+                className={mergeClassNames(
+                    'size-8 rounded-full',
+                    isMarked && 'bg-warning-surface',
+                    mood === undefined && 'bg-muted opacity-40'
+                )}
+            >
                 {mood !== undefined && (
                     <MoodFace
                         mood={mood}

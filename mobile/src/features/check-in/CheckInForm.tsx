@@ -47,8 +47,11 @@ export function CheckInForm({ initialValues, onSubmit }: CheckInFormProps) {
                 </>
             }
         >
-            <Text variant="heading" className="py-2 text-center">
+            <Text variant="heading" className="pt-2 text-center">
                 {t('question')}
+            </Text>
+            <Text variant="footnote" tone="muted" className="-mt-1 px-1 text-center">
+                {t('form.rule')}
             </Text>
             <Controller
                 control={control}
@@ -71,9 +74,6 @@ export function CheckInForm({ initialValues, onSubmit }: CheckInFormProps) {
                     )}
                 />
             </View>
-            <Text variant="footnote" tone="muted" className="px-1">
-                {t('form.rule')}
-            </Text>
             <FormTextField
                 control={control}
                 name="note"

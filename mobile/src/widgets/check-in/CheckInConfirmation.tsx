@@ -20,7 +20,7 @@ function FlaggedState({ isSafe, children }: { isSafe: boolean; children: ReactNo
     useAnnouncement(title);
     return (
         <View className="gap-2 pb-2">
-            <Illustration name="wellbeing" height={110} />
+            <Illustration name="support" height={110} />
             <Text variant="subheading" className="pt-2 text-center">
                 {title}
             </Text>
@@ -37,7 +37,7 @@ function FlaggedState({ isSafe, children }: { isSafe: boolean; children: ReactNo
  * offers help or the check-in could be lost. Home then shows a check-in that is queued or rejected.
  */
 export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn'>; onEdit: () => void }) {
-    const { t } = useTranslation(['checkIn', 'home', 'common']);
+    const { t } = useTranslation(['checkIn', 'home', 'support', 'common']);
     const navigation = useNavigation();
     const getErrorMessage = useErrorMessage();
     const status = getDeliveryStatus(item);
@@ -99,6 +99,15 @@ export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn
         <Screen
             title={t('title')}
             leading="close"
+            action={
+                isFlagged
+                    ? {
+                          icon: 'phone',
+                          label: t('support:crisis.title'),
+                          onPress: () => navigation.navigate('CrisisLines'),
+                      }
+                    : undefined
+            }
             footer={<Button label={t('common:actions.done')} variant="secondary" onPress={() => navigation.goBack()} />}
         >
             {isFlagged ? (
