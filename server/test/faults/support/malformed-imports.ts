@@ -44,7 +44,7 @@ export const MALFORMED_IMPORTS = [
     ['a table of empty cells', 'import_too_large', () => fillBody(TABLE_START, ',', 54)],
     ['a table of 10,000 full rows', 'preview', () => fillBody(TABLE_START, 'abcdefghi,', 530)],
     ['a table of very wide rows', 'import_too_large', () => fillBody(TABLE_START, 'abcdefghi,', 39_000)],
-    ['a table of stray quotes', 'import_unreadable', () => fillBody(TABLE_START, '"a', 1000)],
+    ['a table of stray quotes', 'import_too_large', () => fillBody(TABLE_START, '"a', 1000)],
     ['a table with one unclosed quote', 'import_unreadable', () => fillBody(`${TABLE_START}"`, 'abcdefghi,', 1000)],
     ['a workbook that unpacks to 50 MB', 'import_too_large', () => createWorkbookFromXml(' '.repeat(50_000_000))],
     ['a workbook that understates its size', 'import_unreadable', createUnderstatedWorkbook],

@@ -21,7 +21,8 @@ function assertCellCount(cellCount: number): void {
 
 function readCsv(text: string): string[][] {
     if (text.includes('\u0000')) rejectFile('import_unreadable', 'the body is neither text nor .xlsx');
-    assertCellCount(text.split(/[,;|\t\n]/, MAX_CELL_COUNT).length);
+    // A quote inside a cell counts as a separator, because Papa Parse keeps an error object for each.
+    assertCellCount(text.split(/[,;|\t\n]|(?<![,;|\t\n])"(?![,;|\t\n])/, MAX_CELL_COUNT).length);
 
     // Papa Parse's own guess needs rows of equal length. The right delimiter splits most rows, and isolates addresses.
     function getScore(delimiter: string): number {
