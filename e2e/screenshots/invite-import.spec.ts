@@ -38,7 +38,7 @@ test('import steps', async ({ openApp, owner, employee, addMember, createEmail }
     await page.getByText('staff.xlsx').waitFor();
     await captureScreen(page, 'import/5-preview');
 
-    await page.getByRole('radio', { name: 'New team' }).click();
+    await page.getByRole('radio', { name: 'Team changes' }).click();
     await captureScreen(page, 'import/5-team-changes');
 
     await page.getByRole('radio', { name: 'Skipped' }).click();

@@ -1,7 +1,7 @@
 import type { InviteImportResult } from '@nookwell/contract';
 import type { ImportedPerson } from '@shared/hooks/people/use-invite-import';
 import { formatEmail } from '@shared/lib/format-email';
-import { Badge, Icon, Row, SpringPressable } from '@shared/ui';
+import { Icon, Row, SpringPressable } from '@shared/ui';
 import { ROW_CLASS_NAME, RowContent } from '@shared/ui/row';
 import { useTranslation } from 'react-i18next';
 
@@ -19,11 +19,12 @@ export function PreviewPersonRow({
     onToggle,
 }: PersonRowProps) {
     const { t } = useTranslation('inviteImport');
-    const subtitle = previousTeam ? t('teamChange', { previousTeam, team }) : (team ?? undefined);
+    const teamText = previousTeam ? t('teamChange', { previousTeam, team }) : team;
+    const details = [wasRemoved && t('removed'), teamText].filter(Boolean);
     return (
         <SpringPressable
             role="checkbox"
-            label={[email, subtitle, wasRemoved && t('removed')].filter(Boolean).join(', ')}
+            label={[email, ...details].join(', ')}
             aria-checked={isTicked}
             onPress={onToggle}
             className={ROW_CLASS_NAME}
@@ -33,8 +34,8 @@ export function PreviewPersonRow({
                     <Icon name={isTicked ? 'check-square' : 'square'} size={22} tone={isTicked ? 'default' : 'muted'} />
                 }
                 title={formatEmail(email)}
-                subtitle={subtitle}
-                trailing={wasRemoved && <Badge tone="warning" icon="user-x" label={t('removed')} />}
+                subtitle={details.join(' · ')}
+                accessory={wasRemoved && <Icon name="user-x" tone="warning" />}
             />
         </SpringPressable>
     );
