@@ -37,6 +37,9 @@ const auditEventTypeSchema = z.enum([
     'people_exported',
     'risks_exported',
     'training_exported',
+    'incidents_exported',
+    'audit_log_exported',
+    'summary_exported',
 ]);
 export type AuditEventType = z.infer<typeof auditEventTypeSchema>;
 

@@ -40,6 +40,9 @@ const EVENT_ICONS: Record<AuditEventType, IconName> = {
     people_exported: 'download',
     risks_exported: 'download',
     training_exported: 'download',
+    incidents_exported: 'download',
+    audit_log_exported: 'download',
+    summary_exported: 'download',
 };
 
 export function AuditEventRow({ event }: { event: AuditEvent }) {
