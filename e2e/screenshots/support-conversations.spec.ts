@@ -11,6 +11,7 @@ async function createConversation(employee, reader) {
         readerIds: [reader.user.id],
         callbackPhone: '07700 900123',
         countryCode: 'GB',
+        isMailEnabled: false,
     });
     await createReply(
         reader,

@@ -66,15 +66,16 @@ export const supportRequestSchema = z.object({
     closedByName: z.string().nullable().optional(),
     /** The author's choice. Null stands for every administrator who handles wellbeing, later ones included. */
     readerIds: z.array(z.string()).nullable().optional(),
-    // The next four fields are absent from the queue's list.
+    // The next five fields are absent from the queue's list.
     /** Who can read the request now. When it is empty, the author can choose again. */
     readers: z.array(personReferenceSchema).optional(),
     /** Oldest first. */
     replies: z.array(supportReplySchema).optional(),
     callbackPhone: z.string().nullable().optional(),
     countryCode: z.string().nullable().optional(),
-    // The next three fields are sent only to the author.
-    isMailEnabled: z.boolean().optional(),
+    /** Null when the author was not asked. */
+    isMailEnabled: z.boolean().nullable().optional(),
+    // The next two fields are sent only to the author.
     /** Counts the readers' replies and their closure. One is unread while it exceeds `seenUpdateCount`. */
     updateCount: z.int().optional(),
     seenUpdateCount: z.int().optional(),

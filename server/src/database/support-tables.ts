@@ -8,7 +8,8 @@ export interface SupportConversationColumns {
     isReaderLossReported: Generated<boolean>;
     callbackPhone: string | null;
     countryCode: string | null;
-    isMailEnabled: boolean;
+    /** Null for a request from before the choice existed. Its author gets no e-mail. */
+    isMailEnabled: boolean | null;
     closedBy: string | null;
     closedByName: string | null;
     /** Counts the readers' replies and their closure. */

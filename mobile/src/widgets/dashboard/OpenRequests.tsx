@@ -4,6 +4,7 @@ import { MAX_PAGE_SIZE, type SupportRequest } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useRepliedSupportRequests } from '@shared/hooks/support-queue/use-open-support-requests';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { useAnnouncement } from '@shared/lib/accessibility';
 import { getElapsedTime } from '@shared/lib/elapsed-time';
@@ -50,8 +51,12 @@ export function OpenRequests({ requests }: OpenRequestsProps) {
     const totalUrgentCount = useDashboard().data?.openUrgentRequestCount ?? 0;
     // The page is polled more often than the figures, so they count only when it is full.
     const urgentCount = Math.max(urgentRequests.length, requests.length === MAX_PAGE_SIZE ? totalUrgentCount : 0);
+    const hasRepliedRequests = Boolean(useRepliedSupportRequests().data?.length);
     const openQueue = () => navigation.navigate('SupportQueue', { status: 'open' });
     const openRequest = ({ id }: SupportRequest) => navigation.navigate('SupportRequest', { requestId: id });
+
+    // "No open requests" would be false comfort above an unanswered message.
+    if (requests.length === 0 && hasRepliedRequests) return <RepliedRequests />;
 
     return (
         <>

@@ -18,10 +18,10 @@ import { Linking } from 'react-native';
 
 interface AuthorRowsProps {
     person: NonNullable<SupportRequest['person']>;
-    callbackPhone: string | null | undefined;
+    request: SupportRequest;
 }
 
-function AuthorRows({ person, callbackPhone }: AuthorRowsProps) {
+function AuthorRows({ person, request: { callbackPhone, isMailEnabled } }: AuthorRowsProps) {
     const { t } = useTranslation('supportQueue');
     const navigation = useNavigation();
 
@@ -39,7 +39,13 @@ function AuthorRows({ person, callbackPhone }: AuthorRowsProps) {
                 onPress={() => navigation.navigate('Person', { userId: person.id })}
             />
             {callbackPhone ? <PhoneRow name={t('request.callbackPhone')} phoneNumber={callbackPhone} /> : null}
-            <Row icon="mail" title={t('request.email')} hasChevron={false} onPress={openMailApp} />
+            <Row
+                icon="mail"
+                title={t('request.email')}
+                subtitle={isMailEnabled === false ? t('request.mailDeclined') : undefined}
+                hasChevron={false}
+                onPress={openMailApp}
+            />
         </RowGroup>
     );
 }
@@ -71,7 +77,7 @@ function RequestBody({ request, dataUpdatedAt }: { request: SupportRequest; data
             {request.hasUndeliveredAlert && (
                 <Banner tone="warning" icon="mail" title={t('undelivered.title')} message={t('undelivered.message')} />
             )}
-            <AuthorRows person={request.person} callbackPhone={request.callbackPhone} />
+            <AuthorRows person={request.person} request={request} />
             <RequestSummary request={request} />
             {request.readerIds && request.readers && (
                 <Banner

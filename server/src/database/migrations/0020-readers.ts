@@ -3,13 +3,12 @@ import { sql, type Kysely } from 'kysely';
 /** Adds a request's chosen readers, its contact details and its replies. */
 export async function up(database: Kysely<unknown>): Promise<void> {
     await sql`
-        -- The author of an earlier request could not decline e-mails, so they get none.
         alter table support_requests
             add column reader_ids uuid[],
             add column is_reader_loss_reported boolean not null default false,
             add column callback_phone text,
             add column country_code text,
-            add column is_mail_enabled boolean not null default false,
+            add column is_mail_enabled boolean,
             add column closed_by uuid references users on delete set null,
             add column closed_by_name text,
             add column update_count integer not null default 0,

@@ -1,4 +1,3 @@
-import type { SupportRequestInput } from '@nookwell/contract';
 import type { SupportFormParams } from '@shared/config/navigation';
 import { useQueueItem } from '@shared/hooks/offline-queue';
 
@@ -15,7 +14,7 @@ export function useSupportFormDefaults({
     const rejectedBody = useQueueItem('supportRequest', editLocalId)?.request.body;
     const rejectedReply = useQueueItem('authorReply', replyLocalId)?.request.body;
     const previousRequest = previousRequestId ? findCachedRequest(previousRequestId) : undefined;
-    const source: Partial<SupportRequestInput> | undefined = rejectedBody ?? previousRequest;
+    const source = rejectedBody ?? previousRequest;
     // The choices for an unknown request may have been narrower than the defaults, so the author makes them again.
     const isSourceUnknown = previousRequestId !== undefined && !previousRequest;
 

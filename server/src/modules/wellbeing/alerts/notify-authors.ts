@@ -36,7 +36,7 @@ export const updateMail: MailType<{ orgId: string; userId: string }> = {
 /** Enqueues one mail per author, unless they declined it on the form. */
 export function notifyAuthors(
     transaction: Database,
-    requests: { orgId: string; userId: string; isMailEnabled: boolean }[]
+    requests: { orgId: string; userId: string; isMailEnabled: boolean | null }[]
 ): Promise<void> {
     const payloads = requests.filter(request => request.isMailEnabled).map(({ orgId, userId }) => ({ orgId, userId }));
     return enqueueMails(transaction, updateMail, payloads, {

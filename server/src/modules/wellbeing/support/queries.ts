@@ -29,15 +29,9 @@ const REQUEST_COLUMNS = [
     'supportRequests.readerIds',
 ] as const;
 
-const CONTACT_COLUMNS = ['supportRequests.callbackPhone', 'supportRequests.countryCode'] as const;
+const CONTACT_COLUMNS = ['supportRequests.callbackPhone', 'supportRequests.countryCode', 'isMailEnabled'] as const;
 
-export const AUTHOR_COLUMNS = [
-    ...REQUEST_COLUMNS,
-    ...CONTACT_COLUMNS,
-    'isMailEnabled',
-    'updateCount',
-    'seenUpdateCount',
-] as const;
+export const AUTHOR_COLUMNS = [...REQUEST_COLUMNS, ...CONTACT_COLUMNS, 'updateCount', 'seenUpdateCount'] as const;
 
 export const REPLY_COLUMNS = ['id', 'localId', 'isFromAuthor', 'senderId', 'senderName', 'text', 'createdAt'] as const;
 

@@ -82,6 +82,11 @@ describe('a request that loses its last reader', () => {
     it.each([
         ['removed', removePerson],
         ['demoted', (owner, reader) => changeRole(owner, reader, 'employee')],
+        [
+            'narrowed',
+            (owner, { user }) =>
+                owner.callApi(apiRoutes.changeRole, { params: { id: user.id }, body: { adminScope: 'workstation' } }),
+        ],
     ])('e-mails its author once when that reader is %s', async (_description, endAccess) => {
         const { owner, reader, author } = await createComplaint(server);
         await endAccess(owner, reader);

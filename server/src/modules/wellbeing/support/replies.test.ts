@@ -178,7 +178,7 @@ describe("the author's e-mail", () => {
 
 describe('contact details', () => {
     it('reach the reader', async () => {
-        const contact = { callbackPhone: '+49 30 1234567', countryCode: 'DE' };
+        const contact = { callbackPhone: '+49 30 1234567', countryCode: 'DE', isMailEnabled: false };
         const { reader, request } = await createComplaint(server, contact);
         expect(await getRequest(reader, request)).toMatchObject(contact);
     });
