@@ -11,8 +11,8 @@ interface FunnelBarProps {
 export function FunnelBar({ title, value, share }: FunnelBarProps) {
     return (
         <View className="gap-1.5">
-            <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-                <Text variant="strong" className="shrink">
+            <View className="flex-row items-end gap-3">
+                <Text variant="strong" className="flex-1">
                     {title}
                 </Text>
                 <Text variant="title">{value}</Text>

@@ -48,7 +48,7 @@ export function RemindAllCard({ filter, search }: { filter: ReminderAudience['fi
     return (
         <Card className="gap-1 py-3.5">
             <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-                <Text variant="strong" className="shrink grow">
+                <Text variant="strong" className="shrink grow basis-[6rem]">
                     {recipientCount > 0 ? t('reach.count', { count: recipientCount }) : t('reach.nobody')}
                 </Text>
                 {recipientCount > 0 && (

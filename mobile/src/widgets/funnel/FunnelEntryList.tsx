@@ -6,7 +6,7 @@ import { apiRoutes, type FunnelEntry, type FunnelFilter, type Invite } from '@no
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
 import { useFunnelEntries } from '@shared/hooks/funnel/use-funnel';
-import { EmptyState, Hint, QueryList } from '@shared/ui';
+import { EmptyState, Hint, QueryList, SectionHeading } from '@shared/ui';
 import type { IllustrationName } from '@shared/ui/illustrations';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +21,7 @@ const EMPTY_ILLUSTRATIONS: Record<FunnelFilter, IllustrationName> = {
     signed_off: 'people',
 };
 
+const MIXED_FILTERS: FunnelFilter[] = ['outstanding', 'invited'];
 const ASSESSED_FILTERS: FunnelFilter[] = ['assessed', 'signed_off'];
 
 function refreshFunnel(): Promise<void> {
@@ -47,6 +48,13 @@ export function FunnelEntryList({ filter, search }: { filter: FunnelFilter; sear
                 query={{ ...query, refetch: refreshFunnel }}
                 renderItem={renderEntry}
                 getSectionKey={entry => entry.type}
+                renderSectionHeader={
+                    MIXED_FILTERS.includes(filter)
+                        ? ({ type }) => (
+                              <SectionHeading title={t(type === 'member' ? 'filter.joined' : 'filter.not_joined')} />
+                          )
+                        : undefined
+                }
                 header={
                     hasEntries &&
                     !ASSESSED_FILTERS.includes(filter) && <RemindAllCard filter={filter} search={search} />
