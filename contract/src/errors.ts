@@ -29,6 +29,7 @@ export const ERROR_STATUSES = {
     edit_conflict: 409,
     assessment_superseded: 409,
     already_signed_off: 409,
+    risk_reopened: 409,
     request_closed: 409,
     limit_reached: 409,
     team_name_taken: 409,
