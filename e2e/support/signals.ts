@@ -1,13 +1,14 @@
-import { subDays } from 'date-fns/subDays';
 import { createQuestion } from './assessment.ts';
 import { createCheckIn } from './wellbeing.ts';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const STRUGGLING_LABEL = "I'm struggling now and would like help";
 
 /** Gives `member` one check-in for each `[days ago, mood, note]`. */
 export async function createPastCheckIns(member, checkIns) {
     for (const [dayCount, mood, note] of checkIns) {
-        await createCheckIn(member, { mood, note, createdAt: subDays(new Date(), dayCount).toISOString() });
+        await createCheckIn(member, { mood, note, createdAt: new Date(Date.now() - dayCount * DAY_MS).toISOString() });
     }
 }
 
