@@ -2,6 +2,7 @@ import type { AssessmentTables } from './assessment-tables.ts';
 import type { AuditTables } from './audit-tables.ts';
 import type { AuthenticationTables } from './authentication-tables.ts';
 import type { ContentTables } from './content-tables.ts';
+import type { IncidentTables } from './incident-tables.ts';
 import type { MailTables } from './mail-tables.ts';
 import type { OrganisationTables } from './organisation-tables.ts';
 import type { TeamTables } from './team-tables.ts';
@@ -21,4 +22,5 @@ export interface DatabaseSchema
         AssessmentTables,
         WellbeingTables,
         SignalTables,
+        IncidentTables,
         MailTables {}
