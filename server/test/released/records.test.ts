@@ -20,6 +20,8 @@ const BODY_CHANGES = {
     // A day counts a person who was removed later.
     '/checkin-days/2025-05-12': () => ({ employeeCount: 7, checkedInCount: 1, flaggedCount: 1 }),
     '/checkin-days/2025-05-12/checkins': () => ({ items: [{ note: 'Written before the removal.' }] }),
+    // Each of the five unused invites adds a row.
+    '/exports/people.csv': rows => [...rows, ...Array(5).fill({ Assessment: 'Not joined' })],
     // An organisation's own section is confidential, and an open action of a superseded assessment is listed.
     '/exports/risks.csv': rows => [
         ...rows.map(row =>
