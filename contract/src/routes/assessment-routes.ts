@@ -23,6 +23,7 @@ import {
     riskItemSchema,
     riskItemUpdateSchema,
 } from '../schemas/risk.ts';
+import { teamFilterSchema } from '../schemas/team.ts';
 import type { RouteTable } from './route-definition.ts';
 
 export const assessmentRoutes = {
@@ -143,7 +144,7 @@ export const assessmentRoutes = {
         summary: "List the actions within the caller's scope, earliest due date first",
         requiredRole: 'admin',
         requiredScope: 'any',
-        query: pageQuerySchema.extend({ status: actionFilterSchema.default('open') }),
+        query: pageQuerySchema.extend({ ...teamFilterSchema.shape, status: actionFilterSchema.default('open') }),
         status: 200,
         response: createPageSchema(actionSummarySchema),
     },

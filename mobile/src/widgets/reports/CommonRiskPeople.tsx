@@ -2,6 +2,7 @@ import { RowAvatar } from '@entities/people/RowAvatar';
 import { NoOpenRisks } from '@entities/risk/NoOpenRisks';
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import { SeverityBars } from '@entities/risk/SeverityBars';
+import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { useNavigation } from '@react-navigation/native';
 import { useOpenRisks, type OpenRiskFilter } from '@shared/hooks/reports/use-reports';
 import { QueryList, Row, Screen, Text } from '@shared/ui';
@@ -14,7 +15,7 @@ export function CommonRiskPeople({ risk }: { risk: OpenRiskFilter }) {
     const navigation = useNavigation();
     const query = useOpenRisks(risk);
     return (
-        <Screen title={t('risks.title')} body="fixed">
+        <Screen title={t('risks.title')} body="fixed" subheader={<TeamFilterChip />}>
             <QueryList
                 query={query}
                 header={

@@ -2,10 +2,12 @@ import { NoOpenRisks } from '@entities/risk/NoOpenRisks';
 import { RISK_STYLES } from '@entities/risk/risk-styles';
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import { SeverityBars } from '@entities/risk/SeverityBars';
+import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { useNavigation } from '@react-navigation/native';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
 import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
 import { useOpenRisks, type OpenRiskFilter } from '@shared/hooks/reports/use-reports';
+import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import { Chips, QueryList, Row, Screen } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +21,7 @@ export function OpenRiskList({ initialFilter = {} }: { initialFilter?: OpenRiskF
     const [colour, setColour] = useState(initialFilter.colour);
     const [section, setSection] = useState(initialFilter.section);
     const query = useOpenRisks({ colour, section });
+    const teamId = useTeamFilter()?.id;
     const sectionCounts = useDashboard().data?.openRisksBySection ?? [];
 
     const selectedCounts = sectionCounts.filter(counts => !section || counts.section === section);
@@ -54,11 +57,12 @@ export function OpenRiskList({ initialFilter = {} }: { initialFilter?: OpenRiskF
                             onChange={setSection}
                         />
                     )}
+                    <TeamFilterChip />
                 </>
             }
         >
             <QueryList
-                key={`${colour}:${section}`}
+                key={`${colour}:${section}:${teamId}`}
                 query={query}
                 getSectionKey={risk => risk.colour}
                 renderSectionHeader={risk => <RiskColourBadge colour={risk.colour} />}

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { callApi } from '@shared/api/http-client';
 import { createApiListQuery, invalidateRoutes } from '@shared/api/queries';
 import { useFreshRecord } from '@shared/hooks/editors/use-fresh-record';
+import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import type { RecordApi } from '@shared/lib/editors/record-writer';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
@@ -17,7 +18,7 @@ export function useReviewQueue() {
 /** Each fetch is logged in the listed people's access history, so it runs only while the screen is focused. */
 export function useActions(status: ActionFilter) {
     return useInfiniteQuery({
-        ...createApiListQuery(apiRoutes.listActions, { query: { status } }),
+        ...createApiListQuery(apiRoutes.listActions, { query: { status, teamId: useTeamFilter()?.id } }),
         enabled: useIsFocused(),
     });
 }

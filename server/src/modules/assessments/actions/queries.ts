@@ -18,8 +18,11 @@ import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { isActiveUser } from '../../accounts/members/active-user.ts';
 import { isActionVisible, isRiskItemVisible, riskItemScope } from '../../accounts/members/visibility.ts';
+import { isInTeam } from '../../accounts/teams/team-condition.ts';
 
 const RECENT_COMPLETION_DAYS = 30;
+
+type ActionQuery = PageQuery & { status: ActionFilter; teamId?: string };
 
 const dueDateKeySchema = z.tuple([z.iso.date(), timestampInputSchema, idSchema]);
 
@@ -110,18 +113,25 @@ export async function getActionSummary(database: Database, caller: MemberCaller,
 }
 
 /** Selects the actions of active users that are not completed, within the caller's scope. */
-export function isOpenAction(caller: MemberCaller, dueBefore?: string) {
+export function isOpenAction(caller: MemberCaller, dueBefore?: string, teamId?: string) {
     const eb = expressionBuilder<DatabaseSchema, 'actions'>();
     const isOpen = eb('actions.orgId', '=', caller.orgId)
         .and('completedAt', 'is', null)
         .and(isActiveUser('actions.userId', caller.orgId))
+        .and(isInTeam('actions.userId', teamId))
         .and(isActionVisible(caller));
     return dueBefore ? isOpen.and('dueSortDate', '<', dueBefore) : isOpen;
 }
 
 /** Earliest due date first; actions without one come last, oldest first. */
-function listOpenActions(database: Database, caller: MemberCaller, pageQuery: PageQuery, dueBefore?: string) {
-    return getPage(selectSummaries(database, caller.orgId).where(isOpenAction(caller, dueBefore)), pageQuery, {
+function listOpenActions(
+    database: Database,
+    caller: MemberCaller,
+    { status, teamId, ...pageQuery }: ActionQuery,
+    today: string
+) {
+    const isListed = isOpenAction(caller, status === 'overdue' ? today : undefined, teamId);
+    return getPage(selectSummaries(database, caller.orgId).where(isListed), pageQuery, {
         columns: ['dueSortDate', 'actions.createdAt', 'actions.id'],
         direction: 'asc',
         keySchema: dueDateKeySchema,
@@ -130,9 +140,10 @@ function listOpenActions(database: Database, caller: MemberCaller, pageQuery: Pa
 }
 
 /** Most recently completed first. */
-function listCompletedActions(database: Database, caller: MemberCaller, pageQuery: PageQuery) {
+function listCompletedActions(database: Database, caller: MemberCaller, { teamId, ...pageQuery }: ActionQuery) {
     const query = selectSummaries(database, caller.orgId)
         .where('completedAt', 'is not', null)
+        .where(isInTeam('actions.userId', teamId))
         .where(isRiskItemVisible(caller));
     return getPage(query, pageQuery, {
         columns: ['completedAt', 'actions.id'],
@@ -146,12 +157,12 @@ function listCompletedActions(database: Database, caller: MemberCaller, pageQuer
 export async function listActions(
     database: Database,
     caller: MemberCaller,
-    query: PageQuery & { status: ActionFilter },
+    query: ActionQuery,
     today: string
 ): Promise<Page<ActionSummary>> {
     const page =
         query.status === 'completed'
             ? await listCompletedActions(database, caller, query)
-            : await listOpenActions(database, caller, query, query.status === 'overdue' ? today : undefined);
+            : await listOpenActions(database, caller, query, today);
     return mapPage(page, row => convertSummary(row, today));
 }

@@ -13,17 +13,19 @@ import { getPage, mapPage } from '../../../database/pagination.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { isActiveUser } from '../../accounts/members/active-user.ts';
 import { isRiskItemVisible } from '../../accounts/members/visibility.ts';
+import { isInTeam } from '../../accounts/teams/team-condition.ts';
 
 const riskKeySchema = z.tuple([riskColourSchema, z.int(), idSchema]);
 
 /** The open items of active users' latest assessments, within the caller's scope. */
-export function selectOpenRisks(database: Database, caller: MemberCaller) {
+export function selectOpenRisks(database: Database, caller: MemberCaller, teamId?: string) {
     return database
         .selectFrom('riskItems')
         .where('riskItems.orgId', '=', caller.orgId)
         .where('status', '=', 'open')
         .where('supersededAt', 'is', null)
         .where(isActiveUser('riskItems.userId', caller.orgId))
+        .where(isInTeam('riskItems.userId', teamId))
         .where(isRiskItemVisible(caller));
 }
 
@@ -31,9 +33,15 @@ export function selectOpenRisks(database: Database, caller: MemberCaller) {
 export async function listOpenRisks(
     database: Database,
     caller: MemberCaller,
-    { colour, section, title, ...pageQuery }: ParsedRouteRequest<typeof apiRoutes.listOpenRisks>['query']
+    {
+        colour,
+        section,
+        title,
+        teamId,
+        ...pageQuery
+    }: ParsedRouteRequest<typeof apiRoutes.listOpenRisks>['query'] & { teamId?: string }
 ): Promise<Page<OpenRisk>> {
-    let query = selectOpenRisks(database, caller)
+    let query = selectOpenRisks(database, caller, teamId)
         .innerJoin('users', 'users.id', 'riskItems.userId')
         .select(['riskItems.id', 'assessmentId', 'section', 'title', 'colour', 'severity', 'userId', 'displayName']);
     if (colour) query = query.where('colour', '=', colour);
