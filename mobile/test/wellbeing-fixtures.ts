@@ -14,6 +14,7 @@ export function createCheckInRecord(body: object = {}) {
         workingSafely: null,
         note: null,
         source: 'manual',
+        timezone: null,
         createdAt: now,
     };
     return { id: createTestId(1), ...OWNER_IDS, ...defaults, receivedAt: now, ...body };
