@@ -153,7 +153,7 @@ it('names the active administrators to an employee', async () => {
     await owner.callApi(apiRoutes.removePerson, { params: { id: (await addAdministrator()).user.id } });
 
     expect((await employee.callApi(apiRoutes.listAdministrators)).items).toEqual([
-        { id: administrator.user.id, displayName: 'Administrator' },
-        { id: owner.user.id, displayName: 'Owner' },
+        { id: administrator.user.id, displayName: 'Administrator', adminScope: 'all' },
+        { id: owner.user.id, displayName: 'Owner', adminScope: 'all' },
     ]);
 });
