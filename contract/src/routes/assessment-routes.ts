@@ -95,7 +95,7 @@ export const assessmentRoutes = {
         summary: 'List current assessments that await sign-off, red first',
         requiredRole: 'admin',
         requiredScope: 'workstation',
-        query: pageQuerySchema,
+        query: pageQuerySchema.extend(teamFilterSchema.shape),
         status: 200,
         response: createPageSchema(assessmentSummarySchema),
     },

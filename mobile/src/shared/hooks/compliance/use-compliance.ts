@@ -11,8 +11,9 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 const ASSESSMENT_ROUTES = [apiRoutes.getAssessment, apiRoutes.getAssessmentState];
 
-export function useReviewQueue() {
-    return useInfiniteQuery(createApiListQuery(apiRoutes.listReviews));
+export function useReviewQueue(isEnabled = true) {
+    const query = { teamId: useTeamFilter()?.id };
+    return useInfiniteQuery({ ...createApiListQuery(apiRoutes.listReviews, { query }), enabled: isEnabled });
 }
 
 /** Each fetch is logged in the listed people's access history, so it runs only while the screen is focused. */
