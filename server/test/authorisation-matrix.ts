@@ -1,3 +1,4 @@
+import { INCIDENT_INPUT } from './incident-requests.ts';
 import { createTestEmail } from './test-server.ts';
 import { GUIDE_INPUT, QUESTION_INPUT } from './personal-records.ts';
 
@@ -202,6 +203,11 @@ export const AUTHORISATION_MATRIX = {
     getCheckInDay: [allowAdministrators(200, 'wellbeing'), createDateRequest],
     listDayCheckIns: [allowAdministrators(200, 'wellbeing'), createDateRequest],
     listDayAbsences: [allowAdministrators(200, 'wellbeing'), createDateRequest],
+    createIncident: [allowMembers(201), createBodyRequest({ localId: 'new', ...INCIDENT_INPUT })],
+    listIncidents: [allowMembers(200)],
+    countIncidents: [allowAdministrators(200, 'workstation')],
+    getIncident: [allowItsAdministrators(200, 'workstation'), createRecordRequest('incident')],
+    updateIncident: [allowItsAdministrators(200, 'workstation'), createRecordRequest('incident', { version: 1 })],
     listSignals: [allowAdministrators(200, 'wellbeing')],
     getSignalEntry: [allowOtherAdministrators(200, 'wellbeing'), createRecordRequest('user')],
     recordContact: [

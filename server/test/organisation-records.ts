@@ -1,4 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
+import { createIncident } from './incident-requests.ts';
 import { createTestEmail } from './test-accounts.ts';
 
 /** The records of the authorisation matrix that belong to no one person. */
@@ -6,6 +7,7 @@ export async function createOrganisationRecords(owner) {
     return {
         team: await owner.callApi(apiRoutes.createTeam, { body: { name: 'Sales' } }),
         otherTeam: await owner.callApi(apiRoutes.createTeam, { body: { name: 'Finance' } }),
+        incident: await createIncident(owner),
         invite: await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
         infoPage: await owner.callApi(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),
     };

@@ -2,6 +2,7 @@ import { accountRoutes } from './account-routes.ts';
 import { assessmentRoutes } from './assessment-routes.ts';
 import { contentRoutes } from './content-routes.ts';
 import { funnelRoutes } from './funnel-routes.ts';
+import { incidentRoutes } from './incident-routes.ts';
 import { inviteRoutes } from './invite-routes.ts';
 import { organisationRoutes } from './organisation-routes.ts';
 import { peopleRoutes } from './people-routes.ts';
@@ -27,6 +28,7 @@ export const apiRoutes = {
     ...wellbeingRoutes,
     ...reportRoutes,
     ...signalRoutes,
+    ...incidentRoutes,
 };
 
 export type RouteName = keyof typeof apiRoutes;

@@ -31,6 +31,8 @@ const auditEventTypeSchema = z.enum([
     'assessment_signed_off',
     'reassessment_requested',
     'reminders_sent',
+    'incident_recorded',
+    'incident_updated',
     'settings_changed',
     'schedule_changed',
     'assessment_exported',
@@ -63,7 +65,16 @@ export const accessEventSchema = z.object({
     /** The name at the time. The name and address are null when that person has deleted their account. */
     administratorName: z.string().nullable(),
     administratorEmail: z.string().nullable().default(null),
-    recordType: z.enum(['assessment', 'check_ins', 'support_request', 'people_list', 'risks', 'signals', 'training']),
+    recordType: z.enum([
+        'assessment',
+        'check_ins',
+        'incidents',
+        'support_request',
+        'people_list',
+        'risks',
+        'signals',
+        'training',
+    ]),
     accessType: z.enum(['opened', 'exported']),
     createdAt: timestampSchema,
 });

@@ -9,6 +9,7 @@ export { registerSignInRoutes } from './accounts/sign-in/routes.ts';
 export { registerTeamRoutes } from './accounts/teams/routes.ts';
 export { registerWorkingDaysRoutes } from './accounts/working-days/routes.ts';
 export { registerActionRoutes } from './assessments/actions/routes.ts';
+export { registerIncidentRoutes } from './assessments/incidents/routes.ts';
 export { registerReassessmentRoutes } from './assessments/reassessment/routes.ts';
 export { registerReminderRoutes } from './assessments/reminders/routes.ts';
 export { registerReviewRoutes } from './assessments/reviews/routes.ts';

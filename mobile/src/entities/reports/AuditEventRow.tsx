@@ -18,6 +18,8 @@ const EVENT_ICONS: Record<AuditEventType, IconName> = {
     team_deleted: 'trash-2',
     person_team_changed: 'users',
     teams_imported: 'users',
+    incident_recorded: 'plus-circle',
+    incident_updated: 'edit-2',
     question_created: 'plus-circle',
     question_edited: 'edit-2',
     question_retired: 'archive',

@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { expect, it } from 'vitest';
 import { AUTHORISATION_MATRIX } from '../../../../test/authorisation-matrix.ts';
+import { createIncident } from '../../../../test/incident-requests.ts';
 import { listAllPages } from '../../../../test/list-all-pages.ts';
 import { createPersonalRecords } from '../../../../test/personal-records.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
@@ -13,6 +14,7 @@ const READING_ROUTE_NAMES = [
     'recordContact',
     'signOffAssessment',
     'updateAction',
+    'updateIncident',
     'updateSupportRequest',
 ];
 
@@ -20,6 +22,7 @@ it("records every response that gives an administrator an employee's text, check
     const { owner, addEmployee } = await server.createOrganisation();
     const employee = await addEmployee();
     const records = await createPersonalRecords(employee, owner, EMPLOYEE_TEXT);
+    records.incident = await createIncident(employee, { description: EMPLOYEE_TEXT });
     const confidentialTexts = [EMPLOYEE_TEXT, records.checkIn.id, records.riskItem.id];
     const countAccessEvents = async () => (await listAllPages(employee, apiRoutes.listAccessEvents)).length;
     const isRecordedByRoute = {};
@@ -39,15 +42,18 @@ it("records every response that gives an administrator an employee's text, check
         exportRisks: true,
         getAction: true,
         getAssessment: true,
+        getIncident: true,
         getSignalEntry: true,
         getSupportRequest: true,
         listActions: true,
         listDayCheckIns: true,
+        listIncidents: true,
         listOpenRisks: true,
         listPersonCheckIns: true,
         recordContact: true,
         signOffAssessment: true,
         updateAction: true,
+        updateIncident: true,
         updateSupportRequest: true,
     });
 });

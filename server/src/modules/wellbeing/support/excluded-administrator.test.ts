@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { apiRoutes } from '@nookwell/contract';
 import { expect, it } from 'vitest';
 import { AUTHORISATION_MATRIX } from '../../../../test/authorisation-matrix.ts';
+import { createIncident } from '../../../../test/incident-requests.ts';
 import { createPersonalRecords } from '../../../../test/personal-records.ts';
 import {
     chooseReaders,
@@ -70,7 +71,7 @@ async function sendRemindersAfter(minutes) {
 it('gives the same response to every read before and after the hidden requests', async () => {
     const { owner, addAdministrator, addEmployee } = await server.createOrganisation();
     const [reader, author] = [await addAdministrator(), await addEmployee()];
-    const records = await createPersonalRecords(author, owner, 'Text');
+    const records = { ...(await createPersonalRecords(author, owner, 'Text')), incident: await createIncident(author) };
     await server.waitForJobs();
     // A first read adds to the access history and the audit log.
     await readEverything(owner, records);
