@@ -93,6 +93,8 @@ const format2Schema = z.discriminatedUnion('kind', [
             skippedQuestionIds: z.array(z.string()).optional(),
             startedAt: z.string().optional(),
             restartedAt: z.string().optional(),
+            note: z.string().optional(),
+            noteEditedAt: z.string().optional(),
             createdAt,
         }),
     }),
