@@ -30,6 +30,7 @@ export const ERROR_STATUSES = {
     assessment_superseded: 409,
     already_signed_off: 409,
     risk_reopened: 409,
+    risk_changed: 409,
     request_closed: 409,
     limit_reached: 409,
     team_name_taken: 409,

@@ -73,6 +73,8 @@ export type RootStackParamList = {
     Assessment: undefined;
     RiskAssessment: undefined;
     RiskItem: { riskItemId: string };
+    RiskRecord: { riskItemId: string };
+    UncheckedRisks: undefined;
     AssessmentHistory: undefined;
     AssessmentDetail: { assessmentId: string; view?: 'risks' | 'answers' };
     TrainingItem: { trainingId: string };
