@@ -4,6 +4,7 @@ import { createPageSchema, pageQuerySchema, riskColourSchema } from '../schemas/
 import { sectionSchema } from '../schemas/question.ts';
 import { dashboardSchema, insightsSchema } from '../schemas/report.ts';
 import { openRiskSchema } from '../schemas/risk.ts';
+import { teamFilterSchema } from '../schemas/team.ts';
 import { createLineSchema } from '../schemas/text.ts';
 import type { RouteTable } from './route-definition.ts';
 
@@ -14,6 +15,7 @@ export const reportRoutes = {
         summary: 'Get the dashboard figures',
         requiredRole: 'admin',
         requiredScope: 'any',
+        query: teamFilterSchema,
         status: 200,
         response: dashboardSchema,
     },
@@ -27,6 +29,7 @@ export const reportRoutes = {
             colour: riskColourSchema.exclude(['green']).optional(),
             section: sectionSchema.optional(),
             title: createLineSchema(TEXT_LIMITS.title).optional(),
+            ...teamFilterSchema.shape,
         }),
         status: 200,
         response: createPageSchema(openRiskSchema),
@@ -37,6 +40,7 @@ export const reportRoutes = {
         summary: 'Get the most common risks and weekly trends',
         requiredRole: 'admin',
         requiredScope: 'any',
+        query: teamFilterSchema,
         status: 200,
         response: insightsSchema,
     },

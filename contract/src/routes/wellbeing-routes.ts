@@ -23,6 +23,7 @@ import {
     supportSeenInputSchema,
     supportUpdateSchema,
 } from '../schemas/support.ts';
+import { teamFilterSchema } from '../schemas/team.ts';
 import type { RouteTable } from './route-definition.ts';
 
 export const wellbeingRoutes = {
@@ -51,6 +52,7 @@ export const wellbeingRoutes = {
         requiredRole: 'admin',
         requiredScope: 'wellbeing',
         params: z.object({ date: calendarDateSchema }),
+        query: teamFilterSchema,
         status: 200,
         response: checkInDaySchema,
     },
@@ -72,7 +74,7 @@ export const wellbeingRoutes = {
         requiredRole: 'admin',
         requiredScope: 'wellbeing',
         params: z.object({ date: calendarDateSchema }),
-        query: pageQuerySchema,
+        query: pageQuerySchema.extend(teamFilterSchema.shape),
         status: 200,
         response: createPageSchema(personReferenceSchema),
     },

@@ -8,6 +8,7 @@ import {
     timestampSchema,
 } from './common.ts';
 import { deviceTimezoneSchema } from './organisation.ts';
+import { teamFilterSchema } from './team.ts';
 import { allowBlank, createParagraphSchema } from './text.ts';
 
 const checkInSourceSchema = z.enum(['manual', 'scheduled']);
@@ -47,14 +48,20 @@ export type ReviewedCheckIn = z.infer<typeof reviewedCheckInSchema>;
 
 export const checkInDaySchema = z.object({
     employeeCount: z.int(),
-    checkedInCount: z.int(),
+    /** Null for a team with fewer than `MIN_PEOPLE_PER_AVERAGE` working employees. */
+    checkedInCount: z.int().nullable(),
     /** Employees who had the day off or were away. The two counts above leave them out. */
     notWorkingCount: z.int().default(0),
     flaggedCount: z.int(),
     /** The check-ins that are neither flagged nor have a note. A mood with none is omitted. */
     otherMoods: z.array(z.object({ mood: z.int(), count: z.int() })),
+    /** True if `otherMoods` is empty because fewer than `MIN_PEOPLE_PER_AVERAGE` people made those check-ins. */
+    areMoodsWithheld: z.boolean().default(false),
 });
 
 /** `notable` selects the check-ins that are flagged or have a note. */
-export const dayCheckInsQuerySchema = pageQuerySchema.extend({ filter: z.enum(['all', 'notable']).default('all') });
+export const dayCheckInsQuerySchema = pageQuerySchema.extend({
+    filter: z.enum(['all', 'notable']).default('all'),
+    ...teamFilterSchema.shape,
+});
 export type DayCheckInsQuery = z.output<typeof dayCheckInsQuerySchema>;

@@ -1,12 +1,16 @@
 import * as z from 'zod';
 import { riskColourSchema } from './common.ts';
 
-/** Risks and actions count within the caller's scope. A figure outside it is null. */
+/**
+ * Risks and actions count within the caller's scope. A figure outside it is null. A team filter narrows everything but
+ * the request counts and `setup`.
+ */
 export const dashboardSchema = z.object({
     /** Active users with the employee role: the denominator of `currentAssessmentCount`. */
     employeeCount: z.int(),
     /** The employees who are working today: the denominator of `checkedInTodayCount`. */
     workingTodayCount: z.int().nullable().default(null),
+    /** Also null for a team with fewer than `MIN_PEOPLE_PER_AVERAGE` working employees. */
     checkedInTodayCount: z.int().nullable(),
     currentAssessmentCount: z.int().nullable(),
     openRedCount: z.int(),
@@ -34,7 +38,10 @@ const trendWeekSchema = z.object({
     weekStart: z.string(),
     /** Risk items that were open at the end of the week. */
     openRiskCount: z.int(),
-    /** The share of employees, 0 to 1, who checked in at least once in the week. Null for scope `workstation`. */
+    /**
+     * The share of employees, 0 to 1, who checked in at least once in the week. Null for scope `workstation`, and for a
+     * team with fewer than `MIN_PEOPLE_PER_AVERAGE` working employees.
+     */
     checkInRate: z.number().nullable(),
     /** Null when fewer than `MIN_PEOPLE_PER_AVERAGE` people checked in, and for scope `workstation`. */
     averageMood: z.number().nullable(),
@@ -42,6 +49,9 @@ const trendWeekSchema = z.object({
 export type TrendWeek = z.infer<typeof trendWeekSchema>;
 
 export const insightsSchema = z.object({
+    /** True for a team of fewer than `MIN_PEOPLE_PER_AVERAGE` employees. Its trend omits confidential risks. */
+    isSmallTeam: z.boolean().default(false),
+    /** Omits a confidential risk that fewer than `MIN_PEOPLE_PER_AVERAGE` people have. */
     commonRisks: z.array(
         z.object({ title: z.string(), section: z.string(), colour: riskColourSchema, personCount: z.int() })
     ),

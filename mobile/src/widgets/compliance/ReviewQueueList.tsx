@@ -1,4 +1,5 @@
 import { AssessmentRow } from '@entities/assessment/AssessmentRow';
+import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { useNavigation } from '@react-navigation/native';
 import { useReviewQueue } from '@shared/hooks/compliance/use-compliance';
 import { EmptyState, QueryList, Screen, Text } from '@shared/ui';
@@ -9,7 +10,7 @@ export function ReviewQueueList() {
     const navigation = useNavigation();
     const query = useReviewQueue();
     return (
-        <Screen body="fixed" title={t('reviews.title')}>
+        <Screen body="fixed" title={t('reviews.title')} subheader={<TeamFilterChip />}>
             <QueryList
                 query={query}
                 renderItem={assessment => (

@@ -1,4 +1,5 @@
 import { PersonRow } from '@entities/people/PersonRow';
+import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { useNavigation } from '@react-navigation/native';
 import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
 import { useEmployeesByAssessment } from '@shared/hooks/people/use-people';
@@ -28,7 +29,10 @@ export function AssessmentStatusList() {
             title={t('assessments.title')}
             body="fixed"
             subheader={
-                <Chips label={t('assessments.filterLabel')} options={options} value={status} onChange={setStatus} />
+                <>
+                    <Chips label={t('assessments.filterLabel')} options={options} value={status} onChange={setStatus} />
+                    <TeamFilterChip />
+                </>
             }
         >
             <QueryList

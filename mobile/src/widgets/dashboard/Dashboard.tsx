@@ -1,6 +1,7 @@
 import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { SetupChecklist } from '@features/dashboard/SetupChecklist';
 import { NotificationPermissionBanner } from '@features/prompts/NotificationPermissionBanner';
+import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { apiRoutes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
@@ -44,7 +45,10 @@ function SupportRequests({ hasFigures }: { hasFigures: boolean }) {
     );
 }
 
-/** Requests and figures load separately, so that a failure of the figures never hides an urgent request. */
+/**
+ * Ordered by urgency. Requests and figures load separately, so that a failure of the figures never hides an urgent
+ * request. The team filter applies only to what follows its chip.
+ */
 export function Dashboard() {
     const { t } = useTranslation('dashboard');
     const navigation = useNavigation();
@@ -66,6 +70,7 @@ export function Dashboard() {
         >
             {hasWellbeingScope && <SupportRequests hasFigures={dashboardQuery.data !== undefined} />}
             {hasWellbeingScope && <SignalsCard />}
+            <TeamFilterChip />
             <QueryView query={dashboardQuery} skeleton={<FiguresSkeleton />}>
                 {dashboard => {
                     const checklist = canSetUp && <SetupChecklist setup={dashboard.setup} />;

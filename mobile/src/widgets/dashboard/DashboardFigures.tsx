@@ -65,6 +65,7 @@ function OpenRisksCard({ dashboard: { openRedCount, openRisksBySection } }: { da
 export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
     const { t } = useTranslation(['dashboard', 'prompts']);
     const hasFunnel = useHasScope('workstation');
+    const hasCheckIns = useHasScope('wellbeing');
     const { formatNumber } = useFormatters();
     const navigation = useNavigation();
     const { employeeCount, checkedInTodayCount, currentAssessmentCount, pendingReviewCount, overdueActionCount } =
@@ -73,7 +74,7 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
         <>
             <FadeIn index={1}>
                 <View className="flex-row flex-wrap gap-3">
-                    {checkedInTodayCount !== null && (
+                    {hasCheckIns && (
                         <ShareTile
                             title={t('figures.checkedIn')}
                             count={checkedInTodayCount}

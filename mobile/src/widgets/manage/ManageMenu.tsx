@@ -1,10 +1,12 @@
 import { StarterSetOffer } from '@features/editors/StarterSetOffer';
 import { ReminderSettingsRow } from '@features/reminders/ReminderSettingsRow';
+import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { useNavigation } from '@react-navigation/native';
 import { useQuestions } from '@shared/hooks/assessment/use-questions';
 import { useDashboard } from '@shared/hooks/dashboard/use-dashboard';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useHasScope, useMe } from '@shared/hooks/session';
+import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { refreshMe } from '@shared/lib/session/membership';
@@ -52,6 +54,8 @@ export function ManageMenu() {
     const questionsQuery = useQuestions();
     const libraryQuery = useTrainingLibrary();
     const dashboardQuery = useDashboard();
+
+    const team = useTeamFilter();
 
     const schedule = organisation.checkInSchedule;
     const pendingReviewCount = dashboardQuery.data?.pendingReviewCount ?? 0;
@@ -129,6 +133,7 @@ export function ManageMenu() {
                     />
                 </RowGroup>
             )}
+            {team && <TeamFilterChip />}
             <RowGroup title={t('menu.followUp')}>
                 {hasWorkstationScope && (
                     <Row

@@ -1,12 +1,15 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
 import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
+import { WithheldFigures } from '@entities/reports/WithheldFigures';
 import { DayPicker } from '@features/reports/DayPicker';
+import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { apiRoutes, getCalendarDate, isCheckInFlagged, type ReviewedCheckIn } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { useCheckInDay, useDayAbsences, useDayCheckIns } from '@shared/hooks/reports/use-check-in-review';
 import { useHasScope, useMe } from '@shared/hooks/session';
+import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import {
     Button,
@@ -39,9 +42,10 @@ function DayList({ date, tab, header }: DayListProps) {
     const { t } = useTranslation(['reports', 'checkIn']);
     const navigation = useNavigation();
     const canEditSchedule = useHasScope('all');
-    // Naming everyone is logged in their access history, so it is asked for per day.
-    const [namedDate, setNamedDate] = useState<string | null>(null);
-    const isEveryoneNamed = namedDate === date;
+    // Naming everyone is logged in their access history, so it is asked for per day and team.
+    const listKey = `${date} ${useTeamFilter()?.id}`;
+    const [namedList, setNamedList] = useState<string | null>(null);
+    const isEveryoneNamed = namedList === listKey;
     const checkInsQuery = useDayCheckIns(date, isEveryoneNamed ? 'all' : 'notable', tab === 'present');
     const dayQuery = useCheckInDay(date);
     const absencesQuery = useDayAbsences(date, tab === 'absent');
@@ -74,6 +78,8 @@ function DayList({ date, tab, header }: DayListProps) {
 
     const checkIns = checkInsQuery.data ?? [];
     const unnamedMoods = isEveryoneNamed ? [] : dayQuery.data?.otherMoods;
+    const areMoodsWithheld = !isEveryoneNamed && dayQuery.data?.areMoodsWithheld;
+    const showNames = () => setNamedList(listKey);
     const unflaggedHeading = t(isEveryoneNamed ? 'checkIn:review.otherHeading' : 'checkIn:review.notesHeading');
     const renderHeading = (checkIn: ReviewedCheckIn) => (
         <SectionHeading title={isCheckInFlagged(checkIn) ? t('checkIn:review.flaggedHeading') : unflaggedHeading} />
@@ -81,7 +87,18 @@ function DayList({ date, tab, header }: DayListProps) {
     const footer = !checkInsQuery.hasNextPage && (
         <>
             {unnamedMoods && unnamedMoods.length > 0 && (
-                <MoodDistribution moodCounts={unnamedMoods} onShowNames={() => setNamedDate(date)} />
+                <MoodDistribution moodCounts={unnamedMoods} onShowNames={showNames} />
+            )}
+            {areMoodsWithheld && (
+                <WithheldFigures figure="moods">
+                    <Button
+                        size="small"
+                        variant="surface"
+                        icon="eye"
+                        label={t('checkIn:review.showNames')}
+                        onPress={showNames}
+                    />
+                </WithheldFigures>
             )}
             {!unnamedMoods && <ErrorNotice error={dayQuery.error} onRetry={dayQuery.refetch} />}
             {checkIns.length > 0 && <Hint icon="eye" text={t('checkIns.accessHint')} />}
@@ -102,7 +119,8 @@ function DayList({ date, tab, header }: DayListProps) {
             )}
             footer={checkInsQuery.data && footer}
             empty={
-                unnamedMoods?.length === 0 && (
+                unnamedMoods?.length === 0 &&
+                !areMoodsWithheld && (
                     <EmptyState
                         illustration="checkIns"
                         title={t('checkIns.emptyTitle')}
@@ -137,6 +155,7 @@ export function CheckInReview() {
 
     const header = (
         <>
+            <TeamFilterChip />
             <DayPicker
                 value={date}
                 maximum={latestDate}

@@ -1,3 +1,4 @@
+import { WithheldFigures } from '@entities/reports/WithheldFigures';
 import { getIsoWeekday } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useCheckInDay } from '@shared/hooks/reports/use-check-in-review';
@@ -13,6 +14,7 @@ export function DaySummary({ date }: { date: string }) {
     if (!day) return isPending ? <Skeleton className="h-36" /> : null;
     const notWorkingText = day.notWorkingCount > 0 && t('prompts:review.notWorking', { count: day.notWorkingCount });
     if (day.employeeCount === 0) return notWorkingText && <Hint icon="calendar" text={notWorkingText} />;
+    if (day.checkedInCount === null) return <WithheldFigures figure="rate" />;
 
     const share = calculateShare(day.checkedInCount, day.employeeCount);
     return (

@@ -1,13 +1,15 @@
+import { WithheldFigures } from '@entities/reports/WithheldFigures';
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { TrendCard } from '@features/reports/TrendCard';
+import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { MIN_PEOPLE_PER_AVERAGE, type Insights } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useInsights } from '@shared/hooks/reports/use-reports';
 import { useHasScope } from '@shared/hooks/session';
-import { EmptyState, QueryView, Row, RowGroup, Screen, Skeleton } from '@shared/ui';
+import { EmptyState, Hint, QueryView, Row, RowGroup, Screen, Skeleton } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 function CommonRisks({ risks }: { risks: Insights['commonRisks'] }) {
@@ -41,25 +43,30 @@ function InsightsBody({ insights }: { insights: Insights }) {
     const navigation = useNavigation();
     const { formatNumber, formatPercent } = useFormatters();
     const hasCheckIns = useHasScope('wellbeing');
+    const hasWorkstationRisks = useHasScope('workstation');
+    const isWithheld = hasCheckIns && insights.isSmallTeam;
     const hasActivity = [...insights.weeks, ...insights.previousWeeks].some(
         week => week.openRiskCount > 0 || (week.checkInRate ?? 0) > 0
     );
-    if (!hasActivity && insights.commonRisks.length === 0) {
+    if (!hasActivity && !isWithheld && insights.commonRisks.length === 0) {
         return (
             <EmptyState illustration="insights" title={t('insights.emptyTitle')} message={t('insights.emptyMessage')} />
         );
     }
     return (
         <>
-            <TrendCard
-                insights={insights}
-                metric="openRiskCount"
-                title={t('insights.openRisks')}
-                note={t('insights.openRisksNote')}
-                formatValue={formatNumber}
-                link={{ label: t('dashboard:risks.seeAll'), onPress: () => navigation.navigate('OpenRisks') }}
-            />
-            {hasCheckIns && (
+            {isWithheld && <WithheldFigures figure="trends" />}
+            {(hasWorkstationRisks || !isWithheld) && (
+                <TrendCard
+                    insights={insights}
+                    metric="openRiskCount"
+                    title={t('insights.openRisks')}
+                    note={t('insights.openRisksNote')}
+                    formatValue={formatNumber}
+                    link={{ label: t('dashboard:risks.seeAll'), onPress: () => navigation.navigate('OpenRisks') }}
+                />
+            )}
+            {hasCheckIns && !isWithheld && (
                 <>
                     <TrendCard
                         insights={insights}
@@ -81,6 +88,9 @@ function InsightsBody({ insights }: { insights: Insights }) {
                 </>
             )}
             {insights.commonRisks.length > 0 && <CommonRisks risks={insights.commonRisks} />}
+            {hasCheckIns && !isWithheld && (
+                <Hint text={t('dashboard:withheld.commonRisks', { count: MIN_PEOPLE_PER_AVERAGE })} />
+            )}
             <ScopeNotice />
         </>
     );
@@ -91,6 +101,7 @@ export function InsightsOverview() {
     const query = useInsights();
     return (
         <Screen title={t('insights.title')} onRefresh={query.refetch}>
+            <TeamFilterChip />
             <QueryView
                 query={query}
                 skeleton={

@@ -17,7 +17,9 @@ export function usePeople(filter: PeopleFilter, search: string) {
 /** The list behind a figure, so it is refetched whenever it is opened. */
 export function useEmployeesByAssessment(isDue: boolean) {
     return useInfiniteQuery({
-        ...createApiListQuery(apiRoutes.listPeople, { query: { role: 'employee', isAssessmentDue: String(isDue) } }),
+        ...createApiListQuery(apiRoutes.listPeople, {
+            query: { role: 'employee', isAssessmentDue: String(isDue), teamId: useTeamFilter()?.id },
+        }),
         enabled: useIsFocused(),
         staleTime: 0,
     });

@@ -2,6 +2,7 @@ import { DEFAULT_WORKING_DAYS, type WorkingDays } from '@nookwell/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
+import { matchesPeopleSearch } from '../members/directory.ts';
 import { wasEmployeeAt } from '../members/role-history.ts';
 import { isWorkingOn } from './conditions.ts';
 
@@ -35,7 +36,8 @@ export function countWeeksOff(
     database: Database,
     { orgId, timezone }: MemberCaller,
     firstWeekStart: string,
-    lastWeekStart: string
+    lastWeekStart: string,
+    teamId?: string
 ) {
     // Every pattern has a working weekday, so only a week with an absence or a change of pattern can have none.
     const candidateWeeks = sql<{ userId: string; weekStart: string }>`(
@@ -59,6 +61,7 @@ export function countWeeksOff(
             fn.countAll<number>().as('employeeCount'),
             fn.count<number>('checkInWeeks.userId').as('checkedInCount'),
         ])
+        .where(matchesPeopleSearch({ teamId }))
         .where(wasEmployeeAt(weekEnd))
         .where(
             sql<boolean>`not exists (

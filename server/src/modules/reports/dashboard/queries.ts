@@ -5,6 +5,7 @@ import type { DatabaseSchema } from '../../../database/schema.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { isAssessmentDue } from '../../accounts/members/assessment-due.ts';
+import { matchesPeopleSearch } from '../../accounts/members/directory.ts';
 import { selectEmployees } from '../../accounts/members/queries.ts';
 import { isOpenAction } from '../../assessments/actions/queries.ts';
 import { isPendingReview } from '../../assessments/reviews/queries.ts';
@@ -14,21 +15,27 @@ import { selectQueue } from '../../wellbeing/support/queries.ts';
 
 const rowCount = expressionBuilder<DatabaseSchema, keyof DatabaseSchema>().fn.countAll<number>();
 
-function countEmployees(database: Database, caller: MemberCaller, now: Date) {
+function countEmployees(database: Database, caller: MemberCaller, now: Date, teamId?: string) {
     const isDue = isAssessmentDue(caller.assessmentValidityDays, now);
     return selectEmployees(database, caller.orgId)
+        .where(matchesPeopleSearch({ teamId }))
         .select(eb => [rowCount.as('employeeCount'), rowCount.filterWhere(eb.not(isDue)).as('currentAssessmentCount')])
         .executeTakeFirstOrThrow();
 }
 
-async function countToday(database: Database, caller: MemberCaller, now: Date) {
+async function countToday(database: Database, caller: MemberCaller, now: Date, teamId?: string) {
     if (!hasScope(caller, 'wellbeing')) return { workingTodayCount: null, checkedInTodayCount: null };
-    const { employeeCount, checkedInCount } = await countDay(database, caller, getCalendarDate(now, caller.timezone));
+    const { employeeCount, checkedInCount } = await countDay(
+        database,
+        caller,
+        getCalendarDate(now, caller.timezone),
+        teamId
+    );
     return { workingTodayCount: employeeCount, checkedInTodayCount: checkedInCount };
 }
 
-function countOpenRisksBySection(database: Database, caller: MemberCaller) {
-    return selectOpenRisks(database, caller)
+function countOpenRisksBySection(database: Database, caller: MemberCaller, teamId?: string) {
+    return selectOpenRisks(database, caller, teamId)
         .select([
             'section',
             rowCount.filterWhere('colour', '=', 'red').as('redCount'),
@@ -41,6 +48,7 @@ function countOpenRisksBySection(database: Database, caller: MemberCaller) {
         .execute();
 }
 
+/** Takes no team: a filter must never hide a request. */
 function countOpenRequests(database: Database, caller: MemberCaller) {
     return selectQueue(database, caller)
         .select([
@@ -70,22 +78,27 @@ function getSetup(database: Database, orgId: string): Promise<Dashboard['setup']
         .executeTakeFirstOrThrow(() => new ApiError('not_found', `organisation ${orgId} has been deleted`));
 }
 
-export async function getDashboard(database: Database, caller: MemberCaller, now: Date): Promise<Dashboard> {
+export async function getDashboard(
+    database: Database,
+    caller: MemberCaller,
+    now: Date,
+    teamId?: string
+): Promise<Dashboard> {
     const { orgId } = caller;
     const [employeeCounts, todayCounts, openRisksBySection, requestCounts, reviewCounts, actionCounts, setup] =
         await Promise.all([
-            countEmployees(database, caller, now),
-            countToday(database, caller, now),
-            countOpenRisksBySection(database, caller),
+            countEmployees(database, caller, now, teamId),
+            countToday(database, caller, now, teamId),
+            countOpenRisksBySection(database, caller, teamId),
             countOpenRequests(database, caller),
             database
                 .selectFrom('assessments')
-                .where(isPendingReview(orgId))
+                .where(isPendingReview(orgId, teamId))
                 .select(rowCount.as('pendingReviewCount'))
                 .executeTakeFirstOrThrow(),
             database
                 .selectFrom('actions')
-                .where(isOpenAction(caller, getCalendarDate(now, caller.timezone)))
+                .where(isOpenAction(caller, getCalendarDate(now, caller.timezone), teamId))
                 .select(rowCount.as('overdueActionCount'))
                 .executeTakeFirstOrThrow(),
             getSetup(database, orgId),

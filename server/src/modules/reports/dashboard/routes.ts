@@ -5,5 +5,7 @@ import { registerRoute } from '../../../http/register-route.ts';
 import { getDashboard } from './queries.ts';
 
 export function registerDashboardRoutes(app: FastifyInstance, { database, clock }: ServerDependencies): void {
-    registerRoute(app, apiRoutes.getDashboard, ({ caller }) => getDashboard(database, caller, clock.now()));
+    registerRoute(app, apiRoutes.getDashboard, ({ caller, query }) =>
+        getDashboard(database, caller, clock.now(), query.teamId)
+    );
 }

@@ -12,8 +12,10 @@ import {
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
+import { matchesPeopleSearch } from '../../accounts/members/directory.ts';
 import { wasEmployeeAt } from '../../accounts/members/role-history.ts';
-import { isRiskItemVisible } from '../../accounts/members/visibility.ts';
+import { isRiskItemConfidential, isRiskItemVisible } from '../../accounts/members/visibility.ts';
+import { isSmallTeam } from '../../accounts/teams/small-team.ts';
 import { countWeeksOff } from '../../accounts/working-days/queries.ts';
 import { selectOpenRisks } from '../../assessments/risks/open-risks.ts';
 
@@ -28,12 +30,20 @@ function sumCounts(groups: { count: number }[]): number {
     return groups.reduce((countSum, group) => countSum + group.count, 0);
 }
 
-function listCommonRisks(database: Database, caller: MemberCaller): Promise<Insights['commonRisks']> {
-    const personRisks = selectOpenRisks(database, caller).select(['userId', 'title', 'section', 'colour']).distinct();
+function listCommonRisks(database: Database, caller: MemberCaller, teamId?: string): Promise<Insights['commonRisks']> {
+    const personRisks = selectOpenRisks(database, caller, teamId)
+        .select(eb => [
+            'title',
+            'section',
+            'colour',
+            eb.fn.agg<boolean>('bool_or', [isRiskItemConfidential]).as('isConfidential'),
+        ])
+        .groupBy(['userId', 'title', 'section', 'colour']);
     return database
         .selectFrom(personRisks.as('personRisks'))
         .select(eb => ['title', 'section', 'colour', eb.fn.countAll<number>().as('personCount')])
         .groupBy(['title', 'section', 'colour'])
+        .having(sql<boolean>`count(*) >= ${MIN_PEOPLE_PER_AVERAGE} or not bool_or(is_confidential)`)
         .orderBy('personCount', 'desc')
         .orderBy('colour')
         .orderBy('title')
@@ -42,7 +52,7 @@ function listCommonRisks(database: Database, caller: MemberCaller): Promise<Insi
 }
 
 /** An item stops being open when it is resolved, its assessment is superseded or its user is removed. */
-function countRisksByLifetime(database: Database, caller: MemberCaller, weekEnds: string[]) {
+function selectRisksByLifetime(database: Database, caller: MemberCaller, weekEnds: string[], teamId?: string) {
     return database
         .selectFrom('riskItems')
         .innerJoin('users', 'users.id', 'riskItems.userId')
@@ -55,12 +65,17 @@ function countRisksByLifetime(database: Database, caller: MemberCaller, weekEnds
         ])
         .where('riskItems.orgId', '=', caller.orgId)
         .where(isRiskItemVisible(caller))
-        .groupBy(['openedIndex', 'closedIndex'])
-        .execute();
+        .where(matchesPeopleSearch({ teamId }))
+        .groupBy(['openedIndex', 'closedIndex']);
 }
 
 /** Returns the number of employees at each of `weekEnds`, from one scan of the users. */
-async function countEmployeesByWeek(database: Database, orgId: string, weekEnds: string[]): Promise<number[]> {
+async function countEmployeesByWeek(
+    database: Database,
+    orgId: string,
+    weekEnds: string[],
+    teamId?: string
+): Promise<number[]> {
     const counts = weekEnds.map(
         weekEnd => sql`count(*) filter (where created_at < ${weekEnd} and ${wasEmployeeAt(weekEnd)})`
     );
@@ -68,12 +83,18 @@ async function countEmployeesByWeek(database: Database, orgId: string, weekEnds:
         .selectFrom('users')
         .select(sql<number[]>`array[${sql.join(counts)}]::integer[]`.as('employeeCounts'))
         .where('orgId', '=', orgId)
+        .where(matchesPeopleSearch({ teamId }))
         .executeTakeFirstOrThrow();
     return employeeCounts;
 }
 
 /** `averageMood` is the mean of each person's mean, so someone who checks in often counts once. */
-function summariseCheckInWeeks(database: Database, { orgId, timezone }: MemberCaller, firstWeekStart: string) {
+function summariseCheckInWeeks(
+    database: Database,
+    { orgId, timezone }: MemberCaller,
+    firstWeekStart: string,
+    teamId?: string
+) {
     return database
         .selectFrom('users')
         .innerJoin('checkInWeeks', 'checkInWeeks.userId', 'users.id')
@@ -83,6 +104,7 @@ function summariseCheckInWeeks(database: Database, { orgId, timezone }: MemberCa
             sql<number>`round(avg(mood_sum::float8 / check_in_count)::numeric, 2)`.as('averageMood'),
         ])
         .where('users.orgId', '=', orgId)
+        .where(matchesPeopleSearch({ teamId }))
         .where('checkInWeeks.orgId', '=', orgId)
         .where(wasEmployeeAt(sql`((week_start + 7)::timestamp at time zone ${timezone})`))
         .where('weekStart', '>=', firstWeekStart)
@@ -90,7 +112,12 @@ function summariseCheckInWeeks(database: Database, { orgId, timezone }: MemberCa
         .execute();
 }
 
-export async function getInsights(database: Database, caller: MemberCaller, now: Date): Promise<Insights> {
+export async function getInsights(
+    database: Database,
+    caller: MemberCaller,
+    now: Date,
+    teamId?: string
+): Promise<Insights> {
     const { orgId, timezone } = caller;
     const hasCheckIns = hasScope(caller, 'wellbeing');
     const weekCount = 2 * TREND_WEEK_COUNT;
@@ -99,16 +126,30 @@ export async function getInsights(database: Database, caller: MemberCaller, now:
     const weekEnds = weekStarts.map(date => getZonedInstant(addCalendarDays(date, 7), '00:00', timezone).toISOString());
 
     // One connection and no parallel workers, so that a large organisation occupies one database process.
-    const { commonRisks, riskGroups, employeeCounts, checkInWeeks, weeksOff } = await database
+    const { riskGroups, employeeCounts, checkInWeeks, weeksOff, ...figures } = await database
         .transaction()
         .execute(async transaction => {
             await sql`set local max_parallel_workers_per_gather = 0`.execute(transaction);
+            const employeeCounts = await countEmployeesByWeek(transaction, orgId, weekEnds, teamId);
+            // A team without employees can still have administrators, whose risks count.
+            const omitsConfidential = teamId !== undefined && (employeeCounts.at(-1) ?? 0) < MIN_PEOPLE_PER_AVERAGE;
             return {
-                commonRisks: await listCommonRisks(transaction, caller),
-                riskGroups: await countRisksByLifetime(transaction, caller, weekEnds),
-                employeeCounts: await countEmployeesByWeek(transaction, orgId, weekEnds),
-                checkInWeeks: hasCheckIns ? await summariseCheckInWeeks(transaction, caller, firstWeekStart) : [],
-                weeksOff: await countWeeksOff(transaction, caller, firstWeekStart, weekStarts.at(-1) ?? firstWeekStart),
+                employeeCounts,
+                isSmallTeam: omitsConfidential,
+                commonRisks: await listCommonRisks(transaction, caller, teamId),
+                riskGroups: await selectRisksByLifetime(transaction, caller, weekEnds, teamId)
+                    .$if(omitsConfidential, query => query.where(({ not }) => not(isRiskItemConfidential)))
+                    .execute(),
+                checkInWeeks: hasCheckIns
+                    ? await summariseCheckInWeeks(transaction, caller, firstWeekStart, teamId)
+                    : [],
+                weeksOff: await countWeeksOff(
+                    transaction,
+                    caller,
+                    firstWeekStart,
+                    weekStarts.at(-1) ?? firstWeekStart,
+                    teamId
+                ),
             };
         });
 
@@ -124,12 +165,15 @@ export async function getInsights(database: Database, caller: MemberCaller, now:
             weekStart,
             openRiskCount: sumCounts(openGroups),
             // A phone whose clock is behind can date a check-in before its user joined.
-            checkInRate: hasCheckIns ? checkedInCount / Math.max(workingCount, checkedInCount, 1) : null,
+            checkInRate:
+                hasCheckIns && !isSmallTeam(teamId, workingCount)
+                    ? checkedInCount / Math.max(workingCount, checkedInCount, 1)
+                    : null,
             averageMood: personCount >= MIN_PEOPLE_PER_AVERAGE ? averageMood : null,
         };
     });
     return {
-        commonRisks,
+        ...figures,
         weeks: trendWeeks.slice(TREND_WEEK_COUNT),
         previousWeeks: trendWeeks.slice(0, TREND_WEEK_COUNT),
     };

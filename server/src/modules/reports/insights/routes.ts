@@ -7,7 +7,7 @@ import { getInsights } from './queries.ts';
 
 export function registerInsightsRoutes(app: FastifyInstance, { database, clock }: ServerDependencies): void {
     const runTask = createFairQueue({ concurrency: 2, maxTaskCount: 20 });
-    registerRoute(app, apiRoutes.getInsights, ({ caller }) =>
-        runTask(caller.orgId, () => getInsights(database, caller, clock.now()))
+    registerRoute(app, apiRoutes.getInsights, ({ caller, query }) =>
+        runTask(caller.orgId, () => getInsights(database, caller, clock.now(), query.teamId))
     );
 }

@@ -2,6 +2,7 @@ import {
     addCalendarDays,
     getZonedInstant,
     idSchema,
+    MIN_PEOPLE_PER_AVERAGE,
     timestampInputSchema,
     type DayCheckInsQuery,
     type Page,
@@ -14,8 +15,10 @@ import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage } from '../../../database/pagination.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
+import { matchesPeopleSearch } from '../../accounts/members/directory.ts';
 import { getPageByName } from '../../accounts/members/page-by-name.ts';
 import { wasActiveAt, wasEmployeeAt } from '../../accounts/members/role-history.ts';
+import { isSmallTeam } from '../../accounts/teams/small-team.ts';
 import { isWorkingOn } from '../../accounts/working-days/conditions.ts';
 import { CHECK_IN_COLUMNS } from './queries.ts';
 
@@ -32,7 +35,7 @@ function getDayEnd(date: string, timezone: string): string {
  * Counts users as they were at the end of `date`. Someone who joined later was not expected to check in. Someone who
  * was not working is left out of the rate even if they checked in, but their flagged check-ins count.
  */
-export function countDay(database: Database, { orgId, timezone }: MemberCaller, date: string) {
+export async function countDay(database: Database, { orgId, timezone }: MemberCaller, date: string, teamId?: string) {
     const dayEnd = getDayEnd(date, timezone);
     const dayTotals = database
         .selectFrom('checkIns')
@@ -45,9 +48,10 @@ export function countDay(database: Database, { orgId, timezone }: MemberCaller, 
         .leftJoin(dayTotals.as('day'), 'day.userId', 'users.id')
         .select(['day.flaggedCount', wasEmployeeAt(dayEnd).as('isEmployee'), isWorkingOn(date).as('isWorking')])
         .where('orgId', '=', orgId)
+        .where(matchesPeopleSearch({ teamId }))
         .where(wasActiveAt(dayEnd))
         .where(eb => eb.or([eb('createdAt', '<', dayEnd), eb('day.userId', 'is not', null)]));
-    return database
+    const counts = await database
         .with(
             cte => cte('people').materialized(),
             () => people
@@ -64,26 +68,31 @@ export function countDay(database: Database, { orgId, timezone }: MemberCaller, 
             ];
         })
         .executeTakeFirstOrThrow();
+    return { ...counts, checkedInCount: isSmallTeam(teamId, counts.employeeCount) ? null : counts.checkedInCount };
 }
 
 /** The check-ins of the users who were active at the end of `date`. */
-function selectDayCheckIns(database: Database, { orgId, timezone }: MemberCaller, date: string) {
+function selectDayCheckIns(database: Database, { orgId, timezone }: MemberCaller, date: string, teamId?: string) {
     return database
         .selectFrom('checkIns')
         .innerJoin('users', 'users.id', 'checkIns.userId')
         .where('checkIns.orgId', '=', orgId)
         .where('calendarDate', '=', date)
+        .where(matchesPeopleSearch({ teamId }))
         .where(wasActiveAt(getDayEnd(date, timezone)));
 }
 
 /** Counts by mood the check-ins that are neither flagged nor have a note. */
-export function countOtherMoods(database: Database, caller: MemberCaller, date: string) {
-    return selectDayCheckIns(database, caller, date)
+export async function countOtherMoods(database: Database, caller: MemberCaller, date: string, teamId?: string) {
+    const checkIns = selectDayCheckIns(database, caller, date, teamId).where(({ not }) => not(isNotable));
+    const people = await checkIns.select('userId').distinct().limit(MIN_PEOPLE_PER_AVERAGE).execute();
+    if (people.length < MIN_PEOPLE_PER_AVERAGE) return { otherMoods: [], areMoodsWithheld: people.length > 0 };
+    const otherMoods = await checkIns
         .select(({ fn }) => ['mood', fn.countAll<number>().as('count')])
-        .where(({ not }) => not(isNotable))
         .groupBy('mood')
         .orderBy('mood', 'desc')
         .execute();
+    return { otherMoods, areMoodsWithheld: false };
 }
 
 /** Flagged first, then newest first. */
@@ -91,9 +100,9 @@ export async function listDayCheckIns(
     database: Database,
     caller: MemberCaller,
     date: string,
-    { filter, ...pageQuery }: DayCheckInsQuery
+    { filter, teamId, ...pageQuery }: DayCheckInsQuery
 ): Promise<Page<ReviewedCheckIn>> {
-    const query = selectDayCheckIns(database, caller, date)
+    const query = selectDayCheckIns(database, caller, date, teamId)
         .select([...CHECK_IN_COLUMNS, 'isFlagged', 'displayName'])
         .$if(filter === 'notable', builder => builder.where(isNotable));
     const page = await getPage(query, pageQuery, {
@@ -109,13 +118,14 @@ export function listDayAbsences(
     database: Database,
     { orgId, timezone }: MemberCaller,
     date: string,
-    pageQuery: PageQuery
+    { teamId, ...pageQuery }: PageQuery & { teamId?: string }
 ): Promise<Page<PersonReference>> {
     const dayEnd = getDayEnd(date, timezone);
     const query = database
         .selectFrom('users')
         .select(['id', 'displayName'])
         .where('orgId', '=', orgId)
+        .where(matchesPeopleSearch({ teamId }))
         .where('createdAt', '<', dayEnd)
         .where(wasEmployeeAt(dayEnd))
         .where(isWorkingOn(date))

@@ -23,13 +23,25 @@ it('lists only flagged check-ins and those with a note', async () => {
     expect(items).toMatchObject([{ mood: 1 }, { note: 'Busy' }]);
 });
 
-it('counts the other check-ins by mood', async () => {
-    const { owner } = await createDay();
+it('counts the other check-ins of five people by mood', async () => {
+    const { owner, addEmployee } = await server.createOrganisation();
+    for (const mood of [1, 3, 5, 5, 5, 5]) await createCheckIn(await addEmployee(), { mood });
 
     expect((await owner.callApi(apiRoutes.getCheckInDay, { params })).otherMoods).toEqual([
-        { mood: 5, count: 2 },
+        { mood: 5, count: 4 },
         { mood: 3, count: 1 },
     ]);
+});
+
+it('withholds the other moods of four people, however often they check in', async () => {
+    const { owner, addEmployee } = await server.createOrganisation();
+    const employees = await Promise.all([1, 2, 3, 4].map(() => addEmployee()));
+    for (const employee of [...employees, ...employees]) await createCheckIn(employee, { mood: 4 });
+
+    expect(await owner.callApi(apiRoutes.getCheckInDay, { params })).toMatchObject({
+        otherMoods: [],
+        areMoodsWithheld: true,
+    });
 });
 
 it('records no access to a person who is only counted', async () => {

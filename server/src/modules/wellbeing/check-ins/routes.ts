@@ -32,9 +32,9 @@ export function registerCheckInRoutes(app: FastifyInstance, dependencies: Server
         return page;
     });
 
-    registerRoute(app, apiRoutes.getCheckInDay, async ({ caller, params }) => ({
-        ...(await countDay(database, caller, params.date)),
-        otherMoods: await countOtherMoods(database, caller, params.date),
+    registerRoute(app, apiRoutes.getCheckInDay, async ({ caller, params, query }) => ({
+        ...(await countDay(database, caller, params.date, query.teamId)),
+        ...(await countOtherMoods(database, caller, params.date, query.teamId)),
     }));
 
     registerRoute(app, apiRoutes.listDayCheckIns, async ({ caller, params, query }) => {
