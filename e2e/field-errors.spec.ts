@@ -9,7 +9,7 @@ const FULLY_VISIBLE = { ratio: 1 };
 async function openScheduleWithoutDays(openApp, owner) {
     const page = await openApp(owner, SMALL_PHONE);
     await openManageEntry(page, 'Daily check-in');
-    const promptSwitch = page.getByRole('switch');
+    const promptSwitch = page.getByRole('switch').first();
     await promptSwitch.setChecked(true);
     const selectedDays = page.getByRole('checkbox', { checked: true });
     await expect(selectedDays).toHaveCount(5);
@@ -22,7 +22,10 @@ test('Save scrolls back to an error that is already shown', async ({ openApp, ow
     const error = page.getByText('Choose at least one day');
     await pressExactButton(page, 'Save');
     await expect(error).toBeInViewport(FULLY_VISIBLE);
-    await page.getByRole('switch').evaluate(element => element.scrollIntoView({ block: 'end' }));
+    await page
+        .getByRole('switch')
+        .first()
+        .evaluate(element => element.scrollIntoView({ block: 'end' }));
     await expect(error).not.toBeInViewport();
 
     await pressExactButton(page, 'Save');
