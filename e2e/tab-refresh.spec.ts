@@ -44,7 +44,7 @@ test('My Workplace shows a reassessment that was requested since the last visit'
     await submitLabels(employee);
     const page = await openApp(employee, FAKE_CLOCK_OPTIONS);
     await openTab(page, 'My Workplace');
-    await expect(page.getByText('No smoke alarm')).toBeVisible();
+    await expect(page.getByText('No smoke alarm', { exact: true })).toBeVisible();
     await owner.callApi(apiRoutes.requestReassessment, { params: employee.user });
 
     await returnToTab(page, 'My Workplace', 'Information');

@@ -23,5 +23,5 @@ test('an amber, a red and a green answer give a red result with two risk items, 
     await pressButtons(page, 'Back');
     await openTab(page, 'My Workplace');
     const titles = ['No smoke alarm', 'Screen too low', 'Chair supports your back'];
-    await expect(page.getByText(new RegExp(titles.join('|')))).toHaveText(titles);
+    await expect(page.getByText(new RegExp(`^(${titles.join('|')})$`))).toHaveText(titles);
 });

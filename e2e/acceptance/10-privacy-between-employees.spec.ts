@@ -27,7 +27,7 @@ test("employee B signs in on employee A's phone and sees none of A's records", a
         await expect(page.getByText(CHECK_IN_NOTE)).toBeVisible();
         await pressButtons(page, 'Close', 'Back');
         await openTab(page, 'My Workplace');
-        await expect(page.getByText(RISK_TITLE)).toBeVisible();
+        await expect(page.getByText(RISK_TITLE, { exact: true })).toBeVisible();
         await openTab(page, 'Home');
         await pressButtons(page, 'Settings', 'Sign out');
         await confirmDialog(page, 'Sign out');
