@@ -16,6 +16,7 @@ function getTypedText({ kind, request }: QueueItem): string | null | undefined {
     if (kind === 'checkIn' || kind === 'actionRequest') return request.body.note;
     if (kind === 'supportRequest') return request.body.message;
     if (kind === 'authorReply' || kind === 'readerReply') return request.body.text;
+    if (kind === 'incident') return request.body.description;
     if (kind === 'nameChange') return request.body.displayName;
     return kind === 'riskItemUpdate' ? request.body.resolvedNote : null;
 }

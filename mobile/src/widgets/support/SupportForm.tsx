@@ -19,6 +19,7 @@ import {
     Button,
     FieldError,
     FormTextField,
+    Row,
     RowGroup,
     Screen,
     SegmentedControl,
@@ -26,7 +27,7 @@ import {
     Text,
 } from '@shared/ui';
 import { useRef, useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
@@ -39,14 +40,14 @@ const formSchema = supportRequestInputSchema.pick({
 });
 
 export function SupportForm(params: SupportFormParams) {
-    const { t } = useTranslation('support');
+    const { t } = useTranslation(['support', 'incidents']);
     const navigation = useNavigation();
     const sendSupportRequest = useSendSupportRequest();
     const { readers, isSoleAdministrator } = useSupportReaders();
     const countryCode = useCountryCode();
     const { readerIds: initialReaderIds, ...defaultValues } = useSupportFormDefaults(params);
     const [readerIds, setReaderIds] = useState(initialReaderIds);
-    const { control, handleSubmit, formState } = useSchemaForm(formSchema, defaultValues, {
+    const { control, handleSubmit, formState, getValues } = useSchemaForm(formSchema, defaultValues, {
         callbackPhone: t('form.invalidPhone'),
     });
     const { disableGuard } = useDiscardGuard(formState.dirtyFields.message === true || Boolean(params.message));
@@ -73,6 +74,7 @@ export function SupportForm(params: SupportFormParams) {
         navigation.dispatch(StackActions.popTo('SupportTracking'));
     }
 
+    const category = useWatch({ control, name: 'category' });
     const urgencyOptions = urgencySchema.options.map(value => ({ value, label: t(`urgency.${value}`) }));
 
     return (
@@ -111,6 +113,18 @@ export function SupportForm(params: SupportFormParams) {
                 name="category"
                 render={({ field }) => <CategoryPicker value={field.value} onChange={field.onChange} />}
             />
+            {category === 'physical_safety' && (
+                <RowGroup>
+                    <Row
+                        icon="alert-octagon"
+                        title={t('incidents:report.entry')}
+                        subtitle={t('incidents:report.fromSupport')}
+                        onPress={() =>
+                            navigation.navigate('ReportIncident', { description: getValues('message') ?? '' })
+                        }
+                    />
+                </RowGroup>
+            )}
             <Controller
                 control={control}
                 name="urgency"

@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { callApi, downloadFile } from '@shared/api/http-client';
 import { useDeviceServices } from '@shared/context/device-services';
+import { drainOfflineQueue, useOfflineQueueStore } from '@shared/lib/offline-queue/offline-queue';
 import { deleteUserData } from '@shared/lib/session/data-deletion';
 import { eraseSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
@@ -25,7 +26,12 @@ export function useDeleteMyData() {
 
 export function useDeleteAccount({ onDeleted }: { onDeleted: () => void }) {
     return useMutation({
-        mutationFn: () => callApi(apiRoutes.deleteAccount),
+        async mutationFn() {
+            // An accident record outlives the account, so a queued report gets an attempt first.
+            const { items } = useOfflineQueueStore.getState();
+            if (items.some(({ kind, status }) => kind === 'incident' && status === 'queued')) await drainOfflineQueue();
+            await callApi(apiRoutes.deleteAccount);
+        },
         // Ending the session unmounts the caller, so a callback given to `mutate` would never run.
         onSuccess: () => eraseSession().then(onDeleted),
     });

@@ -27,6 +27,11 @@ export const QUEUE_KINDS = {
         target: 'localId',
         staleRoutes: [apiRoutes.getSupportRequest, apiRoutes.listSupportRequests, apiRoutes.getDashboard],
     },
+    incident: {
+        route: apiRoutes.createIncident,
+        target: 'localId',
+        staleRoutes: [apiRoutes.listIncidents, apiRoutes.countIncidents],
+    },
     assessmentDraft: { route: apiRoutes.saveDraft, target: 'user', staleRoutes: [apiRoutes.getAssessmentState] },
     riskItemUpdate: { route: apiRoutes.updateRiskItem, target: 'id', staleRoutes: RISK_ROUTES },
     trainingCompletion: { route: apiRoutes.setTrainingCompletion, target: 'id', staleRoutes: [apiRoutes.listTraining] },
@@ -82,6 +87,16 @@ export function isAwaitingRetry(item: QueueItemState): boolean {
 
 export function isProfileChange({ kind }: QueueItem): boolean {
     return QUEUE_KINDS[kind].route === apiRoutes.updateMe;
+}
+
+/** Such an item is stored only until it is sent. */
+export function isAboutAnotherPerson({ kind, request }: QueueItem): boolean {
+    return kind === 'readerReply' || (kind === 'incident' && request.body.userId !== undefined);
+}
+
+/** "Delete my data" keeps the profile and accident records, and so their unsent items. */
+export function survivesDataDeletion(item: QueueItem): boolean {
+    return item.kind === 'incident' ? item.status !== 'sent' : item.status === 'queued' && isProfileChange(item);
 }
 
 export function getRejectionError({ errorCode }: QueueItemState): ApiError | null {

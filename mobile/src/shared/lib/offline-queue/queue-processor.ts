@@ -9,7 +9,8 @@ import {
     getItemKey,
     getLocalId,
     getTargetId,
-    isProfileChange,
+    isAboutAnotherPerson,
+    survivesDataDeletion,
     type QueueItem,
     type QueueItemState,
     type QueueItemStatus,
@@ -139,8 +140,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         updateItem(item, outcome);
         if (outcome.status === 'sent') onSent(item);
         if (outcome.status === 'queued') scheduleRetry();
-        // A reader's reply is about another person, so it is stored only until it is sent.
-        else if (outcome.status === 'sent' && item.kind === 'readerReply') await removeRecord(item);
+        else if (outcome.status === 'sent' && isAboutAnotherPerson(item)) await removeRecord(item);
         else await persistItem(item);
         return outcome.status;
     }
@@ -222,7 +222,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
 
     /**
      * Runs `task` while no request is in flight. If it succeeds, deletes the items from before the call, unreadable
-     * ones too, and passes queued profile changes and the items that were added meanwhile to `requeueItem`.
+     * ones too, and passes those that `survivesDataDeletion` selects or that were added meanwhile to `requeueItem`.
      */
     async function clearItemsAfter(
         task: () => Promise<void>,
@@ -234,11 +234,11 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
         try {
             await waitForAttempts();
             await task();
-            const isUnsentProfileChange = (item: QueueItem) => item.status === 'queued' && isProfileChange(item);
-            await discardItems(item => item.enqueuedAt <= lastClearedTime && !isUnsentProfileChange(item));
+            await discardItems(item => item.enqueuedAt <= lastClearedTime && !survivesDataDeletion(item));
             const storedNames = await storage.listNames(RECORD_PREFIX);
             const keptNames = getItems().map(getRecordName);
-            await Promise.all(storedNames.filter(name => !keptNames.includes(name)).map(storage.remove));
+            const isKept = (name: string) => keptNames.includes(name) || name.startsWith(`${RECORD_PREFIX}incident/`);
+            await Promise.all(storedNames.filter(name => !isKept(name)).map(storage.remove));
             await Promise.all(getItems().map(requeueItem));
         } finally {
             if (state === 'paused') state = 'running';

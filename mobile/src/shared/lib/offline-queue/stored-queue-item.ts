@@ -108,6 +108,18 @@ const format2Schema = z.discriminatedUnion('kind', [
     }),
     createItemSchema('authorReply', replyRequestShape),
     createItemSchema('readerReply', replyRequestShape),
+    createItemSchema('incident', {
+        body: z.looseObject({
+            localId: z.string(),
+            userId: z.string().optional(),
+            kind: z.enum(['injury', 'near_miss']),
+            occurredAt: z.string(),
+            location: optionalText,
+            description: z.string(),
+            injury: optionalText,
+            equipment: optionalText,
+        }),
+    }),
     createItemSchema('languageChange', { body: z.looseObject({ language: z.enum(['en', 'de', 'es']).optional() }) }),
     createItemSchema('workingWeekdays', { body: z.looseObject({ weekdays: z.array(z.number()).optional() }) }),
     createItemSchema('awayUntil', { body: z.looseObject({ awayUntil: optionalText }) }),

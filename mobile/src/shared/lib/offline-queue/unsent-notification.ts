@@ -12,7 +12,7 @@ const NOTIFICATION_ID = 'unsent-items';
 const NOTIFICATION_DELAY_MS = 5 * millisecondsInMinute;
 
 /** The kinds that another person is expected to act on. */
-const NOTIFIED_KINDS: QueueKind[] = ['supportRequest', 'authorReply', 'readerReply'];
+const NOTIFIED_KINDS: QueueKind[] = ['supportRequest', 'authorReply', 'readerReply', 'incident'];
 
 /** A rejected item counts too: a background flush can reject it while nobody is looking. */
 export function selectNotifiedItems(items: QueueItem[]): QueueItem[] {

@@ -1,0 +1,5 @@
+import { IncidentPersonList } from '@widgets/incidents/IncidentPersonList';
+
+export function IncidentPersonScreen() {
+    return <IncidentPersonList />;
+}

@@ -1,0 +1,5 @@
+import { OwnIncidentList } from '@widgets/incidents/OwnIncidentList';
+
+export function OwnIncidentsScreen() {
+    return <OwnIncidentList />;
+}
