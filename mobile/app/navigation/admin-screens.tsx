@@ -17,6 +17,10 @@ import { TeamRankingScreen } from '../admin/TeamRankingScreen';
 import { TeamsScreen } from '../admin/TeamsScreen';
 import { ActionsScreen } from '../compliance/ActionsScreen';
 import { ReviewQueueScreen } from '../compliance/ReviewQueueScreen';
+import { IncidentFollowUpScreen } from '../incidents/IncidentFollowUpScreen';
+import { IncidentPersonScreen } from '../incidents/IncidentPersonScreen';
+import { IncidentScreen } from '../incidents/IncidentScreen';
+import { IncidentsScreen } from '../incidents/IncidentsScreen';
 import { Stack } from './stack';
 
 export const adminScreens = (
@@ -33,6 +37,10 @@ export const adminScreens = (
         <Stack.Screen name="CheckInReview" component={CheckInReviewScreen} />
         <Stack.Screen name="Signals" component={SignalsScreen} />
         <Stack.Screen name="SignalEntry" component={SignalEntryScreen} />
+        <Stack.Screen name="IncidentFollowUp" component={IncidentFollowUpScreen} />
+        <Stack.Screen name="IncidentPerson" component={IncidentPersonScreen} />
+        <Stack.Screen name="Incident" component={IncidentScreen} />
+        <Stack.Screen name="Incidents" component={IncidentsScreen} />
         <Stack.Screen name="AssessmentStatus" component={AssessmentStatusScreen} />
         <Stack.Screen name="Funnel" component={FunnelScreen} />
         <Stack.Screen name="TeamRanking" component={TeamRankingScreen} />

@@ -1,5 +1,7 @@
 import { CheckInHistoryScreen } from '../check-in/CheckInHistoryScreen';
 import { CheckInScreen } from '../check-in/CheckInScreen';
+import { OwnIncidentsScreen } from '../incidents/OwnIncidentsScreen';
+import { ReportIncidentScreen } from '../incidents/ReportIncidentScreen';
 import { SupportFormScreen } from '../support/SupportFormScreen';
 import { SupportTrackingScreen } from '../support/SupportTrackingScreen';
 import { OutboxScreen } from '../system/OutboxScreen';
@@ -13,5 +15,7 @@ export const wellbeingScreens = (
         <Stack.Screen name="SupportForm" component={SupportFormScreen} />
         <Stack.Screen name="SupportTracking" component={SupportTrackingScreen} />
         <Stack.Screen name="Outbox" component={OutboxScreen} />
+        <Stack.Screen name="OwnIncidents" component={OwnIncidentsScreen} />
+        <Stack.Screen name="ReportIncident" component={ReportIncidentScreen} />
     </Stack.Group>
 );

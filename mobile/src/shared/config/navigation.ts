@@ -5,6 +5,7 @@ import type {
     FunnelFilter,
     GrantableRole,
     PeopleFilter,
+    PersonReference,
     RiskColour,
     SupportCategory,
     SupportStatus,
@@ -21,6 +22,12 @@ export type SupportFormParams = {
     previousRequestId?: string;
     /** A rejected reply, which the new request replaces in the queue. */
     replyLocalId?: string;
+};
+
+export type ReportIncidentParams = {
+    /** Whom an administrator records it for. */
+    person?: PersonReference;
+    description?: string;
 };
 
 export type EmployeeTabParamList = {
@@ -66,6 +73,8 @@ export type RootStackParamList = {
     SupportForm: SupportFormParams | undefined;
     SupportTracking: undefined;
     Outbox: undefined;
+    ReportIncident: ReportIncidentParams | undefined;
+    OwnIncidents: undefined;
 
     MyWorkplace: undefined;
     Training: undefined;
@@ -106,6 +115,10 @@ export type RootStackParamList = {
     CheckInReview: undefined;
     Signals: undefined;
     SignalEntry: { userId: string };
+    Incidents: { filter?: 'all' | 'new' } | undefined;
+    Incident: { incidentId: string };
+    IncidentFollowUp: { incidentId: string };
+    IncidentPerson: undefined;
     OpenRisks: { colour?: Exclude<RiskColour, 'green'>; section?: string; title?: string } | undefined;
     AssessmentStatus: undefined;
     Funnel: { filter: FunnelFilter };

@@ -10,6 +10,7 @@ import drawings from './drawings.json';
 import editors from './editors.json';
 import errors from './errors.json';
 import home from './home.json';
+import incidents from './incidents.json';
 import info from './info.json';
 import inviteImport from './inviteImport.json';
 import manage from './manage.json';
@@ -39,6 +40,7 @@ export const es = {
     editors,
     errors,
     home,
+    incidents,
     info,
     inviteImport,
     manage,
