@@ -115,7 +115,10 @@ describe('listing', () => {
     it('filters the list and the count by team', async () => {
         const { owner, employee } = await createFixture();
         const { id: teamId } = await owner.callApi(apiRoutes.createTeam, { body: { name: 'Sales' } });
-        await owner.callApi(apiRoutes.setPersonTeam, { params: { id: employee.user.id }, body: { teamId } });
+        await owner.callApi(apiRoutes.setPersonTeam, {
+            params: { id: employee.user.id },
+            body: { teamId, previousTeamId: null },
+        });
         const { id } = await createIncident(employee);
         await createIncident(owner);
 
