@@ -120,10 +120,12 @@ test('shows what improved after "My workspace has changed"', async ({ openApp, o
 
     await pressButtons(page, /^My workspace has changed/);
     await confirmDialog(page, 'Assess again');
-    await answerQuestions(page, ['Well below', 'On every floor', 'All day']);
+    await answerQuestions(page, ['Well below', 'On every floor']);
+    await pressButtons(page, 'Confirm');
     await pressButtons(page, SUBMIT_BUTTON_NAME);
 
-    await pressButtons(page, '1 thing has improved Score 3, previously 8');
+    await pressButtons(page, '1 thing has improved');
+    await expect(page.getByText('Score 3, previously 8')).toBeVisible();
     await expect(page.getByText('Red to green')).toBeVisible();
     await expect(page.getByRole('button', { name: /^Assessment due/ })).toBeHidden();
 });
@@ -198,8 +200,8 @@ test('keeps an open request for help on My Workplace after a reassessment', asyn
     const page = await openApp(employee);
 
     await pressButtons(page, /^Start assessment/);
-    await answerQuestions(page, ['At eye level', 'On every floor', 'All day']);
-    await pressButtons(page, /^Submit$/);
+    await answerQuestions(page, ['At eye level', 'On every floor']);
+    await pressButtons(page, 'Confirm', /^Submit$/);
     await page.getByRole('heading', { name: 'Risk assessment' }).waitFor();
     await pressButtons(page, /^Back$/);
     await openTab(page, 'My Workplace');

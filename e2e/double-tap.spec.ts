@@ -55,12 +55,24 @@ for (const reducedMotion of ['no-preference', 'reduce']) {
             await expect(page.getByText('Question 2 of 3')).toBeVisible();
         });
 
+        test('a double tap on an answer advances by one question', async ({ openApp, owner, employee }) => {
+            await createThreeQuestions(owner);
+            const page = await openApp(employee, appOptions);
+            await pressButtons(page, /^Start assessment/);
+            const option = page.getByRole('radio', { name: 'At eye level' });
+
+            await tapTwice(page, option, option);
+
+            await expect(page.getByText('Question 2 of 3')).toBeVisible();
+            await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+        });
+
         test('a double tap on Review does not submit', async ({ openApp, owner, employee }) => {
             await createThreeQuestions(owner);
             const page = await openApp(employee, appOptions);
             await pressButtons(page, /^Start assessment/);
-            await answerQuestions(page, ['At eye level', 'On every floor']);
-            await page.getByRole('radio', { name: 'All day' }).click();
+            await answerQuestions(page, ['At eye level', 'On every floor', 'All day']);
+            await pressButtons(page, 'Previous question');
 
             await tapTwice(page, getButton(page, 'Review'), getButton(page, 'Submit'));
 

@@ -14,12 +14,12 @@ test("merges an offline phone's answer with the other phone's", async ({ openApp
     const onlinePage = await openApp(employee);
     await pressButtons(onlinePage, /^Start assessment/);
     await answerQuestions(onlinePage, ['At eye level', 'There is none', 'All day']);
-    await offlinePage.getByRole('radio', { name: 'Well below' }).click();
+    await answerQuestions(offlinePage, ['Well below']);
 
     await offlinePage.context().setOffline(false);
 
     await expect.poll(() => getDraftLabels(employee)).toEqual(['All day', 'There is none', 'Well below']);
-    await pressButtons(offlinePage, 'Review');
+    await pressButtons(offlinePage, 'All questions');
     await expect(offlinePage.getByRole('button', { name: /^Submit$/ })).toBeEnabled();
 });
 

@@ -1,6 +1,6 @@
 import { getMailCode } from '../dev/server/fake-mailer.ts';
 import { TEMPLATE_QUESTIONS } from '../server/src/modules/content/starter-set/template-questions.ts';
-import { getRiskCard, pressNext } from './support/assessment.ts';
+import { chooseOption, getRiskCard } from './support/assessment.ts';
 import { getTextbox, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { signInThroughScreens } from './support/sign-in.ts';
@@ -62,11 +62,11 @@ test('goes from a new organisation to a resolved risk, through the screens alone
     await test.step('the employee answers the assessment', async () => {
         await pressButtons(page, /^Start assessment/);
         for (const question of TEMPLATE_QUESTIONS) {
-            await page
-                .getByRole('radiogroup', { name: question.text })
-                .getByRole('radio', { name: findOption(question).label, exact: true })
-                .click();
-            await pressNext(page);
+            await chooseOption(
+                page
+                    .getByRole('radiogroup', { name: question.text })
+                    .getByRole('radio', { name: findOption(question).label, exact: true })
+            );
         }
         await pressExactButton(page, 'Submit');
     });

@@ -56,6 +56,8 @@ export function createPreviewEnvironment(): DevEnvironment {
             dialog: fakeDialog,
             DateTimeInput: FakeDateTimeInput,
             files: fakeFileExchange,
+            // A browser cannot detect a screen reader, and react-native-web always reports one.
+            isScreenReaderEnabled: () => Promise.resolve(false),
         },
     };
 }

@@ -1,16 +1,16 @@
 import { apiRoutes } from '@nookwell/contract';
 import {
     answerQuestions,
+    chooseOption,
     createQuestion,
     createThreeQuestions,
     MIXED_LABELS,
     openRiskAssessment,
-    pressNext,
     submitLabels,
     submitOptions,
 } from '../support/assessment.ts';
 import { captureScreen } from '../support/capture-screen.ts';
-import { openTab, pressButtons } from '../support/controls.ts';
+import { confirmDialog, openTab, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { failRoute, suspendRoute } from '../support/network.ts';
 
@@ -27,10 +27,10 @@ test('questions and incomplete review', async ({ openApp, owner, employee }) => 
     await pressButtons(page, /^Start assessment/);
     await captureScreen(page, 'assessment/question');
 
-    await page.getByRole('radio').nth(1).click();
-    await pressNext(page);
+    await chooseOption(page.getByRole('radio').nth(1));
     await page.context().setOffline(true);
-    await page.getByRole('radio').first().click();
+    await chooseOption(page.getByRole('radio').first());
+    await pressButtons(page, 'Previous question');
     await page.getByText('Saved on this phone').waitFor();
     await captureScreen(page, 'assessment/question-offline');
 
@@ -120,6 +120,29 @@ test('result and history', async ({ openApp, owner, employee, serverClock }) => 
     await page.getByRole('button', { name: /amber/ }).last().click();
     await page.getByText('A newer assessment has replaced this one.').waitFor();
     await captureScreen(page, 'assessment/detail-superseded');
+});
+
+test('reassessment and note', async ({ openApp, owner, employee }) => {
+    await owner.callApi(apiRoutes.importStarterSet);
+    await submitOptions(employee, (options, index) => findOption(options, index === 19 ? 'red' : 'green'));
+    const page = await openApp(employee);
+    await openRiskAssessment(page);
+    await captureScreen(page, 'assessment/result-next-step');
+    await pressButtons(page, /^My workspace has changed/);
+    await confirmDialog(page, 'Assess again');
+
+    await page.getByRole('button', { name: /\? / }).first().click();
+    await captureScreen(page, 'assessment/section-change');
+    await chooseOption(page.getByRole('dialog').getByRole('radio').nth(1));
+    await captureScreen(page, 'assessment/section');
+    await pressButtons(page, /^Confirm$/);
+    await captureScreen(page, 'assessment/section-short');
+
+    await pressButtons(page, 'All questions', /^Anything else/);
+    await page.getByLabel('Your note').fill('The room gets very cold in the afternoon, and the heater is noisy.');
+    await captureScreen(page, 'assessment/note-sheet');
+    await pressButtons(page, /^Save$/);
+    await captureScreen(page, 'assessment/review-note');
 });
 
 test('no risks', async ({ openApp, owner, employee }) => {

@@ -65,12 +65,15 @@ export function pressNext(page) {
     return page.getByRole('button', { name: /^(Next|Review)$/ }).click();
 }
 
-/** For each of `labels`, selects that option and presses Next. */
+/** Taps `option`, and waits until its question has left the screen. */
+export async function chooseOption(option) {
+    const element = await option.elementHandle();
+    await element.click();
+    await element.waitForElementState('hidden');
+}
+
 export async function answerQuestions(page, labels) {
-    for (const name of labels) {
-        await page.getByRole('radio', { name }).click();
-        await pressNext(page);
-    }
+    for (const name of labels) await chooseOption(page.getByRole('radio', { name }));
 }
 
 export async function openRiskAssessment(page) {

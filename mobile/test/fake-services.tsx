@@ -70,6 +70,7 @@ export function createFakeServices({ permission = 'granted' as NotificationPermi
         notifications: createFakeNotificationScheduler(permission),
         pushGateway: { register: jest.fn(async () => 'push-token'), onReceive: jest.fn(() => () => undefined) },
         backgroundTask: createFakeBackgroundTask(),
+        isScreenReaderEnabled: jest.fn(async () => false),
         dialog: { alert: jest.fn(async () => undefined), confirm: jest.fn(async () => true) },
         DateTimeInput,
         files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => undefined) },

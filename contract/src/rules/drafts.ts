@@ -13,6 +13,7 @@ export function convertInputToContent(input: AssessmentInput, savedAt: string): 
         restartedAt,
         answers,
         skippedQuestionIds: input.skippedQuestionIds ?? [],
+        note: input.note === undefined ? undefined : { text: input.note, editedAt: capTime(input.noteEditedAt) },
     };
 }
 
@@ -32,7 +33,15 @@ export function convertRecordToContent(
     return { startedAt: record.startedAt, restartedAt: null, answers, skippedQuestionIds: [] };
 }
 
-/** The newest answer to each question wins, and that of `changes` on a tie. A restart discards all that preceded it. */
+/** Null for an absent or deleted note. */
+export function getNoteText({ note }: DraftContent): string | null {
+    return note?.text || null;
+}
+
+/**
+ * The newest answer to each question and the newest note win, and those of `changes` on a tie. A restart discards all
+ * that preceded it.
+ */
 export function mergeDrafts(draft: DraftContent, changes: DraftContent): DraftContent {
     const isRestart = changes.restartedAt !== null && changes.restartedAt > draft.startedAt;
     const { startedAt, restartedAt } = isRestart ? changes : draft;
@@ -43,9 +52,12 @@ export function mergeDrafts(draft: DraftContent, changes: DraftContent): DraftCo
         if (!storedAnswer || answer.answeredAt >= storedAnswer.answeredAt) newestAnswers.set(answer.questionId, answer);
     }
 
+    const note = changes.note && changes.note.editedAt >= (draft.note?.editedAt ?? '') ? changes.note : draft.note;
+
     return {
         startedAt,
         restartedAt,
+        note: note && (!restartedAt || note.editedAt >= restartedAt) ? note : undefined,
         answers: [...newestAnswers.values()].filter(({ answeredAt }) => !restartedAt || answeredAt >= restartedAt),
         skippedQuestionIds: [
             ...new Set([...(isRestart ? [] : draft.skippedQuestionIds), ...changes.skippedQuestionIds]),
@@ -78,7 +90,8 @@ export interface DraftState {
 
 /**
  * The draft after a save, on the server and on the phone. A save is late when its draft has been submitted meanwhile.
- * If it changes a submitted answer, a new draft holds the submitted answers with that change; otherwise it starts none.
+ * If it changes a submitted answer or the note, a new draft holds the submission with that change; otherwise it
+ * starts none.
  */
 export function applyDraftSave(
     { draft, submission }: DraftState,
@@ -89,10 +102,13 @@ export function applyDraftSave(
     if (!isLate) return mergeDrafts(draft ?? changes, changes);
 
     const answers = changes.answers.filter(answer => isUnsubmitted(answer, submission.content));
-    if (draft) return mergeDrafts(draft, { ...changes, answers });
+    const note =
+        changes.note && changes.note.editedAt > (submission.content.note?.editedAt ?? '') ? changes.note : undefined;
+    if (draft) return mergeDrafts(draft, { ...changes, answers, note });
 
-    const newDraft = mergeDrafts(submission.content, { ...changes, answers });
-    const hasChange =
+    const newDraft = mergeDrafts(submission.content, { ...changes, answers, note });
+    const hasNoteChange = note !== undefined && getNoteText(newDraft) !== getNoteText(submission.content);
+    const hasAnswerChange =
         answers.length > 0 && findDifferingQuestionIds(newDraft.answers, submission.content.answers).length > 0;
-    return hasChange ? newDraft : null;
+    return hasAnswerChange || hasNoteChange ? newDraft : null;
 }

@@ -9,6 +9,7 @@ import {
     timestampSchema,
 } from './common.ts';
 import { actionWithRiskSchema, riskItemSchema } from './risk.ts';
+import { createParagraphSchema } from './text.ts';
 
 /** Compared with the question's own text, so it is not normalised. A code point is at most two UTF-16 units. */
 function createWordingSchema(maxCodePointCount: number) {
@@ -51,6 +52,8 @@ const draftContentSchema = z.object({
     /** Includes cleared answers, and those whose question has since been reworded or retired. */
     answers: z.array(draftAnswerSchema),
     skippedQuestionIds: z.array(z.string()),
+    /** Absent until the person writes one. `text` is empty once they have deleted it. */
+    note: z.object({ text: z.string(), editedAt: timestampSchema }).optional(),
 });
 export type DraftContent = z.infer<typeof draftContentSchema>;
 
@@ -97,6 +100,8 @@ export const assessmentSchema = z.object({
 });
 export type Assessment = z.infer<typeof assessmentSchema>;
 
+export const assessmentNoteSchema = z.object({ note: createParagraphSchema(TEXT_LIMITS.note) });
+
 export const assessmentInputSchema = z.object({
     localId: localIdSchema,
     answers: z
@@ -108,6 +113,10 @@ export const assessmentInputSchema = z.object({
         ),
     /** The optional questions that the person saw and left unanswered. */
     skippedQuestionIds: z.array(idSchema).max(COUNT_LIMITS.questions).optional(),
+    /** The answer to "Anything else?". In a draft, an empty text deletes it, and omitting it changes nothing. */
+    note: assessmentNoteSchema.shape.note.optional(),
+    /** When the person wrote `note`. The default is `createdAt`. */
+    noteEditedAt: timestampInputSchema.optional(),
     /** When the draft was started. The default is the time of the first answer. */
     startedAt: timestampInputSchema.optional(),
     /** When the person chose to start again, which discards the earlier answers. */
@@ -141,6 +150,8 @@ export type Improvement = z.infer<typeof improvementSchema>;
 export const assessmentDetailSchema = assessmentSchema.extend({
     person: personReferenceSchema,
     riskItems: z.array(riskItemSchema),
+    /** Also null for an administrator with scope `wellbeing`. A phone's cache may lack the field. */
+    note: z.string().nullable().default(null),
     /** Null for a person's first assessment. */
     comparison: z
         .object({

@@ -30,6 +30,10 @@ const QUESTIONS = [1, 2, 3].map(questionNumber => createQuestion(questionNumber)
 const COMPLETE_DRAFT = createDraft([1, 2, 3].map(questionNumber => createAnswer(questionNumber)));
 const RESULT_ROUTE = { name: 'RiskAssessment' };
 
+// The timer of the automatic advance runs only in `auto-advance.test.tsx`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function renderFlow(state = {}, responses = {}, options = {}) {
     return renderScreen(AssessmentScreen, {
         responses: { ...createAssessmentResponses({ questions: QUESTIONS, ...state }), ...responses },

@@ -21,6 +21,10 @@ const QUESTIONS = [createQuestion(1), createQuestion(2)];
 const GREEN_ANSWERS = [createAnswer(1), createAnswer(2)];
 const RED_ANSWER = createAnswer(1, { optionId: QUESTIONS[0].options[1].id, optionLabel: 'No 1' });
 
+// The timer of the automatic advance runs only in `auto-advance.test.tsx`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function renderFlow(state, responses = {}, options = {}) {
     return renderScreen(AssessmentScreen, {
         responses: { ...createAssessmentResponses({ questions: QUESTIONS, ...state }), ...responses },

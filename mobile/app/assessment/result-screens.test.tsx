@@ -47,7 +47,8 @@ describe('RiskAssessmentScreen', () => {
             beforeRender: () => queryClient.prefetchQuery(assessmentStateQuery),
         });
 
-        expect(screen.getAllByText(/^Risk \d$/).map(title => title.props.children)).toEqual(['Risk 2', 'Risk 1']);
+        const titles = screen.getAllByRole('heading', { name: /^Risk \d$/ });
+        expect(titles.map(title => title.props.children)).toEqual(['Risk 2', 'Risk 1']);
     });
 
     test('opens the linked training that still exists', async () => {

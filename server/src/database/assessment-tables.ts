@@ -10,6 +10,7 @@ interface AssessmentsTable {
     answers: JSONColumnType<RecordedAnswer[]>;
     /** Null once superseded, and in rows that predate the column. */
     draftContent: JSONColumnType<DraftContent | null, string | null | undefined, string | null>;
+    note: string | null;
     overallLevel: RiskColour | null;
     score: Generated<number>;
     redCount: Generated<number>;

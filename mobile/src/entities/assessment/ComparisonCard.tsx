@@ -52,11 +52,10 @@ export function ComparisonCard({ assessment: { comparison, score } }: { assessme
         .map(group => ({ ...group, title: t(`comparison.${group.direction}`, { count: group.changes.length }) }));
     if (groups.length === 0) return null;
 
-    const scoreText = t('comparison.score', { score, previousScore });
     return (
         <View className={regressions.length > 0 ? 'rounded-card bg-card' : 'rounded-card bg-success-surface'}>
             <SpringPressable
-                label={[...groups.map(({ title }) => title), scoreText].join(' ')}
+                label={groups.map(({ title }) => title).join(' ')}
                 aria-expanded={isExpanded}
                 onPress={() => setIsExpanded(!isExpanded)}
                 className="flex-row items-center gap-3 px-4.5 py-3.5"
@@ -73,9 +72,6 @@ export function ComparisonCard({ assessment: { comparison, score } }: { assessme
                             </View>
                         );
                     })}
-                    <Text variant="caption" tone="muted">
-                        {scoreText}
-                    </Text>
                 </View>
                 <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} tone="muted" />
             </SpringPressable>
@@ -87,7 +83,7 @@ export function ComparisonCard({ assessment: { comparison, score } }: { assessme
                         ))
                     )}
                     <Text variant="footnote" tone="muted">
-                        {t('comparison.since', { date: formatDate(previousSubmittedAt) })}
+                        {`${t('comparison.since', { date: formatDate(previousSubmittedAt) })} · ${t('comparison.score', { score, previousScore })}`}
                     </Text>
                 </View>
             )}

@@ -10,7 +10,7 @@ import { RiskRing } from './RiskRing';
 
 interface ResultCardProps {
     assessment: AssessmentDetail;
-    /** When true, the headline is the risk count instead of the next step. */
+    /** When true, the headline is the risk count instead of advice, and the card gives the score. */
     isRecord?: boolean;
 }
 
@@ -36,9 +36,14 @@ export function ResultCard({ assessment, isRecord = false }: ResultCardProps) {
                 {overallLevel && <RiskLevelBadge level={overallLevel} />}
                 <Text variant="title">{getHeadline()}</Text>
                 <Text variant="caption" tone="muted">
-                    {t('result.scoreAndDate', { score, date: nonBreakingDate })}
+                    {isRecord ? t('result.scoreAndDate', { score, date: nonBreakingDate }) : nonBreakingDate}
                 </Text>
             </View>
+            {isRecord && score > 0 && (
+                <Text variant="footnote" tone="muted" className="basis-full">
+                    {t('result.scoreHint')}
+                </Text>
+            )}
         </Card>
     );
 }

@@ -8,7 +8,7 @@ export function UnsubmittedChangesBanner({ onPress }: { onPress?: () => void }) 
     const { t } = useTranslation('assessment');
     const { formatDate } = useFormatters();
     const { draft, latest } = useAssessmentDraft();
-    const count = draft?.unsubmittedQuestionIds.length;
+    const count = draft && draft.unsubmittedQuestionIds.length + Number(draft.hasUnsubmittedNote);
     if (!count || !latest?.submittedAt || !latest.overallLevel) return null;
     return (
         <Banner

@@ -1,20 +1,30 @@
+import { DraftNoteRow } from '@features/assessment/DraftNoteRow';
 import { RestartBanner } from '@features/assessment/RestartBanner';
 import { UnsubmittedChangesBanner } from '@features/assessment/UnsubmittedChangesBanner';
-import { canSubmitAssessment, type Question } from '@nookwell/contract';
+import { canSubmitAssessment, isSignalAnswer, type Question } from '@nookwell/contract';
+import { useAutoAdvance } from '@shared/hooks/assessment/use-auto-advance';
 import { useDraftEditor } from '@shared/hooks/assessment/use-draft-editor';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
 import { useStepNavigation } from '@shared/hooks/assessment/use-step-navigation';
-import { countRetiredAnswers, createQuestionSteps, type QuestionStep } from '@shared/lib/assessment/question-steps';
+import {
+    countRetiredAnswers,
+    createAnswer,
+    createQuestionSteps,
+    getImplicitAnswers,
+} from '@shared/lib/assessment/question-steps';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
-import { Button, IconButton, Screen, showToast } from '@shared/ui';
+import { Screen, showToast } from '@shared/ui';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { FlowProgress } from './FlowProgress';
+import { PageTransition } from './PageTransition';
 import { QuestionStepView } from './QuestionStepView';
 import { ReviewStepView } from './ReviewStepView';
+import { SectionStepView } from './SectionStepView';
+import { StepButtons } from './StepButtons';
 import { SubmitFooter } from './SubmitFooter';
 
 const OLD_DRAFT_DAY_COUNT = 7;
@@ -30,30 +40,39 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
     const editor = useDraftEditor(questions);
     const { draft, latest } = editor;
     const answers = draft?.answers ?? [];
-    const steps = createQuestionSteps(questions, draft);
-    const { index, isReviewNext, goToPreviousStep, goToNextStep, jumpToIndex, lockCurrentStep } =
+    const steps = createQuestionSteps(questions, draft, latest?.answers);
+    const { index, pageSteps, isBackward, isReviewNext, goToPreviousStep, goToNextStep, jumpToIndex, lockCurrentStep } =
         useStepNavigation(steps);
     const [openingIndex] = useState(index);
     const step = steps[index];
+    const isSectionPage = step?.earlierOption !== undefined;
+    const { isInputLocked, scheduleAdvance, cancelAdvance } = useAutoAdvance(step?.question.id, goToNextStep);
     const stepCount = steps.length;
     const answeredCount = steps.filter(({ option }) => option).length;
     const canSubmit = canSubmitAssessment(questions, answers);
     // Skipped questions count as progress, except on a review that still needs answers.
     const completedCount = step || canSubmit ? Math.max(index, answeredCount) : answeredCount;
 
+    function setAnswer(question: Question, optionId: string | null) {
+        lockCurrentStep();
+        editor.setAnswers([createAnswer(question, optionId)]);
+    }
+
     // A stable callback prevents a re-render of the memoised `QuestionView` on each change of the save status.
     const handleAnswer = useLatestCallback((optionId: string | null) => {
         if (!step) return;
-        lockCurrentStep();
-        editor.setAnswer(step.question, optionId);
+        setAnswer(step.question, optionId);
+        const option = step.question.options.find(({ id }) => id === optionId);
+        // The page stays after a signal answer, because it then offers support.
+        if (option && !isSignalAnswer({ ...step.question, colour: option.riskColour })) scheduleAdvance();
+        else cancelAdvance();
     });
 
-    function leaveStep({ question, option, changeReason, isSkipped }: QuestionStep) {
-        if (!question.required && !option && !isSkipped) {
-            const hasOutdatedAnswer = changeReason === 'reworded' || changeReason === 'changed';
-            if (hasOutdatedAnswer) editor.setAnswer(question, null);
-            else editor.skipQuestion(question.id);
-        }
+    function leavePage() {
+        const implicitAnswers = pageSteps.flatMap(getImplicitAnswers);
+        if (implicitAnswers.length > 0) editor.setAnswers(implicitAnswers);
+        else if (step && !step.question.required && !step.option && !step.isSkipped)
+            editor.skipQuestion(step.question.id);
         goToNextStep();
     }
 
@@ -82,7 +101,11 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
     }, [editor.isSubmitted]);
 
     const positionText = step
-        ? t('flow.position', { number: index + 1, totalCount: stepCount })
+        ? t(pageSteps.length > 1 ? 'earlier.position' : 'flow.position', {
+              number: index + 1,
+              lastNumber: index + pageSteps.length,
+              totalCount: stepCount,
+          })
         : t('review.answeredCount', { answeredCount, totalCount: stepCount });
 
     const isOld = draft !== null && differenceInDays(new Date(), draft.startedAt) >= OLD_DRAFT_DAY_COUNT;
@@ -94,26 +117,47 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
         </>
     );
 
+    const stepButtons = (
+        <StepButtons
+            nextLabel={isSectionPage ? t('earlier.confirm') : t(isReviewNext ? 'flow.review' : 'common:actions.next')}
+            isNextPrimary={isSectionPage || step?.option !== undefined}
+            isFirstPage={index === 0}
+            onBack={goToPreviousStep}
+            onNext={leavePage}
+        />
+    );
     const footer = step ? (
-        <View className="flex-row items-center justify-between gap-3">
-            <IconButton
-                size="large"
-                icon="arrow-left"
-                label={t('flow.previous')}
-                disabled={index === 0}
-                onPress={goToPreviousStep}
-            />
-            <Button
-                className="shrink"
-                variant={step.option ? 'primary' : 'secondary'}
-                trailingIcon="arrow-right"
-                label={isReviewNext ? t('flow.review') : t('common:actions.next')}
-                onPress={() => leaveStep(step)}
-            />
-        </View>
+        stepButtons
     ) : (
         <SubmitFooter editor={editor} onSubmit={submitAnswers} canSubmit={canSubmit} onBack={goToPreviousStep} />
     );
+    const pointerEvents = isInputLocked ? 'none' : 'auto';
+
+    function renderPage() {
+        if (isSectionPage)
+            return <SectionStepView steps={pageSteps} notices={notices} buttons={stepButtons} onAnswer={setAnswer} />;
+        if (step) return <QuestionStepView step={step} notices={notices} onAnswer={handleAnswer} />;
+        return (
+            <ReviewStepView
+                steps={steps}
+                notices={notices}
+                noteRow={
+                    <DraftNoteRow
+                        note={draft?.note?.text ?? ''}
+                        disabled={editor.isSubmitting}
+                        onSave={editor.setNote}
+                    />
+                }
+                footer={!isOld && restartBanner}
+                isOld={isOld}
+                retiredAnswerCount={countRetiredAnswers(questions, answers)}
+                submittedAnswers={latest?.answers.filter(({ questionId }) =>
+                    draft?.unsubmittedQuestionIds.includes(questionId)
+                )}
+                onOpenStep={openStep}
+            />
+        );
+    }
 
     return (
         <Screen
@@ -128,23 +172,19 @@ export function AssessmentSteps({ questions, onSubmitted }: AssessmentStepsProps
                     saveStatus={editor.saveStatus}
                 />
             }
-            footer={footer}
+            footer={
+                !isSectionPage && (
+                    <View pointerEvents={pointerEvents} className="gap-2">
+                        {footer}
+                    </View>
+                )
+            }
         >
-            {step ? (
-                <QuestionStepView key={step.question.id} step={step} notices={notices} onAnswer={handleAnswer} />
-            ) : (
-                <ReviewStepView
-                    steps={steps}
-                    notices={notices}
-                    footer={!isOld && restartBanner}
-                    isOld={isOld}
-                    retiredAnswerCount={countRetiredAnswers(questions, answers)}
-                    submittedAnswers={latest?.answers.filter(({ questionId }) =>
-                        draft?.unsubmittedQuestionIds.includes(questionId)
-                    )}
-                    onOpenStep={openStep}
-                />
-            )}
+            <View pointerEvents={pointerEvents} className="flex-1 overflow-hidden">
+                <PageTransition key={step?.question.id ?? 'review'} isBackward={isBackward}>
+                    {renderPage()}
+                </PageTransition>
+            </View>
         </Screen>
     );
 }

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useInitialFocus } from '@shared/hooks/use-initial-focus';
 import { useAnnouncement } from '@shared/lib/accessibility';
 import type { QuestionStep } from '@shared/lib/assessment/question-steps';
-import { Banner, Button, FadeIn, Hint } from '@shared/ui';
+import { Banner, Button, Hint } from '@shared/ui';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -49,36 +49,29 @@ export function QuestionStepView({
 
     return (
         <ScrollView ref={scrollViewRef} tabIndex={0}>
-            <FadeIn>
-                <View className="gap-3 px-4 pb-6 pt-1">
-                    {notices}
-                    {noticeReason && <Banner isAlert icon="info" title={t(`flow.changeReason.${noticeReason}`)} />}
-                    <QuestionView
-                        question={question}
-                        selectedOptionId={option?.id}
-                        onSelect={onAnswer}
-                        headingRef={headingRef}
-                    />
-                    {offersSupport && (
-                        <View className="gap-3 pt-3" onLayout={event => revealOffer(event.nativeEvent.layout.y)}>
-                            <SupportOffer
-                                title={t('flow.supportTitle')}
-                                message={t('flow.supportMessage')}
-                                onRequestSupport={() => navigation.navigate('SupportForm')}
-                            />
-                        </View>
-                    )}
-                    {option && !question.required && (
-                        <Button
-                            size="small"
-                            variant="ghost"
-                            label={t('flow.clearAnswer')}
-                            onPress={() => onAnswer(null)}
+            <View className="gap-3 px-4 pb-6 pt-1">
+                {notices}
+                {noticeReason && <Banner isAlert icon="info" title={t(`flow.changeReason.${noticeReason}`)} />}
+                <QuestionView
+                    question={question}
+                    selectedOptionId={option?.id}
+                    onSelect={onAnswer}
+                    headingRef={headingRef}
+                />
+                {offersSupport && (
+                    <View className="gap-3 pt-3" onLayout={event => revealOffer(event.nativeEvent.layout.y)}>
+                        <SupportOffer
+                            title={t('flow.supportTitle')}
+                            message={t('flow.supportMessage')}
+                            onRequestSupport={() => navigation.navigate('SupportForm')}
                         />
-                    )}
-                    {question.isConfidential && <Hint text={t('flow.confidential')} />}
-                </View>
-            </FadeIn>
+                    </View>
+                )}
+                {option && !question.required && (
+                    <Button size="small" variant="ghost" label={t('flow.clearAnswer')} onPress={() => onAnswer(null)} />
+                )}
+                {question.isConfidential && <Hint text={t('flow.confidential')} />}
+            </View>
         </ScrollView>
     );
 }

@@ -14,10 +14,15 @@ interface ReviewRowProps {
     onPress: () => void;
 }
 
-function ReviewRow({ step: { question, option, changeReason, isSkipped }, submittedLabel, onPress }: ReviewRowProps) {
+function ReviewRow({
+    step: { question, option, earlierOption, changeReason, isSkipped },
+    submittedLabel,
+    onPress,
+}: ReviewRowProps) {
     const { t } = useTranslation('assessment');
     const unansweredStatus = question.required ? 'missing' : 'unseen';
-    const status = changeReason ?? (isSkipped ? 'skipped' : unansweredStatus);
+    const pendingStatus = earlierOption ? 'unconfirmed' : unansweredStatus;
+    const status = changeReason ?? (isSkipped ? 'skipped' : pendingStatus);
     const unansweredTone = question.required || changeReason ? 'warning' : 'muted';
     return (
         <AnswerRow
@@ -34,6 +39,7 @@ function ReviewRow({ step: { question, option, changeReason, isSkipped }, submit
 interface ReviewStepViewProps {
     steps: readonly QuestionStep[];
     notices: ReactNode;
+    noteRow: ReactNode;
     footer: ReactNode;
     /** An old draft is not called ready. */
     isOld: boolean;
@@ -46,6 +52,7 @@ interface ReviewStepViewProps {
 export function ReviewStepView({
     steps,
     notices,
+    noteRow,
     footer,
     isOld,
     retiredAnswerCount,
@@ -82,6 +89,7 @@ export function ReviewStepView({
             {retiredAnswerCount > 0 && (
                 <Banner icon="info" title={t('review.retired', { count: retiredAnswerCount })} />
             )}
+            {noteRow}
         </>
     );
 

@@ -1,4 +1,5 @@
 import { ComparisonCard } from '@entities/assessment/ComparisonCard';
+import { NextStepCard } from '@entities/assessment/NextStepCard';
 import { ResultCard } from '@entities/assessment/ResultCard';
 import { ResultSkeleton } from '@entities/assessment/ResultSkeleton';
 import { SignOffCard } from '@entities/assessment/SignOffCard';
@@ -34,11 +35,21 @@ export function RiskAssessmentView() {
     const isConfidential = ({ questionId }: RiskItem) =>
         assessment?.answers.find(answer => answer.questionId === questionId)?.isConfidential === true;
 
+    const worstRiskItem = sortWorkplaceItems(riskItems).find(({ status }) => status === 'open');
+
     const header = assessment && (
         <>
             <UnsubmittedChangesBanner onPress={() => navigation.navigate('Assessment')} />
             <DueBanner dueReason={dueReason} />
-            <FadeIn>
+            {worstRiskItem && (
+                <FadeIn>
+                    <NextStepCard
+                        riskItem={worstRiskItem}
+                        onPress={() => navigation.navigate('RiskItem', { riskItemId: worstRiskItem.id })}
+                    />
+                </FadeIn>
+            )}
+            <FadeIn index={1}>
                 <ResultCard assessment={assessment} />
             </FadeIn>
             {assessment.signOff && <SignOffCard signOff={assessment.signOff} />}
@@ -49,11 +60,6 @@ export function RiskAssessmentView() {
         <>
             <EarlierActions state={query.data} />
             <AssessmentLinks assessment={assessment} isDue={dueReason !== null} />
-            {assessment.score > 0 && (
-                <Text variant="footnote" tone="muted" className="px-4.5">
-                    {t('result.scoreHint')}
-                </Text>
-            )}
         </>
     );
     const noRisksNotice = (

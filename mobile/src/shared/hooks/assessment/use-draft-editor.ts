@@ -3,6 +3,7 @@ import {
     filterOutdatedAnswers,
     findDifferingQuestionIds,
     filterValidAnswers,
+    type Answer,
     type AssessmentInput,
     type Question,
 } from '@nookwell/contract';
@@ -39,7 +40,9 @@ async function submitDraft(questions: readonly Question[], body: AssessmentInput
     const latest = await sendSubmission(body);
     await queryClient.cancelQueries(assessmentStateQuery);
     const reviewedAnswers = filterValidAnswers(questions, body.answers);
-    if (latest.status !== 'submitted' || findDifferingQuestionIds(latest.answers, reviewedAnswers).length > 0) {
+    const isDifferent =
+        findDifferingQuestionIds(latest.answers, reviewedAnswers).length > 0 || latest.note !== (body.note || null);
+    if (latest.status !== 'submitted' || isDifferent) {
         // The localId may have been submitted earlier, in which case the state holds the later changes as a new draft.
         await queryClient.fetchQuery({ ...assessmentStateQuery, staleTime: 0 });
     } else {
@@ -80,12 +83,6 @@ export function useDraftEditor(questions: readonly Question[]) {
         void enqueueItem('assessmentDraft', { body: combineSaves(draft ? pendingSave : undefined, edit) });
     }
 
-    /** A null `optionId` clears the answer. */
-    function setAnswer({ id, text, options, isConfidential }: Question, optionId: string | null): void {
-        const optionLabel = options.find(option => option.id === optionId)?.label;
-        saveEdit(() => ({ answers: [{ questionId: id, optionId, questionText: text, optionLabel, isConfidential }] }));
-    }
-
     function submitAnswers(): void {
         if (!draft) return;
         const { localId, createdAt } = beginRequest();
@@ -98,7 +95,8 @@ export function useDraftEditor(questions: readonly Question[]) {
         draft,
         latest,
         saveStatus: draft && saveStatus,
-        setAnswer,
+        setAnswers: (answers: Answer[]) => saveEdit(() => ({ answers })),
+        setNote: (note: string) => saveEdit(() => ({ note })),
         skipQuestion: (questionId: string) => saveEdit(() => ({ skippedQuestionIds: [questionId] })),
         restartDraft: () => saveEdit(restartedAt => ({ restartedAt })),
         submitAnswers,

@@ -3,6 +3,7 @@ import {
     convertInputToContent,
     convertRecordToContent,
     findDifferingQuestionIds,
+    getNoteText,
     mergeDrafts,
     type apiRoutes,
     type AssessmentInput,
@@ -17,6 +18,7 @@ export interface LocalDraft extends DraftContent {
     localId: string | undefined;
     /** When the draft holds changes that a submission missed: the questions whose answer differs from it. */
     unsubmittedQuestionIds: string[];
+    hasUnsubmittedNote: boolean;
 }
 
 function getStoredContent(record: NonNullable<AssessmentState['draft']>): DraftContent {
@@ -42,26 +44,41 @@ export function getLocalDraft(
         : storedContent;
     if (!content) return null;
 
-    const isContinuation = submission && content.startedAt < submission.submittedAt;
+    const isContinuation = submission !== null && content.startedAt < submission.submittedAt;
     return {
         ...content,
         localId: [pendingSave?.localId, draft?.localId].find(localId => localId && localId !== latest?.localId),
         unsubmittedQuestionIds: isContinuation
             ? findDifferingQuestionIds(content.answers, submission.content.answers)
             : [],
+        hasUnsubmittedNote: isContinuation && getNoteText(content) !== getNoteText(submission.content),
     };
 }
 
 /** `now`, or just after the last time that the user has seen, so that their edit wins although this clock is behind. */
 export function getEditTime(now: string, draft: DraftContent | null, submittedAt: string | null | undefined): string {
-    const seenTimes = [submittedAt, draft?.startedAt, ...(draft?.answers ?? []).map(answer => answer.answeredAt)];
+    const seenTimes = [
+        submittedAt,
+        draft?.startedAt,
+        draft?.note?.editedAt,
+        ...(draft?.answers ?? []).map(answer => answer.answeredAt),
+    ];
     const earliestTimes = seenTimes.map(time => (time ? Date.parse(time) + 1 : 0));
     return new Date(Math.max(Date.parse(now), ...earliestTimes)).toISOString();
 }
 
 export function createDraftRequest(localId: string, content: DraftContent, createdAt: string): AssessmentInput {
-    const { startedAt, restartedAt, answers, skippedQuestionIds } = content;
-    return { localId, answers, skippedQuestionIds, startedAt, restartedAt: restartedAt ?? undefined, createdAt };
+    const { startedAt, restartedAt, answers, skippedQuestionIds, note } = content;
+    return {
+        localId,
+        answers,
+        skippedQuestionIds,
+        note: note?.text,
+        noteEditedAt: note?.editedAt,
+        startedAt,
+        restartedAt: restartedAt ?? undefined,
+        createdAt,
+    };
 }
 
 /** Adds `edit` to `pendingSave`, since the queue keeps only the last save. */

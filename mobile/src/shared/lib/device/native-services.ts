@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativeBackgroundTask } from './native-background-task';
 import { nativeDialog } from './native-dialog';
@@ -15,5 +16,6 @@ export function createNativeServices(): DeviceServices {
         dialog: nativeDialog,
         DateTimeInput: NativeDateTimeInput,
         files: createNativeFileExchange(),
+        isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     };
 }

@@ -116,4 +116,5 @@ export interface DeviceServices {
     dialog: Dialog;
     DateTimeInput: ComponentType<DateTimeInputProps>;
     files: FileExchange;
+    isScreenReaderEnabled: () => Promise<boolean>;
 }

@@ -26,7 +26,7 @@ async function getConfidentialQuestionIds(database: Database, assessment: Answer
     ]);
 }
 
-/** Keeps the answers, risk items and changes that `scope` handles. */
+/** Keeps the answers, risk items and changes that `scope` handles. The note is for the reviewers of workstations. */
 export async function filterAnswers(
     database: Database,
     assessment: AssessmentDetail,
@@ -44,6 +44,7 @@ export async function filterAnswers(
     const { answers, riskItems, comparison } = assessment;
     return {
         ...assessment,
+        note: scope === 'workstation' ? assessment.note : null,
         answers: answers.filter(isKept),
         riskItems: riskItems.filter(isKept),
         comparison: comparison && {

@@ -36,13 +36,13 @@ export function selectSummaries(database: Database, viewer: Viewer) {
 }
 
 function selectAssessments(database: Database, viewer: Viewer) {
-    return selectSummaries(database, viewer).select(['localId', 'answers', 'answeredAt']);
+    return selectSummaries(database, viewer).select(['localId', 'answers', 'answeredAt', 'assessments.note']);
 }
 
 type SummaryRow = InferResult<ReturnType<typeof selectSummaries>>[number];
 
 /** The stored assessment. Response schemas strip the fields that a route does not declare. */
-export type AssessmentRecord = Assessment & AssessmentSummary & { answeredAt: string };
+export type AssessmentRecord = Assessment & AssessmentSummary & { answeredAt: string; note: string | null };
 
 type OwnAssessmentRecord = AssessmentRecord & { draftContent: DraftContent };
 
@@ -78,7 +78,7 @@ export async function findUserAssessments(database: Database, userId: string, lo
 
 /**
  * A draft is not found, and neither is another person's assessment unless the caller is an administrator.
- * `answers` is complete: `getAssessmentDetail` limits it to the caller's scope.
+ * `answers` and `note` are complete: `getAssessmentDetail` limits them to the caller's scope.
  */
 export async function getSubmittedAssessment(
     database: Database,

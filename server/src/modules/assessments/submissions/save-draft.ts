@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { applyDraftSave, convertInputToContent, type Assessment, type AssessmentInput } from '@nookwell/contract';
+import {
+    applyDraftSave,
+    convertInputToContent,
+    getNoteText,
+    type Assessment,
+    type AssessmentInput,
+} from '@nookwell/contract';
 import { max } from 'date-fns/max';
 import type { Insertable } from 'kysely';
 import type { Clock } from '../../../clock.ts';
@@ -60,6 +66,7 @@ async function mergeIntoDraft(transaction: Database, save: Save, draftLocalId: s
         status: 'draft',
         startedAt: content.startedAt,
         draftContent: JSON.stringify(content),
+        note: getNoteText(content),
         answers: JSON.stringify([...unchangedAnswers, ...recordAnswers(questions, content.answers)]),
     });
     return { ...row, signOff: null };

@@ -2,6 +2,7 @@ import {
     calculateOverallLevel,
     calculateScore,
     findDifferingQuestionIds,
+    getNoteText,
     mergeDrafts,
     type AssessmentInput,
     type DraftContent,
@@ -62,6 +63,10 @@ function assertNoNewerAnswer(questions: Question[], merged: DraftContent, answer
     if (questionId) throw new ApiError('edit_conflict', `the draft has a newer answer to questionId ${questionId}`);
 }
 
+function assertNoNewerNote(merged: DraftContent, content: DraftContent): void {
+    if (getNoteText(merged) !== getNoteText(content)) throw new ApiError('edit_conflict', 'the draft has a newer note');
+}
+
 export function submitAssessment(
     { database, clock }: ServerDependencies,
     caller: MemberCaller,
@@ -83,7 +88,10 @@ export function submitAssessment(
         const answers = recordAnswers(questions, content.answers);
         const merged = draft ? mergeDrafts(draft.draftContent, content) : content;
         // Without the times of its answers, a request states the whole assessment.
-        if (input.answers.every(answer => answer.answeredAt)) assertNoNewerAnswer(questions, merged, answers);
+        if (input.answers.every(answer => answer.answeredAt)) {
+            assertNoNewerAnswer(questions, merged, answers);
+            assertNoNewerNote(merged, content);
+        }
 
         const submittedAt = getSubmissionTime(clock.now(), user.lastAssessmentAt);
         if (latest) await supersedeAssessment(transaction, latest.id, submittedAt);
@@ -93,6 +101,7 @@ export function submitAssessment(
             startedAt: merged.startedAt,
             draftContent: JSON.stringify(merged),
             answers: JSON.stringify(answers),
+            note: getNoteText(content),
             submittedAt,
             ...calculateResult(answers),
         });
