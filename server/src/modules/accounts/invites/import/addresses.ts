@@ -1,6 +1,8 @@
 import { emailSchema, normalisePastedText } from '@nookwell/contract';
 
-export const parseAddress = (text: string) => (text.includes('@') ? emailSchema.safeParse(text).data : undefined);
+// The schema is slow on a million fields, so it sees only those that can pass.
+export const parseAddress = (text: string) =>
+    text.includes('@') && text.includes('.') ? emailSchema.safeParse(text).data : undefined;
 export const hasAddress = (cell: string) => splitFields(cell).some(parseAddress);
 
 /** Also true for a mistyped address such as `name.example.com`, but not for a person's name or a header. */
