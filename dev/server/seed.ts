@@ -6,6 +6,9 @@ import { HISTORY_DAY_COUNT, seedHistory } from './seed-history.ts';
 
 export const EMPLOYEE_COUNT = 30;
 
+/** The sizes add up to `EMPLOYEE_COUNT`. */
+const TEAM_SIZES = { 'Customer care': 10, Engineering: 8, Finance: 5, Design: 7 };
+
 const INFO_PAGES = [
     {
         title: 'Working from home',
@@ -46,6 +49,23 @@ async function seedContent(owner: Member): Promise<void> {
     for (const body of INFO_PAGES) await owner.callApi(apiRoutes.createInfoPage, { body });
 }
 
+async function seedTeams(owner: Member, employees: Member[]): Promise<void> {
+    const unassignedEmployees = [...employees];
+    for (const [name, size] of Object.entries(TEAM_SIZES)) {
+        const { id: teamId } = await owner.callApi(apiRoutes.createTeam, { body: { name } });
+        await Promise.all(
+            unassignedEmployees
+                .splice(0, size)
+                .map(({ user }) =>
+                    owner.callApi(apiRoutes.setPersonTeam, {
+                        params: { id: user.id },
+                        body: { teamId, previousTeamId: null },
+                    })
+                )
+        );
+    }
+}
+
 async function seedMembers(server: DevServer, emailDomain: string) {
     const owner = await createOrganisation(server, `owner@${emailDomain}`, 'Owner');
     const administrator = await addMember(server, owner, {
@@ -62,6 +82,7 @@ async function seedMembers(server: DevServer, emailDomain: string) {
             })
         )
     );
+    await seedTeams(owner, employees);
     await seedContent(owner);
     return { owner, administrator, employees };
 }
