@@ -4,6 +4,7 @@ import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { ErrorNotice } from './error-notice';
 import { QueryPlaceholder, StaleDataNotice, type QueryState } from './query-view';
 import { RowSeparator } from './row';
+import { useBodyHeight } from './screen-body';
 import { SkeletonRows } from './skeleton';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -60,6 +61,7 @@ export function QueryList<Data, Item = ItemOf<Data>>({
     renderSectionHeader,
 }: QueryListProps<Data, Item>) {
     const refreshControl = useRefreshControl(query.refetch);
+    const minHeight = useBodyHeight();
     const listItems = useMemo(() => items ?? getItems(query.data as ListData<Item> | undefined), [items, query.data]);
 
     function isSameSection(item: Item, neighbour: Item | undefined): boolean {
@@ -97,7 +99,7 @@ export function QueryList<Data, Item = ItemOf<Data>>({
             data={listItems}
             renderItem={renderCell}
             keyExtractor={keyExtractor}
-            contentContainerStyle={CONTENT_STYLE}
+            contentContainerStyle={[CONTENT_STYLE, { minHeight }]}
             refreshControl={refreshControl}
             initialNumToRender={12}
             windowSize={7}

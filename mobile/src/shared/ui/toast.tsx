@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { announceMessage } from '@shared/lib/accessibility';
+import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
@@ -8,6 +10,8 @@ import { Icon } from './icon';
 import { Text } from './text';
 
 const TOAST_DURATION_MS = 4000;
+/** At most three lines between the header's buttons on a screen 320 wide. */
+const MAX_HEADER_MESSAGE_LENGTH = 40;
 
 interface ToastContent {
     message: string;
@@ -36,24 +40,49 @@ export function useToastTimeout(): void {
     }, [toast]);
 }
 
-/** Draws the current toast directly above its parent. */
-export function ToastOutlet() {
+/**
+ * The toast of the focused screen, if it belongs at `placement`. A short one replaces the title in the header.
+ * Any other gets a row of its own under the body, so neither moves or overlaps the content.
+ */
+export function useToast(placement: 'header' | 'bottom', hasTitle: boolean): ToastContent | null {
     const toast = useToastStore(state => state.toast);
     const isFocused = useIsFocused();
+    const isLargeText = useIsLargeText();
     if (!toast || !isFocused) return null;
+    const fitsHeader = hasTitle && !isLargeText && toast.message.length <= MAX_HEADER_MESSAGE_LENGTH;
+    return fitsHeader === (placement === 'header') ? toast : null;
+}
+
+export function Toast({ message, tone, isCompact = false }: ToastContent & { isCompact?: boolean }) {
     return (
-        <View className="pointer-events-none absolute inset-x-4 bottom-full pb-3">
-            <FadeIn key={toast.message}>
-                <View
-                    role="status"
-                    className="min-h-12 max-w-full flex-row items-center gap-2.5 self-center rounded-card border-2 border-background bg-foreground px-5 py-3"
+        <FadeIn key={message}>
+            <View
+                role="status"
+                className={mergeClassNames(
+                    'max-w-full flex-row items-center self-center rounded-card bg-foreground',
+                    isCompact ? 'min-h-9 gap-1.5 px-3.5 py-0.5' : 'min-h-12 gap-2.5 px-5 py-3'
+                )}
+            >
+                <Icon name={tone === 'success' ? 'check' : 'alert-circle'} size={isCompact ? 16 : 18} tone="inverse" />
+                <Text
+                    variant={isCompact ? 'footnote' : 'label'}
+                    tone="inverse"
+                    allowFontScaling={!isCompact}
+                    className="shrink font-semibold"
                 >
-                    <Icon name={toast.tone === 'success' ? 'check' : 'alert-circle'} size={18} tone="inverse" />
-                    <Text variant="label" tone="inverse" className="shrink">
-                        {toast.message}
-                    </Text>
-                </View>
-            </FadeIn>
+                    {message}
+                </Text>
+            </View>
+        </FadeIn>
+    );
+}
+
+export function BottomToast({ hasTitle }: { hasTitle: boolean }) {
+    const toast = useToast('bottom', hasTitle);
+    if (!toast) return null;
+    return (
+        <View className="bg-background px-4 py-2">
+            <Toast {...toast} />
         </View>
     );
 }

@@ -9,13 +9,20 @@ import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { Button, FormTextField, Introduction, MutationButton, Screen, Text } from '@shared/ui';
 import { Illustration, LogoMark } from '@shared/ui/illustrations';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+
+/** The height of everything but the illustration, which gets the rest of the window or is omitted. */
+const FORM_HEIGHT = 500;
+const MIN_ILLUSTRATION_HEIGHT = 90;
+const MAX_ILLUSTRATION_HEIGHT = 190;
 
 export function SignIn() {
     const { t } = useTranslation('auth');
     const navigation = useNavigation();
     const form = useSchemaForm(codeRequestSchema, { email: '' });
     const requestCode = useRequestCode();
+    const { height, fontScale } = useWindowDimensions();
+    const illustrationHeight = Math.min(height - FORM_HEIGHT * fontScale, MAX_ILLUSTRATION_HEIGHT);
 
     const submitForm = form.handleSubmit(({ email }) => {
         if (requestCode.isPending) return;
@@ -24,7 +31,7 @@ export function SignIn() {
 
     return (
         <Screen contentClassName="px-6 pb-2">
-            <View className="flex-row items-center gap-2.5 pt-6">
+            <View className="flex-row items-center gap-2.5 pt-2">
                 <LogoMark />
                 <Text variant="header" className="font-bold">
                     {t('appName')}
@@ -32,7 +39,9 @@ export function SignIn() {
             </View>
             <SessionEndNotice />
             <View className="grow justify-center py-2">
-                <Illustration name="welcome" height={190} />
+                {illustrationHeight >= MIN_ILLUSTRATION_HEIGHT && (
+                    <Illustration name="welcome" height={illustrationHeight} />
+                )}
             </View>
             <Introduction title={t('signIn.title')} message={t('signIn.message')} />
             <FormTextField
