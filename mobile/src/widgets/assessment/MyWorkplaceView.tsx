@@ -20,7 +20,7 @@ import { EarlierActions } from './EarlierActions';
 const refreshAssessment = () => refetchStaleRoutes(apiRoutes.getAssessmentState);
 
 export function MyWorkplaceView() {
-    const { t } = useTranslation('assessment');
+    const { t } = useTranslation(['assessment', 'home']);
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
     const { query, assessment, dueReason } = useLatestAssessment();
@@ -44,6 +44,8 @@ export function MyWorkplaceView() {
         />
     );
 
+    const hasResolvedItems = items.some(({ status }) => status === 'resolved');
+    const date = assessment ? formatDate(assessment.submittedAt ?? assessment.startedAt) : '';
     const isOverview = assessment !== null && filter === null;
     const header = isOverview && (
         <>
@@ -51,7 +53,7 @@ export function MyWorkplaceView() {
             <RowGroup>
                 <Row
                     title={t('result.title')}
-                    subtitle={formatDate(assessment.submittedAt ?? assessment.startedAt)}
+                    subtitle={hasResolvedItems ? t('home:workplace.ratedBeforeFixes', { date }) : date}
                     trailing={assessment.overallLevel && <RiskLevelBadge level={assessment.overallLevel} />}
                     onPress={() => navigation.navigate('RiskAssessment')}
                 />
@@ -83,11 +85,18 @@ export function MyWorkplaceView() {
                 key={filter}
                 query={query}
                 items={filter ? filterItems(filter) : items}
-                renderItem={item => <WorkplaceRow item={item} />}
-                getSectionKey={({ colour }) => colour}
-                renderSectionHeader={({ colour }) => (
+                renderItem={item => <WorkplaceRow item={item} rank={items.indexOf(item) + 1} />}
+                getSectionKey={({ colour, status }) => `${colour} ${status}`}
+                renderSectionHeader={({ colour, status }) => (
                     <View accessible role="heading" className="pt-1">
-                        <RiskColourBadge colour={colour} label={t(`workplace.group.${colour}`)} />
+                        <RiskColourBadge
+                            colour={colour}
+                            label={
+                                status === 'resolved'
+                                    ? t('home:workplace.resolvedGroup')
+                                    : t(`workplace.group.${colour}`)
+                            }
+                        />
                     </View>
                 )}
                 header={header}

@@ -74,9 +74,9 @@ export function Home() {
             {!checkInQuery.isPending && <PromptBanner lastCheckInAt={lastCheckInAt} />}
             <OutboxBanner />
             <UnsubmittedChangesBanner onPress={() => navigation.navigate('Assessment')} />
+            <WorkplaceCard />
             <HomeTiles lastCheckInAt={lastCheckInAt} />
             {activeRequest && <ActiveRequestCard request={activeRequest} />}
-            <WorkplaceCard />
             <FadeIn index={4}>
                 {checkInQuery.isPending && checkIns.length === 0 ? (
                     <Skeleton className="h-32" />

@@ -1,9 +1,13 @@
 import { MoodFace } from '@entities/check-in/MoodFace';
 import { getMoodKey, MOODS } from '@entities/check-in/moods';
+import { getAssessmentExpiry } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
+import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { useAssessmentSummary } from '@shared/hooks/assessment/use-assessment-summary';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useOwnTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
+import { useMe } from '@shared/hooks/session';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
@@ -30,7 +34,7 @@ function CheckInTile({ lastCheckInAt }: { lastCheckInAt: string | null }) {
                 tone="inverse"
                 label={`${title} ${caption}`}
                 onPress={() => navigation.navigate('CheckIn', { source: 'manual' })}
-                className="items-center gap-0.5 pb-6 pt-20"
+                className="items-center gap-0.5 pb-5 pt-[4.5rem]"
             >
                 <Text variant="header" tone="inverse" className="text-center font-bold">
                     {title}
@@ -40,7 +44,7 @@ function CheckInTile({ lastCheckInAt }: { lastCheckInAt: string | null }) {
                 </Text>
             </Card>
             {/* A screen reader cannot reach a button inside another, so the faces are siblings of the tile. */}
-            <View className="absolute top-5 flex-row self-center">
+            <View className="absolute top-4 flex-row self-center">
                 {MOODS.map(mood => (
                     <SpringPressable
                         key={mood}
@@ -61,10 +65,12 @@ interface HalfWidthTileProps {
     icon: IconName;
     title: string;
     caption: string;
+    /** Outlines the tile, for one that needs no attention. */
+    isMuted?: boolean;
     onPress: () => void;
 }
 
-function HalfWidthTile({ index, icon, title, caption, onPress }: HalfWidthTileProps) {
+function HalfWidthTile({ index, icon, title, caption, isMuted = false, onPress }: HalfWidthTileProps) {
     const isLargeText = useIsLargeText();
     return (
         <FadeIn
@@ -75,10 +81,11 @@ function HalfWidthTile({ index, icon, title, caption, onPress }: HalfWidthTilePr
                 label={`${title} ${caption}`}
                 onPress={onPress}
                 containerClassName="grow"
-                className="items-center gap-1 px-3 py-6"
+                tone={isMuted ? 'surface' : 'card'}
+                className={mergeClassNames('items-center gap-1 px-3 py-4.5', isMuted && 'border border-muted')}
             >
-                <Icon name={icon} size={38} />
-                <Text variant="title" className="pt-1.5 text-center">
+                <Icon name={icon} size={34} tone={isMuted ? 'muted' : 'default'} />
+                <Text variant="title" tone={isMuted ? 'muted' : 'default'} className="pt-1.5 text-center">
                     {title}
                 </Text>
                 <Text variant="caption" tone="muted" className="text-center">
@@ -89,16 +96,38 @@ function HalfWidthTile({ index, icon, title, caption, onPress }: HalfWidthTilePr
     );
 }
 
-export function HomeTiles({ lastCheckInAt }: { lastCheckInAt: string | null }) {
-    const { t } = useTranslation(['home', 'support']);
+function AssessmentTile() {
+    const { t } = useTranslation('home');
     const navigation = useNavigation();
+    const { formatDate } = useFormatters();
+    const { assessmentValidityDays } = useMe().organisation;
     const { hasDraft, questionCount, answeredCount } = useAssessmentSummary();
+    const { assessment, dueReason } = useLatestAssessment();
+    const submittedAt = hasDraft || dueReason ? null : assessment?.submittedAt;
+    const expiresAt = submittedAt ? getAssessmentExpiry(submittedAt, assessmentValidityDays) : null;
 
-    function getAssessmentCaption(): string {
+    function getCaption(): string {
+        if (expiresAt) return t('assessment.currentUntil', { date: formatDate(expiresAt) });
         if (questionCount === 0) return t('assessment.generic');
         if (hasDraft) return t('assessment.progress', { answeredCount, questionCount });
         return t('assessment.size', { count: questionCount, minutes: Math.ceil(questionCount / QUESTIONS_PER_MINUTE) });
     }
+
+    return (
+        <HalfWidthTile
+            index={2}
+            icon={expiresAt ? 'check-circle' : 'clipboard'}
+            title={t(hasDraft ? 'assessment.continue' : 'assessment.start')}
+            caption={getCaption()}
+            isMuted={expiresAt !== null}
+            onPress={() => navigation.navigate('Assessment')}
+        />
+    );
+}
+
+export function HomeTiles({ lastCheckInAt }: { lastCheckInAt: string | null }) {
+    const { t } = useTranslation(['home', 'support']);
+    const navigation = useNavigation();
 
     return (
         <>
@@ -111,13 +140,7 @@ export function HomeTiles({ lastCheckInAt }: { lastCheckInAt: string | null }) {
                     caption={t('supportCaption')}
                     onPress={() => navigation.navigate('SupportForm')}
                 />
-                <HalfWidthTile
-                    index={2}
-                    icon="clipboard"
-                    title={t(hasDraft ? 'assessment.continue' : 'assessment.start')}
-                    caption={getAssessmentCaption()}
-                    onPress={() => navigation.navigate('Assessment')}
-                />
+                <AssessmentTile />
             </View>
         </>
     );

@@ -4,18 +4,29 @@ export interface WorkplaceItem {
     id: string;
     section: string;
     title: string;
+    /** Green for a resolved item, as in `countOpenItems`. */
     colour: RiskColour;
-    severity: number;
     /** Null for a green answer, which is not a risk item. */
     status: RiskItem['status'] | null;
 }
 
-/** The risk items and the green answers of an assessment, in the order of My Workplace. */
+/** The rows of My Workplace: the open risk items, then the resolved ones, then the green answers. */
 export function getWorkplaceItems({ riskItems, answers }: AssessmentDetail): WorkplaceItem[] {
-    const greenItems = answers
-        .filter(({ colour }) => colour === 'green')
-        .map(answer => ({ ...answer, id: answer.questionId, status: null }));
-    return sortWorkplaceItems<WorkplaceItem>([...riskItems, ...greenItems]);
+    const sortedItems = sortWorkplaceItems(riskItems);
+    const greenAnswers = sortWorkplaceItems(answers.filter(({ colour }) => colour === 'green'));
+    return [
+        ...sortedItems.filter(({ status }) => status === 'open'),
+        ...sortedItems
+            .filter(({ status }) => status === 'resolved')
+            .map(item => ({ ...item, colour: 'green' as const })),
+        ...greenAnswers.map(answer => ({ ...answer, id: answer.questionId, status: null })),
+    ];
+}
+
+/** `nextItem` is the most serious open risk item, if there is one. */
+export function getWorkplaceProgress({ riskItems }: AssessmentDetail) {
+    const openItems = sortWorkplaceItems(riskItems.filter(({ status }) => status === 'open'));
+    return { riskCount: riskItems.length, resolvedCount: riskItems.length - openItems.length, nextItem: openItems[0] };
 }
 
 /** The open risk items by colour. `green` counts the green answers and the resolved items. */
