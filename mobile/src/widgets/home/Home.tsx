@@ -1,6 +1,7 @@
 import { getBadgeStatus, TrackingBadge } from '@entities/support/TrackingBadge';
 import { UnsubmittedChangesBanner } from '@features/assessment/UnsubmittedChangesBanner';
 import { CheckInWeek } from '@features/check-in/CheckInWeek';
+import { ReportIncidentRow } from '@features/incidents/ReportIncidentRow';
 import { OutboxBanner } from '@features/outbox/OutboxBanner';
 import { PromptBanner } from '@features/prompts/PromptBanner';
 import { apiRoutes } from '@nookwell/contract';
@@ -115,6 +116,7 @@ export function Home() {
                     onPress={() => navigation.navigate('CrisisLines')}
                 />
             </RowGroup>
+            <ReportIncidentRow />
         </Screen>
     );
 }
