@@ -4,6 +4,7 @@ export * from './routes/api-routes.ts';
 export * from './routes/route-definition.ts';
 export * from './rules/answers.ts';
 export * from './rules/assessment-expiry.ts';
+export { MAX_BULK_SIGN_OFF_COUNT } from './routes/review-routes.ts';
 export * from './rules/calendar.ts';
 export * from './rules/check-ins.ts';
 export * from './rules/drafts.ts';

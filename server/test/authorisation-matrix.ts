@@ -188,6 +188,13 @@ export const AUTHORISATION_MATRIX = {
     reportWorkspaceChange: [allowMembers(200), createBodyRequest({})],
     listReviews: [allowAdministrators(200, 'workstation')],
     signOffAssessment: [allowOtherAdministrators(200, 'workstation'), createRecordRequest('assessment', {})],
+    listLowRiskReviews: [allowAdministrators(200)],
+    signOffLowRisk: [allowAdministrators(200), ({ assessment }) => ({ body: { assessmentIds: [assessment.id] } })],
+    getReviewDate: [allowItsAdministrators(200, 'workstation'), createRecordRequest('user')],
+    setReviewDate: [
+        allowItsAdministrators(204, 'workstation'),
+        createRecordRequest('user', { date: '2099-01-01', previousDate: null }),
+    ],
     listRiskItems: [allowMembers(200)],
     updateRiskItem: [allowAuthor(200), createRecordRequest('riskItem', { status: 'resolved' })],
     requestAction: [allowAuthor(200), createRecordRequest('riskItem', { kind: 'advice' })],

@@ -9,6 +9,7 @@ import { peopleRoutes } from './people-routes.ts';
 import { personalRoutes } from './personal-routes.ts';
 import { reminderRoutes } from './reminder-routes.ts';
 import { reportRoutes } from './report-routes.ts';
+import { reviewRoutes } from './review-routes.ts';
 import { teamRoutes } from './team-routes.ts';
 import { signalRoutes } from './signal-routes.ts';
 import { wellbeingRoutes } from './wellbeing-routes.ts';
@@ -25,6 +26,7 @@ export const apiRoutes = {
     ...teamRoutes,
     ...contentRoutes,
     ...assessmentRoutes,
+    ...reviewRoutes,
     ...wellbeingRoutes,
     ...reportRoutes,
     ...signalRoutes,

@@ -82,6 +82,8 @@ const signOffSchema = z.object({
     signedAt: timestampSchema,
     /** True when a sole administrator signed off their own assessment. */
     isSelfSigned: z.boolean(),
+    /** True when it was one of many low-risk assessments signed off at once. */
+    isBulk: z.boolean().default(false),
 });
 export type SignOff = z.infer<typeof signOffSchema>;
 

@@ -29,6 +29,8 @@ const auditEventTypeSchema = z.enum([
     'page_deleted',
     'pages_reordered',
     'assessment_signed_off',
+    'low_risk_signed_off',
+    'review_date_changed',
     'reassessment_requested',
     'reminders_sent',
     'incident_recorded',

@@ -33,6 +33,8 @@ export const userSchema = z.object({
     removedAt: timestampSchema.nullable(),
     /** A check-in, request or draft with an earlier `createdAt` is rejected with `data_deleted`. */
     dataDeletedAt: timestampSchema.nullable(),
+    /** The start of the user's own review date, on which an earlier assessment becomes due. */
+    reviewDueAt: timestampSchema.nullable().default(null),
 });
 export type User = z.infer<typeof userSchema>;
 

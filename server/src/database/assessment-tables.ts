@@ -25,6 +25,7 @@ interface AssessmentsTable {
     /** The signer's name at the time. */
     signerName: string | null;
     signOffComment: string | null;
+    isBulkSignOff: Generated<boolean>;
     expiryReminderSentAt: string | null;
     overdueReminderSentAt: string | null;
 }

@@ -57,6 +57,7 @@ interface UsersTable {
     /** Set and cleared together with `reassessmentRequestedAt`. */
     reassessmentReason: Reassessment['reason'] | null;
     reassessmentRequestedAt: string | null;
+    reviewDueAt: string | null;
     /** The last mail about their assessment. */
     remindedAt: string | null;
     /** False for a member who joined before release 1.2.0, who gets no automatic reminders. */

@@ -34,6 +34,8 @@ const EVENT_ICONS: Record<AuditEventType, IconName> = {
     page_deleted: 'trash-2',
     pages_reordered: 'list',
     assessment_signed_off: 'check-circle',
+    low_risk_signed_off: 'check-circle',
+    review_date_changed: 'calendar',
     reassessment_requested: 'refresh-cw',
     reminders_sent: 'mail',
     settings_changed: 'settings',
@@ -48,11 +50,12 @@ const EVENT_ICONS: Record<AuditEventType, IconName> = {
 };
 
 export function AuditEventRow({ event }: { event: AuditEvent }) {
-    const { t } = useTranslation(['reports', 'common', 'scopes', 'teams']);
+    const { t } = useTranslation(['reports', 'common', 'scopes', 'reviews', 'teams']);
     const { formatTime } = useFormatters();
 
     function formatDetail(detail: string): string {
         if (event.type === 'reminders_sent') return t('audit.recipientCount', { count: Number(detail) });
+        if (event.type === 'low_risk_signed_off') return t('reviews:lowRisk.count', { count: Number(detail) });
         if (event.type === 'invites_imported') return t('audit.inviteCount', { count: Number(detail) });
         if (event.type === 'scope_changed') return t(`scopes:name.${adminScopeSchema.parse(detail)}`);
         if (event.type === 'teams_imported') return t('teams:personCount', { count: Number(detail) });

@@ -85,7 +85,7 @@ export type RootStackParamList = {
     RiskRecord: { riskItemId: string };
     UncheckedRisks: undefined;
     AssessmentHistory: undefined;
-    AssessmentDetail: { assessmentId: string; view?: 'risks' | 'answers' };
+    AssessmentDetail: { assessmentId: string; view?: 'risks' | 'answers'; isInQueue?: boolean };
     TrainingItem: { trainingId: string };
     Activity: { trainingId: string; activityName: ActivityName };
     InfoPage: { pageId: string };

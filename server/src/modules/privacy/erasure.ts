@@ -21,6 +21,7 @@ const ASSESSMENT_EVENT_TYPES: AuditEventType[] = [
     'assessment_signed_off',
     'assessment_exported',
     'reassessment_requested',
+    'review_date_changed',
 ];
 
 /** The records that keep an administrator's name at the time of an action. */
@@ -52,7 +53,13 @@ export async function eraseRecords(
     // This update comes first: an insert in progress holds the row's lock, and a later one sees dataDeletedAt.
     await transaction
         .updateTable('users')
-        .set({ dataDeletedAt: createdAt, reassessmentReason: null, reassessmentRequestedAt: null, remindedAt: null })
+        .set({
+            dataDeletedAt: createdAt,
+            reassessmentReason: null,
+            reassessmentRequestedAt: null,
+            reviewDueAt: null,
+            remindedAt: null,
+        })
         .where('id', 'in', userIds)
         .execute();
     for (const table of RECORD_TABLES) await transaction.deleteFrom(table).where('userId', 'in', userIds).execute();

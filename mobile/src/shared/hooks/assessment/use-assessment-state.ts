@@ -13,7 +13,7 @@ export type DueReason = 'never_submitted' | 'expired' | 'workspace_changed' | 'a
 
 /** The user's latest submitted assessment, with their queued changes applied. */
 export function useLatestAssessment() {
-    const { assessmentValidityDays } = useMe().organisation;
+    const { organisation, user } = useMe();
     const query = useQuery(assessmentStateQuery);
     const updates = usePendingItems('riskItemUpdate', query.dataUpdatedAt);
     const actionRequests = usePendingItems('actionRequest', query.dataUpdatedAt);
@@ -29,7 +29,8 @@ export function useLatestAssessment() {
     const requestReason = hasPendingReassessment ? 'workspace_changed' : query.data?.reassessment?.reason;
     const status = {
         submittedAt: latest?.submittedAt ?? null,
-        assessmentValidityDays,
+        assessmentValidityDays: organisation.assessmentValidityDays,
+        reviewDueAt: user.reviewDueAt,
         isReassessmentRequested: requestReason !== undefined,
     };
     const isDue = query.data !== undefined && isAssessmentDue(status, new Date());

@@ -17,6 +17,7 @@ export const USER_COLUMNS = [
     'createdAt',
     'removedAt',
     'dataDeletedAt',
+    'reviewDueAt',
 ] as const;
 
 export function createUserNotFoundError(userId: string): ApiError {

@@ -32,7 +32,7 @@ export function selectSummaries(database: Database, viewer: Viewer) {
             amberCount.as('amberCount'),
         ])
         .select(['signedOffAt', 'signedOffBy', signOffComment.as('signOffComment')])
-        .select(['users.displayName', 'assessments.signerName']);
+        .select(['users.displayName', 'assessments.signerName', 'isBulkSignOff']);
 }
 
 function selectAssessments(database: Database, viewer: Viewer) {
@@ -47,13 +47,19 @@ export type AssessmentRecord = Assessment & AssessmentSummary & { answeredAt: st
 type OwnAssessmentRecord = AssessmentRecord & { draftContent: DraftContent };
 
 export function convertRow<Row extends SummaryRow>(row: Row) {
-    const { displayName, signedOffAt, signedOffBy, signerName, signOffComment, ...fields } = row;
+    const { displayName, signedOffAt, signedOffBy, signerName, signOffComment, isBulkSignOff, ...fields } = row;
     const isSelfSigned = signedOffBy === row.userId;
     return {
         ...fields,
         person: { id: row.userId, displayName },
         signOff: signedOffAt
-            ? { administratorName: signerName, comment: signOffComment, signedAt: signedOffAt, isSelfSigned }
+            ? {
+                  administratorName: signerName,
+                  comment: signOffComment,
+                  signedAt: signedOffAt,
+                  isSelfSigned,
+                  isBulk: isBulkSignOff,
+              }
             : null,
     };
 }

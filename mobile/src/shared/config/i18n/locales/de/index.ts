@@ -19,6 +19,7 @@ import privacy from './privacy.json';
 import prompts from './prompts.json';
 import reminders from './reminders.json';
 import reports from './reports.json';
+import reviews from './reviews.json';
 import scopes from './scopes.json';
 import settings from './settings.json';
 import signals from './signals.json';
@@ -49,6 +50,7 @@ export const de = {
     prompts,
     reminders,
     reports,
+    reviews,
     scopes,
     settings,
     signals,
