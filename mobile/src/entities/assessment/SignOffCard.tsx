@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 export function SignOffCard({ signOff }: { signOff: SignOff }) {
-    const { t } = useTranslation('assessment');
+    const { t } = useTranslation(['assessment', 'reviews']);
     const { formatDate } = useFormatters();
     const name = signOff.administratorName ?? t('signOff.formerAdministrator');
     return (
@@ -24,6 +24,7 @@ export function SignOffCard({ signOff }: { signOff: SignOff }) {
                 </View>
             </View>
             {signOff.comment !== null && <Text>{signOff.comment}</Text>}
+            {signOff.isBulk && <Text variant="caption" tone="muted">{t('reviews:lowRisk.record')}</Text>}
             {signOff.isSelfSigned && (
                 <Text variant="caption" tone="muted">
                     {t('signOff.selfSigned')}

@@ -6,8 +6,16 @@ import { triggerSuccessHaptic } from '@shared/lib/haptics';
 import { FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-export function SignOffSheet({ assessment, onClose }: { assessment: AssessmentDetail; onClose: () => void }) {
-    const { t } = useTranslation('compliance');
+interface SignOffSheetProps {
+    assessment: AssessmentDetail;
+    /** The person whose assessment `onSignedOff` opens, if any. */
+    nextName: string | undefined;
+    onSignedOff: () => void;
+    onClose: () => void;
+}
+
+export function SignOffSheet({ assessment, nextName, onSignedOff, onClose }: SignOffSheetProps) {
+    const { t } = useTranslation(['compliance', 'reviews']);
     const isOwnAssessment = useMe().user.id === assessment.userId;
     const signOffMutation = useSignOff(assessment.id);
     const form = useSchemaForm(apiRoutes.signOffAssessment.body, { comment: '' });
@@ -15,8 +23,9 @@ export function SignOffSheet({ assessment, onClose }: { assessment: AssessmentDe
 
     function handleSuccess() {
         triggerSuccessHaptic();
-        showToast(t('signOff.done'));
+        showToast(nextName ? t('reviews:signOff.doneWithNext', { name: nextName }) : t('signOff.done'));
         onClose();
+        onSignedOff();
     }
 
     return (
@@ -40,6 +49,7 @@ export function SignOffSheet({ assessment, onClose }: { assessment: AssessmentDe
                 maxCharacters={TEXT_LIMITS.note}
             />
             {!isOwnAssessment && <Hint icon="eye" text={t('signOff.commentReader', { name })} />}
+            <Hint icon="download" text={t('reviews:signOff.commentExport')} />
         </FormSheet>
     );
 }

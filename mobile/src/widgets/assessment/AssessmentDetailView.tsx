@@ -9,6 +9,7 @@ import { SignOffSheet } from '@features/compliance/SignOffSheet';
 import type { Action, RiskItem } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useAssessmentDetail } from '@shared/hooks/assessment/use-assessment-detail';
+import { useNextReview } from '@shared/hooks/reviews/use-reviews';
 import { useHasScope, useMe } from '@shared/hooks/session';
 import { Avatar, Banner, Row, RowGroup, Screen, SegmentedControl } from '@shared/ui';
 import { useState } from 'react';
@@ -20,10 +21,12 @@ const VIEWS = ['risks', 'answers'] as const;
 interface AssessmentDetailViewProps {
     assessmentId: string;
     initialView?: (typeof VIEWS)[number];
+    /** Makes a sign-off open the next assessment of the review queue. */
+    onOpenNext?: (assessmentId: string) => void;
 }
 
 /** The record of one assessment. An administrator can also sign it off and manage its actions. */
-export function AssessmentDetailView({ assessmentId, initialView = 'risks' }: AssessmentDetailViewProps) {
+export function AssessmentDetailView({ assessmentId, initialView = 'risks', onOpenNext }: AssessmentDetailViewProps) {
     const { t } = useTranslation(['assessment', 'compliance']);
     const navigation = useNavigation();
     const { user } = useMe();
@@ -31,6 +34,7 @@ export function AssessmentDetailView({ assessmentId, initialView = 'risks' }: As
     const hasFullScope = useHasScope('all');
     const query = useAssessmentDetail(assessmentId);
     const assessment = query.data;
+    const nextReview = useNextReview(assessmentId, onOpenNext !== undefined);
     const shareAction = useShareReport(assessment);
     const [view, setView] = useState(initialView);
     const [isSignOffOpen, setIsSignOffOpen] = useState(false);
@@ -94,7 +98,7 @@ export function AssessmentDetailView({ assessmentId, initialView = 'risks' }: As
                 onManageAction={canManageActions ? openAction : undefined}
             />
             {isSignOffOpen && assessment && (
-                <SignOffSheet assessment={assessment} onClose={() => setIsSignOffOpen(false)} />
+                <SignOffSheet assessment={assessment} nextName={nextReview?.person.displayName} onSignedOff={() => nextReview && onOpenNext?.(nextReview.id)} onClose={() => setIsSignOffOpen(false)} />
             )}
             {editedAction && <ActionSheet action={editedAction} onClose={() => setEditedAction(null)} />}
         </Screen>

@@ -11,8 +11,8 @@ export function AssessmentLinks({ assessment, isDue }: { assessment: Assessment;
     const { t } = useTranslation('assessment');
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
-    const { assessmentValidityDays } = useMe().organisation;
-    const expiry = getAssessmentExpiry(assessment.submittedAt ?? assessment.startedAt, assessmentValidityDays);
+    const { organisation, user } = useMe();
+    const expiry = getAssessmentExpiry(assessment.submittedAt ?? assessment.startedAt, organisation.assessmentValidityDays, user.reviewDueAt);
 
     return (
         <RowGroup footer={isDue ? undefined : t('result.validUntil', { date: formatDate(expiry) })}>

@@ -1,6 +1,9 @@
 import { AssessmentRow } from '@entities/assessment/AssessmentRow';
+import { LowRiskSignOff } from '@features/reviews/LowRiskSignOff';
 import { TeamFilterChip } from '@features/teams/TeamFilterChip';
+import { apiRoutes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
+import { invalidateRoutes } from '@shared/api/queries';
 import { useReviewQueue } from '@shared/hooks/compliance/use-compliance';
 import { EmptyState, QueryList, Screen, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -12,19 +15,19 @@ export function ReviewQueueList() {
     return (
         <Screen body="fixed" title={t('reviews.title')} subheader={<TeamFilterChip />}>
             <QueryList
-                query={query}
+                query={{ ...query, refetch: () => invalidateRoutes(apiRoutes.listReviews, apiRoutes.listLowRiskReviews) }}
                 renderItem={assessment => (
                     <AssessmentRow
                         showsPerson
                         assessment={assessment}
-                        onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: assessment.id })}
+                        onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: assessment.id, isInQueue: true })}
                     />
                 )}
                 header={
                     Boolean(query.data?.length) && (
-                        <Text variant="caption" tone="muted" className="px-1">
+                        <><LowRiskSignOff /><Text variant="caption" tone="muted" className="px-1">
                             {t('reviews.description')}
-                        </Text>
+                        </Text></>
                     )
                 }
                 empty={

@@ -5,6 +5,7 @@ import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { DeletePersonData } from '@features/people/DeletePersonData';
 import { MemberActions } from '@features/people/MemberActions';
 import { PersonReminder } from '@features/reminders/PersonReminder';
+import { ReviewDateRow } from '@features/reviews/ReviewDateRow';
 import { PersonTeamRow } from '@features/teams/PersonTeamRow';
 import { apiRoutes, type Person } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -95,11 +96,12 @@ function PersonSkeleton() {
 export function PersonDetail({ userId }: { userId: string }) {
     const { t } = useTranslation('people');
     const query = usePerson(userId);
+    const hasWorkstationScope = useHasScope('workstation');
     const canManagePeople = useHasScope('all');
     return (
         <Screen
             title={t('person.title')}
-            onRefresh={() => invalidateRoutes(apiRoutes.getPerson, apiRoutes.listPersonAssessments)}
+            onRefresh={() => invalidateRoutes(apiRoutes.getPerson, apiRoutes.listPersonAssessments, apiRoutes.getReviewDate)}
         >
             <QueryView query={query} skeleton={<PersonSkeleton />}>
                 {person => (
@@ -108,6 +110,7 @@ export function PersonDetail({ userId }: { userId: string }) {
                         <PersonTeamRow person={person} />
                         <AssessmentRows userId={userId} />
                         <PersonReminder person={person} />
+{hasWorkstationScope && !person.removedAt && <ReviewDateRow person={person} />}
                         <RecordRows person={person} />
                         {!person.removedAt && <MemberActions person={person} />}
                         {person.removedAt && canManagePeople && <DeletePersonData person={person} />}

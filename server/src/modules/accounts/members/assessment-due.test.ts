@@ -12,6 +12,7 @@ const statusArbitrary = fc.record({
     submittedAt: fc.option(dateArbitrary.map(date => date.toISOString())),
     assessmentValidityDays: fc.integer({ min: 1, max: 730 }),
     isReassessmentRequested: fc.boolean(),
+    reviewDueAt: fc.option(dateArbitrary.map(date => date.toISOString())),
 });
 
 it("agrees with the contract's isAssessmentDue", async () => {
@@ -19,8 +20,9 @@ it("agrees with the contract's isAssessmentDue", async () => {
         fc.asyncProperty(statusArbitrary, dateArbitrary, async (status, now) => {
             const { rows } = await sql`
                 select ${isAssessmentDue(status.assessmentValidityDays, now)} as is_due
-                from (values (${status.submittedAt}::timestamptz, ${status.isReassessmentRequested ? now : null}::timestamptz))
-                    as users (last_assessment_at, reassessment_requested_at)
+                from (values (${status.submittedAt}::timestamptz, ${status.isReassessmentRequested ? now : null}::timestamptz,
+                    ${status.reviewDueAt}::timestamptz))
+                    as users (last_assessment_at, reassessment_requested_at, review_due_at)
             `.execute(database);
             expect(rows).toEqual([{ isDue: isDueInContract(status, now) }]);
         }),

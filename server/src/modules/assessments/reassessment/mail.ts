@@ -22,7 +22,7 @@ function isStillRelevant(payload: AssessmentMailPayload, recipient: Recipient): 
 function renderAssessmentMail(type: AssessmentMailPayload['type'], recipient: Recipient, publicUrl: string): Mail {
     const { email, language, submittedAt, assessmentValidityDays, timezone } = recipient;
     const t = getMessages(language);
-    const expiry = submittedAt && getAssessmentExpiry(submittedAt, assessmentValidityDays);
+    const expiry = submittedAt && getAssessmentExpiry(submittedAt, assessmentValidityDays, recipient.reviewDueAt);
     const values = {
         organisation: recipient.organisationName,
         expiryDate: expiry ? formatLongDate(expiry, language, timezone) : '',

@@ -85,7 +85,7 @@ export function findRecipient(database: Database, userId: string, now: Date) {
         .innerJoin('organisations', 'organisations.id', 'users.orgId')
         .leftJoin('assessments', join => join.onRef('userId', '=', 'users.id').on('status', '=', 'submitted'))
         .select(['email', 'language', 'reassessmentReason', 'assessments.id as assessmentId', 'submittedAt'])
-        .select(['organisations.name as organisationName', 'timezone', 'assessmentValidityDays'])
+        .select(['organisations.name as organisationName', 'timezone', 'assessmentValidityDays', 'reviewDueAt'])
         .select(sql<boolean>`${isDue} and ${hasQuestions} and ${isWorkingAt(now)}`.as('isRemindable'))
         .where('users.id', '=', userId)
         .where('removedAt', 'is', null)

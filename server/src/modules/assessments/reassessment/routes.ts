@@ -2,6 +2,7 @@ import { apiRoutes } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { registerRoute } from '../../../http/register-route.ts';
+import { getReviewDate, setReviewDate } from './review-date.ts';
 import { reportWorkspaceChange, requestReassessment } from './service.ts';
 
 export function registerReassessmentRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
@@ -12,4 +13,10 @@ export function registerReassessmentRoutes(app: FastifyInstance, dependencies: S
     registerRoute(app, apiRoutes.requestReassessment, ({ caller, params }) =>
         requestReassessment(dependencies, caller, params.id)
     );
+
+    registerRoute(app, apiRoutes.getReviewDate, async ({ caller, params }) => ({
+        date: await getReviewDate(dependencies.database, caller, params.id),
+    }));
+
+    registerRoute(app, apiRoutes.setReviewDate, ({ caller, params, body }) => setReviewDate(dependencies, caller, params.id, body));
 }

@@ -1,0 +1,87 @@
+import { apiRoutes } from '@nookwell/contract';
+import { expect, it } from 'vitest';
+import { startTestServer } from '../../../../test/test-server.ts';
+import { createRatedQuestion, removePerson, submitColours } from '../../../../test/wellbeing-requests.ts';
+
+const server = await startTestServer();
+
+async function createOrganisation() {
+    const { owner, addEmployee } = await server.createOrganisation();
+    const question = await createRatedQuestion(owner);
+    const submit = async (member, colour) => (await submitColours(member, [question, colour])).id;
+    return { owner, addEmployee, submit };
+}
+
+async function listLowRiskIds(administrator, query = {}) {
+    return (await administrator.callApi(apiRoutes.listLowRiskReviews, { query })).assessmentIds;
+}
+
+function signOffLowRisk(administrator, assessmentIds) {
+    return administrator.callApi(apiRoutes.signOffLowRisk, { body: { assessmentIds } });
+}
+
+it("lists other people's green assessments only", async () => {
+    const { owner, addEmployee, submit } = await createOrganisation();
+    const greenId = await submit(await addEmployee(), 'green');
+    await submit(await addEmployee(), 'amber');
+    await submit(owner, 'green');
+
+    expect(await listLowRiskIds(owner)).toEqual([greenId]);
+});
+
+it('lists no assessment outside the team', async () => {
+    const { owner, addEmployee, submit } = await createOrganisation();
+    const { id: teamId } = await owner.callApi(apiRoutes.createTeam, { body: { name: 'Sales' } });
+    await submit(await addEmployee(), 'green');
+
+    expect(await listLowRiskIds(owner, { teamId })).toEqual([]);
+});
+
+it('records that an assessment was signed off in bulk', async () => {
+    const { owner, addEmployee, submit } = await createOrganisation();
+    const employee = await addEmployee();
+    const id = await submit(employee, 'green');
+
+    await signOffLowRisk(owner, [id]);
+
+    expect((await employee.callApi(apiRoutes.getAssessment, { params: { id } })).signOff).toMatchObject({
+        administratorName: owner.user.displayName,
+        isBulk: true,
+    });
+});
+
+it('leaves an assessment that was submitted after the count', async () => {
+    const { owner, addEmployee, submit } = await createOrganisation();
+    const employee = await addEmployee();
+    const countedId = await submit(employee, 'green');
+    const laterId = await submit(employee, 'green');
+
+    expect(await signOffLowRisk(owner, [countedId])).toEqual({ signedCount: 0 });
+    expect(await listLowRiskIds(owner)).toEqual([laterId]);
+});
+
+it("ignores the ids of an amber, the caller's own, a leaver's and another organisation's assessment", async () => {
+    const { owner, addEmployee, submit } = await createOrganisation();
+    const other = await createOrganisation();
+    const leaver = await addEmployee();
+    const assessmentIds = [
+        await submit(await addEmployee(), 'amber'),
+        await submit(owner, 'green'),
+        await submit(leaver, 'green'),
+        await other.submit(await other.addEmployee(), 'green'),
+    ];
+    await removePerson(owner, leaver);
+
+    expect(await signOffLowRisk(owner, assessmentIds)).toEqual({ signedCount: 0 });
+});
+
+it('answers a repeated request with the same count, and logs it once', async () => {
+    const { owner, addEmployee, submit } = await createOrganisation();
+    const assessmentIds = [await submit(await addEmployee(), 'green'), await submit(await addEmployee(), 'green')];
+
+    const responses = await Promise.all([1, 2].map(() => signOffLowRisk(owner, assessmentIds)));
+
+    const { items: events } = await owner.callApi(apiRoutes.listAuditEvents);
+    expect(responses).toEqual([{ signedCount: 2 }, { signedCount: 2 }]);
+    expect(events.filter(({ type }) => type === 'low_risk_signed_off')).toMatchObject([{ detail: '2' }]);
+});
