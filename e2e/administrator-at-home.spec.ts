@@ -62,7 +62,7 @@ test('a sole administrator signs off their own assessment', async ({ openApp, ow
     const page = await openApp(owner);
 
     await openManageEntry(page, 'Reviews');
-    await pressButtons(page, /^Owner/, /^Sign off$/);
+    await pressButtons(page, /^Owner/, /^Sign off$/, 'Sign off anyway');
     await pressExactButton(page.getByRole('dialog'), 'Sign off');
 
     await expect(page.getByText('Signed off by its author, as the only administrator.')).toBeVisible();

@@ -42,8 +42,8 @@ test('reviews', async ({ openApp, owner, employee, addMember }) => {
     await captureScreen(page, 'compliance/sign-off-sheet-error');
     await restoreSignOff();
     await submitButton.click();
-    await page.getByRole('heading', { name: 'Signed off' }).waitFor();
-    await captureScreen(page, 'compliance/assessment-signed-off');
+    await page.getByRole('button', { name: /^Employee 2.*Awaiting sign-off$/ }).waitFor();
+    await captureScreen(page, 'compliance/assessment-next');
 });
 
 test('actions', async ({ openApp, owner, employee, addMember }) => {

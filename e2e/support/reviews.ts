@@ -11,7 +11,10 @@ export async function createReviewQueue(owner, addMember) {
         await submitOptions(employee, options => options.find(option => option.riskColour === colour));
         employees.push(employee);
     }
-    await importTeams(owner, Object.fromEntries(employees.map(({ email }, index) => [email, index ? 'Finance' : 'Sales'])));
+    await importTeams(
+        owner,
+        Object.fromEntries(employees.map(({ email }, index) => [email, index ? 'Finance' : 'Sales']))
+    );
     return employees;
 }
 

@@ -11,7 +11,8 @@ export const reviewRoutes = {
     listLowRiskReviews: {
         method: 'GET',
         path: '/reviews/low-risk',
-        summary: "List the oldest green assessments that await sign-off, without the caller's own and those with a note",
+        summary:
+            "List the oldest green assessments that await sign-off, without the caller's own and those with a note",
         requiredRole: 'admin',
         query: teamFilterSchema,
         status: 200,

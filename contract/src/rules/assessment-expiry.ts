@@ -7,7 +7,11 @@ export function getPendingReviewDueAt(submittedAt: string | null, reviewDueAt?: 
 }
 
 /** The end of the validity period, or the person's own review date if that is earlier. */
-export function getAssessmentExpiry(submittedAt: string, assessmentValidityDays: number, reviewDueAt?: string | null): Date {
+export function getAssessmentExpiry(
+    submittedAt: string,
+    assessmentValidityDays: number,
+    reviewDueAt?: string | null
+): Date {
     const validityEnd = new Date(Date.parse(submittedAt) + assessmentValidityDays * millisecondsInDay);
     const pendingDueAt = getPendingReviewDueAt(submittedAt, reviewDueAt);
     return pendingDueAt && pendingDueAt < validityEnd ? pendingDueAt : validityEnd;

@@ -24,7 +24,11 @@ export function SignOffCard({ signOff }: { signOff: SignOff }) {
                 </View>
             </View>
             {signOff.comment !== null && <Text>{signOff.comment}</Text>}
-            {signOff.isBulk && <Text variant="caption" tone="muted">{t('reviews:lowRisk.record')}</Text>}
+            {signOff.isBulk && (
+                <Text variant="caption" tone="muted">
+                    {t('reviews:lowRisk.record')}
+                </Text>
+            )}
             {signOff.isSelfSigned && (
                 <Text variant="caption" tone="muted">
                     {t('signOff.selfSigned')}

@@ -19,7 +19,9 @@ export function SignOffButton({ assessment, onPress }: { assessment: AssessmentD
 
     async function handlePress() {
         const titles = assessment.riskItems
-            .filter(({ colour, status, action }) => colour === 'red' && status === 'open' && (!action || action.completedAt))
+            .filter(
+                ({ colour, status, action }) => colour === 'red' && status === 'open' && (!action || action.completedAt)
+            )
             .map(({ title }) => title);
         const isConfirmed =
             titles.length === 0 ||

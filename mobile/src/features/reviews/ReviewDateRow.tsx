@@ -54,7 +54,9 @@ function ReviewDateSheet({ person, storedDate, onClose }: ReviewDateSheetProps) 
                 {date !== null && (
                     <Row
                         title={t('reviewDate.date')}
-                        trailing={<DateTimeInput mode="date" label={t('reviewDate.date')} value={date} onChange={setDate} />}
+                        trailing={
+                            <DateTimeInput mode="date" label={t('reviewDate.date')} value={date} onChange={setDate} />
+                        }
                     />
                 )}
             </RowGroup>
@@ -64,7 +66,9 @@ function ReviewDateSheet({ person, storedDate, onClose }: ReviewDateSheetProps) 
                     isAlert
                     tone="warning"
                     icon="users"
-                    title={t('reviewDate.conflict', { date: storedDate ? formatDate(storedDate) : t('reviewDate.none') })}
+                    title={t('reviewDate.conflict', {
+                        date: storedDate ? formatDate(storedDate) : t('reviewDate.none'),
+                    })}
                 />
             )}
             <Hint text={t('reviewDate.noReason')} />
@@ -90,7 +94,9 @@ export function ReviewDateRow({ person }: { person: Person }) {
                     onPress={() => setIsOpen(true)}
                 />
             </RowGroup>
-            {isOpen && data && <ReviewDateSheet person={person} storedDate={data.date} onClose={() => setIsOpen(false)} />}
+            {isOpen && data && (
+                <ReviewDateSheet person={person} storedDate={data.date} onClose={() => setIsOpen(false)} />
+            )}
         </>
     );
 }

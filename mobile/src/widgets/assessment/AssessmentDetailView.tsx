@@ -98,7 +98,12 @@ export function AssessmentDetailView({ assessmentId, initialView = 'risks', onOp
                 onManageAction={canManageActions ? openAction : undefined}
             />
             {isSignOffOpen && assessment && (
-                <SignOffSheet assessment={assessment} nextName={nextReview?.person.displayName} onSignedOff={() => nextReview && onOpenNext?.(nextReview.id)} onClose={() => setIsSignOffOpen(false)} />
+                <SignOffSheet
+                    assessment={assessment}
+                    nextName={nextReview?.person.displayName}
+                    onSignedOff={() => nextReview && onOpenNext?.(nextReview.id)}
+                    onClose={() => setIsSignOffOpen(false)}
+                />
             )}
             {editedAction && <ActionSheet action={editedAction} onClose={() => setEditedAction(null)} />}
         </Screen>

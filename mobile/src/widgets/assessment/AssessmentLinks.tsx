@@ -12,7 +12,11 @@ export function AssessmentLinks({ assessment, isDue }: { assessment: Assessment;
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
     const { organisation, user } = useMe();
-    const expiry = getAssessmentExpiry(assessment.submittedAt ?? assessment.startedAt, organisation.assessmentValidityDays, user.reviewDueAt);
+    const expiry = getAssessmentExpiry(
+        assessment.submittedAt ?? assessment.startedAt,
+        organisation.assessmentValidityDays,
+        user.reviewDueAt
+    );
 
     return (
         <RowGroup footer={isDue ? undefined : t('result.validUntil', { date: formatDate(expiry) })}>

@@ -15,19 +15,27 @@ export function ReviewQueueList() {
     return (
         <Screen body="fixed" title={t('reviews.title')} subheader={<TeamFilterChip />}>
             <QueryList
-                query={{ ...query, refetch: () => invalidateRoutes(apiRoutes.listReviews, apiRoutes.listLowRiskReviews) }}
+                query={{
+                    ...query,
+                    refetch: () => invalidateRoutes(apiRoutes.listReviews, apiRoutes.listLowRiskReviews),
+                }}
                 renderItem={assessment => (
                     <AssessmentRow
                         showsPerson
                         assessment={assessment}
-                        onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: assessment.id, isInQueue: true })}
+                        onPress={() =>
+                            navigation.navigate('AssessmentDetail', { assessmentId: assessment.id, isInQueue: true })
+                        }
                     />
                 )}
                 header={
                     Boolean(query.data?.length) && (
-                        <><LowRiskSignOff /><Text variant="caption" tone="muted" className="px-1">
-                            {t('reviews.description')}
-                        </Text></>
+                        <>
+                            <LowRiskSignOff />
+                            <Text variant="caption" tone="muted" className="px-1">
+                                {t('reviews.description')}
+                            </Text>
+                        </>
                     )
                 }
                 empty={

@@ -101,7 +101,9 @@ export function PersonDetail({ userId }: { userId: string }) {
     return (
         <Screen
             title={t('person.title')}
-            onRefresh={() => invalidateRoutes(apiRoutes.getPerson, apiRoutes.listPersonAssessments, apiRoutes.getReviewDate)}
+            onRefresh={() =>
+                invalidateRoutes(apiRoutes.getPerson, apiRoutes.listPersonAssessments, apiRoutes.getReviewDate)
+            }
         >
             <QueryView query={query} skeleton={<PersonSkeleton />}>
                 {person => (
@@ -110,7 +112,7 @@ export function PersonDetail({ userId }: { userId: string }) {
                         <PersonTeamRow person={person} />
                         <AssessmentRows userId={userId} />
                         <PersonReminder person={person} />
-{hasWorkstationScope && !person.removedAt && <ReviewDateRow person={person} />}
+                        {hasWorkstationScope && !person.removedAt && <ReviewDateRow person={person} />}
                         <RecordRows person={person} />
                         {!person.removedAt && <MemberActions person={person} />}
                         {person.removedAt && canManagePeople && <DeletePersonData person={person} />}

@@ -14,7 +14,8 @@ async function createPerson() {
     const [employee, question] = [await addEmployee(), await createRatedQuestion(owner)];
     const params = { id: employee.user.id };
     const submit = () => submitColours(employee, [question, 'green']);
-    const setDate = (date, previousDate) => owner.callApi(apiRoutes.setReviewDate, { params, body: { date, previousDate } });
+    const setDate = (date, previousDate) =>
+        owner.callApi(apiRoutes.setReviewDate, { params, body: { date, previousDate } });
     await submit();
     await setDate('2027-02-10', null);
     return {

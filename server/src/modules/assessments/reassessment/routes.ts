@@ -18,5 +18,7 @@ export function registerReassessmentRoutes(app: FastifyInstance, dependencies: S
         date: await getReviewDate(dependencies.database, caller, params.id),
     }));
 
-    registerRoute(app, apiRoutes.setReviewDate, ({ caller, params, body }) => setReviewDate(dependencies, caller, params.id, body));
+    registerRoute(app, apiRoutes.setReviewDate, ({ caller, params, body }) =>
+        setReviewDate(dependencies, caller, params.id, body)
+    );
 }

@@ -15,7 +15,11 @@ function selectLowRiskReviews(database: Database, caller: MemberCaller, teamId?:
         .where('userId', '<>', caller.userId);
 }
 
-export async function listLowRiskReviewIds(database: Database, caller: MemberCaller, teamId?: string): Promise<string[]> {
+export async function listLowRiskReviewIds(
+    database: Database,
+    caller: MemberCaller,
+    teamId?: string
+): Promise<string[]> {
     const assessments = await selectLowRiskReviews(database, caller, teamId)
         .orderBy('submittedAt')
         .limit(MAX_BULK_SIGN_OFF_COUNT)
@@ -46,7 +50,12 @@ export function signOffLowRisk(
         const createdAt = clock.now().toISOString();
         const signed = await transaction
             .updateTable('assessments')
-            .set({ signedOffAt: createdAt, signedOffBy: caller.userId, signerName: caller.displayName, isBulkSignOff: true })
+            .set({
+                signedOffAt: createdAt,
+                signedOffBy: caller.userId,
+                signerName: caller.displayName,
+                isBulkSignOff: true,
+            })
             .where('id', 'in', selectLowRiskReviews(transaction, caller).where('id', 'in', assessmentIds))
             .returning('userId')
             .execute();

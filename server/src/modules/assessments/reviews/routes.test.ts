@@ -56,6 +56,7 @@ describe('POST /assessments/:id/sign-off', () => {
         expect((await employee.callApi(apiRoutes.getAssessmentState)).latest.signOff).toEqual({
             administratorName: 'Owner',
             comment: 'A desk is on its way',
+            isBulk: false,
             signedAt: server.clock.now().toISOString(),
             isSelfSigned: false,
         });
