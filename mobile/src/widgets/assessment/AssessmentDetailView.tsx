@@ -1,3 +1,4 @@
+import { AssessmentNoteCard } from '@entities/assessment/AssessmentNoteCard';
 import { ComparisonCard } from '@entities/assessment/ComparisonCard';
 import { ResultCard } from '@entities/assessment/ResultCard';
 import { SignOffCard } from '@entities/assessment/SignOffCard';
@@ -63,6 +64,7 @@ export function AssessmentDetailView({ assessmentId, initialView = 'risks', onOp
             {view === 'risks' && (
                 <>
                     <ResultCard assessment={assessment} isRecord />
+                    <AssessmentNoteCard note={assessment.note} />
                     {assessment.signOff && <SignOffCard signOff={assessment.signOff} />}
                     <ComparisonCard assessment={assessment} />
                 </>

@@ -1,5 +1,6 @@
 import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { SetupChecklist } from '@features/dashboard/SetupChecklist';
+import { NewIncidentsBanner } from '@features/incidents/NewIncidentsBanner';
 import { NotificationPermissionBanner } from '@features/prompts/NotificationPermissionBanner';
 import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { apiRoutes } from '@nookwell/contract';
@@ -63,13 +64,19 @@ export function Dashboard() {
             onRefresh={() =>
                 Promise.all([
                     dashboardQuery.refetch(),
-                    invalidateRoutes(apiRoutes.listSupportRequests, apiRoutes.listSignals, apiRoutes.getFunnel),
+                    invalidateRoutes(
+                        apiRoutes.listSupportRequests,
+                        apiRoutes.listSignals,
+                        apiRoutes.getFunnel,
+                        apiRoutes.countIncidents
+                    ),
                     refreshMe(),
                 ])
             }
         >
             {hasWellbeingScope && <SupportRequests hasFigures={dashboardQuery.data !== undefined} />}
             {hasWellbeingScope && <SignalsCard />}
+            <NewIncidentsBanner />
             <TeamFilterChip />
             <QueryView query={dashboardQuery} skeleton={<FiguresSkeleton />}>
                 {dashboard => {

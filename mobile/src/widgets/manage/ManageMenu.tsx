@@ -1,4 +1,5 @@
 import { StarterSetOffer } from '@features/editors/StarterSetOffer';
+import { IncidentsRow } from '@features/incidents/IncidentsRow';
 import { ReminderSettingsRow } from '@features/reminders/ReminderSettingsRow';
 import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { useNavigation } from '@react-navigation/native';
@@ -161,6 +162,7 @@ export function ManageMenu() {
                     }
                     onPress={() => navigate('Actions')}
                 />
+                {hasWorkstationScope && <IncidentsRow />}
                 {hasWorkstationScope && <ReminderSettingsRow />}
                 {hasWellbeingScope && (
                     <Row icon="smile" title={t('menu.checkIns')} onPress={() => navigate('CheckInReview')} />

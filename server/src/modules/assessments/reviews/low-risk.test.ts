@@ -29,6 +29,14 @@ it("lists other people's green assessments only", async () => {
     expect(await listLowRiskIds(owner)).toEqual([greenId]);
 });
 
+it('lists no assessment with a note', async () => {
+    const { owner, addEmployee, submit } = await createOrganisation();
+    const id = await submit(await addEmployee(), 'green');
+    await server.database.updateTable('assessments').set({ note: 'My wrist hurts' }).where('id', '=', id).execute();
+
+    expect(await listLowRiskIds(owner)).toEqual([]);
+});
+
 it('lists no assessment outside the team', async () => {
     const { owner, addEmployee, submit } = await createOrganisation();
     const { id: teamId } = await owner.callApi(apiRoutes.createTeam, { body: { name: 'Sales' } });

@@ -12,6 +12,7 @@ function selectLowRiskReviews(database: Database, caller: MemberCaller, teamId?:
         .select('id')
         .where(isPendingReview(caller.orgId, teamId))
         .where('overallLevel', '=', 'green')
+        .where('note', 'is', null)
         .where('userId', '<>', caller.userId);
 }
 
