@@ -22,6 +22,11 @@ const BODY_CHANGES = {
     '/checkin-days/2025-05-12/checkins': () => ({ items: [{ note: 'Written before the removal.' }] }),
     // Each of the five unused invites adds a row.
     '/exports/people.csv': rows => [...rows, ...Array(5).fill({ Assessment: 'Not joined' })],
+    // A confidential risk that fewer than five people have is withheld.
+    '/insights': body => ({
+        ...body,
+        commonRisks: body.commonRisks.filter(({ section }) => !['wellbeing', 'Mental health'].includes(section)),
+    }),
     // An organisation's own section is confidential, and an open action of a superseded assessment is listed.
     '/exports/risks.csv': rows => [
         ...rows.map(row =>
