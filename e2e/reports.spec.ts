@@ -66,6 +66,7 @@ test('exports the risks', async ({ openApp, owner, employee }) => {
     await openManageEntry(page, 'Exports');
 
     const download = page.waitForEvent('download');
+    await page.getByRole('radio', { name: 'CSV' }).click();
     await pressButtons(page, 'Export Risks');
 
     expect(await readFile(await (await download).path(), 'utf8')).toContain('No working smoke alarm');

@@ -99,7 +99,7 @@ test('exports', async ({ openApp, owner }) => {
     await pressButtons(page, 'Exports');
     await captureScreen(page, 'reports/exports');
 
-    await failRoute(page, apiRoutes.exportPeople);
+    await failRoute(page, apiRoutes.exportPeopleWorkbook);
     await pressButtons(page, 'Export People');
     await page.getByRole('alert').waitFor();
     await captureScreen(page, 'reports/exports-error');

@@ -257,4 +257,15 @@ export const AUTHORISATION_MATRIX = {
     exportPeople: [allowAdministrators(200, 'workstation')],
     exportRisks: [allowAdministrators(200, 'workstation')],
     exportTraining: [allowAdministrators(200, 'workstation')],
+    exportIncidents: [allowAdministrators(200, 'workstation')],
+    exportPeopleWorkbook: [allowAdministrators(200, 'workstation')],
+    exportRisksWorkbook: [allowAdministrators(200, 'workstation')],
+    exportTrainingWorkbook: [allowAdministrators(200, 'workstation')],
+    exportIncidentsWorkbook: [allowAdministrators(200, 'workstation')],
+    exportAuditLog: [allowAdministrators(200)],
+    exportAuditLogWorkbook: [allowAdministrators(200)],
+    exportComplianceSummary: [
+        allowAdministrators(200, 'workstation'),
+        () => ({ query: { from: '2027-01-01', to: '2027-12-31' } }),
+    ],
 };

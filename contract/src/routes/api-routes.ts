@@ -1,6 +1,7 @@
 import { accountRoutes } from './account-routes.ts';
 import { assessmentRoutes } from './assessment-routes.ts';
 import { contentRoutes } from './content-routes.ts';
+import { exportRoutes } from './export-routes.ts';
 import { funnelRoutes } from './funnel-routes.ts';
 import { incidentRoutes } from './incident-routes.ts';
 import { inviteRoutes } from './invite-routes.ts';
@@ -29,6 +30,7 @@ export const apiRoutes = {
     ...reviewRoutes,
     ...wellbeingRoutes,
     ...reportRoutes,
+    ...exportRoutes,
     ...signalRoutes,
     ...incidentRoutes,
 };

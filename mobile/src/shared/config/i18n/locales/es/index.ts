@@ -9,6 +9,7 @@ import dashboard from './dashboard.json';
 import drawings from './drawings.json';
 import editors from './editors.json';
 import errors from './errors.json';
+import exportTexts from './exports.json';
 import home from './home.json';
 import incidents from './incidents.json';
 import info from './info.json';
@@ -40,6 +41,7 @@ export const es = {
     drawings,
     editors,
     errors,
+    exports: exportTexts,
     home,
     incidents,
     info,
