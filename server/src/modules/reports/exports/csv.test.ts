@@ -50,7 +50,7 @@ describe.each([
 
         const { text, headers } = await administrator.requestRoute(route);
 
-        expect(text).toMatch(/^\uFEFF"Nombre","Correo",/);
+        expect(text).toMatch(/^\uFEFF"Nombre";"Correo";/);
         expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
     });
 

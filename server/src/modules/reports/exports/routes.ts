@@ -6,20 +6,13 @@ import { recordExport } from '../../audit/access-history/record-access.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { getUser } from '../../accounts/members/queries.ts';
 import { composeReport } from './compose-report.ts';
-import { streamCsv } from './csv/csv-export.ts';
-import { peopleExport } from './csv/people-export.ts';
-import { risksExport } from './csv/risks-export.ts';
-import { trainingExport } from './csv/training-export.ts';
 import { renderReport } from './pdf/render-report.ts';
 import { getReportData } from './report-data.ts';
+import { registerSummaryRoute } from './summary/routes.ts';
+import { registerTableRoutes } from './tables/routes.ts';
 
-const CSV_ROUTES = [
-    [apiRoutes.exportPeople, peopleExport],
-    [apiRoutes.exportRisks, risksExport],
-    [apiRoutes.exportTraining, trainingExport],
-] as const;
-
-export function registerExportRoutes(app: FastifyInstance, { database, clock }: ServerDependencies): void {
+export function registerExportRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
+    const { database, clock } = dependencies;
     registerRoute(app, apiRoutes.downloadAssessmentReport, async ({ caller, params, reply }) => {
         const now = clock.now();
         const data = await getReportData(database, caller, params.id);
@@ -37,14 +30,6 @@ export function registerExportRoutes(app: FastifyInstance, { database, clock }: 
         return pdf;
     });
 
-    for (const [route, csvExport] of CSV_ROUTES) {
-        registerRoute(app, route, async ({ caller, reply }) => {
-            const { language } = await getUser(database, caller, caller.userId);
-            const createdAt = clock.now().toISOString();
-            await recordAuditEvent(database, { caller, type: csvExport.auditEventType, createdAt });
-            reply.type('text/csv; charset=utf-8');
-            reply.header('content-disposition', `attachment; filename="${csvExport.fileName}"`);
-            return streamCsv({ database, clock, caller }, language, csvExport);
-        });
-    }
+    registerTableRoutes(app, dependencies);
+    registerSummaryRoute(app, dependencies);
 }

@@ -1,5 +1,6 @@
 import type { RiskColour } from '@nookwell/contract';
 import { createSpacer, drawBoxes, joinColumns, sumHeights, type Box } from './box.ts';
+import { layOutBar, layOutTableRow } from './figure-layout.ts';
 import type { Badge, Block, CardBlock, Field, RowBlock, Tile } from './report-content.ts';
 import { layOutText } from './text-layout.ts';
 import { COLOURS, CONTENT_WIDTH, STATUS_COLOURS, TEXT_STYLES } from './theme.ts';
@@ -138,5 +139,10 @@ export function layOutBlock(document: PDFKit.PDFDocument, block: Block): BlockLa
             return layOutCard(document, block);
         case 'row':
             return layOutRow(document, block);
+        case 'tableHeader':
+        case 'tableRow':
+            return layOutTableRow(document, block);
+        case 'bar':
+            return layOutBar(document, block);
     }
 }

@@ -1,8 +1,10 @@
-import { getAssessmentExpiry, getCalendarDate, type RiskColour } from '@nookwell/contract';
+import { getAssessmentExpiry, getCalendarDate, hasScope, type RiskColour } from '@nookwell/contract';
 import { sql } from 'kysely';
 import { isAssessmentDue } from '../../../accounts/members/assessment-due.ts';
 import { getVisibleColumns, isRiskItemVisible, type Viewer } from '../../../accounts/members/visibility.ts';
-import { selectCalendarDate, type CsvExport, type ExportContext, type ExportRow } from './csv-export.ts';
+import { generateInviteRows } from './invite-rows.ts';
+import { generatePersonRows, type PersonRow } from './person-rows.ts';
+import { selectCalendarDate, type ExportContext, type TableExport } from './table-export.ts';
 
 function countOpenRisks(viewer: Viewer, colour: RiskColour) {
     return sql<number>`(
@@ -11,13 +13,19 @@ function countOpenRisks(viewer: Viewer, colour: RiskColour) {
     )`;
 }
 
-async function listPeopleRows({ database, clock, caller, t }: ExportContext, userIds: string[]): Promise<ExportRow[]> {
+async function listPeopleRows({ database, clock, caller, t }: ExportContext, userIds: string[]): Promise<PersonRow[]> {
     const { timezone, assessmentValidityDays } = caller;
     const visibleColumns = getVisibleColumns(caller);
     const people = await database
         .selectFrom('users')
         .leftJoin('assessments', join => join.onRef('userId', '=', 'users.id').on('status', '=', sql.lit('submitted')))
-        .select(['users.id', 'users.role', 'submittedAt', visibleColumns.overallLevel.as('overallLevel')])
+        .select([
+            'users.id',
+            'users.role',
+            'users.removedAt',
+            'submittedAt',
+            visibleColumns.overallLevel.as('overallLevel'),
+        ])
         .select([
             visibleColumns.score.as('score'),
             isAssessmentDue(assessmentValidityDays, clock.now()).as('isDue'),
@@ -37,7 +45,7 @@ async function listPeopleRows({ database, clock, caller, t }: ExportContext, use
         const cells = {
             'field.role': t(`role.${person.role}`),
             'field.joined': person.joinedDate,
-            'field.assessment': t(person.isDue ? 'status.due' : 'status.current'),
+            'field.assessment': person.removedAt ? t('status.left') : t(person.isDue ? 'status.due' : 'status.current'),
             'field.submitted': person.submittedDate,
             'field.validUntil': expiry && getCalendarDate(expiry, timezone),
             'field.level': overallLevel && t(`colour.${overallLevel}`),
@@ -52,12 +60,12 @@ async function listPeopleRows({ database, clock, caller, t }: ExportContext, use
     });
 }
 
-export const peopleExport: CsvExport = {
-    fileName: 'people.csv',
+export const peopleExport: TableExport = {
+    title: 'sheet.people',
     auditEventType: 'people_exported',
-    recordType: 'people_list',
-    includesInvites: true,
-    columns: [
+    getColumns: caller => [
+        'field.name',
+        'field.email',
         'field.role',
         'field.joined',
         'field.assessment',
@@ -69,7 +77,12 @@ export const peopleExport: CsvExport = {
         'field.openAmber',
         'field.signedOff',
         'field.signedOffBy',
+        ...(hasScope(caller, 'wellbeing') ? (['field.lastCheckIn'] as const) : []),
+        'field.team',
+        'field.left',
     ],
-    wellbeingColumns: ['field.lastCheckIn'],
-    listRows: listPeopleRows,
+    async *generateBatches(context) {
+        yield* generatePersonRows(context, 'people_list', listPeopleRows);
+        yield* generateInviteRows(context);
+    },
 };

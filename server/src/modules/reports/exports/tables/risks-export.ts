@@ -1,7 +1,8 @@
 import type { RiskItem } from '@nookwell/contract';
 import { isRiskItemConfidential, isRiskItemVisible } from '../../../accounts/members/visibility.ts';
 import { translateSection, type Translate } from '../messages.ts';
-import { selectCalendarDate, type CsvExport, type ExportContext, type ExportRow } from './csv-export.ts';
+import { generatePersonRows, type PersonRow } from './person-rows.ts';
+import { selectCalendarDate, type ExportContext, type TableExport } from './table-export.ts';
 
 type SharedFields = Pick<RiskItem, 'section' | 'colour' | 'status'> & {
     submittedDate: string | null;
@@ -34,7 +35,7 @@ function createSharedCells(t: Translate, { submittedDate, section, colour, statu
     };
 }
 
-async function listDetailedRows(context: ExportContext, userIds: string[]): Promise<ExportRow[]> {
+async function listDetailedRows(context: ExportContext, userIds: string[]): Promise<PersonRow[]> {
     const { t, caller } = context;
     const risks = await selectRisks(context, userIds)
         .leftJoin('users as assignees', 'assignees.id', 'actions.assigneeId')
@@ -65,7 +66,7 @@ async function listDetailedRows(context: ExportContext, userIds: string[]): Prom
 }
 
 /** One row per person, section, colour and status of the confidential items. */
-async function listCountRows(context: ExportContext, userIds: string[]): Promise<ExportRow[]> {
+async function listCountRows(context: ExportContext, userIds: string[]): Promise<PersonRow[]> {
     const { t } = context;
     const groups = await selectRisks(context, userIds)
         .select(({ fn }) => fn.countAll<number>().as('riskCount'))
@@ -80,11 +81,16 @@ async function listCountRows(context: ExportContext, userIds: string[]): Promise
     }));
 }
 
-export const risksExport: CsvExport = {
-    fileName: 'risks.csv',
+async function listRiskRows(context: ExportContext, userIds: string[]): Promise<PersonRow[]> {
+    return [...(await listDetailedRows(context, userIds)), ...(await listCountRows(context, userIds))];
+}
+
+export const risksExport: TableExport = {
+    title: 'sheet.risks',
     auditEventType: 'risks_exported',
-    recordType: 'risks',
-    columns: [
+    getColumns: () => [
+        'field.name',
+        'field.email',
         'field.submitted',
         'field.section',
         'field.risk',
@@ -100,9 +106,8 @@ export const risksExport: CsvExport = {
         'field.dueDate',
         'field.actionCompleted',
         'field.completionNote',
+        'field.team',
+        'field.left',
     ],
-    listRows: async (context, userIds) => [
-        ...(await listDetailedRows(context, userIds)),
-        ...(await listCountRows(context, userIds)),
-    ],
+    generateBatches: context => generatePersonRows(context, 'risks', listRiskRows),
 };

@@ -1,0 +1,31 @@
+import { apiRoutes } from '@nookwell/contract';
+import { openManageEntry } from '../support/administration.ts';
+import { captureScreen } from '../support/capture-screen.ts';
+import { pressButtons } from '../support/controls.ts';
+import { test } from '../support/fixtures.ts';
+import { failRoute, suspendRoute } from '../support/network.ts';
+import { importTeams } from '../support/staff-list.ts';
+
+test("a team's exports", async ({ openApp, owner, employee }) => {
+    await importTeams(owner, { [owner.email]: 'Finance', [employee.email]: 'Sales' });
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Exports');
+    await pressButtons(page, 'All teams');
+    await page.getByRole('radio', { name: 'Sales' }).click();
+    await page.getByRole('switch', { name: /^Include leavers/ }).click();
+    await suspendRoute(page, apiRoutes.exportIncidentsWorkbook);
+    await pressButtons(page, 'Export Accidents');
+    await captureScreen(page, 'exports/team-pending', { height: 1400 });
+});
+
+test('summary for other dates', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Exports');
+    await page.getByRole('radio', { name: 'Other dates' }).click();
+    await captureScreen(page, 'exports/summary-dates');
+
+    await failRoute(page, apiRoutes.exportComplianceSummary);
+    await pressButtons(page, 'Export Compliance summary');
+    await page.getByRole('alert').waitFor();
+    await captureScreen(page, 'exports/summary-error');
+});

@@ -1,0 +1,70 @@
+import { getCalendarDate, type Team } from '@nookwell/contract';
+import { useDeviceServices } from '@shared/context/device-services';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useSummaryExport, type Period } from '@shared/hooks/reports/use-export';
+import { useMe } from '@shared/hooks/session';
+import { getPresetPeriod, PERIOD_PRESETS, type PeriodPreset } from '@shared/lib/exports/periods';
+import { Chips, ErrorNotice, Row, RowGroup, SectionHeading } from '@shared/ui';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExportButton } from './ExportButton';
+
+export function SummaryExport({ team }: { team: Team | undefined }) {
+    const { t } = useTranslation('exports');
+    const { formatDate } = useFormatters();
+    const { DateTimeInput } = useDeviceServices();
+    const today = getCalendarDate(new Date(), useMe().organisation.checkInSchedule.timezone);
+    const [selection, setSelection] = useState<PeriodPreset | Period>('last12Months');
+    const isPreset = typeof selection === 'string';
+    const period = isPreset ? getPresetPeriod(selection, today) : selection;
+    const { mutate: exportSummary, error, isPending } = useSummaryExport(team);
+
+    /** Moves the other end with it, so that the period is never reversed or in the future. */
+    function setDate(key: keyof Period, pickedDate: string) {
+        const date = pickedDate < today ? pickedDate : today;
+        const nextPeriod = { ...period, [key]: date };
+        setSelection(nextPeriod.from <= nextPeriod.to ? nextPeriod : { from: date, to: date });
+    }
+
+    return (
+        <>
+            <SectionHeading title={t('summary.heading')} />
+            <Chips<PeriodPreset | 'custom'>
+                label={t('summary.period')}
+                options={[...PERIOD_PRESETS, 'custom' as const].map(value => ({ value, label: t(`period.${value}`) }))}
+                value={isPreset ? selection : 'custom'}
+                onChange={value => setSelection(value === 'custom' ? period : value)}
+            />
+            <RowGroup footer={t('summary.footer')}>
+                {!isPreset &&
+                    (['from', 'to'] as const).map(key => (
+                        <Row
+                            key={key}
+                            title={t(`period.${key}`)}
+                            trailing={
+                                <DateTimeInput
+                                    mode="date"
+                                    label={t(`period.${key}`)}
+                                    value={period[key]}
+                                    onChange={date => setDate(key, date)}
+                                />
+                            }
+                        />
+                    ))}
+                <Row
+                    icon="file-text"
+                    title={t('summary.title')}
+                    subtitle={`${formatDate(period.from)} – ${formatDate(period.to)}`}
+                    accessory={
+                        <ExportButton
+                            name={t('summary.title')}
+                            isLoading={isPending}
+                            onPress={() => exportSummary(period)}
+                        />
+                    }
+                />
+            </RowGroup>
+            <ErrorNotice error={error} onRetry={() => exportSummary(period)} />
+        </>
+    );
+}

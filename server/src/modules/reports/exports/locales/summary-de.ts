@@ -1,0 +1,36 @@
+export const SUMMARY_MESSAGES_DE = {
+    'summary.title': 'Compliance-Übersicht',
+    'summary.allTeams': 'Gesamte Organisation',
+    'summary.period': 'Zeitraum',
+    'summary.created': 'Erstellt',
+    'summary.byline': '{{date}}, von {{name}}',
+    'summary.funnel': 'Beurteilungen heute',
+    'summary.invited': 'Eingeladen',
+    'summary.joined': 'Beigetreten',
+    'summary.assessed': 'Beurteilt',
+    'summary.signed_off': 'Freigegeben',
+    'summary.risksFound': 'Gefundene Risiken',
+    'summary.risksClosed': 'Behobene Risiken',
+    'summary.medianDays': 'Tage bis behoben (Median)',
+    'summary.found': 'Gefunden',
+    'summary.closed': 'Behoben',
+    'summary.openToday': 'Heute offen',
+    'summary.actions': 'Maßnahmen',
+    'summary.actionsCompleted': 'Erledigte Maßnahmen',
+    'summary.actionsOpen': 'Heute offen',
+    'summary.actionsOverdue': 'Heute überfällig',
+    'summary.completions': 'Abschlüsse',
+    'summary.trainedPeople': 'Geschulte Personen',
+    'summary.trainingItems': 'Anleitungen und Videos',
+    'summary.injuries': 'Verletzungen',
+    'summary.nearMisses': 'Beinaheunfälle',
+    'summary.method': 'So wird gezählt',
+    'summary.methodPeriod':
+        'Zahlen mit „heute“ beschreiben die aktuellen Mitglieder am Tag der Erstellung; bei den Beurteilungen zählen keine Admins. Alle anderen Zahlen gelten für den Zeitraum und schließen inzwischen ausgeschiedene Personen ein. Zu einem Team zählt, wer heute dazugehört oder beim Ausscheiden dazugehörte. Gelöschte Einträge werden nicht gezählt.',
+    'summary.methodRisks':
+        'Ein Risiko gilt als gefunden, wenn eine eingereichte Beurteilung eine rote oder gelbe Antwort enthält; findet eine neue Beurteilung es wieder, zählt es erneut. Es gilt als behoben, wenn es so markiert und nicht wieder geöffnet wurde. Ein durch eine neuere Beurteilung ersetztes Risiko ist weder behoben noch offen. Der Median gilt für die im Zeitraum behobenen Risiken, von der Beurteilung bis zur Behebung.',
+    'summary.methodIncidents':
+        'Ausfalltage sind die Kalendertage ohne normale Arbeit nach den Unfällen des Zeitraums, bei andauerndem Ausfall bis heute. „Gemeldet“ zählt die Fälle, die der Arbeitgeber als an eine Behörde oder Versicherung gemeldet erfasst hat.',
+    'summary.methodConfidential':
+        'Keine Zahl enthält vertrauliche Antworten, Check-ins oder Hilfeanfragen. Die Beurteilungen sind Selbsteinschätzungen, und diese Übersicht ist keine Rechtsberatung.',
+};

@@ -1,0 +1,36 @@
+export const SUMMARY_MESSAGES_EN = {
+    'summary.title': 'Compliance summary',
+    'summary.allTeams': 'Whole organisation',
+    'summary.period': 'Period',
+    'summary.created': 'Created',
+    'summary.byline': '{{date}}, by {{name}}',
+    'summary.funnel': 'Assessments today',
+    'summary.invited': 'Invited',
+    'summary.joined': 'Joined',
+    'summary.assessed': 'Assessed',
+    'summary.signed_off': 'Signed off',
+    'summary.risksFound': 'Risks found',
+    'summary.risksClosed': 'Risks closed',
+    'summary.medianDays': 'Median days to close',
+    'summary.found': 'Found',
+    'summary.closed': 'Closed',
+    'summary.openToday': 'Open today',
+    'summary.actions': 'Actions',
+    'summary.actionsCompleted': 'Actions completed',
+    'summary.actionsOpen': 'Actions open today',
+    'summary.actionsOverdue': 'Overdue today',
+    'summary.completions': 'Completions',
+    'summary.trainedPeople': 'People trained',
+    'summary.trainingItems': 'Guides and videos used',
+    'summary.injuries': 'Injuries',
+    'summary.nearMisses': 'Near misses',
+    'summary.method': 'How these figures are counted',
+    'summary.methodPeriod':
+        'Figures marked “today” describe current members on the day this summary was created, and the assessment figures count employees only. All other figures cover the period, and include people who have left since. A team means the people who are in it today, or were when they left. Records that have been deleted are not counted.',
+    'summary.methodRisks':
+        'A risk is found when a submitted assessment has a red or amber answer, so one that a reassessment finds again counts again. It is closed when it is marked as resolved and has not been reopened. A risk that a newer assessment replaced is neither closed nor open. The median covers the risks closed in the period, from their assessment to their resolution.',
+    'summary.methodIncidents':
+        'Days off are the calendar days off normal work after the accidents of the period, up to today if someone is still off. “Reported” counts those that the employer recorded as reported to an authority or insurer.',
+    'summary.methodConfidential':
+        'No figure includes a confidential answer, a check-in or a support request. The assessments are self-assessments, and this summary is not legal advice.',
+};

@@ -1,0 +1,36 @@
+export const SUMMARY_MESSAGES_ES = {
+    'summary.title': 'Resumen de cumplimiento',
+    'summary.allTeams': 'Toda la organización',
+    'summary.period': 'Periodo',
+    'summary.created': 'Creado',
+    'summary.byline': '{{date}}, por {{name}}',
+    'summary.funnel': 'Evaluaciones a día de hoy',
+    'summary.invited': 'Invitadas',
+    'summary.joined': 'Incorporadas',
+    'summary.assessed': 'Evaluadas',
+    'summary.signed_off': 'Aprobadas',
+    'summary.risksFound': 'Riesgos detectados',
+    'summary.risksClosed': 'Riesgos cerrados',
+    'summary.medianDays': 'Días hasta cierre (mediana)',
+    'summary.found': 'Detectados',
+    'summary.closed': 'Cerrados',
+    'summary.openToday': 'Abiertos hoy',
+    'summary.actions': 'Acciones',
+    'summary.actionsCompleted': 'Acciones completadas',
+    'summary.actionsOpen': 'Abiertas hoy',
+    'summary.actionsOverdue': 'Vencidas hoy',
+    'summary.completions': 'Finalizaciones',
+    'summary.trainedPeople': 'Personas formadas',
+    'summary.trainingItems': 'Guías y vídeos usados',
+    'summary.injuries': 'Lesiones',
+    'summary.nearMisses': 'Sin lesión',
+    'summary.method': 'Cómo se calculan las cifras',
+    'summary.methodPeriod':
+        'Las cifras con «hoy» describen a los miembros actuales el día en que se creó este resumen, y las de evaluaciones no cuentan a los administradores. Las demás abarcan el periodo e incluyen a quienes ya se han ido. Un equipo lo forman quienes están hoy en él o lo estaban al irse. Los registros eliminados no se cuentan.',
+    'summary.methodRisks':
+        'Un riesgo se detecta cuando una evaluación enviada tiene una respuesta roja o ámbar; si una nueva evaluación lo detecta otra vez, vuelve a contar. Se cierra cuando se marca como resuelto y no se reabre. Un riesgo sustituido por una evaluación más reciente no está ni cerrado ni abierto. La mediana abarca los riesgos cerrados en el periodo, desde su evaluación hasta su resolución.',
+    'summary.methodIncidents':
+        'Los días de ausencia son los días naturales sin trabajo habitual tras los accidentes del periodo, hasta hoy si la ausencia continúa. «Notificado» cuenta los casos que la empresa registró como notificados a una autoridad o aseguradora.',
+    'summary.methodConfidential':
+        'Ninguna cifra incluye respuestas confidenciales, check-ins ni solicitudes de apoyo. Las evaluaciones son autoevaluaciones y este resumen no es asesoramiento legal.',
+};
