@@ -76,8 +76,8 @@ export function Dashboard() {
         >
             {hasWellbeingScope && <SupportRequests hasFigures={dashboardQuery.data !== undefined} />}
             {hasWellbeingScope && <SignalsCard />}
-            <NewIncidentsBanner />
             <TeamFilterChip />
+            <NewIncidentsBanner />
             <QueryView query={dashboardQuery} skeleton={<FiguresSkeleton />}>
                 {dashboard => {
                     const checklist = canSetUp && <SetupChecklist setup={dashboard.setup} />;

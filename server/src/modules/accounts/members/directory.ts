@@ -18,7 +18,10 @@ export function getFilterCondition(filter: PeopleFilter, caller: MemberCaller, n
         case 'all':
             return isActive;
         case 'high_risk':
-            return isActive.and(getVisiblePersonColumns(caller).overallLevel, '=', 'red');
+            // A narrowed level is red only if the stored one is, which spares its subquery for everyone else.
+            return isActive
+                .and('overallLevel', '=', 'red')
+                .and(getVisiblePersonColumns(caller).overallLevel, '=', 'red');
         case 'due':
             return isActive.and(isAssessmentDue(caller.assessmentValidityDays, now));
         case 'administrators':
