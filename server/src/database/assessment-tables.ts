@@ -1,4 +1,12 @@
-import type { ActionKind, Assessment, DraftContent, RecordedAnswer, RiskColour, RiskItem } from '@nookwell/contract';
+import type {
+    ActionKind,
+    Assessment,
+    DraftContent,
+    RecordedAnswer,
+    RiskColour,
+    RiskEvent,
+    RiskItem,
+} from '@nookwell/contract';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 interface AssessmentsTable {
@@ -48,6 +56,9 @@ interface RiskItemsTable {
     resolvedNote: string | null;
     createdAt: string;
     resolvedAt: string | null;
+    confirmedAt: string | null;
+    reopenedAt: string | null;
+    reopenComment: string | null;
     /** That of the assessment, repeated here for the indexes of open items. */
     supersededAt: string | null;
 }
@@ -63,6 +74,9 @@ interface ActionsTable {
     version: Generated<number>;
     kind: ActionKind;
     note: string | null;
+    isRequested: Generated<boolean>;
+    instruction: string | null;
+    /** An administrator, or `userId`. */
     assigneeId: string | null;
     dueDate: string | null;
     /** `dueDate`, or 9999-12-31 for none. */
@@ -72,8 +86,32 @@ interface ActionsTable {
     completedAt: string | null;
 }
 
+/** The steps of a risk item after it was found. */
+interface RiskEventsTable {
+    id: Generated<number>;
+    riskItemId: string;
+    /** Set for a step of an action, which also shows in the timeline of the item that the action moves to. */
+    actionId: string | null;
+    type: Exclude<RiskEvent['type'], 'found'>;
+    actorId: string | null;
+    /** The actor's name at the time. */
+    actorName: string | null;
+    assigneeId: string | null;
+    dueDate: string | null;
+    note: string | null;
+    createdAt: string;
+}
+
+interface FollowUpDigestsTable {
+    orgId: string;
+    /** The latest date, in the organisation's time zone, whose e-mails have been enqueued. */
+    sentDate: string;
+}
+
 export interface AssessmentTables {
     assessments: AssessmentsTable;
     riskItems: RiskItemsTable;
     actions: ActionsTable;
+    riskEvents: RiskEventsTable;
+    followUpDigests: FollowUpDigestsTable;
 }

@@ -26,7 +26,7 @@ export function ActionCard({ action, onPress }: { action: ActionSummary; onPress
     const name = action.isPersonRemoved
         ? t('dashboard:removedPerson', { name: person.displayName })
         : person.displayName;
-    const requestText = `${name} · ${t(`assessment:action.kind.${kind}`)}`;
+    const requestText = action.isRequested ? `${name} · ${t(`assessment:action.kind.${kind}`)}` : name;
     const assignmentText = assignee ? t('actions.assignedTo', { name: assignee.displayName }) : t('actions.unassigned');
     const labelParts = [t(`assessment:colour.${colour}`), scheduleBadge?.label, riskTitle, requestText, assignmentText];
 

@@ -3,6 +3,7 @@ import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { Badge, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useActionHeading } from './use-action-heading';
 import { useActionStatusText } from './use-action-status-text';
 
 const STATUSES = ['requested', 'assigned', 'completed'] as const;
@@ -11,20 +12,22 @@ const STATUSES = ['requested', 'assigned', 'completed'] as const;
 export function ActionProgress({ action, isQueued = false }: { action: Action; isQueued?: boolean }) {
     const { t } = useTranslation('assessment');
     const statusText = useActionStatusText(action);
-    const { kind, note, status, completedAt, completionNote } = action;
+    const heading = useActionHeading(action);
+    const { note, instruction, status, completedAt, completionNote } = action;
     const statusIndex = isQueued ? -1 : STATUSES.indexOf(status);
 
     return (
         <View accessible className="gap-2.5">
             <View>
                 <Text variant="label" className="font-bold">
-                    {t(`action.heading.${kind}`)}
+                    {heading}
                 </Text>
                 {note !== null && (
                     <Text variant="caption" tone="muted">
                         {note}
                     </Text>
                 )}
+                {instruction !== null && <Text>{instruction}</Text>}
             </View>
             <View className="flex-row gap-1">
                 {STATUSES.map((stepStatus, index) => (

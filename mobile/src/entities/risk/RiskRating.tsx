@@ -1,20 +1,17 @@
 import type { RiskItem } from '@nookwell/contract';
-import { Badge, Text } from '@shared/ui';
+import { Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RiskColourBadge } from './RiskBadges';
+import { RiskStatusBadges } from './RiskStatusBadges';
 import { SeverityBars } from './SeverityBars';
 
-/** The colour and severity of a risk item, and whether it is resolved. */
-export function RiskRating({ riskItem: { colour, severity, status } }: { riskItem: RiskItem }) {
+/** The status of a risk item with its severity. */
+export function RiskRating({ riskItem, isCurrent = true }: { riskItem: RiskItem; isCurrent?: boolean }) {
     const { t } = useTranslation('assessment');
+    const { colour, severity, status } = riskItem;
     return (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-            {status === 'resolved' ? (
-                <Badge tone="success" icon="check" label={t('risk.resolved')} />
-            ) : (
-                <RiskColourBadge colour={colour} />
-            )}
+            <RiskStatusBadges riskItem={riskItem} isCurrent={isCurrent} />
             <View className="flex-row items-center gap-2">
                 <Text aria-hidden={status === 'open'} variant="caption" tone="muted">
                     {status === 'resolved' ? t(`colour.${colour}`) : t('severity', { severity })}

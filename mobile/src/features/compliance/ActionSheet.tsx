@@ -1,3 +1,4 @@
+import { useActionHeading } from '@entities/action/use-action-heading';
 import { ConflictChoices, ConflictFooter, type FieldDescriptions } from '@features/editors/ConflictChoices';
 import { SaveFooter } from '@features/editors/SaveFooter';
 import type { Action, PersonReference } from '@nookwell/contract';
@@ -19,12 +20,13 @@ export interface EditableAction extends Action {
 interface ActionSheetProps {
     action: EditableAction;
     onClose: () => void;
-    onOpenAssessment?: () => void;
+    onOpenTimeline?: () => void;
 }
 
 /** Assigns, schedules and completes an action. */
-export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetProps) {
-    const { t } = useTranslation(['compliance', 'assessment']);
+export function ActionSheet({ action, onClose, onOpenTimeline }: ActionSheetProps) {
+    const { t } = useTranslation('compliance');
+    const heading = useActionHeading(action);
     const { formatDate } = useFormatters();
     const administrators = useAdministrators().data?.items ?? [];
     const query = useFreshAction(action.id);
@@ -38,13 +40,19 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
     );
     const confirmDiscard = useDiscardConfirmation(editor.saveState);
 
-    const assignees = [editor.conflict?.latestRecord.assignee, editor.record?.assignee, ...administrators];
+    const assignees = [
+        editor.conflict?.latestRecord.assignee,
+        editor.record?.assignee,
+        action.person,
+        ...administrators,
+    ];
     const fields: FieldDescriptions<ActionValues> = {
         assigneeId: {
             label: t('editor.assignee'),
             format: id => assignees.find(person => person?.id === id)?.displayName ?? t('editor.nobody'),
         },
         dueDate: { label: t('editor.dueDate'), format: date => (date ? formatDate(date) : '') },
+        instruction: { label: t('editor.instruction') },
         isCompleted: { label: t('editor.isCompleted') },
         completionNote: { label: t('editor.completionNote') },
     };
@@ -56,7 +64,7 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
     return (
         <Sheet
             isOpen
-            title={t(`assessment:action.heading.${action.kind}`)}
+            title={heading}
             onClose={handleClose}
             footer={
                 editor.conflict ? (
@@ -80,6 +88,7 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
                     {({ scope, isPersonRemoved }) => (
                         <ActionFields
                             control={editor.form.control}
+                            person={action.person}
                             storedAssignee={editor.record?.assignee ?? null}
                             scope={scope}
                             isPersonRemoved={isPersonRemoved}
@@ -87,10 +96,9 @@ export function ActionSheet({ action, onClose, onOpenAssessment }: ActionSheetPr
                     )}
                 </QueryView>
             )}
-            {onOpenAssessment && !editor.hasUnsavedEdits ? (
-                <Hint icon="clipboard" text={t('editor.openAssessment')} onPress={onOpenAssessment} />
-            ) : (
-                <Hint icon="eye" text={t('editor.reader', { name: action.person.displayName })} />
+            <Hint icon="eye" text={t('editor.reader', { name: action.person.displayName })} />
+            {onOpenTimeline && !editor.hasUnsavedEdits && (
+                <Hint icon="list" text={t('editor.openTimeline')} onPress={onOpenTimeline} />
             )}
         </Sheet>
     );

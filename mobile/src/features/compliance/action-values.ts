@@ -9,6 +9,7 @@ export function createActionValues(action: Action): ActionValues {
     return {
         assigneeId: action.assignee?.id ?? null,
         dueDate: action.dueDate,
+        instruction: action.instruction ?? '',
         isCompleted: action.status === 'completed',
         completionNote: action.completionNote ?? '',
     };

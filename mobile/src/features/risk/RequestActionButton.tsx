@@ -8,7 +8,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 function RequestActionSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () => void }) {
-    const { t } = useTranslation('assessment');
+    const { t } = useTranslation(['assessment', 'compliance']);
     const enqueueChange = useEnqueueChange();
     const form = useSchemaForm(actionInputSchema, { kind: undefined, note: '' });
     const { field: kindField, fieldState: kindState } = useController({ control: form.control, name: 'kind' });
@@ -51,16 +51,16 @@ function RequestActionSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose
                 multiline
                 maxCharacters={TEXT_LIMITS.note}
             />
-            <Hint text={t('risk.noteReaders')} />
+            <Hint text={t('compliance:noteReaders')} />
         </FormSheet>
     );
 }
 
-/** Renders nothing for a risk item that is resolved or already has an action. */
+/** Renders nothing for a risk item that is resolved, or for which help was requested. */
 export function RequestActionButton({ riskItem, isOnCard }: { riskItem: RiskItem; isOnCard: boolean }) {
     const { t } = useTranslation('assessment');
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-    if (riskItem.status === 'resolved' || riskItem.action) return null;
+    if (riskItem.status === 'resolved' || riskItem.action?.isRequested) return null;
     return (
         <>
             <Button

@@ -9,14 +9,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () => void }) {
-    const { t } = useTranslation(['assessment', 'common']);
+    const { t } = useTranslation(['assessment', 'common', 'compliance']);
     const enqueueChange = useEnqueueChange();
     const form = useSchemaForm(riskItemUpdateSchema, { status: 'resolved', resolvedNote: '' });
 
     const submitForm = form.handleSubmit(body => {
         void enqueueChange('riskItemUpdate', {
             params: { id: riskItem.id },
-            body: { ...body, createdAt: getCreationTimestamp() },
+            body: { ...body, seenReopenedAt: riskItem.reopenedAt, createdAt: getCreationTimestamp() },
         });
         triggerSuccessHaptic();
         showToast(t('risk.markedResolved'));
@@ -41,7 +41,7 @@ function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () =
                 multiline
                 maxCharacters={TEXT_LIMITS.note}
             />
-            <Hint text={t('risk.noteReaders')} />
+            <Hint text={t('compliance:noteReaders')} />
         </FormSheet>
     );
 }

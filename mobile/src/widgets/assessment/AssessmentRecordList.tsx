@@ -3,9 +3,12 @@ import { AnswerRow } from '@entities/assessment/AnswerRow';
 import { ResultSkeleton } from '@entities/assessment/ResultSkeleton';
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import { RiskCard } from '@entities/risk/RiskCard';
+import { RiskRating } from '@entities/risk/RiskRating';
 import { groupQuestionsBySection, sortWorkplaceItems, type Action, type RiskItem } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { LocalAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
+import { useMe } from '@shared/hooks/session';
 import type { LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes';
 import { Button, EmptyState, QueryList, SectionHeading } from '@shared/ui';
 import type { QueryState } from '@shared/ui/query-view';
@@ -24,12 +27,26 @@ interface AssessmentRecordListProps {
 /** The risk items or the answers of one assessment, read-only. */
 export function AssessmentRecordList({ query, view, header, onManageAction }: AssessmentRecordListProps) {
     const { t } = useTranslation(['assessment', 'compliance']);
+    const navigation = useNavigation();
+    const { user } = useMe();
     const getSectionName = useSectionName();
+
+    /** The advice is written for the employee, so an administrator gets the answer in its place. */
+    function getCaption({ userId, questionId, status, advice }: RiskItem): string {
+        if (userId === user.id) return status === 'open' ? advice : '';
+        const answer = query.data?.answers.find(candidate => candidate.questionId === questionId);
+        return answer ? `${answer.questionText}\n${answer.optionLabel}` : '';
+    }
 
     function renderRiskItem(riskItem: LocalRiskItem) {
         const { action, isActionQueued, title } = riskItem;
         return (
-            <RiskCard riskItem={riskItem}>
+            <RiskCard
+                riskItem={riskItem}
+                badges={<RiskRating riskItem={riskItem} isCurrent={query.data?.status === 'submitted'} />}
+                caption={getCaption(riskItem)}
+                onPress={() => navigation.navigate('RiskRecord', { riskItemId: riskItem.id }, { pop: true })}
+            >
                 {action && (
                     <View className="gap-3 rounded-input bg-background p-4.5">
                         <ActionProgress action={action} isQueued={isActionQueued} />

@@ -1,3 +1,4 @@
+import { useActionHeading } from '@entities/action/use-action-heading';
 import { useActionStatusText } from '@entities/action/use-action-status-text';
 import type { ActionWithRisk, apiRoutes, RouteResponse } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -5,14 +6,16 @@ import { Icon, Row, RowGroup } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 function EarlierActionRow({ action }: { action: ActionWithRisk }) {
-    const { t } = useTranslation('assessment');
+    const heading = useActionHeading(action);
     const navigation = useNavigation();
     const statusText = useActionStatusText(action);
     const isCompleted = action.status === 'completed';
     return (
         <Row
-            title={t(`action.heading.${action.kind}`)}
-            subtitle={[action.riskTitle, statusText, isCompleted && action.completionNote].filter(Boolean).join('\n')}
+            title={heading}
+            subtitle={[action.riskTitle, action.instruction, statusText, isCompleted && action.completionNote]
+                .filter(Boolean)
+                .join('\n')}
             trailing={isCompleted && <Icon name="check" tone="success" />}
             onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: action.assessmentId })}
         />

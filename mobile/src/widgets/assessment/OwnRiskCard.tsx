@@ -1,6 +1,8 @@
 import { ActionProgress } from '@entities/action/ActionProgress';
 import { RiskCard } from '@entities/risk/RiskCard';
+import { RiskStatusBadges } from '@entities/risk/RiskStatusBadges';
 import { TrainingRow } from '@entities/training/TrainingRow';
+import { CompleteActionButton } from '@features/risk/CompleteActionButton';
 import { RiskButtons } from '@features/risk/RiskButtons';
 import { useNavigation } from '@react-navigation/native';
 import { useLinkedTraining } from '@shared/hooks/training/use-training';
@@ -18,7 +20,16 @@ export const OwnRiskCard = memo(function OwnRiskCard({ riskItem, isConfidential 
     const navigation = useNavigation();
     const trainingItems = useLinkedTraining(riskItem.trainingIds);
     return (
-        <RiskCard riskItem={riskItem}>
+        <RiskCard
+            riskItem={riskItem}
+            badges={
+                <View className="flex-row">
+                    <RiskStatusBadges riskItem={riskItem} isCurrent />
+                </View>
+            }
+            caption={riskItem.status === 'open' ? riskItem.advice : ''}
+            onPress={() => navigation.navigate('RiskItem', { riskItemId: riskItem.id }, { pop: true })}
+        >
             {riskItem.status === 'open' &&
                 trainingItems.map(item => (
                     <View key={item.id} className="rounded-input bg-background">
@@ -29,8 +40,9 @@ export const OwnRiskCard = memo(function OwnRiskCard({ riskItem, isConfidential 
                     </View>
                 ))}
             {riskItem.action && (
-                <View className="rounded-input bg-background p-4.5">
+                <View className="gap-3 rounded-input bg-background p-4.5">
                     <ActionProgress action={riskItem.action} isQueued={riskItem.isActionQueued} />
+                    <CompleteActionButton action={riskItem.action} riskTitle={riskItem.title} riskItem={riskItem} />
                 </View>
             )}
             <RiskButtons riskItem={riskItem} isConfidential={isConfidential} isOnCard />

@@ -1,9 +1,11 @@
 import { ActionProgress } from '@entities/action/ActionProgress';
 import { AnswerRow } from '@entities/assessment/AnswerRow';
 import { ResultSkeleton } from '@entities/assessment/ResultSkeleton';
+import { ReopeningNotice } from '@entities/risk/ReopeningNotice';
 import { ResolutionNote } from '@entities/risk/ResolutionNote';
 import { RiskRating } from '@entities/risk/RiskRating';
 import { TrainingRow } from '@entities/training/TrainingRow';
+import { CompleteActionButton } from '@features/risk/CompleteActionButton';
 import { RiskButtons } from '@features/risk/RiskButtons';
 import type { RecordedAnswer } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -16,7 +18,7 @@ import { getSectionIllustration, Illustration } from '@shared/ui/illustrations';
 import { useTranslation } from 'react-i18next';
 
 function RiskItemBody({ riskItem, answer }: { riskItem: LocalRiskItem; answer: RecordedAnswer | undefined }) {
-    const { t } = useTranslation('assessment');
+    const { t } = useTranslation(['assessment', 'compliance']);
     const navigation = useNavigation();
     const trainingItems = useLinkedTraining(riskItem.trainingIds);
     const { section, title, advice, status, action } = riskItem;
@@ -26,6 +28,7 @@ function RiskItemBody({ riskItem, answer }: { riskItem: LocalRiskItem; answer: R
             <Illustration name={getSectionIllustration(section)} height={130} />
             <RiskRating riskItem={riskItem} />
             <Text variant="subheading">{title}</Text>
+            <ReopeningNotice riskItem={riskItem} />
             {advice !== '' && <Text tone="muted">{advice}</Text>}
             {status === 'resolved' || riskItem.isUpdateQueued ? (
                 <Card>
@@ -33,8 +36,9 @@ function RiskItemBody({ riskItem, answer }: { riskItem: LocalRiskItem; answer: R
                 </Card>
             ) : null}
             {action && (
-                <Card>
+                <Card className="gap-3">
                     <ActionProgress action={action} isQueued={riskItem.isActionQueued} />
+                    <CompleteActionButton action={action} riskTitle={title} riskItem={riskItem} />
                 </Card>
             )}
             {trainingItems.length > 0 && (
@@ -69,6 +73,13 @@ function RiskItemBody({ riskItem, answer }: { riskItem: LocalRiskItem; answer: R
                     <AnswerRow questionText={answer.questionText} answerText={answer.optionLabel} />
                 </RowGroup>
             )}
+            <RowGroup>
+                <Row
+                    icon="list"
+                    title={t('compliance:timeline.title')}
+                    onPress={() => navigation.navigate('RiskRecord', { riskItemId: riskItem.id })}
+                />
+            </RowGroup>
         </>
     );
 }

@@ -21,9 +21,9 @@ export function ActionList({ filter, onFilterChange }: ActionListProps) {
     const teamId = useTeamFilter()?.id;
     const [editedAction, setEditedAction] = useState<ActionSummary | null>(null);
 
-    function openAssessment({ assessmentId }: ActionSummary) {
+    function openTimeline({ riskItemId }: ActionSummary) {
         setEditedAction(null);
-        navigation.navigate('AssessmentDetail', { assessmentId });
+        navigation.navigate('RiskRecord', { riskItemId });
     }
 
     const chips = (
@@ -57,7 +57,7 @@ export function ActionList({ filter, onFilterChange }: ActionListProps) {
                 <ActionSheet
                     action={editedAction}
                     onClose={() => setEditedAction(null)}
-                    onOpenAssessment={() => openAssessment(editedAction)}
+                    onOpenTimeline={() => openTimeline(editedAction)}
                 />
             )}
         </Screen>

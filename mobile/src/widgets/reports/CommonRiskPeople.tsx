@@ -24,12 +24,12 @@ export function CommonRiskPeople({ risk }: { risk: OpenRiskFilter }) {
                         <Text variant="subheading">{risk.title}</Text>
                     </View>
                 }
-                renderItem={({ person, colour, severity, assessmentId }) => (
+                renderItem={({ id, person, colour, severity }) => (
                     <Row
                         title={person.displayName}
                         leading={<RowAvatar name={person.displayName} />}
                         trailing={<SeverityBars colour={colour} severity={severity} />}
-                        onPress={() => navigation.navigate('AssessmentDetail', { assessmentId })}
+                        onPress={() => navigation.navigate('RiskRecord', { riskItemId: id })}
                     />
                 )}
                 empty={<NoOpenRisks />}

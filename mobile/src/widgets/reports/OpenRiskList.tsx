@@ -71,7 +71,7 @@ export function OpenRiskList({ initialFilter = {} }: { initialFilter?: OpenRiskF
                         title={risk.title}
                         subtitle={`${risk.person.displayName} · ${getSectionName(risk.section)}`}
                         trailing={<SeverityBars colour={risk.colour} severity={risk.severity} />}
-                        onPress={() => navigation.navigate('AssessmentDetail', { assessmentId: risk.assessmentId })}
+                        onPress={() => navigation.navigate('RiskRecord', { riskItemId: risk.id })}
                     />
                 )}
                 empty={<NoOpenRisks />}

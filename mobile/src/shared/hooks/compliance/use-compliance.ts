@@ -11,6 +11,19 @@ import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 const ASSESSMENT_ROUTES = [apiRoutes.getAssessment, apiRoutes.getAssessmentState];
 
+/** What a change to a risk item or its action makes stale for an administrator, besides `ASSESSMENT_ROUTES`. */
+const FOLLOW_UP_ROUTES = [
+    apiRoutes.getRiskRecord,
+    apiRoutes.listActions,
+    apiRoutes.listUncheckedRisks,
+    apiRoutes.getFollowUpCounts,
+    apiRoutes.getDashboard,
+];
+
+export function invalidateRiskQueries(): Promise<void> {
+    return invalidateRoutes(...ASSESSMENT_ROUTES, ...FOLLOW_UP_ROUTES);
+}
+
 export function useReviewQueue(isEnabled = true) {
     const query = { teamId: useTeamFilter()?.id };
     return useInfiniteQuery({ ...createApiListQuery(apiRoutes.listReviews, { query }), enabled: isEnabled });
@@ -21,6 +34,7 @@ export function useActions(status: ActionFilter) {
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listActions, { query: { status, teamId: useTeamFilter()?.id } }),
         enabled: useIsFocused(),
+        staleTime: 0,
     });
 }
 
@@ -48,8 +62,7 @@ export const actionApi: RecordApi<Action, Omit<RouteRequest<typeof apiRoutes.upd
     fetchRecord: ({ id }) => fetchAction(id),
     updateRecord: ({ id }, body) => callApi(apiRoutes.updateAction, { params: { id }, body }),
     // The sheet closes without waiting for the lists.
-    refreshQueries: async () =>
-        void invalidateRoutes(...ASSESSMENT_ROUTES, apiRoutes.listActions, apiRoutes.getDashboard),
+    refreshQueries: async () => void invalidateRiskQueries(),
 };
 
 export function useFreshAction(id: string) {

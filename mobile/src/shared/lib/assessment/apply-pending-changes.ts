@@ -13,6 +13,8 @@ function createLocalAction({ targetId, request, enqueuedAt }: QueueItem<'actionR
         riskItemId: targetId,
         kind: request.body.kind,
         note: request.body.note ?? null,
+        isRequested: true,
+        instruction: null,
         status: 'requested',
         assignee: null,
         dueDate: null,
@@ -32,23 +34,36 @@ function applyUpdate(riskItem: LocalRiskItem, update: QueueItem<'riskItemUpdate'
         status,
         resolvedNote: (isResolved && resolvedNote) || null,
         resolvedAt: isResolved ? createdAt : null,
+        confirmedAt: null,
         isUpdateQueued: isAwaitingRetry(update),
     };
 }
 
 function applyActionRequest(riskItem: LocalRiskItem, request: QueueItem<'actionRequest'> | undefined): LocalRiskItem {
-    if (!request || riskItem.action) return riskItem;
+    if (!request || riskItem.action?.isRequested) return riskItem;
     return { ...riskItem, action: createLocalAction(request), isActionQueued: isAwaitingRetry(request) };
+}
+
+export function applyPendingCompletion<Value extends Action>(
+    action: Value,
+    completions: readonly QueueItem<'actionCompletion'>[]
+): Value {
+    const completion = completions.find(({ targetId }) => targetId === action.id);
+    if (!completion) return action;
+    const { completionNote, createdAt = new Date(completion.enqueuedAt).toISOString() } = completion.request.body;
+    return { ...action, status: 'completed', completionNote: completionNote || null, completedAt: createdAt };
 }
 
 export function applyPendingChanges(
     riskItems: readonly RiskItem[],
     updates: readonly QueueItem<'riskItemUpdate'>[],
-    actionRequests: readonly QueueItem<'actionRequest'>[]
+    actionRequests: readonly QueueItem<'actionRequest'>[],
+    completions: readonly QueueItem<'actionCompletion'>[]
 ): LocalRiskItem[] {
     return riskItems.map(riskItem => {
         const targetsRiskItem = ({ targetId }: QueueItem) => targetId === riskItem.id;
-        const updatedRiskItem = applyUpdate(riskItem, updates.find(targetsRiskItem));
+        const action = riskItem.action && applyPendingCompletion(riskItem.action, completions);
+        const updatedRiskItem = applyUpdate({ ...riskItem, action }, updates.find(targetsRiskItem));
         return applyActionRequest(updatedRiskItem, actionRequests.find(targetsRiskItem));
     });
 }

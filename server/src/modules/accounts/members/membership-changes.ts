@@ -24,11 +24,13 @@ async function revokeAdministratorInvites(transaction: Database, userId: string,
         .execute();
 }
 
+/** An action that is assigned to the person whose risk it is needs no role, so it stays. */
 function unassignOpenActions(transaction: Database) {
     return transaction
         .updateTable('actions')
         .set(builder => ({ assigneeId: null, version: builder('actions.version', '+', 1) }))
-        .where('completedAt', 'is', null);
+        .where('completedAt', 'is', null)
+        .whereRef('assigneeId', '<>', 'actions.userId');
 }
 
 /** Revokes the user's unused invites for administrators, and unassigns their open actions. */

@@ -9,7 +9,7 @@ import {
     type PageQuery,
 } from '@nookwell/contract';
 import { subDays } from 'date-fns/subDays';
-import { expressionBuilder, type InferResult } from 'kysely';
+import { expressionBuilder, sql, type InferResult, type SqlBool } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import { getPage, mapPage, timestampAndIdKeySchema } from '../../../database/pagination.ts';
@@ -17,7 +17,7 @@ import type { DatabaseSchema } from '../../../database/schema.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { isActiveUser } from '../../accounts/members/active-user.ts';
-import { isActionVisible, isRiskItemVisible, riskItemScope } from '../../accounts/members/visibility.ts';
+import { isActionVisible, isRiskItemVisible, riskItemScope, type Viewer } from '../../accounts/members/visibility.ts';
 import { isInTeam } from '../../accounts/teams/team-condition.ts';
 
 const RECENT_COMPLETION_DAYS = 30;
@@ -31,6 +31,7 @@ function selectActions(database: Database) {
         .selectFrom('actions')
         .leftJoin('users as assignees', 'assignees.id', 'actions.assigneeId')
         .select(['actions.id', 'actions.createdAt', 'riskItemId', 'kind', 'note', 'dueDate', 'completedAt'])
+        .select(['isRequested', 'instruction'])
         .select(['completionNote', 'actions.version', 'assigneeId', 'assignees.displayName as assigneeName']);
 }
 
@@ -68,6 +69,11 @@ function convertSummary(row: SummaryRow, today: string): ActionSummary {
         isPersonRemoved: row.removedAt !== null,
         isOverdue,
     };
+}
+
+/** Requires `lockUser` for a user who has the action. */
+export async function getAction(transaction: Database, actionId: string): Promise<Action> {
+    return convertAction(await selectActions(transaction).where('actions.id', '=', actionId).executeTakeFirstOrThrow());
 }
 
 /** An action that was carried over also stays with the risk item for which it was requested. */
@@ -113,7 +119,7 @@ export async function getActionSummary(database: Database, caller: MemberCaller,
 }
 
 /** Selects the actions of active users that are not completed, within the caller's scope. */
-export function isOpenAction(caller: MemberCaller, dueBefore?: string, teamId?: string) {
+export function isOpenAction(caller: Viewer & { orgId: string }, dueBefore?: string, teamId?: string) {
     const eb = expressionBuilder<DatabaseSchema, 'actions'>();
     const isOpen = eb('actions.orgId', '=', caller.orgId)
         .and('completedAt', 'is', null)
@@ -123,6 +129,9 @@ export function isOpenAction(caller: MemberCaller, dueBefore?: string, teamId?: 
     return dueBefore ? isOpen.and('dueSortDate', '<', dueBefore) : isOpen;
 }
 
+/** For a query on open `actions`. */
+export const isNewRequest = sql<SqlBool>`(actions.is_requested and actions.assignee_id is null)`;
+
 /** Earliest due date first; actions without one come last, oldest first. */
 function listOpenActions(
     database: Database,
@@ -130,8 +139,10 @@ function listOpenActions(
     { status, teamId, ...pageQuery }: ActionQuery,
     today: string
 ) {
-    const isListed = isOpenAction(caller, status === 'overdue' ? today : undefined, teamId);
-    return getPage(selectSummaries(database, caller.orgId).where(isListed), pageQuery, {
+    const query = selectSummaries(database, caller.orgId).where(
+        isOpenAction(caller, status === 'overdue' ? today : undefined, teamId)
+    );
+    return getPage(status === 'new' ? query.where(isNewRequest) : query, pageQuery, {
         columns: ['dueSortDate', 'actions.createdAt', 'actions.id'],
         direction: 'asc',
         keySchema: dueDateKeySchema,

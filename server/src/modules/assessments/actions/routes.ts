@@ -4,7 +4,7 @@ import type { ServerDependencies } from '../../../dependencies.ts';
 import { registerRoute } from '../../../http/register-route.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
 import { getActionSummary, listActions } from './queries.ts';
-import { requestAction, updateAction } from './service.ts';
+import { completeAction, requestAction, updateAction } from './service.ts';
 
 export function registerActionRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
     const { database, clock } = dependencies;
@@ -14,6 +14,10 @@ export function registerActionRoutes(app: FastifyInstance, dependencies: ServerD
         if (isRepeat) reply.code(200);
         return action;
     });
+
+    registerRoute(app, apiRoutes.completeAction, ({ caller, params, body }) =>
+        completeAction(dependencies, caller, params.id, body)
+    );
 
     registerRoute(app, apiRoutes.listActions, async ({ caller, query }) => {
         const page = await listActions(database, caller, query, getCalendarDate(clock.now(), caller.timezone));

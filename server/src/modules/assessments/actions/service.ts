@@ -1,6 +1,7 @@
 import {
     getCalendarDate,
     type Action,
+    type actionCompletionSchema,
     type actionInputSchema,
     type ActionSummary,
     type actionUpdateSchema,
@@ -11,23 +12,35 @@ import type { ServerDependencies } from '../../../dependencies.ts';
 import { assertCurrentVersion } from '../../../http/assert-version.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
-import { listAdministrators } from '../../accounts/members/queries.ts';
 import { lockUser } from '../../accounts/members/user-state.ts';
 import { assertCurrentRiskItem, getChangeTime, lockOwnRiskItem } from '../risks/queries.ts';
+import { recordRiskEvent } from '../risks/timeline.ts';
+import { enqueueWorkplaceMails } from '../risks/workplace-mail.ts';
+import { assertAssignable } from './assignment.ts';
 import { carryOverOpenActions } from './carry-over.ts';
-import { getActionsByRiskItemId, getActionSummary } from './queries.ts';
+import { getAction, getActionsByRiskItemId, getActionSummary } from './queries.ts';
 
+/** What a request for help changes in an administrator's action: the employee's own, or a completed one, is unassigned. */
+function getHandoverChanges(action: Action, userId: string) {
+    if (action.completedAt) {
+        return { assigneeId: null, dueDate: null, instruction: null, completionNote: null, completedAt: null };
+    }
+    return action.assignee?.id === userId ? { assigneeId: null } : {};
+}
+
+/** An action that an administrator added, perhaps while the request was queued, becomes the requested one. */
 export function requestAction(
     { database, clock }: ServerDependencies,
-    { orgId, userId }: MemberCaller,
+    caller: MemberCaller,
     riskItemId: string,
-    { createdAt, ...fields }: z.output<typeof actionInputSchema>
+    { createdAt: inputTime, ...fields }: z.output<typeof actionInputSchema>
 ): Promise<{ action: Action; isRepeat: boolean }> {
+    const { orgId, userId } = caller;
     return database.transaction().execute(async transaction => {
         await lockUser(transaction, orgId, userId);
         const riskItem = await lockOwnRiskItem(transaction, userId, riskItemId);
         const storedAction = (await getActionsByRiskItemId(transaction, [riskItem])).get(riskItemId);
-        if (storedAction) return { action: storedAction, isRepeat: true };
+        if (storedAction?.isRequested) return { action: storedAction, isRepeat: true };
 
         assertCurrentRiskItem(riskItem);
         if (riskItem.isConfidential && fields.kind === 'equipment') {
@@ -36,33 +49,83 @@ export function requestAction(
                 `kind must not be equipment for confidential risk item ${riskItemId}`
             );
         }
-        const row = await transaction
+        const createdAt = getChangeTime(riskItem.createdAt, inputTime, clock.now());
+        const { id: actionId } = await transaction
             .insertInto('actions')
-            .values({
-                ...fields,
-                orgId,
-                userId,
-                riskItemId,
-                createdAt: getChangeTime(riskItem, createdAt, clock.now()),
-            })
-            .returningAll()
+            .values({ ...fields, orgId, userId, riskItemId, createdAt })
+            .onConflict(conflict =>
+                conflict.column('riskItemId').doUpdateSet(eb => ({
+                    ...fields,
+                    ...(storedAction && getHandoverChanges(storedAction, userId)),
+                    isRequested: true,
+                    version: eb('actions.version', '+', 1),
+                }))
+            )
+            .returning('id')
             .executeTakeFirstOrThrow();
-        return { action: { ...row, status: 'requested', assignee: null }, isRepeat: false };
+        const event = { riskItemId, actionId, note: fields.note, createdAt };
+        await recordRiskEvent(transaction, caller, { ...event, type: 'help_requested' });
+        return { action: await getAction(transaction, actionId), isRepeat: false };
     });
 }
 
-async function assertAssignable(
-    database: Database,
-    orgId: string,
-    { scope }: ActionSummary,
-    assigneeId: string
+/** The first completion stands, so a repeat changes nothing. */
+export function completeAction(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    actionId: string,
+    { completionNote, version, createdAt }: z.output<typeof actionCompletionSchema>
+): Promise<Action> {
+    return database.transaction().execute(async transaction => {
+        await lockUser(transaction, caller.orgId, caller.userId);
+        const row = await transaction
+            .selectFrom('actions')
+            .select(['riskItemId', 'assigneeId', 'version', 'createdAt', 'completedAt'])
+            .where('id', '=', actionId)
+            .where('userId', '=', caller.userId)
+            .forNoKeyUpdate()
+            .executeTakeFirstOrThrow(() => new ApiError('not_found', `action ${actionId} does not exist`));
+        if (row.completedAt) return getAction(transaction, actionId);
+        if (row.version !== version || row.assigneeId !== caller.userId) {
+            throw new ApiError('risk_changed', `action ${actionId} is past version ${version}, or not the caller's`);
+        }
+
+        const completedAt = getChangeTime(row.createdAt, createdAt, clock.now());
+        await transaction
+            .updateTable('actions')
+            .set({ completionNote, completedAt, version: version + 1 })
+            .where('id', '=', actionId)
+            .execute();
+        const event = { riskItemId: row.riskItemId, actionId, note: completionNote, createdAt: completedAt };
+        await recordRiskEvent(transaction, caller, { ...event, type: 'action_completed' });
+        return getAction(transaction, actionId);
+    });
+}
+
+/** Adds an administrator's changes to the timeline, and tells the employee when the action has become theirs to do. */
+async function recordChanges(
+    transaction: Database,
+    caller: MemberCaller,
+    previous: ActionSummary,
+    current: ActionSummary,
+    createdAt: string
 ): Promise<void> {
-    const administrators = await listAdministrators(database, orgId, scope);
-    if (!administrators.some(administrator => administrator.id === assigneeId)) {
-        throw new ApiError(
-            'invalid_request',
-            `assigneeId ${assigneeId} is not an administrator with adminScope ${scope} or all`
-        );
+    const { riskItemId, id: actionId, assignee, dueDate, instruction, completedAt, completionNote, person } = current;
+    const event = { riskItemId, actionId, createdAt };
+    const isReopened = previous.completedAt !== null && completedAt === null;
+    const isReassigned =
+        assignee?.id !== previous.assignee?.id || dueDate !== previous.dueDate || instruction !== previous.instruction;
+
+    if (isReopened) await recordRiskEvent(transaction, caller, { ...event, type: 'action_reopened' });
+    if (isReassigned) {
+        const assignment = { assigneeId: assignee?.id, dueDate, note: instruction };
+        await recordRiskEvent(transaction, caller, { ...event, ...assignment, type: 'assigned' });
+    }
+    if (completedAt && (!previous.completedAt || completionNote !== previous.completionNote)) {
+        await recordRiskEvent(transaction, caller, { ...event, type: 'action_completed', note: completionNote });
+    }
+    if ((isReopened || isReassigned) && !completedAt && assignee?.id === person.id) {
+        await enqueueWorkplaceMails(transaction, caller, [person.id]);
     }
 }
 
@@ -71,7 +134,7 @@ export function updateAction(
     { database, clock }: ServerDependencies,
     caller: MemberCaller,
     actionId: string,
-    { isCompleted, version, ...fields }: z.output<typeof actionUpdateSchema>
+    { isCompleted, version, instruction, ...fields }: z.output<typeof actionUpdateSchema>
 ): Promise<ActionSummary> {
     const { orgId, timezone } = caller;
     const now = clock.now();
@@ -93,10 +156,12 @@ export function updateAction(
         const completedAt = isCompleted ? (action.completedAt ?? now.toISOString()) : null;
         await transaction
             .updateTable('actions')
-            .set({ ...fields, completedAt, version: version + 1 })
+            .set({ ...fields, instruction: instruction === '' ? null : instruction, completedAt, version: version + 1 })
             .where('id', '=', actionId)
             .execute();
         if (action.completedAt && !isCompleted) await carryOverOpenActions(transaction, person.id);
-        return getActionSummary(transaction, caller, actionId, today);
+        const updatedAction = await getActionSummary(transaction, caller, actionId, today);
+        await recordChanges(transaction, caller, action, updatedAction, now.toISOString());
+        return updatedAction;
     });
 }

@@ -14,11 +14,12 @@ const existingTrainingIds = sql<string[]>`array(
     order by links.index
 )`;
 
-function selectRiskItems(database: Database) {
+export function selectRiskItems(database: Database) {
     return database
         .selectFrom('riskItems')
-        .select(['id', 'assessmentId', 'userId', 'questionId', 'section', 'title', 'colour', 'severity', 'advice'])
-        .select(['status', 'resolvedNote', 'resolvedAt', existingTrainingIds.as('trainingIds')]);
+        .select(['riskItems.id', 'assessmentId', 'riskItems.userId', 'questionId', 'section', 'title', 'colour'])
+        .select(['severity', 'advice', existingTrainingIds.as('trainingIds'), 'riskItems.status', 'resolvedNote'])
+        .select(['resolvedAt', 'confirmedAt', 'reopenedAt', 'reopenComment']);
 }
 
 async function attachActions(database: Database, rows: Omit<RiskItem, 'action'>[]): Promise<RiskItem[]> {
@@ -80,7 +81,7 @@ export function assertCurrentRiskItem({ id, supersededAt }: { id: string; supers
     if (supersededAt) throw new ApiError('assessment_superseded', `risk item ${id} belongs to a superseded assessment`);
 }
 
-/** Returns when the person tapped. A phone's clock can be wrong, so it is kept between the item's creation and `now`. */
-export function getChangeTime(riskItem: { createdAt: string }, inputTime: string | undefined, now: Date): string {
-    return clamp(inputTime ?? now, { start: riskItem.createdAt, end: now }).toISOString();
+/** Returns when the person tapped. A phone's clock can be wrong, so it is kept between `earliestTime` and `now`. */
+export function getChangeTime(earliestTime: string, inputTime: string | undefined, now: Date): string {
+    return clamp(inputTime ?? now, { start: earliestTime, end: now }).toISOString();
 }

@@ -1,0 +1,5 @@
+import { UncheckedRiskList } from '@widgets/compliance/UncheckedRiskList';
+
+export function UncheckedRisksScreen() {
+    return <UncheckedRiskList />;
+}

@@ -1,0 +1,83 @@
+import { CompleteActionButton } from '@features/risk/CompleteActionButton';
+import { getCalendarDate, type Action, type RiskItem } from '@nookwell/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
+import { usePendingItems } from '@shared/hooks/offline-queue';
+import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useMe } from '@shared/hooks/session';
+import { applyPendingCompletion } from '@shared/lib/assessment/apply-pending-changes';
+import { Badge, Banner, Card, SectionHeading, Text } from '@shared/ui';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface OwnAction {
+    action: Action;
+    riskTitle: string;
+    riskItem?: RiskItem;
+}
+
+function OwnActionCard({ action, riskTitle, riskItem }: OwnAction) {
+    const { timezone } = useMe().organisation.checkInSchedule;
+    const { t } = useTranslation(['compliance', 'assessment']);
+    const { formatShortDate } = useFormatters();
+    const { instruction, dueDate } = action;
+    return (
+        <Card className="gap-3">
+            {dueDate !== null && (
+                <View className="flex-row">
+                    <Badge
+                        tone={dueDate < getCalendarDate(new Date(), timezone) ? 'danger' : 'neutral'}
+                        icon="calendar"
+                        label={t('assessment:action.due', { date: formatShortDate(dueDate) })}
+                    />
+                </View>
+            )}
+            <View>
+                <Text variant="title">{riskTitle}</Text>
+                {instruction !== null && <Text tone="muted">{instruction}</Text>}
+            </View>
+            <CompleteActionButton action={action} riskTitle={riskTitle} riskItem={riskItem} />
+        </Card>
+    );
+}
+
+/** What administrators have asked of the user: open actions that are assigned to them, and reopened risks. */
+export function OwnActionsCard() {
+    const { t } = useTranslation('compliance');
+    const navigation = useNavigation();
+    const { user } = useMe();
+    const { query, assessment } = useLatestAssessment();
+    const completions = usePendingItems('actionCompletion', query.dataUpdatedAt);
+    const riskItems = assessment?.riskItems ?? [];
+
+    const ownActions: OwnAction[] = [
+        ...riskItems.flatMap(riskItem =>
+            riskItem.action ? { action: riskItem.action, riskTitle: riskItem.title, riskItem } : []
+        ),
+        ...(query.data?.earlierOpenActions ?? []).map(action => ({
+            action: applyPendingCompletion(action, completions),
+            riskTitle: action.riskTitle,
+        })),
+    ].filter(({ action }) => action.assignee?.id === user.id && !action.completedAt);
+    const reopenedItems = riskItems.filter(({ status, reopenComment }) => status === 'open' && reopenComment);
+    if (ownActions.length === 0 && reopenedItems.length === 0) return null;
+
+    return (
+        <>
+            <SectionHeading title={t('own.title')} />
+            {reopenedItems.map(({ id, title, reopenComment }) => (
+                <Banner
+                    key={id}
+                    tone="warning"
+                    icon="rotate-ccw"
+                    title={`${t('timeline.reopened')}: ${title}`}
+                    message={reopenComment ?? undefined}
+                    onPress={() => navigation.navigate('RiskItem', { riskItemId: id })}
+                />
+            ))}
+            {ownActions.map(ownAction => (
+                <OwnActionCard key={ownAction.action.id} {...ownAction} />
+            ))}
+        </>
+    );
+}

@@ -1,0 +1,78 @@
+import type { actionAssignmentSchema, ActionSummary, RiskRecord } from '@nookwell/contract';
+import type * as z from 'zod';
+import type { Database } from '../../../database/connection.ts';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import type { MemberCaller } from '../../../http/caller.ts';
+import { ApiError } from '../../../http/errors.ts';
+import { listAdministrators } from '../../accounts/members/queries.ts';
+import { getRiskRecord, lockRiskRecord } from '../risks/record.ts';
+import { recordRiskEvent } from '../risks/timeline.ts';
+import { enqueueWorkplaceMails } from '../risks/workplace-mail.ts';
+
+/** An action goes to the person whose risk it is, or to an administrator who can see it. */
+export async function assertAssignable(
+    database: Database,
+    orgId: string,
+    { person, scope }: Pick<ActionSummary, 'person' | 'scope'>,
+    assigneeId: string
+): Promise<void> {
+    if (assigneeId === person.id) return;
+    const administrators = await listAdministrators(database, orgId, scope);
+    if (!administrators.some(administrator => administrator.id === assigneeId)) {
+        throw new ApiError(
+            'invalid_request',
+            `assigneeId ${assigneeId} is neither user ${person.id} nor an administrator with adminScope ${scope} or all`
+        );
+    }
+}
+
+/**
+ * Adds an administrator's action, or restarts a completed one, whose earlier steps stay in the timeline. A repeat
+ * after a lost response changes nothing.
+ */
+export function assignAction(
+    { database, clock }: ServerDependencies,
+    caller: MemberCaller,
+    riskItemId: string,
+    assignment: z.output<typeof actionAssignmentSchema>
+): Promise<RiskRecord> {
+    const { instruction, assigneeId, dueDate } = assignment;
+    return database.transaction().execute(async transaction => {
+        const record = await lockRiskRecord(transaction, caller, riskItemId);
+        const { action, userId } = record;
+        if (action && !action.completedAt) {
+            const isRepeat =
+                action.instruction === instruction && action.assignee?.id === assigneeId && action.dueDate === dueDate;
+            if (isRepeat) return record;
+            throw new ApiError('risk_changed', `risk item ${riskItemId} already has open action ${action.id}`);
+        }
+        await assertAssignable(transaction, caller.orgId, record, assigneeId);
+
+        const createdAt = clock.now().toISOString();
+        const { id: actionId } = await transaction
+            .insertInto('actions')
+            .values({
+                ...assignment,
+                orgId: caller.orgId,
+                userId,
+                riskItemId,
+                kind: 'advice',
+                isRequested: false,
+                createdAt,
+            })
+            .onConflict(conflict =>
+                conflict.column('riskItemId').doUpdateSet(eb => ({
+                    ...assignment,
+                    completedAt: null,
+                    completionNote: null,
+                    version: eb('actions.version', '+', 1),
+                }))
+            )
+            .returning('id')
+            .executeTakeFirstOrThrow();
+        const event = { riskItemId, actionId, assigneeId, dueDate, note: instruction, createdAt };
+        await recordRiskEvent(transaction, caller, { ...event, type: 'assigned' });
+        await enqueueWorkplaceMails(transaction, caller, [userId]);
+        return getRiskRecord(transaction, caller, riskItemId);
+    });
+}
