@@ -198,6 +198,26 @@ export const AUTHORISATION_MATRIX = {
     listRiskItems: [allowMembers(200)],
     updateRiskItem: [allowAuthor(200), createRecordRequest('riskItem', { status: 'resolved' })],
     requestAction: [allowAuthor(200), createRecordRequest('riskItem', { kind: 'advice' })],
+    getRiskRecord: [allowAuthorAndAdministrators(200, 'workstation'), createRecordRequest('riskItem')],
+    listUncheckedRisks: [allowAdministrators(200, 'any')],
+    getFollowUpCounts: [allowAdministrators(200, 'any')],
+    // The risk item is open and has an unassigned action, so a permitted caller gets 409.
+    confirmRisk: [
+        { ...allowOtherAdministrators(409, 'any'), wellbeingAdministrator: 404 },
+        createRecordRequest('riskItem', { resolvedAt: '2027-01-01T00:00:00Z' }),
+    ],
+    reopenRisk: [
+        { ...allowOtherAdministrators(409, 'any'), wellbeingAdministrator: 404 },
+        createRecordRequest('riskItem', { resolvedAt: '2027-01-01T00:00:00Z', comment: 'Not yet' }),
+    ],
+    assignAction: [
+        { ...allowItsAdministrators(409, 'any'), wellbeingAdministrator: 404 },
+        ({ riskItem, user }) => ({
+            params: { id: riskItem.id },
+            body: { instruction: 'Use a desk', assigneeId: user.id, dueDate: '2027-02-01' },
+        }),
+    ],
+    completeAction: [allowAuthor(409), createRecordRequest('action', { version: 1 })],
     listActions: [allowAdministrators(200, 'any')],
     getAction: [{ ...allowItsAdministrators(200, 'any'), wellbeingAdministrator: 404 }, createRecordRequest('action')],
     updateAction: [

@@ -16,6 +16,7 @@ import { SupportRequestScreen } from '../admin/SupportRequestScreen';
 import { TeamRankingScreen } from '../admin/TeamRankingScreen';
 import { TeamsScreen } from '../admin/TeamsScreen';
 import { ActionsScreen } from '../compliance/ActionsScreen';
+import { UncheckedRisksScreen } from '../compliance/UncheckedRisksScreen';
 import { ReviewQueueScreen } from '../compliance/ReviewQueueScreen';
 import { IncidentFollowUpScreen } from '../incidents/IncidentFollowUpScreen';
 import { IncidentPersonScreen } from '../incidents/IncidentPersonScreen';
@@ -34,6 +35,7 @@ export const adminScreens = (
         <Stack.Screen name="Teams" component={TeamsScreen} />
         <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
         <Stack.Screen name="Actions" component={ActionsScreen} />
+        <Stack.Screen name="UncheckedRisks" component={UncheckedRisksScreen} />
         <Stack.Screen name="CheckInReview" component={CheckInReviewScreen} />
         <Stack.Screen name="Signals" component={SignalsScreen} />
         <Stack.Screen name="SignalEntry" component={SignalEntryScreen} />

@@ -17,6 +17,7 @@ function getTypedText({ kind, request }: QueueItem): string | null | undefined {
     if (kind === 'supportRequest') return request.body.message;
     if (kind === 'authorReply' || kind === 'readerReply') return request.body.text;
     if (kind === 'incident') return request.body.description;
+    if (kind === 'actionCompletion') return request.body.completionNote;
     if (kind === 'nameChange') return request.body.displayName;
     return kind === 'riskItemUpdate' ? request.body.resolvedNote : null;
 }

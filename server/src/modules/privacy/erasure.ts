@@ -29,6 +29,7 @@ const RECORDED_NAMES = [
     { table: 'auditEvents', idColumn: 'actorId', nameColumn: 'actorName' },
     { table: 'accessEvents', idColumn: 'administratorId', nameColumn: 'administratorName' },
     { table: 'assessments', idColumn: 'signedOffBy', nameColumn: 'signerName' },
+    { table: 'riskEvents', idColumn: 'actorId', nameColumn: 'actorName' },
     { table: 'supportRequests', idColumn: 'acknowledgedBy', nameColumn: 'acknowledgedByName' },
     { table: 'supportRequests', idColumn: 'closedBy', nameColumn: 'closedByName' },
     { table: 'supportReplies', idColumn: 'senderId', nameColumn: 'senderName' },

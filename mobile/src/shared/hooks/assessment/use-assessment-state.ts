@@ -17,13 +17,16 @@ export function useLatestAssessment() {
     const query = useQuery(assessmentStateQuery);
     const updates = usePendingItems('riskItemUpdate', query.dataUpdatedAt);
     const actionRequests = usePendingItems('actionRequest', query.dataUpdatedAt);
+    const completions = usePendingItems('actionCompletion', query.dataUpdatedAt);
     const hasPendingReassessment = usePendingItems('reassessment', query.dataUpdatedAt).length > 0;
 
     const latest = query.data?.latest;
     const assessment = useMemo<LocalAssessment | null>(
         () =>
-            latest ? { ...latest, riskItems: applyPendingChanges(latest.riskItems, updates, actionRequests) } : null,
-        [latest, updates, actionRequests]
+            latest
+                ? { ...latest, riskItems: applyPendingChanges(latest.riskItems, updates, actionRequests, completions) }
+                : null,
+        [latest, updates, actionRequests, completions]
     );
 
     const requestReason = hasPendingReassessment ? 'workspace_changed' : query.data?.reassessment?.reason;

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { ApiError } from '@shared/api/errors';
 import { type UntypedRequest } from '@shared/api/http-client';
 
-const RISK_ROUTES = [apiRoutes.getAssessmentState, apiRoutes.getAssessment];
+const RISK_ROUTES = [apiRoutes.getAssessmentState, apiRoutes.getAssessment, apiRoutes.getRiskRecord];
 
 /**
  * `target` selects which items replace each other: only the newest is kept per `localId`, per `params.id` or per user.
@@ -36,6 +36,7 @@ export const QUEUE_KINDS = {
     riskItemUpdate: { route: apiRoutes.updateRiskItem, target: 'id', staleRoutes: RISK_ROUTES },
     trainingCompletion: { route: apiRoutes.setTrainingCompletion, target: 'id', staleRoutes: [apiRoutes.listTraining] },
     actionRequest: { route: apiRoutes.requestAction, target: 'id', staleRoutes: RISK_ROUTES },
+    actionCompletion: { route: apiRoutes.completeAction, target: 'id', staleRoutes: RISK_ROUTES },
     reassessment: {
         route: apiRoutes.reportWorkspaceChange,
         target: 'user',

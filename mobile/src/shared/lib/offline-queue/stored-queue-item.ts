@@ -106,6 +106,10 @@ const format2Schema = z.discriminatedUnion('kind', [
         params: z.object({ id: z.string() }),
         body: z.looseObject({ kind: z.enum(['equipment', 'eye_test', 'advice']), note: optionalText, createdAt }),
     }),
+    createItemSchema('actionCompletion', {
+        params: z.object({ id: z.string() }),
+        body: z.looseObject({ completionNote: optionalText, version: z.number(), createdAt }),
+    }),
     createItemSchema('authorReply', replyRequestShape),
     createItemSchema('readerReply', replyRequestShape),
     createItemSchema('incident', {

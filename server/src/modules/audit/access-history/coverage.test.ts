@@ -42,6 +42,7 @@ it("records every response that gives an administrator an employee's text, check
         exportRisks: true,
         getAction: true,
         getAssessment: true,
+        getRiskRecord: true,
         getIncident: true,
         getSignalEntry: true,
         getSupportRequest: true,
