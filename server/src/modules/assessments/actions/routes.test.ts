@@ -119,11 +119,11 @@ describe('PUT /actions/:id', () => {
         expect(response.body.code).toBe('edit_conflict');
     });
 
-    it("returns 400 when the assignee is an employee or another organisation's administrator", async () => {
-        const { owner, employee, action } = await createOrganisationWithAction();
+    it("returns 400 when the assignee is a colleague or another organisation's administrator", async () => {
+        const { owner, addEmployee, action } = await createOrganisationWithAction();
         const { owner: foreignOwner } = await server.createOrganisation();
 
-        for (const { user } of [employee, foreignOwner]) {
+        for (const { user } of [await addEmployee(), foreignOwner]) {
             expect((await updateAction(owner, action, { assigneeId: user.id })).status).toBe(400);
         }
     });

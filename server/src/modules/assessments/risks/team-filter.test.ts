@@ -17,7 +17,7 @@ async function createTeamWithRequest() {
     return { owner, employee, teamId };
 }
 
-it.each(['listActions'])('limits %s to the people of teamId', async routeName => {
+it.each(['listActions', 'listOpenRisks'])('limits %s to the people of teamId', async routeName => {
     const { owner, employee, teamId } = await createTeamWithRequest();
 
     const { items } = await owner.callApi(apiRoutes[routeName], { query: { teamId } });
