@@ -74,6 +74,8 @@ export const actionCompletionSchema = z.object({
 export const actionWithRiskSchema = actionSchema.extend({
     assessmentId: z.string(),
     riskTitle: z.string(),
+    /** That of its risk item. A response cached without it counts as confidential. */
+    isConfidential: z.boolean().default(true),
     colour: riskColourSchema,
 });
 export type ActionWithRisk = z.infer<typeof actionWithRiskSchema>;

@@ -118,12 +118,12 @@ describe('open risks', () => {
         expect(api.getRequests('listOpenRisks')).toMatchObject([{ query: params }]);
     });
 
-    test('opens the assessment of a risk', async () => {
+    test('opens the record of a risk', async () => {
         const { navigatedRoutes } = await renderScreen(OpenRisksScreen, { role: 'admin', responses });
 
         await pressButton(/Screen flickers/);
 
-        expect(navigatedRoutes).toEqual([{ name: 'AssessmentDetail', params: { assessmentId: risk.assessmentId } }]);
+        expect(navigatedRoutes).toEqual([{ name: 'RiskRecord', params: { riskItemId: risk.id } }]);
     });
 });
 

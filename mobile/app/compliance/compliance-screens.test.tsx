@@ -54,7 +54,9 @@ test('opens an assessment from the review queue', async () => {
 
     await pressButton(/Employee 2/);
 
-    expect(navigatedRoutes).toEqual([{ name: 'AssessmentDetail', params: { assessmentId: ASSESSMENT.id } }]);
+    expect(navigatedRoutes).toEqual([
+        { name: 'AssessmentDetail', params: { assessmentId: ASSESSMENT.id, isInQueue: true } },
+    ]);
 });
 
 test.each([ReviewQueueScreen, AssessmentDetailScreen, ActionsScreen])(

@@ -13,14 +13,16 @@ import { View } from 'react-native';
 interface OwnAction {
     action: Action;
     riskTitle: string;
+    isConfidential: boolean;
     riskItem?: RiskItem;
 }
 
-function OwnActionCard({ action, riskTitle, riskItem }: OwnAction) {
+function OwnActionCard({ action, riskTitle, isConfidential, riskItem }: OwnAction) {
     const { timezone } = useMe().organisation.checkInSchedule;
     const { t } = useTranslation(['compliance', 'assessment']);
     const { formatShortDate } = useFormatters();
     const { instruction, dueDate } = action;
+    const title = isConfidential ? t('own.confidential') : riskTitle;
     return (
         <Card className="gap-3">
             {dueDate !== null && (
@@ -33,15 +35,18 @@ function OwnActionCard({ action, riskTitle, riskItem }: OwnAction) {
                 </View>
             )}
             <View>
-                <Text variant="title">{riskTitle}</Text>
-                {instruction !== null && <Text tone="muted">{instruction}</Text>}
+                <Text variant="title">{title}</Text>
+                {instruction !== null && !isConfidential && <Text tone="muted">{instruction}</Text>}
             </View>
-            <CompleteActionButton action={action} riskTitle={riskTitle} riskItem={riskItem} />
+            <CompleteActionButton action={action} riskTitle={title} riskItem={riskItem} />
         </Card>
     );
 }
 
-/** What administrators have asked of the user: open actions that are assigned to them, and reopened risks. */
+/**
+ * What administrators have asked of the user: open actions that are assigned to them, and reopened risks. A bystander
+ * can read Home, so a confidential risk shows its texts only after a tap.
+ */
 export function OwnActionsCard() {
     const { t } = useTranslation('compliance');
     const navigation = useNavigation();
@@ -49,14 +54,24 @@ export function OwnActionsCard() {
     const { query, assessment } = useLatestAssessment();
     const completions = usePendingItems('actionCompletion', query.dataUpdatedAt);
     const riskItems = assessment?.riskItems ?? [];
+    const isConfidential = ({ questionId }: RiskItem) =>
+        assessment?.answers.some(answer => answer.questionId === questionId && answer.isConfidential) ?? false;
 
     const ownActions: OwnAction[] = [
         ...riskItems.flatMap(riskItem =>
-            riskItem.action ? { action: riskItem.action, riskTitle: riskItem.title, riskItem } : []
+            riskItem.action
+                ? {
+                      action: riskItem.action,
+                      riskTitle: riskItem.title,
+                      isConfidential: isConfidential(riskItem),
+                      riskItem,
+                  }
+                : []
         ),
         ...(query.data?.earlierOpenActions ?? []).map(action => ({
             action: applyPendingCompletion(action, completions),
             riskTitle: action.riskTitle,
+            isConfidential: action.isConfidential,
         })),
     ].filter(({ action }) => action.assignee?.id === user.id && !action.completedAt);
     const reopenedItems = riskItems.filter(({ status, reopenComment }) => status === 'open' && reopenComment);
@@ -65,14 +80,14 @@ export function OwnActionsCard() {
     return (
         <>
             <SectionHeading title={t('own.title')} />
-            {reopenedItems.map(({ id, title, reopenComment }) => (
+            {reopenedItems.map(riskItem => (
                 <Banner
-                    key={id}
+                    key={riskItem.id}
                     tone="warning"
                     icon="rotate-ccw"
-                    title={`${t('timeline.reopened')}: ${title}`}
-                    message={reopenComment ?? undefined}
-                    onPress={() => navigation.navigate('RiskItem', { riskItemId: id })}
+                    title={`${t('timeline.reopened')}: ${isConfidential(riskItem) ? t('own.confidential') : riskItem.title}`}
+                    message={isConfidential(riskItem) ? undefined : (riskItem.reopenComment ?? undefined)}
+                    onPress={() => navigation.navigate('RiskItem', { riskItemId: riskItem.id })}
                 />
             ))}
             {ownActions.map(ownAction => (

@@ -56,7 +56,13 @@ function convertAction({ assigneeId, assigneeName, ...fields }: ActionRow): Acti
 }
 
 function convertActionWithRisk(row: SummaryRow): ActionWithRisk {
-    return { ...convertAction(row), assessmentId: row.assessmentId, riskTitle: row.riskTitle, colour: row.colour };
+    return {
+        ...convertAction(row),
+        assessmentId: row.assessmentId,
+        riskTitle: row.riskTitle,
+        isConfidential: row.scope === 'wellbeing',
+        colour: row.colour,
+    };
 }
 
 function convertSummary(row: SummaryRow, today: string): ActionSummary {

@@ -33,13 +33,7 @@ export function selectOpenRisks(database: Database, caller: MemberCaller, teamId
 export async function listOpenRisks(
     database: Database,
     caller: MemberCaller,
-    {
-        colour,
-        section,
-        title,
-        teamId,
-        ...pageQuery
-    }: ParsedRouteRequest<typeof apiRoutes.listOpenRisks>['query'] & { teamId?: string }
+    { colour, section, title, teamId, ...pageQuery }: ParsedRouteRequest<typeof apiRoutes.listOpenRisks>['query']
 ): Promise<Page<OpenRisk>> {
     let query = selectOpenRisks(database, caller, teamId)
         .innerJoin('users', 'users.id', 'riskItems.userId')
