@@ -3,14 +3,20 @@ import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
 import { useNavigation } from '@react-navigation/native';
 import { getDeliveryStatus, type QueueItem } from '@shared/lib/offline-queue/queue-item';
 import { Banner, Button, EmptyState, Screen, SuccessState } from '@shared/ui';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** Follows the delivery of `item`, which is undefined once it has been discarded. */
+/** Follows the delivery of `item`, and closes once it has been discarded. */
 export function ReportConfirmation({ title, item }: { title: string; item: QueueItem<'incident'> | undefined }) {
     const { t } = useTranslation(['incidents', 'common', 'home']);
     const navigation = useNavigation();
-    const status = item && getDeliveryStatus(item);
-    const isForPerson = item?.request.body.userId !== undefined;
+    useEffect(() => {
+        if (!item) navigation.goBack();
+    }, [item, navigation]);
+    if (!item) return null;
+
+    const status = getDeliveryStatus(item);
+    const isForPerson = item.request.body.userId !== undefined;
 
     return (
         <Screen
@@ -32,15 +38,15 @@ export function ReportConfirmation({ title, item }: { title: string; item: Queue
                         title={t('confirmation.queuedTitle')}
                         message={t('confirmation.queued')}
                     />
-                    {!item?.isPersisted && (
+                    {!item.isPersisted && (
                         <Banner isAlert tone="danger" icon="alert-circle" title={t('home:outbox.notPersisted')} />
                     )}
                     <UnsentNotificationBanner />
                 </>
             )}
-            {(!item || status === 'rejected') && (
+            {status === 'rejected' && (
                 <EmptyState illustration="error" title={t('confirmation.rejectedTitle')}>
-                    {item && <RejectedItemActions item={item} />}
+                    <RejectedItemActions item={item} />
                 </EmptyState>
             )}
         </Screen>

@@ -35,11 +35,11 @@ export function useIncidents(filter: 'all' | 'new') {
     });
 }
 
-/** Undefined until it has loaded, and outside the `workstation` scope. */
+/** Of all teams, so that a filter hides no report. Undefined until it has loaded, and outside the `workstation` scope. */
 export function useNewIncidentCount(): number | undefined {
     const hasScope = useHasScope('workstation');
     const { data } = useQuery({
-        ...createApiQuery(apiRoutes.countIncidents, { query: { teamId: useTeamFilter()?.id } }),
+        ...createApiQuery(apiRoutes.countIncidents, { query: {} }),
         enabled: useIsFocused() && hasScope,
         refetchInterval: POLL_INTERVAL_MS,
     });

@@ -1,0 +1,101 @@
+import { addCalendarDays, apiRoutes } from '@nookwell/contract';
+import { createIncident } from '../../server/test/incident-requests.ts';
+import { captureScreen } from '../support/capture-screen.ts';
+import { getTextbox, openTab, pressButtons, pressExactButton } from '../support/controls.ts';
+import { test } from '../support/fixtures.ts';
+import { DESCRIPTION, fillReport } from '../support/incidents.ts';
+import { failRoute } from '../support/network.ts';
+
+const getPastDate = dayCount => addCalendarDays(new Date().toISOString().slice(0, 10), -dayCount);
+
+function createInjury(member) {
+    return createIncident(member, {
+        occurredAt: `${getPastDate(10)}T10:15:00Z`,
+        location: 'Study at home',
+        description: DESCRIPTION,
+        injury: 'Broken left wrist',
+    });
+}
+
+test('report steps', async ({ openApp, employee }) => {
+    const page = await openApp(employee);
+    await pressButtons(page, 'I need support');
+    await page.getByRole('radio', { name: 'Physical safety' }).click();
+    await captureScreen(page, 'incidents/support-entry');
+
+    await pressButtons(page, /^Report an accident or near miss.+record/, 'Next');
+    await captureScreen(page, 'incidents/circumstances-invalid');
+
+    await fillReport(page);
+    await captureScreen(page, 'incidents/review');
+
+    await pressButtons(page, 'Previous step');
+    await captureScreen(page, 'incidents/description');
+});
+
+test('confirmations', async ({ openApp, employee }) => {
+    const page = await openApp(employee);
+    await pressButtons(page, 'Report an accident or near miss');
+    await fillReport(page);
+    const restoreRoute = await failRoute(page, apiRoutes.createIncident, 400, 'invalid_request');
+    await page.context().setOffline(true);
+    await pressButtons(page, 'Send report');
+    await page.getByText('The report was not recorded').waitFor();
+    await captureScreen(page, 'incidents/rejected');
+
+    await restoreRoute();
+    await pressButtons(page, 'Send again');
+    await page.getByRole('heading', { name: 'Not sent yet' }).waitFor();
+    await captureScreen(page, 'incidents/queued');
+
+    await page.context().setOffline(false);
+    await page.getByText('Report recorded').waitFor();
+    await captureScreen(page, 'incidents/sent');
+});
+
+test('own reports', async ({ openApp, owner, employee }) => {
+    const { id, version } = await createInjury(employee);
+    const body = { version, firstDayOff: getPastDate(9), actionTaken: 'Sent a cable cover.' };
+    await owner.callApi(apiRoutes.updateIncident, { params: { id }, body });
+    const page = await openApp(employee);
+    await page.getByText('Your accident reports').waitFor();
+    await page.context().setOffline(true);
+    await pressButtons(page, 'Report an accident or near miss');
+    await fillReport(page);
+    await pressButtons(page, 'Send report', 'Done', 'Your accident reports');
+    await page.getByText('Followed up').waitFor();
+    await captureScreen(page, 'incidents/own', { height: 1100 });
+});
+
+test('empty list and choice of person', async ({ openApp, owner, employee }) => {
+    const page = await openApp(owner);
+    await openTab(page, 'Manage');
+    await pressButtons(page, /^Accidents/);
+    await page.getByText('No accidents recorded').waitFor();
+    await captureScreen(page, 'incidents/list-empty');
+
+    await pressButtons(page, 'Record for someone');
+    await page.getByText(employee.user.displayName).waitFor();
+    await captureScreen(page, 'incidents/person');
+});
+
+test('record and follow-up', async ({ openApp, owner, employee, addMember }) => {
+    await createInjury(employee);
+    await createIncident(await addMember('Employee 2 with a very long double-barrelled name'), { kind: 'near_miss' });
+    const page = await openApp(owner);
+    await pressButtons(page, '2 accident reports to follow up');
+    await page.getByRole('button', { name: /^Employee 1/ }).waitFor();
+    await captureScreen(page, 'incidents/list');
+
+    await pressButtons(page, /^Employee 1/, 'Add follow-up');
+    await page.getByRole('switch', { name: 'Time off normal work' }).click();
+    await page.getByRole('switch', { name: 'Back at normal work' }).click();
+    await getTextbox(page, 'Cause').fill('The cable crossed the floor.');
+    await page.getByRole('radio', { name: 'Reported', exact: true }).click();
+    await getTextbox(page, 'Reference').fill('AB-123456');
+    await captureScreen(page, 'incidents/follow-up', { height: 1400 });
+
+    await pressExactButton(page, 'Save');
+    await page.getByRole('button', { name: 'Edit follow-up' }).waitFor();
+    await captureScreen(page, 'incidents/record', { height: 1600 });
+});
