@@ -6,6 +6,7 @@ import { applyOrganisationDeletion } from '../accounts/organisations/deletion.ts
 import { markChangeApplied, type ChangeEntry, type ReplayableChange } from '../audit/replay-log/replayable-change.ts';
 import { eraseRetainedRequests } from '../wellbeing/support/retention.ts';
 import { eraseAccount, eraseRecords } from './erasure.ts';
+import { applyRetentionPeriods } from './retention/policy.ts';
 
 export interface ReplayResult {
     replayedCount: number;
@@ -33,6 +34,11 @@ async function isActiveUser(transaction: Database, userId: string): Promise<bool
     return (await query.executeTakeFirst()) !== undefined;
 }
 
+async function hasOrganisation(transaction: Database, orgId: string): Promise<boolean> {
+    const query = transaction.selectFrom('organisations').select('id').where('id', '=', orgId);
+    return (await query.executeTakeFirst()) !== undefined;
+}
+
 /** A change to a user or an organisation that was created after the backup has nothing to apply. */
 async function applyChange(jobQueue: PgBoss, transaction: Database, change: ReplayableChange): Promise<void> {
     if ('userId' in change && !(await isActiveUser(transaction, change.userId))) return;
@@ -56,6 +62,11 @@ async function applyChange(jobQueue: PgBoss, transaction: Database, change: Repl
             return applyScope(transaction, change, change.adminScope);
         case 'ownership_transferred':
             return applyOwnershipTransfer(transaction, change);
+        case 'retention_changed':
+            if (await hasOrganisation(transaction, change.orgId)) {
+                await applyRetentionPeriods(transaction, change.orgId, change.periods);
+            }
+            return;
         case 'organisation_deleted':
             return applyOrganisationDeletion(jobQueue, transaction, change);
     }

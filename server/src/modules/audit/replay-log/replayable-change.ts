@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { adminScopeSchema } from '@nookwell/contract';
+import { adminScopeSchema, retentionPeriodsSchema } from '@nookwell/contract';
 import type { Logger } from 'pino';
 import * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
@@ -17,6 +17,7 @@ const changeSchema = z.intersection(
         z.object({ type: z.literal('requests_deleted'), requestIds: z.array(z.uuid()).min(1) }),
         z.object({ type: z.enum(['person_removed', 'person_demoted', 'ownership_transferred']), userId: z.uuid() }),
         z.object({ type: z.literal('scope_changed'), userId: z.uuid(), adminScope: adminScopeSchema }),
+        z.object({ type: z.literal('retention_changed'), periods: retentionPeriodsSchema }),
         z.object({ type: z.literal('organisation_deleted') }),
     ])
 );
