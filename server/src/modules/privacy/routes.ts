@@ -1,15 +1,25 @@
 import { apiRoutes } from '@nookwell/contract';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { registerRoute } from '../../http/register-route.ts';
+import { exportPersonData } from './access-request.ts';
 import { deleteAccount, deleteOwnData, deleteRemovedPersonData } from './deletion.ts';
 import { collectPersonalData } from './download.ts';
+
+function createJsonFile(reply: FastifyReply, fileName: string, content: object): Buffer {
+    reply.header('content-disposition', `attachment; filename="${fileName}"`);
+    return Buffer.from(JSON.stringify(content, null, 2));
+}
 
 export function registerPersonalDataRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
     registerRoute(app, apiRoutes.downloadMyData, async ({ caller, reply }) => {
         const personalData = await collectPersonalData(dependencies.database, caller, dependencies.clock.now());
-        reply.header('content-disposition', 'attachment; filename="nookwell-data.json"');
-        return Buffer.from(JSON.stringify(personalData, null, 2));
+        return createJsonFile(reply, 'nookwell-data.json', personalData);
+    });
+
+    registerRoute(app, apiRoutes.exportPersonData, async ({ caller, params, reply }) => {
+        const personData = await exportPersonData(dependencies, caller, params.id);
+        return createJsonFile(reply, 'nookwell-access-request.json', personData);
     });
 
     registerRoute(app, apiRoutes.deleteMyData, ({ caller }) => deleteOwnData(dependencies, caller));

@@ -34,7 +34,7 @@ function selectTeamByName(transaction: Database, orgId: string, name: string) {
 
 async function replaceTeam(transaction: Database, teamId: string, targetId: string | null): Promise<void> {
     // Invites come first: one that is being accepted holds its row's lock until its user exists.
-    for (const table of ['invites', 'users'] as const) {
+    for (const table of ['invites', 'users', 'checkInTotals'] as const) {
         await transaction.updateTable(table).set({ teamId: targetId }).where('teamId', '=', teamId).execute();
     }
     await transaction.deleteFrom('teams').where('id', '=', teamId).execute();
