@@ -17,7 +17,7 @@ type ContactValues = ReturnType<typeof createContactValues>;
 type ConflictValues = ReturnType<typeof createOrganisationValues> & Omit<ContactValues, 'id'>;
 
 export function OrganisationForm({ organisation }: { organisation: Organisation }) {
-    const { t } = useTranslation(['manage', 'crisis']);
+    const { t } = useTranslation(['manage', 'crisis', 'privacy']);
     const getContactCountryName = useContactCountryName();
     const navigation = useNavigation();
     const { user } = useMe();
@@ -89,6 +89,9 @@ export function OrganisationForm({ organisation }: { organisation: Organisation 
                     title={t('organisation.deletionCount')}
                     value={String(organisation.dataDeletionCount)}
                 />
+                {user.role === 'owner' && (
+                    <Row icon="archive" title={t('privacy:retention.title')} onPress={() => navigation.navigate('Retention')} />
+                )}
                 {user.role === 'owner' && <TransferOwnershipRow />}
                 {user.role === 'owner' && (
                     <Row

@@ -9,6 +9,7 @@ export function DeletionSummary({ scope }: { scope: 'deleteData' | 'deleteAccoun
         <RowGroup>
             <Row icon="trash-2" title={t('deletion.removed')} subtitle={t(`${scope}.removed`)} />
             <Row icon="archive" title={t('deletion.kept')} subtitle={t(`${scope}.kept`)} />
+            <Row icon="alert-triangle" title={t('deletion.incidentsTitle')} subtitle={t('deletion.incidents')} />
             <DownloadDataRow />
         </RowGroup>
     );

@@ -13,6 +13,7 @@ import {
     SkeletonRows,
 } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
+import { RetentionRows } from './RetentionRows';
 
 const TOPIC_GROUPS = [
     {
@@ -22,7 +23,9 @@ const TOPIC_GROUPS = [
             ['checkIns', 'smile'],
             ['signals', 'heart'],
             ['support', 'life-buoy'],
+            ['incidents', 'alert-triangle'],
             ['training', 'play-circle'],
+            ['daysOff', 'calendar'],
         ],
     },
     {
@@ -37,6 +40,7 @@ const TOPIC_GROUPS = [
         name: 'elsewhere',
         topics: [
             ['exports', 'share'],
+            ['accessRequest', 'file-text'],
             ['server', 'server'],
         ],
     },
@@ -100,6 +104,8 @@ export function WhoSeesWhat({ isIntroduction = false }: { isIntroduction?: boole
                     ))}
                 </RowGroup>
             ))}
+            <SectionHeading title={t('retention.memberHeading')} />
+            <RetentionRows />
             <RowGroup title={t('whoSeesWhat.control')} footer={t('whoSeesWhat.controlFooter')}>
                 <Row
                     icon="clock"
