@@ -28,6 +28,7 @@ export * from './schemas/organisation.ts';
 export * from './schemas/question.ts';
 export * from './schemas/reminder.ts';
 export * from './schemas/report.ts';
+export * from './schemas/retention.ts';
 export * from './schemas/risk.ts';
 export * from './schemas/signal.ts';
 export * from './schemas/support.ts';

@@ -96,6 +96,15 @@ export const AUTHORISATION_MATRIX = {
         createBodyRequest({ name: 'Example Ltd' }),
     ],
     listAdministrators: [allowMembers(200)],
+    getRetentionPolicy: [allowMembers(200)],
+    updateRetentionPolicy: [
+        allowOwners(200),
+        createBodyRequest({ checkInMonths: 12, closedRequestMonths: 12, leaverMonths: null, version: 1 }),
+    ],
+    previewRetention: [
+        allowOwners(200),
+        () => ({ query: { checkInMonths: 1, closedRequestMonths: 1, leaverMonths: 6 } }),
+    ],
 
     listInvites: [allowAdministrators(200)],
     createInvite: [allowAdministrators(201), createBodyRequest({ email: 'invited@example.com', role: 'admin' })],
@@ -138,6 +147,7 @@ export const AUTHORISATION_MATRIX = {
     changeRole: [allowItsAdministrators(200), createRecordRequest('user', { role: 'admin' })],
     removePerson: [allowItsAdministrators(204), createRecordRequest('user')],
     deletePersonData: [allowItsAdministrators(204), createRecordRequest('removedUser')],
+    exportPersonData: [allowOtherAdministrators(200, 'any'), createRecordRequest('user')],
     listPersonAssessments: [allowItsAdministrators(200, 'any'), createRecordRequest('user')],
     listPersonTraining: [allowItsAdministrators(200, 'workstation'), createRecordRequest('user')],
     listPersonCheckIns: [allowItsAdministrators(200, 'wellbeing'), createRecordRequest('user')],

@@ -8,6 +8,7 @@ import { inviteRoutes } from './invite-routes.ts';
 import { organisationRoutes } from './organisation-routes.ts';
 import { peopleRoutes } from './people-routes.ts';
 import { personalRoutes } from './personal-routes.ts';
+import { privacyRoutes } from './privacy-routes.ts';
 import { reminderRoutes } from './reminder-routes.ts';
 import { reportRoutes } from './report-routes.ts';
 import { reviewRoutes } from './review-routes.ts';
@@ -19,6 +20,7 @@ import { wellbeingRoutes } from './wellbeing-routes.ts';
 export const apiRoutes = {
     ...accountRoutes,
     ...personalRoutes,
+    ...privacyRoutes,
     ...organisationRoutes,
     ...inviteRoutes,
     ...peopleRoutes,

@@ -6,6 +6,7 @@ import { OrganisationSettingsScreen } from '../manage/OrganisationSettingsScreen
 import { QuestionEditorScreen } from '../manage/QuestionEditorScreen';
 import { QuestionOrderScreen } from '../manage/QuestionOrderScreen';
 import { QuestionsScreen } from '../manage/QuestionsScreen';
+import { RetentionScreen } from '../manage/RetentionScreen';
 import { ScheduleEditorScreen } from '../manage/ScheduleEditorScreen';
 import { TrainingEditorScreen } from '../manage/TrainingEditorScreen';
 import { TrainingListScreen } from '../manage/TrainingListScreen';
@@ -24,6 +25,7 @@ export const manageScreens = (
         <Stack.Screen name="InfoPageOrder" component={InfoPageOrderScreen} />
         <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
         <Stack.Screen name="OrganisationSettings" component={OrganisationSettingsScreen} />
+        <Stack.Screen name="Retention" component={RetentionScreen} />
         <Stack.Screen name="DeleteOrganisation" component={DeleteOrganisationScreen} />
         <Stack.Screen name="TransferOwnership" component={TransferOwnershipScreen} />
     </Stack.Group>

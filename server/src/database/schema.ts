@@ -7,6 +7,7 @@ import type { MailTables } from './mail-tables.ts';
 import type { OrganisationTables } from './organisation-tables.ts';
 import type { TeamTables } from './team-tables.ts';
 import type { PersonalTables } from './personal-tables.ts';
+import type { RetentionTables } from './retention-tables.ts';
 import type { SignalTables } from './signal-tables.ts';
 import type { WellbeingTables } from './wellbeing-tables.ts';
 
@@ -17,6 +18,7 @@ export interface DatabaseSchema
         OrganisationTables,
         TeamTables,
         PersonalTables,
+        RetentionTables,
         AuditTables,
         ContentTables,
         AssessmentTables,

@@ -21,6 +21,7 @@ export { registerInfoPageRoutes } from './content/info-pages/routes.ts';
 export { registerQuestionRoutes } from './content/questions/routes.ts';
 export { registerStarterSetRoutes } from './content/starter-set/routes.ts';
 export { registerTrainingRoutes } from './content/training/routes.ts';
+export { registerRetentionRoutes } from './privacy/retention/routes.ts';
 export { registerPersonalDataRoutes } from './privacy/routes.ts';
 export { registerDashboardRoutes } from './reports/dashboard/routes.ts';
 export { registerExportRoutes } from './reports/exports/routes.ts';

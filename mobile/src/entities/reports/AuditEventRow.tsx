@@ -40,6 +40,8 @@ const EVENT_ICONS: Record<AuditEventType, IconName> = {
     reminders_sent: 'mail',
     settings_changed: 'settings',
     schedule_changed: 'bell',
+    retention_changed: 'archive',
+    person_exported: 'download',
     assessment_exported: 'download',
     people_exported: 'download',
     risks_exported: 'download',

@@ -102,6 +102,7 @@ export type RootStackParamList = {
     InfoPageOrder: undefined;
     ScheduleEditor: undefined;
     OrganisationSettings: undefined;
+    Retention: undefined;
     DeleteOrganisation: undefined;
     TransferOwnership: undefined;
 
