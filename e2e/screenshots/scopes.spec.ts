@@ -53,6 +53,6 @@ test('who sees what', async ({ openApp, owner, employee, addMember }) => {
     await setScope(owner, await addMember('Administrator 2', 'admin'), 'workstation');
     const page = await openApp(employee);
     await pressButtons(page, 'Settings', 'Who sees what');
-    await page.getByText('Assessments, check-ins, support requests and training').waitFor();
+    await page.getByText('Assessments, check-ins, support requests, training and accidents').waitFor();
     await captureScreen(page, 'scopes/who-sees-what', { height: 1400 });
 });

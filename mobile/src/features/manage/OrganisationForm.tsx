@@ -90,7 +90,11 @@ export function OrganisationForm({ organisation }: { organisation: Organisation 
                     value={String(organisation.dataDeletionCount)}
                 />
                 {user.role === 'owner' && (
-                    <Row icon="archive" title={t('privacy:retention.title')} onPress={() => navigation.navigate('Retention')} />
+                    <Row
+                        icon="archive"
+                        title={t('privacy:retention.title')}
+                        onPress={() => navigation.navigate('Retention')}
+                    />
                 )}
                 {user.role === 'owner' && <TransferOwnershipRow />}
                 {user.role === 'owner' && (

@@ -10,7 +10,11 @@ export function RetentionPreviewRows({ query }: { query: ReturnType<typeof useRe
     const { formatDate } = useFormatters();
     const preview = query.data;
     if (!preview) {
-        return query.error ? <ErrorNotice error={query.error} onRetry={query.refetch} /> : <SkeletonRows rowCount={2} />;
+        return query.error ? (
+            <ErrorNotice error={query.error} onRetry={query.refetch} />
+        ) : (
+            <SkeletonRows rowCount={2} />
+        );
     }
 
     const rows = RETENTION_KINDS.flatMap(({ name }) => {

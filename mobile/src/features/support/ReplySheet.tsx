@@ -20,7 +20,7 @@ interface ReplySheetProps {
 }
 
 export function ReplySheet({ labels, onSend, onClose }: ReplySheetProps) {
-    const { t } = useTranslation('support');
+    const { t } = useTranslation(['support', 'privacy']);
     const { control, formState, handleSubmit } = useSchemaForm(formSchema, { text: '' });
     // A second tap can arrive before the render that removes the sheet.
     const hasSubmitted = useRef(false);
@@ -45,6 +45,7 @@ export function ReplySheet({ labels, onSend, onClose }: ReplySheetProps) {
                 control={control}
                 name="text"
                 label={t('replies.field')}
+                hint={t('privacy:messageExportHint')}
                 maxCharacters={TEXT_LIMITS.supportMessage}
                 multiline
                 autoFocus

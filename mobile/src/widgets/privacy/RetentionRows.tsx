@@ -13,7 +13,12 @@ export function RetentionRows() {
     return (
         <RowGroup footer={t('retention.memberFooter')}>
             {RETENTION_KINDS.map(({ name, field, icon }) => (
-                <Row key={name} icon={icon} title={t(`retention.${name}.ownTitle`)} value={formatPeriod(policy[field])} />
+                <Row
+                    key={name}
+                    icon={icon}
+                    title={t(`retention.${name}.ownTitle`)}
+                    value={formatPeriod(policy[field])}
+                />
             ))}
         </RowGroup>
     );

@@ -7,7 +7,15 @@ import { getOrganisation } from '../accounts/organisations/queries.ts';
 import { listEmailChanges } from '../accounts/email-change/queries.ts';
 import { listWorkingPatterns } from '../accounts/working-days/queries.ts';
 import { addConversations } from '../wellbeing/support/queries.ts';
-import { collectRiskRecords, collectWorkstationRecords, listCheckIns, listSignals, listTeams, selectSignalContacts, selectSupportRequests } from './record-queries.ts';
+import {
+    collectRiskRecords,
+    collectWorkstationRecords,
+    listCheckIns,
+    listSignals,
+    listTeams,
+    selectSignalContacts,
+    selectSupportRequests,
+} from './record-queries.ts';
 
 function listAssessments(database: Database, userIds: string[]) {
     return database

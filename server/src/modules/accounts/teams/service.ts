@@ -1,4 +1,10 @@
-import { getTeamKey, type apiRoutes, type AuditEventType, type ParsedRouteRequest, type Team } from '@nookwell/contract';
+import {
+    getTeamKey,
+    type apiRoutes,
+    type AuditEventType,
+    type ParsedRouteRequest,
+    type Team,
+} from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { assertCurrentVersion } from '../../../http/assert-version.ts';

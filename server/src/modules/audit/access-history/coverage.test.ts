@@ -39,6 +39,7 @@ it("records every response that gives an administrator an employee's text, check
     }
 
     expect(isRecordedByRoute).toEqual({
+        exportPersonData: true,
         exportRisks: true,
         getAction: true,
         getAssessment: true,

@@ -45,7 +45,8 @@ async function deleteBatch({ database, jobQueue, clock, logger }: ServerDependen
     ): Promise<number> {
         if (!cutoff) return 0;
         const ids = await listIds(database, cutoff, BATCH_SIZE);
-        for (const id of ids) await database.transaction().execute(transaction => deleteRecord(transaction, cutoff, id));
+        for (const id of ids)
+            await database.transaction().execute(transaction => deleteRecord(transaction, cutoff, id));
         return ids.length;
     }
 
