@@ -4,6 +4,7 @@ import { useActivityLabels } from '@entities/people/use-activity-labels';
 import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { DeletePersonData } from '@features/people/DeletePersonData';
 import { MemberActions } from '@features/people/MemberActions';
+import { PersonExportRow } from '@features/privacy/PersonExportRow';
 import { PersonReminder } from '@features/reminders/PersonReminder';
 import { ReviewDateRow } from '@features/reviews/ReviewDateRow';
 import { PersonTeamRow } from '@features/teams/PersonTeamRow';
@@ -114,6 +115,7 @@ export function PersonDetail({ userId }: { userId: string }) {
                         <PersonReminder person={person} />
                         {hasWorkstationScope && !person.removedAt && <ReviewDateRow person={person} />}
                         <RecordRows person={person} />
+                        <PersonExportRow person={person} />
                         {!person.removedAt && <MemberActions person={person} />}
                         {person.removedAt && canManagePeople && <DeletePersonData person={person} />}
                         <ScopeNotice />

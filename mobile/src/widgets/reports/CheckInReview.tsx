@@ -1,12 +1,14 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
 import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
 import { WithheldFigures } from '@entities/reports/WithheldFigures';
+import { DeletedDayNotice } from '@features/privacy/DeletedDayNotice';
 import { DayPicker } from '@features/reports/DayPicker';
 import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { apiRoutes, getCalendarDate, isCheckInFlagged, type ReviewedCheckIn } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
+import { useRetentionPolicy } from '@shared/hooks/privacy/use-retention';
 import { useCheckInDay, useDayAbsences, useDayCheckIns } from '@shared/hooks/reports/use-check-in-review';
 import { useHasScope, useMe } from '@shared/hooks/session';
 import { useTeamFilter } from '@shared/hooks/teams/use-teams';
@@ -153,14 +155,24 @@ export function CheckInReview() {
     const [tab, setTab] = useState<DayListProps['tab']>('present');
     const options = TABS.map(value => ({ value, label: t(`checkIns.${value}`) }));
 
+    const cutoffDate = useRetentionPolicy().data?.checkInsDeletedBefore;
+
+    const dayPicker = (
+        <DayPicker value={date} maximum={latestDate} onChange={value => setOtherDate(value === today ? null : value)} />
+    );
+    if (cutoffDate && date < cutoffDate) {
+        return (
+            <Screen title={t('checkIns.title')}>
+                {dayPicker}
+                <DeletedDayNotice cutoffDate={cutoffDate} />
+            </Screen>
+        );
+    }
+
     const header = (
         <>
             <TeamFilterChip />
-            <DayPicker
-                value={date}
-                maximum={latestDate}
-                onChange={value => setOtherDate(value === today ? null : value)}
-            />
+            {dayPicker}
             <SegmentedControl label={t('checkIns.listLabel')} options={options} value={tab} onChange={setTab} />
             <DaySummary date={date} />
             {zoneCaption && <Hint icon="globe" text={zoneCaption} />}

@@ -40,7 +40,7 @@ const formSchema = supportRequestInputSchema.pick({
 });
 
 export function SupportForm(params: SupportFormParams) {
-    const { t } = useTranslation(['support', 'incidents']);
+    const { t } = useTranslation(['support', 'incidents', 'privacy']);
     const navigation = useNavigation();
     const sendSupportRequest = useSendSupportRequest();
     const { readers, isSoleAdministrator } = useSupportReaders();
@@ -141,6 +141,7 @@ export function SupportForm(params: SupportFormParams) {
                 control={control}
                 name="message"
                 label={t('form.message')}
+                hint={t('privacy:messageExportHint')}
                 multiline
                 maxCharacters={TEXT_LIMITS.supportMessage}
             />

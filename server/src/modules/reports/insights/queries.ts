@@ -88,26 +88,45 @@ async function countEmployeesByWeek(
     return employeeCounts;
 }
 
-/** `averageMood` is the mean of each person's mean, so someone who checks in often counts once. */
+/**
+ * `averageMood` is the mean of each person's mean, so someone who checks in often counts once. Expired check-ins count
+ * through their totals, whose `notWorkingCount` supplements `countWeeksOff`.
+ */
 function summariseCheckInWeeks(
     database: Database,
     { orgId, timezone }: MemberCaller,
     firstWeekStart: string,
     teamId?: string
 ) {
-    return database
+    const expiredWeeks = database
+        .selectFrom('checkInTotals')
+        .select(['weekStart', 'personCount', 'notWorkingCount', 'averageMoodSum'])
+        .where('orgId', '=', orgId)
+        .where('weekStart', '>=', firstWeekStart)
+        .where(eb => eb.and({ teamId }));
+    const storedWeeks = database
         .selectFrom('users')
         .innerJoin('checkInWeeks', 'checkInWeeks.userId', 'users.id')
         .select(eb => [
             'weekStart',
             eb.fn.countAll<number>().as('personCount'),
-            sql<number>`round(avg(mood_sum::float8 / check_in_count)::numeric, 2)`.as('averageMood'),
+            eb.lit<number>(0).as('notWorkingCount'),
+            sql<number>`sum(mood_sum::float8 / check_in_count)`.as('averageMoodSum'),
         ])
         .where('users.orgId', '=', orgId)
         .where(matchesPeopleSearch({ teamId }))
         .where('checkInWeeks.orgId', '=', orgId)
         .where(wasEmployeeAt(sql`((week_start + 7)::timestamp at time zone ${timezone})`))
         .where('weekStart', '>=', firstWeekStart)
+        .groupBy('weekStart');
+    return database
+        .selectFrom(storedWeeks.unionAll(expiredWeeks).as('weeks'))
+        .select(({ fn }) => [
+            'weekStart',
+            fn.sum<number>('personCount').as('personCount'),
+            fn.sum<number>('notWorkingCount').as('notWorkingCount'),
+            sql<number>`round((sum(average_mood_sum) / sum(person_count))::numeric, 2)`.as('averageMood'),
+        ])
         .groupBy('weekStart')
         .execute();
 }
@@ -154,10 +173,11 @@ export async function getInsights(
         });
 
     const trendWeeks = weekStarts.map((weekStart, index): TrendWeek => {
-        const { personCount = 0, averageMood = null } = checkInWeeks.find(week => week.weekStart === weekStart) ?? {};
+        const checkInWeek = checkInWeeks.find(week => week.weekStart === weekStart);
+        const { personCount = 0, notWorkingCount = 0, averageMood = null } = checkInWeek ?? {};
         const weekOff = weeksOff.find(week => week.weekStart === weekStart);
         const workingCount = (employeeCounts[index] ?? 0) - (weekOff?.employeeCount ?? 0);
-        const checkedInCount = personCount - (weekOff?.checkedInCount ?? 0);
+        const checkedInCount = personCount - notWorkingCount - (weekOff?.checkedInCount ?? 0);
         const openGroups = riskGroups.filter(
             ({ openedIndex, closedIndex }) => openedIndex <= index && (closedIndex === null || closedIndex > index)
         );
