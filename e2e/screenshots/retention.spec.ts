@@ -1,7 +1,9 @@
-import { openPerson } from '../support/administration.ts';
+import { addCalendarDays, apiRoutes, getCalendarDate } from '@nookwell/contract';
+import { enqueueRetentionJobs } from '../../server/src/modules/privacy/retention/jobs.ts';
+import { openManageEntry, openPerson } from '../support/administration.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { pressButtons, pressExactButton } from '../support/controls.ts';
-import { test } from '../support/fixtures.ts';
+import { expect, test } from '../support/fixtures.ts';
 import { createExpiredRecords, openRetention, selectPeriod } from '../support/retention.ts';
 
 test('retention periods', async ({ openApp, serverClock, owner, employee }) => {
@@ -29,4 +31,26 @@ test('access request', async ({ openApp, owner, employee }) => {
     await openPerson(page, employee.user.displayName);
     await pressButtons(page, 'Export their data');
     await captureScreen(page, 'retention/access-request');
+});
+
+test('a day whose check-ins have expired', async ({ openApp, server, serverClock, owner, employee }) => {
+    await createExpiredRecords(serverClock, owner, employee);
+    const body = { checkInMonths: 3, closedRequestMonths: 24, leaverMonths: null, version: 1 };
+    await owner.callApi(apiRoutes.updateRetentionPolicy, { body });
+    await enqueueRetentionJobs(server.dependencies);
+    await expect.poll(async () => (await owner.callApi(apiRoutes.getRetentionPolicy)).checkInsDeletedBefore).toBeTruthy();
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Check-ins');
+    await page.getByLabel('Day', { exact: true }).fill(addCalendarDays(getCalendarDate(new Date(), 'UTC'), -250));
+    await page.getByText('These check-ins have been deleted').waitFor();
+    await captureScreen(page, 'retention/deleted-day');
+});
+
+test('what an employee is told', async ({ openApp, owner, employee }) => {
+    const body = { checkInMonths: 6, closedRequestMonths: 24, leaverMonths: null, version: 1 };
+    await owner.callApi(apiRoutes.updateRetentionPolicy, { body });
+    const page = await openApp(employee);
+    await pressButtons(page, 'Settings', 'Who sees what');
+    await page.getByText('2 years').waitFor();
+    await captureScreen(page, 'retention/who-sees-what', { height: 3000 });
 });

@@ -1,5 +1,6 @@
 import { apiRoutes } from '@nookwell/contract';
 import { expect, it } from 'vitest';
+import { createIncident } from '../../../test/incident-requests.ts';
 import { createPersonalRecords } from '../../../test/personal-records.ts';
 import { createComplaint, getRequest, sendReply } from '../../../test/support-conversations.ts';
 import { startTestServer } from '../../../test/test-server.ts';
@@ -116,4 +117,15 @@ it('is recorded in the audit log and the access history', async () => {
     const [accessEvent] = (await employee.callApi(apiRoutes.listAccessEvents)).items;
     expect(auditEvent).toMatchObject({ type: 'person_exported', subjectName: employee.user.displayName });
     expect(accessEvent).toMatchObject({ recordType: 'personal_data', accessType: 'exported' });
+});
+
+it("shares an accident record with the person's download, also after they have deleted their data", async () => {
+    const { owner, employee } = await createEmployeeWithRecords();
+    await createIncident(employee);
+    await employee.callApi(apiRoutes.deleteMyData);
+
+    const { incidents } = await employee.callApi(apiRoutes.downloadMyData);
+
+    expect(incidents).toMatchObject([{ description: 'Tripped' }]);
+    expect(await exportPerson(owner, employee)).toMatchObject({ incidents });
 });

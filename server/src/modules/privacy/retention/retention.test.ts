@@ -1,6 +1,7 @@
-import { apiRoutes, getCalendarDate } from '@nookwell/contract';
+import { addCalendarDays, apiRoutes, getCalendarDate, getIsoWeekday } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
 import { findTablesContaining } from '../../../../test/find-tables.ts';
+import { createIncident } from '../../../../test/incident-requests.ts';
 import { createPersonalRecords } from '../../../../test/personal-records.ts';
 import { createComplaint, getRequestStatus } from '../../../../test/support-conversations.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
@@ -47,6 +48,7 @@ async function createOldRecords({ isRemoved = false } = {}) {
         params: { id: employee.user.id },
         body: { localId: 'contact', note: text, lastSignalId: 1_000_000 },
     });
+    await createIncident(employee);
     if (isRemoved) await removePerson(organisation.owner, employee);
     return { ...organisation, owner: await advanceDays(200, organisation.owner), employee, records, text };
 }
@@ -138,11 +140,13 @@ describe('check-ins', () => {
     });
 
     it('leave the past weeks of Insights unchanged, for the organisation and for a team', async () => {
+        // The first employee is away for the whole week, which starts today.
+        server.clock.advance({ days: 8 - getIsoWeekday(getCalendarDate(server.clock.now(), 'UTC')) });
         const organisation = await server.createOrganisation();
         const team = await organisation.owner.callApi(apiRoutes.createTeam, { body: { name: 'Team' } });
         for (const [index, mood] of [1, 2, 4, 4, 5, 5, 3].entries()) {
             const employee = await organisation.addEmployee(index < 6 ? { teamId: team.id } : {});
-            const awayUntil = getCalendarDate(new Date(+server.clock.now() + 30 * 86_400_000), 'UTC');
+            const awayUntil = addCalendarDays(getCalendarDate(server.clock.now(), 'UTC'), 30);
             if (index === 0) await employee.callApi(apiRoutes.updateWorkingDays, { body: { awayUntil } });
             await createCheckIn(employee, { mood });
             await createCheckIn(employee, { mood: 3 });
@@ -158,7 +162,7 @@ describe('check-ins', () => {
         await runRetention();
 
         expect((await owner.callApi(apiRoutes.getRetentionPolicy)).checkInsDeletedBefore).not.toBeNull();
-        expect(expectedInsights[0].weeks).toContainEqual(expect.objectContaining({ averageMood: 3.21 }));
+        expect(expectedInsights[0].weeks).toContainEqual(expect.objectContaining({ averageMood: 3.21, checkInRate: 6 / 7 }));
         expect(await listInsights()).toEqual(expectedInsights);
     });
 });
@@ -202,7 +206,7 @@ describe('requests', () => {
 });
 
 describe("a leaver's records", () => {
-    it('expire, except an open request', async () => {
+    it('expire, except an open request and an accident record', async () => {
         const { owner, employee } = await createOldRecords({ isRemoved: true });
         await setPeriods(owner, { leaverMonths: 6 });
 
@@ -215,6 +219,7 @@ describe("a leaver's records", () => {
             trainingCompletions: [],
             signalContacts: [],
             supportRequests: [{ status: 'open' }],
+            incidents: [{ description: 'Tripped' }],
         });
     });
 
