@@ -30,6 +30,7 @@ function listAssessments(database: Database, userIds: string[]) {
             'signedOffAt',
             'signOffComment',
             'answers',
+            'note',
             'draftContent',
         ])
         .where('userId', 'in', userIds)
