@@ -38,7 +38,9 @@ test('a day whose check-ins have expired', async ({ openApp, server, serverClock
     const body = { checkInMonths: 3, closedRequestMonths: 24, leaverMonths: null, version: 1 };
     await owner.callApi(apiRoutes.updateRetentionPolicy, { body });
     await enqueueRetentionJobs(server.dependencies);
-    await expect.poll(async () => (await owner.callApi(apiRoutes.getRetentionPolicy)).checkInsDeletedBefore).toBeTruthy();
+    await expect
+        .poll(async () => (await owner.callApi(apiRoutes.getRetentionPolicy)).checkInsDeletedBefore)
+        .toBeTruthy();
     const page = await openApp(owner);
     await openManageEntry(page, 'Check-ins');
     await page.getByLabel('Day', { exact: true }).fill(addCalendarDays(getCalendarDate(new Date(), 'UTC'), -250));

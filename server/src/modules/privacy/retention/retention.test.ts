@@ -162,7 +162,9 @@ describe('check-ins', () => {
         await runRetention();
 
         expect((await owner.callApi(apiRoutes.getRetentionPolicy)).checkInsDeletedBefore).not.toBeNull();
-        expect(expectedInsights[0].weeks).toContainEqual(expect.objectContaining({ averageMood: 3.21, checkInRate: 6 / 7 }));
+        expect(expectedInsights[0].weeks).toContainEqual(
+            expect.objectContaining({ averageMood: 3.21, checkInRate: 6 / 7 })
+        );
         expect(await listInsights()).toEqual(expectedInsights);
     });
 });
