@@ -68,7 +68,8 @@ export function Dashboard() {
                         apiRoutes.listSupportRequests,
                         apiRoutes.listSignals,
                         apiRoutes.getFunnel,
-                        apiRoutes.countIncidents
+                        apiRoutes.countIncidents,
+                        apiRoutes.getFollowUpCounts
                     ),
                     refreshMe(),
                 ])

@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useHasScope } from '@shared/hooks/session';
 import { Badge, Card, FadeIn, Icon, Row, RowGroup, SpringPressable, Text } from '@shared/ui';
+import { FollowUpRows } from '@widgets/compliance/FollowUpRows';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -93,11 +94,13 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
                     )}
                 </View>
             </FadeIn>
-            {hasFunnel && <FunnelCard />}
             <FadeIn index={2}>
                 <OpenRisksCard dashboard={dashboard} />
             </FadeIn>
             <FadeIn index={3}>
+                <FollowUpRows />
+            </FadeIn>
+            <FadeIn index={4}>
                 <RowGroup>
                     {pendingReviewCount !== null && (
                         <Row
@@ -125,6 +128,7 @@ export function DashboardFigures({ dashboard }: { dashboard: Dashboard }) {
                     />
                 </RowGroup>
             </FadeIn>
+            {hasFunnel && <FunnelCard />}
         </>
     );
 }

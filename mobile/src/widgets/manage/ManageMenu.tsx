@@ -12,6 +12,7 @@ import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { refreshMe } from '@shared/lib/session/membership';
 import { Badge, Card, FadeIn, Icon, Row, RowGroup, Screen, Text, type IconName } from '@shared/ui';
+import { FollowUpRows } from '@widgets/compliance/FollowUpRows';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -168,6 +169,7 @@ export function ManageMenu() {
                     <Row icon="smile" title={t('menu.checkIns')} onPress={() => navigate('CheckInReview')} />
                 )}
             </RowGroup>
+            <FollowUpRows />
             <RowGroup title={t('menu.reports')}>
                 <Row icon="trending-up" title={t('menu.insights')} onPress={() => navigate('Insights')} />
                 {hasWorkstationScope && (

@@ -58,6 +58,19 @@ it('records that an assessment was signed off in bulk', async () => {
     });
 });
 
+it.each([
+    ['in bulk', (owner, id) => signOffLowRisk(owner, [id])],
+    ['on its own', (owner, id) => owner.callApi(apiRoutes.signOffAssessment, { params: { id }, body: {} })],
+])('e-mails the employee once about a sign-off %s', async (_description, signOff) => {
+    const { owner, addEmployee, submit } = await createOrganisation();
+    const employee = await addEmployee();
+
+    await signOff(owner, await submit(employee, 'green'));
+    await server.waitForJobs();
+
+    expect(server.mailer.getMailsTo(employee.email)).toHaveLength(1);
+});
+
 it('leaves an assessment that was submitted after the count', async () => {
     const { owner, addEmployee, submit } = await createOrganisation();
     const employee = await addEmployee();

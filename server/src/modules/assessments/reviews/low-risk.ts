@@ -3,6 +3,7 @@ import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
+import { enqueueWorkplaceMails } from '../risks/workplace-mail.ts';
 import { isPendingReview } from './queries.ts';
 
 /** An assessment with a note is left out, because someone has to read it. */
@@ -63,6 +64,11 @@ export function signOffLowRisk(
         if (signed.length > 0) {
             const detail = String(signed.length);
             await recordAuditEvent(transaction, { caller, type: 'low_risk_signed_off', detail, createdAt });
+            await enqueueWorkplaceMails(
+                transaction,
+                caller,
+                signed.map(({ userId }) => userId)
+            );
         }
 
         const { signedCount } = await requested

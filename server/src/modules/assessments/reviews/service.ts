@@ -3,6 +3,7 @@ import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
+import { enqueueWorkplaceMails } from '../risks/workplace-mail.ts';
 import { getAssessmentDetail, getSubmittedAssessment } from '../submissions/queries.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { listAdministrators } from '../../accounts/members/queries.ts';
@@ -45,6 +46,7 @@ export function signOffAssessment(
             .where('id', '=', assessmentId)
             .execute();
         await recordAuditEvent(transaction, { caller, type: 'assessment_signed_off', subjectId: userId, createdAt });
+        await enqueueWorkplaceMails(transaction, caller, [userId]);
         await recordView({ database: transaction, clock }, caller, 'assessment', [userId]);
         return getAssessmentDetail(
             transaction,
