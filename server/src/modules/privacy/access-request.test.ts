@@ -18,12 +18,15 @@ async function createEmployeeWithRecords() {
     return { ...organisation, employee, records };
 }
 
-/** Returns the export of an employee with one red answer in each scope. */
+/** Returns the export of an employee with one red answer in each scope, whose action's note is its section. */
 async function exportWithScope(adminScope) {
     const { owner, addAdministrator, addEmployee } = await server.createOrganisation();
     const employee = await addEmployee();
     const questions = [await createRatedQuestion(owner, 'desk', 2), await createRatedQuestion(owner, 'wellbeing', 5)];
-    await submitColours(employee, ...questions.map(question => [question, 'red']));
+    const { riskItems } = await submitColours(employee, ...questions.map(question => [question, 'red']));
+    for (const { id, section } of riskItems) {
+        await employee.callApi(apiRoutes.requestAction, { params: { id }, body: { kind: 'advice', note: section } });
+    }
     await createCheckIn(employee);
     return exportPerson(await addAdministrator({ adminScope }), employee);
 }
@@ -40,6 +43,7 @@ it('holds every kind of record for scope all', async () => {
         memberships: [{ email: employee.email }],
         assessments: [{ answers: [{ optionLabel: 'On the sofa' }] }],
         riskItems: [{ title: 'No desk' }],
+        riskEvents: [{ type: 'help_requested', note: 'Text' }],
         actions: [{ note: 'Text' }],
         trainingCompletions: [{ title: 'Guide' }],
         checkIns: [{ note: 'Text' }],

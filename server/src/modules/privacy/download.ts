@@ -29,6 +29,7 @@ function listAssessments(database: Database, userIds: string[]) {
             'submittedAt',
             'signedOffAt',
             'signOffComment',
+            'isBulkSignOff',
             'answers',
             'note',
             'draftContent',

@@ -46,14 +46,27 @@ export async function collectRiskRecords(database: Database, viewer: Viewer & { 
             .selectFrom('riskItems')
             .select(['id', 'assessmentId', 'section', 'title', 'colour', 'severity', 'advice'])
             .select(['status', 'resolvedNote', 'createdAt', 'resolvedAt'])
+            .select(['confirmedAt', 'reopenedAt', 'reopenComment'])
             .where('orgId', '=', viewer.orgId)
             .where('userId', 'in', userIds)
             .where(isRiskItemVisible(viewer))
             .orderBy('createdAt')
             .execute(),
+        riskEvents: await database
+            .selectFrom('riskEvents')
+            .innerJoin('riskItems', 'riskItems.id', 'riskItemId')
+            .leftJoin('users as assignees', 'assignees.id', 'assigneeId')
+            .select(['riskItemId', 'type', 'actorName', 'assignees.displayName as assigneeName', 'dueDate', 'note'])
+            .select('riskEvents.createdAt')
+            .where('riskItems.orgId', '=', viewer.orgId)
+            .where('riskItems.userId', 'in', userIds)
+            .where(isRiskItemVisible(viewer))
+            .orderBy('riskEvents.id')
+            .execute(),
         actions: await database
             .selectFrom('actions')
             .select(['id', 'riskItemId', 'kind', 'note', 'dueDate', 'completionNote', 'createdAt', 'completedAt'])
+            .select(['isRequested', 'instruction'])
             .where('userId', 'in', userIds)
             .where(isActionVisible(viewer))
             .orderBy('createdAt')
