@@ -170,7 +170,7 @@ test('shows the employee the sign-off comment', async ({ openApp, owner, employe
     const ownerPage = await openApp(owner);
     await openTab(ownerPage, 'Manage');
 
-    await pressButtons(ownerPage, /^Review/, /^Employee 1/, /^Sign off$/);
+    await pressButtons(ownerPage, /^Review/, /^Employee 1/, /^Sign off$/, 'Sign off anyway');
     await ownerPage.getByLabel('Comment').fill('A laptop stand is on its way.');
     await ownerPage.getByRole('dialog').getByRole('button', { name: 'Sign off' }).click();
     await expect(ownerPage.getByRole('heading', { name: 'Signed off' })).toBeVisible();

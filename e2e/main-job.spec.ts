@@ -94,7 +94,7 @@ test('goes from a new organisation to a resolved risk, through the screens alone
         await expect(getRiskCard(page, RED_RISK_TITLE)).toContainText(/Resolved.*Fitted two alarms/);
         await resolutionResponse;
         await pressExactButton(page, 'Back');
-        await expect(page.getByRole('button', { name: /^Your workplace/ })).toContainText('1 thing to fix');
+        await expect(page.getByRole('button', { name: /^Your workplace/ })).toContainText('1 of 2 fixed');
     });
 
     await test.step('the owner sees the level and the resolution', async () => {

@@ -90,7 +90,7 @@ test('result and history', async ({ openApp, owner, employee, serverClock }) => 
     await openTab(page, 'My Workplace');
     await captureScreen(page, 'assessment/workplace');
     await page
-        .getByRole('button', { name: /Red, Severity/ })
+        .getByRole('button', { name: /, Red$/ })
         .first()
         .click();
     await captureScreen(page, 'assessment/risk-item');
@@ -124,7 +124,7 @@ test('result and history', async ({ openApp, owner, employee, serverClock }) => 
 
 test('reassessment and note', async ({ openApp, owner, employee }) => {
     await owner.callApi(apiRoutes.importStarterSet);
-    await submitOptions(employee, (options, index) => findOption(options, index === 19 ? 'red' : 'green'));
+    await submitOptions(employee, (options, index) => findOption(options, index > 22 && index < 27 ? 'red' : 'green'));
     const page = await openApp(employee);
     await openRiskAssessment(page);
     await captureScreen(page, 'assessment/result-next-step');
@@ -133,7 +133,7 @@ test('reassessment and note', async ({ openApp, owner, employee }) => {
 
     await page.getByRole('button', { name: /\? / }).first().click();
     await captureScreen(page, 'assessment/section-change');
-    await chooseOption(page.getByRole('dialog').getByRole('radio').nth(1));
+    await chooseOption(page.getByRole('dialog').getByRole('radio').last());
     await captureScreen(page, 'assessment/section');
     await pressButtons(page, /^Confirm$/);
     await captureScreen(page, 'assessment/section-short');

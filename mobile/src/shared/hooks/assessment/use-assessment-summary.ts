@@ -6,7 +6,7 @@ import { useQuestions } from './use-questions';
 /** The figures of the user's assessment. Using it also caches the questions for offline use. */
 export function useAssessmentSummary() {
     const questionsQuery = useQuestions();
-    const { query, assessment, dueReason } = useLatestAssessment();
+    const { query } = useLatestAssessment();
     const { draft } = useAssessmentDraft();
     const questions = questionsQuery.data ?? [];
 
@@ -15,8 +15,5 @@ export function useAssessmentSummary() {
         questionCount: questions.length,
         answeredCount: filterValidAnswers(questions, draft?.answers ?? []).length,
         hasDraft: draft !== null,
-        isDue: dueReason !== null,
-        overallLevel: assessment?.overallLevel ?? null,
-        openRiskCount: assessment?.riskItems.filter(({ status }) => status === 'open').length ?? 0,
     };
 }
