@@ -26,7 +26,7 @@ export function GuidanceList({ incident }: { incident: Incident }) {
                     </View>
                 ))}
             </Card>
-            <Hint text={t('guidance.disclaimer')} />
+            <Hint icon="info" text={t('guidance.disclaimer')} />
         </>
     );
 }

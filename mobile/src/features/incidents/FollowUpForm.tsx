@@ -13,7 +13,17 @@ import {
 import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
 import { followUpApi, useIncidentToday } from '@shared/hooks/incidents/use-incidents';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { Choice, ChoiceGroup, FieldError, FormTextField, Hint, RowGroup, SectionHeading, SwitchRow } from '@shared/ui';
+import {
+    Choice,
+    ChoiceGroup,
+    FieldError,
+    FormTextField,
+    Hint,
+    RowGroup,
+    SectionHeading,
+    SwitchRow,
+    Text,
+} from '@shared/ui';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeRow } from './DateTimeRow';
@@ -118,6 +128,7 @@ export function FollowUpForm({ incident }: { incident: Incident }) {
 
     return (
         <EditorScreen title={t('followUp.title')} editor={editor} fields={fields}>
+            <Text variant="heading">{incident.personName}</Text>
             <RowGroup footer={firstDayOff ? t('followUp.counted', { days: t('dayCount', { count }) }) : undefined}>
                 <SwitchRow
                     title={t('followUp.hasAbsence')}

@@ -1,5 +1,7 @@
+import { IncidentCard } from '@entities/incidents/IncidentCard';
 import { UnsentNotificationBanner } from '@features/device/UnsentNotificationBanner';
 import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
+import { EmergencyBanner } from '@features/support/EmergencyBanner';
 import { useNavigation } from '@react-navigation/native';
 import { getDeliveryStatus, type QueueItem } from '@shared/lib/offline-queue/queue-item';
 import { Banner, Button, EmptyState, Screen, SuccessState } from '@shared/ui';
@@ -41,13 +43,17 @@ export function ReportConfirmation({ title, item }: { title: string; item: Queue
                     {!item.isPersisted && (
                         <Banner isAlert tone="danger" icon="alert-circle" title={t('home:outbox.notPersisted')} />
                     )}
+                    <EmergencyBanner />
                     <UnsentNotificationBanner />
                 </>
             )}
             {status === 'rejected' && (
-                <EmptyState illustration="error" title={t('confirmation.rejectedTitle')}>
-                    <RejectedItemActions item={item} />
-                </EmptyState>
+                <>
+                    <Banner isAlert tone="danger" icon="alert-circle" title={t('confirmation.rejectedTitle')} />
+                    <IncidentCard report={item.request.body}>
+                        <RejectedItemActions item={item} />
+                    </IncidentCard>
+                </>
             )}
         </Screen>
     );
