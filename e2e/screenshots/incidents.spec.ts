@@ -1,5 +1,6 @@
 import { addCalendarDays, apiRoutes } from '@nookwell/contract';
 import { createIncident } from '../../server/test/incident-requests.ts';
+import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { getTextbox, openTab, pressButtons, pressExactButton } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
@@ -98,4 +99,14 @@ test('record and follow-up', async ({ openApp, owner, employee, addMember }) => 
     await pressExactButton(page, 'Save');
     await page.getByRole('button', { name: 'Edit follow-up' }).waitFor();
     await captureScreen(page, 'incidents/record', { height: 1600 });
+});
+
+test('record query states', async ({ openApp, owner, employee }) => {
+    await createInjury(employee);
+    const page = await openApp(owner);
+    await page.getByText('1 accident report to follow up').waitFor();
+    await captureScreen(page, 'incidents/dashboard');
+
+    await pressButtons(page, '1 accident report to follow up');
+    await captureQueryStates(page, 'incidents/record', apiRoutes.getIncident, () => pressButtons(page, /^Employee 1/));
 });
