@@ -21,6 +21,7 @@ import { synchroniseSession } from '@shared/lib/session/session';
 import { FadeIn, Row, RowGroup, Screen, Skeleton } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
+import { OwnActionsCard } from '@widgets/compliance/OwnActionsCard';
 import { HomeTiles } from './HomeTiles';
 import { SummaryCard } from './SummaryCard';
 import { WorkplaceCard } from './WorkplaceCard';
@@ -77,6 +78,7 @@ export function Home() {
             <UnsubmittedChangesBanner onPress={() => navigation.navigate('Assessment')} />
             <WorkplaceCard />
             <HomeTiles lastCheckInAt={lastCheckInAt} />
+            <OwnActionsCard />
             {activeRequest && <ActiveRequestCard request={activeRequest} />}
             <FadeIn index={4}>
                 {checkInQuery.isPending && checkIns.length === 0 ? (
