@@ -39,6 +39,7 @@ it("records every response that gives an administrator an employee's text, check
     }
 
     expect(isRecordedByRoute).toEqual({
+        exportIncidents: true,
         exportPersonData: true,
         exportRisks: true,
         getAction: true,

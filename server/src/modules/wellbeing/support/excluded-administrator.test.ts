@@ -44,7 +44,11 @@ async function readEverything(administrator, records) {
     }
     // Each export that was just made adds an audit event.
     const { items } = await administrator.callApi(apiRoutes.listAuditEvents, { query: { limit: 100 } });
-    return { ...responses, listAuditEvents: items.filter(event => !event.type.endsWith('_exported')) };
+    return {
+        ...responses,
+        listAuditEvents: items.filter(event => !event.type.endsWith('_exported')),
+        exportAuditLog: responses.exportAuditLog.text.split('\n').filter(line => !/exported/i.test(line)),
+    };
 }
 
 /** Does everything that can happen to a request, and more often than the limit for separate alerts. */
