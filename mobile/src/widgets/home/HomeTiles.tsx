@@ -100,11 +100,13 @@ function AssessmentTile() {
     const { t } = useTranslation('home');
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
-    const { assessmentValidityDays } = useMe().organisation;
+    const { organisation, user } = useMe();
     const { hasDraft, questionCount, answeredCount } = useAssessmentSummary();
     const { assessment, dueReason } = useLatestAssessment();
     const submittedAt = hasDraft || dueReason ? null : assessment?.submittedAt;
-    const expiresAt = submittedAt ? getAssessmentExpiry(submittedAt, assessmentValidityDays) : null;
+    const expiresAt = submittedAt
+        ? getAssessmentExpiry(submittedAt, organisation.assessmentValidityDays, user.reviewDueAt)
+        : null;
 
     function getCaption(): string {
         if (expiresAt) return t('assessment.currentUntil', { date: formatDate(expiresAt) });
