@@ -167,6 +167,26 @@ describe('check-ins', () => {
         );
         expect(await listInsights()).toEqual(expectedInsights);
     });
+
+    it('keep their totals when the team is merged into another', async () => {
+        const organisation = await server.createOrganisation();
+        const createTeam = name => organisation.owner.callApi(apiRoutes.createTeam, { body: { name } });
+        const [source, target] = [await createTeam('Source'), await createTeam('Target')];
+        for (const { id } of [source, source, source, target, target]) {
+            await createCheckIn(await organisation.addEmployee({ teamId: id }));
+        }
+        const owner = await advanceDays(45, organisation.owner);
+        await setPeriods(owner, { checkInMonths: 1 });
+        await runRetention();
+
+        await owner.callApi(apiRoutes.mergeTeam, {
+            params: { id: source.id },
+            body: { version: source.version, targetId: target.id, targetVersion: target.version },
+        });
+
+        const { weeks } = await owner.callApi(apiRoutes.getInsights, { query: { teamId: target.id } });
+        expect(weeks).toContainEqual(expect.objectContaining({ checkInRate: 1, averageMood: 4 }));
+    });
 });
 
 describe('requests', () => {
