@@ -34,7 +34,7 @@ function composeSummary(context: ReportContext): Block[] {
     const { t, formatDate, assessment, riskCount, now } = context;
     const colour = assessment.overallLevel ?? 'green';
     const submittedAt = assessment.submittedAt ?? assessment.startedAt;
-    const expiry = getAssessmentExpiry(submittedAt, context.assessmentValidityDays);
+    const expiry = getAssessmentExpiry(submittedAt, context.assessmentValidityDays, context.reviewDueAt);
     const isSuperseded = assessment.status === 'superseded';
     const resolvedShare = t('report.fraction', { part: context.resolvedRiskCount, whole: riskCount });
     const tiles = [
@@ -59,10 +59,11 @@ function composeSummary(context: ReportContext): Block[] {
 function composeSignOff({ t, formatDate, assessment: { signOff } }: ReportContext): Block[] {
     const heading: Block = { type: 'heading', text: t('report.signOff') };
     if (!signOff) return [heading, { type: 'paragraph', text: t('report.notSigned') }];
-    const { administratorName: name, comment, isSelfSigned } = signOff;
+    const { administratorName: name, comment, isSelfSigned, isBulk } = signOff;
     const date = formatDate(signOff.signedAt);
     const title = name ? t('report.signedBy', { name }) : t('report.signedByDeletedUser');
-    const caption = isSelfSigned ? t('report.selfSigned', { date }) : date;
+    const dateText = isSelfSigned ? t('report.selfSigned', { date }) : date;
+    const caption = isBulk ? `${dateText} · ${t('report.bulkSigned')}` : dateText;
     return [heading, { type: 'card', title, caption, fields: createFields(t, { 'field.comment': comment }) }];
 }
 
@@ -77,8 +78,11 @@ function composeRiskCard({ t, formatDate, language, training }: ReportContext, r
         fields: createFields(t, {
             'field.advice': riskItem.advice,
             'field.training': linkedTraining.map(item => item.title).join('\n'),
-            'field.action': action && `${t(`kind.${action.kind}`)}, ${formatDate(action.createdAt)}`,
+            'field.action':
+                action &&
+                `${t(action.isRequested ? `kind.${action.kind}` : 'kind.assigned')}, ${formatDate(action.createdAt)}`,
             'field.actionNote': action?.note,
+            'field.instruction': action?.instruction,
             'field.assignee': action?.assignee?.displayName,
             // A calendar date parses as midnight UTC.
             'field.dueDate': action?.dueDate && formatLongDate(action.dueDate, language, 'UTC'),
@@ -86,6 +90,7 @@ function composeRiskCard({ t, formatDate, language, training }: ReportContext, r
             'field.completionNote': action?.completionNote,
             'field.resolved': resolvedAt && formatDate(resolvedAt),
             'field.resolvedNote': riskItem.resolvedNote,
+            'field.confirmed': riskItem.confirmedAt && formatDate(riskItem.confirmedAt),
         }),
     };
 }
@@ -159,6 +164,14 @@ function composeAnswers({ t, assessment }: ReportContext): Block[] {
     return blocks.length > 0 ? [{ type: 'heading', text: t('report.answers') }, ...blocks] : [];
 }
 
+function composeNote({ t, assessment: { note } }: ReportContext): Block[] {
+    if (!note) return [];
+    return [
+        { type: 'heading', text: t('report.note') },
+        { type: 'paragraph', text: note },
+    ];
+}
+
 /** Labels and dates are in `language`; what the organisation and the person wrote is as they wrote it. */
 export function composeReport(data: ReportData, caller: MemberCaller, language: Language, now: Date): ReportContent {
     const t = getMessages(language);
@@ -179,6 +192,7 @@ export function composeReport(data: ReportData, caller: MemberCaller, language: 
             ...composeSummary(context),
             ...composeSignOff(context),
             ...composeRisks(context),
+            ...composeNote(context),
             ...composeWithheldCounts(context),
             ...composeComparison(context),
             ...composeTraining(context),

@@ -8,6 +8,7 @@ import {
     getAssessmentDetail,
     getSubmittedAssessment,
 } from '../../assessments/submissions/queries.ts';
+import { getUser } from '../../accounts/members/queries.ts';
 import { getOrganisation } from '../../accounts/organisations/queries.ts';
 import { listTraining } from '../../content/training/queries.ts';
 
@@ -18,6 +19,8 @@ export type ReportData = {
     /** The caller's scope is `workstation`, so not even a level, score or count includes a confidential answer. */
     isWorkstationCopy: boolean;
     organisationName: string;
+    /** The person's own review date, which can end the validity earlier. */
+    reviewDueAt: string | null;
     riskCount: number;
     resolvedRiskCount: number;
     /** The answers that were removed from `assessment`. */
@@ -47,6 +50,7 @@ export async function getReportData(
         isOwnCopy,
         isWorkstationCopy: !isOwnCopy && caller.adminScope === 'workstation',
         organisationName: (await getOrganisation(database, caller.orgId)).name,
+        reviewDueAt: (await getUser(database, caller, detail.userId)).reviewDueAt,
         riskCount: detail.riskItems.length,
         resolvedRiskCount: detail.riskItems.filter(riskItem => riskItem.status === 'resolved').length,
         withheldAnswers: detail.answers.filter(answer => !assessment.answers.includes(answer)),

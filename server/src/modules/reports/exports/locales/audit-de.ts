@@ -34,6 +34,8 @@ export const AUDIT_MESSAGES_DE = {
     'audit.incident_updated': 'Unfalleintrag bearbeitet',
     'audit.settings_changed': 'Einstellungen geändert',
     'audit.schedule_changed': 'Tägliche Erinnerung geändert',
+    'audit.retention_changed': 'Löschfristen geändert',
+    'audit.person_exported': 'Für eine Auskunft exportiert',
     'audit.assessment_exported': 'Beurteilung exportiert',
     'audit.people_exported': 'Personen exportiert',
     'audit.risks_exported': 'Risiken exportiert',

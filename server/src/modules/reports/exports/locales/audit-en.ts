@@ -34,6 +34,8 @@ export const AUDIT_MESSAGES_EN = {
     'audit.incident_updated': 'Accident record updated',
     'audit.settings_changed': 'Settings changed',
     'audit.schedule_changed': 'Daily prompt changed',
+    'audit.retention_changed': 'Retention periods changed',
+    'audit.person_exported': 'Exported for an access request',
     'audit.assessment_exported': 'Assessment exported',
     'audit.people_exported': 'People exported',
     'audit.risks_exported': 'Risks exported',

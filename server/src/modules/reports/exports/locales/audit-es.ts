@@ -34,6 +34,8 @@ export const AUDIT_MESSAGES_ES = {
     'audit.incident_updated': 'Registro de accidente actualizado',
     'audit.settings_changed': 'Ajustes cambiados',
     'audit.schedule_changed': 'Recordatorio diario cambiado',
+    'audit.retention_changed': 'Plazos de conservación cambiados',
+    'audit.person_exported': 'Exportado para una solicitud de acceso',
     'audit.assessment_exported': 'Evaluación exportada',
     'audit.people_exported': 'Personas exportadas',
     'audit.risks_exported': 'Riesgos exportados',

@@ -23,6 +23,7 @@ async function listPeopleRows({ database, clock, caller, t }: ExportContext, use
             'users.id',
             'users.role',
             'users.removedAt',
+            'users.reviewDueAt',
             'submittedAt',
             visibleColumns.overallLevel.as('overallLevel'),
         ])
@@ -41,7 +42,7 @@ async function listPeopleRows({ database, clock, caller, t }: ExportContext, use
         .execute();
 
     return people.map(({ id, submittedAt, overallLevel, ...person }) => {
-        const expiry = submittedAt && getAssessmentExpiry(submittedAt, assessmentValidityDays);
+        const expiry = submittedAt && getAssessmentExpiry(submittedAt, assessmentValidityDays, person.reviewDueAt);
         const cells = {
             'field.role': t(`role.${person.role}`),
             'field.joined': person.joinedDate,

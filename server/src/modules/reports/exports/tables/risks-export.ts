@@ -40,6 +40,7 @@ async function listDetailedRows(context: ExportContext, userIds: string[]): Prom
     const risks = await selectRisks(context, userIds)
         .leftJoin('users as assignees', 'assignees.id', 'actions.assigneeId')
         .select(['title', 'severity', 'resolvedNote', 'kind', 'note', 'dueDate', 'completionNote', 'displayName'])
+        .select(['instruction', 'isRequested', selectCalendarDate('confirmedAt', caller.timezone).as('confirmedDate')])
         .select(selectCalendarDate('resolvedAt', caller.timezone).as('resolvedDate'))
         .select(selectCalendarDate('completedAt', caller.timezone).as('completedDate'))
         .where(eb => eb.not(isRiskItemConfidential))
@@ -55,12 +56,14 @@ async function listDetailedRows(context: ExportContext, userIds: string[]): Prom
             'field.severity': risk.severity,
             'field.resolved': risk.resolvedDate,
             'field.resolvedNote': risk.resolvedNote,
-            'field.action': risk.kind && t(`kind.${risk.kind}`),
+            'field.action': risk.kind && t(risk.isRequested ? `kind.${risk.kind}` : 'kind.assigned'),
             'field.actionNote': risk.note,
             'field.assignee': risk.displayName,
             'field.dueDate': risk.dueDate,
             'field.actionCompleted': risk.completedDate,
             'field.completionNote': risk.completionNote,
+            'field.instruction': risk.instruction,
+            'field.confirmed': risk.confirmedDate,
         },
     }));
 }
@@ -108,6 +111,8 @@ export const risksExport: TableExport = {
         'field.completionNote',
         'field.team',
         'field.left',
+        'field.instruction',
+        'field.confirmed',
     ],
     generateBatches: context => generatePersonRows(context, 'risks', listRiskRows),
 };
