@@ -36,7 +36,7 @@ export function ShareTile({ title, count, totalCount, emptyText, onPress }: Shar
                 {title}
             </Text>
             {count === null ? (
-                <View className="mb-2 gap-1.5">
+                <View className="my-1.5 gap-1">
                     <Icon name="lock" tone="muted" />
                     <Text variant="title">{shareText}</Text>
                 </View>

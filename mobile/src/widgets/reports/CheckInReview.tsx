@@ -86,7 +86,8 @@ function DayList({ date, tab, header }: DayListProps) {
     const renderHeading = (checkIn: ReviewedCheckIn) => (
         <SectionHeading title={isCheckInFlagged(checkIn) ? t('checkIn:review.flaggedHeading') : unflaggedHeading} />
     );
-    const footer = !checkInsQuery.hasNextPage && (
+    const hasNoCheckIns = unnamedMoods?.length === 0 && !areMoodsWithheld;
+    const otherCheckIns = !checkInsQuery.hasNextPage && (
         <>
             {unnamedMoods && unnamedMoods.length > 0 && (
                 <MoodDistribution moodCounts={unnamedMoods} onShowNames={showNames} />
@@ -119,10 +120,9 @@ function DayList({ date, tab, header }: DayListProps) {
                     onPress={() => openPerson(checkIn.person.id)}
                 />
             )}
-            footer={checkInsQuery.data && footer}
+            footer={checkIns.length > 0 && otherCheckIns}
             empty={
-                unnamedMoods?.length === 0 &&
-                !areMoodsWithheld && (
+                hasNoCheckIns ? (
                     <EmptyState
                         illustration="checkIns"
                         title={t('checkIns.emptyTitle')}
@@ -135,6 +135,8 @@ function DayList({ date, tab, header }: DayListProps) {
                             />
                         )}
                     </EmptyState>
+                ) : (
+                    otherCheckIns
                 )
             }
         />
