@@ -11,7 +11,7 @@ import { RISK_STYLES } from './risk-styles';
 
 interface WorkplaceRowProps {
     item: WorkplaceItem;
-    /** The 1-based position in the unfiltered list, which an open item shows. */
+    /** The 1-based position in the order of fixing, which an open item shows. */
     rank: number;
 }
 

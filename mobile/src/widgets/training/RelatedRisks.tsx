@@ -12,8 +12,8 @@ export function RelatedRisks({ trainingId }: { trainingId: string }) {
     if (relatedItems.length === 0) return null;
     return (
         <RowGroup title={t('relatedRisks')}>
-            {sortWorkplaceItems(relatedItems).map(item => (
-                <WorkplaceRow key={item.id} item={item} />
+            {sortWorkplaceItems(relatedItems).map((item, index) => (
+                <WorkplaceRow key={item.id} item={item} rank={index + 1} />
             ))}
         </RowGroup>
     );
