@@ -68,7 +68,7 @@ test('a reassessment of the starter set with one change takes at most 14 taps, a
         await pressExactButton(page, 'Submit');
     });
 
-    await expect(page.getByRole('button', { name: `Your next step: ${newOption.riskTitle}` })).toBeVisible();
+    await expect(page.getByRole('button', { name: `Your next step ${newOption.riskTitle}` })).toBeVisible();
     expect(tapCount - confidentialQuestions.length).toBeLessThanOrEqual(MAX_REASSESSMENT_TAP_COUNT);
     const { latest } = await employee.callApi(apiRoutes.getAssessmentState);
     const expectedLabels = previous.answers.map(answer => answer.optionLabel).with(0, newOption.label);
@@ -80,7 +80,7 @@ test('the result is one tap from fixing the worst risk', async ({ openApp, owner
     await submitLabels(employee);
     const page = await openApp(employee, { viewport: { width: 320, height: 568 } });
     await openRiskAssessment(page);
-    const nextStep = page.getByRole('button', { name: 'Your next step: No smoke alarm' });
+    const nextStep = page.getByRole('button', { name: 'Your next step No smoke alarm' });
     await expect(nextStep).toBeInViewport({ ratio: 1 });
 
     const tapCount = await countTaps(page, () => nextStep.click());

@@ -43,7 +43,7 @@ test('saves a changed answer without confirming the others', async () => {
     await chooseOption('No 2');
 
     expect(getSavedLabels(api)).toEqual(['No 2']);
-    expect(screen.getByText('Changed')).toBeOnTheScreen();
+    expect(screen.getByText('Last time: Yes 2')).toBeOnTheScreen();
 });
 
 test('keeps a changed answer when its section is confirmed', async () => {

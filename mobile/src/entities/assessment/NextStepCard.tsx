@@ -8,7 +8,12 @@ export function NextStepCard({ riskItem: { title }, onPress }: { riskItem: RiskI
     const { t } = useTranslation('assessment');
     const isLargeText = useIsLargeText();
     return (
-        <Card tone="inverse" label={`${t('result.nextStep')}: ${title}`} onPress={onPress} className="gap-4 p-5">
+        <Card
+            tone="inverse"
+            label={[t('result.nextStep'), title, t('result.showFix')].join(' ')}
+            onPress={onPress}
+            className="gap-4 p-5"
+        >
             <View className="gap-1">
                 <Text variant="caption" tone="mutedInverse">
                     {t('result.nextStep')}

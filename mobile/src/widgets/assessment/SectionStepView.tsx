@@ -3,7 +3,7 @@ import { QuestionView } from '@entities/assessment/QuestionView';
 import type { Question } from '@nookwell/contract';
 import { useInitialFocus } from '@shared/hooks/use-initial-focus';
 import { getDisplayedOption, type QuestionStep } from '@shared/lib/assessment/question-steps';
-import { Badge, Button, Icon, RowGroup, Sheet, Text } from '@shared/ui';
+import { Button, Icon, RowGroup, Sheet, Text } from '@shared/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -13,14 +13,13 @@ const CONTENT_STYLE = { flexGrow: 1 };
 function EarlierAnswerRow({ step, onPress }: { step: QuestionStep; onPress: () => void }) {
     const { t } = useTranslation('assessment');
     const option = getDisplayedOption(step);
+    const isChanged = option?.id !== step.earlierOption?.id;
     return (
         <AnswerRow
             questionText={step.question.text}
             answerText={option?.label ?? t(`review.status.${step.changeReason ?? 'skipped'}`)}
             answerTone={step.changeReason && 'warning'}
-            badge={
-                option && option.id !== step.earlierOption?.id && <Badge icon="edit-2" label={t('earlier.changed')} />
-            }
+            note={isChanged ? t('earlier.previousAnswer', { label: step.earlierOption?.label }) : undefined}
             trailing={<Icon name="chevron-right" tone="muted" />}
             onPress={onPress}
         />
