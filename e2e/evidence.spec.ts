@@ -62,6 +62,7 @@ test('goes from a CSV of invites, through an assessment, an action and its sign-
         await openPerson(ownerPage, 'Employee 1');
         await pressButtons(ownerPage, '1 red');
         await pressExactButton(ownerPage, 'Sign off');
+        await pressButtons(ownerPage, 'Sign off anyway');
         await getTextbox(ownerPage, 'Comment (optional)').fill(SIGN_OFF_COMMENT);
         await pressExactButton(ownerPage.getByRole('dialog'), 'Sign off');
         await expect(ownerPage.getByText('Assessment signed off')).toBeVisible();

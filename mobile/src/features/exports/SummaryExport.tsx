@@ -11,7 +11,7 @@ import { ExportButton } from './ExportButton';
 
 export function SummaryExport({ team }: { team: Team | undefined }) {
     const { t } = useTranslation('exports');
-    const { formatDate } = useFormatters();
+    const { formatDateWithYear } = useFormatters();
     const { DateTimeInput } = useDeviceServices();
     const today = getCalendarDate(new Date(), useMe().organisation.checkInSchedule.timezone);
     const [selection, setSelection] = useState<PeriodPreset | Period>('last12Months');
@@ -54,7 +54,7 @@ export function SummaryExport({ team }: { team: Team | undefined }) {
                 <Row
                     icon="file-text"
                     title={t('summary.title')}
-                    subtitle={`${formatDate(period.from)} – ${formatDate(period.to)}`}
+                    subtitle={`${formatDateWithYear(period.from)} – ${formatDateWithYear(period.to)}`}
                     accessory={
                         <ExportButton
                             name={t('summary.title')}

@@ -18,6 +18,7 @@ export function createFormatters(languageTag: string, t: TFunction) {
     const timeFormat = createDateFormat({ timeStyle: 'short' });
     const timeFormatsByZone = new Map<string, Intl.DateTimeFormat>();
     const monthFormat = createDateFormat({ month: 'long', year: 'numeric' });
+    const fullDateFormat = createDateFormat({ dateStyle: 'medium' });
     const percentFormat = new Intl.NumberFormat(languageTag, { style: 'percent' });
     const weekdayFormats = {
         short: createDateFormat({ weekday: 'short' }),
@@ -66,6 +67,7 @@ export function createFormatters(languageTag: string, t: TFunction) {
     return {
         formatDate,
         formatShortDate,
+        formatDateWithYear: (value: DateInput) => fullDateFormat.format(parseDate(value)),
         formatDay,
         formatTime,
         formatZonedTime,

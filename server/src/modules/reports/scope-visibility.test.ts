@@ -1,4 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
+import { readSheet } from 'read-excel-file/node';
 import { extractText } from 'unpdf';
 import { expect, it } from 'vitest';
 import { createScopedOrganisation } from '../../../test/scope-fixtures.ts';
@@ -25,8 +26,9 @@ async function readEverything(administrator, employee, assessmentId: string) {
     ];
     const responses = {};
     for (const path of paths) {
-        const { status, text } = await administrator.sendRequest('GET', path);
-        const lines = text.replace(RANDOM_TEXT_PATTERN, '').split('\r\n');
+        const { status, text, bytes } = await administrator.sendRequest('GET', path);
+        const content = status === 200 && path.endsWith('.xlsx') ? (await readSheet(bytes)).join('\r\n') : text;
+        const lines = content.replace(RANDOM_TEXT_PATTERN, '').split('\r\n');
         responses[path.replace(RANDOM_TEXT_PATTERN, ':id')] = { status, lines: lines.sort() };
     }
     return responses;
