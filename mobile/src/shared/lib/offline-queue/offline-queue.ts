@@ -40,6 +40,8 @@ export async function openOfflineQueue(storage: UserStorage, refreshProfile: () 
         storage,
         store: useOfflineQueueStore,
         sendItem,
+        // A rejection can mean that the record has changed on the server.
+        onRejected: item => void invalidateRoutes(...QUEUE_KINDS[item.kind].staleRoutes),
         onSent(item) {
             void invalidateRoutes(...QUEUE_KINDS[item.kind].staleRoutes);
             if (isProfileChange(item)) void refreshProfile();

@@ -38,6 +38,7 @@ interface QueueDependencies {
     store: StoreApi<{ items: QueueItem[] }>;
     sendItem(item: QueueItem): Promise<unknown>;
     onSent(item: QueueItem): void;
+    onRejected(item: QueueItem): void;
 }
 
 function isRejection(error: unknown): error is ApiError {
@@ -45,7 +46,7 @@ function isRejection(error: unknown): error is ApiError {
 }
 
 /** Processes one user's queue. Each item is its own record, so a record that cannot be read affects no other. */
-export function createQueueProcessor({ storage, store, sendItem, onSent }: QueueDependencies) {
+export function createQueueProcessor({ storage, store, sendItem, onSent, onRejected }: QueueDependencies) {
     const inFlightAttempts = new Map<string, { enqueuedAt: number; result: Promise<QueueItemStatus> }>();
     const discardedKeys = new Set<string>();
     let state: 'running' | 'paused' | 'closed' = 'running';
@@ -139,6 +140,7 @@ export function createQueueProcessor({ storage, store, sendItem, onSent }: Queue
 
         updateItem(item, outcome);
         if (outcome.status === 'sent') onSent(item);
+        if (outcome.status === 'rejected') onRejected(item);
         if (outcome.status === 'queued') scheduleRetry();
         else if (outcome.status === 'sent' && isAboutAnotherPerson(item)) await removeRecord(item);
         else await persistItem(item);
