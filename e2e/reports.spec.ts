@@ -46,7 +46,7 @@ test('opens an assessment from the red count', async ({ openApp, owner, employee
     await submitRedAssessment(employee, await createSmokeAlarmQuestion(owner));
     const page = await openApp(owner);
 
-    await pressButtons(page, 'Open red items 1', 'No working smoke alarm');
+    await pressButtons(page, 'Open red items 1', 'No working smoke alarm', /Open the assessment/);
 
     await expect(page.getByRole('button', { name: 'Sign off' })).toBeVisible();
 });
