@@ -220,7 +220,13 @@ describe('earlierOpenActions of GET /assessments/current', () => {
         await submitAnswers(employee, [createAnswer(question, 'green')]);
 
         expect(await listEarlierOpenActions(employee)).toEqual([
-            { ...action, assessmentId: riskItem.assessmentId, riskTitle: 'Desk red', colour: 'red' },
+            {
+                ...action,
+                assessmentId: riskItem.assessmentId,
+                isConfidential: false,
+                riskTitle: 'Desk red',
+                colour: 'red',
+            },
         ]);
     });
 
