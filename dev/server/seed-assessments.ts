@@ -52,9 +52,7 @@ async function resolveRisk(employee: Member, { id, title, trainingIds }: RiskIte
 export async function seedAssessment(employee: Member, index: number, administrator: Member, questions: Question[]) {
     const riskProbability = RISK_PROBABILITIES[index % RISK_PROBABILITIES.length]!;
     const { id, riskItems, submittedAt } = await submitAssessment(employee, questions, riskProbability);
-    const [actionRisk, ...otherRisks] = sortWorkplaceItems(riskItems)
-        .filter(({ section }) => section !== 'wellbeing')
-        .reverse();
+    const [actionRisk, ...otherRisks] = sortWorkplaceItems(riskItems).filter(({ section }) => section !== 'wellbeing');
 
     for (const risk of otherRisks.slice(0, index === 0 ? 3 : index % 3)) await resolveRisk(employee, risk);
     if (actionRisk && otherRisks.length > 1) {
@@ -69,6 +67,17 @@ export async function seedAssessment(employee: Member, index: number, administra
                 dueDate: addCalendarDays(submittedAt!.slice(0, 10), 21),
                 isCompleted: index % 2 === 1,
                 version: 1,
+            },
+        });
+    }
+    const assignedRisk = otherRisks.slice(index % 3).at(-1);
+    if (assignedRisk && index % 5 === 3) {
+        await administrator.callApi(apiRoutes.assignAction, {
+            params: { id: assignedRisk.id },
+            body: {
+                instruction: 'Please follow the linked guide, and tell us if it does not help.',
+                assigneeId: employee.user.id,
+                dueDate: addCalendarDays(submittedAt!.slice(0, 10), 60),
             },
         });
     }

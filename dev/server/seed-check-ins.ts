@@ -10,11 +10,12 @@ const RECENT_DAY_COUNT = 14;
 /** The index of the employee whose low week appears under "May need support". */
 const LOW_WEEK_EMPLOYEE_INDEX = 6;
 const LOW_WEEK_MOODS_BY_AGE_DAYS: Record<number, number> = { 4: 2, 2: 2, 1: 1 };
+const UNSAFE_EMPLOYEE_INDEX = 19;
 const MOOD_DISTRIBUTIONS = [
     [2, 3, 3, 4, 4, 4, 4, 5, 5],
     [3, 4, 4, 4, 5, 5, 5],
     [3, 3, 3, 4, 4],
-    [2, 3, 3, 3, 4, 4, 4, 5],
+    [3, 3, 3, 4, 4, 4, 5],
 ];
 const NOTES_BY_MOOD: Record<number, string[]> = {
     1: ['I have not spoken to anyone all week.'],
@@ -52,7 +53,7 @@ export async function seedCheckIns(employee: Member, employeeIndex: number, dayC
                 localId: randomUUID(),
                 source: 'scheduled',
                 mood,
-                workingSafely: ageDays >= 7 || getSeededFraction('safety', ...keys) > 0.02,
+                workingSafely: employeeIndex !== UNSAFE_EMPLOYEE_INDEX || ageDays > 3,
                 note: hasNote ? selectSeededItem(NOTES_BY_MOOD[mood]!, 'text', ...keys) : null,
                 createdAt: subMinutes(
                     subDays(new Date(), ageDays),

@@ -3,6 +3,7 @@ import type { Member } from './api-client.ts';
 import type { OffsetClock } from './offset-clock.ts';
 import { seedAssessment, submitAssessment } from './seed-assessments.ts';
 import { seedCheckIns } from './seed-check-ins.ts';
+import { seedIncidents } from './seed-incidents.ts';
 import { seedSupportRequests } from './seed-support.ts';
 
 /** Shorter than the 90 days after which an unused session expires. */
@@ -20,6 +21,7 @@ export async function seedHistory(administrator: Member, employees: Member[], cl
     for (const [index, employee] of [...activeEmployees.entries()].reverse()) {
         await clock.runInPast({ days: 2 + index * 3 }, () => seedAssessment(employee, index, administrator, questions));
     }
+    await seedIncidents(administrator, employees, clock);
     await seedSupportRequests(administrator, employees, clock);
     await Promise.all(activeEmployees.map((employee, index) => seedCheckIns(employee, index, HISTORY_DAY_COUNT)));
 }

@@ -54,14 +54,12 @@ async function seedTeams(owner: Member, employees: Member[]): Promise<void> {
     for (const [name, size] of Object.entries(TEAM_SIZES)) {
         const { id: teamId } = await owner.callApi(apiRoutes.createTeam, { body: { name } });
         await Promise.all(
-            unassignedEmployees
-                .splice(0, size)
-                .map(({ user }) =>
-                    owner.callApi(apiRoutes.setPersonTeam, {
-                        params: { id: user.id },
-                        body: { teamId, previousTeamId: null },
-                    })
-                )
+            unassignedEmployees.splice(0, size).map(({ user }) =>
+                owner.callApi(apiRoutes.setPersonTeam, {
+                    params: { id: user.id },
+                    body: { teamId, previousTeamId: null },
+                })
+            )
         );
     }
 }
