@@ -39,7 +39,7 @@ test('person', async ({ openApp, seededOrganisation }) => {
     await captureScreen(page, 'people/person-training');
 
     await pressButtons(page, /^Back$/, /^Check-ins/);
-    await page.getByText('Working safely').first().waitFor();
+    await page.getByText('Working safely').filter({ visible: true }).first().waitFor();
     await captureScreen(page, 'people/person-check-ins');
 });
 
