@@ -4,9 +4,10 @@ import type { Database } from '../../database/connection.ts';
 import { deleteJobs } from '../../jobs/job-queue.ts';
 import { revokeAdministratorGrants } from '../accounts/members/membership-changes.ts';
 import { endSessions } from '../accounts/sign-in/sessions.ts';
+import { deleteUserCodes } from '../accounts/sign-in/sign-in-codes.ts';
 import { retainRequests } from '../wellbeing/support/retention.ts';
 
-/** Risk items and actions cascade from these tables. */
+/** Risk items, their timelines and actions cascade from these tables. */
 const RECORD_TABLES = [
     'checkIns',
     'assessments',
@@ -88,6 +89,8 @@ export async function eraseRecords(
 
 /** Deletes the users, and their name and address from every other record. Call it after `eraseRecords`. */
 export async function eraseAccount(transaction: Database, { orgId, userIds, createdAt }: Erasure): Promise<void> {
+    // This precedes FOR UPDATE below: a sign-in locks its code, then needs a foreign key check on the user.
+    for (const userId of userIds) await deleteUserCodes(transaction, userId);
     for (const userId of userIds) await revokeAdministratorGrants(transaction, userId, createdAt);
     await endSessions(transaction, userIds);
 

@@ -12,7 +12,7 @@ import type { Counter } from '../rate-limits/counters.ts';
 import { lockEmail } from '../sign-in/lock-email.ts';
 import { recordCodeRequest, type SignInClient } from '../sign-in/rate-limits.ts';
 import { discardUnsentCode } from '../sign-in/request-code.ts';
-import { createSignInCode, deleteEarlierCodes } from '../sign-in/sign-in-codes.ts';
+import { createSignInCode, deleteEarlierCodes, getEmailChangeKey } from '../sign-in/sign-in-codes.ts';
 import { attemptCode } from '../sign-in/verify-code.ts';
 import { emailChangeMail, renderChangeCodeMail } from './mail.ts';
 import { moveEmail } from './queries.ts';
@@ -27,11 +27,6 @@ function getChangeCounters({ userId, orgId }: MemberCaller): Counter[] {
     ];
 }
 
-/** No address has this form, so the code signs nobody in, voids no sign-in code, and works for no other user. */
-function getCodeKey({ userId }: MemberCaller, email: string): string {
-    return `${userId} ${email}`;
-}
-
 /** Does not look the address up: only whoever reads its mail can learn that it belongs to a member. */
 export async function requestEmailChange(
     dependencies: ServerDependencies,
@@ -42,7 +37,7 @@ export async function requestEmailChange(
     const { email } = client;
     if (email === caller.email) throw new ApiError('invalid_request', "email is already the caller's address");
 
-    const codeKey = getCodeKey(caller, email);
+    const codeKey = getEmailChangeKey(caller.userId, email);
     const now = clock.now();
     const { language } = await getUser(database, caller, caller.userId);
     const issuedCode = await database.transaction().execute(async transaction => {
@@ -77,7 +72,12 @@ export async function changeEmail(
         const user = await getUser(transaction, caller, userId);
         if (user.email === email) return user;
 
-        const rejection = await attemptCode(transaction, client, { email: getCodeKey(caller, email), code }, now);
+        const rejection = await attemptCode(
+            transaction,
+            client,
+            { email: getEmailChangeKey(caller.userId, email), code },
+            now
+        );
         if (rejection) return rejection;
         await claimEmail(transaction, email);
 

@@ -14,6 +14,11 @@ export interface CodeAttempt {
     localId?: string;
 }
 
+/** No address has this form, so the code signs nobody in, voids no sign-in code, and works for no other user. */
+export function getEmailChangeKey(userId: string, email: string): string {
+    return `${userId} ${email}`;
+}
+
 function hashCode(email: string, code: string): Buffer {
     return hashSecret(`${email} ${code}`);
 }
@@ -36,6 +41,15 @@ export async function deleteEarlierCodes(database: Database, email: string, code
 
 export async function deleteCode(database: Database, codeId: number): Promise<void> {
     await database.deleteFrom('signInCodes').where('id', '=', codeId).execute();
+}
+
+/** Deletes the codes for the user's address, and those for the changes of address that they requested. */
+export async function deleteUserCodes(transaction: Database, userId: string): Promise<void> {
+    const email = transaction.selectFrom('users').select('email').where('id', '=', userId);
+    await transaction
+        .deleteFrom('signInCodes')
+        .where(eb => eb('email', '=', email).or('email', 'like', getEmailChangeKey(userId, '%')))
+        .execute();
 }
 
 /**
