@@ -14,7 +14,7 @@ export function getUserState(database: Database, orgId: string, userId: string) 
     return selectUserState(database, orgId, userId).executeTakeFirstOrThrow(() => createUserNotFoundError(userId));
 }
 
-/** Serialises the writes to one user's records, data deletion included. It must be the transaction's first lock. */
+/** Serialises the writes to one user's records, data deletion included. It precedes the lock of any record. */
 export function lockUser(transaction: Database, orgId: string, userId: string) {
     return selectUserState(transaction, orgId, userId)
         .forNoKeyUpdate()

@@ -1,6 +1,8 @@
 import { apiRoutes } from '@nookwell/contract';
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { startTestServer } from '../../../../test/test-server.ts';
+import { waitUntil } from '../../../../test/wait-until.ts';
 import { createRatedQuestion, removePerson, submitColours } from '../../../../test/wellbeing-requests.ts';
 
 const server = await startTestServer();
@@ -105,4 +107,27 @@ it('answers a repeated request with the same count, and logs it once', async () 
     const { items: events } = await owner.callApi(apiRoutes.listAuditEvents);
     expect(responses).toEqual([{ signedCount: 2 }, { signedCount: 2 }]);
     expect(events.filter(({ type }) => type === 'low_risk_signed_off')).toMatchObject([{ detail: '2' }]);
+});
+
+it('does not deadlock with a transaction that locks the same users in another order', async () => {
+    const { owner, addEmployee, submit } = await createOrganisation();
+    const employees = [await addEmployee(), await addEmployee()];
+    const assessmentIds = await Promise.all(employees.map(employee => submit(employee, 'green')));
+    const [firstUserId, lastUserId] = employees.map(employee => employee.user.id).sort();
+    const blockedQueries = sql`
+        select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+    `;
+
+    // These are the locks of a merge of teams.
+    const { signOff } = await server.database.transaction().execute(async transaction => {
+        const lockRow = (table, id) => transaction.selectFrom(table).where('id', '=', id).forNoKeyUpdate().execute();
+        await lockRow('organisations', owner.user.orgId);
+        await lockRow('users', lastUserId);
+        const signOff = signOffLowRisk(owner, assessmentIds);
+        await waitUntil(async () => (await blockedQueries.execute(server.database)).rows.length);
+        await lockRow('users', firstUserId);
+        return { signOff };
+    });
+
+    expect(await signOff).toEqual({ signedCount: 2 });
 });

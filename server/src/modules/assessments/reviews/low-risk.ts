@@ -2,6 +2,7 @@ import { MAX_BULK_SIGN_OFF_COUNT } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
+import { lockOrganisation } from '../../accounts/organisations/lock-organisation.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { enqueueWorkplaceMails } from '../risks/workplace-mail.ts';
 import { isPendingReview } from './queries.ts';
@@ -36,16 +37,17 @@ export function signOffLowRisk(
     assessmentIds: string[]
 ): Promise<number> {
     return database.transaction().execute(async transaction => {
+        // Every transaction that locks several users holds this lock first, since their orders differ.
+        await lockOrganisation(transaction, caller, 'admin');
         const requested = transaction
             .selectFrom('assessments')
             .where('assessments.orgId', '=', caller.orgId)
             .where('assessments.id', 'in', assessmentIds);
-        // The lock of `lockUser`, taken in id order so that two bulk requests cannot deadlock.
+        // The lock of `lockUser`, for all of the users at once.
         await transaction
             .selectFrom('users')
             .select('id')
             .where('id', 'in', requested.select('userId'))
-            .orderBy('id')
             .forNoKeyUpdate()
             .execute();
 
