@@ -8,7 +8,6 @@ const workerPool = new Piscina<ReportContent, Uint8Array>({
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: 10_000,
-    resourceLimits: { maxOldGenerationSizeMb: 64, maxYoungGenerationSizeMb: 6 },
 });
 const runTask = createFairQueue({ concurrency: 1, maxTaskCount: 20 });
 

@@ -50,7 +50,7 @@ export default function writeReport(content: ReportContent): Promise<Uint8Array>
         size: [PAGE.width, PAGE.height],
         margin: 0,
         autoFirstPage: false,
-        // This cache keeps the glyphs of every distinct word, which exceeds the heap limit on a long report.
+        // This cache keeps the glyphs of every distinct word, so its memory grows with the report.
         fontLayoutCache: false,
         pdfVersion: '1.7',
         lang: content.language,
