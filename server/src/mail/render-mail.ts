@@ -1,4 +1,4 @@
-import type { Language } from '@nookwell/contract';
+import { getLinkPageUrl, type Language } from '@nookwell/contract';
 import escapeHtml from 'escape-html';
 import type { Mail } from './mailer.ts';
 
@@ -74,4 +74,14 @@ function renderText({ heading, paragraphs, code, action, footer }: MailContent):
 
 export function renderMail(content: MailContent): Mail {
     return { to: content.to, subject: content.subject, text: renderText(content), html: renderHtml(content) };
+}
+
+/** A mail whose heading is its subject, and whose button opens the app without naming a record. */
+export function renderNotificationMail(
+    { email, language }: { email: string; language: Language },
+    publicUrl: string,
+    { actionLabel, ...texts }: Pick<MailContent, 'subject' | 'paragraphs' | 'footer'> & { actionLabel: string }
+): Mail {
+    const action = { label: actionLabel, url: getLinkPageUrl(publicUrl, language) };
+    return renderMail({ ...texts, to: email, language, heading: texts.subject, action });
 }

@@ -1,34 +1,23 @@
-import { getLinkPageUrl } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { enqueueMails, type MailType } from '../../../mail/outbox.ts';
-import { renderMail } from '../../../mail/render-mail.ts';
+import { renderNotificationMail } from '../../../mail/render-mail.ts';
+import { findMemberRecipient } from '../../accounts/members/mail-recipients.ts';
 import { getMessages } from './messages.ts';
 
 /** Says only that there is news. Sends nothing if the person has been removed. */
 export const workplaceMail: MailType<{ orgId: string; userId: string }> = {
     name: 'workplace-mail',
-    async send({ database, mailer, settings }, { userId }) {
-        const recipient = await database
-            .selectFrom('users')
-            .innerJoin('organisations', 'organisations.id', 'users.orgId')
-            .select(['email', 'users.language'])
-            .where('users.id', '=', userId)
-            .where('removedAt', 'is', null)
-            .where('deletedAt', 'is', null)
-            .executeTakeFirst();
+    async send({ database, mailer, settings }, payload) {
+        const recipient = await findMemberRecipient(database, payload);
         if (!recipient) return;
 
-        const { email, language } = recipient;
-        const t = getMessages(language);
+        const t = getMessages(recipient.language);
         await mailer.send(
-            renderMail({
-                to: email,
-                language,
+            renderNotificationMail(recipient, settings.publicUrl, {
                 subject: t('workplaceSubject'),
-                heading: t('workplaceSubject'),
                 paragraphs: [t('workplaceIntroduction')],
-                action: { label: t('action'), url: getLinkPageUrl(settings.publicUrl, language) },
+                actionLabel: t('action'),
                 footer: t('workplaceFooter'),
             })
         );

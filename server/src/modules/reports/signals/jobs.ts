@@ -1,28 +1,14 @@
-import { getCalendarDate, getZonedInstant } from '@nookwell/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { scheduleJob } from '../../../jobs/job-queue.ts';
 import { enqueueMails } from '../../../mail/outbox.ts';
-import { selectDigestRecipients, signalDigestMail } from './mail.ts';
+import { listAdministratorRecipients } from '../../accounts/members/mail-recipients.ts';
+import { claimDigestDate, getDueDigestDate } from '../../accounts/organisations/daily-digest.ts';
+import { signalDigestMail } from './mail.ts';
 import { selectOpenSignals } from './queries.ts';
 
 const HOURLY_CRON = '10 * * * *';
-/** In the organisation's time zone. */
-const EARLIEST_DIGEST_TIME = '08:00';
-
-/** Returns false if the organisation has had its e-mail of `date`. The row's lock serialises the replicas. */
-async function claimDigestDate(transaction: Database, orgId: string, date: string): Promise<boolean> {
-    const digest = await transaction
-        .insertInto('signalDigests')
-        .values({ orgId, sentDate: date })
-        .onConflict(conflict =>
-            conflict.column('orgId').doUpdateSet({ sentDate: date }).where('signalDigests.sentDate', '<', date)
-        )
-        .returning('orgId')
-        .executeTakeFirst();
-    return digest !== undefined;
-}
 
 async function enqueueDigest(transaction: Database, orgId: string, date: string): Promise<void> {
     // A locked signal is being contacted or deleted, or another replica is announcing it.
@@ -32,24 +18,24 @@ async function enqueueDigest(transaction: Database, orgId: string, date: string)
         .forNoKeyUpdate()
         .skipLocked()
         .execute();
-    if (signals.length === 0 || !(await claimDigestDate(transaction, orgId, date))) return;
+    if (signals.length === 0 || !(await claimDigestDate(transaction, 'signalDigests', orgId, date))) return;
 
     await transaction
         .updateTable('signals')
         .set({ isAnnounced: true })
         .where('id', '=', sql<number>`any(${signals.map(signal => signal.id)})`)
         .execute();
-    const recipients = await selectDigestRecipients(transaction, orgId).execute();
+    const recipients = await listAdministratorRecipients(transaction, orgId, 'wellbeing');
     const payloads = recipients
-        .filter(recipient => signals.some(signal => signal.userId !== recipient.id))
-        .map(recipient => ({ orgId, recipientId: recipient.id }));
+        .filter(recipient => signals.some(signal => signal.userId !== recipient.userId))
+        .map(recipient => ({ orgId, recipientId: recipient.userId }));
     await enqueueMails(transaction, signalDigestMail, payloads, {
         priority: 'normal',
         getDeduplicationKey: payload => payload.recipientId,
     });
 }
 
-/** An organisation gets at most one e-mail a day: in the first run after `EARLIEST_DIGEST_TIME` with a new signal. */
+/** An organisation gets at most one e-mail a day: in the first run in which it is due and a signal is new. */
 export async function enqueueDigests({ database, clock }: ServerDependencies): Promise<void> {
     const now = clock.now();
     const organisations = await database
@@ -59,8 +45,8 @@ export async function enqueueDigests({ database, clock }: ServerDependencies): P
         .where('deletedAt', 'is', null)
         .execute();
     for (const { id, timezone } of organisations) {
-        const today = getCalendarDate(now, timezone);
-        if (now < getZonedInstant(today, EARLIEST_DIGEST_TIME, timezone)) continue;
+        const today = getDueDigestDate(now, timezone);
+        if (!today) continue;
         await database.transaction().execute(transaction => enqueueDigest(transaction, id, today));
     }
 }

@@ -1,33 +1,22 @@
-import { getLinkPageUrl } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import { enqueueMails, type MailType } from '../../../mail/outbox.ts';
-import { renderMail } from '../../../mail/render-mail.ts';
-import { isOrganisationDeleted } from '../../accounts/organisations/is-deleted.ts';
+import { renderNotificationMail } from '../../../mail/render-mail.ts';
+import { findMemberRecipient } from '../../accounts/members/mail-recipients.ts';
 import { getMessages } from './messages.ts';
 
 /** Neither its text nor its link mentions a request: others may read the author's inbox. */
 export const updateMail: MailType<{ orgId: string; userId: string }> = {
     name: 'support-update-mail',
-    async send({ database, mailer, settings }, { userId }) {
-        const author = await database
-            .selectFrom('users')
-            .select(['email', 'language'])
-            .where('id', '=', userId)
-            .where('removedAt', 'is', null)
-            .where(({ not }) => not(isOrganisationDeleted))
-            .executeTakeFirst();
+    async send({ database, mailer, settings }, payload) {
+        const author = await findMemberRecipient(database, payload);
         if (!author) return;
 
-        const { email, language } = author;
-        const t = getMessages(language);
+        const t = getMessages(author.language);
         await mailer.send(
-            renderMail({
-                to: email,
-                language,
+            renderNotificationMail(author, settings.publicUrl, {
                 subject: t('updateTitle'),
-                heading: t('updateTitle'),
                 paragraphs: [t('updateBody')],
-                action: { label: t('updateAction'), url: getLinkPageUrl(settings.publicUrl, language) },
+                actionLabel: t('updateAction'),
             })
         );
     },
