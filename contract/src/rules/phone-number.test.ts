@@ -24,6 +24,6 @@ it.each(['5', '000', '112', '116123', '+999123'])('dials %s, which is in no numb
     expect(getDialString(phoneSchema.parse(text))).toBe(text);
 });
 
-it.each(['Ask reception', '020 7946 0000 or 020 7946 0001', '+', 'ext. 212'])('refuses "%s"', text => {
+it.each(['Ask reception', '020 7946 0000 or 020 7946 0001', '+', 'ext. 212'])('rejects "%s"', text => {
     expect(phoneSchema.safeParse(text).success).toBe(false);
 });

@@ -78,7 +78,7 @@ it.each([
     expect(isTlsRequired(smtpUrl)).toBe(isRequired);
 });
 
-it('names STARTTLS in the logged summary of a refusal', async () => {
+it('names STARTTLS in the logged summary of a rejection', async () => {
     const { sendMail } = await startSmtpServer({ disabledCommands: ['STARTTLS'] });
 
     const error = await sendMail('smtp', 'requireTLS=true').catch(cause => cause);

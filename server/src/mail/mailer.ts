@@ -35,7 +35,7 @@ const SERVER_POLICY_PATTERN = /sender|relay|auth/i;
 
 /**
  * Whether the SMTP server rejected the recipient's own address, so that a retry cannot succeed. A server also answers
- * RCPT TO with 5xx when it refuses to relay, or refuses the sender; those are faults of the server's configuration.
+ * RCPT TO with 5xx when it rejects relaying or the sender; those are faults of the server's configuration.
  */
 export function isRecipientRejected(error: unknown): boolean {
     const { command, responseCode = 0, message } = error as SmtpError;

@@ -92,7 +92,7 @@ it("keeps the first of two administrators' saves of a question", async () => {
     expect((await owner.callApi(apiRoutes.listQuestions)).items).toMatchObject([{ text: 'First?', version: 2 }]);
 });
 
-it('refuses a copy of a question from before the deletion of its linked guide', async () => {
+it('rejects a copy of a question from before the deletion of its linked guide', async () => {
     const { owner } = await server.createOrganisation();
     const guide = await addGuide(owner);
     const question = await addQuestion(owner, 'Desk', { trainingIds: [guide.id] });
@@ -103,7 +103,7 @@ it('refuses a copy of a question from before the deletion of its linked guide', 
     expect(response.body.code).toBe('edit_conflict');
 });
 
-it('refuses a question order from before a change of section', async () => {
+it('rejects a question order from before a change of section', async () => {
     const { owner } = await server.createOrganisation();
     const question = await addQuestion(owner, 'Desk');
     const orderRequest = createOrderRequest(await owner.callApi(apiRoutes.listQuestions));

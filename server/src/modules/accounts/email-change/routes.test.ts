@@ -171,7 +171,7 @@ describe("another member's address", () => {
         expect((await submitCode(employee, owner.email, '000000')).body.code).toBe('invalid_code');
     });
 
-    it('is refused with the right code', async () => {
+    it('is rejected with the right code', async () => {
         const { owner, employee } = await createEmployee();
         await requestChange(employee, owner.email);
         expect((await submitCode(employee, owner.email)).body.code).toBe('already_member');

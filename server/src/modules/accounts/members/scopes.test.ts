@@ -47,13 +47,13 @@ it('audits a repeated change of scope once', async () => {
     ]);
 });
 
-it("refuses to widen the caller's own scope", async () => {
+it("rejects widening the caller's own scope", async () => {
     const { wellbeing } = await createScopedOrganisation(server);
 
     expect((await changeRole(wellbeing, wellbeing, { adminScope: 'all' })).status).toBe(403);
 });
 
-it('refuses a change of scope by an administrator with scope all', async () => {
+it('rejects a change of scope by an administrator with scope all', async () => {
     const { wellbeing, addAdministrator } = await createScopedOrganisation(server);
 
     expect((await changeRole(await addAdministrator(), wellbeing, { adminScope: 'all' })).status).toBe(403);
@@ -79,7 +79,7 @@ it.each([
     expect((await changeRole(owner, await addEmployee(), body)).status).toBe(400);
 });
 
-it('refuses to narrow the owner', async () => {
+it('rejects narrowing the owner', async () => {
     const { owner } = await server.createOrganisation();
 
     expect((await changeRole(owner, owner, { adminScope: 'wellbeing' })).body.code).toBe('owner_must_transfer');
@@ -129,14 +129,14 @@ it('unassigns an action whose question becomes confidential', async () => {
     expect(await getAssignee(owner, actions.workstation)).toBeNull();
 });
 
-it('refuses an assignee who cannot see the action', async () => {
+it('rejects an assignee who cannot see the action', async () => {
     const { owner, workstation, submitAssessment } = await createScopedOrganisation(server);
     const { actions } = await submitAssessment({ workstation: 'green', wellbeing: 'red' });
 
     expect((await assignAction(owner, actions.wellbeing, workstation)).status).toBe(400);
 });
 
-it("refuses to let scope workstation lift a question's confidentiality", async () => {
+it("rejects lifting a question's confidentiality with scope workstation", async () => {
     const { workstation, questions } = await createScopedOrganisation(server);
     const body = { ...questions.wellbeing, isConfidential: false };
 
@@ -168,7 +168,7 @@ it('gives an invited administrator their scope from the start', async () => {
     expect(user).toMatchObject({ role: 'admin', adminScope: 'wellbeing' });
 });
 
-it('refuses an invite with a scope from anyone but the owner', async () => {
+it('rejects an invite with a scope from anyone but the owner', async () => {
     const administrator = await (await server.createOrganisation()).addAdministrator();
     const body = { email: createTestEmail(), role: 'admin', adminScope: 'all' };
 

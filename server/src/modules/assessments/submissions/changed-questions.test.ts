@@ -24,7 +24,7 @@ describe.each([
         ({ options }) => ({ options: options.map(option => ({ ...option, label: `Not ${option.label}` })) }),
     ],
 ])('when %s', (_change, getChanges) => {
-    it('refuses to submit the answer of the draft', async () => {
+    it('rejects the submission of the answer of the draft', async () => {
         const { owner, employee, question } = await createOrganisationWithQuestion(server);
         const answers = [createAnswer(question, 'green')];
         await sendAnswers(employee, apiRoutes.saveDraft, answers);

@@ -81,7 +81,7 @@ describe('a draft on two phones', () => {
         expect(getColours((await getState(employee)).draft)).toEqual({ 'Desk?': 'red' });
     });
 
-    it('refuses a submission that lacks a newer answer from the other phone', async () => {
+    it('rejects a submission that lacks a newer answer from the other phone', async () => {
         const { employee, desk } = await createOrganisationWithTwoQuestions();
         const reviewedAnswer = chooseOption(desk, 'green');
         await saveDraft(employee, 'b', [chooseOption(desk, 'red')]);

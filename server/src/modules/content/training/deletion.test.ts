@@ -64,7 +64,7 @@ it.each(['getTrainingItem', 'updateTrainingItem'])('returns 404 for %s', async r
     expect((await owner.requestRoute(route, { params: guide, body: route.body && guide })).status).toBe(404);
 });
 
-it('refuses a new link to the guide', async () => {
+it('rejects a new link to the guide', async () => {
     const { owner, guide } = await createFixture();
     const body = createQuestionInput('Desk', { trainingIds: [guide.id] });
 
