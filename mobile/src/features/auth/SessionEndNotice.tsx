@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 /** Shows the `endReason` of the previous session, and what became of its unsent items. */
 export function SessionEndNotice() {
     const { t } = useTranslation('auth');
-    const { endReason, unsentItemCount, hasErasedSupportRequest } = useSession();
-    if (!endReason) return null;
+    const { endReason, unsentItemCount, hasErasedSupportRequest, hasErasedIncident } = useSession();
     return (
         <>
             {hasErasedSupportRequest && (
@@ -22,17 +21,28 @@ export function SessionEndNotice() {
                     <CrisisLineList hasTitle={false} />
                 </>
             )}
-            <Banner
-                isAlert
-                tone="warning"
-                icon="info"
-                title={t(`sessionEnd.${endReason}.title`)}
-                message={
-                    unsentItemCount > 0
-                        ? t('sessionEnd.unsent', { count: unsentItemCount })
-                        : t(`sessionEnd.${endReason}.message`)
-                }
-            />
+            {hasErasedIncident && (
+                <Banner
+                    isAlert
+                    tone="danger"
+                    icon="alert-triangle"
+                    title={t('sessionEnd.unsentIncident.title')}
+                    message={t('sessionEnd.unsentIncident.message')}
+                />
+            )}
+            {endReason && (
+                <Banner
+                    isAlert
+                    tone="warning"
+                    icon="info"
+                    title={t(`sessionEnd.${endReason}.title`)}
+                    message={
+                        unsentItemCount > 0
+                            ? t('sessionEnd.unsent', { count: unsentItemCount })
+                            : t(`sessionEnd.${endReason}.message`)
+                    }
+                />
+            )}
         </>
     );
 }

@@ -8,11 +8,12 @@ import { usePendingItems } from './offline-queue';
 
 export function useSession() {
     return useSessionStore(
-        useShallow(({ status, endReason, unsentItemCount, hasErasedSupportRequest }) => ({
+        useShallow(({ status, endReason, unsentItemCount, hasErasedSupportRequest, hasErasedIncident }) => ({
             status,
             endReason,
             unsentItemCount,
             hasErasedSupportRequest,
+            hasErasedIncident,
         }))
     );
 }

@@ -35,6 +35,8 @@ export interface SessionState {
     unsentItemCount: number;
     /** Whether an unsent support request was erased with a membership that the server ended. */
     hasErasedSupportRequest: boolean;
+    /** Whether an unsent accident report was erased with a membership, an account or an organisation. */
+    hasErasedIncident: boolean;
     hasJustJoined: boolean;
     secureStorage: SecureStorage | null;
     userData: UserData | null;
@@ -50,6 +52,7 @@ export const SIGNED_OUT_STATE: Omit<SessionState, 'secureStorage' | 'userData'> 
     endReason: null,
     unsentItemCount: 0,
     hasErasedSupportRequest: false,
+    hasErasedIncident: false,
     hasJustJoined: false,
 };
 

@@ -16,13 +16,19 @@ import { closeUserData, openUserData } from './user-data';
 export async function startSession(token: string, options?: { hasJustJoined?: boolean }): Promise<void> {
     await runTransition(async () => {
         await updateCredentials(() => ({ session: { token, userId: null } }));
-        useSessionStore.setState({ token, endReason: null, unsentItemCount: 0, hasErasedSupportRequest: false });
+        useSessionStore.setState({
+            token,
+            endReason: null,
+            unsentItemCount: 0,
+            hasErasedSupportRequest: false,
+            hasErasedIncident: false,
+        });
     });
     await refreshMe(options);
 }
 
 /** Erases the user's stored data unless `endReason` is `expired`, which keeps it for their next sign-in. */
-function endSession(endReason: SessionState['endReason'], { shouldRevoke = false } = {}): Promise<void> {
+function endSession(endReason: SessionState['endReason'], { isSignOut = false } = {}): Promise<void> {
     const { token } = useSessionStore.getState();
 
     return runTransition(async () => {
@@ -34,14 +40,22 @@ function endSession(endReason: SessionState['endReason'], { shouldRevoke = false
         const unsentItemCount = isExpired ? unsentItems.length : 0;
         const hasErasedSupportRequest =
             endReason !== null && !isExpired && unsentItems.some(item => item.kind === 'supportRequest');
-        useSessionStore.setState({ ...SIGNED_OUT_STATE, endReason, unsentItemCount, hasErasedSupportRequest });
+        // A sign-out has already asked about the unsent items.
+        const hasErasedIncident = !isSignOut && !isExpired && unsentItems.some(item => item.kind === 'incident');
+        useSessionStore.setState({
+            ...SIGNED_OUT_STATE,
+            endReason,
+            unsentItemCount,
+            hasErasedSupportRequest,
+            hasErasedIncident,
+        });
         closeUserData();
         queryClient.clear();
 
         await Promise.all([
             updateCredentials(({ unrevokedTokens }) => ({
                 session: null,
-                unrevokedTokens: shouldRevoke && token ? [...unrevokedTokens, token] : unrevokedTokens,
+                unrevokedTokens: isSignOut && token ? [...unrevokedTokens, token] : unrevokedTokens,
             })),
             isExpired ? undefined : userData?.erase(),
         ]);
@@ -50,7 +64,7 @@ function endSession(endReason: SessionState['endReason'], { shouldRevoke = false
 
 /** Erases the user's data from the phone, unsent items included, and revokes the session. It works offline. */
 export async function signOut(): Promise<void> {
-    await endSession(null, { shouldRevoke: true });
+    await endSession(null, { isSignOut: true });
     void revokeSignedOutTokens();
 }
 
