@@ -1,7 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { AdminTabParamList, EmployeeTabParamList } from '@shared/config/navigation';
 import { useHasScope } from '@shared/hooks/session';
-import { useOpenSupportRequests } from '@shared/hooks/support-queue/use-open-support-requests';
+import {
+    useOpenSupportRequests,
+    useRepliedSupportRequests,
+} from '@shared/hooks/support-queue/use-open-support-requests';
 import { useScopeUpdates } from '@shared/hooks/use-scope-updates';
 
 import { DashboardScreen } from '../tabs/DashboardScreen';
@@ -35,6 +38,7 @@ export function EmployeeTabs() {
 
 export function AdminTabs() {
     const openSupportCount = useOpenSupportRequests().data?.items.length ?? 0;
+    const repliedSupportCount = useRepliedSupportRequests().data?.length ?? 0;
     const hasSupportQueue = useHasScope('wellbeing');
     useScopeUpdates();
     return (
@@ -44,7 +48,7 @@ export function AdminTabs() {
                 <AdminTab.Screen
                     name="SupportQueue"
                     component={SupportQueueScreen}
-                    options={{ tabBarBadge: openSupportCount }}
+                    options={{ tabBarBadge: openSupportCount + repliedSupportCount }}
                 />
             )}
             <AdminTab.Screen name="People" component={PeopleScreen} />
