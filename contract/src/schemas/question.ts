@@ -43,7 +43,7 @@ export const questionSchema = z.object({
     order: z.int(),
     required: z.boolean(),
     retired: z.boolean(),
-    /** An employer's exports give its answers as counts only. A copy cached without the field promises nothing. */
+    /** Exports only count its answers, except for an access request. A cached copy without it promises nothing. */
     isConfidential: z.boolean().default(false),
     /** A `DrawingName`, or null for the drawing of `section`. */
     drawing: storedNameSchema,
