@@ -1,6 +1,6 @@
-import { assessmentNoteSchema, TEXT_LIMITS } from '@nookwell/contract';
+import { assessmentNoteSchema } from '@nookwell/contract';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
-import { FormSheet, FormTextField, Hint, Row, RowGroup, Text } from '@shared/ui';
+import { FormNoteField, FormSheet, Hint, Row, RowGroup, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,13 +30,7 @@ function NoteSheet({ note, onSave, onClose }: DraftNoteProps & { onClose: () => 
             <Text tone="muted" className="px-1">
                 {t('note.prompt')}
             </Text>
-            <FormTextField
-                control={form.control}
-                name="note"
-                label={t('note.label')}
-                multiline
-                maxCharacters={TEXT_LIMITS.note}
-            />
+            <FormNoteField control={form.control} name="note" label={t('note.label')} />
             <Hint text={t('note.readers')} />
         </FormSheet>
     );

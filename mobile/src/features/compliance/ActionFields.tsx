@@ -1,5 +1,5 @@
-import { TEXT_LIMITS, type ActionSummary, type PersonReference } from '@nookwell/contract';
-import { FormTextField, RowGroup, SwitchRow } from '@shared/ui';
+import { type ActionSummary, type PersonReference } from '@nookwell/contract';
+import { FormNoteField, RowGroup, SwitchRow } from '@shared/ui';
 import { useController, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ActionBody, ActionValues } from './action-values';
@@ -49,21 +49,9 @@ export function ActionFields({ control, person, storedAssignee, scope, isPersonR
                 />
             </RowGroup>
             {(completionField.value || errors.completionNote) && (
-                <FormTextField
-                    control={control}
-                    name="completionNote"
-                    label={t('editor.completionNote')}
-                    multiline
-                    maxCharacters={TEXT_LIMITS.note}
-                />
+                <FormNoteField control={control} name="completionNote" label={t('editor.completionNote')} />
             )}
-            <FormTextField
-                control={control}
-                name="instruction"
-                label={t('editor.optionalInstruction')}
-                multiline
-                maxCharacters={TEXT_LIMITS.note}
-            />
+            <FormNoteField control={control} name="instruction" label={t('editor.optionalInstruction')} />
         </>
     );
 }

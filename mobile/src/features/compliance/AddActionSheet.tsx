@@ -1,7 +1,7 @@
-import { actionAssignmentSchema, TEXT_LIMITS, type RiskRecord } from '@nookwell/contract';
+import { actionAssignmentSchema, type RiskRecord } from '@nookwell/contract';
 import { useAssignAction } from '@shared/hooks/compliance/use-risk-records';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
-import { FormSheet, FormTextField, Hint, RowGroup, showToast, Text } from '@shared/ui';
+import { FormNoteField, FormSheet, Hint, RowGroup, showToast, Text } from '@shared/ui';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AssigneeChips, DueDateRow, useDefaultDueDate } from './AssignmentFields';
@@ -37,13 +37,7 @@ export function AddActionSheet({ record, onClose }: { record: RiskRecord; onClos
             <Text tone="muted" className="px-1">
                 {title}
             </Text>
-            <FormTextField
-                control={control}
-                name="instruction"
-                label={t('editor.instruction')}
-                multiline
-                maxCharacters={TEXT_LIMITS.note}
-            />
+            <FormNoteField control={control} name="instruction" label={t('editor.instruction')} />
             <AssigneeChips
                 leadingPeople={[person]}
                 scope={scope}

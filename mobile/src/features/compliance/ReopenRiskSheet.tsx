@@ -1,7 +1,7 @@
-import { riskReopeningSchema, TEXT_LIMITS, type RiskRecord } from '@nookwell/contract';
+import { riskReopeningSchema, type RiskRecord } from '@nookwell/contract';
 import { useReopenRisk } from '@shared/hooks/compliance/use-risk-records';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
-import { FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
+import { FormNoteField, FormSheet, Hint, showToast, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 export function ReopenRiskSheet({ record, onClose }: { record: RiskRecord; onClose: () => void }) {
@@ -32,13 +32,7 @@ export function ReopenRiskSheet({ record, onClose }: { record: RiskRecord; onClo
             <Text tone="muted" className="px-1">
                 {record.title}
             </Text>
-            <FormTextField
-                control={form.control}
-                name="comment"
-                label={t('check.comment')}
-                multiline
-                maxCharacters={TEXT_LIMITS.note}
-            />
+            <FormNoteField control={form.control} name="comment" label={t('check.comment')} />
             <Hint icon="eye" text={t('editor.reader', { name: record.person.displayName })} />
         </FormSheet>
     );

@@ -1,9 +1,9 @@
-import { apiRoutes, TEXT_LIMITS, type AssessmentDetail } from '@nookwell/contract';
+import { apiRoutes, type AssessmentDetail } from '@nookwell/contract';
 import { useSignOff } from '@shared/hooks/compliance/use-compliance';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useMe } from '@shared/hooks/session';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
-import { FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
+import { FormNoteField, FormSheet, Hint, showToast, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 interface SignOffSheetProps {
@@ -41,13 +41,7 @@ export function SignOffSheet({ assessment, nextName, onSignedOff, onClose }: Sig
             <Text tone="muted" className="px-1">
                 {isOwnAssessment ? t('signOff.selfMessage') : t('signOff.message', { name })}
             </Text>
-            <FormTextField
-                control={form.control}
-                name="comment"
-                label={t('signOff.comment')}
-                multiline
-                maxCharacters={TEXT_LIMITS.note}
-            />
+            <FormNoteField control={form.control} name="comment" label={t('signOff.comment')} />
             {!isOwnAssessment && <Hint icon="eye" text={t('signOff.commentReader', { name })} />}
             <Hint icon="download" text={t('reviews:signOff.commentExport')} />
         </FormSheet>

@@ -1,6 +1,6 @@
 import { incidentInputSchema, TEXT_LIMITS, type IncidentKind } from '@nookwell/contract';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
-import { FormTextField, Hint } from '@shared/ui';
+import { FormNoteField, FormTextField, Hint } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 import { ReportStepScreen } from './ReportStepScreen';
@@ -31,22 +31,8 @@ export function DescriptionStep({ title, kind, values, onBack, onNext }: Descrip
             onBack={() => onBack(getValues())}
             onNext={() => handleSubmit(onNext)()}
         >
-            <FormTextField
-                control={control}
-                name="description"
-                label={t('fields.description')}
-                multiline
-                maxCharacters={TEXT_LIMITS.note}
-            />
-            {hasInjuryField && (
-                <FormTextField
-                    control={control}
-                    name="injury"
-                    label={t('report.injury')}
-                    multiline
-                    maxCharacters={TEXT_LIMITS.note}
-                />
-            )}
+            <FormNoteField control={control} name="description" label={t('fields.description')} />
+            {hasInjuryField && <FormNoteField control={control} name="injury" label={t('report.injury')} />}
             <FormTextField
                 control={control}
                 name="equipment"

@@ -1,11 +1,11 @@
 import { ReopeningNotice } from '@entities/risk/ReopeningNotice';
-import { actionCompletionSchema, TEXT_LIMITS, type Action, type RiskItem } from '@nookwell/contract';
+import { actionCompletionSchema, type Action, type RiskItem } from '@nookwell/contract';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useMe } from '@shared/hooks/session';
 import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
 import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
-import { Button, FormSheet, FormTextField, Hint, RowGroup, showToast, SwitchRow, Text } from '@shared/ui';
+import { Button, FormNoteField, FormSheet, Hint, RowGroup, showToast, SwitchRow, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -59,13 +59,7 @@ function CompleteActionSheet({ action, riskTitle, riskItem, onClose }: CompleteA
                 {action.instruction ?? riskTitle}
             </Text>
             {openRiskItem && <ReopeningNotice riskItem={openRiskItem} />}
-            <FormTextField
-                control={form.control}
-                name="completionNote"
-                label={t('editor.completionNote')}
-                multiline
-                maxCharacters={TEXT_LIMITS.note}
-            />
+            <FormNoteField control={form.control} name="completionNote" label={t('editor.completionNote')} />
             {openRiskItem && (
                 <RowGroup>
                     <SwitchRow title={t('own.resolvesRisk')} value={isResolving} onValueChange={setIsResolving} />

@@ -1,8 +1,8 @@
-import { ACTION_KINDS, actionInputSchema, TEXT_LIMITS, type RiskItem } from '@nookwell/contract';
+import { ACTION_KINDS, actionInputSchema, type RiskItem } from '@nookwell/contract';
 import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
-import { Button, Choice, ChoiceGroup, FieldError, FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
+import { Button, Choice, ChoiceGroup, FieldError, FormNoteField, FormSheet, Hint, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -44,13 +44,7 @@ function RequestActionSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose
                 ))}
             </ChoiceGroup>
             <FieldError message={kindState.error && t('action.kindRequired')} />
-            <FormTextField
-                control={form.control}
-                name="note"
-                label={t('action.note')}
-                multiline
-                maxCharacters={TEXT_LIMITS.note}
-            />
+            <FormNoteField control={form.control} name="note" label={t('action.note')} />
             <Hint text={t('compliance:noteReaders')} />
         </FormSheet>
     );

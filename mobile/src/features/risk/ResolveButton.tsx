@@ -1,10 +1,10 @@
-import { riskItemUpdateSchema, TEXT_LIMITS, type RiskItem } from '@nookwell/contract';
+import { riskItemUpdateSchema, type RiskItem } from '@nookwell/contract';
 import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
 import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
-import { Button, FormSheet, FormTextField, Hint, showToast, Text } from '@shared/ui';
+import { Button, FormNoteField, FormSheet, Hint, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,13 +34,7 @@ function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () =
             <Text tone="muted" className="px-1">
                 {riskItem.title}
             </Text>
-            <FormTextField
-                control={form.control}
-                name="resolvedNote"
-                label={t('risk.note')}
-                multiline
-                maxCharacters={TEXT_LIMITS.note}
-            />
+            <FormNoteField control={form.control} name="resolvedNote" label={t('risk.note')} />
             <Hint text={t('compliance:noteReaders')} />
         </FormSheet>
     );

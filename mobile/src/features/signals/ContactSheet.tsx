@@ -1,8 +1,8 @@
-import { signalContactInputSchema, TEXT_LIMITS, type PersonReference, type SignalEntry } from '@nookwell/contract';
+import { signalContactInputSchema, type PersonReference, type SignalEntry } from '@nookwell/contract';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useRecordContact } from '@shared/hooks/signals/use-signals';
 import { createLocalId } from '@shared/lib/local-id';
-import { FormSheet, FormTextField, Hint, showToast } from '@shared/ui';
+import { FormNoteField, FormSheet, Hint, showToast } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,14 +39,7 @@ export function ContactSheet({ person, lastSignalId, onClose }: ContactSheetProp
             )}
             onClose={onClose}
         >
-            <FormTextField
-                control={form.control}
-                name="note"
-                label={t('contact.note')}
-                maxCharacters={TEXT_LIMITS.note}
-                multiline
-                autoFocus
-            />
+            <FormNoteField control={form.control} name="note" label={t('contact.note')} autoFocus />
             <Hint text={t('contact.readers', { name })} />
         </FormSheet>
     );

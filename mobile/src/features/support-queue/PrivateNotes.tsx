@@ -1,9 +1,9 @@
-import { adminNoteTextSchema, TEXT_LIMITS, type AdminNote, type SupportRequest } from '@nookwell/contract';
+import { adminNoteTextSchema, type AdminNote, type SupportRequest } from '@nookwell/contract';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useUpdateSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
 import { createLocalId } from '@shared/lib/local-id';
-import { Banner, FormSheet, FormTextField, Icon, Row, RowGroup, showToast, Text } from '@shared/ui';
+import { Banner, FormNoteField, FormSheet, Icon, Row, RowGroup, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -57,14 +57,7 @@ function NoteSheet({ requestId, hint, onClose }: { requestId: string; hint: stri
             onClose={onClose}
         >
             <Banner tone="warning" icon="lock" title={hint} />
-            <FormTextField
-                control={form.control}
-                name="adminNote"
-                label={t('notes.field')}
-                maxCharacters={TEXT_LIMITS.note}
-                multiline
-                autoFocus
-            />
+            <FormNoteField control={form.control} name="adminNote" label={t('notes.field')} autoFocus />
         </FormSheet>
     );
 }

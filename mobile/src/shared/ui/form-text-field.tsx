@@ -1,3 +1,4 @@
+import { TEXT_LIMITS } from '@nookwell/contract';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './text-field';
 
@@ -30,4 +31,9 @@ export function FormTextField<Values extends FieldValues, Output>({
             {...props}
         />
     );
+}
+
+/** A multiline field of at most `TEXT_LIMITS.note` characters. */
+export function FormNoteField<Values extends FieldValues, Output>(props: FormTextFieldProps<Values, Output>) {
+    return <FormTextField multiline maxCharacters={TEXT_LIMITS.note} {...props} />;
 }

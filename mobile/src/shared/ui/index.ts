@@ -11,7 +11,7 @@ export { ErrorNotice } from './error-notice';
 export { FadeIn } from './fade-in';
 export { FieldError } from './field-error';
 export { FormSheet } from './form-sheet';
-export { FormTextField } from './form-text-field';
+export { FormNoteField, FormTextField } from './form-text-field';
 export { Hint } from './hint';
 export { Icon, type IconName } from './icon';
 export { Introduction } from './introduction';
