@@ -55,6 +55,28 @@ it('records a repeated assignment and a repeated completion once', async () => {
     ]);
 });
 
+it('keeps a completion when the assignment is repeated after it', async () => {
+    const { owner, employee, riskItem, action } = await createEmployeeAction();
+    await completeAction(employee, action);
+
+    await assignAction(owner, riskItem, employee);
+
+    expect(await getOwnAction(employee)).toMatchObject({ status: 'completed', completionNote: 'Fitted' });
+});
+
+it('restarts a completed action with the same values once its risk has been reopened', async () => {
+    const { owner, employee, riskItem, action } = await createEmployeeAction();
+    const params = { id: riskItem.id };
+    await completeAction(employee, action);
+    const { resolvedAt } = await employee.callApi(apiRoutes.updateRiskItem, { params, body: { status: 'resolved' } });
+    server.clock.advance({ minutes: 1 });
+    await owner.callApi(apiRoutes.reopenRisk, { params, body: { resolvedAt, comment: 'It does not sound' } });
+
+    await assignAction(owner, riskItem, employee);
+
+    expect((await getOwnAction(employee)).status).toBe('assigned');
+});
+
 it('does not overwrite an open action', async () => {
     const { owner, riskItem } = await createEmployeeAction();
 

@@ -9,6 +9,8 @@ import { getRiskRecord, lockRiskRecord } from '../risks/record.ts';
 import { recordRiskEvent } from '../risks/timeline.ts';
 import { enqueueWorkplaceMails } from '../risks/workplace-mail.ts';
 
+type ActionAssignment = z.output<typeof actionAssignmentSchema>;
+
 /** An action goes to the person whose risk it is, or to an administrator who can see it. */
 export async function assertAssignable(
     database: Database,
@@ -26,6 +28,13 @@ export async function assertAssignable(
     }
 }
 
+/** The stored action has these values. Once its risk has been reopened, they restart a completed action instead. */
+function isRepeatedAssignment({ action, reopenedAt }: RiskRecord, assignment: ActionAssignment): boolean {
+    if (!action || (action.completedAt && reopenedAt && reopenedAt > action.completedAt)) return false;
+    const { instruction, assigneeId, dueDate } = assignment;
+    return action.instruction === instruction && action.assignee?.id === assigneeId && action.dueDate === dueDate;
+}
+
 /**
  * Adds an administrator's action, or restarts a completed one, whose earlier steps stay in the timeline. A repeat
  * after a lost response changes nothing.
@@ -34,16 +43,14 @@ export function assignAction(
     { database, clock }: ServerDependencies,
     caller: MemberCaller,
     riskItemId: string,
-    assignment: z.output<typeof actionAssignmentSchema>
+    assignment: ActionAssignment
 ): Promise<RiskRecord> {
     const { instruction, assigneeId, dueDate } = assignment;
     return database.transaction().execute(async transaction => {
         const record = await lockRiskRecord(transaction, caller, riskItemId);
         const { action, userId } = record;
+        if (isRepeatedAssignment(record, assignment)) return record;
         if (action && !action.completedAt) {
-            const isRepeat =
-                action.instruction === instruction && action.assignee?.id === assigneeId && action.dueDate === dueDate;
-            if (isRepeat) return record;
             throw new ApiError('risk_changed', `risk item ${riskItemId} already has open action ${action.id}`);
         }
         await assertAssignable(transaction, caller.orgId, record, assigneeId);
