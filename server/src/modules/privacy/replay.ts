@@ -3,6 +3,7 @@ import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
 import { applyOwnershipTransfer, applyRemoval, applyRole, applyScope } from '../accounts/members/membership-changes.ts';
 import { applyOrganisationDeletion } from '../accounts/organisations/deletion.ts';
+import { deleteSession } from '../accounts/sign-in/sessions.ts';
 import { markChangeApplied, type ChangeEntry, type ReplayableChange } from '../audit/replay-log/replayable-change.ts';
 import { eraseRetainedRequests } from '../wellbeing/support/retention.ts';
 import { eraseAccount, eraseRecords } from './erasure.ts';
@@ -67,6 +68,8 @@ async function applyChange(jobQueue: PgBoss, transaction: Database, change: Repl
                 await applyRetentionPeriods(transaction, change.orgId, change.periods);
             }
             return;
+        case 'signed_out':
+            return deleteSession(transaction, change.sessionId);
         case 'organisation_deleted':
             return applyOrganisationDeletion(jobQueue, transaction, change);
     }
@@ -87,7 +90,7 @@ export async function replayChanges(
             });
             result[isNew ? 'replayedCount' : 'skippedCount'] += 1;
         } catch (error) {
-            if (!(error instanceof OwnerConflictError)) throw error;
+            if (!(error instanceof OwnerConflictError && 'orgId' in change)) throw error;
             result.failures.push(`${change.type} in organisation ${change.orgId}: ${error.message}`);
         }
     }

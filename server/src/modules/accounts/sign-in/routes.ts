@@ -6,6 +6,7 @@ import { registerRoute } from '../../../http/register-route.ts';
 import { getNetwork } from '../rate-limits/network.ts';
 import { createCodeMailer } from './code-mailer.ts';
 import { requestSignInCode } from './request-code.ts';
+import { signOut } from './sessions.ts';
 import { verifySignInCode } from './verify-code.ts';
 
 // Anyone can call these routes, so they wait in memory and leave the rest of the pool to members.
@@ -25,7 +26,5 @@ export function registerSignInRoutes(app: FastifyInstance, dependencies: ServerD
         return runInTurn(network, () => verifySignInCode(dependencies, body, network));
     });
 
-    registerRoute(app, apiRoutes.signOut, async ({ caller }) => {
-        await dependencies.database.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
-    });
+    registerRoute(app, apiRoutes.signOut, ({ caller }) => signOut(dependencies, caller.sessionId));
 }

@@ -1,5 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Database } from '../../../database/connection.ts';
+import type { ServerDependencies } from '../../../dependencies.ts';
+import { recordReplayableChange } from '../../audit/replay-log/replayable-change.ts';
 import { generateSessionToken, hashSecret } from './secrets.ts';
 
 export const SESSION_IDLE_TIMEOUT_MS = 90 * millisecondsInDay;
@@ -15,6 +17,18 @@ export async function createSession(
         .values({ tokenHash: hashSecret(token), email, userId, createdAt, lastUsedAt: createdAt })
         .execute();
     return token;
+}
+
+export async function deleteSession(database: Database, sessionId: string): Promise<void> {
+    await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export function signOut({ database, clock, logger }: ServerDependencies, sessionId: string): Promise<void> {
+    const createdAt = clock.now().toISOString();
+    return database.transaction().execute(async transaction => {
+        await deleteSession(transaction, sessionId);
+        await recordReplayableChange(transaction, logger, { type: 'signed_out', sessionId, createdAt });
+    });
 }
 
 /** Makes the next request of each device fail with `user_removed`, on which the app erases its local data. */

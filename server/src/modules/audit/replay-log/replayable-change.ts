@@ -6,7 +6,7 @@ import type { Database } from '../../../database/connection.ts';
 
 export const REPLAYABLE_CHANGE_MESSAGE = 'Replayable change';
 
-const changeSchema = z.intersection(
+const organisationChangeSchema = z.intersection(
     z.object({ orgId: z.uuid(), createdAt: z.iso.datetime() }),
     z.discriminatedUnion('type', [
         z.object({
@@ -21,6 +21,12 @@ const changeSchema = z.intersection(
         z.object({ type: z.literal('organisation_deleted') }),
     ])
 );
+
+const changeSchema = z.union([
+    organisationChangeSchema,
+    // A session need not belong to an organisation.
+    z.object({ type: z.literal('signed_out'), sessionId: z.uuid(), createdAt: z.iso.datetime() }),
+]);
 
 /** A change that a restore must not undo: it deletes data or limits access. It holds no personal text. */
 export type ReplayableChange = z.infer<typeof changeSchema>;
