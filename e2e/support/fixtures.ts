@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
 import { addMember, createOrganisation } from '../../dev/server/api-client.ts';
 import { startDevServer } from '../../dev/server/dev-server.ts';
@@ -9,8 +8,11 @@ export { expect };
 
 const APP_START_TIMEOUT_MS = 120_000;
 
+let domainCount = 0;
+
+/** Unique within a worker, which has a database of its own. */
 function createEmailDomain() {
-    return `${randomUUID().slice(0, 4)}.example.com`;
+    return `org${++domainCount}.example.com`;
 }
 
 /** Waits for the dev entry to set `window.nookwellPreview.startSession`, after `page.goto` or `page.reload`. */

@@ -1,10 +1,20 @@
 import type { Database } from '../../../database/connection.ts';
+import { isRiskItemConfidential } from '../../accounts/members/visibility.ts';
 
 /**
  * Moves each of the user's open actions from a superseded risk item to the current item of the same question, unless
  * that has an action. Of several for one question, the oldest moves. Requires `lockUser`.
  */
 export async function carryOverOpenActions(transaction: Database, userId: string): Promise<void> {
+    // An item that was confidential through its action keeps that action's notes in its timeline.
+    await transaction
+        .updateTable('riskItems')
+        .set({ isConfidential: true })
+        .where('id', 'in', transaction.selectFrom('actions').select('riskItemId').where('userId', '=', userId))
+        .where('supersededAt', 'is not', null)
+        .where(isRiskItemConfidential)
+        .execute();
+
     const moves = transaction
         .selectFrom('actions')
         .innerJoin('riskItems as earlierItems', 'earlierItems.id', 'actions.riskItemId')

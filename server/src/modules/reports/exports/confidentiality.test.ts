@@ -17,7 +17,7 @@ async function getRisksText(owner) {
 
 /** An employee has answered "Private?" in red, and asked for help with the note "Private note". */
 async function createAnsweredQuestion(fields) {
-    const { owner, addEmployee } = await server.createOrganisation();
+    const { owner, addEmployee, addAdministrator } = await server.createOrganisation();
     const [employee, question] = [await addEmployee(), await addQuestion(owner, 'Private', fields)];
     const submitColour = colour => submitAnswers(employee, [createAnswer(question, colour)]);
     await submitColour('amber');
@@ -26,7 +26,7 @@ async function createAnsweredQuestion(fields) {
     await employee.callApi(apiRoutes.requestAction, { params: assessment.riskItems[0], body });
     const setConfidential = isConfidential =>
         owner.callApi(apiRoutes.updateQuestion, { params: question, body: { ...question, isConfidential } });
-    return { owner, assessment, submitColour, setConfidential };
+    return { owner, addAdministrator, assessment, submitColour, setConfidential };
 }
 
 describe.each([
@@ -80,4 +80,16 @@ describe.each([
 
         expect(await getText(owner, assessment)).not.toContain('Private');
     });
+});
+
+it('hides from scope workstation an item through which a confidential action was carried', async () => {
+    const { addAdministrator, submitColour, setConfidential } = await createAnsweredQuestion({ isConfidential: true });
+    await setConfidential(false);
+    const { riskItems } = await submitColour('red');
+    await submitColour('red');
+    const assessor = await addAdministrator({ adminScope: 'workstation' });
+
+    const { status } = await assessor.requestRoute(apiRoutes.getRiskRecord, { params: riskItems[0] });
+
+    expect(status).toBe(404);
 });

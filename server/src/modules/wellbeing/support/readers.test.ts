@@ -45,6 +45,12 @@ describe('readerIds', () => {
         expect(await getRequestStatus(await addAdministrator(), request)).toBe(404);
     });
 
+    it('gives no access to its removed author who joins again as an administrator', async () => {
+        const { owner, author, request, addAdministrator } = await createComplaint(server, { readerIds: undefined });
+        await removePerson(owner, author);
+        expect(await getRequestStatus(await addAdministrator({ email: author.email }), request)).toBe(404);
+    });
+
     it('tells a reader who else can read it', async () => {
         const { reader, request } = await createComplaint(server);
         expect((await getRequest(reader, request)).readers).toEqual([{ id: reader.user.id, displayName: 'Reader' }]);

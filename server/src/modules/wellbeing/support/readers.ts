@@ -10,7 +10,8 @@ export function isChosenReader(requestsTable: string) {
 }
 
 /**
- * Joins each request to its readers as `users`: the chosen administrators who handle wellbeing, except its author.
+ * Joins each request to its readers as `users`: the chosen administrators who handle wellbeing, except its author,
+ * also under a later membership.
  * Every read, update and alert of another person's request starts from this query.
  */
 export function selectRequestReaders(database: Database) {
@@ -19,7 +20,12 @@ export function selectRequestReaders(database: Database) {
         .innerJoin('users', 'users.orgId', 'supportRequests.orgId')
         .where(isAdministratorWithScope('wellbeing'))
         .where(isChosenReader('supportRequests'))
-        .whereRef('users.id', '<>', 'supportRequests.userId');
+        .where('users.personId', '<>', eb =>
+            eb
+                .selectFrom('users as requestAuthor')
+                .select('requestAuthor.personId')
+                .whereRef('requestAuthor.id', '=', 'supportRequests.userId')
+        );
 }
 
 export function selectReaders(database: Database, requestId: string) {
