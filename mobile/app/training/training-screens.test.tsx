@@ -85,7 +85,7 @@ test('links a guide to the open risk that it helps with', async () => {
         createAssessmentResponses({ latest: createAssessment([riskItem]) })
     );
 
-    await pressButton(/^Risk 1/);
+    await pressButton(/^1, Risk 1/);
 
     expect(navigatedRoutes).toEqual([{ name: 'RiskItem', params: { riskItemId: riskItem.id } }]);
 });
