@@ -140,7 +140,8 @@ export function listDayAbsences(
                 .where('checkIns.createdAt', '>=', addCalendarDays(date, -1))
                 .where('checkIns.createdAt', '<', addCalendarDays(date, 2))
                 .limit(1);
-            return eb.or([eb('lastCheckInDate', '<', date), eb(dayCheckIn, 'is', null)]);
+            // The planner expects `is null` to match almost no row, and would then sort every user.
+            return eb.or([eb('lastCheckInDate', '<', date), eb.not(eb.exists(dayCheckIn))]);
         });
     return getPageByName(query, pageQuery);
 }
