@@ -10,14 +10,14 @@ export async function createRollout(server) {
     const submit = member => submitAnswers(member, [createAnswer(question, 'green')]);
     await submit(owner);
 
-    async function invite({ role = 'employee', email = createTestEmail('invited'), teamId = null } = {}) {
+    async function createInvite({ role = 'employee', email = createTestEmail('invited'), teamId = null } = {}) {
         const createdInvite = await owner.callApi(apiRoutes.createInvite, { body: { email, role } });
         await server.database.updateTable('invites').set({ teamId }).where('id', '=', createdInvite.id).execute();
         await server.waitForJobs();
         return createdInvite;
     }
 
-    async function join({ email, code }) {
+    async function acceptInvite({ email, code }) {
         const client = await server.signInAsVerified(email);
         const body = { inviteCode: code, displayName: 'Employee' };
         return { ...client, user: (await client.callApi(apiRoutes.acceptInvite, { body })).user };
@@ -39,8 +39,8 @@ export async function createRollout(server) {
         ...fixture,
         question,
         submit,
-        invite,
-        join,
+        createInvite,
+        acceptInvite,
         addEmployee,
         sendReminders,
         createTeam: name => owner.callApi(apiRoutes.createTeam, { body: { name } }),

@@ -29,7 +29,7 @@ async function addPeople(rollout, teamId = null) {
     await rollout.submit(assessed);
     const { id } = await rollout.submit(signedOff);
     await rollout.owner.callApi(apiRoutes.signOffAssessment, { params: { id }, body: {} });
-    return { invited: await rollout.invite({ teamId }), joined, assessed, signedOff };
+    return { invited: await rollout.createInvite({ teamId }), joined, assessed, signedOff };
 }
 
 const EXPECTED_FUNNEL = {
@@ -53,18 +53,18 @@ describe('figures', () => {
     it('counts no administrator, removed person or revoked invite', async () => {
         const { owner, ...rollout } = await createRollout(server);
         await rollout.addAdministrator();
-        await rollout.invite({ role: 'admin' });
+        await rollout.createInvite({ role: 'admin' });
         await owner.callApi(apiRoutes.removePerson, { params: (await rollout.addEmployee()).user });
-        await owner.callApi(apiRoutes.revokeInvite, { params: await rollout.invite() });
+        await owner.callApi(apiRoutes.revokeInvite, { params: await rollout.createInvite() });
 
         expect(await getFunnel(owner)).toMatchObject({ invited: 0, outstanding: 0 });
     });
 
     it('counts a person once after a second invite and joining', async () => {
         const rollout = await createRollout(server);
-        const { email } = await rollout.invite();
+        const { email } = await rollout.createInvite();
 
-        await rollout.join(await rollout.invite({ email }));
+        await rollout.acceptInvite(await rollout.createInvite({ email }));
 
         expect(await getFunnel(rollout.owner)).toMatchObject({ invited: 1, joined: 1 });
     });
@@ -80,7 +80,7 @@ describe('figures', () => {
 
     it('still counts an invite that expired before the last purge', async () => {
         const rollout = await createRollout(server);
-        await rollout.invite();
+        await rollout.createInvite();
 
         server.clock.advance({ days: 60 });
         await purgeExpiredRecords(server.dependencies);
@@ -112,7 +112,7 @@ describe('lists', () => {
     it.each([1, 2, 3, 4, 5])('pages from the members to the invites with limit %i', async limit => {
         const rollout = await createRollout(server);
         await addPeople(rollout);
-        await rollout.invite();
+        await rollout.createInvite();
 
         const emails = await listEmails(rollout.owner, { filter: 'invited', limit });
 
@@ -124,7 +124,7 @@ describe('lists', () => {
         const rollout = await createRollout(server);
         await addPeople(rollout);
         const member = await rollout.addEmployee({ displayName: 'Quartz' });
-        const invite = await rollout.invite({ email: 'quartz@example.com' });
+        const invite = await rollout.createInvite({ email: 'quartz@example.com' });
 
         expect(await listEmails(rollout.owner, { filter: 'invited', search: 'QUARTZ' })).toEqual([
             member.email,
@@ -135,7 +135,7 @@ describe('lists', () => {
     it('withholds invite codes from a workstation administrator', async () => {
         const rollout = await createRollout(server);
         const administrator = await rollout.addAdministrator({ adminScope: 'workstation' });
-        const { email } = await rollout.invite();
+        const { email } = await rollout.createInvite();
 
         const { items } = await administrator.callApi(apiRoutes.listFunnelEntries, { query: { filter: 'invited' } });
 
@@ -153,7 +153,7 @@ describe('teams', async () => {
     ];
     await rollout.createTeam('Empty');
     const salesPeople = await addPeople(rollout, sales.id);
-    await rollout.invite({ teamId: finance.id });
+    await rollout.createInvite({ teamId: finance.id });
     await rollout.submit(await rollout.addEmployee({ teamId: support.id }));
     await rollout.addEmployee();
     const query = { teamId: sales.id };

@@ -40,18 +40,18 @@ const setAutomatic = (owner, isAutomatic) => owner.callApi(apiRoutes.updateRemin
 
 describe('an invite', () => {
     it('is e-mailed again after 3, 7 and 14 days', async () => {
-        const { invite } = await createRollout(server);
+        const { createInvite } = await createRollout(server);
 
-        expect(await listReminderDays(await invite(), 22)).toEqual([3, 7, 14]);
+        expect(await listReminderDays(await createInvite(), 22)).toEqual([3, 7, 14]);
     });
 
     it('is renewed by a reminder, with the same code', async () => {
         const rollout = await createRollout(server);
-        const invite = await rollout.invite();
+        const invite = await rollout.createInvite();
         await runJobAfter({ days: 14 });
         server.clock.advance({ days: 6 });
 
-        const { user } = await rollout.join(invite);
+        const { user } = await rollout.acceptInvite(invite);
 
         expect(getReminderMails(server, invite)).toMatchObject([{ text: expect.stringContaining(invite.code) }]);
         expect(user.email).toBe(invite.email);
@@ -60,7 +60,7 @@ describe('an invite', () => {
     it('counts its days from when its first mail was sent', async () => {
         const rollout = await createRollout(server);
         server.mailer.onSend = () => server.clock.advance({ days: 2 });
-        const invite = await rollout.invite();
+        const invite = await rollout.createInvite();
         server.mailer.onSend = undefined;
 
         expect(await listReminderDays(invite, 4)).toEqual([3]);
@@ -68,7 +68,7 @@ describe('an invite', () => {
 
     it('is not e-mailed after it is revoked', async () => {
         const rollout = await createRollout(server);
-        const invite = await rollout.invite();
+        const invite = await rollout.createInvite();
 
         await rollout.owner.callApi(apiRoutes.revokeInvite, { params: invite });
 
@@ -169,7 +169,7 @@ describe("the owner's switch", () => {
         expect(await owner.callApi(apiRoutes.getReminderSettings)).toEqual({ isAutomatic: true });
     });
 
-    it.each(['invite', 'addEmployee'])(
+    it.each(['createInvite', 'addEmployee'])(
         'sends nothing while off, and no missed reminder afterwards (%s)',
         async addPerson => {
             const rollout = await createRollout(server);
@@ -185,7 +185,7 @@ describe("the owner's switch", () => {
 
     it('drops no reminder when it is set to on again', async () => {
         const rollout = await createRollout(server);
-        const invite = await rollout.invite();
+        const invite = await rollout.createInvite();
         server.clock.advance({ days: 3 });
 
         await setAutomatic(rollout.owner, true);
@@ -196,7 +196,7 @@ describe("the owner's switch", () => {
 
 it('sends each reminder once when two replicas run the job', async () => {
     const rollout = await createRollout(server);
-    const people = [await rollout.invite(), await rollout.addEmployee()];
+    const people = [await rollout.createInvite(), await rollout.addEmployee()];
     const replica = await server.startReplica();
     server.clock.advance({ days: 3 });
 
@@ -208,7 +208,7 @@ it('sends each reminder once when two replicas run the job', async () => {
 
 it('sends every reminder as bulk mail', async () => {
     const rollout = await createRollout(server);
-    await rollout.invite();
+    await rollout.createInvite();
     await rollout.addEmployee();
 
     await runJobAfter({ days: 3 });

@@ -15,7 +15,7 @@ const countReminders = (...people) => people.map(person => getReminderMails(serv
 /** An invite whose mail is a day old, and an employee who has not submitted. */
 async function createOutstandingRollout() {
     const rollout = await createRollout(server);
-    const [invited, joined] = [await rollout.invite(), await rollout.addEmployee()];
+    const [invited, joined] = [await rollout.createInvite(), await rollout.addEmployee()];
     server.clock.advance({ days: 1 });
     return { ...rollout, invited, joined };
 }
@@ -47,15 +47,15 @@ describe('POST /reminders', () => {
     });
 
     it('acts on the team and the search', async () => {
-        const { invite, addEmployee, createTeam, sendReminders } = await createRollout(server);
+        const { createInvite, addEmployee, createTeam, sendReminders } = await createRollout(server);
         const teamId = (await createTeam('Sales')).id;
         const matches = [
-            await invite({ teamId, email: 'quartz1@example.com' }),
+            await createInvite({ teamId, email: 'quartz1@example.com' }),
             await addEmployee({ teamId, displayName: 'Quartz' }),
         ];
-        const otherNames = [await invite({ teamId }), await addEmployee({ teamId })];
+        const otherNames = [await createInvite({ teamId }), await addEmployee({ teamId })];
         const otherTeams = [
-            await invite({ email: 'quartz2@example.com' }),
+            await createInvite({ email: 'quartz2@example.com' }),
             await addEmployee({ displayName: 'Quartz' }),
         ];
         server.clock.advance({ days: 1 });
@@ -105,33 +105,33 @@ describe('POST /reminders', () => {
     });
 
     it('does not resend an invite on the day of its first mail', async () => {
-        const { invite, sendReminders } = await createRollout(server);
-        await invite();
+        const { createInvite, sendReminders } = await createRollout(server);
+        await createInvite();
 
         expect(await sendReminders()).toBe(0);
     });
 
     it('does not remind a person who joined after a reminder that day', async () => {
-        const { invited, join, sendReminders } = await createOutstandingRollout();
+        const { invited, acceptInvite, sendReminders } = await createOutstandingRollout();
         await sendReminders();
 
-        await join(invited);
+        await acceptInvite(invited);
 
         expect(await sendReminders()).toBe(0);
     });
 
     it('renews an expired invite', async () => {
-        const { invited, join, sendReminders } = await createOutstandingRollout();
+        const { invited, acceptInvite, sendReminders } = await createOutstandingRollout();
         server.clock.advance({ days: 40 });
 
         await sendReminders();
 
-        expect((await join(invited)).user.email).toBe(invited.email);
+        expect((await acceptInvite(invited)).user.email).toBe(invited.email);
     });
 
     it("leaves out an administrator's invite", async () => {
-        const { invite, getReach } = await createRollout(server);
-        await invite({ role: 'admin' });
+        const { createInvite, getReach } = await createRollout(server);
+        await createInvite({ role: 'admin' });
         server.clock.advance({ days: 1 });
 
         expect(await getReach({ filter: 'invites' })).toEqual({

@@ -11,8 +11,8 @@ async function listNotJoinedLines(administrator) {
 }
 
 it('exports a person who has not joined, with their address and role', async () => {
-    const { owner, invite } = await createRollout(server);
-    const { email } = await invite();
+    const { owner, createInvite } = await createRollout(server);
+    const { email } = await createInvite();
 
     expect(await listNotJoinedLines(owner)).toEqual([
         expect.stringMatching(`^,"${email}",.*"Employee",,"Not joined",,`),
@@ -28,16 +28,16 @@ it('exports more invites than one page holds', async () => {
 });
 
 it('exports no used or revoked invite', async () => {
-    const { owner, invite, join } = await createRollout(server);
-    await join(await invite());
-    await owner.callApi(apiRoutes.revokeInvite, { params: await invite() });
+    const { owner, createInvite, acceptInvite } = await createRollout(server);
+    await acceptInvite(await createInvite());
+    await owner.callApi(apiRoutes.revokeInvite, { params: await createInvite() });
 
     expect(await listNotJoinedLines(owner)).toEqual([]);
 });
 
 it('exports no invite for a wellbeing administrator', async () => {
-    const { addAdministrator, invite } = await createRollout(server);
-    await invite();
+    const { addAdministrator, createInvite } = await createRollout(server);
+    await createInvite();
 
     expect(await listNotJoinedLines(await addAdministrator({ adminScope: 'wellbeing' }))).toEqual([]);
 });

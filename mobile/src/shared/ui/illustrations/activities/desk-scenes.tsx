@@ -2,7 +2,7 @@ import { Path } from 'react-native-svg';
 
 import { PottedPlant } from '../drawing-parts';
 import type { SceneProps } from '../drawing-props';
-import { interpolate } from '../figure/geometry';
+import { interpolateNumber } from '../figure/geometry';
 import { interpolatePose, REACHING_POSE, TYPING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Arrow } from '../parts/annotations';
@@ -23,7 +23,7 @@ export function SitBackScene({ progress, colours }: SceneProps) {
 }
 
 export function SeatHeightScene({ progress, colours }: SceneProps) {
-    const seatLift = interpolate(LOW_SEAT_LIFT, 0, progress);
+    const seatLift = interpolateNumber(LOW_SEAT_LIFT, 0, progress);
     return (
         <>
             <Workstation
@@ -56,14 +56,14 @@ export function FeetScene({ progress, colours }: SceneProps) {
 export function BackrestScene({ progress, colours }: SceneProps) {
     return (
         <>
-            <Workstation backrestLift={interpolate(14, 0, progress)} colours={colours} />
+            <Workstation backrestLift={interpolateNumber(14, 0, progress)} colours={colours} />
             <Arrow start={[50, 92]} end={[78, 92]} colours={colours} />
         </>
     );
 }
 
 export function KeyboardScene({ progress, colours }: SceneProps) {
-    const distance = interpolate(16, 0, progress);
+    const distance = interpolateNumber(16, 0, progress);
     return (
         <>
             <Desk colours={colours} />
@@ -96,7 +96,7 @@ export function ScreenDistanceScene({ progress, colours }: SceneProps) {
 export function ScreenHeightScene({ progress, colours }: SceneProps) {
     return (
         <>
-            <Workstation screenLift={interpolate(-16, 0, progress)} colours={colours} />
+            <Workstation screenLift={interpolateNumber(-16, 0, progress)} colours={colours} />
             <Path d="M130 40h42" stroke={colours.accent} strokeDasharray="2 5" />
             <Arrow start={[204, 62]} end={[204, 36]} colours={colours} />
         </>

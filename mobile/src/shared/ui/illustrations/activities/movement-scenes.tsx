@@ -3,7 +3,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { FloorPlant } from '../drawing-parts';
 import type { SceneProps } from '../drawing-props';
 import { FrontFigure, ReachingFigure } from '../figure/front-figure';
-import { interpolate, movePoint } from '../figure/geometry';
+import { interpolateNumber, movePoint } from '../figure/geometry';
 import { Palm } from '../figure/hands';
 import { SEATED_POSE, STANDING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
@@ -51,7 +51,7 @@ export function HandsScene({ progress, colours }: SceneProps) {
 export function ArmReachScene({ progress, colours }: SceneProps) {
     return (
         <>
-            <ReachingFigure armAngle={interpolate(34, -66, progress)} colours={colours} />
+            <ReachingFigure armAngle={interpolateNumber(34, -66, progress)} colours={colours} />
             <Path d="M58 76q6-24 22-40M72 37l8-1-1 8M242 76q-6-24-22-40M228 37l-8-1 1 8" stroke={colours.accent} />
         </>
     );
@@ -96,7 +96,7 @@ export function DistantGazeScene({ progress, colours }: SceneProps) {
             <Circle cx={246} cy={48} r={12} fill={colours.muted} />
             <Path d="M246 75V50M246 58l5-5" />
             <Path d="M186 103h88" strokeWidth={4} />
-            <Path d={`M96 41H${interpolate(110, 228, progress)}`} stroke={colours.accent} strokeDasharray="2 5" />
+            <Path d={`M96 41H${interpolateNumber(110, 228, progress)}`} stroke={colours.accent} strokeDasharray="2 5" />
         </>
     );
 }

@@ -58,6 +58,6 @@ export function getLimbPath(joints: readonly Joint[]): string {
         .join('');
 }
 
-export function interpolate(start: number, end: number, progress: number): number {
+export function interpolateNumber(start: number, end: number, progress: number): number {
     return start + (end - start) * progress;
 }

@@ -2,7 +2,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { PartProps } from '../drawing-parts';
 import { Placement } from '../parts/placement';
-import { interpolate, movePoint, type Joint } from './geometry';
+import { interpolateNumber, movePoint, type Joint } from './geometry';
 import { Limb } from './limb';
 
 /** A close-up from the side. `x` and `y` locate the wrist, and a negative `wristAngle` bends the hand up. */
@@ -32,14 +32,14 @@ const FINGERS = [
 
 /** `openness` runs from 0, a loose fist, to 1, with the fingers spread. */
 export function Palm({ x, y, isMirrored, openness, colours }: PartProps & { isMirrored?: boolean; openness: number }) {
-    const thumbJoint = movePoint([-12, -30], 17, interpolate(-115, -148, openness));
-    const thumbTip = movePoint(thumbJoint, 16, interpolate(-50, -128, openness));
+    const thumbJoint = movePoint([-12, -30], 17, interpolateNumber(-115, -148, openness));
+    const thumbTip = movePoint(thumbJoint, 16, interpolateNumber(-50, -128, openness));
     const fingers = FINGERS.map((finger): Joint[] => [
         [finger.x, finger.y, 4.8],
         [
             ...movePoint(
                 [finger.x, finger.y],
-                interpolate(6, finger.length, openness),
+                interpolateNumber(6, finger.length, openness),
                 finger.spreadAngle * openness - 90
             ),
             4,
@@ -70,7 +70,7 @@ export function Palm({ x, y, isMirrored, openness, colours }: PartProps & { isMi
                         chains={[
                             [
                                 [finger.x, finger.y - 6, 4],
-                                [finger.x * 0.9, finger.y + interpolate(14, -5, openness * 2), 4],
+                                [finger.x * 0.9, finger.y + interpolateNumber(14, -5, openness * 2), 4],
                             ],
                         ]}
                         fill={colours.background}

@@ -1,4 +1,4 @@
-import { getAngle, interpolate, movePoint, solveLimb, type Point } from './geometry';
+import { getAngle, interpolateNumber, movePoint, solveLimb, type Point } from './geometry';
 
 /** In centimetres, of an adult who is 172 tall. One unit of the view box is one centimetre. */
 const LENGTHS = { spine: 47, arm: [28, 25], leg: [42, 42] } as const;
@@ -53,7 +53,8 @@ export const STANDING_POSE: Pose = {
 
 export function interpolatePose(start: Pose, end: Pose, progress: number): Pose {
     const pose = { ...start };
-    for (const key of Object.keys(pose) as (keyof Pose)[]) pose[key] = interpolate(start[key], end[key], progress);
+    for (const key of Object.keys(pose) as (keyof Pose)[])
+        pose[key] = interpolateNumber(start[key], end[key], progress);
     return pose;
 }
 

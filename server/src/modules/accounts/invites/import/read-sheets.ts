@@ -49,13 +49,13 @@ function countCells(xml: string): number {
 /** The workbook reader has no limits, so it gets a checked, uncompressed copy. No part outgrows its declared size. */
 function unpackWorkbook(bytes: Uint8Array): Buffer {
     let byteCount = 0;
-    function filter({ name, size, originalSize }: UnzipFileInfo): boolean {
+    function acceptPart({ name, size, originalSize }: UnzipFileInfo): boolean {
         if (!/\.(xml|rels)$/.test(name)) return false;
         byteCount += Math.max(size, originalSize);
         if (byteCount > MAX_INVITE_IMPORT_BYTES) rejectFile('import_too_large', 'the workbook unpacks to over 5 MiB');
         return true;
     }
-    const parts = unzipSync(bytes, { filter });
+    const parts = unzipSync(bytes, { filter: acceptPart });
     const texts = Object.values(parts).map(part => strFromU8(part));
     assertCellCount(texts.filter(xml => xml.includes('sheetData')).reduce((sum, xml) => sum + countCells(xml), 0));
     return Buffer.from(zipSync(parts, { level: 0 }));
