@@ -85,8 +85,10 @@ function selectDayCheckIns(database: Database, { orgId, timezone }: MemberCaller
 /** Counts by mood the check-ins that are neither flagged nor have a note. */
 export async function countOtherMoods(database: Database, caller: MemberCaller, date: string, teamId?: string) {
     const checkIns = selectDayCheckIns(database, caller, date, teamId).where(({ not }) => not(isNotable));
-    const people = await checkIns.select('userId').distinct().limit(MIN_PEOPLE_PER_AVERAGE).execute();
-    if (people.length < MIN_PEOPLE_PER_AVERAGE) return { otherMoods: [], areMoodsWithheld: people.length > 0 };
+    const { personCount } = await checkIns
+        .select(({ fn }) => fn.count<number>('userId').distinct().as('personCount'))
+        .executeTakeFirstOrThrow();
+    if (personCount < MIN_PEOPLE_PER_AVERAGE) return { otherMoods: [], areMoodsWithheld: personCount > 0 };
     const otherMoods = await checkIns
         .select(({ fn }) => ['mood', fn.countAll<number>().as('count')])
         .groupBy('mood')
