@@ -49,8 +49,9 @@ export async function createApp(dependencies: ServerDependencies, options: AppOp
             useDefaults: false,
             directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
         },
-        // These concern only HTML documents, and would be a third of an unchanged response.
+        // These protect browser sessions, which the API has none of, and would be a third of an unchanged response.
         crossOriginOpenerPolicy: false,
+        crossOriginResourcePolicy: false,
         originAgentCluster: false,
         xDnsPrefetchControl: false,
         xDownloadOptions: false,
