@@ -39,8 +39,8 @@ async function addAction(employee, riskItem, fields) {
 /** Adds to Sales an invite, an unassessed employee, and five with risks, actions and incidents in various states. */
 async function createBusyOrganisation() {
     const fixture = await createTeamsWithRecords(server);
-    const { owner, question, sales, addEmployee, invite } = fixture;
-    await invite({ teamId: sales.id });
+    const { owner, question, sales, addEmployee, createInvite } = fixture;
+    await createInvite({ teamId: sales.id });
     await addEmployee({ teamId: sales.id });
     for (const [index, openDayCount] of [1, 2, 10, null, null].entries()) {
         const employee = await addEmployee({ teamId: sales.id });

@@ -40,9 +40,9 @@ it('writes no entry in the access history of another team', async () => {
 });
 
 it('filters the people who have not joined by their team', async () => {
-    const { owner, sales, finance, invite } = await createTeamsWithRecords(server);
-    const { email } = await invite({ teamId: sales.id });
-    await invite({ teamId: finance.id });
+    const { owner, sales, finance, createInvite } = await createTeamsWithRecords(server);
+    const { email } = await createInvite({ teamId: sales.id });
+    await createInvite({ teamId: finance.id });
 
     const rows = await downloadRows(owner, apiRoutes.exportPeople, { teamId: sales.id });
 
