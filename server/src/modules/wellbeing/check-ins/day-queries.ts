@@ -137,6 +137,7 @@ export function listDayAbsences(
                 .selectFrom('checkIns')
                 .select('checkIns.id')
                 .whereRef('userId', '=', 'users.id')
+                .where('checkIns.orgId', '=', orgId)
                 .where('calendarDate', '=', date)
                 // These bounds contain `date` in every time zone, and narrow the scan of the user's history.
                 .where('checkIns.createdAt', '>=', addCalendarDays(date, -1))
