@@ -10,6 +10,7 @@ async function createConversation(employee, reader) {
         message: 'My manager shouts at me in meetings, and I dread every morning.',
         readerIds: [reader.user.id],
         callbackPhone: '07700 900123',
+        isMailEnabled: false,
         countryCode: 'GB',
         isMailEnabled: false,
     });
