@@ -53,5 +53,7 @@ export const errorBodySchema = z.object({
     message: z.string(),
     /** Refines `user_removed`. */
     reason: z.literal('organisation_deleted').optional().catch(undefined),
+    /** With `import_unreadable`, the row of an unbalanced quote; with `import_encoding_invalid`, that of the team. */
+    rowNumber: z.int().optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -10,7 +10,8 @@ export class ApiError extends Error {
         readonly code: ErrorCode,
         message: string = code,
         readonly retryAfterSeconds: number | null = null,
-        readonly reason?: ErrorBody['reason']
+        readonly reason?: ErrorBody['reason'],
+        readonly rowNumber?: number
     ) {
         super(message);
     }
@@ -38,5 +39,5 @@ export function createResponseError(route: RouteDefinition, response: AxiosRespo
     if (!body)
         return new NetworkError(`${route.method} ${route.path} returned ${response.status} without an error body`);
     const retryAfterSeconds = Number(response.headers['retry-after']) || null;
-    return new ApiError(response.status, body.code, body.message, retryAfterSeconds, body.reason);
+    return new ApiError(response.status, body.code, body.message, retryAfterSeconds, body.reason, body.rowNumber);
 }
