@@ -31,6 +31,7 @@ export const ERROR_STATUSES = {
     already_signed_off: 409,
     risk_reopened: 409,
     risk_changed: 409,
+    open_action_exists: 409,
     request_closed: 409,
     limit_reached: 409,
     team_name_taken: 409,
