@@ -24,10 +24,10 @@ test('list and entry', async ({ openApp, owner, employee, addMember }) => {
         await createCheckIn(await addMember(name), { workingSafely: false });
     }
     const page = await openApp(owner);
-    await page.getByText('See everyone on the list').waitFor();
+    await page.getByRole('button', { name: /^May need support.*Employee 1/s }).waitFor();
     await captureScreen(page, 'signals/dashboard');
 
-    await pressButtons(page, 'See everyone on the list');
+    await pressButtons(page, 'May need support');
     await page.getByText('Employee 4').waitFor();
     await captureScreen(page, 'signals/list');
 
