@@ -16,6 +16,7 @@ export * from './rules/scoring.ts';
 export * from './rules/signals.ts';
 export * from './rules/video.ts';
 export * from './schemas/assessment.ts';
+export * from './schemas/audit-labels.ts';
 export * from './schemas/audit.ts';
 export * from './schemas/check-in.ts';
 export * from './schemas/common.ts';

@@ -107,6 +107,7 @@ export const AUTHORISATION_MATRIX = {
     ],
 
     listInvites: [allowAdministrators(200)],
+    listLeavers: [allowAdministrators(200), () => ({ query: { email: 'invited@example.com' } })],
     createInvite: [allowAdministrators(201), createBodyRequest({ email: 'invited@example.com', role: 'admin' })],
     resendInvite: [allowItsAdministrators(200), createRecordRequest('invite')],
     revokeInvite: [allowItsAdministrators(204), createRecordRequest('invite')],

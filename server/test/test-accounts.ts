@@ -1,7 +1,7 @@
 import { apiRoutes, type AdminScope, type Language, type Role, type User } from '@nookwell/contract';
 import type { Clock } from '../src/clock.ts';
 import type { Database } from '../src/database/connection.ts';
-import { findPersonId } from '../src/modules/accounts/members/claim-email.ts';
+import { listRemovedUsers } from '../src/modules/accounts/members/leavers.ts';
 import { createSession } from '../src/modules/accounts/sign-in/sessions.ts';
 import { createTestClient } from './test-client.ts';
 
@@ -46,7 +46,8 @@ export function createAccountFactory(serverUrl: string, database: Database, cloc
                 displayName,
                 language: 'en',
                 createdAt: clock.now().toISOString(),
-                personId: await findPersonId(database, orgId, fields.email ?? email),
+                // A removed user's address adds that person again.
+                personId: (await listRemovedUsers(database, orgId, fields.email ?? email))[0]?.personId,
                 ...fields,
             })
             .returning(['id', 'email'])

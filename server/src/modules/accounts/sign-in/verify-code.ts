@@ -1,4 +1,4 @@
-import { TEXT_LIMITS, type apiRoutes, type ParsedRouteRequest, type User } from '@nookwell/contract';
+import type { apiRoutes, ParsedRouteRequest, User } from '@nookwell/contract';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { ApiError } from '../../../http/errors.ts';
@@ -37,11 +37,10 @@ export async function attemptCode(
 
 /** A member who repeats the invite that they joined with, after a lost response or on a second phone, signs in. */
 async function resolveUser(transaction: Database, verification: Verification, now: Date): Promise<User | null> {
-    const { email, inviteCode, language } = verification;
+    const { email, inviteCode, displayName, language } = verification;
     const user = (await findActiveUser(transaction, email)) ?? null;
     if (!inviteCode || (user && (await hasRedeemedInvite(transaction, user.id, inviteCode)))) return user;
 
-    const displayName = verification.displayName ?? email.slice(0, Math.min(email.indexOf('@'), TEXT_LIMITS.name));
     return redeemInvite(transaction, { email, inviteCode, displayName, language }, now);
 }
 
