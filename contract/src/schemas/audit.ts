@@ -54,7 +54,7 @@ export const auditEventSchema = z.object({
     type: auditEventTypeSchema,
     /** The name at the time. Null when that person has deleted their account. */
     actorName: z.string().nullable(),
-    /** Identifies the actor whatever name they chose: an address is verified, and never changes. */
+    /** Identifies the actor whatever name they chose: it is their current, verified address. */
     actorEmail: z.string().nullable().default(null),
     subjectName: z.string().nullable(),
     /** The new role, an invited address, a count, or the text or title of the edited content. */
