@@ -36,7 +36,7 @@ test('invites a person', async ({ openApp, server, owner, createEmail }) => {
     await getTextbox(page, 'E-mail address').fill(email);
     await pressButtons(page, 'Send invite', 'Done');
 
-    await expect(page.getByRole('radio', { name: 'Invited 1' })).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Not joined 1' })).toBeVisible();
     await expect.poll(() => server.mailer.getMailsTo(email)).toHaveLength(1);
 });
 
@@ -46,7 +46,7 @@ test('resends an invite', async ({ openApp, server, owner, createEmail }) => {
     await expect.poll(() => server.mailer.getMailsTo(email)).toHaveLength(1);
     const page = await openApp(owner);
     await openTab(page, 'People');
-    await page.getByRole('radio', { name: 'Invited 1' }).click();
+    await page.getByRole('radio', { name: 'Not joined 1' }).click();
 
     await pressButtons(page, email, 'Resend invite');
 
@@ -58,7 +58,7 @@ test('revokes an invite', async ({ openApp, owner, createEmail }) => {
     await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
     const page = await openApp(owner);
     await openTab(page, 'People');
-    await page.getByRole('radio', { name: 'Invited 1' }).click();
+    await page.getByRole('radio', { name: 'Not joined 1' }).click();
 
     await pressButtons(page, email, 'Revoke invite');
     await confirmDialog(page, 'Revoke');

@@ -12,7 +12,7 @@ test('directory', async ({ openApp, seededOrganisation }) => {
     await page.getByRole('button', { name: /^Administrator/ }).waitFor();
     await captureScreen(page, 'people/list');
 
-    await page.getByRole('radio', { name: 'Invited' }).click();
+    await page.getByRole('radio', { name: 'Not joined' }).click();
     await page.getByRole('button', { name: 'invited1' }).waitFor();
     await captureScreen(page, 'people/invites');
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { createPageSchema, idParamsSchema } from '../schemas/common.ts';
+import { createPageSchema, emailSchema, idParamsSchema } from '../schemas/common.ts';
 import {
     importLayoutSchema,
     importSelectionSchema,
@@ -8,6 +8,7 @@ import {
     inviteImportResultSchema,
     inviteInputSchema,
     inviteSchema,
+    leaverSchema,
 } from '../schemas/invite.ts';
 import { membershipSchema, peopleQuerySchema } from '../schemas/user.ts';
 import type { RouteTable } from './route-definition.ts';
@@ -31,6 +32,15 @@ export const inviteRoutes = {
         query: peopleQuerySchema.omit({ filter: true }),
         status: 200,
         response: createPageSchema(inviteSchema),
+    },
+    listLeavers: {
+        method: 'GET',
+        path: '/invites/leavers',
+        summary: 'List the removed people who had an address, last removed first',
+        requiredRole: 'admin',
+        query: z.object({ email: emailSchema }),
+        status: 200,
+        response: createPageSchema(leaverSchema),
     },
     createInvite: {
         method: 'POST',

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { adminScopeSchema, emailSchema, languageSchema, nameSchema, timestampSchema } from './common.ts';
+import { adminScopeSchema, emailSchema, idSchema, languageSchema, nameSchema, timestampSchema } from './common.ts';
 import { normalisePastedText } from './text.ts';
 
 export const INVITE_CODE_LENGTH = 8;
@@ -36,6 +36,8 @@ export const inviteSchema = z.object({
     expiresAt: timestampSchema,
     usedBy: z.string().nullable(),
     mailStatus: z.enum(['pending', 'sent', 'failed']),
+    /** Whether the invite is for a removed person who had the address. Null if it does not say. */
+    isReturning: z.boolean().nullable().default(null),
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
@@ -44,7 +46,17 @@ export const inviteInputSchema = z.object({
     role: grantableRoleSchema,
     /** Only the owner may set it. */
     adminScope: adminScopeSchema.optional(),
+    /**
+     * The removed user whose records the invited person gets, or null for someone new. If it is omitted, they get the
+     * records of a removed user who had the address only by joining under that user's name.
+     */
+    returningUserId: idSchema.nullable().optional(),
 });
+export type InviteInput = z.infer<typeof inviteInputSchema>;
+
+/** A removed person, by their latest membership. */
+export const leaverSchema = z.object({ id: z.string(), displayName: z.string(), removedAt: timestampSchema });
+export type Leaver = z.infer<typeof leaverSchema>;
 
 export const inviteAcceptanceSchema = z.object({
     inviteCode: inviteCodeSchema,

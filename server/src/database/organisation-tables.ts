@@ -87,6 +87,9 @@ interface InvitesTable {
     invitedBy: string | null;
     /** Passes to the user on joining. */
     teamId: string | null;
+    /** Null if the inviter did not say whether a removed person who had the address is returning. */
+    isReturning: boolean | null;
+    returningUserId: string | null;
     createdAt: string;
     expiresAt: string;
     usedBy: string | null;

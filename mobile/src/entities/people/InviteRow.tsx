@@ -26,7 +26,9 @@ export function InviteRow({ invite, onPress }: { invite: Omit<Invite, 'code'>; o
     return (
         <Row
             title={formatEmail(invite.email)}
-            subtitle={`${roleLabel} · ${t(`invite.status.${status}`)}`}
+            subtitle={[roleLabel, invite.isReturning && t('returning.label'), t(`invite.status.${status}`)]
+                .filter(Boolean)
+                .join(' · ')}
             leading={<Icon {...STATUS_ICONS[status]} />}
             hasChevron={false}
             onPress={onPress}

@@ -1,14 +1,15 @@
 import { RoleChoices } from '@entities/people/RoleChoices';
-import { inviteInputSchema, type GrantableRole, type Invite } from '@nookwell/contract';
+import { inviteInputSchema, type GrantableRole, type Invite, type InviteInput } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { hasErrorCode } from '@shared/api/errors';
 import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
-import { useCreateInvite } from '@shared/hooks/people/use-invites';
+import { useCreateInvite, useLeaverLookup } from '@shared/hooks/people/use-invites';
 import { useMe } from '@shared/hooks/session';
 import { Button, ErrorNotice, FormTextField, Row, RowGroup, Screen, SectionHeading, Text } from '@shared/ui';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ReturningPersonSheet } from './ReturningPersonSheet';
 
 const isAlreadyMemberError = (error: unknown) => hasErrorCode(error, 'already_member');
 
@@ -25,17 +26,25 @@ export function InviteForm({
     const { field: roleField } = useController({ control: form.control, name: 'role' });
     const { field: scopeField } = useController({ control: form.control, name: 'adminScope' });
     const isOwner = useMe().user.role === 'owner';
+    const leaverLookup = useLeaverLookup();
     const inviteMutation = useCreateInvite();
+    const isSending = leaverLookup.isPending || inviteMutation.isPending;
+    const error = leaverLookup.error ?? inviteMutation.error;
     useDiscardGuard(Boolean(form.formState.dirtyFields.email));
 
-    const sendInvite = form.handleSubmit(({ adminScope, ...recipient }) => {
-        if (inviteMutation.isPending) return;
-        const body = recipient.role === 'admin' ? { ...recipient, adminScope } : recipient;
-        inviteMutation.mutate(body, {
+    function sendInvite({ adminScope, ...recipient }: InviteInput) {
+        leaverLookup.reset();
+        inviteMutation.mutate(recipient.role === 'admin' ? { ...recipient, adminScope } : recipient, {
             onSuccess: onInvited,
-            onError: error =>
-                isAlreadyMemberError(error) && form.setError('email', { message: t('invite.alreadyMember') }),
+            onError: inviteError =>
+                isAlreadyMemberError(inviteError) && form.setError('email', { message: t('invite.alreadyMember') }),
         });
+    }
+
+    const submitForm = form.handleSubmit(recipient => {
+        if (isSending) return;
+        inviteMutation.reset();
+        leaverLookup.mutate(recipient, { onSuccess: leavers => leavers.length === 0 && sendInvite(recipient) });
     });
 
     return (
@@ -43,8 +52,8 @@ export function InviteForm({
             title={t('invite.title')}
             footer={
                 <>
-                    <ErrorNotice error={isAlreadyMemberError(inviteMutation.error) ? null : inviteMutation.error} />
-                    <Button label={t('invite.send')} isLoading={inviteMutation.isPending} onPress={sendInvite} />
+                    <ErrorNotice error={isAlreadyMemberError(error) ? null : error} />
+                    <Button label={t('invite.send')} isLoading={isSending} onPress={submitForm} />
                 </>
             }
         >
@@ -76,6 +85,13 @@ export function InviteForm({
                     onPress={() => navigation.navigate('BulkInvite')}
                 />
             </RowGroup>
+            {leaverLookup.isSuccess && leaverLookup.data.length > 0 && (
+                <ReturningPersonSheet
+                    leavers={leaverLookup.data}
+                    onConfirm={returningUserId => sendInvite({ ...leaverLookup.variables, returningUserId })}
+                    onClose={leaverLookup.reset}
+                />
+            )}
         </Screen>
     );
 }

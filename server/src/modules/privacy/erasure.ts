@@ -2,6 +2,7 @@ import type { AuditEventType } from '@nookwell/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { deleteJobs } from '../../jobs/job-queue.ts';
+import { replaceAuditedAddress, selectOwnInviteIds } from '../accounts/invites/invited-address.ts';
 import { revokeAdministratorGrants } from '../accounts/members/membership-changes.ts';
 import { endSessions } from '../accounts/sign-in/sessions.ts';
 import { deleteUserCodes } from '../accounts/sign-in/sign-in-codes.ts';
@@ -117,13 +118,8 @@ export async function eraseAccount(transaction: Database, { orgId, userIds, crea
             .where('readerIds', '@>', eb => eb.val([userId]))
             .execute();
     }
-    await transaction
-        .updateTable('auditEvents')
-        .set({ detail: null })
-        .where('orgId', '=', orgId)
-        .where('type', '=', 'administrator_invited')
-        .where('detail', '=', user.email)
-        .execute();
-    await transaction.deleteFrom('invites').where('orgId', '=', orgId).where('email', '=', user.email).execute();
+    const holder = { orgId, userIds, email: user.email };
+    await replaceAuditedAddress(transaction, holder, null);
+    await transaction.deleteFrom('invites').where('id', 'in', selectOwnInviteIds(transaction, holder)).execute();
     await transaction.deleteFrom('users').where('id', 'in', userIds).execute();
 }

@@ -1,4 +1,4 @@
-import { apiRoutes, type RouteRequest } from '@nookwell/contract';
+import { apiRoutes, type InviteInput } from '@nookwell/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { callApi } from '@shared/api/http-client';
 import { createApiListQuery, createApiQuery, invalidateRoutes } from '@shared/api/queries';
@@ -35,10 +35,17 @@ export function useInvites(search: string) {
     });
 }
 
+/** A mutation, because the lookup runs on a submit and its result must never come from the cache. */
+export function useLeaverLookup() {
+    return useMutation({
+        mutationFn: async ({ email }: InviteInput) =>
+            (await callApi(apiRoutes.listLeavers, { query: { email } })).items,
+    });
+}
+
 export function useCreateInvite() {
     return useMutation({
-        mutationFn: (body: RouteRequest<typeof apiRoutes.createInvite>['body']) =>
-            callApi(apiRoutes.createInvite, { body }),
+        mutationFn: (body: InviteInput) => callApi(apiRoutes.createInvite, { body }),
         onSuccess: invalidateInvites,
     });
 }

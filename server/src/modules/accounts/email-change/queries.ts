@@ -1,5 +1,7 @@
 import type { Database } from '../../../database/connection.ts';
+import { replaceAuditedAddress, selectOwnInviteIds } from '../invites/invited-address.ts';
 import { isUnused } from '../invites/queries.ts';
+import { deleteUnlinkedSessions } from '../members/claim-email.ts';
 
 interface EmailMove {
     orgId: string;
@@ -17,20 +19,14 @@ interface EmailMove {
 export async function moveEmail(transaction: Database, move: EmailMove): Promise<void> {
     const { orgId, userIds, previousEmail, email, createdAt } = move;
     await transaction.updateTable('users').set({ email }).where('id', 'in', userIds).execute();
-    // A session without an organisation may belong to an earlier holder of the new address.
-    await transaction.deleteFrom('sessions').where('email', '=', email).where('userId', 'is', null).execute();
+    await deleteUnlinkedSessions(transaction, email);
     await transaction.updateTable('sessions').set({ email }).where('userId', 'in', userIds).execute();
 
     const invites = transaction.updateTable('invites').where('orgId', '=', orgId);
     await invites.set({ revokedAt: createdAt }).where('email', 'in', [email, previousEmail]).where(isUnused).execute();
-    await invites.set({ email }).where('email', '=', previousEmail).execute();
-    await transaction
-        .updateTable('auditEvents')
-        .set({ detail: email })
-        .where('orgId', '=', orgId)
-        .where('type', '=', 'administrator_invited')
-        .where('detail', '=', previousEmail)
-        .execute();
+    const holder = { orgId, userIds, email: previousEmail };
+    await invites.set({ email }).where('id', 'in', selectOwnInviteIds(transaction, holder)).execute();
+    await replaceAuditedAddress(transaction, holder, email);
 }
 
 export function listEmailChanges(database: Database, userIds: string[]) {

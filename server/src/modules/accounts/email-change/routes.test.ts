@@ -33,7 +33,7 @@ async function signIn(email) {
 async function joinByInvite(owner, email, role = 'employee') {
     const invite = await owner.callApi(apiRoutes.createInvite, { body: { email, role } });
     const client = await server.signInAsVerified(email);
-    const body = { inviteCode: invite.code, displayName: 'Joined' };
+    const body = { inviteCode: invite.code, displayName: 'Anna Smith' };
     return { ...client, user: (await client.callApi(apiRoutes.acceptInvite, { body })).user };
 }
 
@@ -43,7 +43,7 @@ async function listDownloadedNotes(member) {
 
 async function createEmployee() {
     const organisation = await server.createOrganisation();
-    return { ...organisation, employee: await organisation.addEmployee() };
+    return { ...organisation, employee: await organisation.addEmployee({ displayName: 'Anna Smith' }) };
 }
 
 /** The employee checked in with the note "Earlier", and was then removed. */

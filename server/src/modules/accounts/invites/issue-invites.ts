@@ -23,6 +23,8 @@ export interface Recipient {
     adminScope?: AdminScope;
     /** Defaults to the team of the invite that this one replaces. */
     teamId?: string | null;
+    /** Null for someone new, which is also the default if the invite that this one replaces said so. */
+    returningUserId?: string | null;
 }
 
 export function getInviteExpiry(now: Date): string {
@@ -48,19 +50,25 @@ async function insertInvites(
     recipients: Recipient[],
     now: Date
 ): Promise<string[]> {
-    const rows = recipients.map(({ email, role, adminScope = 'all', teamId }) => ({
+    const rows = recipients.map(({ email, role, adminScope = 'all', teamId, returningUserId }) => ({
         email,
         role,
         admin_scope: adminScope,
         team_id: teamId,
+        is_returning: returningUserId === undefined ? null : returningUserId !== null,
+        returning_user_id: returningUserId,
         code: generateCode(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH),
     }));
     const { rows: invites } = await sql<{ id: string; email: string }>`
-        insert into invites (org_id, code, email, role, admin_scope, team_id, language, invited_by, created_at, expires_at)
-        select inviter.org_id, recipient.code, recipient.email, recipient.role, recipient.admin_scope, recipient.team_id,
-            inviter.language, inviter.id, ${now.toISOString()}, ${getInviteExpiry(now)}
-        from json_to_recordset(${JSON.stringify(rows)})
-            as recipient (email text, role user_role, admin_scope admin_scope, team_id uuid, code text)
+        insert into invites (
+            email, role, admin_scope, team_id, is_returning, returning_user_id, code,
+            org_id, language, invited_by, created_at, expires_at
+        )
+        select recipient.*, inviter.org_id, inviter.language, inviter.id, ${now.toISOString()}, ${getInviteExpiry(now)}
+        from json_to_recordset(${JSON.stringify(rows)}) as recipient (
+            email text, role user_role, admin_scope admin_scope, team_id uuid,
+            is_returning boolean, returning_user_id uuid, code text
+        )
         join users as inviter on inviter.id = ${caller.userId}
         on conflict (code) do nothing
         returning id, email
@@ -87,7 +95,7 @@ export async function issueInvites(
         .where('orgId', '=', caller.orgId)
         .where('email', 'in', sql<string>`(select unnest(${recipients.map(recipient => recipient.email)}::text[]))`)
         .where(isUnused)
-        .returning(['email', 'teamId', 'adminScope'])
+        .returning(['email', 'teamId', 'adminScope', 'isReturning'])
         .execute();
 
     const { unusedCount } = await selectUnusedInvites(transaction, caller.orgId)
@@ -101,6 +109,8 @@ export async function issueInvites(
     const completeRecipients = recipients.map(recipient => {
         const replacedInvite = replacedInvitesByEmail.get(recipient.email);
         return {
+            // A user id is not inherited, since the address may have passed to someone else meanwhile.
+            returningUserId: replacedInvite?.isReturning === false ? null : undefined,
             ...recipient,
             teamId: recipient.teamId ?? replacedInvite?.teamId,
             adminScope: caller.role === 'owner' ? recipient.adminScope : replacedInvite?.adminScope,

@@ -18,6 +18,7 @@ export const INVITE_COLUMNS = [
     'expiresAt',
     'usedBy',
     'mailStatus',
+    'isReturning',
 ] as const;
 
 const emailKeySchema = z.tuple([z.string()]);

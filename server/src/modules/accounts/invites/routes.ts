@@ -2,6 +2,7 @@ import { apiRoutes } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import { registerRoute } from '../../../http/register-route.ts';
+import { getDistinctPeople, listRemovedUsers } from '../members/leavers.ts';
 import { listInvites, listReceivedInvites } from './queries.ts';
 import { acceptInvite, createInvite, getInviteDelivery, resendInvite, revokeInvite } from './service.ts';
 
@@ -9,6 +10,11 @@ export function registerInviteRoutes(app: FastifyInstance, dependencies: ServerD
     const { database, clock } = dependencies;
 
     registerRoute(app, apiRoutes.listInvites, ({ caller, query }) => listInvites(database, caller.orgId, query));
+
+    registerRoute(app, apiRoutes.listLeavers, async ({ caller, query }) => ({
+        items: getDistinctPeople(await listRemovedUsers(database, caller.orgId, query.email)),
+        nextCursor: null,
+    }));
 
     registerRoute(app, apiRoutes.createInvite, ({ caller, body, reply }) =>
         createInvite(dependencies, { ...caller, ipAddress: reply.request.ip }, body)

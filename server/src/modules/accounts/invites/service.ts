@@ -7,6 +7,8 @@ import type { MemberCaller, VerifiedCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { getBulkMailForecast } from '../../../mail/outbox.ts';
 import { lockEmail } from '../sign-in/lock-email.ts';
+import { deleteUnlinkedSessions } from '../members/claim-email.ts';
+import { listRemovedUsers } from '../members/leavers.ts';
 import { findActiveUser } from '../members/queries.ts';
 import { lockOrganisation } from '../organisations/lock-organisation.ts';
 import { getOrganisation } from '../organisations/queries.ts';
@@ -20,6 +22,19 @@ function createNotFoundError(inviteId: string): ApiError {
     return new ApiError('not_found', `invite ${inviteId} does not exist, or is used or revoked`);
 }
 
+/** Validates `returningUserId`, and signs out the other removed people, who could otherwise accept the invite. */
+async function applyReturningUser(transaction: Database, orgId: string, { email, returningUserId }: Recipient) {
+    if (returningUserId === undefined) return;
+    const removedUsers = await listRemovedUsers(transaction, orgId, email);
+    const returningUser = removedUsers.find(user => user.id === returningUserId);
+    if (returningUserId && !returningUser) {
+        throw new ApiError('invalid_request', `returningUserId ${returningUserId} is no removed user with that email`);
+    }
+    if (removedUsers.some(user => user.personId !== returningUser?.personId)) {
+        await deleteUnlinkedSessions(transaction, email);
+    }
+}
+
 /** Membership of another organisation is not revealed: that address is invited like any other. */
 export function createInvite(
     dependencies: ServerDependencies,
@@ -31,10 +46,12 @@ export function createInvite(
         if (recipient.adminScope && recipient.role !== 'admin') {
             throw new ApiError('invalid_request', 'adminScope requires role admin');
         }
+        const inviteIds = await issueInvites(transaction, caller, [recipient], dependencies.clock.now());
+        // Checked after `issueInvites`, which waits for a concurrent redemption of the invite that it replaces.
         if ((await findActiveUser(transaction, recipient.email))?.orgId === caller.orgId) {
             throw new ApiError('already_member', 'the address belongs to a member of the organisation');
         }
-        const inviteIds = await issueInvites(transaction, caller, [recipient], dependencies.clock.now());
+        await applyReturningUser(transaction, caller.orgId, recipient);
         await enqueueInviteMails(dependencies, transaction, caller, inviteIds);
         return transaction
             .selectFrom('invites')
@@ -97,12 +114,12 @@ export async function getInviteDelivery(
 
 export function acceptInvite(
     { database, clock }: ServerDependencies,
-    { email }: VerifiedCaller,
+    { email, sessionId }: VerifiedCaller,
     acceptance: ParsedRouteRequest<typeof apiRoutes.acceptInvite>['body']
 ): Promise<Membership> {
     return database.transaction().execute(async transaction => {
         await lockEmail(transaction, email);
-        const user = await redeemInvite(transaction, { email, ...acceptance }, clock.now());
+        const user = await redeemInvite(transaction, { email, sessionId, ...acceptance }, clock.now());
         return { organisation: await getOrganisation(transaction, user.orgId), user };
     });
 }

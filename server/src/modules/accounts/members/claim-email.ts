@@ -19,15 +19,9 @@ export async function claimEmail(transaction: Database, email: string): Promise<
         .execute();
 }
 
-/** The `personId` of the removed user who had `email` last. Whoever joins with that address is the same person. */
-export async function findPersonId(database: Database, orgId: string, email: string): Promise<string | undefined> {
-    const user = await database
-        .selectFrom('users')
-        .select('personId')
-        .where('orgId', '=', orgId)
-        .where('email', '=', email)
-        .where('removedAt', 'is not', null)
-        .orderBy('removedAt', 'desc')
-        .executeTakeFirst();
-    return user?.personId;
+/** Deletes the sessions of `email` that have no organisation. They may belong to an earlier holder of the address. */
+export async function deleteUnlinkedSessions(transaction: Database, email: string, keptSessionId?: string) {
+    let query = transaction.deleteFrom('sessions').where('email', '=', email).where('userId', 'is', null);
+    if (keptSessionId) query = query.where('id', '<>', keptSessionId);
+    await query.execute();
 }

@@ -6,11 +6,10 @@ import { ApiError } from '../../../http/errors.ts';
 import { enqueueJobs } from '../../../jobs/job-queue.ts';
 import { recordReplayableChange } from '../../audit/replay-log/replayable-change.ts';
 import { isUnused } from '../invites/queries.ts';
+import { isSameName } from '../members/is-same-name.ts';
 import { deletionQueue } from './jobs.ts';
 import { lockOrganisation } from './lock-organisation.ts';
 import { getOrganisation } from './queries.ts';
-
-const nameCollator = new Intl.Collator('en', { sensitivity: 'accent' });
 
 /**
  * Ends all access at once, and writes to no user's row. A job deletes the users and their records, of which a large
@@ -44,9 +43,4 @@ export function deleteOrganisation(
         await applyOrganisationDeletion(jobQueue, transaction, change);
         await recordReplayableChange(transaction, logger, { type: 'organisation_deleted', ...change });
     });
-}
-
-/** Ignores case, and the typographic apostrophe that a phone's keyboard substitutes. */
-function isSameName(name: string, typedName: string): boolean {
-    return nameCollator.compare(name.replaceAll('\u2019', "'"), typedName.replaceAll('\u2019', "'")) === 0;
 }
