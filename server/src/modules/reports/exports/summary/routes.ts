@@ -1,12 +1,11 @@
 import { apiRoutes, getCalendarDate } from '@nookwell/contract';
 import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../../dependencies.ts';
-import { ApiError } from '../../../../http/errors.ts';
 import { registerRoute } from '../../../../http/register-route.ts';
 import { getUser } from '../../../accounts/members/queries.ts';
 import { getOrganisation } from '../../../accounts/organisations/queries.ts';
+import { getTeam } from '../../../accounts/teams/queries.ts';
 import { recordAuditEvent } from '../../../audit/audit-log/record-audit-event.ts';
-import { findTeamName } from '../find-team-name.ts';
 import { renderReport } from '../pdf/render-report.ts';
 import { composeSummary } from './compose-summary.ts';
 import { getSummaryFigures } from './figures.ts';
@@ -15,10 +14,8 @@ import { getSummaryFigures } from './figures.ts';
 export function registerSummaryRoute(app: FastifyInstance, { database, clock }: ServerDependencies): void {
     registerRoute(app, apiRoutes.exportComplianceSummary, async ({ caller, query, reply }) => {
         const now = clock.now();
-        const teamName = await findTeamName(database, caller.orgId, query.teamId);
-        // Zeros for a merged or deleted team would read as a clean record.
-        if (query.teamId && !teamName) throw new ApiError('not_found', `teamId ${query.teamId} does not exist`);
-
+        // A merged or deleted team is a 404, since its zeros would state that nothing happened.
+        const teamName = query.teamId && (await getTeam(database, caller.orgId, query.teamId)).name;
         const content = composeSummary({
             ...query,
             ...(await getSummaryFigures(database, caller, query, now)),

@@ -15,11 +15,11 @@ describe.each([...PERSON_ROUTES, apiRoutes.exportIncidents, apiRoutes.exportAudi
         expect(await downloadRows(owner, route, { teamId: sales.id })).toMatchObject([{ Team: 'Sales' }]);
     });
 
-    it("selects nothing for another organisation's team", async () => {
+    it("returns 404 for another organisation's team", async () => {
         const { sales } = await createTeamsWithRecords(server);
         const { owner } = await createTeamsWithRecords(server);
 
-        expect(await downloadRows(owner, route, { teamId: sales.id })).toEqual([]);
+        expect((await owner.requestRoute(route, { query: { teamId: sales.id } })).status).toBe(404);
     });
 
     it('names the team in the audit log', async () => {

@@ -5,8 +5,8 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerDependencies } from '../../../../dependencies.ts';
 import { registerRoute } from '../../../../http/register-route.ts';
 import { getUser } from '../../../accounts/members/queries.ts';
+import { getTeam } from '../../../accounts/teams/queries.ts';
 import { recordAuditEvent } from '../../../audit/audit-log/record-audit-event.ts';
-import { findTeamName } from '../find-team-name.ts';
 import { generateCsv } from '../formats/csv.ts';
 import { createTable } from '../formats/table.ts';
 import { generateWorkbook } from '../formats/workbook.ts';
@@ -30,10 +30,12 @@ export function registerTableRoutes(app: FastifyInstance, { database, clock }: S
         for (const route of routes) {
             registerRoute(app, route, async ({ caller, query, reply }) => {
                 const { language } = await getUser(database, caller, caller.userId);
+                // A merged or deleted team is a 404, since its empty table would state that nothing happened.
+                const teamName = query.teamId && (await getTeam(database, caller.orgId, query.teamId)).name;
                 await recordAuditEvent(database, {
                     caller,
                     type: tableExport.auditEventType,
-                    detail: await findTeamName(database, caller.orgId, query.teamId),
+                    detail: teamName,
                     createdAt: clock.now().toISOString(),
                 });
                 const table = createTable({ database, clock, caller, t: getMessages(language), ...query }, tableExport);
@@ -41,7 +43,10 @@ export function registerTableRoutes(app: FastifyInstance, { database, clock }: S
                 if (isCsv) reply.type('text/csv; charset=utf-8');
                 reply.header('content-disposition', `attachment; filename="${basename(route.path)}"`);
                 const chunks = isCsv ? generateCsv(table, language) : generateWorkbook(table);
-                return Readable.from(chunks, { objectMode: false });
+                return Readable.from(chunks, { objectMode: false }).on('error', () => {
+                    // An HTTP/1.0 proxy takes a normal close for the end of the file.
+                    if (reply.raw.headersSent) reply.raw.socket?.resetAndDestroy();
+                });
             });
         }
     }
