@@ -2,9 +2,9 @@ import { getCalendarDate } from '@nookwell/contract';
 import { setTeamFilter } from '@shared/hooks/teams/use-teams';
 import { getPresetPeriod } from '@shared/lib/exports/periods';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createPage } from '../../test/fake-api';
+import { createApiError, createPage, RawResponse } from '../../test/fake-api';
 import { createTestId } from '../../test/fake-session';
-import { renderScreen } from '../../test/render-screen';
+import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
 import { fillField, pressButton } from '../../test/user-actions';
 import { ExportsScreen } from './ExportsScreen';
 
@@ -74,6 +74,37 @@ test('offers a retry and shares nothing when the download fails', async () => {
 
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
     expect(services.files.shareFile).not.toHaveBeenCalled();
+});
+
+test("shares nothing when a proxy's page arrives in place of the file", async () => {
+    const { services } = await renderExports({ exportPeopleWorkbook: new RawResponse(502, BYTES) });
+
+    await pressButton('Export People');
+
+    expect(services.files.shareFile).not.toHaveBeenCalled();
+});
+
+test('shares nothing when the download ends after the screen has closed', async () => {
+    const download = Promise.withResolvers();
+    const { services } = await renderExports({ exportPeopleWorkbook: () => download.promise });
+    await pressButton('Export People');
+    await pressButton('Back');
+
+    download.resolve(BYTES);
+    await flushPendingUpdates();
+
+    expect(services.files.shareFile).not.toHaveBeenCalled();
+});
+
+test('drops the filter of a team that another administrator has deleted', async () => {
+    setTeamFilter(TEAM.id);
+    const { api } = await renderExports({ exportPeopleWorkbook: createApiError('not_found') });
+    api.setResponses({ listTeams: createPage([]) });
+
+    await pressButton('Export People');
+
+    expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
+    expect(screen.queryByText(TEAM.name)).toBeNull();
 });
 
 test("moves the summary's start when an earlier end is picked", async () => {

@@ -1,4 +1,4 @@
-import { ExportList } from '@widgets/reports/ExportList';
+import { ExportList } from '@widgets/exports/ExportList';
 
 export function ExportsScreen() {
     return <ExportList />;

@@ -1,9 +1,9 @@
+import { DateTimeRow } from '@features/incidents/DateTimeRow';
 import { getCalendarDate, type Team } from '@nookwell/contract';
-import { useDeviceServices } from '@shared/context/device-services';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { useSummaryExport, type Period } from '@shared/hooks/reports/use-export';
+import { useSummaryExport } from '@shared/hooks/exports/use-export';
 import { useMe } from '@shared/hooks/session';
-import { getPresetPeriod, PERIOD_PRESETS, type PeriodPreset } from '@shared/lib/exports/periods';
+import { getPresetPeriod, PERIOD_PRESETS, type Period, type PeriodPreset } from '@shared/lib/exports/periods';
 import { Chips, ErrorNotice, Row, RowGroup, SectionHeading } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ import { ExportButton } from './ExportButton';
 export function SummaryExport({ team }: { team: Team | undefined }) {
     const { t } = useTranslation('exports');
     const { formatDateWithYear } = useFormatters();
-    const { DateTimeInput } = useDeviceServices();
     const today = getCalendarDate(new Date(), useMe().organisation.checkInSchedule.timezone);
     const [selection, setSelection] = useState<PeriodPreset | Period>('last12Months');
     const isPreset = typeof selection === 'string';
@@ -38,17 +37,12 @@ export function SummaryExport({ team }: { team: Team | undefined }) {
             <RowGroup footer={t('summary.footer')}>
                 {!isPreset &&
                     (['from', 'to'] as const).map(key => (
-                        <Row
+                        <DateTimeRow
                             key={key}
-                            title={t(`period.${key}`)}
-                            trailing={
-                                <DateTimeInput
-                                    mode="date"
-                                    label={t(`period.${key}`)}
-                                    value={period[key]}
-                                    onChange={date => setDate(key, date)}
-                                />
-                            }
+                            mode="date"
+                            label={t(`period.${key}`)}
+                            value={period[key]}
+                            onChange={date => setDate(key, date)}
                         />
                     ))}
                 <Row

@@ -1,5 +1,5 @@
 import type { Team } from '@nookwell/contract';
-import { useTableExport, type TableFormat, type TableName } from '@shared/hooks/reports/use-export';
+import { useTableExport, type TableFormat, type TableName } from '@shared/hooks/exports/use-export';
 import { useHasScope } from '@shared/hooks/session';
 import { ErrorNotice, Row, RowGroup, SectionHeading, SegmentedControl, SwitchRow, type IconName } from '@shared/ui';
 import { useState } from 'react';

@@ -1,5 +1,7 @@
 import { addCalendarDays } from '@nookwell/contract';
-import type { Period } from '@shared/hooks/reports/use-export';
+
+/** Inclusive calendar dates. */
+export type Period = { from: string; to: string };
 
 export const PERIOD_PRESETS = ['last12Months', 'thisYear', 'lastYear'] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
