@@ -52,7 +52,7 @@ export const incidentRoutes = {
     updateIncident: {
         method: 'PUT',
         path: '/incidents/:id',
-        summary: "Replace an accident record's follow-up. The report itself never changes",
+        summary: "Replace an accident record's follow-up, and correct its kind, date or time",
         requiredRole: 'admin',
         requiredScope: 'workstation',
         params: idParamsSchema,

@@ -35,6 +35,9 @@ export const incidentSchema = z.object({
     /** The zone in which `occurredAt` was entered, and `calendarDate` is its date. */
     timezone: z.string(),
     calendarDate: z.string(),
+    /** The reported values. Both are null unless a correction differs from them. */
+    originalKind: incidentKindSchema.nullable().default(null),
+    originalOccurredAt: timestampSchema.nullable().default(null),
     location: z.string().nullable(),
     description: z.string(),
     injury: z.string().nullable(),
@@ -74,6 +77,10 @@ export const incidentInputSchema = z.object({
 export type IncidentInput = z.input<typeof incidentInputSchema>;
 
 export const incidentFollowUpSchema = z.object({
+    /** `kind`, `calendarDate` and `time` correct the report, in its time zone. An omitted one is unchanged. */
+    kind: incidentKindSchema.optional(),
+    calendarDate: calendarDateSchema.optional(),
+    time: z.iso.time({ precision: -1 }).optional(),
     firstDayOff: optionalDateSchema,
     /** Null while the person is still off. */
     lastDayOff: optionalDateSchema,

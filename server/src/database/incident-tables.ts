@@ -17,6 +17,9 @@ interface IncidentsTable {
     /** The zone in which `occurredAt` was entered, and `calendarDate` is its date. */
     timezone: string;
     calendarDate: string;
+    /** The reported values. Both are null unless a correction differs from them. */
+    originalKind: IncidentKind | null;
+    originalOccurredAt: string | null;
     location: string | null;
     description: string;
     injury: string | null;

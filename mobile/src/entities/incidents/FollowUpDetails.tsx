@@ -1,13 +1,13 @@
 import { countDaysOff, type Incident } from '@nookwell/contract';
-import { useIncidentToday } from '@shared/hooks/incidents/use-incidents';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { useTranslation } from 'react-i18next';
 import { DetailList } from './DetailList';
 
 export function FollowUpDetails({ incident }: { incident: Incident }) {
     const { t } = useTranslation('incidents');
     const { formatDate } = useFormatters();
-    const count = countDaysOff(incident, useIncidentToday(incident));
+    const count = countDaysOff(incident, useCurrentTime());
     const { firstDayOff, lastDayOff, reportedOn } = incident;
     const absenceText =
         firstDayOff &&

@@ -1,6 +1,6 @@
 import { getIncidentGuidance, type Incident } from '@nookwell/contract';
-import { useIncidentToday } from '@shared/hooks/incidents/use-incidents';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { Badge, Card, Hint, SectionHeading, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { View } from 'react-native';
 export function GuidanceList({ incident }: { incident: Incident }) {
     const { t } = useTranslation('incidents');
     const { formatDate } = useFormatters();
-    const guidance = getIncidentGuidance(incident, useIncidentToday(incident));
+    const guidance = getIncidentGuidance(incident, useCurrentTime());
 
     return (
         <>

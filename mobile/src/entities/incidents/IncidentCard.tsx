@@ -18,11 +18,15 @@ export function IncidentCard({ report, badge, children }: IncidentCardProps) {
     const { t } = useTranslation('incidents');
     const { formatDate, formatTime, formatZonedTime } = useFormatters();
     const deviceTimeZone = useDeviceTimeZone();
-    const { occurredAt, timezone } = report;
-    const timeText =
+    const { timezone } = report;
+    const formatOccurrence = (instant: string) =>
         typeof timezone === 'string' && timezone !== deviceTimeZone
-            ? `${formatDate(getCalendarDate(occurredAt, timezone))}, ${formatZonedTime(occurredAt, timezone)} (${timezone})`
-            : `${formatDate(occurredAt)}, ${formatTime(occurredAt)}`;
+            ? `${formatDate(getCalendarDate(instant, timezone))}, ${formatZonedTime(instant, timezone)} (${timezone})`
+            : `${formatDate(instant)}, ${formatTime(instant)}`;
+    const originalText =
+        'id' in report && report.originalKind && report.originalOccurredAt
+            ? `${t(`kind.${report.originalKind}`)} · ${formatOccurrence(report.originalOccurredAt)}`
+            : null;
 
     return (
         <Card className="gap-3">
@@ -32,13 +36,14 @@ export function IncidentCard({ report, badge, children }: IncidentCardProps) {
                         {t(`kind.${report.kind}`)}
                     </Text>
                     <Text variant="caption" tone="muted">
-                        {timeText}
+                        {formatOccurrence(report.occurredAt)}
                     </Text>
                 </View>
                 {badge}
             </View>
             <DetailList
                 details={[
+                    [t('fields.original'), originalText],
                     [t('fields.location'), report.location],
                     [t('fields.description'), report.description],
                     [t('fields.injury'), report.injury],

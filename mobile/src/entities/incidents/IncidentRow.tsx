@@ -1,14 +1,14 @@
 import { countDaysOff, getIncidentGuidance, type Incident } from '@nookwell/contract';
-import { useIncidentToday } from '@shared/hooks/incidents/use-incidents';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { Badge, Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 export function IncidentRow({ incident, onPress }: { incident: Incident; onPress: () => void }) {
     const { t } = useTranslation('incidents');
     const { formatShortDate } = useFormatters();
-    const today = useIncidentToday(incident);
-    const count = countDaysOff(incident, today);
+    const now = useCurrentTime();
+    const count = countDaysOff(incident, now);
     const subtitle = [
         t(`kind.${incident.kind}`),
         formatShortDate(incident.calendarDate),
@@ -20,7 +20,7 @@ export function IncidentRow({ incident, onPress }: { incident: Incident; onPress
         if (incident.reportStatus === 'reported') return <Badge icon="check" label={t('reportStatus.reported')} />;
         const needsDecision =
             incident.reportStatus === 'undecided' &&
-            getIncidentGuidance(incident, today).some(({ isThresholdExceeded }) => isThresholdExceeded);
+            getIncidentGuidance(incident, now).some(({ isThresholdExceeded }) => isThresholdExceeded);
         return needsDecision && <Badge tone="warning" icon="alert-triangle" label={t('list.checkRules')} />;
     }
 

@@ -3,7 +3,10 @@ import { EditorScreen } from '@features/editors/EditorScreen';
 import {
     countDaysOff,
     findInvalidFollowUpDate,
+    getCalendarDate,
+    getIncidentTime,
     incidentFollowUpSchema,
+    incidentKindSchema,
     incidentReportStatusSchema,
     TEXT_LIMITS,
     type Incident,
@@ -11,8 +14,9 @@ import {
     type IncidentReportStatus,
 } from '@nookwell/contract';
 import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
-import { followUpApi, useIncidentToday } from '@shared/hooks/incidents/use-incidents';
+import { followUpApi } from '@shared/hooks/incidents/use-incidents';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useCurrentTime } from '@shared/hooks/use-current-time';
 import {
     Choice,
     ChoiceGroup,
@@ -21,6 +25,7 @@ import {
     Hint,
     RowGroup,
     SectionHeading,
+    SegmentedControl,
     SwitchRow,
     Text,
 } from '@shared/ui';
@@ -28,10 +33,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeRow } from './DateTimeRow';
 
-type DateField = 'firstDayOff' | 'lastDayOff' | 'reportedOn';
+type DateField = 'calendarDate' | 'firstDayOff' | 'lastDayOff' | 'reportedOn';
 
-function createFormSchema({ calendarDate }: Incident) {
+function createFormSchema(incident: Incident) {
     return incidentFollowUpSchema
+        .required({ kind: true, calendarDate: true, time: true })
         .transform(values =>
             // The form hides these fields for another status.
             values.reportStatus === 'reported'
@@ -39,14 +45,17 @@ function createFormSchema({ calendarDate }: Incident) {
                 : { ...values, reportedOn: null, reportMethod: null, reportReference: null }
         )
         .superRefine((values, context) => {
-            const field = findInvalidFollowUpDate(values, calendarDate);
+            const field = findInvalidFollowUpDate(incident, values);
             if (field) context.addIssue({ code: 'custom', path: [field], message: `${field} is out of order` });
         });
 }
 
 function getFormValues(incident: Incident) {
-    const { firstDayOff, lastDayOff, reportStatus, reportedOn } = incident;
+    const { kind, calendarDate, firstDayOff, lastDayOff, reportStatus, reportedOn } = incident;
     return {
+        kind,
+        calendarDate,
+        time: getIncidentTime(incident),
         firstDayOff,
         lastDayOff,
         cause: incident.cause ?? '',
@@ -60,9 +69,10 @@ function getFormValues(incident: Incident) {
 
 export function FollowUpForm({ incident }: { incident: Incident }) {
     const { t } = useTranslation('incidents');
-    const { formatDate } = useFormatters();
-    const today = useIncidentToday(incident);
-    const { calendarDate } = incident;
+    const { formatDate, formatClockTime } = useFormatters();
+    const { timezone } = incident;
+    const now = useCurrentTime();
+    const today = getCalendarDate(now, timezone);
     const editor = useScreenEditor({
         record: incident,
         api: followUpApi,
@@ -71,13 +81,16 @@ export function FollowUpForm({ incident }: { incident: Incident }) {
         savedMessage: t('followUp.saved'),
     });
     const { control, setValue, trigger, formState } = editor.form;
-    const [firstDayOff = null, lastDayOff = null, reportStatus, reportedOn] = useWatch({
+    const [kind, calendarDate, time, firstDayOff = null, lastDayOff = null, reportStatus, reportedOn] = useWatch({
         control,
-        name: ['firstDayOff', 'lastDayOff', 'reportStatus', 'reportedOn'],
+        name: ['kind', 'calendarDate', 'time', 'firstDayOff', 'lastDayOff', 'reportStatus', 'reportedOn'],
     });
 
     const formatOptionalDate = (date: string | null) => (date ? formatDate(date) : '');
-    const fields: FieldDescriptions<IncidentFollowUp> = {
+    const fields: FieldDescriptions<Required<IncidentFollowUp>> = {
+        kind: { label: t('fields.kind'), format: value => t(`kind.${value}`) },
+        calendarDate: { label: t('fields.date'), format: formatDate },
+        time: { label: t('fields.time'), format: formatClockTime },
         firstDayOff: { label: t('fields.firstDayOff'), format: formatOptionalDate },
         lastDayOff: { label: t('fields.lastDayOff'), format: formatOptionalDate },
         cause: { label: t('fields.cause') },
@@ -88,8 +101,8 @@ export function FollowUpForm({ incident }: { incident: Incident }) {
         reportReference: { label: t('fields.reportReference') },
     };
 
-    function setDate(name: DateField, date: string | null) {
-        setValue(name, date, { shouldDirty: true });
+    function setDate(name: DateField | 'time', value: string | null) {
+        setValue(name, value, { shouldDirty: true });
         if (formState.isSubmitted) void trigger();
     }
 
@@ -103,7 +116,7 @@ export function FollowUpForm({ incident }: { incident: Incident }) {
         if (status === 'reported' && !reportedOn) setDate('reportedOn', today);
     }
 
-    const renderDateRow = (name: DateField, value: string, minimum: string) => (
+    const renderDateRow = (name: DateField, value: string, minimum?: string) => (
         <DateTimeRow
             mode="date"
             label={fields[name].label}
@@ -124,11 +137,27 @@ export function FollowUpForm({ incident }: { incident: Incident }) {
             maxCharacters={isMultiline ? TEXT_LIMITS.note : TEXT_LIMITS.title}
         />
     );
-    const count = countDaysOff({ calendarDate, firstDayOff, lastDayOff }, today);
+    const count = countDaysOff({ calendarDate, timezone, firstDayOff, lastDayOff }, now);
 
     return (
         <EditorScreen title={t('followUp.title')} editor={editor} fields={fields}>
             <Text variant="heading">{incident.personName}</Text>
+            <SegmentedControl
+                label={fields.kind.label}
+                options={incidentKindSchema.options.map(value => ({ value, label: t(`kind.${value}`) }))}
+                value={kind}
+                onChange={value => setValue('kind', value, { shouldDirty: true })}
+            />
+            <RowGroup footer={t('followUp.correctionHint', { timezone })}>
+                {renderDateRow('calendarDate', calendarDate)}
+                <DateTimeRow
+                    mode="time"
+                    label={fields.time.label}
+                    value={time}
+                    onChange={value => setDate('time', value)}
+                />
+            </RowGroup>
+            {renderDateError('calendarDate')}
             <RowGroup footer={firstDayOff ? t('followUp.counted', { days: t('dayCount', { count }) }) : undefined}>
                 <SwitchRow
                     title={t('followUp.hasAbsence')}

@@ -1,4 +1,4 @@
-import { apiRoutes, getCalendarDate, type Incident, type IncidentFollowUp } from '@nookwell/contract';
+import { apiRoutes, type Incident, type IncidentFollowUp } from '@nookwell/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { callApi } from '@shared/api/http-client';
 import { createApiListQuery, createApiQuery, invalidateRoutes } from '@shared/api/queries';
@@ -6,7 +6,6 @@ import { useFreshRecord } from '@shared/hooks/editors/use-fresh-record';
 import { usePendingItems, useRejectedItems } from '@shared/hooks/offline-queue';
 import { useHasScope } from '@shared/hooks/session';
 import { useTeamFilter } from '@shared/hooks/teams/use-teams';
-import { useCurrentTime } from '@shared/hooks/use-current-time';
 import type { RecordApi } from '@shared/lib/editors/record-writer';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
@@ -68,8 +67,3 @@ export const followUpApi: RecordApi<Incident, IncidentFollowUp> = {
     updateRecord: ({ id }, body) => callApi(apiRoutes.updateIncident, { params: { id }, body }),
     refreshQueries: () => invalidateRoutes(apiRoutes.getIncident, apiRoutes.listIncidents, apiRoutes.countIncidents),
 };
-
-/** The current date where the incident happened, so that every reader counts the same days. */
-export function useIncidentToday({ timezone }: Pick<Incident, 'timezone'>): string {
-    return getCalendarDate(useCurrentTime(), timezone);
-}

@@ -86,6 +86,15 @@ describe('recording for someone', () => {
         expect(auditEvent).toMatchObject({ type: 'incident_recorded', subjectName: 'Injured Person' });
     });
 
+    it('accepts a removed person', async () => {
+        const { owner, employee } = await createFixture();
+        await owner.callApi(apiRoutes.removePerson, { params: employee.user });
+
+        expect(await createIncident(owner, { userId: employee.user.id })).toMatchObject({
+            personName: 'Injured Person',
+        });
+    });
+
     it('requires the workstation scope in the same organisation', async () => {
         const { employee, addEmployee, addAdministrator } = await createFixture();
         const callers = [
@@ -164,6 +173,64 @@ describe('follow-up', () => {
         const { status } = await requestUpdate(owner, await createIncident(employee), { firstDayOff: '2026-11-30' });
 
         expect(status).toBe(400);
+    });
+});
+
+describe('correction', () => {
+    const CORRECTION = { kind: 'near_miss', calendarDate: '2026-11-29', time: '08:00' };
+    const ORIGINAL_FIELDS = { originalKind: 'injury', originalOccurredAt: INCIDENT_INPUT.occurredAt };
+
+    it("reads the date and time in the incident's time zone", async () => {
+        const { owner, employee } = await createFixture();
+
+        await requestUpdate(owner, await createIncident(employee, { timezone: 'Asia/Tokyo' }), CORRECTION);
+
+        expect(await listIncidents(employee)).toMatchObject([
+            { kind: 'near_miss', calendarDate: '2026-11-29', occurredAt: '2026-11-28T23:00:00.000Z' },
+        ]);
+    });
+
+    it('keeps the reported values through a second correction', async () => {
+        const { owner, employee } = await createFixture();
+        const { id } = await createIncident(employee);
+        await requestUpdate(owner, { id, version: 1 }, CORRECTION);
+
+        await requestUpdate(owner, { id, version: 2 }, { calendarDate: '2026-11-28', description: 'Replaced' });
+
+        expect(await listIncidents(employee)).toMatchObject([
+            { ...ORIGINAL_FIELDS, calendarDate: '2026-11-28', description: 'Tripped' },
+        ]);
+    });
+
+    it('survives a follow-up that omits its fields', async () => {
+        const { owner, employee } = await createFixture();
+        const { id } = await createIncident(employee);
+        await requestUpdate(owner, { id, version: 1 }, CORRECTION);
+
+        await requestUpdate(owner, { id, version: 2 }, { cause: 'A cable' });
+
+        expect(await listIncidents(employee)).toMatchObject([
+            { ...ORIGINAL_FIELDS, kind: 'near_miss', calendarDate: '2026-11-29', cause: 'A cable' },
+        ]);
+    });
+
+    it('is not recorded for the reported kind, date and minute', async () => {
+        const { owner, employee } = await createFixture();
+        const occurredAt = '2026-12-01T00:05:42.000Z';
+        const incident = await createIncident(employee, { occurredAt });
+
+        await requestUpdate(owner, incident, { kind: 'injury', calendarDate: '2026-12-01', time: '00:05' });
+
+        expect(await listIncidents(employee)).toMatchObject([{ occurredAt, originalKind: null, version: 2 }]);
+    });
+
+    it('writes an audit event', async () => {
+        const { owner, employee } = await createFixture();
+
+        await requestUpdate(owner, await createIncident(employee), CORRECTION);
+
+        const [auditEvent] = await listAllPages(owner, apiRoutes.listAuditEvents);
+        expect(auditEvent).toMatchObject({ type: 'incident_updated', subjectName: 'Injured Person' });
     });
 });
 

@@ -1,4 +1,5 @@
 import {
+    applyCorrection,
     findInvalidFollowUpDate,
     getCalendarDate,
     type Incident,
@@ -65,31 +66,42 @@ export function createIncident(
     });
 }
 
+function getCorrectedColumns(incident: Incident, followUp: IncidentFollowUp) {
+    const occurrence = applyCorrection(incident, followUp);
+    const originalKind = incident.originalKind ?? incident.kind;
+    const originalOccurredAt = incident.originalOccurredAt ?? incident.occurredAt;
+    return occurrence.kind === originalKind && occurrence.occurredAt === originalOccurredAt
+        ? { ...occurrence, originalKind: null, originalOccurredAt: null }
+        : { ...occurrence, originalKind, originalOccurredAt };
+}
+
 export function updateFollowUp(
     { database, clock }: ServerDependencies,
     caller: MemberCaller,
     id: string,
-    { version, ...followUp }: IncidentFollowUp & { version: number }
+    body: IncidentFollowUp & { version: number }
 ): Promise<Incident> {
+    const { version, time: _time, ...followUp } = body;
     return database.transaction().execute(async transaction => {
         await lockOrganisation(transaction, caller, 'admin', 'workstation');
-        const { userId, calendarDate, version: storedVersion } = await getIncident(transaction, caller.orgId, id);
-        assertCurrentVersion(storedVersion, version);
-        const invalidField = findInvalidFollowUpDate(followUp, calendarDate);
+        const incident = await getIncident(transaction, caller.orgId, id);
+        assertCurrentVersion(incident.version, version);
+        const invalidField = findInvalidFollowUpDate(incident, body);
         if (invalidField) {
             throw new ApiError(
                 'invalid_request',
-                `${invalidField} is invalid: calendarDate ${calendarDate} <= firstDayOff <= lastDayOff must hold, ` +
+                `${invalidField} is invalid: calendarDate and time must not be after receivedAt, ` +
+                    'calendarDate <= firstDayOff <= lastDayOff must hold, ' +
                     'and reportedOn, from calendarDate on, must be set exactly when reportStatus is reported'
             );
         }
 
         const followedUpAt = clock.now().toISOString();
-        const subjectId = userId ?? undefined;
+        const subjectId = incident.userId ?? undefined;
         await recordAuditEvent(transaction, { caller, type: 'incident_updated', subjectId, createdAt: followedUpAt });
         return transaction
             .updateTable('incidents')
-            .set({ ...followUp, followedUpAt, version: version + 1 })
+            .set({ ...followUp, ...getCorrectedColumns(incident, body), followedUpAt, version: version + 1 })
             .where('id', '=', id)
             .returning(INCIDENT_COLUMNS)
             .executeTakeFirstOrThrow();

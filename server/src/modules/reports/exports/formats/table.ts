@@ -32,6 +32,7 @@ const COLUMN_FORMATS: Partial<Record<MessageKey, ColumnFormat>> = {
     'field.lastDayOff': 'date',
     'field.reportedOn': 'date',
     'field.time': 'dateTime',
+    'field.originalTime': 'dateTime',
     'field.name': 'name',
     'field.email': 'name',
     'field.team': 'name',

@@ -87,6 +87,8 @@ export const MESSAGES_DE = {
     'field.team': 'Team',
     'field.left': 'Ausgeschieden am',
     'field.time': 'Zeitpunkt',
+    'field.originalType': 'Art vor Korrektur',
+    'field.originalTime': 'Zeitpunkt vor Korrektur',
     'field.timezone': 'Zeitzone',
     'field.event': 'Ereignis',
     'field.actor': 'Von',

@@ -87,6 +87,8 @@ export const MESSAGES_EN = {
     'field.team': 'Team',
     'field.left': 'Left on',
     'field.time': 'Date and time',
+    'field.originalType': 'Type before correction',
+    'field.originalTime': 'Time before correction',
     'field.timezone': 'Time zone',
     'field.event': 'Event',
     'field.actor': 'By',

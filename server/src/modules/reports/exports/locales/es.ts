@@ -87,6 +87,8 @@ export const MESSAGES_ES = {
     'field.team': 'Equipo',
     'field.left': 'Fecha de baja',
     'field.time': 'Fecha y hora',
+    'field.originalType': 'Tipo antes de corregir',
+    'field.originalTime': 'Fecha antes de corregir',
     'field.timezone': 'Zona horaria',
     'field.event': 'Evento',
     'field.actor': 'Por',

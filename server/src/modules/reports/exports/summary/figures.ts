@@ -11,7 +11,7 @@ import { isRiskItemConfidential } from '../../../accounts/members/visibility.ts'
 /** `from` and `to` are inclusive calendar dates in the organisation's time zone. */
 export type SummaryFilter = { from: string; to: string; teamId?: string };
 
-type SummaryScope = SummaryFilter & { database: Database; caller: MemberCaller; today: string };
+type SummaryScope = SummaryFilter & { database: Database; caller: MemberCaller; now: Date };
 
 function isInPeriod(column: string, { from, to, caller }: SummaryScope) {
     const start = getZonedInstant(from, '00:00', caller.timezone).toISOString();
@@ -59,7 +59,7 @@ async function getMedianDaysToClose(scope: SummaryScope): Promise<number | null>
 
 function countActions(scope: SummaryScope) {
     const isOpen = sql<SqlBool>`completed_at is null and removed_at is null`;
-    const isOverdue = sql<SqlBool>`${isOpen} and due_date < ${scope.today}`;
+    const isOverdue = sql<SqlBool>`${isOpen} and due_date < ${getCalendarDate(scope.now, scope.caller.timezone)}`;
     return selectRisks(scope)
         .innerJoin('actions', 'actions.riskItemId', 'riskItems.id')
         .select(({ fn }) => [
@@ -89,7 +89,7 @@ async function countIncidents(scope: SummaryScope) {
     const incidents = await scope.database
         .selectFrom('incidents')
         .leftJoin('users', 'users.id', 'incidents.userId')
-        .select(['kind', 'reportStatus', 'calendarDate', 'firstDayOff', 'lastDayOff'])
+        .select(['kind', 'reportStatus', 'calendarDate', 'incidents.timezone', 'firstDayOff', 'lastDayOff'])
         .where('incidents.orgId', '=', scope.caller.orgId)
         .where(isInTeam(scope))
         .where(eb => eb.between('calendarDate', scope.from, scope.to))
@@ -98,7 +98,7 @@ async function countIncidents(scope: SummaryScope) {
         injuryCount: incidents.filter(({ kind }) => kind === 'injury').length,
         nearMissCount: incidents.filter(({ kind }) => kind === 'near_miss').length,
         reportedCount: incidents.filter(({ reportStatus }) => reportStatus === 'reported').length,
-        daysOffCount: incidents.reduce((sum, incident) => sum + countDaysOff(incident, scope.today), 0),
+        daysOffCount: incidents.reduce((sum, incident) => sum + countDaysOff(incident, scope.now), 0),
     };
 }
 
@@ -108,7 +108,7 @@ export function getSummaryFigures(database: Database, caller: MemberCaller, filt
         .transaction()
         .setIsolationLevel('repeatable read')
         .execute(async transaction => {
-            const scope = { ...filter, database: transaction, caller, today: getCalendarDate(now, caller.timezone) };
+            const scope = { ...filter, database: transaction, caller, now };
             return {
                 funnel: await getFunnel(transaction, caller, filter.teamId, now),
                 risks: await countRisks(scope),

@@ -36,6 +36,23 @@ it('gives the time where it happened, the days off and the report', async () => 
     ]);
 });
 
+it('counts an absence without an end up to the date where it happened', async () => {
+    const { owner } = await server.createOrganisation();
+    // At 10:00 UTC on 13 January, it is 14 January on Kiritimati.
+    await insertIncident(server, owner, { timezone: 'Pacific/Kiritimati', firstDayOff: '2027-01-13' });
+
+    expect(await downloadRows(owner, apiRoutes.exportIncidents)).toMatchObject([{ 'Days off': '2' }]);
+});
+
+it('gives the reported type and time of a corrected record', async () => {
+    const { owner } = await server.createOrganisation();
+    await insertIncident(server, owner, { originalKind: 'near_miss', originalOccurredAt: '2027-01-11T08:30:00Z' });
+
+    expect(await downloadRows(owner, apiRoutes.exportIncidents)).toMatchObject([
+        { 'Type before correction': 'Near miss', 'Time before correction': '2027-01-11 09:30:00' },
+    ]);
+});
+
 it('keeps the record and name of a deleted account', async () => {
     const { owner, employee } = await createOrganisationWithIncidents(1);
     await server.database.deleteFrom('users').where('id', '=', employee.user.id).execute();

@@ -1,4 +1,4 @@
-import { countDaysOff, getCalendarDate } from '@nookwell/contract';
+import { countDaysOff } from '@nookwell/contract';
 import { sql } from 'kysely';
 import { recordExport } from '../../../audit/access-history/record-access.ts';
 import {
@@ -20,6 +20,7 @@ function listIncidentsAfter({ database, caller, teamId }: ExportContext, cursor?
         .selectAll('incidents')
         .select(['users.email', selectTeamName('users.teamId')])
         .select(selectLocalTime('occurredAt', sql.ref('incidents.timezone')).as('localTime'))
+        .select(selectLocalTime('originalOccurredAt', sql.ref('incidents.timezone')).as('originalLocalTime'))
         .select(selectCalendarDate('receivedAt', caller.timezone).as('receivedDate'))
         .select(selectCalendarDate('users.removedAt', caller.timezone).as('leftDate'))
         .where('incidents.orgId', '=', caller.orgId)
@@ -37,7 +38,7 @@ function listIncidentsAfter({ database, caller, teamId }: ExportContext, cursor?
 
 type IncidentRow = Awaited<ReturnType<typeof listIncidentsAfter>>[number];
 
-function createCells({ t }: ExportContext, incident: IncidentRow, today: string): Cells {
+function createCells({ t }: ExportContext, incident: IncidentRow, now: Date): Cells {
     return {
         'field.name': incident.personName,
         'field.email': incident.email,
@@ -52,7 +53,7 @@ function createCells({ t }: ExportContext, incident: IncidentRow, today: string)
         'field.recorded': incident.receivedDate,
         'field.firstDayOff': incident.firstDayOff,
         'field.lastDayOff': incident.lastDayOff,
-        'field.daysOff': countDaysOff(incident, today),
+        'field.daysOff': countDaysOff(incident, now),
         'field.cause': incident.cause,
         'field.actionTaken': incident.actionTaken,
         'field.reportStatus': t(`incident.${incident.reportStatus}`),
@@ -61,6 +62,8 @@ function createCells({ t }: ExportContext, incident: IncidentRow, today: string)
         'field.reportReference': incident.reportReference,
         'field.team': incident.teamName,
         'field.left': incident.leftDate,
+        'field.originalType': incident.originalKind && t(`incident.${incident.originalKind}`),
+        'field.originalTime': incident.originalLocalTime,
     };
 }
 
@@ -90,16 +93,18 @@ export const incidentsExport: TableExport = {
         'field.reportReference',
         'field.team',
         'field.left',
+        'field.originalType',
+        'field.originalTime',
     ],
     async *generateBatches(context) {
-        const today = getCalendarDate(context.clock.now(), context.caller.timezone);
+        const now = context.clock.now();
         const recordedIds = new Set<string>();
         for await (const incidents of paginate<IncidentRow>(cursor => listIncidentsAfter(context, cursor))) {
             // A person's incidents can span batches, and one export is one entry in their access history.
             const userIds = incidents.flatMap(({ userId }) => (userId && !recordedIds.has(userId) ? [userId] : []));
             await recordExport(context, context.caller, 'incidents', userIds);
             userIds.forEach(userId => recordedIds.add(userId));
-            yield incidents.map(incident => createCells(context, incident, today));
+            yield incidents.map(incident => createCells(context, incident, now));
         }
     },
 };
