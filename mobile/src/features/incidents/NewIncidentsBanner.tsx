@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useNewIncidentCount } from '@shared/hooks/incidents/use-incidents';
-import { setTeamFilter } from '@shared/hooks/teams/use-teams';
 import { Banner } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
@@ -9,14 +8,12 @@ export function NewIncidentsBanner() {
     const navigation = useNavigation();
     const count = useNewIncidentCount();
     if (!count) return null;
-
-    function openNewIncidents() {
-        // The list must hold every report that was counted.
-        setTeamFilter(undefined);
-        navigation.navigate('Incidents', { filter: 'new' });
-    }
-
     return (
-        <Banner tone="warning" icon="alert-octagon" title={t('list.banner', { count })} onPress={openNewIncidents} />
+        <Banner
+            tone="warning"
+            icon="alert-octagon"
+            title={t('list.banner', { count })}
+            onPress={() => navigation.navigate('Incidents', { filter: 'new' })}
+        />
     );
 }

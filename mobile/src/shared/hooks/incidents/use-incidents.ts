@@ -34,11 +34,11 @@ export function useIncidents(filter: 'all' | 'new') {
     });
 }
 
-/** Of all teams, so that a filter hides no report. Undefined until it has loaded, and outside the `workstation` scope. */
+/** Undefined until it has loaded, and outside the `workstation` scope. */
 export function useNewIncidentCount(): number | undefined {
     const hasScope = useHasScope('workstation');
     const { data } = useQuery({
-        ...createApiQuery(apiRoutes.countIncidents, { query: {} }),
+        ...createApiQuery(apiRoutes.countIncidents, { query: { teamId: useTeamFilter()?.id } }),
         enabled: useIsFocused() && hasScope,
         refetchInterval: POLL_INTERVAL_MS,
     });
