@@ -63,6 +63,9 @@ export const LANGUAGES = ['en', 'de', 'es'] as const;
 export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
 
+/** The regional variant that formats dates and numbers where the reader's own is unknown. */
+export const DEFAULT_LANGUAGE_TAGS: Record<Language, string> = { en: 'en-GB', de: 'de-DE', es: 'es-ES' };
+
 export const RISK_COLOURS = ['red', 'amber', 'green'] as const;
 export const riskColourSchema = z.enum(RISK_COLOURS);
 export type RiskColour = z.infer<typeof riskColourSchema>;

@@ -1,8 +1,9 @@
-import type { Language } from '@nookwell/contract';
-
-const LOCALES: Record<Language, string> = { en: 'en-GB', de: 'de-DE', es: 'es-ES' };
+import { DEFAULT_LANGUAGE_TAGS, type Language } from '@nookwell/contract';
 
 /** For example "13 January 2027". */
 export function formatLongDate(instant: Date | string, language: Language, timezone: string): string {
-    return new Date(instant).toLocaleDateString(LOCALES[language], { dateStyle: 'long', timeZone: timezone });
+    return new Date(instant).toLocaleDateString(DEFAULT_LANGUAGE_TAGS[language], {
+        dateStyle: 'long',
+        timeZone: timezone,
+    });
 }

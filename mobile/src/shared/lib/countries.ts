@@ -2,7 +2,7 @@ import { isCountryCode } from '@nookwell/contract';
 import countryNames from '@shared/config/i18n/country-names.json';
 import type { Language } from '@shared/config/i18n/resources';
 
-import { matchesSearchText, normaliseSearchText } from './search-text';
+import { matchesSearchText, sortSearchResults } from './search-text';
 
 /** By ISO 3166-1 code. From Unicode CLDR 48, under the Unicode License v3. Hermes has no `Intl.DisplayNames`. */
 const COUNTRY_NAMES: Record<string, Record<Language, string>> = countryNames;
@@ -23,13 +23,9 @@ export function getCountryName(countryCode: string, language: Language): string 
     return COUNTRY_NAMES[countryCode]?.[language] ?? countryCode;
 }
 
-/**
- * Returns the codes of the countries whose name in any of the app's languages matches `searchText`. Names in `language`
- * that start with `searchText` come first; the rest are in alphabetical order.
- */
+/** Returns the codes of the countries whose name in any of the app's languages matches `searchText`. */
 export function searchCountries(searchText: string, language: Language): string[] {
-    const prefix = normaliseSearchText(searchText);
-    return Object.entries(COUNTRY_NAMES)
+    const codes = Object.entries(COUNTRY_NAMES)
         .filter(([code]) => isCountryCode(code))
         .filter(([code, names]) =>
             // CLDR abbreviates "Saint".
@@ -38,10 +34,6 @@ export function searchCountries(searchText: string, language: Language): string[
                 searchText
             )
         )
-        .map(([code, names]) => {
-            const name = normaliseSearchText(names[language]);
-            return { code, name, rank: name.startsWith(prefix) ? 0 : 1 };
-        })
-        .sort((first, second) => first.rank - second.rank || (first.name < second.name ? -1 : 1))
-        .map(({ code }) => code);
+        .map(([code]) => code);
+    return sortSearchResults(codes, code => getCountryName(code, language), searchText);
 }

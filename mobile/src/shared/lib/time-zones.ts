@@ -2,7 +2,7 @@ import type { Language } from '@shared/config/i18n/resources';
 import { CITY_NAMES } from '@shared/config/i18n/time-zone-names';
 import rawTimeZones from '@vvo/tzdb/raw-time-zones.json';
 import { getCountryName } from './countries';
-import { matchesSearchText, normaliseSearchText } from './search-text';
+import { matchesSearchText, sortSearchResults } from './search-text';
 
 type TimeZone = (typeof rawTimeZones)[number];
 
@@ -62,20 +62,12 @@ function getSearchTerms(zone: TimeZone, language: Language): string[] {
 
 /**
  * Returns the IANA names of the zones whose name, alias, country, main city or abbreviation matches `searchText`, in
- * English or in `language`. Zones whose own city starts with `searchText` come first; the rest are in alphabetical order.
+ * English or in `language`.
  */
 export function searchTimeZones(searchText: string, language: Language): string[] {
     const names = rawTimeZones
         .filter(zone => matchesSearchText(getSearchTerms(zone, language).join(' '), searchText))
         .map(zone => zone.name);
     if (matchesSearchText('UTC', searchText)) names.push('UTC');
-
-    const prefix = normaliseSearchText(searchText);
-    return names
-        .map(name => {
-            const city = normaliseSearchText(getTimeZoneCity(name, language));
-            return { name, city, rank: city.startsWith(prefix) ? 0 : 1 };
-        })
-        .sort((first, second) => first.rank - second.rank || (first.city < second.city ? -1 : 1))
-        .map(({ name }) => name);
+    return sortSearchResults(names, name => getTimeZoneCity(name, language), searchText);
 }

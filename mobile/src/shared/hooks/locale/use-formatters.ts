@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE_TAGS } from '@nookwell/contract';
 import { i18n } from '@shared/config/i18n';
 import type { Language } from '@shared/config/i18n/resources';
 import { createFormatters } from '@shared/lib/create-formatters';
@@ -7,8 +8,6 @@ import { useSyncExternalStore } from 'react';
 import { useLanguage } from './use-language';
 
 type Formatters = ReturnType<typeof createFormatters>;
-
-const DEFAULT_LANGUAGE_TAGS = { en: 'en-GB', de: 'de-DE', es: 'es-ES' };
 
 // Constructing Intl formats is slow on Hermes, so list rows share one set per language tag.
 const formattersByLanguageTag = new Map<string, Formatters>();
