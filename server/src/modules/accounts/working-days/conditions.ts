@@ -1,7 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 /** For a query on `working_patterns`: true if the row applies to `date`, and makes it a day off. */
-function isDayOff(date: string | Expression<unknown>) {
+export function isDayOff(date: string | Expression<unknown>) {
     return sql<SqlBool>`(
         start_date <= ${date}::date and (end_date is null or end_date > ${date}::date)
         and (away_until >= ${date}::date or extract(isodow from ${date}::date)::smallint <> all (weekdays))
