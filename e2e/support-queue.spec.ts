@@ -11,7 +11,7 @@ test('lists an urgent request before an older normal one', async ({ openApp, own
     await createSupportRequest(employee, { category: 'physical_safety', urgency: 'urgent' });
     const page = await openApp(owner);
 
-    await openTab(page, 'Support, 2 open');
+    await openTab(page, 'Support, 2 waiting');
 
     await expect(page.getByRole('button', { name: /^Employee 1/ })).toHaveText([/Physical safety/, /Workload/]);
 });
@@ -81,7 +81,7 @@ test('shows a new request within 30 seconds when the notification permission is 
 
     await page.clock.fastForward(30_000);
 
-    await expect(page.getByRole('tab', { name: 'Support, 1 open' })).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Support, 1 waiting' })).toBeVisible();
     await expect(page.getByText('1 urgent request is waiting')).toBeVisible();
 });
 

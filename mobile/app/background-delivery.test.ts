@@ -219,6 +219,6 @@ describe('after a cold start in the background', () => {
         AppState.currentState = 'active';
         focusManager.setFocused(true);
         await jest.advanceTimersByTimeAsync(0);
-        expect(useSessionStore.getState()).toMatchObject({ endReason: 'removed', hasErasedSupportRequest: true });
+        expect(useSessionStore.getState()).toMatchObject({ endReason: 'removed', erasedKinds: ['supportRequest'] });
     });
 });

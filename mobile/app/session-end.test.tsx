@@ -1,9 +1,11 @@
 import { updatePreferences } from '@shared/config/preference-store';
+import { enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { refreshMe } from '@shared/lib/session/membership';
 import { signOut } from '@shared/lib/session/session';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createApiError, RawResponse } from '../test/fake-api';
+import { createTestId } from '../test/fake-session';
 import { advanceTime, renderApp } from '../test/render-app';
 import { renderScreen } from '../test/render-screen';
 import { fillField, pressButton } from '../test/user-actions';
@@ -43,6 +45,18 @@ describe('a session that the server ends', () => {
             expect(screen.getByRole('button', { name: /^Call Emergency services/ })).toBeOnTheScreen();
         }
     );
+
+    it('says that an unsent reply reached nobody, and lists the crisis lines', async () => {
+        const { api } = await renderApp();
+        const reply = { params: { id: createTestId(2) }, body: { localId: 'reply', text: 'It is getting worse.' } };
+        await act(() => enqueueItem('authorReply', reply));
+
+        await endSessionWith(api, REMOVAL);
+
+        expect(screen.getByText("Your message wasn't sent")).toBeOnTheScreen();
+        expect(screen.getByText(/It reached nobody/)).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: /^Call Emergency services/ })).toBeOnTheScreen();
+    });
 
     it('mentions no request when only a check-in was unsent', async () => {
         const { api } = await renderApp();

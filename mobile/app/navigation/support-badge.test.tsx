@@ -14,5 +14,5 @@ it('counts each open or unanswered request once', async () => {
 
     await renderApp({ role: 'admin', responses: { listSupportRequests } });
 
-    expect(screen.getByLabelText('Support, 2 open')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Support, 2 waiting')).toBeOnTheScreen();
 });

@@ -8,13 +8,7 @@ import { usePendingItems } from './offline-queue';
 
 export function useSession() {
     return useSessionStore(
-        useShallow(({ status, endReason, unsentItemCount, hasErasedSupportRequest, hasErasedIncident }) => ({
-            status,
-            endReason,
-            unsentItemCount,
-            hasErasedSupportRequest,
-            hasErasedIncident,
-        }))
+        useShallow(({ status, endReason, unsentItemCount, erasedKinds }) => ({ status, endReason, unsentItemCount, erasedKinds }))
     );
 }
 

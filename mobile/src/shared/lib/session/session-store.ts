@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { create } from 'zustand';
 
 import type { SecureStorage } from '@shared/lib/device/types';
+import type { QueueKind } from '@shared/lib/offline-queue/queue-item';
 
 /** The signed-in member's records on the phone. */
 export interface UserData {
@@ -33,10 +34,8 @@ export interface SessionState {
     endReason: 'expired' | 'removed' | 'organisationDeleted' | null;
     /** The number of unsent items stored for the user whose session expired. */
     unsentItemCount: number;
-    /** Whether an unsent support request was erased with a membership that the server ended. */
-    hasErasedSupportRequest: boolean;
-    /** Whether an unsent accident report was erased with a membership, an account or an organisation. */
-    hasErasedIncident: boolean;
+    /** The kinds of the unsent items that were erased with a membership, an account or an organisation. */
+    erasedKinds: QueueKind[];
     hasJustJoined: boolean;
     secureStorage: SecureStorage | null;
     userData: UserData | null;
@@ -51,8 +50,7 @@ export const SIGNED_OUT_STATE: Omit<SessionState, 'secureStorage' | 'userData'> 
     unsupportedTimeZone: null,
     endReason: null,
     unsentItemCount: 0,
-    hasErasedSupportRequest: false,
-    hasErasedIncident: false,
+    erasedKinds: [],
     hasJustJoined: false,
 };
 

@@ -16,13 +16,7 @@ import { closeUserData, openUserData } from './user-data';
 export async function startSession(token: string, options?: { hasJustJoined?: boolean }): Promise<void> {
     await runTransition(async () => {
         await updateCredentials(() => ({ session: { token, userId: null } }));
-        useSessionStore.setState({
-            token,
-            endReason: null,
-            unsentItemCount: 0,
-            hasErasedSupportRequest: false,
-            hasErasedIncident: false,
-        });
+        useSessionStore.setState({ token, endReason: null, unsentItemCount: 0, erasedKinds: [] });
     });
     await refreshMe(options);
 }
@@ -37,17 +31,12 @@ function endSession(endReason: SessionState['endReason'], { isSignOut = false } 
         const isExpired = endReason === 'expired';
         const unsentItems = useOfflineQueueStore.getState().items.filter(item => item.status !== 'sent');
 
-        const unsentItemCount = isExpired ? unsentItems.length : 0;
-        const hasErasedSupportRequest =
-            endReason !== null && !isExpired && unsentItems.some(item => item.kind === 'supportRequest');
-        // A sign-out has already asked about the unsent items.
-        const hasErasedIncident = !isSignOut && !isExpired && unsentItems.some(item => item.kind === 'incident');
         useSessionStore.setState({
             ...SIGNED_OUT_STATE,
             endReason,
-            unsentItemCount,
-            hasErasedSupportRequest,
-            hasErasedIncident,
+            unsentItemCount: isExpired ? unsentItems.length : 0,
+            // A sign-out has already asked about the unsent items.
+            erasedKinds: isExpired || isSignOut ? [] : unsentItems.map(item => item.kind),
         });
         closeUserData();
         queryClient.clear();
