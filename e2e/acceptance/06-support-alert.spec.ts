@@ -37,7 +37,7 @@ test('an urgent request is confirmed once, alerts every administrator device and
     await expect(employeePage.getByRole('alertdialog')).toHaveCount(0);
 
     const [ownerPage, administratorPage] = administratorPages;
-    await ownerPage.getByRole('tab', { name: 'Support, 1 open' }).click();
+    await ownerPage.getByRole('tab', { name: 'Support, 1 waiting' }).click();
     await expect(ownerPage.getByRole('button', { name: /Employee 1.*Mental health/ }).last()).toBeVisible();
 
     await notifications[1].getByRole('button', { name: /urgent/i }).click();

@@ -6,22 +6,23 @@ import { useTranslation } from 'react-i18next';
 /** Shows the `endReason` of the previous session, and what became of its unsent items. */
 export function SessionEndNotice() {
     const { t } = useTranslation('auth');
-    const { endReason, unsentItemCount, hasErasedSupportRequest, hasErasedIncident } = useSession();
+    const { endReason, unsentItemCount, erasedKinds } = useSession();
+    const hasErasedRequest = erasedKinds.includes('supportRequest');
     return (
         <>
-            {hasErasedSupportRequest && (
+            {(hasErasedRequest || erasedKinds.includes('authorReply')) && (
                 <>
                     <Banner
                         isAlert
                         tone="danger"
                         icon="alert-triangle"
-                        title={t('sessionEnd.unsentSupport.title')}
+                        title={t(`sessionEnd.unsentSupport.${hasErasedRequest ? 'title' : 'replyTitle'}`)}
                         message={t('sessionEnd.unsentSupport.message')}
                     />
                     <CrisisLineList hasTitle={false} />
                 </>
             )}
-            {hasErasedIncident && (
+            {erasedKinds.includes('incident') && (
                 <Banner
                     isAlert
                     tone="danger"
