@@ -8,7 +8,12 @@ import { usePendingItems } from './offline-queue';
 
 export function useSession() {
     return useSessionStore(
-        useShallow(({ status, endReason, unsentItemCount, erasedKinds }) => ({ status, endReason, unsentItemCount, erasedKinds }))
+        useShallow(({ status, endReason, unsentItemCount, erasedKinds }) => ({
+            status,
+            endReason,
+            unsentItemCount,
+            erasedKinds,
+        }))
     );
 }
 
