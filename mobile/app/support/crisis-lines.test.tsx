@@ -7,6 +7,7 @@ import { Linking, Platform } from 'react-native';
 
 import { createFakeServices } from '../../test/fake-services';
 import { renderScreen } from '../../test/render-screen';
+import { pressButton } from '../../test/user-actions';
 import { AppProviders } from '../AppProviders';
 import { ErrorBoundary } from '../system/ErrorBoundary';
 import { CrisisLinesScreen } from './CrisisLinesScreen';
@@ -15,8 +16,6 @@ function setPhoneSettings(timeZone: string, regionCode: string | null = 'GB') {
     useCalendars.mockReturnValue([{ timeZone }]);
     useLocales.mockReturnValue([{ languageTag: 'en-GB', languageCode: 'en', regionCode }]);
 }
-
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 
 async function chooseCountry(name: string) {
     await pressButton(/Change country|Choose your country/);
@@ -60,12 +59,15 @@ describe('the country', () => {
 
         expect(screen.getByText('United States')).toBeOnTheScreen();
     });
+});
 
-    it('can be changed after a rendering error', async () => {
+describe('the screen after a rendering error', () => {
+    function FailingScreen() {
+        throw new Error('Rendering failed');
+    }
+
+    beforeEach(async () => {
         jest.spyOn(console, 'error').mockImplementation(() => undefined);
-        function FailingScreen() {
-            throw new Error('Rendering failed');
-        }
         await render(
             <AppProviders services={createFakeServices()}>
                 <ErrorBoundary>
@@ -73,7 +75,13 @@ describe('the country', () => {
                 </ErrorBoundary>
             </AppProviders>
         );
+    });
 
+    it('lists the crisis lines', () => {
+        expect(screen.getByRole('button', { name: /^Call Emergency services/ })).toBeOnTheScreen();
+    });
+
+    it('lists those of another country once it is chosen', async () => {
         await chooseCountry('Portugal');
 
         expect(screen.getByText('Linha Nacional')).toBeOnTheScreen();
