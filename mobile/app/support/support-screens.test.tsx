@@ -212,6 +212,16 @@ describe('outbox', () => {
         expect(screen.getByText('Not sent yet. Nookwell keeps trying.')).toBeOnTheScreen();
     });
 
+    it('reports no failure while the attempt of a manual flush is pending', async () => {
+        const { api } = await renderScreen(OutboxScreen, { beforeRender: attemptRequest });
+        api.setResponses({ createSupportRequest: neverRespond });
+
+        await fireEvent.press(screen.getByRole('button', { name: 'Try sending now' }));
+        await advanceTime(2000);
+
+        expect(screen.getByRole('button', { name: 'Try sending now' })).toBeBusy();
+    });
+
     it('sends queued items on a manual flush', async () => {
         const { api } = await renderScreen(OutboxScreen, { beforeRender: attemptRequest });
         api.setResponses({ createSupportRequest: acceptSupportRequest });

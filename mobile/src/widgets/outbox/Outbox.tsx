@@ -3,14 +3,12 @@ import { UnsentNotificationBanner } from '@features/device/UnsentNotificationBan
 import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useUnsentItems } from '@shared/hooks/offline-queue';
-import { flushOfflineQueue, useOfflineQueueStore } from '@shared/lib/offline-queue/offline-queue';
+import { drainOfflineQueue, useOfflineQueueStore } from '@shared/lib/offline-queue/offline-queue';
 import { getDeliveryStatus, type QueueItem } from '@shared/lib/offline-queue/queue-item';
-import { Button, Card, EmptyState, Hint, Screen, showToast, Text } from '@shared/ui';
+import { Button, Card, EmptyState, Hint, QueryList, Screen, showToast, Text } from '@shared/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
-
-const CONTENT_STYLE = { flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBottom: 24 };
+import { View } from 'react-native';
 
 function getTypedText({ kind, request }: QueueItem): string | null | undefined {
     if (kind === 'checkIn' || kind === 'actionRequest') return request.body.note;
@@ -67,7 +65,7 @@ export function Outbox() {
     const { t } = useTranslation('home');
     const items = useUnsentItems();
     const flushMutation = useMutation({
-        mutationFn: flushOfflineQueue,
+        mutationFn: drainOfflineQueue,
         onSuccess() {
             if (useOfflineQueueStore.getState().items.some(item => item.status === 'queued'))
                 showToast(t('outbox.stillQueued'), 'danger');
@@ -90,21 +88,20 @@ export function Outbox() {
                 )
             }
         >
-            <FlatList
-                tabIndex={0}
-                data={items}
+            <QueryList
+                query={{ data: items, error: null, isFetching: false, refetch: drainOfflineQueue }}
+                layout="cards"
                 keyExtractor={item => String(item.enqueuedAt)}
-                renderItem={({ item }) => <OutboxCard item={item} />}
-                contentContainerStyle={CONTENT_STYLE}
-                ListHeaderComponent={<UnsentNotificationBanner />}
-                ListEmptyComponent={
+                renderItem={item => <OutboxCard item={item} />}
+                header={<UnsentNotificationBanner />}
+                empty={
                     <EmptyState
                         illustration="allClear"
                         title={t('outbox.emptyTitle')}
                         message={t('outbox.emptyMessage')}
                     />
                 }
-                ListFooterComponent={hasQueuedItems ? <Hint text={t('outbox.explanation')} /> : undefined}
+                footer={hasQueuedItems && <Hint text={t('outbox.explanation')} />}
             />
         </Screen>
     );
