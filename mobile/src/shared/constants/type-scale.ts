@@ -15,4 +15,5 @@ export const TYPE_SCALE = {
     label: { fontSize: 15, lineHeight: 20, maxScale: MAX_FONT_SCALE },
     caption: { fontSize: 14, lineHeight: 20, maxScale: MAX_FONT_SCALE },
     footnote: { fontSize: 13, lineHeight: 18, maxScale: MAX_FONT_SCALE },
+    indicator: { fontSize: 13, lineHeight: 18, maxScale: 1.5 },
 } as const;

@@ -1,9 +1,9 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { TYPE_SCALE } from '@shared/constants/type-scale';
 import { useIsOnline } from '@shared/hooks/network';
-import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -17,27 +17,27 @@ export interface ScreenHeaderProps {
     action?: { icon: IconName; label: string; onPress: () => void; isLoading?: boolean; disabled?: boolean };
 }
 
-/** Has a fixed size and lies in the header's bottom padding, so that it never moves the content. */
+/** Its row has the same height online, so that the pill never moves the content. */
 function OfflineIndicator() {
     const { t } = useTranslation();
-    const isLargeText = useIsLargeText();
-    if (useIsOnline()) return null;
+    const isOnline = useIsOnline();
+    const { lineHeight, maxScale } = TYPE_SCALE.indicator;
+    const height = lineHeight * Math.min(useWindowDimensions().fontScale, maxScale);
     return (
-        <View
-            accessible
-            role="status"
-            aria-live="polite"
-            className="absolute bottom-1 h-[18px] flex-row items-center gap-1.5 self-center rounded-full bg-warning-surface px-2.5"
-        >
-            {!isLargeText && <Icon name="wifi-off" size={12} tone="warning" />}
-            <Text
-                variant="footnote"
-                tone="warning"
-                allowFontScaling={false}
-                className="font-semibold text-[13px] leading-[18px]"
-            >
-                {t('states.offline')}
-            </Text>
+        <View className="mb-1 items-center" style={{ height }}>
+            {!isOnline && (
+                <View
+                    accessible
+                    role="status"
+                    aria-live="polite"
+                    className="flex-row items-center gap-1.5 rounded-full bg-warning-surface px-2.5"
+                >
+                    <Icon name="wifi-off" size={12} tone="warning" />
+                    <Text variant="indicator" tone="warning">
+                        {t('states.offline')}
+                    </Text>
+                </View>
+            )}
         </View>
     );
 }
@@ -54,10 +54,9 @@ export function ScreenHeader({ title, leading, onLeadingPress, action }: ScreenH
     const slotClassName = hasButton ? 'h-11 w-11' : 'h-11 w-0';
 
     return (
-        <View className="min-h-6 pb-4.5 pt-1">
-            <OfflineIndicator />
+        <View className="pt-1">
             {(title !== undefined || hasButton) && (
-                <View className="flex-row items-center gap-2 px-4">
+                <View className="-mb-1 flex-row items-center gap-2 px-4">
                     <View className={slotClassName}>
                         {leadingType !== 'none' && (
                             <IconButton
@@ -79,7 +78,7 @@ export function ScreenHeader({ title, leading, onLeadingPress, action }: ScreenH
                             </Text>
                         ) : null}
                         {toast && (
-                            <View className="absolute -bottom-3 -top-3 inset-x-0 justify-center">
+                            <View className="absolute -bottom-1 -top-1 inset-x-0 justify-center">
                                 <Toast {...toast} isCompact />
                             </View>
                         )}
@@ -87,6 +86,7 @@ export function ScreenHeader({ title, leading, onLeadingPress, action }: ScreenH
                     <View className={slotClassName}>{action && <IconButton {...action} />}</View>
                 </View>
             )}
+            <OfflineIndicator />
         </View>
     );
 }

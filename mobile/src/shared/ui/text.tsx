@@ -16,6 +16,7 @@ const VARIANT_CLASS_NAMES = {
     label: 'font-semibold text-label',
     caption: 'font-medium text-caption',
     footnote: 'font-medium text-footnote',
+    indicator: 'font-semibold text-indicator',
 };
 
 interface TextProps extends ComponentProps<typeof NativeText> {

@@ -1,17 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
+import { TYPE_SCALE } from '@shared/constants/type-scale';
 import { announceMessage } from '@shared/lib/accessibility';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { create } from 'zustand';
 import { FadeIn } from './fade-in';
 import { Icon } from './icon';
 import { Text } from './text';
 
 const TOAST_DURATION_MS = 4000;
-/** At most three lines between the header's buttons on a screen 320 wide. */
-const MAX_HEADER_MESSAGE_LENGTH = 40;
+/** The header's buttons and gutters, and the toast's own icon and padding. */
+const HEADER_RESERVED_WIDTH = 186;
+const HEADER_TEXT_HEIGHT = 36;
+/** At font scale 1. It exceeds the font's mean, which allows for wrapping at word boundaries. */
+const CHARACTER_WIDTH = 8;
 
 interface ToastContent {
     message: string;
@@ -40,16 +43,23 @@ export function useToastTimeout(): void {
     }, [toast]);
 }
 
+function estimateHeaderTextHeight(message: string, width: number, fontScale: number): number {
+    const { lineHeight, maxScale } = TYPE_SCALE.indicator;
+    const scale = Math.min(fontScale, maxScale);
+    const lineCount = Math.ceil((message.length * CHARACTER_WIDTH * scale) / (width - HEADER_RESERVED_WIDTH));
+    return lineCount * lineHeight * scale;
+}
+
 /**
- * The toast of the focused screen, if it belongs at `placement`. A short one replaces the title in the header.
+ * The toast of the focused screen, if it belongs at `placement`. One that fits the header replaces its title.
  * Any other gets a row of its own under the body, so neither moves or overlaps the content.
  */
 export function useToast(placement: 'header' | 'bottom', hasTitle: boolean): ToastContent | null {
     const toast = useToastStore(state => state.toast);
     const isFocused = useIsFocused();
-    const isLargeText = useIsLargeText();
+    const { width, fontScale } = useWindowDimensions();
     if (!toast || !isFocused) return null;
-    const fitsHeader = hasTitle && !isLargeText && toast.message.length <= MAX_HEADER_MESSAGE_LENGTH;
+    const fitsHeader = hasTitle && estimateHeaderTextHeight(toast.message, width, fontScale) <= HEADER_TEXT_HEIGHT;
     return fitsHeader === (placement === 'header') ? toast : null;
 }
 
@@ -60,16 +70,11 @@ export function Toast({ message, tone, isCompact = false }: ToastContent & { isC
                 role="status"
                 className={mergeClassNames(
                     'max-w-full flex-row items-center self-center rounded-card bg-foreground',
-                    isCompact ? 'min-h-9 gap-1.5 px-3.5 py-0.5' : 'min-h-12 gap-2.5 px-5 py-3'
+                    isCompact ? 'min-h-9 gap-1.5 px-3.5' : 'min-h-12 gap-2.5 px-5 py-3'
                 )}
             >
                 <Icon name={tone === 'success' ? 'check' : 'alert-circle'} size={isCompact ? 16 : 18} tone="inverse" />
-                <Text
-                    variant={isCompact ? 'footnote' : 'label'}
-                    tone="inverse"
-                    allowFontScaling={!isCompact}
-                    className="shrink font-semibold"
-                >
+                <Text variant={isCompact ? 'indicator' : 'label'} tone="inverse" className="shrink">
                     {message}
                 </Text>
             </View>
