@@ -121,9 +121,14 @@ export const supportRequestInputSchema = z.object({
 });
 export type SupportRequestInput = z.input<typeof supportRequestInputSchema>;
 
+/** How many of the author's replies a reader's screen showed. Without it, all count as seen. */
+const seenReplyCountSchema = z.int32().min(0).optional();
+
 export const supportReplyInputSchema = z.object({
     localId: localIdSchema,
     text: createParagraphSchema(TEXT_LIMITS.supportMessage).min(1),
+    /** A reply of the author's beyond this count still awaits an answer. */
+    seenReplyCount: seenReplyCountSchema,
 });
 
 export const supportReadersInputSchema = z.object({ readerIds: readerIdsSchema });
@@ -138,6 +143,8 @@ export const supportUpdateSchema = z
         adminNote: adminNoteTextSchema,
         /** Identifies `adminNote`: a repeat with the same text adds no second note. */
         localId: localIdSchema,
+        /** A reply of the author's beyond this count refuses the closure with `edit_conflict`. */
+        seenReplyCount: seenReplyCountSchema,
     })
     .partial()
     .refine(update => update.status !== undefined || update.adminNote !== undefined, 'status or adminNote is required');

@@ -102,6 +102,27 @@ describe('a reader', () => {
         return session;
     }
 
+    it("sends with a reply the count of the author's replies on the screen", async () => {
+        const { api } = await sendReaderReply(({ body }) => createReply(body));
+        expect(api.getRequests('createSupportReply')).toMatchObject([{ body: { seenReplyCount: 0 } }]);
+    });
+
+    it('is shown the new message instead of closing over it', async () => {
+        const replies = [createReply({ isFromAuthor: true, text: 'It is getting worse.' })];
+        const { api } = await renderScreen(SupportRequestScreen, {
+            role: 'admin',
+            params: { requestId: request.id },
+            responses: { getSupportRequest: request, updateSupportRequest: createApiError('edit_conflict') },
+        });
+        api.setResponses({ getSupportRequest: { ...request, replies } });
+
+        await pressButton('Close request');
+
+        expect(api.getRequests('updateSupportRequest')).toMatchObject([{ body: { seenReplyCount: 0 } }]);
+        expect(screen.getByText(/they have written again/)).toBeOnTheScreen();
+        expect(screen.getByText('It is getting worse.')).toBeOnTheScreen();
+    });
+
     it('can save a reply that a closure rejected as a private note', async () => {
         const { api } = await sendReaderReply(createApiError('request_closed'));
         await pressButton('Save as a private note');

@@ -1,8 +1,10 @@
 import type { SupportRequest } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
+import { hasErrorCode } from '@shared/api/errors';
+import { countAuthorReplies } from '@shared/hooks/support/use-conversation';
 import { useUpdateSupportRequest } from '@shared/hooks/support-queue/use-support-queue';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
-import { Button, ErrorNotice, showToast } from '@shared/ui';
+import { Banner, Button, ErrorNotice, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 function getCloseMessageKey({ isErasurePending, person }: SupportRequest) {
@@ -38,7 +40,7 @@ export function RequestActions({ request }: { request: SupportRequest }) {
         if (!isConfirmed) return;
         // Success unmounts this component, after which `mutate` would not call its callbacks.
         // `updateMutation.error` holds a failure.
-        updateMutation.mutateAsync({ status: 'closed' }).then(
+        updateMutation.mutateAsync({ status: 'closed', seenReplyCount: countAuthorReplies(request) }).then(
             ({ isErasurePending }) => {
                 showToast(t(isErasurePending ? 'removed.erased' : 'close.success'));
                 if (isErasurePending && navigation.isFocused()) navigation.goBack();
@@ -49,7 +51,11 @@ export function RequestActions({ request }: { request: SupportRequest }) {
 
     return (
         <>
-            <ErrorNotice error={updateMutation.error} />
+            {hasErrorCode(updateMutation.error, 'edit_conflict') ? (
+                <Banner isAlert tone="warning" icon="message-circle" title={t('close.unseenReply')} />
+            ) : (
+                <ErrorNotice error={updateMutation.error} />
+            )}
             {request.status === 'open' && (
                 <Button
                     icon="check"

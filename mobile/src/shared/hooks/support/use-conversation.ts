@@ -14,6 +14,10 @@ export interface ConversationEntry extends Pick<SupportReply, 'senderName' | 'te
     queueItem?: ReplyQueueItem;
 }
 
+export function countAuthorReplies({ replies = [] }: SupportRequest): number {
+    return replies.filter(reply => reply.isFromAuthor).length;
+}
+
 function convertQueueItem(queueItem: ReplyQueueItem): ConversationEntry {
     const { localId, text } = queueItem.request.body;
     const createdAt = new Date(queueItem.enqueuedAt).toISOString();
@@ -39,7 +43,8 @@ export function useConversation(request: SupportRequest, dataUpdatedAt: number) 
     const entries: ConversationEntry[] = [...storedEntries, ...queuedEntries];
 
     function sendReply(text: string): void {
-        void enqueueItem(kind, { params: { id: request.id }, body: { localId: createLocalId(), text } });
+        const body = { localId: createLocalId(), text, seenReplyCount: countAuthorReplies(request) };
+        void enqueueItem(kind, { params: { id: request.id }, body });
     }
 
     return { entries, sendReply };

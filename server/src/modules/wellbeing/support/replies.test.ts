@@ -107,6 +107,29 @@ describe("an author's reply", () => {
         expect(await listAwaitingReply(reader)).toEqual([]);
     });
 
+    it.each([
+        [0, 1],
+        [1, 0],
+    ])("after a reader's reply with seenReplyCount %i, leaves %i listed", async (seenReplyCount, expectedCount) => {
+        const { reader, author, request } = await createComplaint(server);
+        await sendReply(author, request);
+        await sendReply(reader, request, { seenReplyCount });
+        expect(await listAwaitingReply(reader)).toHaveLength(expectedCount);
+    });
+
+    it.each([
+        [0, { code: 'edit_conflict' }],
+        [1, { status: 'closed' }],
+    ])('answers a closure with seenReplyCount %i with %o', async (seenReplyCount, expectedBody) => {
+        const { reader, author, request } = await createComplaint(server);
+        await sendReply(author, request);
+        const response = await reader.requestRoute(apiRoutes.updateSupportRequest, {
+            params: { id: request.id },
+            body: { status: 'closed', seenReplyCount },
+        });
+        expect(response.body).toMatchObject(expectedBody);
+    });
+
     it("is absent from the queue's list, as is the call-back number", async () => {
         const { reader, author, request } = await createComplaint(server, { callbackPhone: '07700 900123' });
         await sendReply(author, request, { text: 'My words' });

@@ -20,6 +20,23 @@ async function assertBelowReplyLimit(transaction: Database, requestId: string): 
     }
 }
 
+/** Whether the author has written more than `seenReplyCount` replies. Requires the request's lock. */
+export async function hasUnseenReply(
+    transaction: Database,
+    requestId: string,
+    seenReplyCount: number | undefined
+): Promise<boolean> {
+    if (seenReplyCount === undefined) return false;
+    const unseenReply = await transaction
+        .selectFrom('supportReplies')
+        .select('id')
+        .where(eb => eb.and({ requestId, isFromAuthor: true }))
+        .offset(seenReplyCount)
+        .limit(1)
+        .executeTakeFirst();
+    return unseenReply !== undefined;
+}
+
 /**
  * A repeated `localId` returns the stored reply, even after the request was closed. A reader's reply acknowledges an
  * open request.
@@ -28,7 +45,7 @@ export function createReply(
     dependencies: ServerDependencies,
     caller: MemberCaller,
     requestId: string,
-    { localId, text }: z.output<typeof supportReplyInputSchema>
+    { localId, text, seenReplyCount }: z.output<typeof supportReplyInputSchema>
 ): Promise<{ supportReply: SupportReply; isRepeat: boolean }> {
     return dependencies.database.transaction().execute(async transaction => {
         const request = await lockRequest(transaction, caller, requestId);
@@ -59,8 +76,9 @@ export function createReply(
             await requestUpdate.set({ authorRepliedAt: createdAt }).execute();
         } else {
             await acknowledgeRequest(transaction, caller, requestId, createdAt);
+            const isAnswered = !(await hasUnseenReply(transaction, requestId, seenReplyCount));
             await requestUpdate
-                .set(eb => ({ authorRepliedAt: null, updateCount: eb('updateCount', '+', 1) }))
+                .set(eb => ({ updateCount: eb('updateCount', '+', 1), ...(isAnswered && { authorRepliedAt: null }) }))
                 .execute();
             await notifyAuthors(transaction, [request]);
         }

@@ -26,6 +26,7 @@ import {
     selectOwnRequests,
 } from './queries.ts';
 import { filterReaderIds, hasReader } from './readers.ts';
+import { hasUnseenReply } from './replies.ts';
 import { acknowledgeRequest, completeClosure, createClosureUpdate } from './status-changes.ts';
 
 type SupportUpdate = z.output<typeof supportUpdateSchema>;
@@ -121,7 +122,7 @@ export function updateSupportRequest(
     dependencies: ServerDependencies,
     caller: MemberCaller,
     requestId: string,
-    { status, adminNote, localId }: SupportUpdate
+    { status, adminNote, localId, seenReplyCount }: SupportUpdate
 ): Promise<SupportRequest> {
     const { database, clock } = dependencies;
     const now = clock.now().toISOString();
@@ -130,6 +131,9 @@ export function updateSupportRequest(
         const newStatus = status === request.status ? undefined : status;
         if (newStatus && request.status === 'closed')
             throw new ApiError('request_closed', 'a closed request does not reopen');
+        if (newStatus === 'closed' && (await hasUnseenReply(transaction, requestId, seenReplyCount))) {
+            throw new ApiError('edit_conflict', `the author has more replies than seenReplyCount ${seenReplyCount}`);
+        }
 
         if (adminNote !== undefined) {
             const author = { authorId: caller.userId, authorName: caller.displayName };
