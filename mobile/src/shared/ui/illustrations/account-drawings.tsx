@@ -30,7 +30,7 @@ export function MailSentDrawing({ colours }: DrawingProps) {
         <>
             {/* Open envelope with a code */}
             <Path d="M88 96l54-42 54 42z" fill={colours.muted} />
-            <Rect x={102} y={52} width={80} height={76} rx={4} fill={colours.background} />
+            <Rect x={102} y={52} width={80} height={90} rx={4} fill={colours.background} />
             <Path d="M114 66h30" />
             <Path d="M117 84h.1M127 84h.1M137 84h.1M147 84h.1M157 84h.1M167 84h.1" strokeWidth={6} />
             <Path d="M88 96l54 36 54-36v60a6 6 0 0 1-6 6H94a6 6 0 0 1-6-6z" fill={colours.background} />

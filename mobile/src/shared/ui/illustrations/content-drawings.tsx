@@ -32,7 +32,7 @@ export function WorkplaceDrawing({ colours }: DrawingProps) {
     return (
         <>
             {/* House */}
-            <Path d="M184 46V26h14v32z" fill={colours.muted} />
+            <Path d="M184 50V26h14v36z" fill={colours.muted} />
             <Path d="M88 162V74l62-50 62 50v88z" fill={colours.background} />
             <Path d="M76 83l74-60 74 60" strokeWidth={4} />
             <Circle cx={150} cy={60} r={10} fill={colours.muted} />
@@ -109,7 +109,7 @@ export function ReviewDrawing({ colours }: DrawingProps) {
     return (
         <>
             {/* Signed report */}
-            <Rect x={92} y={34} width={88} height={120} rx={4} fill={colours.muted} transform="rotate(-7 136 94)" />
+            <Rect x={92} y={34} width={76} height={120} rx={4} fill={colours.muted} transform="rotate(-7 136 94)" />
             <Path
                 d="M108 30h62l22 22v106a4 4 0 0 1-4 4h-80a4 4 0 0 1-4-4V34a4 4 0 0 1 4-4z"
                 fill={colours.background}

@@ -1,8 +1,8 @@
 import { Path, Rect } from 'react-native-svg';
 
-import { BookStack, FloorPlant, Mug } from './drawing-parts';
+import { BookStack, Mug, PottedPlant } from './drawing-parts';
 import type { DrawingProps } from './drawing-props';
-import { FrontFigure, ReachingFigure } from './figure/front-figure';
+import { FrontFigure, UpperBodyFigure } from './figure/front-figure';
 import { Monitor } from './parts/equipment';
 import { Workstation } from './parts/furniture';
 import { Clock, SpeechBubble } from './parts/household';
@@ -31,7 +31,7 @@ export function VideoCallDrawing({ colours }: DrawingProps) {
                 <FrontFigure x={-30} y={-32} scale={0.52} colours={colours} />
                 <FrontFigure x={30} y={-32} scale={0.52} hasShortHair colours={colours} />
             </Monitor>
-            <SpeechBubble x={246} y={34} colours={colours}>
+            <SpeechBubble x={252} y={34} colours={colours}>
                 <Path d="M-8 0h.1M0 0h.1M8 0h.1" stroke={colours.accent} strokeWidth={4} />
             </SpeechBubble>
             <Mug x={208} y={162} colours={colours} />
@@ -43,7 +43,7 @@ export function WorkstationDrawing({ colours }: DrawingProps) {
     return (
         <>
             <Workstation colours={colours} />
-            <Path d="M130 40h42" stroke={colours.accent} strokeDasharray="2 5" />
+            <Path d="M126 38.5h48" stroke={colours.accent} strokeDasharray="2 5" />
         </>
     );
 }
@@ -51,9 +51,9 @@ export function WorkstationDrawing({ colours }: DrawingProps) {
 export function StretchDrawing({ colours }: DrawingProps) {
     return (
         <>
-            <ReachingFigure armAngle={-62} colours={colours} />
-            <Path d="M88 30l-8-5M86 46h-10M212 30l8-5M214 46h10" stroke={colours.accent} />
-            <FloorPlant x={62} y={162} colours={colours} />
+            <UpperBodyFigure x={150} y={162} scale={0.8} armAngle={-58} elbowAngle={-12} colours={colours} />
+            <Path d="M84 26l-8-5M82 42H72M216 26l8-5M218 42h10" stroke={colours.accent} />
+            <PottedPlant x={76} y={162} colours={colours} />
             <Mug x={232} y={162} colours={colours} />
         </>
     );

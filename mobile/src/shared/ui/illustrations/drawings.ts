@@ -127,6 +127,9 @@ export const DRAWINGS = {
 
 export type IllustrationName = keyof typeof DRAWINGS;
 
+/** Views from above. */
+export const FLOORLESS_DRAWING_NAMES: readonly IllustrationName[] = ['inputDevices', 'mouse', 'windows'];
+
 function hasSectionDrawing(section: string): section is keyof typeof SECTION_DRAWINGS {
     return Object.hasOwn(SECTION_DRAWINGS, section);
 }

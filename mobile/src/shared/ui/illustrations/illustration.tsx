@@ -5,7 +5,7 @@ import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 
 import { DRAWING_ASPECT_RATIO, DrawingCanvas } from './drawing-canvas';
-import { DRAWINGS, type IllustrationName } from './drawings';
+import { DRAWINGS, FLOORLESS_DRAWING_NAMES, type IllustrationName } from './drawings';
 
 /** Limits `height` with large text, to leave more of the viewport to the text. */
 const MAX_LARGE_TEXT_HEIGHT = 96;
@@ -27,7 +27,7 @@ export const Illustration = memo(function Illustration({ name, height = 170 }: I
             className="max-w-full self-center"
             style={{ height: drawingHeight, width: drawingHeight * DRAWING_ASPECT_RATIO }}
         >
-            <DrawingCanvas colours={colours}>
+            <DrawingCanvas hasFloor={!FLOORLESS_DRAWING_NAMES.includes(name)} colours={colours}>
                 <Drawing colours={colours} />
             </DrawingCanvas>
         </View>

@@ -58,18 +58,21 @@ export function PeopleDrawing({ colours }: DrawingProps) {
             {/* Left */}
             <Path d="M62 162v-22c0-18 12-26 28-26s28 8 28 26v22z" fill={colours.background} />
             <Path d="M72 106c-6-42 42-42 36 0z" fill={colours.foreground} />
+            <Path d="M85 104v11q5 5 10 0v-11z" fill={colours.background} />
             <Circle cx={90} cy={96} r={13} fill={colours.background} />
             <Path d="M77 94c0-17 26-17 26 0-6-1-11-4-13-7-2 3-7 6-13 7z" fill={colours.foreground} />
             <Path d="M75 142v20M87 103q3 2 6 0M85 97v1M95 97v1" />
             {/* Right */}
             <Path d="M182 162v-22c0-18 12-26 28-26s28 8 28 26v22z" fill={colours.background} />
+            <Path d="M205 104v11q5 5 10 0v-11z" fill={colours.background} />
             <Circle cx={210} cy={76} r={6} fill={colours.foreground} />
             <Circle cx={210} cy={95} r={14} fill={colours.background} />
             <Path d="M196 94c-1-18 29-18 28 0-9 0-16-3-19-7-2 4-5 6-9 7z" fill={colours.foreground} />
             <Path d="M225 142v20M207 102q3 2 6 0M205 96v1M215 96v1" />
             {/* Centre */}
             <Path d="M112 162v-34c0-22 16-32 38-32s38 10 38 32v34z" fill={colours.muted} />
-            <Path d="M128 130v32M172 130v32M139 97l11 12 11-12" />
+            <Path d="M128 130v32M172 130v32" />
+            <Path d="M143 84v13l7 10 7-10V84z" fill={colours.background} />
             <Circle cx={150} cy={72} r={18} fill={colours.background} />
             <Path d="M132 70c-4-24 34-28 36-2-10 1-20-2-25-7-2 5-6 8-11 9z" fill={colours.foreground} />
             <Path d="M146 81q4 3 8 0M143 73v2M157 73v2" />

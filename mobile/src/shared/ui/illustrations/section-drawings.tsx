@@ -2,7 +2,10 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { Cat, FloorPlant, Mug, PottedPlant } from './drawing-parts';
 import type { DrawingProps } from './drawing-props';
-import { Laptop, Monitor } from './parts/equipment';
+import { UpperBodyFigure } from './figure/front-figure';
+import { DeskLamp, Laptop, Monitor, Plug, Socket } from './parts/equipment';
+import { Door, Table } from './parts/furniture';
+import { SmokeAlarm } from './parts/household';
 
 export function DeskDrawing({ colours }: DrawingProps) {
     return (
@@ -37,7 +40,7 @@ export function ChairDrawing({ colours }: DrawingProps) {
             <Circle cx={114} cy={158} r={4} fill={colours.background} />
             <Circle cx={146} cy={158} r={4} fill={colours.background} />
             <Circle cx={178} cy={158} r={4} fill={colours.background} />
-            <Path d="M156 114l12 6h8" />
+            <Path d="M146 114h10l12 6h8" />
             {/* Backrest, seat and armrest */}
             <Path d="M111 68l-6 3c-2 24 0 43 18 43h26" strokeWidth={3} />
             <Path
@@ -79,15 +82,9 @@ export function LightingDrawing({ colours }: DrawingProps) {
             <Path d="M52 35h70M52 44h70M128 26v34" />
             <Path d="M48 24h78M47 101h80" strokeWidth={4} />
             <Circle cx={128} cy={63} r={2.5} fill={colours.foreground} />
-            {/* Task lamp */}
-            <Path d="M232 114l14-42-40-34" strokeWidth={3} />
-            <Circle cx={246} cy={72} r={4} fill={colours.background} />
-            <Circle cx={177} cy={63} r={7} fill={colours.background} />
-            <Path d="M158 50c10-16 26-21 38-13s14 23 3 38z" fill={colours.foreground} transform="translate(2 -4)" />
-            <Path d="M218 120c0-9 28-9 28 0z" fill={colours.muted} />
-            <Path d="M160 68l-20 34M172 78l-8 26M186 80l2 24" stroke={colours.accent} strokeDasharray="2 7" />
-            {/* Desk and notebook */}
-            <Path d="M112 121h150M126 121l-4 41M248 121l4 41" />
+            <DeskLamp x={232} y={120} scale={1.4} colours={colours} />
+            <Path d="M172 62l-22 42M184 70l-16 36M196 76l-8 30" stroke={colours.accent} strokeDasharray="2 7" />
+            <Table x={187} y={162} width={150} height={42} colours={colours} />
             <Path d="M144 120v-5c8-3 15-3 22 1 7-4 14-4 22-1v5z" fill={colours.background} />
         </>
     );
@@ -96,17 +93,9 @@ export function LightingDrawing({ colours }: DrawingProps) {
 export function ElectricalDrawing({ colours }: DrawingProps) {
     return (
         <>
-            {/* Wall socket */}
-            <Rect x={92} y={34} width={62} height={62} rx={12} fill={colours.background} />
-            <Circle cx={123} cy={65} r={20} fill={colours.muted} />
-            <Path d="M115 65h.1M131 65h.1" strokeWidth={6} />
-            <Path d="M123 45v5M123 80v5" />
-            {/* Plug and cable */}
+            <Socket x={123} y={96} scale={1.9} colours={colours} />
             <Path d="M204 108c0 22 42 4 46 26 3 16-22 22-30 12-7-10 8-18 14-8 6 12-16 17-54 17" strokeWidth={3} />
-            <Path d="M196 64V50M212 64V50" strokeWidth={4} />
-            <Rect x={200} y={98} width={8} height={11} rx={2} fill={colours.foreground} />
-            <Path d="M188 69h32v12c0 11-7 18-16 18s-16-7-16-18z" fill={colours.foreground} />
-            <Rect x={184} y={63} width={40} height={7} rx={3} fill={colours.background} />
+            <Plug x={204} y={109} scale={1.4} colours={colours} />
             <Path d="M172 26l-8 14h11l-8 14" stroke={colours.accent} />
             {/* Extension lead */}
             <Rect x={70} y={144} width={112} height={18} rx={7} fill={colours.background} />
@@ -122,18 +111,11 @@ export function ElectricalDrawing({ colours }: DrawingProps) {
 export function FireDrawing({ colours }: DrawingProps) {
     return (
         <>
-            {/* Smoke alarm */}
             <Path d="M104 16h92" />
-            <Path d="M132 28h36l-4 10h-28z" fill={colours.muted} />
-            <Path d="M122 16h56v6a6 6 0 0 1-6 6h-44a6 6 0 0 1-6-6z" fill={colours.background} />
-            <Path d="M144 32v2M150 32v2M156 32v2" />
+            <SmokeAlarm x={150} y={16} colours={colours} />
             <Path d="M139 47c7 5 15 5 22 0M133 55c10 8 24 8 34 0" stroke={colours.accent} />
-            {/* Exit */}
-            <Rect x={60} y={58} width={54} height={104} rx={2} fill={colours.background} />
-            <Rect x={69} y={68} width={36} height={38} rx={2} fill={colours.muted} />
-            <Rect x={69} y={124} width={36} height={28} rx={2} />
-            <Path d="M96 87H79M85 81l-6 6 6 6" />
-            <Circle cx={106} cy={115} r={2} fill={colours.foreground} />
+            <Door x={87} y={162} colours={colours} />
+            <Path d="M96 83H79M85 77l-6 6 6 6" />
             {/* Extinguisher */}
             <Path d="M196 80c-20 0-24 14-24 40" strokeWidth={3} />
             <Path d="M169 120h6l4 18h-14z" fill={colours.muted} />
@@ -150,23 +132,15 @@ export function FireDrawing({ colours }: DrawingProps) {
 export function WellbeingDrawing({ colours }: DrawingProps) {
     return (
         <>
-            <FloorPlant x={60} y={162} colours={colours} />
+            <FloorPlant x={54} y={162} colours={colours} />
             {/* Person sitting cross-legged */}
-            <Rect x={98} y={156} width={104} height={6} rx={3} fill={colours.foreground} />
-            <Path d="M150 56v12" strokeWidth={7} />
-            <Path d="M135 72c-9 8-10 26-14 36l-13 18M165 72c9 8 10 26 14 36l13 18" />
-            <Path d="M150 66c-12 0-19 4-19 14l4 46h30l4-46c0-10-7-14-19-14z" fill={colours.muted} />
+            <Rect x={92} y={156} width={116} height={6} rx={3} fill={colours.foreground} />
             <Path
-                d="M135 124c-14 3-33 8-31 19 2 12 30 11 46 11s44 1 46-11c2-11-17-16-31-19z"
-                fill={colours.background}
+                d="M132 124c-16 2-42 8-40 19 2 12 40 12 58 12s56 0 58-12c2-11-24-17-40-19z"
+                fill={colours.mutedInverse}
             />
-            <Path d="M124 139c14 1 30 7 42 15M176 139c-8 1-17 3-26 7" />
-            <Circle cx={106} cy={128} r={3.5} fill={colours.background} />
-            <Circle cx={194} cy={128} r={3.5} fill={colours.background} />
-            <Circle cx={150} cy={25} r={6} fill={colours.foreground} />
-            <Circle cx={150} cy={45} r={15} fill={colours.background} />
-            <Path d="M135 44c-1-19 31-19 30 0-7-1-12-4-15-8-3 4-8 7-15 8z" fill={colours.foreground} />
-            <Path d="M142 48q2 2 4 0M154 48q2 2 4 0M147 54q3 2 6 0" strokeWidth={1.5} />
+            <Path d="M124 140c14 1 30 7 42 15M176 140c-8 1-17 4-26 7" />
+            <UpperBodyFigure x={150} y={130} scale={0.66} armAngle={72} elbowAngle={-16} colours={colours} />
             <Path d="M200 62c-16-10-14-22-6-22 3 0 5 2 6 5 1-3 3-5 6-5 8 0 10 12-6 22z" stroke={colours.accent} />
             <Mug x={232} y={162} colours={colours} />
             <Path d="M229 140c-4-5 4-7 0-12M235 140c-4-5 4-7 0-12" strokeWidth={1.5} />

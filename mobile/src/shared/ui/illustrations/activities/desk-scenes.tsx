@@ -1,23 +1,40 @@
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
-import { PottedPlant } from '../drawing-parts';
 import type { SceneProps } from '../drawing-props';
 import { interpolateNumber } from '../figure/geometry';
-import { interpolatePose, REACHING_POSE, TYPING_POSE } from '../figure/poses';
+import { FOOTREST_LIFT, FOOTREST_POSE, interpolatePose, REACHING_POSE, TYPING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
-import { Arrow } from '../parts/annotations';
-import { Desk, OfficeChair, SideMonitor, Workstation } from '../parts/furniture';
+import { Arrow, Focus } from '../parts/annotations';
+import { EquippedDesk, Footrest, OfficeChair, Workstation } from '../parts/furniture';
 
-// In each scene, `progress` runs from 0, before the adjustment, to 1, when it is right.
+// In each scene, `progress` runs from 0, before the adjustment, to 1, when it is complete.
 
-const PERCHED_POSE = { ...TYPING_POSE, hipX: 119, leanAngle: 4, wristX: 140 };
+const PERCHED_POSE = { ...TYPING_POSE, hipX: 122, leanAngle: 8 };
+const DANGLING_POSE = { ...FOOTREST_POSE, ankleX: 151, ankleY: 146, footAngle: 18 };
 const LOW_SEAT_LIFT = -9;
 
 export function SitBackScene({ progress, colours }: SceneProps) {
+    // The person slides back in the first half, and pulls the chair in during the second.
+    const slideProgress = Math.min(progress * 2, 1);
+    const pose = interpolatePose(PERCHED_POSE, TYPING_POSE, slideProgress);
+    const deskDistance = interpolateNumber(14, 0, Math.max(progress * 2 - 1, 0));
     return (
         <>
-            <Workstation pose={interpolatePose(PERCHED_POSE, TYPING_POSE, progress)} colours={colours} />
-            <Arrow start={[78, 108]} end={[54, 108]} colours={colours} />
+            <EquippedDesk colours={colours} />
+            <G transform={`translate(${-deskDistance} 0)`}>
+                <OfficeChair colours={colours} />
+                <SideFigure
+                    pose={{
+                        ...pose,
+                        wristX: pose.wristX + deskDistance,
+                        wristAngle: -deskDistance * slideProgress,
+                        ankleX: pose.ankleX + deskDistance / 2,
+                    }}
+                    colours={colours}
+                />
+                <Focus x={97} y={107} radius={9} colours={colours} />
+                <Arrow start={[78, 107]} end={[56, 107]} colours={colours} />
+            </G>
         </>
     );
 }
@@ -31,7 +48,7 @@ export function SeatHeightScene({ progress, colours }: SceneProps) {
                 pose={{ ...TYPING_POSE, hipY: TYPING_POSE.hipY - seatLift, wristAngle: -seatLift * 2 }}
                 colours={colours}
             />
-            <Path d="M44 93h34" stroke={colours.accent} strokeDasharray="2 5" />
+            <Path d="M54 95h72" stroke={colours.accent} strokeDasharray="2 5" />
             <Arrow start={[70, 150]} end={[70, 120]} colours={colours} />
         </>
     );
@@ -40,15 +57,14 @@ export function SeatHeightScene({ progress, colours }: SceneProps) {
 export function FeetScene({ progress, colours }: SceneProps) {
     return (
         <>
+            <Footrest offsetX={interpolateNumber(26, 0, progress)} colours={colours} />
             <Workstation
-                pose={interpolatePose(
-                    { ...TYPING_POSE, ankleX: 133, ankleY: 145, footAngle: 32 },
-                    TYPING_POSE,
-                    progress
-                )}
+                deskLift={FOOTREST_LIFT}
+                seatLift={FOOTREST_LIFT}
+                pose={interpolatePose(DANGLING_POSE, FOOTREST_POSE, progress)}
                 colours={colours}
             />
-            <Arrow start={[182, 124]} end={[182, 150]} colours={colours} />
+            <Arrow start={[204, 138]} end={[180, 138]} colours={colours} />
         </>
     );
 }
@@ -57,29 +73,27 @@ export function BackrestScene({ progress, colours }: SceneProps) {
     return (
         <>
             <Workstation backrestLift={interpolateNumber(14, 0, progress)} colours={colours} />
-            <Arrow start={[50, 92]} end={[78, 92]} colours={colours} />
+            <Focus x={98} y={91} radius={10} colours={colours} />
+            <Arrow start={[70, 64]} end={[70, 100]} isTwoWay colours={colours} />
         </>
     );
 }
 
 export function KeyboardScene({ progress, colours }: SceneProps) {
-    const distance = interpolateNumber(16, 0, progress);
+    const distance = interpolateNumber(14, 0, progress);
     return (
         <>
-            <Desk colours={colours} />
-            <SideMonitor x={177} y={95} colours={colours} />
-            <Path d={`M${142 + distance} 93h18`} strokeWidth={3} />
-            <PottedPlant x={221} y={95} colours={colours} />
-            <OfficeChair colours={colours} />
-            <SideFigure
+            <Workstation
+                keyboardOffsetX={distance}
                 pose={{
                     ...TYPING_POSE,
                     wristX: TYPING_POSE.wristX + distance,
+                    wristAngle: -distance / 2,
                     leanAngle: TYPING_POSE.leanAngle + distance / 3,
                 }}
                 colours={colours}
             />
-            <Arrow start={[168, 76]} end={[144, 76]} colours={colours} />
+            <Arrow start={[168, 74]} end={[144, 74]} colours={colours} />
         </>
     );
 }
@@ -87,8 +101,12 @@ export function KeyboardScene({ progress, colours }: SceneProps) {
 export function ScreenDistanceScene({ progress, colours }: SceneProps) {
     return (
         <>
-            <Workstation pose={interpolatePose(TYPING_POSE, REACHING_POSE, progress)} colours={colours} />
-            <Arrow start={[130, 30]} end={[176, 30]} isTwoWay colours={colours} />
+            <Workstation
+                screenOffsetX={interpolateNumber(10, 0, progress)}
+                pose={interpolatePose(TYPING_POSE, REACHING_POSE, progress)}
+                colours={colours}
+            />
+            <Arrow start={[168, 26]} end={[194, 26]} isTwoWay colours={colours} />
         </>
     );
 }
@@ -97,8 +115,8 @@ export function ScreenHeightScene({ progress, colours }: SceneProps) {
     return (
         <>
             <Workstation screenLift={interpolateNumber(-16, 0, progress)} colours={colours} />
-            <Path d="M130 40h42" stroke={colours.accent} strokeDasharray="2 5" />
-            <Arrow start={[204, 62]} end={[204, 36]} colours={colours} />
+            <Path d="M126 38.5h48" stroke={colours.accent} strokeDasharray="2 5" />
+            <Arrow start={[201, 56]} end={[201, 32]} colours={colours} />
         </>
     );
 }

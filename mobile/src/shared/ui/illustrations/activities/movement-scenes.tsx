@@ -2,26 +2,26 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { FloorPlant } from '../drawing-parts';
 import type { SceneProps } from '../drawing-props';
-import { FrontFigure, ReachingFigure } from '../figure/front-figure';
+import { FrontFigure, UpperBodyFigure } from '../figure/front-figure';
 import { interpolateNumber, movePoint } from '../figure/geometry';
-import { Palm } from '../figure/hands';
-import { SEATED_POSE, STANDING_POSE } from '../figure/poses';
+import { RaisedHand } from '../figure/hands';
+import { getJoints, SEATED_POSE, STANDING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
-import { Arrow } from '../parts/annotations';
+import { Arrow, Focus } from '../parts/annotations';
 import { DiningChair, OfficeChair } from '../parts/furniture';
 import { Placement } from '../parts/placement';
 
 export function ShoulderRollScene({ phase, colours }: SceneProps) {
-    const [shoulderOffsetX, shoulderOffsetY] = movePoint([0, -2], 3.5, 90 - phase * 360);
+    const [shoulderOffsetX, shoulderOffsetY] = movePoint([0, 0], 3, 90 - phase * 360);
+    const pose = { ...SEATED_POSE, leanAngle: 2, hipX: 112, wristX: 133, shoulderOffsetX, shoulderOffsetY };
+    const [shoulderX, shoulderY] = getJoints(pose).shoulder;
     return (
         <>
             <G transform="translate(34 0)">
                 <DiningChair colours={colours} />
-                <SideFigure
-                    pose={{ ...SEATED_POSE, leanAngle: 2, hipX: 112, wristX: 133, shoulderOffsetX, shoulderOffsetY }}
-                    colours={colours}
-                />
-                <Path d="M84 60a13 13 0 1 0-13 8M65 62l6 6-7 4" stroke={colours.accent} />
+                <SideFigure pose={pose} colours={colours} />
+                <Focus x={shoulderX} y={shoulderY} radius={7} colours={colours} />
+                <Path d="M84 56a13 13 0 1 0-13 8M65 58l6 6-7 4" stroke={colours.accent} />
             </G>
             <FloorPlant x={242} y={162} colours={colours} />
         </>
@@ -41,9 +41,9 @@ export function HeadTurnScene({ phase, colours }: SceneProps) {
 export function HandsScene({ progress, colours }: SceneProps) {
     return (
         <>
-            <Palm x={98} y={162} openness={progress} isMirrored colours={colours} />
-            <Palm x={202} y={162} openness={progress} colours={colours} />
-            <Path d="M64 52l-6-8M98 44V34M236 52l6-8M202 44V34" stroke={colours.accent} />
+            <RaisedHand x={98} y={162} openness={progress} isMirrored colours={colours} />
+            <RaisedHand x={202} y={162} openness={progress} colours={colours} />
+            <Arrow start={[150, 56]} end={[150, 92]} isTwoWay colours={colours} />
         </>
     );
 }
@@ -51,8 +51,15 @@ export function HandsScene({ progress, colours }: SceneProps) {
 export function ArmReachScene({ progress, colours }: SceneProps) {
     return (
         <>
-            <ReachingFigure armAngle={interpolateNumber(34, -66, progress)} colours={colours} />
-            <Path d="M58 76q6-24 22-40M72 37l8-1-1 8M242 76q-6-24-22-40M228 37l-8-1 1 8" stroke={colours.accent} />
+            <UpperBodyFigure
+                x={150}
+                y={162}
+                scale={0.8}
+                armAngle={interpolateNumber(36, -62, progress)}
+                elbowAngle={-12}
+                colours={colours}
+            />
+            <Path d="M34 92q2-36 28-62M54 31l8-1-1 8M266 92q-2-36-28-62M246 31l-8-1 1 8" stroke={colours.accent} />
         </>
     );
 }
@@ -68,8 +75,8 @@ export function HeelRaiseScene({ progress, colours }: SceneProps) {
         hipX: ankleX + 2,
         hipY: ankleY - 84,
         wristX: 177,
-        wristY: 60,
-        wristAngle: -20,
+        wristY: 61,
+        wristAngle: -20 - footAngle / 2,
     };
     return (
         <>
@@ -96,7 +103,11 @@ export function DistantGazeScene({ progress, colours }: SceneProps) {
             <Circle cx={246} cy={48} r={12} fill={colours.muted} />
             <Path d="M246 75V50M246 58l5-5" />
             <Path d="M186 103h88" strokeWidth={4} />
-            <Path d={`M96 41H${interpolateNumber(110, 228, progress)}`} stroke={colours.accent} strokeDasharray="2 5" />
+            <Path
+                d={`M92 38.5H${interpolateNumber(110, 228, progress)}`}
+                stroke={colours.accent}
+                strokeDasharray="2 5"
+            />
         </>
     );
 }

@@ -1,23 +1,19 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { DrawingProps } from '../drawing-props';
-import { SEATED_POSE, TYPING_POSE } from '../figure/poses';
+import { FOOTREST_LIFT, FOOTREST_POSE, SEATED_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Arrow, Marker } from '../parts/annotations';
-import { DiningChair, OfficeChair, SideMonitor, Workstation } from '../parts/furniture';
-
-/** On a seat that has been raised to suit a high desk. */
-const FOOTREST_POSE = { ...TYPING_POSE, hipY: 100, wristY: 81.5, ankleX: 156, ankleY: 146.5, footAngle: -10 };
+import { DiningChair, Footrest, Workstation } from '../parts/furniture';
 
 export function ChairHeightDiagram({ colours }: DrawingProps) {
     return (
         <>
             <Workstation colours={colours} />
-            <Path d="M54 93h30" stroke={colours.accent} strokeDasharray="2 5" />
-            <Arrow start={[76, 120]} end={[76, 150]} isTwoWay colours={colours} />
-            <Marker x={70} y={42} letter="A" target={[104, 58]} colours={colours} />
-            <Marker x={42} y={93} letter="B" colours={colours} />
-            <Marker x={56} y={135} letter="C" colours={colours} />
+            <Arrow start={[74, 114]} end={[74, 146]} isTwoWay colours={colours} />
+            <Marker x={70} y={42} letter="A" target={[105, 61]} colours={colours} />
+            <Marker x={56} y={89} letter="B" target={[108, 89]} ringRadius={9} colours={colours} />
+            <Marker x={56} y={130} letter="C" colours={colours} />
         </>
     );
 }
@@ -25,15 +21,10 @@ export function ChairHeightDiagram({ colours }: DrawingProps) {
 export function FootSupportDiagram({ colours }: DrawingProps) {
     return (
         <>
-            <Path d="M146 162v-6l36-6v12z" fill={colours.muted} />
-            <Path d="M226 91l4 71" />
-            <Rect x={128} y={87} width={108} height={4} rx={2} fill={colours.background} />
-            <SideMonitor x={177} y={87} colours={colours} />
-            <Path d="M142 85h18" strokeWidth={3} />
-            <OfficeChair seatLift={8} colours={colours} />
-            <SideFigure pose={FOOTREST_POSE} colours={colours} />
-            <Marker x={204} y={140} letter="A" target={[178, 156]} colours={colours} />
-            <Marker x={132} y={138} letter="B" target={[143, 116]} colours={colours} />
+            <Footrest colours={colours} />
+            <Workstation deskLift={FOOTREST_LIFT} seatLift={FOOTREST_LIFT} pose={FOOTREST_POSE} colours={colours} />
+            <Marker x={198} y={138} letter="A" target={[173, 157]} colours={colours} />
+            <Marker x={180} y={110} letter="B" target={[141, 114]} ringRadius={8} colours={colours} />
         </>
     );
 }
@@ -42,8 +33,8 @@ export function BackSupportDiagram({ colours }: DrawingProps) {
     return (
         <>
             <Workstation colours={colours} />
-            <Marker x={56} y={122} letter="A" target={[98, 110]} colours={colours} />
-            <Marker x={56} y={92} letter="B" target={[98, 92]} colours={colours} />
+            <Marker x={56} y={122} letter="A" target={[98, 108]} ringRadius={7} colours={colours} />
+            <Marker x={56} y={91} letter="B" target={[98, 91]} ringRadius={7} colours={colours} />
             <Marker x={56} y={60} letter="C" target={[88, 68]} colours={colours} />
         </>
     );
@@ -58,11 +49,11 @@ export function ChairCushionsDiagram({ colours }: DrawingProps) {
             <Circle cx={97} cy={87} r={5} fill={colours.background} />
             <Path d="M97 87h.1" />
             <SideFigure
-                pose={{ ...SEATED_POSE, hipX: 111, hipY: 102, wristX: 132, wristY: 92, ankleX: 154, ankleY: 146 }}
+                pose={{ ...SEATED_POSE, hipX: 111, hipY: 102, wristX: 132, wristY: 91.5, ankleX: 154, ankleY: 146 }}
                 colours={colours}
             />
             <Marker x={58} y={120} letter="A" target={[100, 115]} colours={colours} />
-            <Marker x={58} y={84} letter="B" target={[90, 87]} colours={colours} />
+            <Marker x={58} y={84} letter="B" target={[97, 87]} ringRadius={8} colours={colours} />
             <Marker x={206} y={144} letter="C" target={[173, 158]} colours={colours} />
         </G>
     );
@@ -72,10 +63,10 @@ export function BodyChecksDiagram({ colours }: DrawingProps) {
     return (
         <>
             <Workstation colours={colours} />
-            <Marker x={66} y={40} letter="A" target={[104, 55]} colours={colours} />
-            <Marker x={150} y={62} letter="B" target={[134, 89]} colours={colours} />
-            <Marker x={58} y={100} letter="C" target={[101, 96]} colours={colours} />
-            <Marker x={178} y={128} letter="D" target={[150, 120]} colours={colours} />
+            <Marker x={66} y={40} letter="A" target={[105, 56]} ringRadius={8} colours={colours} />
+            <Marker x={150} y={62} letter="B" target={[134, 88]} ringRadius={7} colours={colours} />
+            <Marker x={58} y={100} letter="C" target={[99, 96]} ringRadius={7} colours={colours} />
+            <Marker x={182} y={128} letter="D" target={[146, 119]} ringRadius={9} colours={colours} />
         </>
     );
 }

@@ -1,6 +1,6 @@
 import { Circle, Path } from 'react-native-svg';
 
-import { Mug } from '../drawing-parts';
+import { FloorPlant, Mug } from '../drawing-parts';
 import type { DrawingProps } from '../drawing-props';
 import { REACHING_POSE, STANDING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
@@ -16,7 +16,7 @@ export function ScreenDistanceDiagram({ colours }: DrawingProps) {
             <Workstation pose={REACHING_POSE} colours={colours} />
             <Arrow start={[124, 75]} end={[172, 75]} isTwoWay colours={colours} />
             <Marker x={58} y={72} letter="A" target={[95, 76]} colours={colours} />
-            <Marker x={156} y={28} letter="B" target={[175, 61]} colours={colours} />
+            <Marker x={156} y={28} letter="B" target={[173, 62]} ringRadius={8} colours={colours} />
         </>
     );
 }
@@ -25,9 +25,9 @@ export function ScreenHeightDiagram({ colours }: DrawingProps) {
     return (
         <>
             <Workstation colours={colours} />
-            <Path d="M130 40h44" stroke={colours.accent} strokeDasharray="2 5" />
+            <Path d="M126 38.5h50" stroke={colours.accent} strokeDasharray="2 5" />
             <Marker x={152} y={24} letter="A" colours={colours} />
-            <Marker x={68} y={40} letter="B" target={[107, 52]} colours={colours} />
+            <Marker x={68} y={40} letter="B" target={[107, 52]} ringRadius={7} colours={colours} />
             <Marker x={224} y={30} letter="C" target={[182, 50]} colours={colours} />
         </>
     );
@@ -37,7 +37,10 @@ export function ScreenSettingsDiagram({ colours }: DrawingProps) {
     return (
         <>
             <Monitor x={150} y={162} scale={1.15} colours={colours}>
-                <Path d="M-46-70l9-24 9 24M-42-78h10M-18-90h60M-18-78h44" strokeWidth={3} />
+                <Path
+                    d="M-46-70l9-24 9 24M-42-78h10M-10-83v13M-10-76.5a6 6 0 1 0 0 .1M4-88h40M4-74h28"
+                    strokeWidth={3}
+                />
                 <Circle cx={-38} cy={-50} r={4} />
                 <Path d="M-38-58v-1M-38-42v1M-46-50h-1M-30-50h1M-20-50h64" />
                 <Circle cx={14} cy={-50} r={4.5} fill={colours.muted} />
@@ -53,17 +56,18 @@ export function ScreenSettingsDiagram({ colours }: DrawingProps) {
 export function HourlyBreakDiagram({ colours }: DrawingProps) {
     return (
         <>
-            <Clock x={100} y={84} scale={2.6} colours={colours}>
-                <Path d="M0 0l-16.5-9.5A19 19 0 0 1 0-19z" fill={colours.accent} stroke={colours.accent} />
+            <Clock x={104} y={66} scale={1.8} colours={colours}>
+                <Path d="M0 0l-16.5-9.5A19 19 0 0 1 0-19z" fill={colours.accent} stroke="none" />
             </Clock>
-            <Placement x={94} y={29} scale={0.82}>
+            <Placement x={56} y={19.5} scale={0.88}>
                 <SideFigure pose={{ ...STANDING_POSE, wristX: 174, wristY: 44 }} colours={colours} />
-                <Placement x={197} y={48} isMirrored>
+                <Placement x={193} y={47} scale={0.7} isMirrored>
                     <Mug x={0} y={0} colours={colours} />
                 </Placement>
             </Placement>
-            <Marker x={48} y={26} letter="A" colours={colours} />
-            <Marker x={258} y={104} letter="B" target={[222, 110]} colours={colours} />
+            <FloorPlant x={252} y={162} colours={colours} />
+            <Marker x={54} y={28} letter="A" target={[86, 42]} colours={colours} />
+            <Marker x={148} y={122} letter="B" target={[186, 92]} colours={colours} />
         </>
     );
 }

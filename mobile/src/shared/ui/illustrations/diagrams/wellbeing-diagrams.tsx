@@ -28,6 +28,7 @@ export function EndOfDayDiagram({ colours }: DrawingProps) {
                 fill={colours.foreground}
                 transform="rotate(-8 222 120)"
             />
+            <Circle cx={221} cy={105} r={2.5} fill={colours.background} stroke="none" />
             <StorageBox x={222} y={162} scale={1.5} colours={colours} />
             <Moon x={204} y={36} colours={colours} />
             <Marker x={67} y={78} letter="A" colours={colours} />
@@ -85,8 +86,8 @@ export function SupportSourcesDiagram({ colours }: DrawingProps) {
                 <Path d="M-6-31l3 3M6-31l-3 3M-6-19l3-3M6-19l-3-3" />
             </Phone>
             <FrontFigure x={150} y={162} scale={0.75} hasShortHair colours={colours} />
-            <Path d="M140 120c-8 20 2 26 6 26s14-6 12-26M146 146c2 12 20 10 20-2" strokeWidth={1.5} />
-            <Circle cx={166} cy={141} r={3} fill={colours.background} />
+            <Path d="M143 120c-6 4-7 10-7 16m-4 12c-4-16 12-16 8 0M157 120c6 4 7 10 7 20" strokeWidth={1.5} />
+            <Circle cx={164} cy={143} r={3.5} fill={colours.background} />
             {/* Telephone receiver */}
             <Path
                 d="M222 104l10-2 7 16-7 6c3 9 9 15 18 19l6-7 16 8-3 10c-2 6-8 7-14 5-20-7-33-22-37-42-1-6 0-11 4-13z"

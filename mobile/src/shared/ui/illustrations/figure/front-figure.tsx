@@ -1,9 +1,9 @@
-import { Circle, Ellipse, Path } from 'react-native-svg';
+import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import type { DrawingProps } from '../drawing-props';
 import { Placement, type ScaledPartProps } from '../parts/placement';
-import { movePoint, type Joint, type Point } from './geometry';
-import { Limb } from './limb';
+import { getLimbPath, movePoint, type Point } from './geometry';
+import { FlatHand } from './hands';
 
 interface FrontFigureProps extends ScaledPartProps {
     /** From -1, facing left, to 1, facing right. */
@@ -40,55 +40,43 @@ export function FrontFigure({ x, y, scale, ...headProps }: FrontFigureProps) {
     );
 }
 
-/** Fits the raised arms in the view box. */
-const REACH_SCALE = 0.74;
+interface ArmProps extends DrawingProps {
+    /** Of the upper arm. 0 is level, and a negative angle is above. */
+    armAngle: number;
+    /** Of the forearm, from the line of the upper arm. */
+    elbowAngle: number;
+}
 
-/** From the waist up, with both arms out to the sides. An `armAngle` of 0 is level, and a negative one is above. */
-export function ReachingFigure({ armAngle, colours }: DrawingProps & { armAngle: number }) {
-    const shoulder: Point = [25, -43];
-    const elbow = movePoint(shoulder, 50, armAngle);
-    const wrist = movePoint(elbow, 42, armAngle - 10);
-    const palm = movePoint(wrist, 12, armAngle - 10);
-    const hand: Joint[] = [
-        [...wrist, 4],
-        [...palm, 5.5],
-        [...movePoint(palm, 12, armAngle - 12), 3.5],
-    ];
-    const thumb: Joint[] = [
-        [...wrist, 2.5],
-        [...movePoint(wrist, 16, armAngle - 48), 2],
-    ];
-    const sleeve: Joint[] = [
-        [...shoulder, 10],
-        [...elbow, 7.5],
-        [...wrist, 5.5],
-    ];
-    const mirrorChain = (chain: Joint[]) => chain.map(([x, y, radius]): Joint => [-x, y, radius]);
-    const torso: Joint[][] = [
-        [
-            [-25, -43, 10],
-            [25, -43, 10],
-        ],
-        [
-            [0, -26, 29],
-            [0, 12, 24],
-        ],
-        [
-            [-19, -20, 8],
-            [-19, 31, 6],
-            [19, 31, 6],
-            [19, -20, 8],
-        ],
-    ];
+function Arm({ armAngle, elbowAngle, colours }: ArmProps) {
+    const shoulder: Point = [22, -42];
+    const elbow = movePoint(shoulder, 48, armAngle);
+    const wrist = movePoint(elbow, 40, armAngle + elbowAngle);
     return (
-        <Placement x={150} y={133.5} scale={REACH_SCALE}>
-            <Limb
-                chains={[hand, thumb, mirrorChain(hand), mirrorChain(thumb)]}
-                fill={colours.background}
-                scale={REACH_SCALE}
-            />
-            <Limb chains={[sleeve, mirrorChain(sleeve), ...torso]} fill={colours.muted} scale={REACH_SCALE} />
-            <Head colours={colours} />
+        <>
+            <FlatHand wrist={wrist} angle={armAngle + elbowAngle} colours={colours} />
+            <Path d={getLimbPath([...shoulder, 10], [...elbow, 8], [...wrist, 6])} fill={colours.muted} />
+        </>
+    );
+}
+
+/** `FrontFigure` down to the hips, with both arms out to the sides. `x` and `y` locate the middle of the hem. */
+export function UpperBodyFigure({ x, y, scale, ...armProps }: ScaledPartProps & ArmProps) {
+    const { colours } = armProps;
+    return (
+        <Placement x={x} y={y} scale={scale}>
+            <G transform="translate(0 -34)">
+                <Path
+                    d="M-27 34c3-22 1-44-4-72q-2-11 7-14l16-5H8l16 5q9 3 7 14c-5 28-7 50-4 72z"
+                    fill={colours.muted}
+                />
+                <Arm {...armProps} />
+                <G transform="scale(-1 1)">
+                    <Arm {...armProps} />
+                </G>
+                {/* Covers the ends of the sleeves' outlines */}
+                <Path d="M-25-20v-29l17-6H8l17 6v29z" fill={colours.muted} stroke="none" />
+                <Head colours={colours} />
+            </G>
         </Placement>
     );
 }

@@ -35,27 +35,23 @@ export function solveLimb(start: Point, target: Point, lengths: readonly [number
     return { middle, end: movePoint(middle, lowerLength, getAngle(middle, target)) };
 }
 
-/** The convex hull of the circles of two joints. */
-function getSegmentPath(start: Joint, end: Joint): string {
-    const angle = getAngle(start, end);
-    const spread = getArcCosine((start[2] - end[2]) / getDistance(start, end));
-    const formatTangent = (joint: Joint, side: number) =>
-        movePoint(joint, joint[2], angle + side * spread)
-            .map(coordinate => coordinate.toFixed(2))
-            .join(' ');
-    return [
-        `M${formatTangent(start, 1)}`,
-        `A${start[2]} ${start[2]} 0 ${Number(spread < 90)} 1 ${formatTangent(start, -1)}`,
-        `L${formatTangent(end, -1)}`,
-        `A${end[2]} ${end[2]} 0 ${Number(spread > 90)} 1 ${formatTangent(end, 1)}z`,
-    ].join('');
+/** The clockwise edge of a limb from `start` to `end`, rounded at `middle`. The path lacks its first command. */
+function getEdgePath(start: Joint, middle: Joint, end: Joint): string {
+    const upperAngle = getAngle(start, middle);
+    const bendAngle = ((getAngle(middle, end) - upperAngle + 540) % 360) - 180;
+    const first = movePoint(start, start[2], upperAngle + 90);
+    const last = movePoint(end, end[2], upperAngle + bendAngle + 90);
+    const mitreLength = middle[2] / Math.cos((bendAngle * Math.PI) / 360);
+    const corner = movePoint(middle, mitreLength, upperAngle + bendAngle / 2 + 90);
+    const isOuterEdge = bendAngle < 0;
+    const getCurveEnd = (point: Point) =>
+        movePoint(corner, middle[2] * (isOuterEdge ? 1.7 : 0.6), getAngle(corner, point));
+    return `${first}L${getCurveEnd(first)}Q${corner} ${getCurveEnd(last)}L${last}`;
 }
 
-export function getLimbPath(joints: readonly Joint[]): string {
-    return joints
-        .slice(1)
-        .map((joint, index) => getSegmentPath(joints[index]!, joint))
-        .join('');
+/** The outline of a sleeve or trouser leg. It is open at `start`, where it joins the body. */
+export function getLimbPath(start: Joint, middle: Joint, end: Joint): string {
+    return `M${getEdgePath(start, middle, end)}L${getEdgePath(end, middle, start)}`;
 }
 
 export function interpolateNumber(start: number, end: number, progress: number): number {

@@ -1,19 +1,19 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { PartProps } from '../drawing-parts';
+import type { DrawingProps } from '../drawing-props';
 import { Placement } from '../parts/placement';
-import { interpolateNumber, movePoint, type Joint } from './geometry';
-import { Limb } from './limb';
+import { interpolateNumber, movePoint, type Point } from './geometry';
 
 /** A close-up from the side. `x` and `y` locate the wrist, and a negative `wristAngle` bends the hand up. */
 export function Forearm({ x, y, wristAngle = 0, colours }: PartProps & { wristAngle?: number }) {
     return (
         <Placement x={x} y={y}>
-            <Path d="M-40-10L3-8V8l-43 2z" fill={colours.background} />
+            <Path d="M-40-10L0-8a8 8 0 0 1 0 16l-40 2z" fill={colours.background} />
             <G transform={`rotate(${wristAngle})`}>
-                <Path d="M30-11c12-2 20 1 26 7l9 13c2 4-3 6-5 3L48 0z" fill={colours.background} />
+                <Path d="M30-10.5c12-1 20 1 26 6.5l9 13c2 4-3 6-5 3L48 0z" fill={colours.background} />
                 <Path
-                    d="M0-8c10-1 20-4 29-4 8 0 14 3 19 8l8 14c2 4-4 6-6 3L42 2c-3-2-7-2-10 0l9 6c3 3 0 7-4 5l-17-3C12 10 6 8 0 8"
+                    d="M1-8c10-.5 19-2.5 28-2.5 8 0 14 2 19 6.5l8 14c2 4-4 6-6 3L42 2c-3-2-7-2-10 0l9 6c3 3 0 7-4 5l-17-3C12 10 6 8 0 8"
                     fill={colours.background}
                 />
             </G>
@@ -23,59 +23,57 @@ export function Forearm({ x, y, wristAngle = 0, colours }: PartProps & { wristAn
     );
 }
 
-const FINGERS = [
-    { x: -15, y: -58, length: 36, spreadAngle: -14 },
-    { x: -4, y: -61, length: 40, spreadAngle: -3 },
-    { x: 7, y: -59, length: 37, spreadAngle: 10 },
-    { x: 16, y: -54, length: 28, spreadAngle: 26 },
-];
-
-/** `openness` runs from 0, a loose fist, to 1, with the fingers spread. */
-export function Palm({ x, y, isMirrored, openness, colours }: PartProps & { isMirrored?: boolean; openness: number }) {
-    const thumbJoint = movePoint([-12, -30], 17, interpolateNumber(-115, -148, openness));
-    const thumbTip = movePoint(thumbJoint, 16, interpolateNumber(-50, -128, openness));
-    const fingers = FINGERS.map((finger): Joint[] => [
-        [finger.x, finger.y, 4.8],
-        [
-            ...movePoint(
-                [finger.x, finger.y],
-                interpolateNumber(6, finger.length, openness),
-                finger.spreadAngle * openness - 90
-            ),
-            4,
-        ],
-    ]);
+/** A small hand that points along `angle` from `wrist`, with the thumb anticlockwise of the fingers. */
+export function FlatHand({ wrist, angle, colours }: DrawingProps & { wrist: Point; angle: number }) {
     return (
-        <Placement x={x} y={y} isMirrored={isMirrored}>
-            <Limb
-                chains={[
-                    [
-                        [0, -12, 11],
-                        [0, -30, 14],
-                        [0, -46, 20],
-                    ],
-                    ...fingers,
-                    [
-                        [-8, -28, 8],
-                        [...thumbJoint, 5.5],
-                        [...thumbTip, 4.5],
-                    ],
-                ]}
+        <G transform={`translate(${wrist.join(' ')}) rotate(${angle})`} strokeWidth={1.7}>
+            <Path
+                d="M-2-4c4 0 5-2 7-4l5-3c2-1 4 1 2 3l-3 2.5L19-6c6 0 7 4 6 7s-3 5-7 5H7C4 6 2 4-2 4z"
                 fill={colours.background}
             />
-            {openness < 0.5 &&
-                FINGERS.map(finger => (
-                    <Limb
-                        key={finger.x}
-                        chains={[
-                            [
-                                [finger.x, finger.y - 6, 4],
-                                [finger.x * 0.9, finger.y + interpolateNumber(14, -5, openness * 2), 4],
-                            ],
-                        ]}
-                        fill={colours.background}
-                    />
-                ))}
+            <Path d="M16-2l8.5-.3M16 2l8 .3" strokeWidth={1} />
+        </G>
+    );
+}
+
+/** An outlined line through `points`. */
+function Finger({ points, colours }: DrawingProps & { points: Point[] }) {
+    const path = `M${points.join('L')}`;
+    return (
+        <>
+            <Path d={path} strokeWidth={13} />
+            <Path d={path} strokeWidth={9} stroke={colours.background} />
+        </>
+    );
+}
+
+const FINGERS = [
+    { knuckle: [16.5, -55], length: 27, spreadAngle: 26 },
+    { knuckle: [5.5, -60], length: 35, spreadAngle: 10 },
+    { knuckle: [-5.5, -62], length: 38, spreadAngle: -3 },
+    { knuckle: [-16.5, -60], length: 34, spreadAngle: -15 },
+] as const;
+
+/** A close-up of the back of a right hand. `openness` runs from 0, a loose fist, to 1, with the fingers spread. */
+export function RaisedHand({
+    x,
+    y,
+    isMirrored,
+    openness,
+    colours,
+}: PartProps & { isMirrored?: boolean; openness: number }) {
+    const thumbBase: Point = [-9, -27];
+    const thumbJoint = movePoint(thumbBase, 22, interpolateNumber(-138, -148, openness));
+    const thumbTip = movePoint(thumbJoint, 15, interpolateNumber(-80, -135, openness));
+    return (
+        <Placement x={x} y={y} isMirrored={isMirrored}>
+            <Finger points={[thumbBase, thumbJoint, thumbTip]} colours={colours} />
+            {FINGERS.map(({ knuckle, length, spreadAngle }) => {
+                const tip = movePoint(knuckle, interpolateNumber(7, length, openness), spreadAngle * openness - 90);
+                return <Finger key={length} points={[knuckle, tip]} colours={colours} />;
+            })}
+            <Path d="M-21-59l21-1 21 5c0 16-3 26-9 34v7h-24v-9l-7-21z" fill={colours.background} stroke="none" />
+            <Path d="M-22-60c0 6 0 11 1 16M22-54c0 15-3 25-9 33v6M-13-15v-8" />
             <Rect x={-16} y={-16} width={32} height={16} rx={2} fill={colours.muted} />
         </Placement>
     );

@@ -29,7 +29,7 @@ export const TYPING_POSE: Pose = {
     shoulderOffsetX: 0,
     shoulderOffsetY: 0,
     wristX: 133,
-    wristY: 89.5,
+    wristY: 88.5,
     wristAngle: 0,
     ankleX: 151,
     ankleY: 154,
@@ -37,9 +37,21 @@ export const TYPING_POSE: Pose = {
 };
 
 /** With the hands in the lap. */
-export const SEATED_POSE: Pose = { ...TYPING_POSE, wristX: 129, wristY: 98, wristAngle: -6 };
+export const SEATED_POSE: Pose = { ...TYPING_POSE, wristX: 129, wristY: 97.5, wristAngle: -8 };
 
 export const REACHING_POSE: Pose = { ...TYPING_POSE, wristX: 162, wristY: 60 };
+
+/** How far the seat and the desk are raised for `FOOTREST_POSE`. */
+export const FOOTREST_LIFT = 8;
+
+export const FOOTREST_POSE: Pose = {
+    ...TYPING_POSE,
+    hipY: TYPING_POSE.hipY - FOOTREST_LIFT,
+    wristY: TYPING_POSE.wristY - FOOTREST_LIFT,
+    ankleX: 155,
+    ankleY: 146.5,
+    footAngle: -10,
+};
 
 export const STANDING_POSE: Pose = {
     ...TYPING_POSE,

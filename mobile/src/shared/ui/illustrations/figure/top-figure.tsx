@@ -1,54 +1,37 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
+import type { DrawingProps } from '../drawing-props';
 import { Placement, type ScaledPartProps } from '../parts/placement';
-import { Limb } from './limb';
+import { getAngle, getLimbPath, type Point } from './geometry';
+import { FlatHand } from './hands';
+
+function RightArm({ wristX, colours }: DrawingProps & { wristX: number }) {
+    const elbow: Point = [29, -14];
+    const wrist: Point = [wristX, -44];
+    return (
+        <>
+            <FlatHand wrist={wrist} angle={getAngle(elbow, wrist)} colours={colours} />
+            <Path d={getLimbPath([25, 1, 7], [...elbow, 6.5], [...wrist, 4.8])} fill={colours.muted} />
+        </>
+    );
+}
 
 /** The person of `SideFigure` from above, typing and facing up. `x` and `y` locate the middle of the shoulders. */
-export function TopFigure({ x, y, scale, rightHandX = 14, colours }: ScaledPartProps & { rightHandX?: number }) {
-    const handXs = [-14, rightHandX];
+export function TopFigure({ x, y, scale, rightWristX = 20, colours }: ScaledPartProps & { rightWristX?: number }) {
     return (
         <Placement x={x} y={y} scale={scale}>
-            <Rect x={-22} y={-30} width={44} height={44} rx={10} fill={colours.background} />
-            <Path d="M0-30v20" />
-            <Path d="M-27 17q27 12 54 0" strokeWidth={6} />
-            {handXs.map(handX => {
-                const side = Math.sign(handX);
-                const wristX = (handX * 3 + side * 29) / 4;
-                return (
-                    <G key={side}>
-                        <Limb
-                            chains={[
-                                [
-                                    [wristX, -42, 3],
-                                    [handX, -52, 5],
-                                    [handX - side, -60, 3.5],
-                                ],
-                                [
-                                    [wristX, -44, 2],
-                                    [handX - side * 8, -52, 1.5],
-                                ],
-                            ]}
-                            fill={colours.background}
-                            scale={scale}
-                        />
-                        <Limb
-                            scale={scale}
-                            chains={[
-                                [
-                                    [side * 24, 0, 7],
-                                    [side * 28, -10, 5.5],
-                                    [wristX, -39, 3.5],
-                                ],
-                            ]}
-                            fill={colours.muted}
-                        />
-                    </G>
-                );
-            })}
-            <Path d="M-31 1c0-16 62-16 62 0 0 17-62 17-62 0z" fill={colours.muted} />
-            <Path d="M-3-17l3-5 3 5z" fill={colours.background} />
-            <Ellipse cx={0} cy={-4} rx={11} ry={13} fill={colours.foreground} />
-            <Circle cx={0} cy={11} r={4} fill={colours.foreground} />
+            {/* Thighs, which end under the desk, and backrest */}
+            <Rect x={-19} y={-26} width={38} height={30} fill={colours.mutedInverse} />
+            <Path d="M0-26v20" />
+            <Path d="M-25 16q25 10 50 0" strokeWidth={6} />
+            <Path d="M-32 1c0-9 14-12 32-12S32-8 32 1 18 13 0 13-32 10-32 1z" fill={colours.muted} />
+            <RightArm wristX={rightWristX} colours={colours} />
+            <G transform="scale(-1 1)">
+                <RightArm wristX={20} colours={colours} />
+            </G>
+            <Path d="M-9-11q3-6 6-6.5l3-3 3 3q3 .5 6 6.5z" fill={colours.background} />
+            <Ellipse cx={0} cy={-2} rx={11} ry={11.5} fill={colours.foreground} />
+            <Circle cx={0} cy={10} r={4.5} fill={colours.foreground} stroke={colours.muted} strokeWidth={1} />
         </Placement>
     );
 }

@@ -1,5 +1,7 @@
 import { Circle, G, Path } from 'react-native-svg';
 
+import type { ColourTable } from '@shared/constants/colours';
+
 import type { PartProps } from '../drawing-parts';
 import type { DrawingProps } from '../drawing-props';
 import { getAngle, movePoint, type Point } from '../figure/geometry';
@@ -34,27 +36,34 @@ export function Arrow({
     );
 }
 
-/** The letter of a label in a diagram's legend, with a leader line to `target`. */
-export function Marker({
-    x,
-    y,
-    letter,
-    target,
-    colours,
-}: PartProps & { letter: keyof typeof LETTER_PATHS; target?: Point }) {
+interface MarkerProps extends PartProps {
+    letter: keyof typeof LETTER_PATHS;
+    target?: Point;
+    /** Draws a ring round a `target` that a dot would hide. */
+    ringRadius?: number;
+}
+
+function Leader({ x, y, target, ringRadius, colours }: MarkerProps & { target: Point }) {
+    const [cx, cy] = target;
+    const end = movePoint(target, ringRadius ?? 0, getAngle(target, [x, y]));
     return (
         <>
-            {target && <Path d={`M${x} ${y}L${target.join(' ')}`} stroke={colours.accent} strokeWidth={1.2} />}
-            {target && (
-                <Circle
-                    cx={target[0]}
-                    cy={target[1]}
-                    r={2.4}
-                    fill={colours.accent}
-                    stroke={colours.background}
-                    strokeWidth={1}
-                />
+            <Path d={`M${x} ${y}L${end}`} stroke={colours.accent} strokeWidth={1.2} />
+            {ringRadius ? (
+                <Focus x={cx} y={cy} radius={ringRadius} colours={colours} />
+            ) : (
+                <Circle cx={cx} cy={cy} r={2.4} fill={colours.accent} stroke={colours.background} strokeWidth={1} />
             )}
+        </>
+    );
+}
+
+/** The letter of a label in a diagram's legend, with a leader line to `target`. */
+export function Marker(props: MarkerProps) {
+    const { x, y, letter, target, colours } = props;
+    return (
+        <>
+            {target && <Leader {...props} target={target} />}
             <Circle cx={x} cy={y} r={9} fill={colours.accent} stroke="none" />
             <Path
                 testID={`marker-${letter}`}
@@ -93,7 +102,11 @@ export function Cross({ x, y, colours }: PartProps) {
     );
 }
 
-/** Singles out a part without saying whether it is right. */
+/** For a shape that highlights a part without showing whether it is correct. */
+export function getHighlightProps({ accent }: ColourTable) {
+    return { fill: accent, fillOpacity: 0.16, stroke: accent, strokeWidth: 1.2 };
+}
+
 export function Focus({ x, y, radius, colours }: PartProps & { radius: number }) {
-    return <Circle cx={x} cy={y} r={radius} stroke={colours.accent} strokeDasharray="2 5" />;
+    return <Circle cx={x} cy={y} r={radius} {...getHighlightProps(colours)} />;
 }

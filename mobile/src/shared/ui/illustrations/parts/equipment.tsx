@@ -59,12 +59,14 @@ export function SideKeyboard({ x, y, tiltAngle = 0, colours }: PartProps & { til
     );
 }
 
-export function Socket({ x, y, scale, colours }: ScaledPartProps) {
+/** With `hasPlug`, the cable continues from `x` and `y`. */
+export function Socket({ x, y, scale, hasPlug, colours }: ScaledPartProps & { hasPlug?: boolean }) {
     return (
         <Placement x={x} y={y} scale={scale}>
             <Rect x={-16} y={-32} width={32} height={32} rx={7} fill={colours.background} />
             <Circle cx={0} cy={-16} r={10} fill={colours.muted} />
             <Path d="M-4-16h.1M4-16h.1" strokeWidth={3.5} />
+            {hasPlug && <Path d="M-2.5-3v-6.5a7 7 0 1 1 5 0V-3zM0-3v4" fill={colours.foreground} />}
         </Placement>
     );
 }
@@ -103,9 +105,9 @@ export function Phone({ x, y, scale, colours, children }: ScaledPartProps & { ch
 }
 
 /** It shines to the left of `x`. */
-export function DeskLamp({ x, y, colours }: PartProps) {
+export function DeskLamp({ x, y, scale, colours }: ScaledPartProps) {
     return (
-        <Placement x={x} y={y}>
+        <Placement x={x} y={y} scale={scale}>
             <Path d="M0-4l8-30-24-22" strokeWidth={2.5} />
             <Circle cx={8} cy={-34} r={3} fill={colours.background} />
             <Circle cx={-31} cy={-46} r={4.5} fill={colours.background} />

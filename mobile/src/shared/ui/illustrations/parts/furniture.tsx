@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 
 import { PottedPlant, type PartProps } from '../drawing-parts';
@@ -25,16 +26,16 @@ export function OfficeChair({ seatLift = 0, backrestLift = 0, hasBackrest = true
             <Circle cx={115} cy={158} r={3} fill={colours.background} />
             <Circle cx={139} cy={158} r={3} fill={colours.background} />
             <Placement x={0} y={-seatLift}>
-                {hasBackrest && <Path d="M89 90c-3 18-3 37 10 37h22" strokeWidth={2.5} />}
+                {hasBackrest && <Path d="M88 76c-3 30-3 51 11 51h12" strokeWidth={2.5} />}
                 {hasBackrest && (
                     <Path
-                        d="M87 63c2-1 4 0 4 3 1 11 6 17 6 26 0 5-1 10-4 10s-4-2-4-6c0-11-5-19-5-28 0-3 1-4 3-5z"
+                        d="M87 63c2-1 4 0 4 3 1 11 6 17 6 26 0 6-.5 11-.5 17 0 5-6 5-6 0C90.5 90 84 80 84 68c0-3 1-4 3-5z"
                         fill={colours.foreground}
                         transform={`translate(0 ${-backrestLift})`}
                     />
                 )}
-                <Rect x={95} y={119} width={44} height={5} rx={2.5} fill={colours.foreground} />
-                <Path d="M120 127l8 3h5" />
+                <Rect x={95} y={119} width={42} height={5} rx={2.5} fill={colours.foreground} />
+                <Path d="M110 127h11l7 3h5" />
             </Placement>
         </>
     );
@@ -50,21 +51,36 @@ export function DiningChair({ colours }: DrawingProps) {
     );
 }
 
-export function Desk({ colours }: DrawingProps) {
+/** `lift` raises the top from the height that fits `TYPING_POSE`. Its `children` stand on the top. */
+export function Desk({ lift = 0, colours, children }: DrawingProps & { lift?: number; children?: ReactNode }) {
     return (
         <>
-            <Rect x={211} y={98} width={6} height={62} rx={1} fill={colours.muted} />
-            <Path d="M196 160.5h36" strokeWidth={3} />
-            <Rect x={128} y={95} width={108} height={4} rx={2} fill={colours.background} />
+            <Rect x={219} y={98 - lift} width={6} height={62 + lift} rx={1} fill={colours.muted} />
+            <Path d="M208 160.5h28" strokeWidth={3} />
+            <Placement x={0} y={-lift}>
+                <Path d="M219 110l-22-11" />
+                <Rect x={128} y={95} width={108} height={4} rx={2} fill={colours.background} />
+                {children}
+            </Placement>
         </>
     );
 }
 
-/** `x` is the front of the screen, whose top is at eye level for `TYPING_POSE` when it stands on `Desk`. */
-export function SideMonitor({ x, y, lift = 0, colours }: PartProps & { lift?: number }) {
+/** On `Desk`, under the fingers of `TYPING_POSE` unless `offsetX` moves it away. */
+export function DeskKeyboard({ offsetX = 0, colours }: DrawingProps & { offsetX?: number }) {
     return (
-        <Placement x={x} y={y}>
-            <Path d={`M2-1h22M15-1V${-34 - lift}H6`} strokeWidth={2.5} />
+        <Placement x={142 + offsetX} y={95}>
+            <Path d="M1.5-3l17-.6" strokeDasharray="2.4 1.2" strokeLinecap="butt" />
+            <Path d="M0-.5v-1.6l20-.8v2.4z" fill={colours.mutedInverse} strokeWidth={1.2} />
+        </Placement>
+    );
+}
+
+/** On `Desk`, at an arm's length and with its top at eye level for `TYPING_POSE`, unless `offsetX` or `lift` moves it. */
+export function DeskMonitor({ offsetX = 0, lift = 0, colours }: DrawingProps & { offsetX?: number; lift?: number }) {
+    return (
+        <Placement x={177 + offsetX} y={95}>
+            <Path d={`M2-1h22M15-1V${-34 - lift}H4`} strokeWidth={2.5} />
             <Rect
                 x={0}
                 y={-56 - lift}
@@ -72,28 +88,42 @@ export function SideMonitor({ x, y, lift = 0, colours }: PartProps & { lift?: nu
                 height={36}
                 rx={1.5}
                 fill={colours.foreground}
-                transform="rotate(5 2 -38)"
+                transform={`rotate(5 2 ${-38 - lift})`}
             />
         </Placement>
     );
 }
 
-interface WorkstationProps extends OfficeChairProps {
-    pose?: Pose;
+interface EquippedDeskProps extends DrawingProps {
+    deskLift?: number;
+    keyboardOffsetX?: number;
+    screenOffsetX?: number;
     screenLift?: number;
 }
 
-export function Workstation({ pose = TYPING_POSE, screenLift, colours, ...chairProps }: WorkstationProps) {
+export function EquippedDesk({ deskLift, keyboardOffsetX, screenOffsetX, screenLift, colours }: EquippedDeskProps) {
+    return (
+        <Desk lift={deskLift} colours={colours}>
+            <DeskMonitor offsetX={screenOffsetX} lift={screenLift} colours={colours} />
+            <DeskKeyboard offsetX={keyboardOffsetX} colours={colours} />
+            <PottedPlant x={223} y={95} colours={colours} />
+        </Desk>
+    );
+}
+
+export function Workstation({ pose = TYPING_POSE, ...props }: EquippedDeskProps & OfficeChairProps & { pose?: Pose }) {
     return (
         <>
-            <Desk colours={colours} />
-            <SideMonitor x={177} y={95} lift={screenLift} colours={colours} />
-            <Path d="M142 93h18" strokeWidth={3} />
-            <PottedPlant x={221} y={95} colours={colours} />
-            <OfficeChair {...chairProps} colours={colours} />
-            <SideFigure pose={pose} colours={colours} />
+            <EquippedDesk {...props} />
+            <OfficeChair {...props} />
+            <SideFigure pose={pose} colours={props.colours} />
         </>
     );
+}
+
+/** Under the foot of `FOOTREST_POSE` unless `offsetX` moves it away. */
+export function Footrest({ offsetX = 0, colours }: DrawingProps & { offsetX?: number }) {
+    return <Path d={`M${147 + offsetX} 162v-6l32-5.5V162z`} fill={colours.muted} />;
 }
 
 export function Sofa({ x, y, scale, colours }: ScaledPartProps) {
@@ -147,27 +177,10 @@ export function Curtain({ x, y, colours }: PartProps) {
 export function Table({ x, y, width, height, colours }: PartProps & { width: number; height: number }) {
     return (
         <Placement x={x} y={y}>
-            <Path d={`M${10 - width / 2} ${-height}l-4 ${height}M${width / 2 - 10} ${-height}l4 ${height}`} />
+            <Path
+                d={`M${10 - width / 2} ${3 - height}L${6 - width / 2} 0M${width / 2 - 10} ${3 - height}L${width / 2 - 6} 0`}
+            />
             <Rect x={-width / 2} y={-height} width={width} height={5} rx={2} fill={colours.background} />
         </Placement>
-    );
-}
-
-/** A section through two floors. */
-export function House({ colours }: DrawingProps) {
-    return (
-        <>
-            <Path d="M76 162V52l74-42 74 42v110z" fill={colours.background} />
-            <Path d="M66 57l84-48 84 48" strokeWidth={4} />
-            <Path d="M76 56h148M76 108h88M208 108h16" />
-            <Path d="M154 162v-9h9v-9h9v-9h9v-9h9v-9h9v-9h9v54z" fill={colours.muted} />
-            <Rect x={90} y={124} width={22} height={38} rx={2} fill={colours.muted} />
-            <Path d="M107 144h.1" strokeWidth={3} />
-            <Path d="M86 108V82M86 101h44v7" />
-            <Rect x={86} y={92} width={44} height={9} rx={3} fill={colours.muted} />
-            <Rect x={89} y={86} width={14} height={6} rx={3} fill={colours.background} />
-            <Rect x={184} y={76} width={24} height={22} rx={2} fill={colours.muted} />
-            <Path d="M196 76v22" />
-        </>
     );
 }

@@ -32,7 +32,7 @@ export function LowerBackDrawing({ colours }: DrawingProps) {
                 {/* The backrest is left out, because it would give the answer */}
                 <OfficeChair hasBackrest={false} colours={colours} />
                 <SideFigure pose={SEATED_POSE} colours={colours} />
-                <Focus x={96} y={94} radius={15} colours={colours} />
+                <Focus x={97} y={93} radius={13} colours={colours} />
                 <QuestionMark x={66} y={86} colours={colours} />
             </G>
             <FloorPlant x={242} y={162} colours={colours} />
@@ -45,9 +45,9 @@ export function LegsAndFeetDrawing({ colours }: DrawingProps) {
         <>
             <G transform="translate(22 0)">
                 <OfficeChair colours={colours} />
-                <SideFigure pose={{ ...SEATED_POSE, ankleX: 166, ankleY: 148, footAngle: -14 }} colours={colours} />
-                <Focus x={145} y={120} radius={13} colours={colours} />
-                <Focus x={173} y={149} radius={16} colours={colours} />
+                <SideFigure pose={{ ...SEATED_POSE, ankleX: 160, ankleY: 151, footAngle: -12 }} colours={colours} />
+                <Focus x={143} y={120} radius={11} colours={colours} />
+                <Focus x={167} y={152} radius={16} colours={colours} />
                 <QuestionMark x={196} y={118} colours={colours} />
             </G>
             <FloorPlant x={58} y={162} colours={colours} />

@@ -5,10 +5,10 @@ import type { DrawingProps } from '../drawing-props';
 import { FrontFigure } from '../figure/front-figure';
 import { TYPING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
-import { Arrow, QuestionMark } from '../parts/annotations';
+import { Arrow, getHighlightProps, QuestionMark } from '../parts/annotations';
 import { Laptop, TopKeyboard, TopMouse } from '../parts/equipment';
 import { Door, OfficeChair, Sofa, Table, WindowFrame } from '../parts/furniture';
-import { SpeechBubble, Thermometer } from '../parts/household';
+import { SpeechBubble, StorageBox, Thermometer } from '../parts/household';
 import { Placement } from '../parts/placement';
 
 export function WorkLocationDrawing({ colours }: DrawingProps) {
@@ -35,7 +35,7 @@ export function LegroomDrawing({ colours }: DrawingProps) {
             <Laptop x={150} y={80} scale={1.2} colours={colours} />
             <Mug x={98} y={80} colours={colours} />
             <PottedPlant x={210} y={80} colours={colours} />
-            <Rect x={86} y={94} width={128} height={60} rx={12} stroke={colours.accent} strokeDasharray="2 5" />
+            <Rect x={86} y={94} width={128} height={60} rx={12} {...getHighlightProps(colours)} />
             <QuestionMark x={150} y={124} colours={colours} />
         </>
     );
@@ -48,7 +48,7 @@ export function InputDevicesDrawing({ colours }: DrawingProps) {
             <Rect x={40} y={52} width={88} height={58} rx={5} fill={colours.foreground} />
             <Rect x={44} y={56} width={80} height={50} rx={2} fill={colours.background} stroke="none" />
             <Path d="M40 110h88l10 44H30z" fill={colours.muted} />
-            <Path d="M47 117h75M45 123h79M44 129h82" strokeWidth={3.4} strokeDasharray="4.4 2" strokeLinecap="butt" />
+            <Path d="M47 117h75M47 123h75M47 129h75" strokeWidth={3.4} strokeDasharray="4.4 2" strokeLinecap="butt" />
             <Rect x={70} y={136} width={28} height={13} rx={2} fill={colours.background} />
             <TopKeyboard x={202} y={154} scale={1.15} colours={colours} />
             <TopMouse x={266} y={154} scale={1.3} colours={colours} />
@@ -96,7 +96,7 @@ export function ForearmsDrawing({ colours }: DrawingProps) {
             <G transform="translate(28 0)">
                 <OfficeChair colours={colours} />
                 <SideFigure pose={TYPING_POSE} colours={colours} />
-                <Rect x={110} y={80} width={46} height={19} rx={9.5} stroke={colours.accent} strokeDasharray="2 5" />
+                <Rect x={106} y={79} width={48} height={19} rx={9.5} {...getHighlightProps(colours)} />
                 <QuestionMark x={174} y={88} colours={colours} />
             </G>
             <FloorPlant x={246} y={162} colours={colours} />
@@ -107,17 +107,19 @@ export function ForearmsDrawing({ colours }: DrawingProps) {
 export function FloorDrawing({ colours }: DrawingProps) {
     return (
         <>
-            <Table x={72} y={162} width={84} height={64} colours={colours} />
-            <Laptop x={70} y={98} colours={colours} />
-            <Door x={246} y={162} colours={colours} />
-            {/* Footprints */}
-            <Path
-                d="M126 146c6-5 16-5 16 0s-10 5-16 3zM153 132c6-5 16-5 16 0s-10 5-16 3zM182 146c6-5 16-5 16 0s-10 5-16 3z"
-                fill={colours.muted}
-            />
-            <Path d="M120 146v3M147 132v3M176 146v3" strokeWidth={4} />
-            <Rect x={108} y={120} width={102} height={37} rx={14} stroke={colours.accent} strokeDasharray="2 5" />
-            <QuestionMark x={159} y={98} colours={colours} />
+            <Table x={62} y={162} width={76} height={64} colours={colours} />
+            <Laptop x={62} y={98} colours={colours} />
+            <Door x={252} y={162} colours={colours} />
+            {/* What could lie there: a cable, a box or a rug */}
+            <Path d="M108 72c14 4 24-6 18-14s-18 2-8 10 20 0 20-10" />
+            <Rect x={134} y={48} width={8} height={10} rx={2} fill={colours.foreground} />
+            <Path d="M136 48v-4M140 48v-4" strokeWidth={1.5} />
+            <StorageBox x={164} y={52} scale={0.7} colours={colours} />
+            <Path d="M190 58h26l-6 16h-30z" fill={colours.muted} />
+            <Path d="M183 74l-1 4M191 74l-1 4M199 74l-1 4M207 74l-1 4" strokeWidth={1.5} />
+            <QuestionMark x={160} y={100} colours={colours} />
+            <Arrow start={[160, 120]} end={[160, 144]} colours={colours} />
+            <Rect x={102} y={150} width={116} height={12} rx={3} {...getHighlightProps(colours)} />
         </>
     );
 }

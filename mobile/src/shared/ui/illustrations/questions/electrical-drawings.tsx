@@ -1,9 +1,9 @@
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { Mug } from '../drawing-parts';
 import type { DrawingProps } from '../drawing-props';
 import { Arrow, QuestionMark } from '../parts/annotations';
-import { Phone, Plug, PowerStrip, Socket } from '../parts/equipment';
+import { Laptop, Phone, Plug, PowerStrip, Socket } from '../parts/equipment';
 import { Table } from '../parts/furniture';
 import { Placement } from '../parts/placement';
 
@@ -16,7 +16,9 @@ export function CablesDrawing({ colours }: DrawingProps) {
             <Path d="M218 146h12" />
             {/* Magnifier */}
             <Path d="M186 88l28-30" strokeWidth={8} />
-            <Circle cx={166} cy={110} r={28} fill={colours.background} />
+            <Circle cx={166} cy={110} r={30} fill={colours.muted} />
+            <Circle cx={166} cy={110} r={24} fill={colours.background} />
+            <Path d="M149 104q3-9 11-12" strokeWidth={1.5} />
             <QuestionMark x={166} y={110} colours={colours} />
         </>
     );
@@ -61,22 +63,29 @@ export function ChargingDrawing({ colours }: DrawingProps) {
 export function LiquidsDrawing({ colours }: DrawingProps) {
     return (
         <>
-            <Table x={150} y={162} width={190} height={50} colours={colours} />
-            <Placement x={92} y={112} scale={1.9}>
-                <Mug x={0} y={0} colours={colours} />
-            </Placement>
+            <Table x={120} y={162} width={176} height={62} colours={colours} />
+            <Laptop x={68} y={100} colours={colours} />
             {/* Vase */}
-            <Path d="M146 74V46M146 64c8-2 12-8 12-14" />
-            <Circle cx={146} cy={40} r={7} fill={colours.muted} />
+            <Path d="M122 66V44M122 58q10 0 11-9-10 0-11 9" />
+            <Path d="M115 30l4 3 3-5 3 5 4-3c2 18-16 18-14 0z" fill={colours.muted} />
             <Path
-                d="M140 72h12c-1 10 8 14 8 26 0 8-4 14-8 14h-12c-4 0-8-6-8-14 0-12 9-16 8-26z"
+                d="M117 66h10c-1 9 7 12 7 22 0 7-3 12-7 12h-10c-4 0-7-5-7-12 0-10 8-13 7-22z"
                 fill={colours.background}
             />
-            {/* Watering can */}
-            <Path d="M216 88c18-6 18 18 2 16M190 104l-16-24M170 82l8-6" strokeWidth={2.5} />
-            <Path d="M190 82h26l3 30h-32z" fill={colours.muted} />
-            <Path d="M96 40c-12 16-8 24 0 24s12-8 0-24z" stroke={colours.accent} />
-            <QuestionMark x={206} y={52} colours={colours} />
+            {/* Overturned mug */}
+            <G transform="rotate(90 152 89)">
+                <Placement x={152} y={89} scale={1.6} isMirrored>
+                    <Mug x={0} y={0} colours={colours} />
+                </Placement>
+            </G>
+            <Ellipse cx={176} cy={89.5} rx={4.5} ry={10.5} fill={colours.muted} />
+            <Path
+                d="M175 91c8 0 6 6 18 6h14q6 0 6 11c-3-6-2-8-7-8h-30zM213 116c-6 8-4 12 0 12s6-4 0-12z"
+                stroke={colours.accent}
+                fill={colours.accent}
+            />
+            <QuestionMark x={238} y={116} colours={colours} />
+            <PowerStrip x={248} y={161} colours={colours} />
         </>
     );
 }

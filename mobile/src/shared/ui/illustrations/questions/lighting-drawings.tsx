@@ -41,15 +41,21 @@ export function GlareDrawing({ colours }: DrawingProps) {
 export function WindowsDrawing({ colours }: DrawingProps) {
     return (
         <>
-            <TopDesk x={150} y={104} colours={colours} />
-            <TopFigure x={150} y={116} scale={0.62} colours={colours} />
-            {/* A possible window in each wall */}
-            <Rect x={118} y={14} width={64} height={8} rx={2} stroke={colours.accent} strokeDasharray="2 5" />
-            <Rect x={118} y={146} width={64} height={8} rx={2} stroke={colours.accent} strokeDasharray="2 5" />
-            <Rect x={66} y={56} width={8} height={64} rx={2} stroke={colours.accent} strokeDasharray="2 5" />
-            <Rect x={226} y={56} width={8} height={64} rx={2} stroke={colours.accent} strokeDasharray="2 5" />
-            <Sun x={258} y={34} colours={colours} />
-            <QuestionMark x={46} y={88} colours={colours} />
+            <Rect x={68} y={14} width={164} height={148} rx={3} fill={colours.card} />
+            <TopDesk x={150} y={112} colours={colours} />
+            <TopFigure x={150} y={114} scale={0.62} colours={colours} />
+            {/* A possible window in each wall, all drawn alike */}
+            <Path
+                d="M120 9h60v10h-60zM120 157h60v10h-60zM63 56h10v60H63zM227 56h10v60h-10z"
+                fill={colours.background}
+                stroke={colours.accent}
+            />
+            <Path d="M120 14h60M120 162h60M68 56v60M232 56v60" stroke={colours.accent} strokeWidth={1.2} />
+            <QuestionMark x={150} y={34} colours={colours} />
+            <QuestionMark x={86} y={86} colours={colours} />
+            <QuestionMark x={214} y={86} colours={colours} />
+            <QuestionMark x={150} y={143} colours={colours} />
+            <Sun x={264} y={30} colours={colours} />
         </>
     );
 }

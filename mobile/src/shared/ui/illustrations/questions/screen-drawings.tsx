@@ -6,7 +6,7 @@ import { SEATED_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Arrow, QuestionMark } from '../parts/annotations';
 import { Monitor } from '../parts/equipment';
-import { Desk, OfficeChair, SideMonitor } from '../parts/furniture';
+import { Desk, DeskKeyboard, DeskMonitor, OfficeChair } from '../parts/furniture';
 import { Clock } from '../parts/household';
 import { Placement } from '../parts/placement';
 
@@ -51,16 +51,16 @@ export function ScreenControlsDrawing({ colours }: DrawingProps) {
         <>
             <Monitor x={150} y={162} scale={1.15} colours={colours}>
                 <Circle cx={-36} cy={-82} r={5} />
-                <Path d="M-36-91v-1M-36-73v1M-45-82h-1M-27-82h1M-42-88l-1-1M-30-76l1 1M-30-88l1-1M-42-76l-1 1M-16-82h62M-16-54h62" />
+                <Path d="M-36-91v-1M-36-73v1M-45-82h-1M-27-82h1M-42-88l-1-1M-30-76l1 1M-30-88l1-1M-42-76l-1 1" />
                 <Circle cx={-36} cy={-54} r={8} />
                 <Path d="M-36-62a8 8 0 0 1 0 16z" fill={colours.foreground} />
-                <Circle cx={24} cy={-82} r={4.5} fill={colours.muted} />
-                <Circle cx={4} cy={-54} r={4.5} fill={colours.muted} />
+                {/* The sliders have no handles, because working controls are the green answer */}
+                <Path d="M-18-82h40M-18-54h40" strokeDasharray="2 5" />
+                <QuestionMark x={38} y={-83} colours={colours} />
+                <QuestionMark x={38} y={-55} colours={colours} />
             </Monitor>
-            <Path
-                d="M236 56q14 28 0 56M235 64l1-8 7 3M235 104l1 8 7-3M112 140q-26 8 0 14M106 149l6 5-7 3M188 140q26 8 0 14M194 149l-6 5 7 3"
-                stroke={colours.accent}
-            />
+            <Path d="M236 56q14 28 0 56M235 64l1-8 7 3M235 104l1 8 7-3" stroke={colours.accent} />
+            <QuestionMark x={260} y={84} colours={colours} />
         </>
     );
 }
@@ -86,9 +86,10 @@ export function BreaksDrawing({ colours }: DrawingProps) {
     return (
         <>
             <G transform="translate(-34 0)">
-                <Desk colours={colours} />
-                <SideMonitor x={177} y={95} colours={colours} />
-                <Path d="M142 93h18" strokeWidth={3} />
+                <Desk colours={colours}>
+                    <DeskMonitor colours={colours} />
+                    <DeskKeyboard colours={colours} />
+                </Desk>
             </G>
             <G transform="translate(-50 0)">
                 <OfficeChair colours={colours} />
@@ -96,7 +97,7 @@ export function BreaksDrawing({ colours }: DrawingProps) {
             <Clock x={228} y={52} scale={1.3} colours={colours} />
             <Mug x={188} y={95} colours={colours} />
             <Path d="M185 74c-4-5 4-7 0-12M191 74c-4-5 4-7 0-12" strokeWidth={1.5} />
-            <Path d="M228 20a32 32 0 0 1 32 32M255 47l5 6 5-6" stroke={colours.accent} />
+            <Path d="M228 16a36 36 0 0 1 36 36M259 47l5 6 5-6" stroke={colours.accent} />
         </>
     );
 }
@@ -104,10 +105,12 @@ export function BreaksDrawing({ colours }: DrawingProps) {
 export function EyeTestDrawing({ colours }: DrawingProps) {
     return (
         <>
-            <Rect x={84} y={20} width={84} height={126} rx={5} fill={colours.background} />
-            <Path d="M134 34h-16v22h16M118 45h13" strokeWidth={4} />
-            <Path d="M114 70h-9v14M105 77h7M134 70h11l-11 14h11" strokeWidth={2.5} />
-            <Path d="M101 97v9h6M121 97h8M125 97v9M143 97v9M150 97v9M143 101.5h7M100 119h.1M113 119h.1M126 119h.1M139 119h.1M152 119h.1M100 132h52M104 146l-4 16M148 146l4 16" />
+            <G transform="translate(-16 0)">
+                <Rect x={84} y={20} width={84} height={126} rx={5} fill={colours.background} />
+                <Path d="M134 34h-16v22h16M118 45h13" strokeWidth={4} />
+                <Path d="M114 70h-9v14M105 77h7M134 70h11l-11 14h11" strokeWidth={2.5} />
+                <Path d="M101 97v9h6M121 97h8M125 97v9M143 97v9M150 97v9M143 101.5h7M100 119h.1M113 119h.1M126 119h.1M139 119h.1M152 119h.1M100 132h52M104 146l-4 16M148 146l4 16" />
+            </G>
             {/* Glasses */}
             <Path d="M164 140l14-26q3-4 8-2M246 140l10-26q3-4 8-2M200 142q5-5 10 0" strokeWidth={2.5} />
             <Circle cx={182} cy={144} r={17} fill={colours.background} strokeWidth={2.5} />
