@@ -43,15 +43,21 @@ const trendWeekSchema = z.object({
      * team with fewer than `MIN_PEOPLE_PER_AVERAGE` working employees.
      */
     checkInRate: z.number().nullable(),
-    /** Null when fewer than `MIN_PEOPLE_PER_AVERAGE` people checked in, and for scope `workstation`. */
+    /**
+     * Null for scope `workstation`, when fewer than `MIN_PEOPLE_PER_AVERAGE` people checked in, and when subtracting
+     * the teams' averages from the organisation's would reveal the mood of so few.
+     */
     averageMood: z.number().nullable(),
 });
 export type TrendWeek = z.infer<typeof trendWeekSchema>;
 
 export const insightsSchema = z.object({
-    /** True for a team of fewer than `MIN_PEOPLE_PER_AVERAGE` employees. Its trend omits confidential risks. */
+    /**
+     * True for a team of fewer than `MIN_PEOPLE_PER_AVERAGE` employees, and for the smallest other team when so few
+     * employees are outside the larger teams. Its trend and `commonRisks` omit confidential risks.
+     */
     isSmallTeam: z.boolean().default(false),
-    /** Omits a confidential risk that fewer than `MIN_PEOPLE_PER_AVERAGE` people have. */
+    /** A confidential risk is withheld by the rule of `averageMood`, applied to the people who have it. */
     commonRisks: z.array(
         z.object({ title: z.string(), section: z.string(), colour: riskColourSchema, personCount: z.int() })
     ),

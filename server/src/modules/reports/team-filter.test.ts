@@ -24,7 +24,7 @@ async function createTeam(memberCount) {
             body: { teamId, previousTeamId: null },
         });
     }
-    return { owner, members, nonMember: await addEmployee(), query: { teamId } };
+    return { owner, addEmployee, members, nonMember: await addEmployee(), query: { teamId } };
 }
 
 async function createConfidentialQuestion(owner) {
@@ -97,11 +97,12 @@ it("counts nobody for another organisation's team", async () => {
 });
 
 it("computes the week's trends from the team's people", async () => {
-    const { owner, members, nonMember, query } = await createTeam(5);
+    const { owner, addEmployee, members, query } = await createTeam(5);
+    const nonMembers = await Promise.all(members.map(() => addEmployee()));
     const question = await createRatedQuestion(owner);
     for (const member of members) await createCheckIn(member, { mood: 5 });
-    await createCheckIn(nonMember, { mood: 1 });
-    for (const employee of [members[0], nonMember]) await submitColours(employee, [question, 'red']);
+    for (const employee of nonMembers) await createCheckIn(employee, { mood: 1 });
+    for (const employee of [members[0], nonMembers[0]]) await submitColours(employee, [question, 'red']);
 
     const { weeks } = await owner.callApi(apiRoutes.getInsights, { query });
 

@@ -4,7 +4,6 @@ import {
     getWeekStart,
     getZonedInstant,
     hasScope,
-    MIN_PEOPLE_PER_AVERAGE,
     TREND_WEEK_COUNT,
     type Insights,
     type TrendWeek,
@@ -13,13 +12,13 @@ import { sql, type Expression } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { matchesPeopleSearch } from '../../accounts/members/directory.ts';
+import { selectEmployees } from '../../accounts/members/queries.ts';
 import { wasEmployeeAt } from '../../accounts/members/role-history.ts';
 import { isRiskItemConfidential, isRiskItemVisible } from '../../accounts/members/visibility.ts';
-import { isSmallTeam } from '../../accounts/teams/small-team.ts';
+import { isFigureWithheld, isSmallTeam } from '../../accounts/teams/small-team.ts';
 import { countWeeksOff } from '../../accounts/working-days/queries.ts';
-import { selectOpenRisks } from '../../assessments/risks/open-risks.ts';
-
-const COMMON_RISK_COUNT = 10;
+import { summariseCheckInWeeks } from './check-in-weeks.ts';
+import { listCommonRisks } from './common-risks.ts';
 
 /** The index of the first week that ends after `instant`: 0 for anything earlier, and null for null. */
 function getWeekIndex<Index extends number | null>(instant: Expression<unknown>, weekEnds: string[]) {
@@ -28,27 +27,6 @@ function getWeekIndex<Index extends number | null>(instant: Expression<unknown>,
 
 function sumCounts(groups: { count: number }[]): number {
     return groups.reduce((countSum, group) => countSum + group.count, 0);
-}
-
-function listCommonRisks(database: Database, caller: MemberCaller, teamId?: string): Promise<Insights['commonRisks']> {
-    const personRisks = selectOpenRisks(database, caller, teamId)
-        .select(eb => [
-            'title',
-            'section',
-            'colour',
-            eb.fn.agg<boolean>('bool_or', [isRiskItemConfidential]).as('isConfidential'),
-        ])
-        .groupBy(['userId', 'title', 'section', 'colour']);
-    return database
-        .selectFrom(personRisks.as('personRisks'))
-        .select(eb => ['title', 'section', 'colour', eb.fn.countAll<number>().as('personCount')])
-        .groupBy(['title', 'section', 'colour'])
-        .having(sql<boolean>`count(*) >= ${MIN_PEOPLE_PER_AVERAGE} or not bool_or(is_confidential)`)
-        .orderBy('personCount', 'desc')
-        .orderBy('colour')
-        .orderBy('title')
-        .limit(COMMON_RISK_COUNT)
-        .execute();
 }
 
 /** An item stops being open when it is resolved, its assessment is superseded or its user is removed. */
@@ -88,47 +66,13 @@ async function countEmployeesByWeek(
     return employeeCounts;
 }
 
-/**
- * `averageMood` is the mean of each person's mean, so someone who checks in often counts once. Expired check-ins count
- * through their totals, whose `notWorkingCount` supplements `countWeeksOff`.
- */
-function summariseCheckInWeeks(
-    database: Database,
-    { orgId, timezone }: MemberCaller,
-    firstWeekStart: string,
-    teamId?: string
-) {
-    const expiredWeeks = database
-        .selectFrom('checkInTotals')
-        .select(['weekStart', 'personCount', 'notWorkingCount', 'averageMoodSum'])
-        .where('orgId', '=', orgId)
-        .where('weekStart', '>=', firstWeekStart)
-        .where(eb => eb.and({ teamId }));
-    const storedWeeks = database
-        .selectFrom('users')
-        .innerJoin('checkInWeeks', 'checkInWeeks.userId', 'users.id')
-        .select(eb => [
-            'weekStart',
-            eb.fn.countAll<number>().as('personCount'),
-            eb.lit<number>(0).as('notWorkingCount'),
-            sql<number>`sum(mood_sum::float8 / check_in_count)`.as('averageMoodSum'),
-        ])
-        .where('users.orgId', '=', orgId)
-        .where(matchesPeopleSearch({ teamId }))
-        .where('checkInWeeks.orgId', '=', orgId)
-        .where(wasEmployeeAt(sql`((week_start + 7)::timestamp at time zone ${timezone})`))
-        .where('weekStart', '>=', firstWeekStart)
-        .groupBy('weekStart');
-    return database
-        .selectFrom(storedWeeks.unionAll(expiredWeeks).as('weeks'))
-        .select(({ fn }) => [
-            'weekStart',
-            fn.sum<number>('personCount').as('personCount'),
-            fn.sum<number>('notWorkingCount').as('notWorkingCount'),
-            sql<number>`round((sum(average_mood_sum) / sum(person_count))::numeric, 2)`.as('averageMood'),
-        ])
-        .groupBy('weekStart')
+/** A team without employees is withheld too, since the risks of its administrators count. */
+async function isTeamWithheld(database: Database, orgId: string, teamId: string): Promise<boolean> {
+    const employeeCounts = await selectEmployees(database, orgId)
+        .select(({ fn }) => ['teamId', fn.countAll<number>().as('personCount')])
+        .groupBy('teamId')
         .execute();
+    return isFigureWithheld(employeeCounts, teamId);
 }
 
 export async function getInsights(
@@ -149,13 +93,11 @@ export async function getInsights(
         .transaction()
         .execute(async transaction => {
             await sql`set local max_parallel_workers_per_gather = 0`.execute(transaction);
-            const employeeCounts = await countEmployeesByWeek(transaction, orgId, weekEnds, teamId);
-            // A team without employees can still have administrators, whose risks count.
-            const omitsConfidential = teamId !== undefined && (employeeCounts.at(-1) ?? 0) < MIN_PEOPLE_PER_AVERAGE;
+            const omitsConfidential = teamId !== undefined && (await isTeamWithheld(transaction, orgId, teamId));
             return {
-                employeeCounts,
+                employeeCounts: await countEmployeesByWeek(transaction, orgId, weekEnds, teamId),
                 isSmallTeam: omitsConfidential,
-                commonRisks: await listCommonRisks(transaction, caller, teamId),
+                commonRisks: await listCommonRisks(transaction, caller, { teamId, omitsConfidential }),
                 riskGroups: await selectRisksByLifetime(transaction, caller, weekEnds, teamId)
                     .$if(omitsConfidential, query => query.where(({ not }) => not(isRiskItemConfidential)))
                     .execute(),
@@ -189,7 +131,7 @@ export async function getInsights(
                 hasCheckIns && !isSmallTeam(teamId, workingCount)
                     ? checkedInCount / Math.max(workingCount, checkedInCount, 1)
                     : null,
-            averageMood: personCount >= MIN_PEOPLE_PER_AVERAGE ? averageMood : null,
+            averageMood,
         };
     });
     return {

@@ -2,7 +2,6 @@ import {
     addCalendarDays,
     getZonedInstant,
     idSchema,
-    MIN_PEOPLE_PER_AVERAGE,
     timestampInputSchema,
     type DayCheckInsQuery,
     type Page,
@@ -18,8 +17,8 @@ import type { MemberCaller } from '../../../http/caller.ts';
 import { matchesPeopleSearch } from '../../accounts/members/directory.ts';
 import { getPageByName } from '../../accounts/members/page-by-name.ts';
 import { wasActiveAt, wasEmployeeAt } from '../../accounts/members/role-history.ts';
-import { isSmallTeam } from '../../accounts/teams/small-team.ts';
-import { isWorkingOn } from '../../accounts/working-days/conditions.ts';
+import { filterByTeam, isFigureWithheld, isSmallTeam } from '../../accounts/teams/small-team.ts';
+import { isDayOff, isWorkingOn } from '../../accounts/working-days/conditions.ts';
 import { CHECK_IN_COLUMNS } from './queries.ts';
 
 const dayKeySchema = z.tuple([z.boolean(), timestampInputSchema, idSchema]);
@@ -43,30 +42,31 @@ export async function countDay(database: Database, { orgId, timezone }: MemberCa
         .where('orgId', '=', orgId)
         .where('calendarDate', '=', date)
         .groupBy('userId');
-    const people = database
+    // A join reads the working patterns once, where a selected `isWorkingOn` would read them per user.
+    const usersOff = database
+        .selectFrom('workingPatterns')
+        .select('userId')
+        .distinct()
+        .where('orgId', '=', orgId)
+        .where(isDayOff(date));
+    const counts = await database
         .selectFrom('users')
         .leftJoin(dayTotals.as('day'), 'day.userId', 'users.id')
-        .select(['day.flaggedCount', wasEmployeeAt(dayEnd).as('isEmployee'), isWorkingOn(date).as('isWorking')])
-        .where('orgId', '=', orgId)
-        .where(matchesPeopleSearch({ teamId }))
-        .where(wasActiveAt(dayEnd))
-        .where(eb => eb.or([eb('createdAt', '<', dayEnd), eb('day.userId', 'is not', null)]));
-    const counts = await database
-        .with(
-            cte => cte('people').materialized(),
-            () => people
-        )
-        .selectFrom('people')
+        .leftJoin(usersOff.as('usersOff'), 'usersOff.userId', 'users.id')
         .select(({ fn, lit }) => {
-            const employeeCount = fn.countAll<number>().filterWhere('isEmployee', '=', true);
-            const workingCount = employeeCount.filterWhere('isWorking', '=', true);
+            const employeeCount = fn.countAll<number>().filterWhere(wasEmployeeAt(dayEnd));
+            const workingCount = employeeCount.filterWhere('usersOff.userId', 'is', null);
             return [
                 workingCount.as('employeeCount'),
-                workingCount.filterWhere('flaggedCount', 'is not', null).as('checkedInCount'),
-                employeeCount.filterWhere('isWorking', '=', false).as('notWorkingCount'),
+                workingCount.filterWhere('day.userId', 'is not', null).as('checkedInCount'),
+                employeeCount.filterWhere('usersOff.userId', 'is not', null).as('notWorkingCount'),
                 fn.coalesce(fn.sum<number | null>('flaggedCount'), lit(0)).as('flaggedCount'),
             ];
         })
+        .where('orgId', '=', orgId)
+        .where(matchesPeopleSearch({ teamId }))
+        .where(wasActiveAt(dayEnd))
+        .where(eb => eb.or([eb('createdAt', '<', dayEnd), eb('day.userId', 'is not', null)]))
         .executeTakeFirstOrThrow();
     return { ...counts, checkedInCount: isSmallTeam(teamId, counts.employeeCount) ? null : counts.checkedInCount };
 }
@@ -84,12 +84,16 @@ function selectDayCheckIns(database: Database, { orgId, timezone }: MemberCaller
 
 /** Counts by mood the check-ins that are neither flagged nor have a note. */
 export async function countOtherMoods(database: Database, caller: MemberCaller, date: string, teamId?: string) {
-    const checkIns = selectDayCheckIns(database, caller, date, teamId).where(({ not }) => not(isNotable));
-    const { personCount } = await checkIns
-        .select(({ fn }) => fn.count<number>('userId').distinct().as('personCount'))
-        .executeTakeFirstOrThrow();
-    if (personCount < MIN_PEOPLE_PER_AVERAGE) return { otherMoods: [], areMoodsWithheld: personCount > 0 };
+    const checkIns = selectDayCheckIns(database, caller, date).where(({ not }) => not(isNotable));
+    const personCounts = await checkIns
+        .select(({ fn }) => ['teamId', fn.count<number>('userId').distinct().as('personCount')])
+        .groupBy('teamId')
+        .execute();
+    if (isFigureWithheld(personCounts, teamId)) {
+        return { otherMoods: [], areMoodsWithheld: filterByTeam(personCounts, teamId).length > 0 };
+    }
     const otherMoods = await checkIns
+        .where(matchesPeopleSearch({ teamId }))
         .select(({ fn }) => ['mood', fn.countAll<number>().as('count')])
         .groupBy('mood')
         .orderBy('mood', 'desc')
