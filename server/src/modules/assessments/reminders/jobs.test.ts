@@ -66,6 +66,14 @@ describe('an invite', () => {
         expect(await listReminderDays(invite, 4)).toEqual([3]);
     });
 
+    it('is not renewed if it is for an administrator', async () => {
+        const rollout = await createRollout(server);
+        const invite = await rollout.createInvite({ role: 'admin' });
+
+        expect(await listReminderDays(invite, 8)).toEqual([]);
+        await expect(rollout.acceptInvite(invite)).rejects.toThrow('invite_invalid');
+    });
+
     it('is not e-mailed after it is revoked', async () => {
         const rollout = await createRollout(server);
         const invite = await rollout.createInvite();

@@ -50,10 +50,14 @@ async function listDueUserIds(database: Database, organisation: ScheduledOrganis
     return users.map(user => user.id);
 }
 
-/** An invite that could not be delivered waits for an administrator. */
+/**
+ * An invite that could not be delivered waits for an administrator. So does an administrator's invite, whose lifetime a
+ * reminder would extend unasked.
+ */
 async function listDueInviteIds(database: Database, organisation: ScheduledOrganisation, now: Date) {
     const invites = await selectUnusedInvites(database, organisation.id)
         .select('id')
+        .where('role', '=', 'employee')
         .where('mailStatus', '=', 'sent')
         .where(hasReminderDayPassed('firstSentAt', 'lastSentAt', organisation, now))
         .where(getInviteExclusion(now), 'is', null)
