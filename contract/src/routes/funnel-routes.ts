@@ -1,6 +1,11 @@
 import { createPageSchema } from '../schemas/common.ts';
-import { funnelEntrySchema, funnelQuerySchema, funnelSchema, teamFunnelSchema } from '../schemas/funnel.ts';
-import { teamFilterSchema } from '../schemas/team.ts';
+import {
+    funnelEntrySchema,
+    funnelQuerySchema,
+    funnelSchema,
+    funnelTeamFilterSchema,
+    teamFunnelSchema,
+} from '../schemas/funnel.ts';
 import type { RouteTable } from './route-definition.ts';
 
 export const funnelRoutes = {
@@ -10,7 +15,7 @@ export const funnelRoutes = {
         summary: 'Count the employees who were invited, have joined, are assessed and are signed off',
         requiredRole: 'admin',
         requiredScope: 'workstation',
-        query: teamFilterSchema,
+        query: funnelTeamFilterSchema,
         status: 200,
         response: funnelSchema,
     },

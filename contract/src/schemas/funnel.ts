@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { idSchema } from './common.ts';
 import { inviteSchema } from './invite.ts';
 import { teamSchema } from './team.ts';
 import { peopleQuerySchema, personSchema } from './user.ts';
@@ -19,9 +20,14 @@ export type Funnel = z.infer<typeof funnelSchema>;
 export const teamFunnelSchema = z.object({ team: teamSchema.nullable(), funnel: funnelSchema });
 export type TeamFunnel = z.infer<typeof teamFunnelSchema>;
 
+/** The `teamId` that selects the people without a team, in the funnel and its reminders. */
+export const NO_TEAM_ID = 'none';
+
+export const funnelTeamFilterSchema = z.object({ teamId: idSchema.or(z.literal(NO_TEAM_ID)).optional() });
+
 export const funnelQuerySchema = peopleQuerySchema
-    .pick({ cursor: true, limit: true, search: true, teamId: true })
-    .extend({ filter: funnelFilterSchema });
+    .pick({ cursor: true, limit: true, search: true })
+    .extend({ filter: funnelFilterSchema, ...funnelTeamFilterSchema.shape });
 
 /** An invite's `code` is null for an administrator whose scope does not cover invites. */
 export const funnelEntrySchema = z.discriminatedUnion('type', [

@@ -1,10 +1,11 @@
 import * as z from 'zod';
 import { timestampSchema } from './common.ts';
-import { FUNNEL_FILTERS } from './funnel.ts';
+import { FUNNEL_FILTERS, funnelTeamFilterSchema } from './funnel.ts';
 import { peopleQuerySchema } from './user.ts';
 
 /** The people of one list: a filter of `GET /funnel/people` or of `GET /users`, or `invites` for `GET /invites`. */
-export const reminderAudienceSchema = peopleQuerySchema.pick({ search: true, teamId: true }).extend({
+export const reminderAudienceSchema = peopleQuerySchema.pick({ search: true }).extend({
+    ...funnelTeamFilterSchema.shape,
     filter: z.enum([...FUNNEL_FILTERS, 'all', 'high_risk', 'due', 'administrators', 'invites']),
 });
 export type ReminderAudience = z.output<typeof reminderAudienceSchema>;

@@ -2,10 +2,9 @@ import { FUNNEL_FILTERS, type Funnel, type FunnelFilter, type TeamFunnel } from 
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
-import { matchesInviteSearch, selectUnusedInvites } from '../invites/queries.ts';
-import { matchesPeopleSearch } from '../members/directory.ts';
+import { selectUnusedInvites } from '../invites/queries.ts';
 import { listTeams } from '../teams/queries.ts';
-import { isFunnelInvite, isFunnelMember } from './stages.ts';
+import { isFunnelInvite, isFunnelMember, isInFunnelTeam } from './stages.ts';
 
 function createFunnel(getCount: (filter: FunnelFilter) => number): Funnel {
     return Object.fromEntries(FUNNEL_FILTERS.map(filter => [filter, getCount(filter)])) as Funnel;
@@ -21,13 +20,13 @@ function selectCounts(getCondition: (filter: FunnelFilter) => Expression<SqlBool
 function countByTeam(database: Database, caller: MemberCaller, teamId: string | undefined, now: Date) {
     const inviteCounts = selectUnusedInvites(database, caller.orgId)
         .select(['teamId', selectCounts(isFunnelInvite)])
-        .where(matchesInviteSearch({ teamId }))
+        .where(isInFunnelTeam(teamId))
         .groupBy('teamId');
     return database
         .selectFrom('users')
         .select(['teamId', selectCounts(filter => isFunnelMember(filter, caller.assessmentValidityDays, now))])
         .where('orgId', '=', caller.orgId)
-        .where(matchesPeopleSearch({ teamId }))
+        .where(isInFunnelTeam(teamId))
         .groupBy('teamId')
         .unionAll(inviteCounts)
         .execute();

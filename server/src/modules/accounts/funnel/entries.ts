@@ -6,7 +6,7 @@ import type { MemberCaller } from '../../../http/caller.ts';
 import { getInvitePage, matchesInviteSearch, selectUnusedInvites } from '../invites/queries.ts';
 import { matchesPeopleSearch, selectPeople } from '../members/directory.ts';
 import { getPageByName } from '../members/page-by-name.ts';
-import { isFunnelInvite, isFunnelMember } from './stages.ts';
+import { isFunnelInvite, isFunnelMember, isInFunnelTeam } from './stages.ts';
 
 // Marks a cursor that is past the members. The rest of it is a cursor of the invites, or empty for their first page.
 const INVITE_CURSOR_PREFIX = 'invites.';
@@ -16,7 +16,8 @@ type FunnelQuery = z.output<typeof funnelQuerySchema>;
 async function listMemberEntries(database: Database, caller: MemberCaller, query: FunnelQuery, now: Date) {
     const members = selectPeople(database, caller, now)
         .where(isFunnelMember(query.filter, caller.assessmentValidityDays, now))
-        .where(matchesPeopleSearch(query));
+        .where(matchesPeopleSearch({ search: query.search }))
+        .where(isInFunnelTeam(query.teamId));
     return mapPage(await getPageByName(members, query), (person): FunnelEntry => ({ ...person, type: 'member' }));
 }
 
@@ -27,7 +28,8 @@ async function listInviteEntries(
 ): Promise<Page<FunnelEntry>> {
     const invites = selectUnusedInvites(database, caller.orgId)
         .where(isFunnelInvite(query.filter))
-        .where(matchesInviteSearch(query));
+        .where(matchesInviteSearch({ search: query.search }))
+        .where(isInFunnelTeam(query.teamId));
     const { items, nextCursor } = await getInvitePage(invites, query);
     return {
         items: items.map(invite => ({ ...invite, type: 'invite', code: hasScope(caller, 'all') ? invite.code : null })),

@@ -50,6 +50,18 @@ describe('figures', () => {
         expect(await getFunnel(rollout.owner)).toEqual(EXPECTED_FUNNEL);
     });
 
+    it('counts and lists the people without a team', async () => {
+        const rollout = await createRollout(server);
+        await addPeople(rollout, (await rollout.createTeam('Sales')).id);
+        const { joined, invited } = await addPeople(rollout);
+
+        expect(await getFunnel(rollout.owner, { teamId: 'none' })).toEqual(EXPECTED_FUNNEL);
+        expect(await listEmails(rollout.owner, { filter: 'outstanding', teamId: 'none' })).toEqual([
+            joined.email,
+            invited.email,
+        ]);
+    });
+
     it('counts no administrator, removed person or revoked invite', async () => {
         const { owner, ...rollout } = await createRollout(server);
         await rollout.addAdministrator();

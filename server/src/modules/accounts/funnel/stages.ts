@@ -1,4 +1,4 @@
-import type { FunnelFilter } from '@nookwell/contract';
+import { NO_TEAM_ID, type FunnelFilter } from '@nookwell/contract';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { DatabaseSchema } from '../../../database/schema.ts';
 import { isAssessmentDue } from '../members/assessment-due.ts';
@@ -12,6 +12,12 @@ const INVITE_FILTERS: FunnelFilter[] = ['invited', 'not_joined', 'outstanding'];
 const isSignedOff = sql<SqlBool>`(
     select signed_off_at from assessments where assessments.user_id = users.id and status = 'submitted'
 ) is not null`;
+
+/** A condition on `users` or `invites`. */
+export function isInFunnelTeam(teamId: string | undefined): Expression<SqlBool> {
+    if (teamId === undefined) return sql`true`;
+    return teamId === NO_TEAM_ID ? sql`team_id is null` : sql`team_id = ${teamId}`;
+}
 
 /** A condition on `users`. */
 export function isFunnelMember(filter: FunnelFilter, validityDays: number, now: Date): Expression<SqlBool> {

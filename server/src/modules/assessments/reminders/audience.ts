@@ -9,7 +9,7 @@ import {
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
-import { isFunnelInvite, isFunnelMember } from '../../accounts/funnel/stages.ts';
+import { isFunnelInvite, isFunnelMember, isInFunnelTeam } from '../../accounts/funnel/stages.ts';
 import { matchesInviteSearch, selectUnusedInvites } from '../../accounts/invites/queries.ts';
 import { isAssessmentDue } from '../../accounts/members/assessment-due.ts';
 import { getFilterCondition, matchesPeopleSearch } from '../../accounts/members/directory.ts';
@@ -43,17 +43,20 @@ function getListedInviteExclusion(caller: MemberCaller, now: Date) {
 
 /** The list's members whose assessment is due, and its invites. Those with a null `exclusion` get a reminder. */
 export function selectAudience(database: Database, caller: MemberCaller, audience: ReminderAudience, now: Date) {
-    const { isMemberListed, isInviteListed } = getListConditions(audience.filter, caller, now);
+    const { filter, search, teamId } = audience;
+    const { isMemberListed, isInviteListed } = getListConditions(filter, caller, now);
     const invites = selectUnusedInvites(database, caller.orgId)
         .select(['id', sql.lit<boolean>(true).as('isInvite'), getListedInviteExclusion(caller, now).as('exclusion')])
         .where(isInviteListed)
-        .where(matchesInviteSearch(audience));
+        .where(matchesInviteSearch({ search }))
+        .where(isInFunnelTeam(teamId));
     const entries = database
         .selectFrom('users')
         .select(['id', sql.lit<boolean>(false).as('isInvite'), getMemberExclusion(now).as('exclusion')])
         .where('orgId', '=', caller.orgId)
         .where(isMemberListed)
-        .where(matchesPeopleSearch(audience))
+        .where(matchesPeopleSearch({ search }))
+        .where(isInFunnelTeam(teamId))
         .where(isAssessmentDue(caller.assessmentValidityDays, now))
         .unionAll(invites);
     return database.selectFrom(entries.as('audience'));

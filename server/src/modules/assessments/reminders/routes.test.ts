@@ -65,6 +65,18 @@ describe('POST /reminders', () => {
         expect(countReminders(...matches, ...otherNames, ...otherTeams)).toEqual([1, 1, 0, 0, 0, 0]);
     });
 
+    it('acts on the people without a team', async () => {
+        const { createInvite, addEmployee, createTeam, sendReminders } = await createRollout(server);
+        const { id: teamId } = await createTeam('Sales');
+        const teamPeople = [await createInvite({ teamId }), await addEmployee({ teamId })];
+        const otherPeople = [await createInvite(), await addEmployee()];
+        server.clock.advance({ days: 1 });
+
+        await sendReminders({ filter: 'outstanding', teamId: 'none' });
+
+        expect(countReminders(...teamPeople, ...otherPeople)).toEqual([0, 0, 1, 1]);
+    });
+
     it('reaches nobody again for 24 hours', async () => {
         const { sendReminders, getReach } = await createOutstandingRollout();
         await sendReminders();
