@@ -1,5 +1,6 @@
-import { adminScopeSchema, grantableRoleSchema, type AuditEvent, type AuditEventType } from '@nookwell/contract';
+import { adminScopeSchema, AUDIT_EVENT_LABELS, grantableRoleSchema, type AuditEvent, type AuditEventType } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useLanguage } from '@shared/hooks/locale/use-language';
 import { formatEmail } from '@shared/lib/format-email';
 import { Row, type IconName } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -54,6 +55,7 @@ const EVENT_ICONS: Record<AuditEventType, IconName> = {
 export function AuditEventRow({ event }: { event: AuditEvent }) {
     const { t } = useTranslation(['reports', 'common', 'scopes', 'reviews', 'teams']);
     const { formatTime } = useFormatters();
+    const language = useLanguage();
 
     function formatDetail(detail: string): string {
         if (event.type === 'reminders_sent') return t('audit.recipientCount', { count: Number(detail) });
@@ -73,7 +75,7 @@ export function AuditEventRow({ event }: { event: AuditEvent }) {
     return (
         <Row
             icon={EVENT_ICONS[event.type]}
-            title={t(`audit.type.${event.type}`)}
+            title={AUDIT_EVENT_LABELS[language][event.type]}
             subtitle={[subject, actorText, event.actorEmail && formatEmail(event.actorEmail)]
                 .filter(Boolean)
                 .join('\n')}
