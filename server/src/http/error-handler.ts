@@ -32,14 +32,14 @@ function convertError(error: FastifyError, request: FastifyRequest): ApiError {
 /** Answers every failure as `{ code, message }`. Logs the route's pattern, since a URL can hold a search term. */
 export function createErrorHandler(logger: Logger) {
     return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
-        const { code, message, reason, retryAfterSeconds, cause } = convertError(error, request);
+        const { code, message, reason, rowNumber, retryAfterSeconds, cause } = convertError(error, request);
         const status = ERROR_STATUSES[code];
         if (status >= 500) {
             logger.error({ error: cause, method: request.method, route: request.routeOptions.url }, 'Request failed');
         }
         if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
         reply.removeHeader('content-disposition');
-        reply.code(status).type('application/json').send(JSON.stringify({ code, message, reason }));
+        reply.code(status).type('application/json').send(JSON.stringify({ code, message, reason, rowNumber }));
     };
 }
 

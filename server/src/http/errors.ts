@@ -4,16 +4,18 @@ import type { ErrorBody, ErrorCode } from '@nookwell/contract';
 export class ApiError extends Error {
     readonly code: ErrorCode;
     readonly reason?: ErrorBody['reason'];
+    readonly rowNumber?: number;
     readonly retryAfterSeconds?: number;
 
     constructor(
         code: ErrorCode,
         message = code.replaceAll('_', ' '),
-        options: { reason?: ErrorBody['reason']; retryAfterSeconds?: number; cause?: unknown } = {}
+        options: Pick<ErrorBody, 'reason' | 'rowNumber'> & { retryAfterSeconds?: number; cause?: unknown } = {}
     ) {
         super(message, options);
         this.code = code;
         this.reason = options.reason;
+        this.rowNumber = options.rowNumber;
         this.retryAfterSeconds = options.retryAfterSeconds;
     }
 }

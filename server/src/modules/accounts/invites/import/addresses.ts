@@ -1,9 +1,8 @@
 import { emailSchema, normalisePastedText } from '@nookwell/contract';
 
-// The schema is slow on a million fields, so it sees only those that can pass.
+// The schema takes the last of several addresses, and is slow on a million fields that cannot pass.
 export const parseAddress = (text: string) =>
-    text.includes('@') && text.includes('.') ? emailSchema.safeParse(text).data : undefined;
-export const hasAddress = (cell: string) => splitFields(cell).some(parseAddress);
+    /^[^@]*@[^@.]+\.[^@]*$/.test(text) ? emailSchema.safeParse(text).data : undefined;
 
 /** Also true for a mistyped address such as `name.example.com`, but not for a person's name or a header. */
 export const resemblesAddress = (field: string) => field.includes('@') || (!/\s/.test(field) && /\w\.\w\w/.test(field));
@@ -11,10 +10,9 @@ export const resemblesAddress = (field: string) => field.includes('@') || (!/\s/
 /** Drops a list marker, and splits at separators and after each address. A space before an `@` may be a typing error. */
 export function splitFields(text: string): string[] {
     return normalisePastedText(text)
-        .replace(/^([-*•]|\d+[.)])\s/, '')
+        .replace(/^([-*•]|\d+[.)])\s|"/g, '')
         .replace(/(@[^\s@]+)\s/g, '$1,')
         .split(/[,;|\t\n]+/)
-        .map(field => field.replaceAll('"', '').trim())
-        .map(field => field.replace(/^'(.*)'$/, '$1'))
-        .filter(field => field !== '');
+        .map(field => field.trim().replace(/^'(.*)'$/, '$1'))
+        .filter(Boolean);
 }

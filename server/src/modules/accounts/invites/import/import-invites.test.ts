@@ -176,6 +176,14 @@ it.each([
     expect(await owner.requestRoute(apiRoutes.importInvites, request)).toMatchObject({ status, body: { code } });
 });
 
+it('names the row of an unbalanced quote', async () => {
+    const { owner } = await server.createOrganisation();
+
+    const { body } = await owner.requestRoute(apiRoutes.listImportColumns, { bytes: `${CSV}"three@example.com\n` });
+
+    expect(body).toMatchObject({ code: 'import_unreadable', rowNumber: 4 });
+});
+
 it('delivers an alert while the mails of 10,000 invites are stalled', async () => {
     const { owner, organisation, addEmployee } = await server.createOrganisation();
     const employee = await addEmployee();

@@ -16,13 +16,14 @@ export async function previewImport(database: Database, orgId: string, entries: 
     const resolveTeamName = await createTeamNameResolver(database, orgId);
     const result: InviteImportResult = { invited: [], skipped: [], teamChanges: [], removedEmails: [] };
     const seenEmails = new Set<string>();
-    for (const { rowNumber, value, ...entry } of entries) {
+    for (const entry of entries) {
+        const { rowNumber, value } = entry;
         if ('reason' in entry || seenEmails.has(entry.email)) {
             result.skipped.push({ rowNumber, value, reason: 'reason' in entry ? entry.reason : 'duplicate' });
             continue;
         }
         const { email } = entry;
-        const team = entry.team ? resolveTeamName(entry.team) : null;
+        const team = entry.team && resolveTeamName(entry.team);
         const known = knownAddresses.get(email);
         seenEmails.add(email);
         if (known && known.status !== 'removed') {

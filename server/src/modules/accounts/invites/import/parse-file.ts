@@ -6,51 +6,48 @@ import { readTable, shortenText, type Row, type Table } from './read-table.ts';
 const MAX_ROW_COUNT = COUNT_LIMITS.rowsPerInviteImport;
 const MAX_COLUMN_COUNT = 500;
 
-type ParsedCells = { email: string; team?: string } | { reason: SkipReason };
+export type Upload = ImportSelection & { bytes: Uint8Array; isLayoutOnly?: boolean };
+type PersonCells = { rowNumber: number; address?: string; team?: string };
+type Person = { email: string; team: string | null };
 /** One address of the file, or one row that should have held an address. */
-export type ImportEntry = { rowNumber: number; value: string } & ParsedCells;
+export type ImportEntry = { rowNumber: number; value: string } & (Person | { reason: SkipReason });
 
-function createEntry(rowNumber: number, addressCell = '', teamCell = ''): ImportEntry {
-    if (teamCell.includes('\uFFFD')) rejectFile('import_encoding_invalid', `the team in row ${rowNumber} is not UTF-8`);
-    const row = { rowNumber, value: shortenText(addressCell) };
+function createEntry({ rowNumber, address = '', team = '' }: PersonCells): ImportEntry {
+    if (team.includes('\uFFFD')) rejectFile('import_encoding_invalid', 'a team is not UTF-8', rowNumber);
+    const value = shortenText(address);
     // A cell holds one person, so `john,smith@example.com` and a cell with two addresses are errors.
-    const fields = splitFields(addressCell);
-    const email = fields.filter(field => field.includes('@')).length === 1 && parseAddress(fields.join());
-    if (!email) return { ...row, reason: fields.length === 0 ? 'missing_email' : 'invalid_email' };
-    const team = nameSchema.safeParse(teamCell).data;
-    return team || isBlankText(teamCell) ? { ...row, email, team } : { ...row, reason: 'invalid_team' };
+    const email = parseAddress(address) ?? parseAddress(splitFields(address).join());
+    if (!email) return { rowNumber, value, reason: isBlankText(address) ? 'missing_email' : 'invalid_email' };
+    const name = isBlankText(team) ? null : nameSchema.safeParse(team).data;
+    return name === undefined ? { rowNumber, value, reason: 'invalid_team' } : { rowNumber, value, email, team: name };
 }
 
-/** A line of a list holds any number of addresses, with or without names. A line without one is reported. */
-function readLine({ rowNumber, cells }: Row): ImportEntry[] {
+/** A line of a list holds any number of addresses, with or without names. A line without one is kept whole. */
+function splitLine({ rowNumber, cells }: Row): PersonCells[] {
     const addresses = splitFields(cells.join()).filter(resemblesAddress);
-    const texts = addresses.length > 0 ? addresses.slice(0, MAX_ROW_COUNT + 1) : [cells.filter(Boolean).join()];
-    return texts.map(text => createEntry(rowNumber, text));
+    return (addresses.length > 0 ? addresses : [cells.filter(Boolean).join()]).map(address => ({ rowNumber, address }));
 }
 
-/** Undefined when several columns hold addresses and `emailColumn` names none. */
-function readEntries({ rows, columns, isList }: Table, { emailColumn, teamColumn }: ImportSelection) {
-    if (emailColumn === 'all' || (isList && (emailColumn ?? teamColumn) === undefined)) return rows.flatMap(readLine);
-    const addressColumns = columns.filter(
-        ({ index, hasAddresses }) => hasAddresses && index === (emailColumn ?? index)
-    );
-    const [column] = addressColumns;
-    if (!column || addressColumns.length > 1) return undefined;
-    return rows.map(({ rowNumber, cells }) => createEntry(rowNumber, cells[column.index], cells[teamColumn ?? -1]));
+function selectCells({ rows, columns, isList }: Table, { emailColumn, teamColumn }: ImportSelection): PersonCells[] {
+    if (emailColumn === 'all' || (isList && (emailColumn ?? teamColumn) === undefined)) return rows.flatMap(splitLine);
+    const indexes = columns.filter(column => column.hasAddresses).map(column => column.index);
+    const index = indexes.find(index => (emailColumn === undefined ? indexes.length === 1 : index === emailColumn));
+    if (index === undefined) rejectFile('import_column_required', `emailColumn must be one of ${indexes.join(', ')}`);
+    return rows.map(({ rowNumber, cells }) => ({ rowNumber, address: cells[index], team: cells[teamColumn ?? -1] }));
 }
 
 /** The task of the worker thread. */
-export async function parseFile({ bytes, ...selection }: ImportSelection & { bytes: Uint8Array }) {
+export async function parseFile({ bytes, isLayoutOnly, ...selection }: Upload) {
     const allSheets = await readSheets(bytes);
     const tables = allSheets.map(({ data }) => readTable(data));
     const table = tables[selection.sheet ?? tables.findIndex(Boolean)];
     if (!table) rejectFile('import_has_no_addresses', 'no row holds an e-mail address');
 
     const columns = table.isList ? [] : table.columns;
-    const entries = readEntries(table, selection);
-    if ((entries ?? table.rows).length > MAX_ROW_COUNT || columns.length > MAX_COLUMN_COUNT) {
+    const people = isLayoutOnly ? [] : selectCells(table, selection);
+    if (Math.max(people.length, table.rows.length) > MAX_ROW_COUNT || columns.length > MAX_COLUMN_COUNT) {
         rejectFile('import_too_large', `the file has over ${MAX_ROW_COUNT} rows or ${MAX_COLUMN_COUNT} columns`);
     }
     const sheets = allSheets.flatMap(({ sheet }, index) => (tables[index] ? { index, name: sheet } : []));
-    return { sheets, columns, entries };
+    return { sheets, columns, entries: people.map(createEntry) };
 }

@@ -1,13 +1,13 @@
-import { errorBodySchema, type ImportSelection } from '@nookwell/contract';
+import { errorBodySchema } from '@nookwell/contract';
 import { Piscina } from 'piscina';
 import { ApiError } from '../../../../http/errors.ts';
 import { createFairQueue } from '../../../../http/fair-queue.ts';
-import type { parseFile } from './parse-file.ts';
+import type { parseFile, Upload } from './parse-file.ts';
 
 const PARSE_TIMEOUT_MS = 30_000;
 
 // A thread keeps parsing from delaying other requests, and frees its memory when idle.
-const workerPool = new Piscina<Parameters<typeof parseFile>[0], Awaited<ReturnType<typeof parseFile>>>({
+const workerPool = new Piscina<Upload, Awaited<ReturnType<typeof parseFile>>>({
     filename: new URL('parse-file.ts', import.meta.url).href,
     name: 'parseFile',
     minThreads: 0,
@@ -16,14 +16,15 @@ const workerPool = new Piscina<Parameters<typeof parseFile>[0], Awaited<ReturnTy
 });
 const runTask = createFairQueue({ concurrency: 1, maxTaskCount: 4 });
 
-/** An error without a code as its `cause` is the workbook or ZIP reader's. */
+/** An error without the `cause` of `rejectFile` is the workbook or ZIP reader's. */
 function convertError({ name, cause, message }: Error): never {
     if (name === 'AbortError') throw new ApiError('import_too_large', `parsing took over ${PARSE_TIMEOUT_MS} ms`);
-    throw new ApiError(errorBodySchema.shape.code.catch('import_unreadable').parse(cause), message);
+    const { code = 'import_unreadable', rowNumber } = errorBodySchema.safeParse(cause).data ?? {};
+    throw new ApiError(code, message, { rowNumber });
 }
 
-export function parseUpload(orgId: string, bytes: Buffer, selection: ImportSelection) {
+export function parseUpload(orgId: string, upload: Upload) {
     return runTask(orgId, () =>
-        workerPool.run({ bytes, ...selection }, { signal: AbortSignal.timeout(PARSE_TIMEOUT_MS) }).catch(convertError)
+        workerPool.run(upload, { signal: AbortSignal.timeout(PARSE_TIMEOUT_MS) }).catch(convertError)
     );
 }

@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { MAX_INVITE_IMPORT_BYTES, type ErrorCode } from '@nookwell/contract';
-import { strFromU8, unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync, type UnzipFileInfo } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { parseAddress } from './addresses.ts';
@@ -8,10 +8,12 @@ import { parseAddress } from './addresses.ts';
 const MAX_CELL_COUNT = 1_000_000;
 // The name in `"Doe, Jane" <jane@example.com>`, as a mail client copies it, is not valid CSV.
 const QUOTED_DISPLAY_NAME = /"[^"\n]*[^",;|\t\n]" *(?=<[^\s<>@"]+@)/g;
+// A spreadsheet writes these for formatting alone, down to row 1,048,576.
+const EMPTY_XML_ROW = /<row\b[^<>]*(?:\/>|>(?:<c\b[^<>]*\/>)*<\/row>)/g;
 
-/** An error keeps only its `message` and `cause` between threads, so `cause` holds the code. */
-export function rejectFile(code: ErrorCode, message: string): never {
-    throw new Error(message, { cause: code });
+/** An error keeps only its `message` and `cause` between threads. */
+export function rejectFile(code: ErrorCode, message: string, rowNumber?: number): never {
+    throw new Error(message, { cause: { code, message, rowNumber } });
 }
 
 /** Also rejects NaN, the count for a malformed cell reference. */
@@ -31,9 +33,8 @@ function readCsv(text: string): string[][] {
     }
     const [delimiter] = [',', ';', '\t', '|'].sort((first, second) => getScore(second) - getScore(first));
     const { data, errors } = Papa.parse<string[]>(text.replace(QUOTED_DISPLAY_NAME, ''), { delimiter });
-    return errors[0]
-        ? rejectFile('import_unreadable', `row ${Number(errors[0].row) + 1} has an unbalanced quote`)
-        : data;
+    const rowNumber = errors[0] && Number(errors[0].row) + 1;
+    return rowNumber ? rejectFile('import_unreadable', `row ${rowNumber} has an unbalanced quote`, rowNumber) : data;
 }
 
 /** The workbook reader fills in every cell up to the last row and column that a reference such as `r="B12"` names. */
@@ -48,7 +49,7 @@ function countCells(xml: string): number {
 
 /** The workbook reader has no limits, so it gets a checked, uncompressed copy. No part outgrows its declared size. */
 function unpackWorkbook(bytes: Uint8Array): Buffer {
-    let byteCount = 0;
+    let [byteCount, cellCount] = [0, 0];
     function acceptPart({ name, size, originalSize }: UnzipFileInfo): boolean {
         if (!/\.(xml|rels)$/.test(name)) return false;
         byteCount += Math.max(size, originalSize);
@@ -56,8 +57,12 @@ function unpackWorkbook(bytes: Uint8Array): Buffer {
         return true;
     }
     const parts = unzipSync(bytes, { filter: acceptPart });
-    const texts = Object.values(parts).map(part => strFromU8(part));
-    assertCellCount(texts.filter(xml => xml.includes('sheetData')).reduce((sum, xml) => sum + countCells(xml), 0));
+    for (const [name, part] of Object.entries(parts)) {
+        const xml = strFromU8(part).replace(EMPTY_XML_ROW, '');
+        if (xml.includes('sheetData')) cellCount += countCells(xml);
+        parts[name] = strToU8(xml);
+    }
+    assertCellCount(cellCount);
     return Buffer.from(zipSync(parts, { level: 0 }));
 }
 

@@ -1,28 +1,15 @@
-import { isBlankText, type ImportColumn } from '@nookwell/contract';
-import { hasAddress, resemblesAddress } from './addresses.ts';
+import { isBlankText } from '@nookwell/contract';
+import { parseAddress, resemblesAddress, splitFields } from './addresses.ts';
 
 export type Row = { rowNumber: number; cells: string[] };
-/** `isList`: one column, or one line without a header, so its addresses are different people's. */
-export type Table = { rows: Row[]; columns: ImportColumn[]; isList: boolean };
+export type Table = NonNullable<ReturnType<typeof readTable>>;
 
 export const shortenText = (text = '') => text.slice(0, 300).toWellFormed();
 const formatCell = (value: unknown) => (value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? ''));
-
-function getColumns(rows: Row[], header?: Row): ImportColumn[] {
-    const columns: Record<number, ImportColumn> = {};
-    function addCell(cell: string, index: number) {
-        if (cell === '') return;
-        columns[index] ??= { index, name: shortenText(header?.cells[index]), samples: [], hasAddresses: false };
-        const column = columns[index];
-        if (column.samples.length < 3) column.samples = [...new Set([...column.samples, shortenText(cell)])];
-        column.hasAddresses ||= hasAddress(cell);
-    }
-    for (const { cells } of rows) cells.forEach(addCell);
-    return Object.values(columns);
-}
+const hasAddress = (cell: string) => splitFields(cell).some(parseAddress);
 
 /** Returns the filled rows below any title and header, and their filled columns. Undefined without an address. */
-export function readTable(data: unknown[][]): Table | undefined {
+export function readTable(data: unknown[][]) {
     const filledRows = data
         .map((row, index) => ({ rowNumber: index + 1, cells: row.map(value => formatCell(value).trim()) }))
         .filter(({ cells }) => !cells.every(isBlankText));
@@ -37,7 +24,15 @@ export function readTable(data: unknown[][]): Table | undefined {
         .sort((first, second) => second.cells.filter(Boolean).length - first.cells.filter(Boolean).length);
     const rows = filledRows.filter(({ rowNumber }) => rowNumber > (header?.rowNumber ?? 0));
 
-    const columns = getColumns(rows, header);
+    const cellsByColumn: string[][] = [];
+    for (const { cells } of rows) cells.forEach((cell, index) => cell && (cellsByColumn[index] ??= []).push(cell));
+    const columns = cellsByColumn.flatMap((cells, index) => ({
+        index,
+        name: shortenText(header?.cells[index]),
+        samples: [...new Set(cells)].slice(0, 3).map(shortenText),
+        hasAddresses: cells.some(hasAddress),
+    }));
+    // In one column, or one line without a header, the addresses are different people's.
     const isList = columns.length === 1 || (rows.length === 1 && columns.filter(({ name }) => name).length < 2);
     return { rows, columns, isList };
 }
