@@ -1,5 +1,5 @@
 import { apiRoutes, type Team } from '@nookwell/contract';
-import { ApiError, hasErrorCode } from '@shared/api/errors';
+import { ApiError } from '@shared/api/errors';
 import { callApi } from '@shared/api/http-client';
 import { queryClient, type ApiQueryKey } from '@shared/api/queries';
 import type { RecordApi } from '@shared/lib/editors/record-writer';
@@ -36,11 +36,7 @@ export function useMergeTeam(team: Team) {
 
 export function useDeleteTeam({ id }: Team) {
     return useMutation({
-        mutationFn: () =>
-            callApi(apiRoutes.deleteTeam, { params: { id } }).catch((error: unknown) => {
-                // An earlier request whose response was lost, or another administrator, has deleted it.
-                if (!hasErrorCode(error, 'not_found')) throw error;
-            }),
+        mutationFn: () => callApi(apiRoutes.deleteTeam, { params: { id } }),
         onSettled: () => void invalidateTeams(),
     });
 }
