@@ -88,7 +88,7 @@ test('invites once when the response is lost and Send is pressed again', async (
 
     await pressButtons(page, 'Send 1 invite');
 
-    await expect(page.getByText('Everyone is already invited')).toBeVisible();
+    await expect(page.getByText('1 person invited')).toBeVisible();
     expect(await listInvitedEmails(owner)).toEqual([email]);
 });
 

@@ -1,7 +1,7 @@
 import { FileTooLargeError } from '@shared/lib/device/types';
 import { formatEmail } from '@shared/lib/format-email';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createApiError } from '../../test/fake-api';
+import { createApiError, RawResponse } from '../../test/fake-api';
 import { renderScreen } from '../../test/render-screen';
 import { fillField, pressButton } from '../../test/user-actions';
 import { BulkInviteScreen } from './BulkInviteScreen';
@@ -121,6 +121,17 @@ test('quotes the team name of a team change', async () => {
     expect(getLastUpload(api)).toBe('email,team\nmember@example.com,"Sales, ""North"""');
 });
 
+test('does not invite a person who was removed after the preview of their team change', async () => {
+    const teamChanges = [{ rowNumber: 4, email: 'member@example.com', team: 'Sales', previousTeam: null }];
+    const { api } = await renderBulkInvite({ importInvites: { ...importInvites, teamChanges } });
+    await previewPastedList();
+    api.setResponses({ importInvites: { ...importInvites, removedEmails: ['member@example.com'] } });
+
+    await pressButton('Send 3 invites');
+
+    expect(getLastUpload(api)).not.toContain('member@example.com');
+});
+
 test('mounts only the visible rows of a preview of 10,000', async () => {
     await renderBulkInvite({ importInvites: { ...importInvites, invited: createInvitedRows(10_000) } });
 
@@ -155,6 +166,23 @@ test('keeps the pasted text when the list has too many rows', async () => {
 
     expect(screen.getByText(/Split|split/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Or paste addresses')).toHaveDisplayValue('invited0@example.com');
+});
+
+test('names the row of an unbalanced quote', async () => {
+    const response = new RawResponse(400, { code: 'import_unreadable', message: '', rowNumber: 1204 });
+    await renderBulkInvite({ listImportColumns: response });
+
+    await previewPastedList();
+
+    expect(screen.getByText(/^Row 1,204 has an unpaired or misplaced quotation mark/)).toBeOnTheScreen();
+});
+
+test('says that other lists are being read when the parse queue is full', async () => {
+    await renderBulkInvite({ listImportColumns: createApiError('rate_limited') });
+
+    await previewPastedList();
+
+    expect(screen.getByText('Other lists are still being read. Try again in a few seconds.')).toBeOnTheScreen();
 });
 
 test('shows the progress while e-mails are pending', async () => {

@@ -1,4 +1,4 @@
-import { BulkInviteFlow } from '@widgets/people/BulkInviteFlow';
+import { BulkInviteFlow } from '@widgets/invite-import/BulkInviteFlow';
 
 export function BulkInviteScreen() {
     return <BulkInviteFlow />;

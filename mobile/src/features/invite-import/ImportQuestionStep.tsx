@@ -1,11 +1,12 @@
 import type { ImportColumn } from '@nookwell/contract';
-import type { ImportAnswers, ImportQuestion, ImportStep } from '@shared/hooks/people/use-invite-import';
+import type { ImportAnswers, ImportQuestion, ImportStep } from '@shared/hooks/invite-import/use-invite-import';
+import { useTheme } from '@shared/hooks/theme/use-theme';
 import { formatEmail } from '@shared/lib/format-email';
-import { ErrorNotice, Introduction, Row, RowGroup, Screen } from '@shared/ui';
+import { Introduction, Row, RowGroup, Screen } from '@shared/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useTheme } from '@shared/hooks/theme/use-theme';
+import { ListErrorNotice } from './ListErrorNotice';
 import { useColumnName } from './use-column-name';
 
 const MAX_SAMPLE_LENGTH = 60;
@@ -32,7 +33,7 @@ function formatSamples({ samples, hasAddresses }: ImportColumn): string {
 
 /** Asks for the sheet, the address column or the team column. Nothing is preselected, and a tap answers. */
 export function ImportQuestionStep({ step: { name, layout }, onAnswer, onBack }: ImportQuestionStepProps) {
-    const { t } = useTranslation(['inviteImport', 'people']);
+    const { t } = useTranslation('inviteImport');
     const { colours } = useTheme();
     const getColumnName = useColumnName();
     const { mutate, error, isPending, variables } = useMutation({
@@ -64,9 +65,9 @@ export function ImportQuestionStep({ step: { name, layout }, onAnswer, onBack }:
 
     return (
         <Screen
-            title={t('people:bulk.title')}
+            title={t('title')}
             onLeadingPress={isPending ? () => undefined : onBack}
-            footer={error && <ErrorNotice error={error} />}
+            footer={error && <ListErrorNotice error={error} />}
         >
             <Introduction title={t(`steps.${name}.title`)} message={t(`steps.${name}.message`)} />
             <RowGroup>

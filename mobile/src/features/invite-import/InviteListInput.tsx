@@ -1,11 +1,11 @@
 import { COUNT_LIMITS, MAX_INVITE_IMPORT_BYTES } from '@nookwell/contract';
 import { useDeviceServices } from '@shared/context/device-services';
-import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
-import type { StaffList } from '@shared/hooks/people/use-invite-import';
+import type { StaffList } from '@shared/hooks/invite-import/use-invite-import';
 import { FileTooLargeError } from '@shared/lib/device/types';
-import { Banner, Button, Card, Screen, Text, TextField } from '@shared/ui';
+import { Button, Card, Screen, Text, TextField } from '@shared/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { ListErrorNotice } from './ListErrorNotice';
 
 const MIME_TYPES = [
     'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -17,7 +17,6 @@ const MIME_TYPES = [
     'application/csv',
     'application/vnd.ms-excel',
 ];
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 interface InviteListInputProps {
     pastedText: string;
@@ -27,9 +26,8 @@ interface InviteListInputProps {
 }
 
 export function InviteListInput({ pastedText, onPastedTextChange, onSubmit }: InviteListInputProps) {
-    const { t } = useTranslation(['inviteImport', 'people']);
+    const { t } = useTranslation('inviteImport');
     const { files } = useDeviceServices();
-    const getErrorMessage = useErrorMessage();
 
     function readPastedList() {
         const bytes = new TextEncoder().encode(pastedText);
@@ -54,17 +52,12 @@ export function InviteListInput({ pastedText, onPastedTextChange, onSubmit }: In
         },
     });
 
-    const errorMessage =
-        error instanceof FileTooLargeError
-            ? t('tooLarge', { count: MAX_INVITE_IMPORT_BYTES / BYTES_PER_MEGABYTE })
-            : error && getErrorMessage(error);
-
     return (
         <Screen
-            title={t('people:bulk.title')}
+            title={t('title')}
             footer={
                 <>
-                    {errorMessage && <Banner isAlert tone="danger" icon="alert-circle" title={errorMessage} />}
+                    <ListErrorNotice error={error} />
                     <Button
                         label={t('preview')}
                         isLoading={isPending && pendingSource === 'text'}

@@ -1,5 +1,5 @@
 import type { InviteImportResult } from '@nookwell/contract';
-import { useImportPeople, useImportPreview, type ImportStep } from '@shared/hooks/people/use-invite-import';
+import { useImportPeople, useImportPreview, type ImportStep } from '@shared/hooks/invite-import/use-invite-import';
 import { Banner, Button, Chips, EmptyState, ErrorNotice, QueryList, Row, RowGroup, Screen, Text } from '@shared/ui';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,16 +10,12 @@ const TABS = ['invited', 'teamChanges', 'skipped'] as const;
 
 type PreviewRow = InviteImportResult[(typeof TABS)[number]][number];
 
-export interface ImportOutcome {
-    /** Null when only teams were to change. */
-    invitedCount: number | null;
-}
-
 interface InviteListPreviewProps {
     step: ImportStep & { name: 'preview' };
     onBack: () => void;
     onRestart: () => void;
-    onImported: (outcome: ImportOutcome) => void;
+    /** `invitedCount` includes those whom a request with a lost response, or a colleague, invited since the preview. */
+    onImported: (invitedCount: number) => void;
 }
 
 /** People who were removed earlier come first, so that they are seen in a long list. */
@@ -67,9 +63,7 @@ export function InviteListPreview({ step, onBack, onRestart, onImported }: Invit
     const isNothingOffered = rows.invited.length + rows.teamChanges.length === 0;
 
     function importTickedRows() {
-        importMutation.mutate([...invites, ...teamChanges], {
-            onSuccess: ({ invited }) => onImported({ invitedCount: invites.length > 0 ? invited.length : null }),
-        });
+        importMutation.mutate({ invites, teamChanges }, { onSuccess: () => onImported(invites.length) });
     }
 
     function renderRow(row: PreviewRow) {
@@ -140,6 +134,7 @@ export function InviteListPreview({ step, onBack, onRestart, onImported }: Invit
                                 tone="warning"
                                 icon="user-x"
                                 title={t('removedNotice', { count: rows.removed.size })}
+                                message={t('removedHint')}
                             />
                         )}
                     </>

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 /** The result of an import that invited nobody. */
 export function TeamsUpdated() {
-    const { t } = useTranslation(['inviteImport', 'people']);
+    const { t } = useTranslation('inviteImport');
     const navigation = useNavigation();
     return (
         <Screen
-            title={t('people:bulk.title')}
+            title={t('title')}
             footer={
                 <Button
                     label={t('updated.seeTeams')}

@@ -1,5 +1,5 @@
 import type { InviteImportResult } from '@nookwell/contract';
-import type { ImportedPerson } from '@shared/hooks/people/use-invite-import';
+import type { ImportedPerson } from '@shared/hooks/invite-import/use-invite-import';
 import { formatEmail } from '@shared/lib/format-email';
 import { Icon, Row, SpringPressable } from '@shared/ui';
 import { ROW_CLASS_NAME, RowContent } from '@shared/ui/row';

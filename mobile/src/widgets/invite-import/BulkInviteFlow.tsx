@@ -1,29 +1,27 @@
 import { ImportQuestionStep } from '@features/invite-import/ImportQuestionStep';
+import { InviteDeliveryProgress } from '@features/invite-import/InviteDeliveryProgress';
 import { InviteListInput } from '@features/invite-import/InviteListInput';
-import { InviteListPreview, type ImportOutcome } from '@features/invite-import/InviteListPreview';
+import { InviteListPreview } from '@features/invite-import/InviteListPreview';
 import { TeamsUpdated } from '@features/invite-import/TeamsUpdated';
-import { InviteDeliveryProgress } from '@features/people/InviteDeliveryProgress';
 import type { ImportLayout } from '@nookwell/contract';
 import { useDiscardGuard } from '@shared/hooks/forms/use-discard-guard';
-import { loadImportStep, type ImportAnswers, type ImportStep } from '@shared/hooks/people/use-invite-import';
+import { loadImportStep, type ImportAnswers, type ImportStep } from '@shared/hooks/invite-import/use-invite-import';
 import { useState } from 'react';
 
 export function BulkInviteFlow() {
     const [pastedText, setPastedText] = useState('');
     const [steps, setSteps] = useState<ImportStep[]>([]);
-    const [outcome, setOutcome] = useState<ImportOutcome>();
+    const [invitedCount, setInvitedCount] = useState<number>();
     const step = steps.at(-1);
-    useDiscardGuard(!outcome && (step !== undefined || pastedText.trim() !== ''));
+    useDiscardGuard(invitedCount === undefined && (step !== undefined || pastedText.trim() !== ''));
 
     const closeStep = () => setSteps(steps.slice(0, -1));
     async function openNextStep(answers: ImportAnswers, layout?: ImportLayout) {
         setSteps([...steps, await loadImportStep(answers, layout)]);
     }
 
-    if (outcome) {
-        const { invitedCount } = outcome;
-        return invitedCount === null ? <TeamsUpdated /> : <InviteDeliveryProgress invitedCount={invitedCount} />;
-    }
+    if (invitedCount === 0) return <TeamsUpdated />;
+    if (invitedCount) return <InviteDeliveryProgress invitedCount={invitedCount} />;
     if (!step) {
         return (
             <InviteListInput
@@ -35,7 +33,12 @@ export function BulkInviteFlow() {
     }
     if (step.name === 'preview') {
         return (
-            <InviteListPreview step={step} onBack={closeStep} onRestart={() => setSteps([])} onImported={setOutcome} />
+            <InviteListPreview
+                step={step}
+                onBack={closeStep}
+                onRestart={() => setSteps([])}
+                onImported={setInvitedCount}
+            />
         );
     }
     // Each sheet has columns of its own.

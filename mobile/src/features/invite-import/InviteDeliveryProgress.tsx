@@ -4,27 +4,31 @@ import { Banner, Button, EmptyState, ErrorNotice, ProgressBar, Screen, SuccessSt
 import { useTranslation } from 'react-i18next';
 import { InviteDeliveryEstimate } from './InviteDeliveryEstimate';
 
-/** Polls the e-mail delivery status of an import that created `invitedCount` invites. */
+/** Polls the e-mail delivery status of an import of `invitedCount` invites. */
 export function InviteDeliveryProgress({ invitedCount }: { invitedCount: number }) {
-    const { t } = useTranslation('people');
+    const { t } = useTranslation('inviteImport');
     const navigation = useNavigation();
     const { data: delivery, error } = useInviteDelivery();
     // The counts cover every unused invite of the organisation, not only this import.
     const processedCount = delivery ? Math.max(0, invitedCount - delivery.pendingCount) : 0;
-    const progressText = t('bulk.progress', { count: processedCount, totalCount: invitedCount });
+    const progressText = t('delivery.progress', { count: processedCount, totalCount: invitedCount });
     const openInvites = () =>
         navigation.navigate('AdminTabs', { screen: 'People', params: { filter: 'invited' } }, { pop: true });
 
     return (
-        <Screen title={t('bulk.title')} footer={<Button label={t('bulk.seeInvites')} onPress={openInvites} />}>
+        <Screen title={t('title')} footer={<Button label={t('delivery.seeInvites')} onPress={openInvites} />}>
             {processedCount < invitedCount ? (
-                <EmptyState illustration="mailSent" title={t('bulk.sendingTitle')} message={t('bulk.sendingMessage')}>
-                    <ProgressBar progress={processedCount / invitedCount} label={t('bulk.sendingTitle')} />
+                <EmptyState
+                    illustration="mailSent"
+                    title={t('delivery.sendingTitle')}
+                    message={t('delivery.sendingMessage')}
+                >
+                    <ProgressBar progress={processedCount / invitedCount} label={t('delivery.sendingTitle')} />
                     <Text variant="caption" tone="muted" className="text-center">
                         {progressText}
                     </Text>
                     {delivery?.isDelayed ? (
-                        <Banner isAlert tone="warning" icon="clock" title={t('bulk.delayed')} />
+                        <Banner isAlert tone="warning" icon="clock" title={t('delivery.delayed')} />
                     ) : (
                         delivery?.estimatedCompletionAt && (
                             <InviteDeliveryEstimate completionAt={delivery.estimatedCompletionAt} />
@@ -33,21 +37,16 @@ export function InviteDeliveryProgress({ invitedCount }: { invitedCount: number 
                     <ErrorNotice error={error} />
                 </EmptyState>
             ) : (
-                // `invitedCount` is 0 when an import is retried after a lost response.
                 <SuccessState
-                    title={
-                        invitedCount > 0
-                            ? t('bulk.successTitle', { count: invitedCount })
-                            : t('bulk.alreadyInvitedTitle')
-                    }
-                    message={t('bulk.successMessage')}
+                    title={t('delivery.successTitle', { count: invitedCount })}
+                    message={t('delivery.successMessage')}
                 >
                     {delivery && delivery.failedCount > 0 && (
                         <Banner
                             isAlert
                             tone="warning"
                             icon="alert-triangle"
-                            title={t('bulk.failed', { count: delivery.failedCount })}
+                            title={t('delivery.failed', { count: delivery.failedCount })}
                         />
                     )}
                 </SuccessState>

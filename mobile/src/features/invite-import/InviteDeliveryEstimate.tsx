@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 const PRECISION_MINUTES = 5;
 
 export function InviteDeliveryEstimate({ completionAt }: { completionAt: string }) {
-    const { t } = useTranslation('people');
+    const { t } = useTranslation('inviteImport');
     const { formatDate, formatTime } = useFormatters();
     const roundedTime = roundToNearestMinutes(completionAt, { nearestTo: PRECISION_MINUTES, roundingMethod: 'ceil' });
     const values = { date: formatDate(roundedTime), time: formatTime(roundedTime) };
@@ -17,8 +17,8 @@ export function InviteDeliveryEstimate({ completionAt }: { completionAt: string 
     return (
         <Text className="text-center">
             {isSoon
-                ? t('bulk.completionSoon')
-                : t(isToday(roundedTime) ? 'bulk.completionToday' : 'bulk.completionLater', values)}
+                ? t('delivery.completionSoon')
+                : t(isToday(roundedTime) ? 'delivery.completionToday' : 'delivery.completionLater', values)}
         </Text>
     );
 }

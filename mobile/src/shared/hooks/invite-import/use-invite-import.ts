@@ -69,13 +69,20 @@ export function useImportPreview(answers: ImportAnswers, initialPreview: InviteI
 }
 
 /** Uploads the ticked rows as a CSV file of their own, so that nothing is imported that the preview did not show. */
-function importPeople(people: ImportedPerson[]): Promise<InviteImportResult> {
+function uploadPeople(people: ImportedPerson[], dryRun?: 'true'): Promise<InviteImportResult> {
     const lines = people.map(({ email, team }) => `${email},"${(team ?? '').replaceAll('"', '""')}"`);
     const request = {
-        query: { emailColumn: '0', teamColumn: '1' },
+        query: { emailColumn: '0', teamColumn: '1', dryRun },
         body: new TextEncoder().encode(['email,team', ...lines].join('\n')),
     };
     return callApi(apiRoutes.importInvites, request);
+}
+
+async function importPeople({ invites, teamChanges }: Record<'invites' | 'teamChanges', ImportedPerson[]>) {
+    // The row of a team change would invite a person who has been removed since the preview.
+    const currentChanges = teamChanges.length > 0 ? (await uploadPeople(teamChanges, 'true')).teamChanges : [];
+    const people = [...invites, ...currentChanges];
+    if (people.length > 0) await uploadPeople(people);
 }
 
 export function useImportPeople() {
