@@ -60,21 +60,21 @@ export async function discardUnsentCode(
 
 /** Sends the mail within the request, because a job would have to store the code. */
 export async function requestSignInCode(
-    dependencies: ServerDependencies & { codeMailer: CodeMailer; runInTurn: FairQueue },
+    dependencies: ServerDependencies & { codeMailer: CodeMailer; runTask: FairQueue },
     client: SignInClient,
     language: Language
 ): Promise<void> {
-    const { database, logger, codeMailer, runInTurn } = dependencies;
+    const { database, logger, codeMailer, runTask } = dependencies;
     const { email, network } = client;
-    const { code, codeId, eventIds, isOverBudget } = await runInTurn(network, () => issueCode(dependencies, client));
+    const { code, codeId, eventIds, isOverBudget } = await runTask(network, () => issueCode(dependencies, client));
 
     // The remaining queries are keyed by the address, so that they do not queue behind the network's backlog again.
     try {
         await (isOverBudget ? codeMailer.simulateSend() : codeMailer.sendCode(email, language, code));
     } catch (error) {
-        throw await runInTurn(email, () => discardUnsentCode(dependencies, { codeId, eventIds }, error));
+        throw await runTask(email, () => discardUnsentCode(dependencies, { codeId, eventIds }, error));
     }
 
     if (isOverBudget) logger.warn('Sign-in code not sent: the budget for unknown addresses is used up');
-    else await runInTurn(email, () => deleteEarlierCodes(database, email, codeId));
+    else await runTask(email, () => deleteEarlierCodes(database, email, codeId));
 }

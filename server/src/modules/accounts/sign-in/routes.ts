@@ -13,17 +13,17 @@ import { verifySignInCode } from './verify-code.ts';
 const MAX_CONNECTION_COUNT = 2;
 
 export function registerSignInRoutes(app: FastifyInstance, dependencies: ServerDependencies): void {
-    const runInTurn = createFairQueue({ concurrency: MAX_CONNECTION_COUNT });
+    const runTask = createFairQueue({ concurrency: MAX_CONNECTION_COUNT });
     const codeMailer = createCodeMailer(dependencies);
 
     registerRoute(app, apiRoutes.requestCode, ({ body, reply }) => {
         const client = { email: body.email, network: getNetwork(reply.request.ip) };
-        return requestSignInCode({ ...dependencies, codeMailer, runInTurn }, client, body.language ?? 'en');
+        return requestSignInCode({ ...dependencies, codeMailer, runTask }, client, body.language ?? 'en');
     });
 
     registerRoute(app, apiRoutes.verifyCode, ({ body, reply }) => {
         const network = getNetwork(reply.request.ip);
-        return runInTurn(network, () => verifySignInCode(dependencies, body, network));
+        return runTask(network, () => verifySignInCode(dependencies, body, network));
     });
 
     registerRoute(app, apiRoutes.signOut, ({ caller }) => signOut(dependencies, caller.sessionId));
