@@ -64,6 +64,17 @@ test('updates the teams of existing people when a list is imported again', async
     await expect(page.getByRole('button', { name: 'Legal, "North" 1 member' })).toBeVisible();
 });
 
+test('invites nobody who was removed after the preview of their team change', async ({ openApp, owner, employee }) => {
+    const page = await openApp(owner);
+    await previewStaffList(page, [{ name: 'Employee 1', email: employee.email, team: 'Sales' }]);
+    await page.getByRole('checkbox').waitFor();
+    await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
+
+    await pressButtons(page, "Update 1 person's team", 'See the teams');
+
+    expect(await listInvitedEmails(owner)).toEqual([]);
+});
+
 test('offers nothing to send when a pasted list is imported again', async ({ openApp, owner, createEmail }) => {
     const addressList = `${createEmail('Employee 1')}\n${createEmail('Employee 2')}`;
     await owner.callApi(apiRoutes.importInvites, { bytes: addressList });

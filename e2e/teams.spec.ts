@@ -91,3 +91,14 @@ test("does not overwrite another administrator's change of a person's team", asy
     await expect(page.getByRole('alert')).toContainText('Someone else has just changed this');
     await expect(page.getByRole('radio', { name: 'Finance' })).toBeChecked();
 });
+
+test('closes the team sheet of a person who has been removed meanwhile', async ({ openApp, owner, employee }) => {
+    const page = await openApp(owner);
+    await openPerson(page, 'Employee 1');
+    await pressButtons(page, 'Team Sales');
+    await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
+
+    await page.getByRole('radio', { name: 'Finance' }).click();
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -67,6 +67,14 @@ test('import without a header, in Windows-1252', async ({ openApp, owner }) => {
     await captureScreen(page, 'import/4-team-encoding');
 });
 
+test('import with an unbalanced quote', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await openImport(page);
+    await selectInviteFile(page, Buffer.from('Name,E-mail\nOne,one@example.com\n"Two,two@example.com'));
+    await page.getByText('Row 3 has').waitFor();
+    await captureScreen(page, 'import/1-list-quote');
+});
+
 test('import of teams only', async ({ openApp, owner, employee }) => {
     const page = await openApp(owner);
     await previewStaffList(page, [{ name: 'Employee 1', email: employee.email, team: 'Sales' }]);

@@ -2,7 +2,7 @@ import { apiRoutes } from '@nookwell/contract';
 import { openManageEntry, openPerson } from '../support/administration.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
-import { getTextbox, openTab, pressButtons, pressExactButton } from '../support/controls.ts';
+import { confirmDialog, getTextbox, openTab, pressButtons, pressExactButton } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { importTeams } from '../support/staff-list.ts';
 
@@ -39,6 +39,33 @@ test('team editor', async ({ openApp, owner, employee, createEmail }) => {
     await captureScreen(page, 'teams/merge');
 });
 
+test("a colleague's changes to the open team", async ({ openApp, owner, employee, createEmail }) => {
+    await createTeams(owner, employee, createEmail);
+    const [, finance, sales] = (await owner.callApi(apiRoutes.listTeams)).items;
+    const renameTeam = (team, name) => owner.callApi(apiRoutes.renameTeam, { params: team, body: { ...team, name } });
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Teams');
+    await pressButtons(page, /^Sales/, 'Merge into another team');
+    await renameTeam(finance, 'Accounts');
+    await page.getByRole('radio', { name: 'Finance' }).click();
+    await confirmDialog(page, 'Merge');
+    await page.getByRole('radio', { name: 'Accounts' }).waitFor();
+    await captureScreen(page, 'teams/merge-changed');
+
+    await page.keyboard.press('Escape');
+    await getTextbox(page, 'Team name').fill('Retail');
+    await renameTeam(sales, 'Trade');
+    await pressExactButton(page, 'Save');
+    await page.getByRole('radio', { name: /Trade/ }).click();
+    await captureScreen(page, 'teams/editor-conflict');
+
+    await owner.callApi(apiRoutes.deleteTeam, { params: sales });
+    await page.getByRole('radio', { name: /Retail/ }).click();
+    await pressButtons(page, /^Save/);
+    await page.getByText('That team has been merged or deleted.').waitFor();
+    await captureScreen(page, 'teams/list-team-gone');
+});
+
 test("a person's team", async ({ openApp, owner, employee, createEmail }) => {
     await createTeams(owner, employee, createEmail);
     const page = await openApp(owner);
@@ -48,6 +75,11 @@ test("a person's team", async ({ openApp, owner, employee, createEmail }) => {
 
     await pressButtons(page, 'Team Sales');
     await captureScreen(page, 'teams/person-sheet');
+
+    await importTeams(owner, { [employee.email]: 'Finance' });
+    await page.getByRole('radio', { name: 'No team' }).click();
+    await page.getByRole('alert').waitFor();
+    await captureScreen(page, 'teams/person-changed');
 
     await page.getByRole('searchbox', { name: 'Find or add a team' }).fill('Legal');
     await captureScreen(page, 'teams/person-new-team');

@@ -72,7 +72,7 @@ export function PersonTeamRow({ person }: { person: Person }) {
                     onPress={isEditable ? () => setIsOpen(true) : undefined}
                 />
             </RowGroup>
-            {isOpen && <PersonTeamSheet person={person} onClose={() => setIsOpen(false)} />}
+            {isOpen && isEditable && <PersonTeamSheet person={person} onClose={() => setIsOpen(false)} />}
         </>
     );
 }
