@@ -4,8 +4,9 @@ import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { createJobQueue } from './jobs/job-queue.ts';
 import { createLogger } from './logger.ts';
+import { listMembersWithLostAddress } from './modules/accounts/email-change/lost-address.ts';
 import { readChangeEntries } from './modules/audit/replay-log/read-change-entries.ts';
-import { replayChanges, revokeRestoredAdministratorInvites } from './modules/privacy/replay.ts';
+import { replayChanges, revokeRestoredInvites } from './modules/privacy/replay.ts';
 
 /** Repeats on a restored database the deletions and removals in a server log. Returns the exit code. */
 async function replayLog(): Promise<number> {
@@ -22,9 +23,12 @@ async function replayLog(): Promise<number> {
     const jobQueue = await createJobQueue(databaseUrl, logger).start();
 
     const { replayedCount, skippedCount, failures } = await replayChanges({ database, jobQueue }, entries);
-    const revokedCount = await revokeRestoredAdministratorInvites(database, systemClock.now());
+    const revokedCount = await revokeRestoredInvites(database, systemClock.now());
     console.log(`Changes in the log: ${entries.length}. Replayed: ${replayedCount}. Already applied: ${skippedCount}.`);
-    console.log(`Unused administrator invites revoked: ${revokedCount}.`);
+    console.log(`Unused invites of administrators and returning people revoked: ${revokedCount}.`);
+    for (const { id, email } of await listMembersWithLostAddress(database)) {
+        console.log(`User ${id} changed their address after the backup, and now has the placeholder ${email}.`);
+    }
     for (const failure of failures) console.error(`Not replayed: ${failure}`);
     return failures.length > 0 ? 1 : 0;
 }

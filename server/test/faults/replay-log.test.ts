@@ -4,7 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { apiRoutes } from '@nookwell/contract';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, describe, expect, it } from 'vitest';
+import { getMailCode } from '../../../dev/server/fake-mailer.ts';
 import { findTablesContaining } from '../find-tables.ts';
 import { createPersonalRecords } from '../personal-records.ts';
 import { waitForJobs } from '../wait-for-jobs.ts';
@@ -18,6 +19,12 @@ afterAll(() => rm(directory, { recursive: true }));
 const original = await createDeployment(afterAll);
 const restored = await createDeployment(afterAll, { isEmpty: true });
 const originalReplica = await original.startReplica();
+
+async function changeEmail({ mailServer }, member, email) {
+    await member.callApi(apiRoutes.requestEmailChange, { body: { email } });
+    const code = getMailCode(await mailServer.waitForMailTo(email));
+    await member.callApi(apiRoutes.changeEmail, { body: { email, code } });
+}
 
 // Before the backup.
 const { owner, addEmployee, addAdministrator } = await originalReplica.createOrganisation();
@@ -34,6 +41,13 @@ const employeeWithEarlierDeletion = await addEmployee();
 await employeeWithEarlierDeletion.callApi(apiRoutes.deleteMyData);
 const laterCheckIn = await createCheckIn(employeeWithEarlierDeletion);
 const invite = await owner.callApi(apiRoutes.createInvite, { body: { email: 'revoked@example.com', role: 'admin' } });
+const renamedEmployee = await addEmployee();
+const renamedCheckIn = await createCheckIn(renamedEmployee);
+const leaver = await addEmployee();
+await owner.callApi(apiRoutes.removePerson, { params: { id: leaver.user.id } });
+await owner.callApi(apiRoutes.createInvite, {
+    body: { email: leaver.email, role: 'employee', returningUserId: leaver.user.id },
+});
 const deleted = await originalReplica.createOrganisation({ name: 'Deleted Ltd' });
 const handedOver = await originalReplica.createOrganisation();
 await createCheckIn(handedOver.owner, { note: 'text of a former owner' });
@@ -45,6 +59,7 @@ await runCommand('pg_dump', ['--format=custom', `--file=${backupPath}`, original
 // After the backup.
 await employeeWithDeletedData.callApi(apiRoutes.deleteMyData);
 await deletedEmployee.callApi(apiRoutes.deleteAccount);
+await changeEmail(original, renamedEmployee, 'renamed@example.com');
 await owner.callApi(apiRoutes.removePerson, { params: { id: removedEmployee.user.id } });
 await owner.callApi(apiRoutes.deletePersonData, { params: { id: removedEmployee.user.id } });
 await owner.callApi(apiRoutes.changeRole, { params: { id: demotedAdministrator.user.id }, body: { role: 'employee' } });
@@ -111,8 +126,30 @@ it('keeps what was stored after a deletion that the backup contains', async () =
     expect(items).toEqual([laterCheckIn]);
 });
 
-it('revokes the unused administrator invites', async () => {
+it('revokes the unused invites of administrators and returning people', async () => {
     expect((await replica.connectClient(successor).callApi(apiRoutes.listInvites)).items).toEqual([]);
+});
+
+describe('an address that was changed after the backup', () => {
+    it('is not in the log', () => {
+        expect(original.outputLines.filter(line => line.includes('@example.com'))).toEqual([]);
+    });
+
+    it('signs in as nobody', async () => {
+        expect((await replica.signInByMail(renamedEmployee.email)).user).toBeNull();
+    });
+
+    it('is reported with its placeholder', () => {
+        expect(result.stdout).toMatch(new RegExp(`User ${renamedEmployee.user.id} changed .*@address-lost.invalid`));
+    });
+
+    it("is set again from the person's phone", async () => {
+        await changeEmail(restored, replica.connectClient(renamedEmployee), 'renamed@example.com');
+
+        const secondPhone = await replica.signInByMail('renamed@example.com');
+
+        expect((await secondPhone.callApi(apiRoutes.listCheckIns)).items).toEqual([renamedCheckIn]);
+    });
 });
 
 it('reports an owner whose successor is not in the backup', () => {

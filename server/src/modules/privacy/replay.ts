@@ -1,6 +1,8 @@
 import type { PgBoss } from 'pg-boss';
 import type { Database } from '../../database/connection.ts';
 import type { ServerDependencies } from '../../dependencies.ts';
+import { replaceRestoredAddress } from '../accounts/email-change/lost-address.ts';
+import { isUnused } from '../accounts/invites/queries.ts';
 import { applyOwnershipTransfer, applyRemoval, applyRole, applyScope } from '../accounts/members/membership-changes.ts';
 import { applyOrganisationDeletion } from '../accounts/organisations/deletion.ts';
 import { deleteSession } from '../accounts/sign-in/sessions.ts';
@@ -52,6 +54,8 @@ async function applyChange(jobQueue: PgBoss, transaction: Database, change: Repl
         case 'account_deleted':
             await assertNoOwner(transaction, change.userIds);
             return eraseAccount(transaction, change);
+        case 'email_changed':
+            return replaceRestoredAddress(transaction, change);
         case 'person_removed':
             await assertNoOwner(transaction, [change.userId]);
             return applyRemoval(transaction, change);
@@ -97,14 +101,16 @@ export async function replayChanges(
     return result;
 }
 
-/** Such an invite may have been revoked after the backup, or used by someone who has since been removed. */
-export async function revokeRestoredAdministratorInvites(database: Database, now: Date): Promise<number> {
+/**
+ * Revokes the invites that give access to stored records. One may have been revoked after the backup, or used by
+ * someone who has since been removed.
+ */
+export async function revokeRestoredInvites(database: Database, now: Date): Promise<number> {
     const { numUpdatedRows } = await database
         .updateTable('invites')
         .set({ revokedAt: now.toISOString() })
-        .where('role', '=', 'admin')
-        .where('usedAt', 'is', null)
-        .where('revokedAt', 'is', null)
+        .where(eb => eb('role', '=', 'admin').or('isReturning', '=', true))
+        .where(isUnused)
         .executeTakeFirst();
     return Number(numUpdatedRows);
 }

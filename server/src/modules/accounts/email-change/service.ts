@@ -5,6 +5,7 @@ import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { enqueueMails } from '../../../mail/outbox.ts';
 import { listOwnUserIds } from '../../audit/access-history/own-user-ids.ts';
+import { recordReplayableChange } from '../../audit/replay-log/replayable-change.ts';
 import { claimEmail } from '../members/claim-email.ts';
 import { getUser } from '../members/queries.ts';
 import { lockOrganisation } from '../organisations/lock-organisation.ts';
@@ -57,7 +58,7 @@ export async function requestEmailChange(
 
 /** Repeating a change that has been made returns the user, so that a lost response is harmless. */
 export async function changeEmail(
-    { database, clock }: ServerDependencies,
+    { database, clock, logger }: ServerDependencies,
     caller: MemberCaller,
     client: SignInClient,
     code: string
@@ -90,6 +91,7 @@ export async function changeEmail(
             .returning('id')
             .executeTakeFirstOrThrow();
         await enqueueMails(transaction, emailChangeMail, [{ orgId, emailChangeId }], { priority: 'normal' });
+        await recordReplayableChange(transaction, logger, { type: 'email_changed', orgId, userIds, createdAt });
         return { ...user, email };
     });
     if (result instanceof ApiError) throw result;

@@ -14,6 +14,7 @@ const organisationChangeSchema = z.intersection(
             userIds: z.array(z.uuid()).min(1),
             retainedRequestIds: z.array(z.uuid()).optional(),
         }),
+        z.object({ type: z.literal('email_changed'), userIds: z.array(z.uuid()).min(1) }),
         z.object({ type: z.literal('requests_deleted'), requestIds: z.array(z.uuid()).min(1) }),
         z.object({ type: z.enum(['person_removed', 'person_demoted', 'ownership_transferred']), userId: z.uuid() }),
         z.object({ type: z.literal('scope_changed'), userId: z.uuid(), adminScope: adminScopeSchema }),
