@@ -6,6 +6,7 @@ import { deleteExpiredCheckIns, listUsersWithExpiredCheckIns } from './check-ins
 import { deleteExpiredRequest, listExpiredRequestIds } from './closed-requests.ts';
 import { calculateCutoffs, type Cutoff } from './cutoffs.ts';
 import { deleteLeaverRecords, listExpiredLeaverIds } from './leavers.ts';
+import { deleteUnreadableRequest, listUnreadableRequestIds } from './unreadable-requests.ts';
 
 const RUN_HOUR_UTC = 2;
 /** The number of users or requests of each kind per job. */
@@ -57,6 +58,9 @@ async function deleteBatch({ database, jobQueue, clock, logger }: ServerDependen
         await deleteRecords(cutoffs.closedRequests, listExpiredRequestIds, deleteExpiredRequest),
         await deleteRecords(cutoffs.leavers, listExpiredLeaverIds, (transaction, cutoff, userId) =>
             deleteLeaverRecords(transaction, cutoff, userId, { logger, now })
+        ),
+        await deleteRecords(cutoffs.leavers, listUnreadableRequestIds, (transaction, cutoff, requestId) =>
+            deleteUnreadableRequest(transaction, cutoff, requestId, { logger, now })
         ),
     ];
     if (batchSizes.includes(BATCH_SIZE)) await enqueueJobs(jobQueue, database, retentionQueue, [{ data: { orgId } }]);

@@ -6,13 +6,12 @@ import { eraseRecords } from '../erasure.ts';
 import { addToWeeklyTotals } from './check-ins.ts';
 import type { Cutoff } from './cutoffs.ts';
 
-/** The removed users with undeleted records whose person has not been a member since the cutoff. */
-export function selectExpiredLeavers(database: Database, { orgId, instant }: Cutoff) {
+/** The removed users whose person has not been a member since the cutoff. */
+export function selectLeavers(database: Database, { orgId, instant }: Cutoff) {
     return database
         .selectFrom('users')
         .where('orgId', '=', orgId)
         .where('removedAt', '<', instant)
-        .where(eb => eb('dataDeletedAt', 'is', null).or('dataDeletedAt', '<', eb.ref('removedAt')))
         .where(({ not, exists, selectFrom }) =>
             not(
                 exists(
@@ -25,12 +24,19 @@ export function selectExpiredLeavers(database: Database, { orgId, instant }: Cut
         );
 }
 
+/** Those of `selectLeavers` whose records have not been deleted. */
+export function selectExpiredLeavers(database: Database, cutoff: Cutoff) {
+    return selectLeavers(database, cutoff).where(eb =>
+        eb('dataDeletedAt', 'is', null).or('dataDeletedAt', '<', eb.ref('removedAt'))
+    );
+}
+
 export async function listExpiredLeaverIds(database: Database, cutoff: Cutoff, limit: number): Promise<string[]> {
     const users = await selectExpiredLeavers(database, cutoff).select('id').limit(limit).execute();
     return users.map(user => user.id);
 }
 
-/** Deletes what an administrator's deletion does, except that every unclosed request stays until it is closed. */
+/** Deletes what an administrator's deletion does, except that an unclosed request stays while it has a reader. */
 export async function deleteLeaverRecords(
     transaction: Database,
     cutoff: Cutoff,

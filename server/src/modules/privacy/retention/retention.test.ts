@@ -274,3 +274,69 @@ describe("a leaver's records", () => {
         expect((await exportPerson(owner, employee)).assessments).toHaveLength(1);
     });
 });
+
+describe("a leaver's unclosed request", () => {
+    /** The author of a request that only `reader` can read was removed 200 days ago. */
+    async function createOldComplaint() {
+        const complaint = await createComplaint(server);
+        await removePerson(complaint.owner, complaint.author);
+        const owner = await advanceDays(200, complaint.owner);
+        return { ...complaint, owner };
+    }
+
+    const findRequest = ({ id }) => findTablesContaining(server.database, id);
+
+    it('stays while it has a reader', async () => {
+        const { owner, reader, request } = await createOldComplaint();
+        await setPeriods(owner, { leaverMonths: 6 });
+
+        await runRetention();
+
+        expect(await getRequestStatus(await server.signInAs(reader.user), request)).toBe(200);
+    });
+
+    it('expires without a reader', async () => {
+        const { owner, reader, request } = await createOldComplaint();
+        await removePerson(owner, reader);
+        await setPeriods(owner, { leaverMonths: 6 });
+
+        await runRetention();
+
+        expect(await findRequest(request)).toEqual([]);
+    });
+
+    it("expires when its last reader leaves after the leaver's other records have expired", async () => {
+        const { owner, reader, request } = await createOldComplaint();
+        await setPeriods(owner, { leaverMonths: 6 });
+        await runRetention();
+        await removePerson(owner, reader);
+
+        await runRetention();
+
+        expect(await findRequest(request)).toEqual([]);
+    });
+
+    it('stays without a reader within the period', async () => {
+        const { owner, reader, request } = await createOldComplaint();
+        await removePerson(owner, reader);
+        await setPeriods(owner, { leaverMonths: 7 });
+
+        await runRetention();
+
+        expect(await findRequest(request)).toContain('support_requests');
+    });
+});
+
+it("dates a cutoff in the organisation's zone", async () => {
+    server.clock.setTime('2031-07-15T12:00:00Z');
+    const previewCutoff = async timezone => {
+        const { owner } = await server.createOrganisation({ timezone });
+        return (await owner.callApi(apiRoutes.previewRetention, { query: { leaverMonths: 6 } })).leavers.cutoffDate;
+    };
+
+    // The next run is on 16 July at 02:00 UTC.
+    expect([await previewCutoff('America/Los_Angeles'), await previewCutoff('Australia/Sydney')]).toEqual([
+        '2031-01-15',
+        '2031-01-16',
+    ]);
+});
