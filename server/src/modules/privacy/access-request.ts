@@ -7,6 +7,7 @@ import { getPerson } from '../accounts/members/directory.ts';
 import { createUserNotFoundError } from '../accounts/members/queries.ts';
 import { getOrganisation } from '../accounts/organisations/queries.ts';
 import { getAssessmentDetail, getSubmittedAssessment } from '../assessments/submissions/queries.ts';
+import { listMemberships } from '../audit/access-history/own-user-ids.ts';
 import { recordExport } from '../audit/access-history/record-access.ts';
 import { recordAuditEvent } from '../audit/audit-log/record-audit-event.ts';
 import { addConversations, selectQueue } from '../wellbeing/support/queries.ts';
@@ -21,21 +22,6 @@ import {
 } from './record-queries.ts';
 
 const exportedAssessmentSchema = assessmentDetailSchema.omit({ person: true, riskItems: true, comparison: true });
-
-/** Every membership of the person of `userId`, oldest first. */
-async function listMembershipIds(database: Database, caller: MemberCaller, userId: string): Promise<string[]> {
-    const personId = database.selectFrom('users').select('personId').where('id', '=', userId);
-    const users = await database
-        .selectFrom('users')
-        .select('id')
-        .where('orgId', '=', caller.orgId)
-        .where('personId', '=', personId)
-        .orderBy('createdAt')
-        .orderBy('removedAt')
-        .execute();
-    if (users.length === 0) throw createUserNotFoundError(userId);
-    return users.map(user => user.id);
-}
 
 /** Reads each submission as its own route does, so that both apply the same scope. */
 async function listVisibleAssessments(database: Database, caller: MemberCaller, userIds: string[]) {
@@ -116,7 +102,8 @@ export async function exportPersonData(
     subjectId: string
 ): Promise<object> {
     const now = clock.now();
-    const userIds = await listMembershipIds(database, caller, subjectId);
+    const userIds = (await listMemberships(database, caller.orgId, subjectId)).map(user => user.id);
+    if (userIds.length === 0) throw createUserNotFoundError(subjectId);
     // The export holds the notes that other administrators have written about the person.
     if (userIds.includes(caller.userId)) throw new ApiError('own_record', `user ${subjectId} is the caller`);
 

@@ -5,7 +5,7 @@ import { getUser } from '../accounts/members/queries.ts';
 import { assertNotOwner } from '../accounts/members/service.ts';
 import { lockUser } from '../accounts/members/user-state.ts';
 import { lockOrganisation } from '../accounts/organisations/lock-organisation.ts';
-import { listOwnUserIds } from '../audit/access-history/own-user-ids.ts';
+import { listMemberships, listOwnUserIds } from '../audit/access-history/own-user-ids.ts';
 import { recordAuditEvent } from '../audit/audit-log/record-audit-event.ts';
 import { recordReplayableChange } from '../audit/replay-log/replayable-change.ts';
 import { listRetainedRequestIds } from '../wellbeing/support/retention.ts';
@@ -22,6 +22,7 @@ export function deleteOwnData({ database, clock, logger }: ServerDependencies, c
     });
 }
 
+/** Covers every ended membership of the person of `userId`. */
 export function deleteRemovedPersonData(
     { database, clock, logger }: ServerDependencies,
     caller: MemberCaller,
@@ -33,9 +34,14 @@ export function deleteRemovedPersonData(
         if (!removedAt) throw new ApiError('user_not_removed', `user ${userId} is active, and controls their own data`);
 
         const createdAt = clock.now().toISOString();
-        await lockUser(transaction, caller.orgId, userId);
-        const retainedRequestIds = await listRetainedRequestIds(transaction, caller, userId);
-        const erasure = { orgId: caller.orgId, userIds: [userId], retainedRequestIds, createdAt };
+        const memberships = await listMemberships(transaction, caller.orgId, userId);
+        const userIds = memberships.filter(user => user.removedAt).map(user => user.id);
+        const retainedRequestIds = [];
+        for (const removedUserId of userIds) {
+            await lockUser(transaction, caller.orgId, removedUserId);
+            retainedRequestIds.push(...(await listRetainedRequestIds(transaction, caller, removedUserId)));
+        }
+        const erasure = { orgId: caller.orgId, userIds, retainedRequestIds, createdAt };
         await eraseRecords(transaction, erasure);
         await recordAuditEvent(transaction, { caller, type: 'person_data_deleted', subjectId: userId, createdAt });
         await recordReplayableChange(transaction, logger, { type: 'data_deleted', ...erasure });

@@ -59,6 +59,16 @@ function listRoleChanges(database: Database, userIds: string[]) {
         .execute();
 }
 
+function listPendingReassessments(database: Database, userIds: string[]) {
+    return database
+        .selectFrom('users')
+        .select(['reassessmentReason as reason', 'reassessmentRequestedAt as requestedAt'])
+        .where('id', 'in', userIds)
+        .where('reassessmentReason', 'is not', null)
+        .orderBy('reassessmentRequestedAt')
+        .execute();
+}
+
 /** Reads one snapshot of what is stored about the caller, in earlier memberships too, except administrator notes. */
 export function collectPersonalData(database: Database, caller: MemberCaller, now: Date): Promise<object> {
     return database
@@ -81,6 +91,7 @@ export function collectPersonalData(database: Database, caller: MemberCaller, no
                 signalContacts: await selectSignalContacts(transaction, userIds).execute(),
                 supportRequests: await addConversations(transaction, supportRequests),
                 assessments: await listAssessments(transaction, userIds),
+                pendingReassessments: await listPendingReassessments(transaction, userIds),
                 ...(await collectRiskRecords(transaction, { ...caller, adminScope: 'all' }, userIds)),
                 ...(await collectWorkstationRecords(transaction, userIds)),
                 accessHistory: await selectAccessEvents(transaction, userIds).orderBy('event.id', 'desc').execute(),

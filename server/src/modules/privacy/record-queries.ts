@@ -90,10 +90,24 @@ export async function collectWorkstationRecords(database: Database, userIds: str
             .where('remindedAt', 'is not', null)
             .orderBy('remindedAt')
             .execute(),
+        reviewDates: await database
+            .selectFrom('users')
+            .select('reviewDueAt')
+            .where('id', 'in', userIds)
+            .where('reviewDueAt', 'is not', null)
+            .orderBy('reviewDueAt')
+            .execute(),
         incidents: await database
             .selectFrom('incidents')
             .select(['id', 'kind', 'occurredAt', 'timezone', 'location', 'description', 'injury', 'equipment'])
-            .select(['personName', 'recorderName', 'isSelfReported', 'receivedAt'])
+            .select([
+                'personName',
+                'recorderName',
+                'isSelfReported',
+                'receivedAt',
+                'originalKind',
+                'originalOccurredAt',
+            ])
             .select(['firstDayOff', 'lastDayOff', 'cause', 'actionTaken', 'followedUpAt'])
             .select(['reportStatus', 'reportedOn', 'reportMethod', 'reportReference'])
             .where('userId', 'in', userIds)

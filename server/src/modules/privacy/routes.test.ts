@@ -52,6 +52,7 @@ describe('GET /me/data', () => {
             riskItems: [{ title: 'No desk', resolvedNote: text }],
             actions: [{ note: text }],
             trainingCompletions: [{ title: 'Guide' }],
+            pendingReassessments: [{ reason: 'administrator_request', requestedAt: expect.any(String) }],
             accessHistory: expect.arrayContaining([expect.objectContaining({ accessType: 'exported' })]),
         });
     });

@@ -221,6 +221,27 @@ describe('the code', () => {
     });
 });
 
+it('makes one change for two simultaneous requests', async () => {
+    const { employee } = await createEmployee();
+    const email = createTestEmail();
+    await requestChange(employee, email);
+
+    const responses = await Promise.all([submitCode(employee, email), submitCode(employee, email)]);
+
+    expect(responses.map(response => response.status)).toEqual([200, 200]);
+    expect((await employee.callApi(apiRoutes.downloadMyData)).emailChanges).toHaveLength(1);
+});
+
+it('keeps the address of a person who is removed before they enter the code', async () => {
+    const { owner, employee } = await createEmployee();
+    const email = createTestEmail();
+    await requestChange(employee, email);
+    await removePerson(owner, employee);
+
+    expect((await submitCode(employee, email)).body.code).toBe('user_removed');
+    expect((await owner.callApi(apiRoutes.getPerson, { params: { id: employee.user.id } })).email).toBe(employee.email);
+});
+
 it("ignores an address in an administrator's change to a person", async () => {
     const { owner, employee } = await createEmployee();
     const body = { role: 'employee', email: createTestEmail() };

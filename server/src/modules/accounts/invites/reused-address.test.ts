@@ -195,6 +195,16 @@ describe('several leavers at one address', () => {
     });
 });
 
+it('deletes every membership of a person who has left twice', async () => {
+    const { owner, leaver, email } = await createLeaver();
+    const returner = await acceptInvite(await createInvite(owner, email), LEAVER_NAME);
+    await checkInAndLeave(owner, returner, 'Later');
+
+    await owner.callApi(apiRoutes.deletePersonData, { params: { id: returner.user.id } });
+
+    expect((await owner.callApi(apiRoutes.exportPersonData, { params: { id: leaver.user.id } })).checkIns).toEqual([]);
+});
+
 it('lists no leavers of another organisation', async () => {
     const { email } = await createLeaver();
     expect(await listLeaverIds((await server.createOrganisation()).owner, email)).toEqual([]);

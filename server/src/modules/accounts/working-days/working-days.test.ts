@@ -1,7 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../../../test/test-server.ts';
-import { createCheckIn } from '../../../../test/wellbeing-requests.ts';
+import { createCheckIn, removePerson } from '../../../../test/wellbeing-requests.ts';
 import { isWorkingAt } from './conditions.ts';
 
 const server = await startTestServer();
@@ -70,6 +70,20 @@ describe('working days', () => {
         const changes = { weekdays: [1], awayUntil: '2027-01-20' };
         await Promise.all(Object.entries(changes).map(([key, value]) => setWorkingDays(employee, { [key]: value })));
         expect(await employee.callApi(apiRoutes.getWorkingDays)).toEqual(changes);
+    });
+
+    it('store a change once when it is repeated after a lost response', async () => {
+        const { employee } = await createEmployee();
+        await setWorkingDays(employee, { awayUntil: '2027-01-20' });
+        await setWorkingDays(employee, { awayUntil: '2027-01-20' });
+        expect((await employee.callApi(apiRoutes.downloadMyData)).workingDays).toHaveLength(1);
+    });
+
+    it('reject a change by a removed person', async () => {
+        const { owner, employee } = await createEmployee();
+        await removePerson(owner, employee);
+        const response = await employee.requestRoute(apiRoutes.updateWorkingDays, { body: { weekdays: [1] } });
+        expect(response.body.code).toBe('user_removed');
     });
 
     it('accept a change after a move west across midnight', async () => {

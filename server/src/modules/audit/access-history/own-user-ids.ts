@@ -1,16 +1,20 @@
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 
-/**
- * A removed person who joins again is a new user, and the records of the earlier users are theirs too. The access
- * history, the download and the deletion all cover these ids. They are not found by address, which a member can change.
- */
-export async function listOwnUserIds(database: Database, { userId }: MemberCaller): Promise<string[]> {
-    const earlierUsers = await database
+/** Every membership of the person of `userId`, oldest first. A removed person who joins again is a new user. */
+export function listMemberships(database: Database, orgId: string, userId: string) {
+    return database
         .selectFrom('users')
-        .select('id')
+        .select(['id', 'removedAt'])
+        .where('orgId', '=', orgId)
         .where('personId', '=', database.selectFrom('users').select('personId').where('id', '=', userId))
-        .where('removedAt', 'is not', null)
+        .orderBy('createdAt')
+        .orderBy('removedAt')
         .execute();
+}
+
+/** The access history, the download and the deletion all cover these ids. */
+export async function listOwnUserIds(database: Database, { orgId, userId }: MemberCaller): Promise<string[]> {
+    const earlierUsers = (await listMemberships(database, orgId, userId)).filter(user => user.id !== userId);
     return [userId, ...earlierUsers.map(user => user.id)];
 }
