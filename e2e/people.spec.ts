@@ -3,6 +3,7 @@ import { openPerson } from './support/administration.ts';
 import { createSmokeAlarmQuestion, submitRedAssessment } from './support/assessment.ts';
 import { confirmDialog, getTextbox, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
+import { dropNextResponse } from './support/network.ts';
 import { createCheckIn, createSupportRequest } from './support/wellbeing.ts';
 
 test('ignores accents in the people search', async ({ openApp, owner, addMember }) => {
@@ -38,6 +39,47 @@ test('invites a person', async ({ openApp, server, owner, createEmail }) => {
 
     await expect(page.getByRole('radio', { name: 'Not joined 1' })).toBeVisible();
     await expect.poll(() => server.mailer.getMailsTo(email)).toHaveLength(1);
+});
+
+test("asks who an invite to a removed person's address is for", async ({ openApp, owner, employee }) => {
+    await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
+    const page = await openApp(owner);
+    await openTab(page, 'People');
+    await pressButtons(page, 'Invite a person');
+    await getTextbox(page, 'E-mail address').fill(employee.user.email);
+
+    await page.getByRole('button', { name: 'Send invite' }).dblclick();
+    await page.getByRole('radio', { name: /^Employee 1, coming back/ }).click();
+    await pressButtons(page, 'Invite this person');
+
+    await expect(page.getByText('Invite on its way')).toBeVisible();
+    expect((await owner.callApi(apiRoutes.listInvites)).items).toMatchObject([{ isReturning: true }]);
+});
+
+test('says that another administrator has revoked the open invite', async ({ openApp, owner, createEmail }) => {
+    const email = createEmail('Employee 1');
+    const { id } = await owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
+    const page = await openApp(owner);
+    await openTab(page, 'People');
+    await page.getByRole('radio', { name: 'Not joined 1' }).click();
+    await pressButtons(page, email);
+    await owner.callApi(apiRoutes.revokeInvite, { params: { id } });
+
+    await pressButtons(page, 'Resend invite');
+
+    await expect(page.getByText('This invite has already been used or revoked')).toBeVisible();
+    await expect(page.getByText('No invites waiting')).toBeVisible();
+});
+
+test('shows that a person was removed when the response is lost', async ({ openApp, owner, employee }) => {
+    const page = await openApp(owner);
+    await openPerson(page, employee.user.displayName);
+    await dropNextResponse(page, apiRoutes.removePerson);
+
+    await pressButtons(page, 'Remove from organisation');
+    await confirmDialog(page, 'Remove');
+
+    await expect(page.getByText('Employee 1 was removed')).toBeVisible();
 });
 
 test('resends an invite', async ({ openApp, server, owner, createEmail }) => {

@@ -140,6 +140,48 @@ test.describe('working days', () => {
         await expect.poll(() => employee.callApi(apiRoutes.getWorkingDays)).toMatchObject({ awayUntil });
     });
 
+    test('keep an absence after a double tap and a lost response', async ({ openApp, employee }) => {
+        const page = await openApp(employee);
+        await dropNextResponse(page, apiRoutes.updateWorkingDays);
+        await pressButtons(page, 'Settings', 'Away until');
+
+        await page.getByRole('button', { name: 'Save' }).dblclick();
+
+        await expect(page.getByRole('button', { name: /^Away until.*\d/ })).toBeVisible();
+        await expect(page.getByRole('dialog')).toHaveCount(0);
+        await expect.poll(() => employee.callApi(apiRoutes.getWorkingDays)).toMatchObject({ awayUntil: today });
+    });
+
+    test('show the change of another phone when Settings opens', async ({ openApp, employee }) => {
+        const page = await openApp(employee);
+        await expect(page.getByText(/check-in is waiting/)).toBeVisible();
+        await employee.callApi(apiRoutes.updateWorkingDays, { body: { weekdays: [1, 2, 4] } });
+
+        await pressButtons(page, 'Settings');
+
+        await expect(page.getByText('Mon, Tue, Thu')).toBeVisible();
+    });
+
+    test("start an absence on the phone's day under a schedule in local time", async ({ openApp, owner, employee }) => {
+        await setSchedule(owner, { isLocalTime: true });
+        const page = await openApp(employee, createPhone(SYDNEY, '2026-01-11T22:30:00Z'));
+
+        await pressButtons(page, 'Settings', 'Away until');
+
+        await expect(page.getByLabel('Last day away')).toHaveValue('2026-01-12');
+    });
+
+    test('sign out a person who was removed before they save', async ({ openApp, owner, employee }) => {
+        const page = await openApp(employee);
+        await pressButtons(page, 'Settings', 'Away until');
+        await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
+
+        await pressButtons(page, 'Save');
+
+        await expect(page.getByText("You're no longer a member")).toBeVisible();
+        await expect(page.getByText(/You're away until/)).toHaveCount(0);
+    });
+
     test('still apply after a restart without a connection', async ({ openApp, employee, server }) => {
         await employee.callApi(apiRoutes.updateWorkingDays, { body: { awayUntil: today } });
         const page = await openApp(employee);
@@ -210,6 +252,31 @@ test.describe('a change of address', () => {
         await enterSignInCode(page, server, email);
 
         await expect(page.getByText('Your e-mail address has been changed')).toBeVisible();
+    });
+
+    test('sends one code for a double tap', async ({ openApp, employee, server, createEmail }) => {
+        const email = createEmail('renamed');
+        const page = await openApp(employee);
+        await pressButtons(page, 'Settings', 'Change your e-mail');
+        await getTextbox(page, 'New e-mail address').fill(email);
+
+        await page.getByRole('button', { name: 'Send me a code' }).dblclick();
+
+        await expect(getTextbox(page, '6-digit code')).toBeVisible();
+        expect(server.mailer.getMailsTo(email)).toHaveLength(1);
+    });
+
+    test('is recognised when another phone has made it', async ({ openApp, employee, server, createEmail }) => {
+        const email = createEmail('renamed');
+        const page = await openApp(employee);
+        await pressButtons(page, 'Settings');
+        await employee.callApi(apiRoutes.requestEmailChange, { body: { email } });
+        const code = server.mailer.getLatestSignInCode(email);
+        await employee.callApi(apiRoutes.changeEmail, { body: { email, code } });
+
+        await pressButtons(page, 'Change your e-mail');
+
+        await expect(page.getByText(/You sign in with\s+renamed/)).toBeVisible();
     });
 
     test("is refused for another member's", async ({ openApp, owner, employee, server }) => {

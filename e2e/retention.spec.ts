@@ -3,7 +3,8 @@ import { apiRoutes } from '@nookwell/contract';
 import { openPerson } from './support/administration.ts';
 import { confirmDialog, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { createExpiredRecords, openRetention, selectPeriod } from './support/retention.ts';
+import { dropNextResponse } from './support/network.ts';
+import { createExpiredRecords, createRetentionConflict, openRetention, selectPeriod } from './support/retention.ts';
 import { createCheckIn } from './support/wellbeing.ts';
 
 test('the owner sees what a period will delete before saving', async ({ openApp, serverClock, owner, employee }) => {
@@ -30,6 +31,31 @@ test('an employee reads the period that the owner has confirmed', async ({ openA
     await pressButtons(page, 'Settings', 'Who sees what');
 
     await expect(page.getByText('2 years')).toBeVisible();
+});
+
+test('a period is saved once after a double tap and a lost response', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await openRetention(page);
+    await selectPeriod(page, 'Closed requests', '2 years');
+    await page.getByText('0 requests that you can read').waitFor();
+    await dropNextResponse(page, apiRoutes.updateRetentionPolicy);
+
+    await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
+    await confirmDialog(page, 'Set the periods');
+
+    await expect(page.getByText('Retention periods saved')).toBeVisible();
+    expect(await owner.callApi(apiRoutes.getRetentionPolicy)).toMatchObject({ closedRequestMonths: 24, version: 2 });
+});
+
+test("the owner chooses between their period and another phone's", async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await createRetentionConflict(page, owner);
+
+    await page.getByRole('radio', { name: /3 years/ }).click();
+    await pressButtons(page, 'Save my choices');
+
+    await expect(page.getByText('Retention periods saved')).toBeVisible();
+    expect(await owner.callApi(apiRoutes.getRetentionPolicy)).toMatchObject({ checkInMonths: 36 });
 });
 
 test("an administrator exports a person's records, and the person sees it", async ({ openApp, owner, employee }) => {

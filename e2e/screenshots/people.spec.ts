@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { addMember as addMemberWithEmail } from '../../dev/server/api-client.ts';
 import { openPerson } from '../support/administration.ts';
+import { createSmokeAlarmQuestion } from '../support/assessment.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { confirmDialog, openTab, pressButtons } from '../support/controls.ts';
@@ -77,6 +78,36 @@ test('invite', async ({ openApp, owner, createEmail }) => {
     await pressButtons(page, 'Send invite');
     await page.getByText('Invite on its way').waitFor();
     await captureScreen(page, 'people/invite-sent');
+});
+
+test("invite to a removed person's address", async ({ openApp, owner, employee }) => {
+    await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
+    const page = await openApp(owner);
+    await openTab(page, 'People');
+    await pressButtons(page, 'Invite a person');
+    await page.getByRole('textbox', { name: 'E-mail address' }).fill(employee.user.email);
+    await pressButtons(page, 'Send invite');
+    await page.getByText('Someone new').waitFor();
+    await captureScreen(page, 'people/invite-returning');
+});
+
+test('reminder states of a person', async ({ openApp, server, owner, employee, addMember }) => {
+    await createSmokeAlarmQuestion(owner);
+    const awayEmployee = await addMember('Employee 2');
+    await awayEmployee.callApi(apiRoutes.updateWorkingDays, { body: { awayUntil: '2099-01-01' } });
+    const page = await openApp(owner);
+    await openPerson(page, 'Employee 2');
+    await page.getByText(/aren't working today/).waitFor();
+    await captureScreen(page, 'people/person-day-off');
+
+    // The mail stays pending until the sheet is captured.
+    const { promise, resolve: sendMail } = Promise.withResolvers();
+    server.mailer.onSend = () => promise;
+    await pressButtons(page, /^Back$/, employee.user.displayName, /^Remind$/);
+    await page.getByText('On its way').waitFor();
+    await captureScreen(page, 'people/person-reminder-pending');
+    server.mailer.onSend = undefined;
+    sendMail();
 });
 
 test('people query states', async ({ openApp, owner, employee }) => {

@@ -4,7 +4,7 @@ import { openManageEntry, openPerson } from '../support/administration.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { pressButtons, pressExactButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { createExpiredRecords, openRetention, selectPeriod } from '../support/retention.ts';
+import { createExpiredRecords, createRetentionConflict, openRetention, selectPeriod } from '../support/retention.ts';
 
 test('retention periods', async ({ openApp, serverClock, owner, employee }) => {
     await createExpiredRecords(serverClock, owner, employee);
@@ -24,6 +24,12 @@ test('retention periods', async ({ openApp, serverClock, owner, employee }) => {
 
     await pressExactButton(page, 'Save');
     await captureScreen(page, 'retention/confirmation');
+});
+
+test('retention conflict', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await createRetentionConflict(page, owner);
+    await captureScreen(page, 'retention/conflict');
 });
 
 test('access request', async ({ openApp, owner, employee }) => {

@@ -7,8 +7,6 @@ export const RETENTION_KINDS = [
     { name: 'leavers', field: 'leaverMonths', icon: 'user-x' },
 ] as const;
 
-export type RetentionKind = (typeof RETENTION_KINDS)[number];
-
 export function usePeriodFormatter(): (monthCount: number | null) => string {
     const { t } = useTranslation('privacy');
     return monthCount => {

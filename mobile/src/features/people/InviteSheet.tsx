@@ -1,5 +1,6 @@
 import { getInviteStatus, InviteRow } from '@entities/people/InviteRow';
 import type { Invite } from '@nookwell/contract';
+import { hasErrorCode } from '@shared/api/errors';
 import { useResendInvite, useRevokeInvite } from '@shared/hooks/people/use-invites';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { Banner, Button, ErrorNotice, RowGroup, Sheet, showToast } from '@shared/ui';
@@ -13,14 +14,23 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
     const revokeMutation = useRevokeInvite();
     const status = getInviteStatus(invite);
 
-    function closeWithToast(message: string) {
-        onClose();
-        showToast(message);
+    function createCallbacks(successMessage: string) {
+        return {
+            onSuccess() {
+                onClose();
+                showToast(successMessage);
+            },
+            onError(error: Error) {
+                if (!hasErrorCode(error, 'not_found')) return;
+                onClose();
+                showToast(t('invite.gone'), 'danger');
+            },
+        };
     }
 
     function resendInvite() {
         revokeMutation.reset();
-        resendMutation.mutate(invite.id, { onSuccess: () => closeWithToast(t('invite.resendSuccess')) });
+        resendMutation.mutate(invite.id, createCallbacks(t('invite.resendSuccess')));
     }
 
     async function revokeInvite() {
@@ -32,7 +42,7 @@ export function InviteSheet({ invite, onClose }: { invite: Invite; onClose: () =
         });
         if (!isConfirmed) return;
         resendMutation.reset();
-        revokeMutation.mutate(invite.id, { onSuccess: () => closeWithToast(t('invite.revokeSuccess')) });
+        revokeMutation.mutate(invite.id, createCallbacks(t('invite.revokeSuccess')));
     }
 
     return (

@@ -17,7 +17,7 @@ export function usePeopleSearch() {
 interface PeopleSearchFieldProps {
     state: ReturnType<typeof usePeopleSearch>;
     /** The number of people in the list, if it is known. */
-    count: number | undefined;
+    count?: number;
 }
 
 export function PeopleSearchField({ state, count }: PeopleSearchFieldProps) {

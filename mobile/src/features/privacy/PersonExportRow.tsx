@@ -11,7 +11,7 @@ export function PersonExportRow({ person }: { person: Person }) {
     const { user } = useMe();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const exportMutation = usePersonExport(person.id);
-    if (person.email === user.email) return null;
+    if (person.id === user.id) return null;
 
     function openSheet() {
         exportMutation.reset();

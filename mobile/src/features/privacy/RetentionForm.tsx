@@ -1,4 +1,5 @@
 import { RETENTION_KINDS, usePeriodFormatter } from '@entities/privacy/retention-periods';
+import { PickerRow } from '@entities/settings/PickerRow';
 import type { FieldDescriptions } from '@features/editors/ConflictChoices';
 import { ConflictScreen } from '@features/editors/ConflictScreen';
 import { SaveFooter } from '@features/editors/SaveFooter';
@@ -9,8 +10,13 @@ import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { Row, RowGroup, Screen, SectionHeading } from '@shared/ui';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PeriodRow } from './PeriodRow';
 import { RetentionPreviewRows } from './RetentionPreviewRows';
+
+const MONTH_OPTIONS = {
+    checkIns: [null, 3, 6, 12, 24, 36],
+    closedRequests: [null, 6, 12, 24, 36, 72],
+    leavers: [null, 6, 12, 36, 72, 120],
+};
 
 function hasShorterPeriod(periods: RetentionPeriods, storedPeriods: RetentionPeriods): boolean {
     return RETENTION_KINDS.some(({ field }) => (periods[field] ?? Infinity) < (storedPeriods[field] ?? Infinity));
@@ -64,12 +70,16 @@ export function RetentionForm({ policy }: { policy: RetentionPolicy }) {
             }
         >
             <RowGroup title={t('retention.periodsHeading')} footer={t('retention.periodsFooter')}>
-                {RETENTION_KINDS.map(kind => (
-                    <PeriodRow
-                        key={kind.name}
-                        kind={kind}
-                        monthCount={periods[kind.field]}
-                        onChange={monthCount => setValue(kind.field, monthCount, { shouldDirty: true })}
+                {RETENTION_KINDS.map(({ name, field, icon }) => (
+                    <PickerRow
+                        key={name}
+                        icon={icon}
+                        title={t(`retention.${name}.title`)}
+                        description={t(`retention.${name}.description`)}
+                        options={MONTH_OPTIONS[name]}
+                        value={periods[field]}
+                        getLabel={formatPeriod}
+                        onChange={monthCount => setValue(field, monthCount, { shouldDirty: true })}
                     />
                 ))}
             </RowGroup>

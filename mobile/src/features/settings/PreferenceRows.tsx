@@ -1,50 +1,16 @@
+import { PickerRow } from '@entities/settings/PickerRow';
+import { languageSchema } from '@nookwell/contract';
 import { resolveLanguage } from '@shared/config/i18n/resolve-language';
 import { updatePreferences, usePreferenceStore, type Preferences } from '@shared/config/preference-store';
 import { useLanguage } from '@shared/hooks/locale/use-language';
 import { useMailLanguage } from '@shared/hooks/session';
 import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
-import { Choice, ChoiceGroup, Row, RowGroup, Sheet, type IconName } from '@shared/ui';
+import { RowGroup } from '@shared/ui';
 import { useLocales } from 'expo-localization';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 // Endonyms, so that they are readable whichever language is active.
 const LANGUAGE_NAMES = { en: 'English', de: 'Deutsch', es: 'Español' };
-
-interface PickerRowProps<Value extends string> {
-    icon: IconName;
-    title: string;
-    labels: Record<Value, string>;
-    value: Value;
-    onChange: (value: Value) => void;
-}
-
-function PickerRow<Value extends string>({ icon, title, labels, value, onChange }: PickerRowProps<Value>) {
-    const [isOpen, setIsOpen] = useState(false);
-
-    function selectOption(option: Value) {
-        setIsOpen(false);
-        onChange(option);
-    }
-
-    return (
-        <>
-            <Row icon={icon} title={title} value={labels[value]} onPress={() => setIsOpen(true)} />
-            <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
-                <ChoiceGroup label={title}>
-                    {(Object.keys(labels) as Value[]).map(option => (
-                        <Choice
-                            key={option}
-                            label={labels[option]}
-                            isSelected={option === value}
-                            onPress={() => selectOption(option)}
-                        />
-                    ))}
-                </ChoiceGroup>
-            </Sheet>
-        </>
-    );
-}
 
 export function PreferenceRows() {
     const { t } = useTranslation('settings');
@@ -72,14 +38,16 @@ export function PreferenceRows() {
             <PickerRow
                 icon="globe"
                 title={t('preferences.language')}
-                labels={{ system: t('preferences.system'), ...LANGUAGE_NAMES }}
+                options={['system', ...languageSchema.options] as const}
+                getLabel={language => (language === 'system' ? t('preferences.system') : LANGUAGE_NAMES[language])}
                 value={preferences.language}
                 onChange={selectLanguage}
             />
             <PickerRow
                 icon="moon"
                 title={t('preferences.theme')}
-                labels={{ system: t('preferences.system'), light: t('preferences.light'), dark: t('preferences.dark') }}
+                options={['system', 'light', 'dark'] as const}
+                getLabel={theme => t(`preferences.${theme}`)}
                 value={preferences.theme}
                 onChange={theme => updatePreferences({ theme })}
             />

@@ -103,7 +103,12 @@ export function PersonDetail({ userId }: { userId: string }) {
         <Screen
             title={t('person.title')}
             onRefresh={() =>
-                invalidateRoutes(apiRoutes.getPerson, apiRoutes.listPersonAssessments, apiRoutes.getReviewDate)
+                invalidateRoutes(
+                    apiRoutes.getPerson,
+                    apiRoutes.listPersonAssessments,
+                    apiRoutes.getReviewDate,
+                    apiRoutes.getPersonReminder
+                )
             }
         >
             <QueryView query={query} skeleton={<PersonSkeleton />}>

@@ -1,11 +1,13 @@
 import { EMAIL_INPUT_PROPS } from '@features/auth/input-props';
 import { apiRoutes } from '@nookwell/contract';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useMe } from '@shared/hooks/session';
 import { useRequestEmailChange } from '@shared/hooks/settings/use-email-change';
 import { formatEmail } from '@shared/lib/format-email';
+import { refreshMe } from '@shared/lib/session/membership';
 import { FormTextField, Hint, Introduction, MutationButton, Screen } from '@shared/ui';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export function ChangeEmail() {
@@ -14,6 +16,8 @@ export function ChangeEmail() {
     const { user } = useMe();
     const form = useSchemaForm(apiRoutes.requestEmailChange.body, { email: '' });
     const requestCode = useRequestEmailChange();
+    // The address may have changed on another phone, or through a request whose response was lost.
+    useFocusEffect(useCallback(() => void refreshMe(), []));
 
     const submitForm = form.handleSubmit(({ email }) => {
         if (requestCode.isPending) return;

@@ -6,13 +6,14 @@ import { ReminderRows } from '@features/settings/ReminderRows';
 import { SignOutRow } from '@features/settings/SignOutRow';
 import { WorkingDaysRows } from '@features/settings/WorkingDaysRows';
 import { apiRoutes } from '@nookwell/contract';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
 import { getPrivacyPolicyUrl } from '@shared/config/privacy-policy-url';
 import { useOpenUrl } from '@shared/hooks/use-open-url';
 import { refreshMe } from '@shared/lib/session/membership';
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { Row, RowGroup, Screen } from '@shared/ui';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 function refreshSettings() {
@@ -25,6 +26,8 @@ export function Settings() {
     const openUrl = useOpenUrl();
     const privacyPolicyUrl = getPrivacyPolicyUrl();
     const unsupportedTimeZone = useSessionStore(state => state.unsupportedTimeZone);
+    // The sheets start from these values, which another phone may have changed.
+    useFocusEffect(useCallback(() => void refreshSettings(), []));
     return (
         <Screen title={t('title')} onRefresh={refreshSettings}>
             <ProfileRow />

@@ -1,18 +1,15 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
-import { countCodePoints, TEXT_LIMITS, type Person } from '@nookwell/contract';
+import { PeopleSearchField, usePeopleSearch } from '@features/people/PeopleSearchField';
+import type { Person } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
 import { useOwnerCandidates, useOwnershipTransfer } from '@shared/hooks/settings/use-ownership-transfer';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
-import { useDebouncedValue } from '@shared/hooks/use-debounced-value';
 import { formatEmail } from '@shared/lib/format-email';
-import { Button, EmptyState, FieldError, QueryList, Row, Screen, SearchField, showToast, Text } from '@shared/ui';
-import { useState } from 'react';
+import { Button, EmptyState, QueryList, Row, Screen, showToast, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-
-const SEARCH_DELAY_MS = 250;
 
 function CandidateList({ search }: { search: string }) {
     const { t } = useTranslation(['settings', 'people', 'common']);
@@ -75,20 +72,11 @@ function CandidateList({ search }: { search: string }) {
 }
 
 export function TransferOwnership() {
-    const { t } = useTranslation(['people', 'common']);
-    const [searchText, setSearchText] = useState('');
-    const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+    const { t } = useTranslation('people');
+    const searchState = usePeopleSearch();
     return (
-        <Screen
-            title={t('transfer.action')}
-            body="fixed"
-            subheader={<SearchField label={t('searchWithoutCount')} value={searchText} onChangeText={setSearchText} />}
-        >
-            {countCodePoints(search) > TEXT_LIMITS.search ? (
-                <FieldError message={t('common:validation.tooLong', { maximum: TEXT_LIMITS.search })} />
-            ) : (
-                <CandidateList search={search} />
-            )}
+        <Screen title={t('transfer.action')} body="fixed" subheader={<PeopleSearchField state={searchState} />}>
+            {!searchState.isTooLong && <CandidateList search={searchState.search} />}
         </Screen>
     );
 }

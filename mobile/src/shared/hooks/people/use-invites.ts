@@ -53,14 +53,14 @@ export function useCreateInvite() {
 export function useResendInvite() {
     return useMutation({
         mutationFn: (id: string) => callApi(apiRoutes.resendInvite, { params: { id } }),
-        onSuccess: () => void invalidateInvites(),
+        onSettled: () => void invalidateInvites(),
     });
 }
 
 export function useRevokeInvite() {
     return useMutation({
         mutationFn: (id: string) => callApi(apiRoutes.revokeInvite, { params: { id } }),
-        onSuccess: () => void invalidateInvites(),
+        onSettled: () => void invalidateInvites(),
     });
 }
 

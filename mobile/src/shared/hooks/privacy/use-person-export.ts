@@ -1,19 +1,16 @@
 import { apiRoutes, getCalendarDate } from '@nookwell/contract';
-import { downloadFile } from '@shared/api/http-client';
-import { useDeviceServices } from '@shared/context/device-services';
+import { useShareDownload } from '@shared/hooks/exports/use-share-download';
 import { useMe } from '@shared/hooks/session';
 import { useMutation } from '@tanstack/react-query';
 
 /** Downloads what the caller may see of one person, and opens the share sheet with it. */
 export function usePersonExport(userId: string) {
-    const { files } = useDeviceServices();
+    const shareDownload = useShareDownload();
     const { timezone } = useMe().organisation.checkInSchedule;
     return useMutation({
-        async mutationFn() {
-            const route = apiRoutes.exportPersonData;
-            const bytes = await downloadFile(route, { params: { id: userId } });
+        mutationFn() {
             const name = `nookwell-access-request-${getCalendarDate(new Date(), timezone)}.json`;
-            await files.shareFile({ name, mimeType: route.fileType, bytes });
+            return shareDownload(name, apiRoutes.exportPersonData, { params: { id: userId } });
         },
     });
 }

@@ -1,23 +1,14 @@
 import { apiRoutes } from '@nookwell/contract';
-import { callApi, downloadFile } from '@shared/api/http-client';
-import { useDeviceServices } from '@shared/context/device-services';
+import { callApi } from '@shared/api/http-client';
+import { useShareDownload } from '@shared/hooks/exports/use-share-download';
 import { drainOfflineQueue, useOfflineQueueStore } from '@shared/lib/offline-queue/offline-queue';
 import { deleteUserData } from '@shared/lib/session/data-deletion';
 import { eraseSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
 
 export function useDownloadMyData() {
-    const { files } = useDeviceServices();
-    return useMutation({
-        async mutationFn() {
-            const route = apiRoutes.downloadMyData;
-            await files.shareFile({
-                name: 'nookwell-my-data.json',
-                mimeType: route.fileType,
-                bytes: await downloadFile(route),
-            });
-        },
-    });
+    const shareDownload = useShareDownload();
+    return useMutation({ mutationFn: () => shareDownload('nookwell-my-data.json', apiRoutes.downloadMyData) });
 }
 
 export function useDeleteMyData() {

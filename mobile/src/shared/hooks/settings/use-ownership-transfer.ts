@@ -1,7 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { callApi } from '@shared/api/http-client';
-import { createApiListQuery, invalidateRoutes } from '@shared/api/queries';
-import { refreshMe } from '@shared/lib/session/membership';
+import { createApiListQuery } from '@shared/api/queries';
+import { refreshMembership } from '@shared/hooks/people/use-person-mutations';
 import { keepPreviousData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 /** The administrators, or with `search` every member who matches it. Both include the owner. */
@@ -25,18 +25,5 @@ async function transferOwnership(userId: string): Promise<void> {
 }
 
 export function useOwnershipTransfer() {
-    return useMutation({
-        mutationFn: transferOwnership,
-        onSettled: () =>
-            Promise.all([
-                refreshMe(),
-                invalidateRoutes(
-                    apiRoutes.getPerson,
-                    apiRoutes.listPeople,
-                    apiRoutes.countPeople,
-                    apiRoutes.listAdministrators,
-                    apiRoutes.listAuditEvents
-                ),
-            ]),
-    });
+    return useMutation({ mutationFn: transferOwnership, onSettled: refreshMembership });
 }
