@@ -1,26 +1,10 @@
-import { promises as fs } from 'node:fs';
-import path from 'node:path';
 import { sql } from 'kysely';
-import { FileMigrationProvider, Migrator } from 'kysely/migration';
-import { pino } from 'pino';
 import { expect, it } from 'vitest';
-import { getDatabaseUrl } from '../../../../../dev/server/databases.ts';
-import { createTestDatabase } from '../../../../test/test-server.ts';
-import { connectDatabase } from '../../../database/connection.ts';
-import { migrateDatabase } from '../../../database/migrate.ts';
+import { upgradeDatabase } from '../../../../test/upgrade-database.ts';
 import { listTimeline } from './timeline.ts';
 
-const MIGRATION_DIRECTORY = path.resolve(import.meta.dirname, '../../../database/migrations');
-
 it('gives a risk item of release 1.1.0 its timeline from what is stored', async () => {
-    const databaseUrl = getDatabaseUrl(await createTestDatabase('template0'));
-    await using database = connectDatabase(databaseUrl, pino({ enabled: false }));
-    const provider = new FileMigrationProvider({ fs, path, migrationFolder: MIGRATION_DIRECTORY });
-    await new Migrator({ db: database.withoutPlugins(), provider }).migrateTo('0008-counters');
-    await sql`
-        insert into organisations (name, timezone, created_at) values ('Example Ltd', 'UTC', now());
-        insert into users (org_id, email, display_name, role, created_at)
-        select id, 'owner@example.com', 'Owner', 'owner', now() from organisations;
+    const inserts = sql`
         insert into assessments (org_id, user_id, local_id, status, answers, overall_level, started_at, answered_at,
             submitted_at)
         select org_id, id, 'one', 'submitted', '[]', 'red', now(), now(), now() from users;
@@ -30,9 +14,9 @@ it('gives a risk item of release 1.1.0 its timeline from what is stored', async 
             '2026-03-04Z' from assessments;
         insert into actions (org_id, user_id, risk_item_id, kind, note, completion_note, created_at, completed_at)
         select org_id, user_id, id, 'equipment', 'I rent', 'Sent', '2026-03-02Z', '2026-03-03Z' from risk_items;
-    `.execute(database);
+    `;
 
-    await migrateDatabase(databaseUrl);
+    const database = await upgradeDatabase('1.1.0', inserts);
 
     const riskItem = await database.selectFrom('riskItems').select(['id', 'createdAt']).executeTakeFirstOrThrow();
     expect(await listTimeline(database, { ...riskItem, displayName: 'Owner' })).toMatchObject([
