@@ -19,8 +19,8 @@ const actionKindSchema = z.enum(ACTION_KINDS);
 export type ActionKind = z.infer<typeof actionKindSchema>;
 
 /**
- * What is being done about one risk item, which has at most one: the employee requested it, or an administrator added
- * it. It follows its risk while it is open. Its assignee is an administrator or the employee.
+ * What is being done about one risk item, which has at most one open action: the employee requested it, or an
+ * administrator added it. It follows its risk while it is open. Its assignee is an administrator or the employee.
  */
 export const actionSchema = z.object({
     id: z.string(),
@@ -37,6 +37,8 @@ export const actionSchema = z.object({
     completionNote: z.string().nullable(),
     createdAt: timestampSchema,
     completedAt: timestampSchema.nullable(),
+    /** The `actorName` of the completion in the timeline. */
+    completedByName: z.string().nullable().default(null),
     version: versionSchema,
 });
 export type Action = z.infer<typeof actionSchema>;
@@ -116,7 +118,10 @@ export const riskItemSchema = z.object({
     /** The latest reopening by an administrator. Both stay when the item is resolved again. */
     reopenedAt: timestampSchema.nullable().default(null),
     reopenComment: z.string().nullable().default(null),
+    /** The open action, or else the one that was completed last. */
     action: actionSchema.nullable(),
+    /** The other actions, in the order of their completion. */
+    previousActions: z.array(actionSchema).default([]),
 });
 export type RiskItem = z.infer<typeof riskItemSchema>;
 
@@ -146,6 +151,7 @@ export const riskConfirmationSchema = z.object({ resolvedAt: timestampInputSchem
 export const riskReopeningSchema = riskConfirmationSchema.extend({ comment: noteSchema.min(1) });
 
 const riskEventSchema = z.object({
+    /** `assigned` without `assigneeName` is any other change to an action. */
     type: z.enum([
         'found',
         'help_requested',

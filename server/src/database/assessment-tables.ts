@@ -67,7 +67,7 @@ interface ActionsTable {
     id: Generated<string>;
     orgId: string;
     userId: string;
-    /** Moves to the same question's item of a new submission while the action is open. */
+    /** Unique among open actions. Moves to the same question's item of a new submission while the action is open. */
     riskItemId: string;
     /** The item for which the action was requested, or null while that is `riskItemId`. */
     originalRiskItemId: string | null;
@@ -99,6 +99,8 @@ interface RiskEventsTable {
     assigneeId: string | null;
     dueDate: string | null;
     note: string | null;
+    /** The `resolvedAt`, or with `actionId` the `completedAt`, that this step cleared. Past figures still count it. */
+    revokedStepAt: string | null;
     createdAt: string;
 }
 

@@ -64,7 +64,7 @@ it('keeps a completion when the assignment is repeated after it', async () => {
     expect(await getOwnAction(employee)).toMatchObject({ status: 'completed', completionNote: 'Fitted' });
 });
 
-it('restarts a completed action with the same values once its risk has been reopened', async () => {
+it('adds a completed action again with the same values once its risk has been reopened', async () => {
     const { owner, employee, riskItem, action } = await createEmployeeAction();
     const params = { id: riskItem.id };
     await completeAction(employee, action);
@@ -93,6 +93,16 @@ it('does not let a stale completion complete the next action', async () => {
     const { owner, employee, riskItem, action } = await createEmployeeAction();
     await completeAction(employee, action);
     await assignAction(owner, riskItem, employee, 'Upstairs too');
+
+    await completeAction(employee, action);
+
+    expect(await getOwnAction(employee)).toMatchObject({ instruction: 'Upstairs too', status: 'assigned' });
+});
+
+it('rejects the completion of an action that has changed since the employee saw it', async () => {
+    const { owner, employee, action } = await createEmployeeAction();
+    const body = { assigneeId: employee.user.id, dueDate: null, isCompleted: false, version: action.version };
+    await owner.callApi(apiRoutes.updateAction, { params: action, body: { ...body, instruction: 'Upstairs too' } });
 
     expect((await completeAction(employee, action)).body.code).toBe('risk_changed');
 });

@@ -28,17 +28,14 @@ export async function assertAssignable(
     }
 }
 
-/** The stored action has these values. Once its risk has been reopened, they restart a completed action instead. */
+/** The stored action has these values. Once its risk has been reopened, they add the action again instead. */
 function isRepeatedAssignment({ action, reopenedAt }: RiskRecord, assignment: ActionAssignment): boolean {
     if (!action || (action.completedAt && reopenedAt && reopenedAt > action.completedAt)) return false;
     const { instruction, assigneeId, dueDate } = assignment;
     return action.instruction === instruction && action.assignee?.id === assigneeId && action.dueDate === dueDate;
 }
 
-/**
- * Adds an administrator's action, or restarts a completed one, whose earlier steps stay in the timeline. A repeat
- * after a lost response changes nothing.
- */
+/** Adds an administrator's action to an item without an open one. A repeat after a lost response changes nothing. */
 export function assignAction(
     { database, clock }: ServerDependencies,
     caller: MemberCaller,
@@ -67,14 +64,6 @@ export function assignAction(
                 isRequested: false,
                 createdAt,
             })
-            .onConflict(conflict =>
-                conflict.column('riskItemId').doUpdateSet(eb => ({
-                    ...assignment,
-                    completedAt: null,
-                    completionNote: null,
-                    version: eb('actions.version', '+', 1),
-                }))
-            )
             .returning('id')
             .executeTakeFirstOrThrow();
         const event = { riskItemId, actionId, assigneeId, dueDate, note: instruction, createdAt };

@@ -3,7 +3,7 @@ import { isRiskItemConfidential } from '../../accounts/members/visibility.ts';
 
 /**
  * Moves each of the user's open actions from a superseded risk item to the current item of the same question, unless
- * that has an action. Of several for one question, the oldest moves. Requires `lockUser`.
+ * that has an open action. Of several for one question, the oldest moves. Requires `lockUser`.
  */
 export async function carryOverOpenActions(transaction: Database, userId: string): Promise<void> {
     // An item that was confidential through its action keeps that action's notes in its timeline.
@@ -24,7 +24,9 @@ export async function carryOverOpenActions(transaction: Database, userId: string
                 .onRef('currentItems.userId', '=', 'actions.userId')
                 .onRef('currentItems.questionId', '=', 'earlierItems.questionId')
         )
-        .leftJoin('actions as currentActions', 'currentActions.riskItemId', 'currentItems.id')
+        .leftJoin('actions as currentActions', join =>
+            join.onRef('currentActions.riskItemId', '=', 'currentItems.id').on('currentActions.completedAt', 'is', null)
+        )
         .distinctOn('currentItems.id')
         .select(['actions.id as actionId', 'currentItems.id as currentItemId'])
         .where('actions.userId', '=', userId)

@@ -7,6 +7,7 @@ import {
     type ActionWithRisk,
     type Page,
     type PageQuery,
+    type RiskItem,
 } from '@nookwell/contract';
 import { subDays } from 'date-fns/subDays';
 import { expressionBuilder, sql, type InferResult, type SqlBool } from 'kysely';
@@ -26,12 +27,19 @@ type ActionQuery = PageQuery & { status: ActionFilter; teamId?: string };
 
 const dueDateKeySchema = z.tuple([z.iso.date(), timestampInputSchema, idSchema]);
 
+/** For a query on `actions`. */
+export const completedByName = sql<string | null>`(
+    select actor_name from risk_events
+    where action_id = actions.id and type = 'action_completed' and created_at = actions.completed_at
+    order by id desc limit 1
+)`;
+
 function selectActions(database: Database) {
     return database
         .selectFrom('actions')
         .leftJoin('users as assignees', 'assignees.id', 'actions.assigneeId')
         .select(['actions.id', 'actions.createdAt', 'riskItemId', 'kind', 'note', 'dueDate', 'completedAt'])
-        .select(['isRequested', 'instruction'])
+        .select(['isRequested', 'instruction', completedByName.as('completedByName')])
         .select(['completionNote', 'actions.version', 'assigneeId', 'assignees.displayName as assigneeName']);
 }
 
@@ -82,22 +90,37 @@ export async function getAction(transaction: Database, actionId: string): Promis
     return convertAction(await selectActions(transaction).where('actions.id', '=', actionId).executeTakeFirstOrThrow());
 }
 
+type RiskActions = Pick<RiskItem, 'action' | 'previousActions'>;
+
 /** An action that was carried over also stays with the risk item for which it was requested. */
-export async function getActionsByRiskItemId(
-    database: Database,
-    riskItems: { id: string }[]
-): Promise<Map<string, Action>> {
-    const riskItemIds = riskItems.map(riskItem => riskItem.id);
-    const rows = await selectActions(database)
+function selectRiskActions(database: Database, riskItemIds: string[]) {
+    return selectActions(database)
         .select('originalRiskItemId')
         .where(eb => eb.or([eb('riskItemId', 'in', riskItemIds), eb('originalRiskItemId', 'in', riskItemIds)]))
-        .execute();
-    const actions = new Map<string, Action>();
-    for (const { originalRiskItemId, ...row } of rows) {
-        actions.set(row.riskItemId, convertAction(row));
-        if (originalRiskItemId) actions.set(originalRiskItemId, convertAction(row));
-    }
-    return actions;
+        .orderBy('completedAt', order => order.asc().nullsLast())
+        .orderBy('actions.createdAt');
+}
+
+function splitActions(rows: ActionRow[]): RiskActions {
+    const actions = rows.map(convertAction);
+    return { action: actions.at(-1) ?? null, previousActions: actions.slice(0, -1) };
+}
+
+export async function getRiskActions(database: Database, riskItemId: string): Promise<RiskActions> {
+    return splitActions(await selectRiskActions(database, [riskItemId]).execute());
+}
+
+export async function attachActions<Item extends { id: string }>(
+    database: Database,
+    riskItems: Item[]
+): Promise<(Item & RiskActions)[]> {
+    if (riskItems.length === 0) return [];
+    const riskItemIds = riskItems.map(riskItem => riskItem.id);
+    const rows = await selectRiskActions(database, riskItemIds).execute();
+    return riskItems.map(riskItem => ({
+        ...riskItem,
+        ...splitActions(rows.filter(row => [row.riskItemId, row.originalRiskItemId].includes(riskItem.id))),
+    }));
 }
 
 /** The user's open and recently completed actions whose risk item is superseded, oldest first. */

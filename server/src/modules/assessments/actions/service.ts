@@ -18,17 +18,21 @@ import { recordRiskEvent } from '../risks/timeline.ts';
 import { enqueueWorkplaceMails } from '../risks/workplace-mail.ts';
 import { assertAssignable } from './assignment.ts';
 import { carryOverOpenActions } from './carry-over.ts';
-import { getAction, getActionsByRiskItemId, getActionSummary } from './queries.ts';
+import { getAction, getActionSummary, getRiskActions } from './queries.ts';
 
-/** What a request for help changes in an administrator's action: the employee's own, or a completed one, is unassigned. */
-function getHandoverChanges(action: Action, userId: string) {
-    if (action.completedAt) {
-        return { assigneeId: null, dueDate: null, instruction: null, completionNote: null, completedAt: null };
-    }
-    return action.assignee?.id === userId ? { assigneeId: null } : {};
+/** A request repeats the item's latest action if that was requested, or an earlier one that was open at `createdAt`. */
+async function findRepeatedRequest(transaction: Database, riskItemId: string, createdAt: string) {
+    const { action, previousActions } = await getRiskActions(transaction, riskItemId);
+    if (action?.isRequested) return action;
+    return previousActions.find(
+        ({ isRequested, completedAt }) => isRequested && completedAt && completedAt > createdAt
+    );
 }
 
-/** An action that an administrator added, perhaps while the request was queued, becomes the requested one. */
+/**
+ * An open action that an administrator added, perhaps while the request was queued, becomes the requested one. If it
+ * was the employee's to do, it is unassigned.
+ */
 export function requestAction(
     { database, clock }: ServerDependencies,
     caller: MemberCaller,
@@ -39,8 +43,9 @@ export function requestAction(
     return database.transaction().execute(async transaction => {
         await lockUser(transaction, orgId, userId);
         const riskItem = await lockOwnRiskItem(transaction, userId, riskItemId);
-        const storedAction = (await getActionsByRiskItemId(transaction, [riskItem])).get(riskItemId);
-        if (storedAction?.isRequested) return { action: storedAction, isRepeat: true };
+        const createdAt = getChangeTime(riskItem.createdAt, inputTime, clock.now());
+        const repeatedRequest = await findRepeatedRequest(transaction, riskItemId, createdAt);
+        if (repeatedRequest) return { action: repeatedRequest, isRepeat: true };
 
         assertCurrentRiskItem(riskItem);
         if (riskItem.isConfidential && fields.kind === 'equipment') {
@@ -49,17 +54,19 @@ export function requestAction(
                 `kind must not be equipment for confidential risk item ${riskItemId}`
             );
         }
-        const createdAt = getChangeTime(riskItem.createdAt, inputTime, clock.now());
         const { id: actionId } = await transaction
             .insertInto('actions')
             .values({ ...fields, orgId, userId, riskItemId, createdAt })
             .onConflict(conflict =>
-                conflict.column('riskItemId').doUpdateSet(eb => ({
-                    ...fields,
-                    ...(storedAction && getHandoverChanges(storedAction, userId)),
-                    isRequested: true,
-                    version: eb('actions.version', '+', 1),
-                }))
+                conflict
+                    .column('riskItemId')
+                    .where('completedAt', 'is', null)
+                    .doUpdateSet(eb => ({
+                        ...fields,
+                        isRequested: true,
+                        assigneeId: eb.fn('nullif', ['actions.assigneeId', 'actions.userId']),
+                        version: eb('actions.version', '+', 1),
+                    }))
             )
             .returning('id')
             .executeTakeFirstOrThrow();
@@ -116,16 +123,31 @@ async function recordChanges(
     const isReassigned =
         assignee?.id !== previous.assignee?.id || dueDate !== previous.dueDate || instruction !== previous.instruction;
 
-    if (isReopened) await recordRiskEvent(transaction, caller, { ...event, type: 'action_reopened' });
+    if (isReopened) {
+        const revokedStepAt = previous.completedAt;
+        await recordRiskEvent(transaction, caller, { ...event, type: 'action_reopened', revokedStepAt });
+    }
     if (isReassigned) {
         const assignment = { assigneeId: assignee?.id, dueDate, note: instruction };
         await recordRiskEvent(transaction, caller, { ...event, ...assignment, type: 'assigned' });
     }
     if (completedAt && (!previous.completedAt || completionNote !== previous.completionNote)) {
-        await recordRiskEvent(transaction, caller, { ...event, type: 'action_completed', note: completionNote });
+        // Correcting the note is a change, since the action keeps the time and the author of its completion.
+        const type = previous.completedAt ? 'assigned' : 'action_completed';
+        await recordRiskEvent(transaction, caller, { ...event, type, note: completionNote });
     }
     if ((isReopened || isReassigned) && !completedAt && assignee?.id === person.id) {
         await enqueueWorkplaceMails(transaction, caller, [person.id]);
+    }
+}
+
+async function assertReopenable(transaction: Database, { riskItemId, person, isPersonRemoved }: ActionSummary) {
+    if (isPersonRemoved) {
+        throw new ApiError('invalid_request', `isCompleted must stay true, because user ${person.id} was removed`);
+    }
+    const { action } = await getRiskActions(transaction, riskItemId);
+    if (action && !action.completedAt) {
+        throw new ApiError('open_action_exists', `risk item ${riskItemId} already has open action ${action.id}`);
     }
 }
 
@@ -141,14 +163,13 @@ export function updateAction(
     const today = getCalendarDate(now, timezone);
     return database.transaction().execute(async transaction => {
         const { person } = await getActionSummary(transaction, caller, actionId, today);
-        const { removedAt } = await lockUser(transaction, orgId, person.id);
+        await lockUser(transaction, orgId, person.id);
         // A demotion unassigns an action without the lock of its user.
         await transaction.selectFrom('actions').where('id', '=', actionId).forNoKeyUpdate().execute();
         const action = await getActionSummary(transaction, caller, actionId, today);
         assertCurrentVersion(action.version, version);
-        if (removedAt && !isCompleted) {
-            throw new ApiError('invalid_request', `isCompleted must stay true, because user ${person.id} was removed`);
-        }
+        const isReopened = action.completedAt !== null && !isCompleted;
+        if (isReopened) await assertReopenable(transaction, action);
         if (fields.assigneeId && fields.assigneeId !== action.assignee?.id) {
             await assertAssignable(transaction, orgId, action, fields.assigneeId);
         }
@@ -159,9 +180,10 @@ export function updateAction(
             .set({ ...fields, instruction: instruction === '' ? null : instruction, completedAt, version: version + 1 })
             .where('id', '=', actionId)
             .execute();
-        if (action.completedAt && !isCompleted) await carryOverOpenActions(transaction, person.id);
+        if (isReopened) await carryOverOpenActions(transaction, person.id);
         const updatedAction = await getActionSummary(transaction, caller, actionId, today);
         await recordChanges(transaction, caller, action, updatedAction, now.toISOString());
-        return updatedAction;
+        // `completedByName` is read from the events that were just recorded.
+        return getActionSummary(transaction, caller, actionId, today);
     });
 }

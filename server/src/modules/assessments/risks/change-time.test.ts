@@ -26,6 +26,17 @@ it.each([
     expect((await employee.callApi(apiRoutes.listRiskItems)).items[0].resolvedAt).toBe(expectedTime);
 });
 
+it('dates a resolution from a second phone no earlier than the latest undo', async () => {
+    const { employee, riskItem } = await createEarlierRisk();
+    const updateRiskItem = body => employee.callApi(apiRoutes.updateRiskItem, { params: riskItem, body });
+    await updateRiskItem({ status: 'resolved', createdAt: '2027-01-14T00:00:00Z' });
+    await updateRiskItem({ status: 'open' });
+
+    const { resolvedAt } = await updateRiskItem({ status: 'resolved', createdAt: '2027-01-15T00:00:00Z' });
+
+    expect(resolvedAt).toBe('2027-01-17T10:00:00.000Z');
+});
+
 it('dates a request for help at the tap', async () => {
     const { employee, riskItem } = await createEarlierRisk();
     const body = { kind: 'advice', createdAt: '2027-01-14T08:00:00.000Z' };

@@ -97,6 +97,7 @@ export function reopenRisk(
             riskItemId,
             type: 'reopened',
             note: comment,
+            revokedStepAt: record.resolvedAt,
             createdAt: reopenedAt,
         });
         await enqueueWorkplaceMails(transaction, caller, [record.userId]);

@@ -5,7 +5,7 @@ import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
 import { carryOverOpenActions } from '../actions/carry-over.ts';
-import { getActionsByRiskItemId } from '../actions/queries.ts';
+import { attachActions } from '../actions/queries.ts';
 
 /** The stored ids without those of training that has since been deleted. */
 const existingTrainingIds = sql<string[]>`array(
@@ -22,17 +22,9 @@ export function selectRiskItems(database: Database) {
         .select(['resolvedAt', 'confirmedAt', 'reopenedAt', 'reopenComment']);
 }
 
-async function attachActions(database: Database, rows: Omit<RiskItem, 'action'>[]): Promise<RiskItem[]> {
-    if (rows.length === 0) return [];
-    const actions = await getActionsByRiskItemId(database, rows);
-    return sortWorkplaceItems(rows).map(row => ({
-        ...row,
-        action: actions.get(row.id) ?? null,
-    }));
-}
-
 export async function listRiskItems(database: Database, assessmentId: string): Promise<RiskItem[]> {
-    return attachActions(database, await selectRiskItems(database).where('assessmentId', '=', assessmentId).execute());
+    const rows = await selectRiskItems(database).where('assessmentId', '=', assessmentId).execute();
+    return attachActions(database, sortWorkplaceItems(rows));
 }
 
 export async function listCurrentRiskItems(database: Database, { orgId, userId }: MemberCaller): Promise<RiskItem[]> {
@@ -41,7 +33,7 @@ export async function listCurrentRiskItems(database: Database, { orgId, userId }
         .where('userId', '=', userId)
         .where('supersededAt', 'is', null)
         .execute();
-    return attachActions(database, rows);
+    return attachActions(database, sortWorkplaceItems(rows));
 }
 
 /** Inserts one item for each amber or red answer, and moves the open action of the same question to it. */

@@ -5,7 +5,7 @@ import { ApiError } from '../../../http/errors.ts';
 import { listAdministrators } from '../../accounts/members/queries.ts';
 import { lockUser } from '../../accounts/members/user-state.ts';
 import { riskItemScope } from '../../accounts/members/visibility.ts';
-import { getActionsByRiskItemId } from '../actions/queries.ts';
+import { getRiskActions } from '../actions/queries.ts';
 import { selectRiskItems } from './queries.ts';
 import { listTimeline } from './timeline.ts';
 
@@ -31,7 +31,7 @@ export async function getRiskRecord(database: Database, caller: MemberCaller, ri
     const canManage = isInScope && row.supersededAt === null && row.removedAt === null;
     return {
         ...row,
-        action: (await getActionsByRiskItemId(database, [row])).get(riskItemId) ?? null,
+        ...(await getRiskActions(database, riskItemId)),
         person: { id: row.userId, displayName: row.displayName },
         questionText: answer.questionText,
         optionLabel: answer.optionLabel,

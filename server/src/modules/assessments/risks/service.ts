@@ -4,14 +4,18 @@ import type * as z from 'zod';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { ApiError } from '../../../http/errors.ts';
-import { getActionsByRiskItemId } from '../actions/queries.ts';
+import { getRiskActions } from '../actions/queries.ts';
 import { assertCurrentRiskItem, getChangeTime, lockOwnRiskItem } from './queries.ts';
-import { recordRiskEvent, setResolutionNote } from './timeline.ts';
+import { findStatusChangeTime, recordRiskEvent, setResolutionNote } from './timeline.ts';
 
 type RiskItemUpdate = z.output<typeof riskItemUpdateSchema>;
 
 /** Rejects a resolution that was queued or sent from a screen that did not show the latest reopening. */
-function assertReopeningSeen({ id, reopenedAt }: Omit<RiskItem, 'action'>, update: RiskItemUpdate, now: Date): void {
+function assertReopeningSeen(
+    { id, reopenedAt }: Pick<RiskItem, 'id' | 'reopenedAt'>,
+    update: RiskItemUpdate,
+    now: Date
+): void {
     const seenTime = update.seenReopenedAt === undefined ? (update.createdAt ?? now) : update.seenReopenedAt;
     if (reopenedAt && (seenTime === null || isBefore(seenTime, reopenedAt))) {
         throw new ApiError('risk_reopened', `risk item ${id} was reopened at ${reopenedAt}, after seenReopenedAt`);
@@ -32,7 +36,8 @@ export function updateRiskItem(
         assertCurrentRiskItem(row);
         if (status === 'resolved') assertReopeningSeen(row, update, now);
 
-        const changeTime = getChangeTime(row.reopenedAt ?? row.createdAt, createdAt, now);
+        const earliestTime = (await findStatusChangeTime(transaction, riskItemId)) ?? row.createdAt;
+        const changeTime = getChangeTime(earliestTime, createdAt, now);
         const changes =
             status === 'resolved'
                 ? { status, resolvedNote, resolvedAt: row.resolvedAt ?? changeTime }
@@ -41,10 +46,14 @@ export function updateRiskItem(
         if (row.status === 'resolved') await setResolutionNote(transaction, riskItemId, changes.resolvedNote);
         if (row.status !== status) {
             const type = status === 'resolved' ? 'resolved' : 'resolution_undone';
-            const event = { riskItemId, note: changes.resolvedNote, createdAt: changeTime };
+            const event = {
+                riskItemId,
+                note: changes.resolvedNote,
+                revokedStepAt: row.resolvedAt,
+                createdAt: changeTime,
+            };
             await recordRiskEvent(transaction, caller, { ...event, type });
         }
-        const action = (await getActionsByRiskItemId(transaction, [row])).get(riskItemId) ?? null;
-        return { ...row, ...changes, action };
+        return { ...row, ...changes, ...(await getRiskActions(transaction, riskItemId)) };
     });
 }

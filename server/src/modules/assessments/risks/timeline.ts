@@ -25,18 +25,29 @@ export async function setResolutionNote(transaction: Database, riskItemId: strin
     await transaction.updateTable('riskEvents').set({ note }).where('id', '=', latestId).execute();
 }
 
+/** When the item was last resolved or opened again, or null if it has never been resolved. */
+export async function findStatusChangeTime(transaction: Database, riskItemId: string): Promise<string | null> {
+    const { changeTime } = await transaction
+        .selectFrom('riskEvents')
+        .select(({ fn }) => fn.max<string | null>('createdAt').as('changeTime'))
+        .where('riskItemId', '=', riskItemId)
+        .where('type', 'in', ['resolved', 'resolution_undone', 'reopened'])
+        .executeTakeFirstOrThrow();
+    return changeTime;
+}
+
 /** Oldest first. The steps of an action that was carried over to the item precede `found`. */
 export async function listTimeline(
     database: Database,
     riskItem: { id: string; createdAt: string; displayName: string }
 ): Promise<RiskEvent[]> {
-    const actionId = database.selectFrom('actions').select('id').where('riskItemId', '=', riskItem.id);
+    const actionIds = database.selectFrom('actions').select('id').where('riskItemId', '=', riskItem.id);
     const events = await database
         .selectFrom('riskEvents')
         .leftJoin('users as assignees', 'assignees.id', 'assigneeId')
         .select(['type', 'actorName', 'assignees.displayName as assigneeName', 'dueDate', 'note'])
         .select('riskEvents.createdAt')
-        .where(eb => eb.or([eb('riskItemId', '=', riskItem.id), eb('actionId', '=', actionId)]))
+        .where(eb => eb.or([eb('riskItemId', '=', riskItem.id), eb('actionId', 'in', actionIds)]))
         .orderBy('riskEvents.id')
         .execute();
     const foundEvent: RiskEvent = {
