@@ -5,15 +5,14 @@ import type { RouteTable } from './route-definition.ts';
 
 export const MAX_BULK_SIGN_OFF_COUNT = 2000;
 
-// The low-risk routes need scope `all`. To scope `workstation`, an assessment that looks green and is left out would
-// reveal a confidential risk.
 export const reviewRoutes = {
     listLowRiskReviews: {
         method: 'GET',
         path: '/reviews/low-risk',
         summary:
-            "List the oldest green assessments that await sign-off, without the caller's own and those with a note",
+            "List the oldest unsigned assessments that are green in the caller's scope, without their own and those with a note",
         requiredRole: 'admin',
+        requiredScope: 'workstation',
         query: teamFilterSchema,
         status: 200,
         response: z.object({ assessmentIds: z.array(z.string()) }),
@@ -23,6 +22,7 @@ export const reviewRoutes = {
         path: '/reviews/low-risk/sign-off',
         summary: 'Sign off those of the given assessments that are still low risk and await sign-off',
         requiredRole: 'admin',
+        requiredScope: 'workstation',
         body: z.object({ assessmentIds: z.array(idSchema).min(1).max(MAX_BULK_SIGN_OFF_COUNT) }),
         status: 200,
         /** A repeated request returns the same count. */

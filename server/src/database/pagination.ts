@@ -22,7 +22,7 @@ function encodeCursor(sortKey: SortKey): string {
     return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
 }
 
-function decodeCursor(cursor: string, keySchema: z.ZodType<SortKey>): SortKey {
+export function decodeCursor<Key extends SortKey>(cursor: string, keySchema: z.ZodType<Key>): Key {
     try {
         return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
     } catch {
@@ -36,7 +36,6 @@ export async function getPage<Schema, Table extends keyof Schema, Row>(
     { cursor, limit }: PageQuery,
     { columns, direction, keySchema, getKey }: NoInfer<SortOrder<Schema, Table, Row>>
 ): Promise<Page<Row>> {
-    // The extra row shows that another page exists.
     let pageQuery = query.limit(limit + 1);
     for (const column of columns) pageQuery = pageQuery.orderBy(column, direction);
     if (cursor !== undefined) {
@@ -46,7 +45,11 @@ export async function getPage<Schema, Table extends keyof Schema, Row>(
         );
     }
 
-    const rows = (await pageQuery.execute()) as Row[];
+    return createPage((await pageQuery.execute()) as Row[], limit, getKey);
+}
+
+/** `rows` holds more than `limit` if another page exists. */
+export function createPage<Row>(rows: Row[], limit: number, getKey: (row: Row) => SortKey): Page<Row> {
     const items = rows.slice(0, limit);
     const lastItem = items.at(-1);
     return { items, nextCursor: lastItem && rows.length > limit ? encodeCursor(getKey(lastItem)) : null };

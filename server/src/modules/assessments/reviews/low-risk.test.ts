@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
+import { createScopedOrganisation } from '../../../../test/scope-fixtures.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import { waitUntil } from '../../../../test/wait-until.ts';
 import { createRatedQuestion, removePerson, submitColours } from '../../../../test/wellbeing-requests.ts';
@@ -45,6 +46,24 @@ it('lists no assessment outside the team', async () => {
     await submit(await addEmployee(), 'green');
 
     expect(await listLowRiskIds(owner, { teamId })).toEqual([]);
+});
+
+it.each([
+    ['workstation', 1],
+    ['owner', 0],
+])('treats a confidential red answer as the %s administrator sees it', async (name, expectedCount) => {
+    const organisation = await createScopedOrganisation(server);
+    const { id } = await organisation.submitAssessment({ workstation: 'green', wellbeing: 'red' });
+
+    expect(await listLowRiskIds(organisation[name])).toHaveLength(expectedCount);
+    expect(await signOffLowRisk(organisation[name], [id])).toEqual({ signedCount: expectedCount });
+});
+
+it('signs off no amber workstation answer for scope workstation', async () => {
+    const { workstation, submitAssessment } = await createScopedOrganisation(server);
+    const { id } = await submitAssessment({ workstation: 'amber', wellbeing: 'green' });
+
+    expect(await signOffLowRisk(workstation, [id])).toEqual({ signedCount: 0 });
 });
 
 it('records that an assessment was signed off in bulk', async () => {

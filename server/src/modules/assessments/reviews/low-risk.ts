@@ -5,15 +5,18 @@ import type { MemberCaller } from '../../../http/caller.ts';
 import { lockOrganisation } from '../../accounts/organisations/lock-organisation.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { enqueueWorkplaceMails } from '../risks/workplace-mail.ts';
-import { isPendingReview } from './queries.ts';
+import { hasVisibleLevel, isPendingReview } from './queries.ts';
 
-/** An assessment with a note is left out, because someone has to read it. */
+/**
+ * Selects by the level that the caller sees, so that an omission reveals no confidential risk. An assessment with a
+ * note is left out, because someone has to read it.
+ */
 function selectLowRiskReviews(database: Database, caller: MemberCaller, teamId?: string) {
     return database
         .selectFrom('assessments')
         .select('id')
         .where(isPendingReview(caller.orgId, teamId))
-        .where('overallLevel', '=', 'green')
+        .where(hasVisibleLevel(caller, 'green'))
         .where('note', 'is', null)
         .where('userId', '<>', caller.userId);
 }
@@ -38,7 +41,7 @@ export function signOffLowRisk(
 ): Promise<number> {
     return database.transaction().execute(async transaction => {
         // Every transaction that locks several users holds this lock first, since their orders differ.
-        await lockOrganisation(transaction, caller, 'admin');
+        await lockOrganisation(transaction, caller, 'admin', 'workstation');
         const requested = transaction
             .selectFrom('assessments')
             .where('assessments.orgId', '=', caller.orgId)

@@ -8,6 +8,7 @@ import {
     submitAnswers,
 } from '../../../../test/assessment-fixtures.ts';
 import { listAllPages } from '../../../../test/list-all-pages.ts';
+import { createScopedOrganisation } from '../../../../test/scope-fixtures.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 
 const server = await startTestServer();
@@ -28,6 +29,19 @@ describe('GET /reviews', () => {
         const reviews = await listAllPages(owner, apiRoutes.listReviews);
 
         expect(reviews.map(review => review.id)).toEqual([ids[1], ids[3], ids[2], ids[0]]);
+    });
+
+    it('sorts by the workstation answers for scope workstation', async () => {
+        const { workstation, addEmployee, submitAssessment } = await createScopedOrganisation(server);
+        const ids = [];
+        for (const colour of ['green', 'amber', 'red', 'green', 'amber']) {
+            ids.push((await submitAssessment({ workstation: colour, wellbeing: 'red' }, await addEmployee())).id);
+            server.clock.advance({ minutes: 1 });
+        }
+
+        const reviews = await listAllPages(workstation, apiRoutes.listReviews);
+
+        expect(reviews.map(review => review.id)).toEqual([ids[2], ids[1], ids[4], ids[0], ids[3]]);
     });
 
     it('omits superseded and signed-off assessments', async () => {
@@ -73,6 +87,21 @@ describe('POST /assessments/:id/sign-off', () => {
             { type: 'question_created' },
             { type: 'assessment_signed_off', subjectName: employee.user.displayName, detail: null },
         ]);
+    });
+
+    it('answers a repeat with the same sign-off', async () => {
+        const { owner, assessment } = await createOrganisationWithRisk(server);
+        const { body } = await signOff(owner, assessment, 'Thanks');
+        server.clock.advance({ minutes: 1 });
+
+        expect(await signOff(owner, assessment, 'Thanks')).toMatchObject({ status: 200, body });
+    });
+
+    it('returns already_signed_off for a repeat with another comment', async () => {
+        const { owner, assessment } = await createOrganisationWithRisk(server);
+        await signOff(owner, assessment, 'Thanks');
+
+        expect((await signOff(owner, assessment, 'A desk is on its way')).body.code).toBe('already_signed_off');
     });
 
     it('records that a sole administrator signed off their own', async () => {
