@@ -199,8 +199,11 @@ export const AUTHORISATION_MATRIX = {
     reportWorkspaceChange: [allowMembers(200), createBodyRequest({})],
     listReviews: [allowAdministrators(200, 'workstation')],
     signOffAssessment: [allowOtherAdministrators(200, 'workstation'), createRecordRequest('assessment', {})],
-    listLowRiskReviews: [allowAdministrators(200)],
-    signOffLowRisk: [allowAdministrators(200), ({ assessment }) => ({ body: { assessmentIds: [assessment.id] } })],
+    listLowRiskReviews: [allowAdministrators(200, 'workstation')],
+    signOffLowRisk: [
+        allowAdministrators(200, 'workstation'),
+        ({ assessment }) => ({ body: { assessmentIds: [assessment.id] } }),
+    ],
     getReviewDate: [allowItsAdministrators(200, 'workstation'), createRecordRequest('user')],
     setReviewDate: [
         allowItsAdministrators(204, 'workstation'),

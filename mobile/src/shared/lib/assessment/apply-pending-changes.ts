@@ -21,6 +21,7 @@ function createLocalAction({ targetId, request, enqueuedAt }: QueueItem<'actionR
         completionNote: null,
         createdAt: request.body.createdAt ?? new Date(enqueuedAt).toISOString(),
         completedAt: null,
+        completedByName: null,
         version: 0,
     };
 }
