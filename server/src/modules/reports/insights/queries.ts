@@ -8,44 +8,17 @@ import {
     type Insights,
     type TrendWeek,
 } from '@nookwell/contract';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { matchesPeopleSearch } from '../../accounts/members/directory.ts';
 import { selectEmployees } from '../../accounts/members/queries.ts';
 import { wasEmployeeAt } from '../../accounts/members/role-history.ts';
-import { isRiskItemConfidential, isRiskItemVisible } from '../../accounts/members/visibility.ts';
 import { isFigureWithheld, isSmallTeam } from '../../accounts/teams/small-team.ts';
 import { countWeeksOff } from '../../accounts/working-days/queries.ts';
+import { countOpenRisksByWeek } from '../../assessments/risks/weekly-counts.ts';
 import { summariseCheckInWeeks } from './check-in-weeks.ts';
 import { listCommonRisks } from './common-risks.ts';
-
-/** The index of the first week that ends after `instant`: 0 for anything earlier, and null for null. */
-function getWeekIndex<Index extends number | null>(instant: Expression<unknown>, weekEnds: string[]) {
-    return sql<Index>`width_bucket(${instant}, ${weekEnds}::timestamptz[])`;
-}
-
-function sumCounts(groups: { count: number }[]): number {
-    return groups.reduce((countSum, group) => countSum + group.count, 0);
-}
-
-/** An item stops being open when it is resolved, its assessment is superseded or its user is removed. */
-function selectRisksByLifetime(database: Database, caller: MemberCaller, weekEnds: string[], teamId?: string) {
-    return database
-        .selectFrom('riskItems')
-        .innerJoin('users', 'users.id', 'riskItems.userId')
-        .select(eb => [
-            getWeekIndex<number>(eb.ref('riskItems.createdAt'), weekEnds).as('openedIndex'),
-            getWeekIndex<number | null>(eb.fn('least', ['resolvedAt', 'supersededAt', 'removedAt']), weekEnds).as(
-                'closedIndex'
-            ),
-            eb.fn.countAll<number>().as('count'),
-        ])
-        .where('riskItems.orgId', '=', caller.orgId)
-        .where(isRiskItemVisible(caller))
-        .where(matchesPeopleSearch({ teamId }))
-        .groupBy(['openedIndex', 'closedIndex']);
-}
 
 /** Returns the number of employees at each of `weekEnds`, from one scan of the users. */
 async function countEmployeesByWeek(
@@ -89,7 +62,7 @@ export async function getInsights(
     const weekEnds = weekStarts.map(date => getZonedInstant(addCalendarDays(date, 7), '00:00', timezone).toISOString());
 
     // One connection and no parallel workers, so that a large organisation occupies one database process.
-    const { riskGroups, employeeCounts, checkInWeeks, weeksOff, ...figures } = await database
+    const { riskCounts, employeeCounts, checkInWeeks, weeksOff, ...figures } = await database
         .transaction()
         .execute(async transaction => {
             await sql`set local max_parallel_workers_per_gather = 0`.execute(transaction);
@@ -98,9 +71,7 @@ export async function getInsights(
                 employeeCounts: await countEmployeesByWeek(transaction, orgId, weekEnds, teamId),
                 isSmallTeam: omitsConfidential,
                 commonRisks: await listCommonRisks(transaction, caller, { teamId, omitsConfidential }),
-                riskGroups: await selectRisksByLifetime(transaction, caller, weekEnds, teamId)
-                    .$if(omitsConfidential, query => query.where(({ not }) => not(isRiskItemConfidential)))
-                    .execute(),
+                riskCounts: await countOpenRisksByWeek(transaction, caller, weekEnds, { teamId, omitsConfidential }),
                 checkInWeeks: hasCheckIns
                     ? await summariseCheckInWeeks(transaction, caller, firstWeekStart, teamId)
                     : [],
@@ -120,12 +91,9 @@ export async function getInsights(
         const weekOff = weeksOff.find(week => week.weekStart === weekStart);
         const workingCount = (employeeCounts[index] ?? 0) - (weekOff?.employeeCount ?? 0);
         const checkedInCount = personCount - notWorkingCount - (weekOff?.checkedInCount ?? 0);
-        const openGroups = riskGroups.filter(
-            ({ openedIndex, closedIndex }) => openedIndex <= index && (closedIndex === null || closedIndex > index)
-        );
         return {
             weekStart,
-            openRiskCount: sumCounts(openGroups),
+            openRiskCount: riskCounts[index] ?? 0,
             // A phone whose clock is behind can date a check-in before its user joined.
             checkInRate:
                 hasCheckIns && !isSmallTeam(teamId, workingCount)
