@@ -23,6 +23,26 @@ test('completes the desk set-up from the risk that it fixes', async ({ openApp, 
         .toMatchObject([{ activity: 'deskSetup' }]);
 });
 
+test('sends the completion of a movement break that was finished offline', async ({ openApp, owner, employee }) => {
+    await owner.callApi(apiRoutes.importStarterSet);
+    const page = await openApp(employee);
+    await openTab(page, 'Training');
+    await pressButtons(page, /^Two-minute movement break/);
+    await page.context().setOffline(true);
+    await pressExactButton(page, 'Start');
+    for (let stepNumber = 1; stepNumber <= 6; stepNumber += 1) {
+        await page.getByText(`Step ${stepNumber} of 6`, { exact: true }).waitFor();
+        await page.getByRole('button', { name: /^(Next|Finish)$/ }).press('Enter');
+    }
+    await page.getByRole('heading', { name: 'That’s your break' }).waitFor();
+
+    await page.context().setOffline(false);
+
+    await expect
+        .poll(async () => (await employee.callApi(apiRoutes.listTraining)).items.filter(item => item.completedAt))
+        .toMatchObject([{ activity: 'movementBreak' }]);
+});
+
 test('shows an inserted drawing to an employee who is offline', async ({ openApp, owner, employee, server }) => {
     await createGuide(owner);
     const editorPage = await openApp(owner);

@@ -14,9 +14,6 @@ test('covers and diagrams', async ({ openApp, owner, employee }) => {
     await captureScreen(page, 'drawings/risk');
     await pressButtons(page, /^Adjust your chair/, 'Mark as completed');
     await captureScreen(page, 'drawings/guide', { height: 1700 });
-    await pressButtons(page, /^Back$/, /^Back$/);
-    await openTab(page, 'Training');
-    await captureScreen(page, 'drawings/library', { height: 1100 });
 });
 
 test('activity', async ({ openApp, owner, employee }) => {
@@ -34,6 +31,8 @@ test('activity', async ({ openApp, owner, employee }) => {
         await page.getByRole('button', { name: /^(Next|Finish)$/ }).press('Enter');
     }
     await captureScreen(page, 'drawings/activity-finished');
+    await pressButtons(page, /^Done$/, /^Back$/, /^Two-minute movement break/, /^Start$/, 'Pause');
+    await captureScreen(page, 'drawings/movement-break');
 });
 
 test('editors', async ({ openApp, owner }) => {
@@ -46,16 +45,14 @@ test('editors', async ({ openApp, owner }) => {
     await captureScreen(page, 'drawings/additions');
     await pressButtons(page, 'Add them', /^How is your keyboard/, /^Drawing/);
     await captureScreen(page, 'drawings/drawing-sheet');
-    await pressButtons(page, /^Close$/);
-    await page
-        .getByRole('radio', { name: 'Preview' })
-
-        .click();
-    await captureScreen(page, 'drawings/question');
-    await pressButtons(page, /^(Back|Close)$/, 'Write a question', 'Link training');
-    await captureScreen(page, 'drawings/link-sheet');
-    await pressButtons(page, 'Add training');
-    await captureScreen(page, 'drawings/guide-editor');
-    await pressButtons(page, 'Insert a drawing');
+    await pressButtons(
+        page,
+        /^Close$/,
+        /^Back$/,
+        'Write a question',
+        'Link training',
+        'Add training',
+        'Insert a drawing'
+    );
     await captureScreen(page, 'drawings/diagram-sheet');
 });

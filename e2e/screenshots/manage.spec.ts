@@ -7,7 +7,7 @@ test('manage tab', async ({ seededOrganisation, openApp }) => {
     const page = await openApp(seededOrganisation.owner);
     await page.getByRole('tab', { name: 'Manage' }).click();
     await page.getByText(/\d+ in use/).waitFor();
-    await captureScreen(page, 'manage/menu', { height: 1050 });
+    await captureScreen(page, 'manage/menu', { height: 1300 });
 });
 
 test('schedule editor', async ({ owner, openApp }) => {
@@ -17,6 +17,8 @@ test('schedule editor', async ({ owner, openApp }) => {
     await captureScreen(page, 'manage/schedule-off');
     await page.getByRole('switch', { name: 'Daily prompt' }).click();
     await captureScreen(page, 'manage/schedule');
+    await page.getByRole('switch', { name: "Each person's local time" }).click();
+    await captureScreen(page, 'manage/schedule-local-time');
     await page.getByRole('button', { name: 'Time zone' }).click();
     await captureScreen(page, 'manage/time-zones');
     await page.getByRole('searchbox').fill('Australia');

@@ -3,6 +3,7 @@ import { invalidateRoutes } from '@shared/api/queries';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createEditorQuestion, GUIDE, pressChoice } from '../../test/editor-fixtures';
 import { createApiError, createPage } from '../../test/fake-api';
+import { createTestId } from '../../test/fake-session';
 import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
 import { fillField, pressButton } from '../../test/user-actions';
 import { QuestionEditorScreen } from './QuestionEditorScreen';
@@ -58,6 +59,40 @@ test('creates a question in a new section with linked training', async () => {
         ],
     });
     expect(isScreenOpen()).toBe(false);
+});
+
+describe('the link sheet of a library with more items than it shows', () => {
+    const library = Array.from({ length: 31 }, (_, index) => ({
+        ...GUIDE,
+        id: createTestId(600 + index),
+        title: `Guide ${index}`,
+    }));
+
+    async function openLinkSheet() {
+        const { api } = await renderEditor(undefined, { listTraining: createPage(library) });
+        await pressButton('Link training');
+        return api;
+    }
+
+    test('lists a linked item first', async () => {
+        await openLinkSheet();
+        await pressChoice('checkbox', /Guide 20/);
+        await pressButton('Done');
+
+        await pressButton('Link training');
+
+        expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/Guide 20/);
+    });
+
+    test('lists first an item that is added while it is open', async () => {
+        const api = await openLinkSheet();
+
+        api.setResponses({ listTraining: createPage([...library, GUIDE]) });
+        await act(() => invalidateRoutes(apiRoutes.listTraining));
+        await flushPendingUpdates();
+
+        expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/Fire safety/);
+    });
 });
 
 test('selects the existing section when its name is typed in another case', async () => {

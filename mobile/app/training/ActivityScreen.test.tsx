@@ -84,6 +84,25 @@ test.each([
     expect(screen.getByLabelText('17 seconds left')).toBeOnTheScreen();
 });
 
+test('shows that it is paused when the app returns to the foreground', async () => {
+    await renderActivity('movementBreak');
+
+    await act(() => focusManager.setFocused(false));
+    await act(() => focusManager.setFocused(true));
+
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+});
+
+test('does not complete the training item when it is closed before the end', async () => {
+    const { api } = await renderActivity('movementBreak');
+    await advanceSeconds(110);
+
+    await pressButton('Close');
+    await advanceSeconds(20);
+
+    expect(api.getRequests('setTrainingCompletion')).toEqual([]);
+});
+
 test.each([
     [false, 'moves', false],
     [true, 'is still', true],

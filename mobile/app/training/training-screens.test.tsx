@@ -90,6 +90,13 @@ test('links a guide to the open risk that it helps with', async () => {
     expect(navigatedRoutes).toEqual([{ name: 'RiskItem', params: { riskItemId: riskItem.id } }]);
 });
 
+test('numbers a linked risk by its rank among all open risks', async () => {
+    const riskItems = [createRiskItem(1), createRiskItem(2, { severity: 4, trainingIds: [GUIDE.id] })];
+    await renderItem(GUIDE, createAssessmentResponses({ latest: createAssessment(riskItems) }));
+
+    expect(screen.getByRole('button', { name: /^2, Risk 2/ })).toBeOnTheScreen();
+});
+
 test('shows an item as completed before the server replies', async () => {
     await renderItem(GUIDE, { setTrainingCompletion: neverRespond });
 

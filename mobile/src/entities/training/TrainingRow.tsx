@@ -2,7 +2,7 @@ import type { TrainingSummary } from '@nookwell/contract';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { Icon, Row } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-import { TRAINING_ICONS } from './training-icons';
+import { getTrainingIcon } from './get-training-icon';
 import { TrainingThumbnail } from './TrainingThumbnail';
 import { useTrainingDescription } from './use-training-description';
 
@@ -12,10 +12,7 @@ export function TrainingRow({ item, onPress }: { item: TrainingSummary; onPress?
     const isCompleted = item.completedAt !== null;
     const isLargeText = useIsLargeText();
     const icon = (
-        <Icon
-            name={isCompleted ? 'check-circle' : TRAINING_ICONS[item.type]}
-            tone={isCompleted ? 'success' : 'default'}
-        />
+        <Icon name={isCompleted ? 'check-circle' : getTrainingIcon(item)} tone={isCompleted ? 'success' : 'default'} />
     );
     return (
         <Row

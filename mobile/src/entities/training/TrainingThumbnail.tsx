@@ -2,20 +2,20 @@ import { findDrawingName, type TrainingSummary } from '@nookwell/contract';
 import { Icon } from '@shared/ui';
 import { Illustration } from '@shared/ui/illustrations';
 import { View } from 'react-native';
-import { TRAINING_ICONS } from './training-icons';
+import { getTrainingIcon } from './get-training-icon';
 
 /** The cover of `item` with its margins cropped, or the icon of its type, and a tick once it is completed. */
 export function TrainingThumbnail({ item }: { item: TrainingSummary }) {
     const cover = findDrawingName(item.cover);
     return (
         <View className="-my-1 -ml-1.5">
-            <View className="h-[60px] w-[76px] items-center justify-center overflow-hidden rounded-[14px] bg-background">
+            <View className="h-[60px] w-[80px] items-center justify-center overflow-hidden rounded-[14px] bg-background">
                 {cover ? (
-                    <View className="w-[92px]">
-                        <Illustration name={cover} height={52} />
+                    <View className="w-[88px]">
+                        <Illustration name={cover} height={50} />
                     </View>
                 ) : (
-                    <Icon name={TRAINING_ICONS[item.type]} size={24} />
+                    <Icon name={getTrainingIcon(item)} size={24} />
                 )}
             </View>
             {item.completedAt !== null && (

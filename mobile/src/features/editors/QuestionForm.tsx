@@ -100,6 +100,9 @@ export function QuestionForm({ question }: { question?: Question }) {
                         />
                     )}
                 />
+            </RowGroup>
+            <OptionList form={form} />
+            <RowGroup title={t('question.settings')}>
                 <Controller
                     control={form.control}
                     name="required"
@@ -123,7 +126,6 @@ export function QuestionForm({ question }: { question?: Question }) {
                     )}
                 />
             </RowGroup>
-            <OptionList form={form} />
             {question && <Hint icon="clock" text={t('question.historyHint')} />}
             {question && !question.retired && (
                 <DestructiveAction

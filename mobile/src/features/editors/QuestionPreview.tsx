@@ -1,9 +1,9 @@
 import { QuestionView } from '@entities/assessment/QuestionView';
 import { RiskColourBadge } from '@entities/risk/RiskBadges';
 import { SeverityBars } from '@entities/risk/SeverityBars';
-import { TRAINING_ICONS } from '@entities/training/training-icons';
+import { TrainingRow } from '@entities/training/TrainingRow';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
-import { Card, Hint, Icon, SectionHeading, Text } from '@shared/ui';
+import { Card, Hint, SectionHeading, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -25,11 +25,8 @@ function OptionResult({ option }: { option: OptionValues }) {
             {riskColour !== 'green' && option.advice ? <Text tone="muted">{option.advice}</Text> : null}
             {riskColour !== 'green' &&
                 linkedItems.map(item => (
-                    <View key={item.id} className="flex-row items-center gap-3 rounded-input bg-background p-4">
-                        <Icon name={TRAINING_ICONS[item.type]} />
-                        <Text variant="label" className="flex-1">
-                            {item.title}
-                        </Text>
+                    <View key={item.id} className="rounded-input bg-background">
+                        <TrainingRow item={{ ...item, completedAt: null }} />
                     </View>
                 ))}
         </Card>

@@ -1,5 +1,5 @@
 import { isMediaFileUrl, TEXT_LIMITS, videoUrlSchema, type TrainingItem } from '@nookwell/contract';
-import { TRAINING_ICONS } from '@entities/training/training-icons';
+import { getTrainingIcon } from '@entities/training/get-training-icon';
 import { TrainingVideo } from '@features/training/TrainingVideo';
 import { useAllQuestions } from '@shared/hooks/editors/use-all-questions';
 import { useScreenEditor } from '@shared/hooks/editors/use-screen-editor';
@@ -148,7 +148,7 @@ export function TrainingForm({ item }: { item?: TrainingItem }) {
                         label: t('training.noCover'),
                         picture: (
                             <View className="items-center justify-center" style={{ height: PICTURE_HEIGHT }}>
-                                <Icon name={TRAINING_ICONS[type]} size={32} />
+                                <Icon name={getTrainingIcon({ type, activity })} size={32} />
                             </View>
                         ),
                     }}

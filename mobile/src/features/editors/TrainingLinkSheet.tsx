@@ -5,7 +5,6 @@ import { matchesSearchText } from '@shared/lib/search-text';
 import { Button, Choice, ChoiceGroup, EmptyState, Hint, QueryView, SearchField, Sheet } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 // A sheet does not virtualise its rows. Items past this limit are found by search.
 const MAX_VISIBLE_ITEMS = 30;
@@ -46,34 +45,40 @@ function TrainingChoices({ items, trainingIds, onToggle }: TrainingChoicesProps 
     );
 }
 
-export function TrainingLinkSheet({
-    isOpen,
-    onClose,
-    ...choiceProps
-}: TrainingChoicesProps & { isOpen: boolean; onClose: () => void }) {
+export function TrainingLinkSheet({ onClose, ...choiceProps }: TrainingChoicesProps & { onClose: () => void }) {
     const { t } = useTranslation(['editors', 'common']);
     const navigation = useNavigation();
     const library = useTrainingLibrary();
+    // Linked items and those added from this sheet come first. The set is fixed, so that a tap moves no row.
+    const [initialUnlinkedIds] = useState(
+        () => new Set(library.data?.map(({ id }) => id).filter(id => !choiceProps.trainingIds.includes(id)))
+    );
+    const getSortKey = ({ id }: TrainingSummary) => Number(initialUnlinkedIds.has(id));
+    const hasItems = Boolean(library.data?.length);
 
     // The sheet stays open behind the editor, so that the new item can be linked on return.
     const footer = (
-        <View className="gap-2 pt-3">
+        <>
+            {hasItems && <Button label={t('common:actions.done')} onPress={onClose} />}
             <Button
-                variant={library.data?.length ? 'secondary' : 'primary'}
+                variant={hasItems ? 'ghost' : 'primary'}
+                size={hasItems ? 'small' : undefined}
                 icon="plus"
                 label={t('training.add')}
                 onPress={() => navigation.navigate('TrainingEditor')}
             />
-            {library.data?.length ? <Button label={t('common:actions.done')} onPress={onClose} /> : null}
-        </View>
+        </>
     );
 
     return (
-        <Sheet isOpen={isOpen} onClose={onClose} title={t('links.title')} footer={footer}>
+        <Sheet isOpen onClose={onClose} title={t('links.title')} footer={footer}>
             <QueryView query={library}>
                 {items =>
-                    items.length > 0 ? (
-                        <TrainingChoices items={items} {...choiceProps} />
+                    hasItems ? (
+                        <TrainingChoices
+                            items={[...items].sort((first, second) => getSortKey(first) - getSortKey(second))}
+                            {...choiceProps}
+                        />
                     ) : (
                         <EmptyState
                             illustration="training"

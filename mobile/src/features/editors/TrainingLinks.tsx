@@ -1,4 +1,4 @@
-import { TRAINING_ICONS } from '@entities/training/training-icons';
+import { getTrainingIcon } from '@entities/training/get-training-icon';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { Button, Icon, IconButton, Text } from '@shared/ui';
 import { useState } from 'react';
@@ -27,7 +27,7 @@ export function TrainingLinks({ trainingIds, onChange }: TrainingLinksProps) {
                 const title = item?.title ?? t(library.data ? 'links.deleted' : 'links.title');
                 return (
                     <View key={id} className="min-h-14 flex-row items-center gap-3 rounded-input bg-card pl-4 pr-1.5">
-                        <Icon name={TRAINING_ICONS[item?.type ?? 'guide']} />
+                        <Icon name={getTrainingIcon(item ?? { type: 'guide' })} />
                         <Text variant="label" className="flex-1 py-2">
                             {title}
                         </Text>
@@ -47,12 +47,13 @@ export function TrainingLinks({ trainingIds, onChange }: TrainingLinksProps) {
                 label={t('links.add')}
                 onPress={() => setIsSheetOpen(true)}
             />
-            <TrainingLinkSheet
-                isOpen={isSheetOpen}
-                trainingIds={trainingIds}
-                onToggle={toggleLink}
-                onClose={() => setIsSheetOpen(false)}
-            />
+            {isSheetOpen && (
+                <TrainingLinkSheet
+                    trainingIds={trainingIds}
+                    onToggle={toggleLink}
+                    onClose={() => setIsSheetOpen(false)}
+                />
+            )}
         </View>
     );
 }

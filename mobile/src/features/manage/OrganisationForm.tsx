@@ -11,13 +11,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactList } from './ContactList';
 import { createOrganisationValues, organisationFormSchema, type createContactValues } from './organisation-values';
-import { TransferOwnershipRow } from './TransferOwnershipRow';
 
 type ContactValues = ReturnType<typeof createContactValues>;
 type ConflictValues = ReturnType<typeof createOrganisationValues> & Omit<ContactValues, 'id'>;
 
 export function OrganisationForm({ organisation }: { organisation: Organisation }) {
-    const { t } = useTranslation(['manage', 'crisis', 'privacy']);
+    const { t } = useTranslation(['manage', 'crisis', 'privacy', 'people']);
     const getContactCountryName = useContactCountryName();
     const navigation = useNavigation();
     const { user } = useMe();
@@ -96,7 +95,13 @@ export function OrganisationForm({ organisation }: { organisation: Organisation 
                         onPress={() => navigation.navigate('Retention')}
                     />
                 )}
-                {user.role === 'owner' && <TransferOwnershipRow />}
+                {user.role === 'owner' && (
+                    <Row
+                        icon="key"
+                        title={t('people:transfer.action')}
+                        onPress={() => navigation.navigate('TransferOwnership')}
+                    />
+                )}
                 {user.role === 'owner' && (
                     <Row
                         icon="trash-2"

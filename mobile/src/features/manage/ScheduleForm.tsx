@@ -8,7 +8,6 @@ import { useLanguage } from '@shared/hooks/locale/use-language';
 import { scheduleApi } from '@shared/hooks/manage/use-organisation-mutations';
 import { findSupportedTimeZone, getTimeZoneCity } from '@shared/lib/time-zones';
 import { FieldError, Hint, Row, RowGroup, SectionHeading, SwitchRow } from '@shared/ui';
-import { Illustration } from '@shared/ui/illustrations';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +53,6 @@ export function ScheduleForm({ organisation }: { organisation: Organisation }) {
 
     return (
         <EditorScreen title={t('schedule.title')} editor={editor} fields={fields}>
-            <Illustration name="checkIns" height={120} />
             <RowGroup>
                 <SwitchRow
                     title={t('schedule.enabled')}

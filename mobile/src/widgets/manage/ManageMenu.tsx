@@ -101,18 +101,21 @@ export function ManageMenu() {
                     </FadeIn>
                 </View>
             )}
-            {hasFullScope && (
+            {hasWorkstationScope && (
                 <RowGroup>
-                    <Row
-                        icon="bell"
-                        title={t('schedule.title')}
-                        subtitle={
-                            schedule.enabled
-                                ? `${formatClockTime(schedule.time)} · ${formatWeekdays(schedule.weekdays)}`
-                                : t('menu.scheduleOff')
-                        }
-                        onPress={() => navigate('ScheduleEditor')}
-                    />
+                    {hasFullScope && (
+                        <Row
+                            icon="bell"
+                            title={t('schedule.title')}
+                            subtitle={
+                                schedule.enabled
+                                    ? `${formatClockTime(schedule.time)} · ${formatWeekdays(schedule.weekdays)}`
+                                    : t('menu.scheduleOff')
+                            }
+                            onPress={() => navigate('ScheduleEditor')}
+                        />
+                    )}
+                    <ReminderSettingsRow />
                     {user.role === 'owner' && (
                         <Row
                             icon="info"
@@ -121,18 +124,22 @@ export function ManageMenu() {
                             onPress={() => navigate('InfoPages')}
                         />
                     )}
-                    <Row
-                        icon="users"
-                        title={t('teams:title')}
-                        subtitle={t('teams:menuHint')}
-                        onPress={() => navigate('Teams')}
-                    />
-                    <Row
-                        icon="briefcase"
-                        title={t('organisation.title')}
-                        subtitle={organisation.name}
-                        onPress={() => navigate('OrganisationSettings')}
-                    />
+                    {hasFullScope && (
+                        <Row
+                            icon="users"
+                            title={t('teams:title')}
+                            subtitle={t('teams:menuHint')}
+                            onPress={() => navigate('Teams')}
+                        />
+                    )}
+                    {hasFullScope && (
+                        <Row
+                            icon="briefcase"
+                            title={t('organisation.title')}
+                            subtitle={organisation.name}
+                            onPress={() => navigate('OrganisationSettings')}
+                        />
+                    )}
                 </RowGroup>
             )}
             {team && <TeamFilterChip />}
@@ -164,7 +171,6 @@ export function ManageMenu() {
                     onPress={() => navigate('Actions')}
                 />
                 {hasWorkstationScope && <IncidentsRow />}
-                {hasWorkstationScope && <ReminderSettingsRow />}
                 {hasWellbeingScope && (
                     <Row icon="smile" title={t('menu.checkIns')} onPress={() => navigate('CheckInReview')} />
                 )}

@@ -38,9 +38,16 @@ export function ActivityPlayer({ activityName, onFinish }: { activityName: Activ
         <View className="flex-row items-center gap-4">
             <View className="flex-1 gap-3">
                 <ProgressBar progress={(timer.stepIndex + 1) / activity.steps.length} label={position} />
-                <Text variant="caption" tone="muted">
-                    {position}
-                </Text>
+                <View className="flex-row flex-wrap justify-between gap-x-3">
+                    <Text variant="caption" tone="muted">
+                        {position}
+                    </Text>
+                    {!timer.isPlaying && (
+                        <Text variant="caption" className="font-bold">
+                            {t('paused')}
+                        </Text>
+                    )}
+                </View>
             </View>
             {isCompact && ring}
         </View>

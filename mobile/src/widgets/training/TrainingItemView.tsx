@@ -1,4 +1,4 @@
-import { TRAINING_ICONS } from '@entities/training/training-icons';
+import { getTrainingIcon } from '@entities/training/get-training-icon';
 import { useTrainingDescription } from '@entities/training/use-training-description';
 import { CompletionControl } from '@features/training/CompletionControl';
 import { TrainingVideo } from '@features/training/TrainingVideo';
@@ -24,7 +24,7 @@ function TrainingHeading({ item }: { item: Omit<TrainingItem, 'markdown'> }) {
     return (
         <View className="gap-3 py-1">
             {cover && item.type === 'guide' && <Illustration name={cover} />}
-            <Badge icon={findActivityName(item.activity) ? 'play' : TRAINING_ICONS[item.type]} label={description} />
+            <Badge icon={getTrainingIcon(item)} label={description} />
             <Text variant="heading">{item.title}</Text>
         </View>
     );

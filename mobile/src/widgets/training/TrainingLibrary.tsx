@@ -9,7 +9,7 @@ import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { useRefreshOnReturn } from '@shared/hooks/use-refresh-on-return';
 import { findRecommendedItems } from '@shared/lib/assessment/recommended-training';
-import { Button, Card, EmptyState, ProgressBar, QueryList, Screen, SectionHeading, Text } from '@shared/ui';
+import { Button, Card, EmptyState, ProgressBar, QueryList, RowGroup, Screen, SectionHeading, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,10 +30,19 @@ function CompletionCard({ library }: { library: readonly TrainingSummary[] }) {
 function ActivityTiles({ items, onOpen }: { items: TrainingSummary[]; onOpen: (item: TrainingSummary) => void }) {
     const isLargeText = useIsLargeText();
     if (items.length === 0) return null;
+    if (isLargeText) {
+        return (
+            <RowGroup>
+                {items.map(item => (
+                    <TrainingRow key={item.id} item={item} onPress={() => onOpen(item)} />
+                ))}
+            </RowGroup>
+        );
+    }
     return (
         <View className="flex-row flex-wrap gap-3">
             {items.map(item => (
-                <View key={item.id} className={isLargeText ? 'basis-full' : 'grow basis-[8rem]'}>
+                <View key={item.id} className="grow basis-[8rem]">
                     <ActivityTile item={item} onPress={() => onOpen(item)} />
                 </View>
             ))}

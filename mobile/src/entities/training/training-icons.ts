@@ -1,1 +1,0 @@
-export const TRAINING_ICONS = { guide: 'book-open', video: 'play-circle' } as const;
