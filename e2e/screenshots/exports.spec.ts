@@ -6,6 +6,17 @@ import { test } from '../support/fixtures.ts';
 import { failRoute, suspendRoute } from '../support/network.ts';
 import { importTeams } from '../support/staff-list.ts';
 
+test('exports', async ({ openApp, owner }) => {
+    const page = await openApp(owner);
+    await openManageEntry(page, 'Exports');
+    await captureScreen(page, 'exports/all', { height: 1300 });
+
+    await failRoute(page, apiRoutes.exportAuditLogWorkbook);
+    await pressButtons(page, 'Export Audit log');
+    await page.getByRole('alert').waitFor();
+    await captureScreen(page, 'exports/table-error');
+});
+
 test("a team's exports", async ({ openApp, owner, employee }) => {
     await importTeams(owner, { [owner.email]: 'Finance', [employee.email]: 'Sales' });
     const page = await openApp(owner);

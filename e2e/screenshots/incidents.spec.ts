@@ -5,7 +5,7 @@ import { captureScreen } from '../support/capture-screen.ts';
 import { getTextbox, openTab, pressButtons, pressExactButton } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { DESCRIPTION, fillReport } from '../support/incidents.ts';
-import { failRoute } from '../support/network.ts';
+import { failRoute, suspendRoute } from '../support/network.ts';
 
 const getPastDate = dayCount => addCalendarDays(new Date().toISOString().slice(0, 10), -dayCount);
 
@@ -54,6 +54,16 @@ test('confirmations', async ({ openApp, employee }) => {
     await captureScreen(page, 'incidents/sent');
 });
 
+test('sending', async ({ openApp, employee }) => {
+    const page = await openApp(employee);
+    await pressButtons(page, 'Report an accident or near miss');
+    await fillReport(page);
+    await suspendRoute(page, apiRoutes.createIncident);
+    await pressButtons(page, 'Send report');
+    await page.getByText('Sending your report').waitFor();
+    await captureScreen(page, 'incidents/sending');
+});
+
 test('own reports', async ({ openApp, owner, employee }) => {
     const { id, version } = await createInjury(employee);
     const body = { version, firstDayOff: getPastDate(9), actionTaken: 'Sent a cable cover.' };
@@ -68,16 +78,28 @@ test('own reports', async ({ openApp, owner, employee }) => {
     await captureScreen(page, 'incidents/own', { height: 1100 });
 });
 
-test('empty list and choice of person', async ({ openApp, owner, employee }) => {
+test('list states and choice of person', async ({ openApp, owner, employee }) => {
     const page = await openApp(owner);
     await openTab(page, 'Manage');
-    await pressButtons(page, /^Accidents/);
+    await captureQueryStates(page, 'incidents/list', apiRoutes.listIncidents, () => pressButtons(page, /^Accidents/));
     await page.getByText('No accidents recorded').waitFor();
     await captureScreen(page, 'incidents/list-empty');
+
+    await page.getByRole('radio', { name: 'New' }).click();
+    await page.getByText('Nothing to follow up').waitFor();
+    await captureScreen(page, 'incidents/list-empty-new');
 
     await pressButtons(page, 'Record for someone');
     await page.getByText(employee.user.displayName).waitFor();
     await captureScreen(page, 'incidents/person');
+
+    await page.context().setOffline(true);
+    await pressButtons(page, /^Employee 1/);
+    await fillReport(page);
+    await captureScreen(page, 'incidents/review-for-person');
+
+    await pressButtons(page, 'Send report', 'Done');
+    await captureScreen(page, 'incidents/list-unsent');
 });
 
 test('record and follow-up', async ({ openApp, owner, employee, addMember }) => {
@@ -89,16 +111,36 @@ test('record and follow-up', async ({ openApp, owner, employee, addMember }) => 
     await captureScreen(page, 'incidents/list');
 
     await pressButtons(page, /^Employee 1/, 'Add follow-up');
+    await page.getByLabel('Date', { exact: true }).fill(getPastDate(11));
     await page.getByRole('switch', { name: 'Time off normal work' }).click();
     await page.getByRole('switch', { name: 'Back at normal work' }).click();
     await getTextbox(page, 'Cause').fill('The cable crossed the floor.');
     await page.getByRole('radio', { name: 'Reported', exact: true }).click();
     await getTextbox(page, 'Reference').fill('AB-123456');
-    await captureScreen(page, 'incidents/follow-up', { height: 1400 });
+    await captureScreen(page, 'incidents/follow-up', { height: 1600 });
 
     await pressExactButton(page, 'Save');
     await page.getByRole('button', { name: 'Edit follow-up' }).waitFor();
     await captureScreen(page, 'incidents/record', { height: 1600 });
+});
+
+test('follow-up errors and conflict', async ({ openApp, owner, employee }) => {
+    const { id, version } = await createInjury(employee);
+    const page = await openApp(owner);
+    await pressButtons(page, '1 accident report to follow up', /^Employee 1/, 'Add follow-up');
+    const dateInput = page.getByLabel('Date', { exact: true });
+    await dateInput.fill(getPastDate(-2));
+    await getTextbox(page, 'Cause').fill('A cable. '.repeat(60));
+    await pressExactButton(page, 'Save');
+    await captureScreen(page, 'incidents/follow-up-invalid', { height: 1100 });
+
+    await dateInput.fill(getPastDate(11));
+    await getTextbox(page, 'Cause').fill('The cable crossed the floor.');
+    const body = { version, calendarDate: getPastDate(12), cause: 'A loose rug.' };
+    await owner.callApi(apiRoutes.updateIncident, { params: { id }, body });
+    await pressExactButton(page, 'Save');
+    await page.getByText('Someone else changed this too').waitFor();
+    await captureScreen(page, 'incidents/follow-up-conflict');
 });
 
 test('record query states', async ({ openApp, owner, employee }) => {
