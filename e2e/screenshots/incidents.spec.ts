@@ -111,13 +111,13 @@ test('record and follow-up', async ({ openApp, owner, employee, addMember }) => 
     await captureScreen(page, 'incidents/list');
 
     await pressButtons(page, /^Employee 1/, 'Add follow-up');
-    await page.getByLabel('Date', { exact: true }).fill(getPastDate(11));
+    await page.getByLabel('Happened on').fill(getPastDate(11));
     await page.getByRole('switch', { name: 'Time off normal work' }).click();
     await page.getByRole('switch', { name: 'Back at normal work' }).click();
     await getTextbox(page, 'Cause').fill('The cable crossed the floor.');
     await page.getByRole('radio', { name: 'Reported', exact: true }).click();
     await getTextbox(page, 'Reference').fill('AB-123456');
-    await captureScreen(page, 'incidents/follow-up', { height: 1600 });
+    await captureScreen(page, 'incidents/follow-up', { height: 1700 });
 
     await pressExactButton(page, 'Save');
     await page.getByRole('button', { name: 'Edit follow-up' }).waitFor();
@@ -128,9 +128,9 @@ test('follow-up errors and conflict', async ({ openApp, owner, employee }) => {
     const { id, version } = await createInjury(employee);
     const page = await openApp(owner);
     await pressButtons(page, '1 accident report to follow up', /^Employee 1/, 'Add follow-up');
-    const dateInput = page.getByLabel('Date', { exact: true });
+    const dateInput = page.getByLabel('Happened on');
     await dateInput.fill(getPastDate(-2));
-    await getTextbox(page, 'Cause').fill('A cable. '.repeat(60));
+    await getTextbox(page, 'Cause').fill('A cable. '.repeat(120));
     await pressExactButton(page, 'Save');
     await captureScreen(page, 'incidents/follow-up-invalid', { height: 1100 });
 

@@ -35,12 +35,19 @@ const INCIDENT = {
     followedUpAt: null,
     version: 1,
 };
-const CORRECTED_INCIDENT = { ...INCIDENT, calendarDate: '2025-12-01', occurredAt: '2025-11-30T20:15:00.000Z', version: 2 };
+const CORRECTED_INCIDENT = {
+    ...INCIDENT,
+    calendarDate: '2025-12-01',
+    occurredAt: '2025-11-30T20:15:00.000Z',
+    version: 2,
+};
 
 function renderIncident(Screen, responses = {}) {
     const params = { incidentId: INCIDENT.id };
     return renderScreen(Screen, { role: 'admin', params, responses: { getIncident: INCIDENT, ...responses } });
 }
+
+afterEach(() => jest.useRealTimers());
 
 const getSavedBodies = api => api.getRequests('updateIncident').map(request => request.body);
 
@@ -56,16 +63,25 @@ test("sends a correction with the date and time of the incident's time zone", as
 test('rejects a date after the report was received', async () => {
     const { api } = await renderIncident(IncidentFollowUpScreen);
 
-    await fillField('Date', '2025-12-04');
+    await fillField('Happened on', '2025-12-04');
     await pressButton('Save');
 
     expect(screen.getByText("It can't have happened after it was recorded.")).toBeOnTheScreen();
     expect(getSavedBodies(api)).toEqual([]);
 });
 
+test("ends the absence of someone who is back on the day before, in the incident's time zone", async () => {
+    jest.useFakeTimers({ now: new Date('2025-12-05T20:00:00Z') });
+    await renderIncident(IncidentFollowUpScreen, { getIncident: { ...INCIDENT, firstDayOff: '2025-12-03' } });
+
+    await fireEvent.press(screen.getByRole('switch', { name: 'Back at normal work' }));
+
+    expect(screen.getByLabelText('Last day off')).toHaveDisplayValue('2025-12-05');
+});
+
 test('recognises its own correction after a lost response', async () => {
     const { api, isScreenOpen } = await renderIncident(IncidentFollowUpScreen);
-    await fillField('Date', '2025-12-01');
+    await fillField('Happened on', '2025-12-01');
     await pressButton('Save');
     api.setResponses({ getIncident: CORRECTED_INCIDENT, updateIncident: createApiError('edit_conflict') });
 

@@ -1,14 +1,24 @@
+import type { ExportMutation, ExportRequest } from '@shared/hooks/exports/use-export';
 import { IconButton } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 interface ExportButtonProps {
-    name: string;
-    isLoading: boolean;
-    disabled?: boolean;
-    onPress: () => void;
+    title: string;
+    mutation: ExportMutation;
+    request: ExportRequest;
 }
 
-export function ExportButton({ name, ...buttonProps }: ExportButtonProps) {
+export function ExportButton({ title, mutation, request }: ExportButtonProps) {
     const { t } = useTranslation('exports');
-    return <IconButton icon="share" variant="primary" label={t('exportLabel', { name })} {...buttonProps} />;
+    const isLoading = mutation.isPending && mutation.variables.name === request.name;
+    return (
+        <IconButton
+            icon="share"
+            variant="primary"
+            label={t('exportLabel', { name: title })}
+            isLoading={isLoading}
+            disabled={mutation.isPending && !isLoading}
+            onPress={() => mutation.mutate(request)}
+        />
+    );
 }

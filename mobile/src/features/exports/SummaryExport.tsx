@@ -1,22 +1,21 @@
 import { DateTimeRow } from '@features/incidents/DateTimeRow';
-import { getCalendarDate, type Team } from '@nookwell/contract';
+import { getCalendarDate } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { useSummaryExport } from '@shared/hooks/exports/use-export';
+import type { ExportMutation } from '@shared/hooks/exports/use-export';
 import { useMe } from '@shared/hooks/session';
 import { getPresetPeriod, PERIOD_PRESETS, type Period, type PeriodPreset } from '@shared/lib/exports/periods';
-import { Chips, ErrorNotice, Row, RowGroup, SectionHeading } from '@shared/ui';
+import { Chips, Row, RowGroup, SectionHeading } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExportButton } from './ExportButton';
 
-export function SummaryExport({ team }: { team: Team | undefined }) {
+export function SummaryExport({ mutation }: { mutation: ExportMutation }) {
     const { t } = useTranslation('exports');
     const { formatDateWithYear } = useFormatters();
     const today = getCalendarDate(new Date(), useMe().organisation.checkInSchedule.timezone);
     const [selection, setSelection] = useState<PeriodPreset | Period>('last12Months');
     const isPreset = typeof selection === 'string';
     const period = isPreset ? getPresetPeriod(selection, today) : selection;
-    const { mutate: exportSummary, error, isPending } = useSummaryExport(team);
 
     /** Moves the other end with it, so that the period is never reversed or in the future. */
     function setDate(key: keyof Period, pickedDate: string) {
@@ -51,14 +50,13 @@ export function SummaryExport({ team }: { team: Team | undefined }) {
                     subtitle={`${formatDateWithYear(period.from)} – ${formatDateWithYear(period.to)}`}
                     accessory={
                         <ExportButton
-                            name={t('summary.title')}
-                            isLoading={isPending}
-                            onPress={() => exportSummary(period)}
+                            title={t('summary.title')}
+                            mutation={mutation}
+                            request={{ name: 'compliance-summary', period }}
                         />
                     }
                 />
             </RowGroup>
-            <ErrorNotice error={error} onRetry={() => exportSummary(period)} />
         </>
     );
 }

@@ -1,7 +1,6 @@
-import type { Team } from '@nookwell/contract';
-import { useTableExport, type TableFormat, type TableName } from '@shared/hooks/exports/use-export';
+import type { ExportMutation, TableFormat, TableName } from '@shared/hooks/exports/use-export';
 import { useHasScope } from '@shared/hooks/session';
-import { ErrorNotice, Row, RowGroup, SectionHeading, SegmentedControl, SwitchRow, type IconName } from '@shared/ui';
+import { Row, RowGroup, SectionHeading, SegmentedControl, SwitchRow, type IconName } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExportButton } from './ExportButton';
@@ -12,18 +11,15 @@ const TABLES: { table: TableName; icon: IconName }[] = [
     { table: 'people', icon: 'users' },
     { table: 'risks', icon: 'alert-triangle' },
     { table: 'training', icon: 'play-circle' },
-    { table: 'accidents', icon: 'activity' },
+    { table: 'accidents', icon: 'alert-octagon' },
     { table: 'audit-log', icon: 'list' },
 ];
 
-export function TableExports({ team }: { team: Team | undefined }) {
+export function TableExports({ mutation, hasTeam }: { mutation: ExportMutation; hasTeam: boolean }) {
     const { t } = useTranslation('exports');
     const hasFullScope = useHasScope('all');
     const [format, setFormat] = useState<TableFormat>('xlsx');
     const [includeLeavers, setIncludeLeavers] = useState(false);
-    const { mutate, error, isPending, variables } = useTableExport(team);
-    const lastTable = variables?.table;
-    const exportTable = (table: TableName) => mutate({ table, format, includeLeavers });
 
     return (
         <>
@@ -42,20 +38,18 @@ export function TableExports({ team }: { team: Team | undefined }) {
                     onValueChange={setIncludeLeavers}
                 />
             </RowGroup>
-            <ErrorNotice error={error} onRetry={lastTable && (() => exportTable(lastTable))} />
             <RowGroup>
                 {TABLES.filter(({ table }) => hasFullScope || table !== 'audit-log').map(({ table, icon }) => (
                     <Row
                         key={table}
                         icon={icon}
                         title={t(`tables.${table}.title`)}
-                        subtitle={t(team && table === 'audit-log' ? 'teamAuditLog' : `tables.${table}.subtitle`)}
+                        subtitle={t(hasTeam && table === 'audit-log' ? 'teamAuditLog' : `tables.${table}.subtitle`)}
                         accessory={
                             <ExportButton
-                                name={t(`tables.${table}.title`)}
-                                isLoading={isPending && lastTable === table}
-                                disabled={isPending && lastTable !== table}
-                                onPress={() => exportTable(table)}
+                                title={t(`tables.${table}.title`)}
+                                mutation={mutation}
+                                request={{ name: table, format, includeLeavers }}
                             />
                         }
                     />

@@ -1,6 +1,7 @@
 import type { FieldDescriptions } from '@features/editors/ConflictChoices';
 import { EditorScreen } from '@features/editors/EditorScreen';
 import {
+    addCalendarDays,
     countDaysOff,
     findInvalidFollowUpDate,
     getCalendarDate,
@@ -89,8 +90,8 @@ export function FollowUpForm({ incident }: { incident: Incident }) {
     const formatOptionalDate = (date: string | null) => (date ? formatDate(date) : '');
     const fields: FieldDescriptions<Required<IncidentFollowUp>> = {
         kind: { label: t('fields.kind'), format: value => t(`kind.${value}`) },
-        calendarDate: { label: t('fields.date'), format: formatDate },
-        time: { label: t('fields.time'), format: formatClockTime },
+        calendarDate: { label: t('fields.occurredOn'), format: formatDate },
+        time: { label: t('fields.occurredAt'), format: formatClockTime },
         firstDayOff: { label: t('fields.firstDayOff'), format: formatOptionalDate },
         lastDayOff: { label: t('fields.lastDayOff'), format: formatOptionalDate },
         cause: { label: t('fields.cause') },
@@ -109,6 +110,12 @@ export function FollowUpForm({ incident }: { incident: Incident }) {
     function toggleAbsence(hasAbsence: boolean) {
         setDate('firstDayOff', hasAbsence ? calendarDate : null);
         setDate('lastDayOff', null);
+    }
+
+    function toggleReturn(hasReturned: boolean) {
+        const yesterday = addCalendarDays(today, -1);
+        const defaultDate = firstDayOff && firstDayOff > yesterday ? firstDayOff : yesterday;
+        setDate('lastDayOff', hasReturned ? defaultDate : null);
     }
 
     function setReportStatus(status: IncidentReportStatus) {
@@ -169,7 +176,7 @@ export function FollowUpForm({ incident }: { incident: Incident }) {
                     <SwitchRow
                         title={t('followUp.hasReturned')}
                         value={Boolean(lastDayOff)}
-                        onValueChange={hasReturned => setDate('lastDayOff', hasReturned ? today : null)}
+                        onValueChange={toggleReturn}
                     />
                 ) : null}
                 {lastDayOff ? renderDateRow('lastDayOff', lastDayOff, firstDayOff ?? calendarDate) : null}

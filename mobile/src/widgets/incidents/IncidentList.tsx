@@ -32,7 +32,12 @@ export function IncidentList({ initialFilter }: { initialFilter: (typeof FILTERS
                 </>
             }
             footer={
-                <Button icon="plus" label={t('list.record')} onPress={() => navigation.navigate('IncidentPerson')} />
+                <Button
+                    variant="secondary"
+                    icon="plus"
+                    label={t('list.record')}
+                    onPress={() => navigation.navigate('IncidentPerson')}
+                />
             }
         >
             <QueryList

@@ -32,7 +32,12 @@ export function ReportConfirmation({ title, item }: { title: string; item: Queue
                     message={t(isForPerson ? 'confirmation.sentForPerson' : 'confirmation.sent')}
                 />
             )}
-            {status === 'sending' && <EmptyState illustration="mailSent" title={t('confirmation.sendingTitle')} />}
+            {status === 'sending' && (
+                <>
+                    <EmptyState illustration="mailSent" title={t('confirmation.sendingTitle')} />
+                    <EmergencyBanner />
+                </>
+            )}
             {status === 'queued' && (
                 <>
                     <EmptyState

@@ -18,37 +18,32 @@ const TABLE_ROUTES = {
 export type TableName = keyof typeof TABLE_ROUTES;
 export type TableFormat = 'xlsx' | 'csv';
 
-type TableRequest = { table: TableName; format: TableFormat; includeLeavers: boolean };
+export type ExportRequest =
+    { name: TableName; format: TableFormat; includeLeavers: boolean } | { name: 'compliance-summary'; period: Period };
 
-function createExportName(name: string, team: Team | undefined, dates: string[], extension: string): string {
-    return createFileName(['nookwell', name, team?.name.toLowerCase() ?? '', ...dates], extension);
-}
-
-/** Another administrator has merged or deleted the team. */
-function refreshMissingTeam(error: Error): void {
-    if (hasErrorCode(error, 'not_found')) void invalidateRoutes(apiRoutes.listTeams);
-}
-
-export function useTableExport(team: Team | undefined) {
+/** Downloads one export at a time, and opens the share sheet with it. */
+export function useExport(team: Team | undefined) {
     const shareDownload = useShareDownload();
     const { timezone } = useMe().organisation.checkInSchedule;
     return useMutation({
-        mutationFn({ table, format, includeLeavers }: TableRequest) {
-            const name = createExportName(table, team, [getCalendarDate(new Date(), timezone)], format);
-            const query = { teamId: team?.id, includeLeavers: String(includeLeavers) };
-            return shareDownload(name, TABLE_ROUTES[table][format], { query });
+        mutationFn(request: ExportRequest) {
+            const nameParts = ['nookwell', request.name, team?.name.toLowerCase() ?? ''];
+            if (request.name === 'compliance-summary') {
+                const { from, to } = request.period;
+                const fileName = createFileName([...nameParts, from, to], 'pdf');
+                return shareDownload(fileName, apiRoutes.exportComplianceSummary, {
+                    query: { teamId: team?.id, from, to },
+                });
+            }
+            const fileName = createFileName([...nameParts, getCalendarDate(new Date(), timezone)], request.format);
+            const query = { teamId: team?.id, includeLeavers: String(request.includeLeavers) };
+            return shareDownload(fileName, TABLE_ROUTES[request.name][request.format], { query });
         },
-        onError: refreshMissingTeam,
+        onError(error) {
+            // Another administrator has merged or deleted the team.
+            if (hasErrorCode(error, 'not_found')) void invalidateRoutes(apiRoutes.listTeams);
+        },
     });
 }
 
-export function useSummaryExport(team: Team | undefined) {
-    const shareDownload = useShareDownload();
-    return useMutation({
-        mutationFn(period: Period) {
-            const name = createExportName('compliance-summary', team, [period.from, period.to], 'pdf');
-            return shareDownload(name, apiRoutes.exportComplianceSummary, { query: { teamId: team?.id, ...period } });
-        },
-        onError: refreshMissingTeam,
-    });
-}
+export type ExportMutation = ReturnType<typeof useExport>;
