@@ -29,10 +29,10 @@ const STYLES = `<styleSheet xmlns="${SPREADSHEET_NAMESPACE}">
     <cellXfs count="6">
         <xf numFmtId="0" xfId="0"/>
         <xf numFmtId="49" xfId="0" fontId="1" fillId="2" applyNumberFormat="1" applyFont="1" applyFill="1"/>
-        <xf numFmtId="0" xfId="0" applyAlignment="1"><alignment vertical="top"/></xf>
+        <xf numFmtId="0" xfId="0" applyAlignment="1"><alignment horizontal="left" vertical="top"/></xf>
         <xf numFmtId="49" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top" wrapText="1"/></xf>
-        <xf numFmtId="14" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top"/></xf>
-        <xf numFmtId="22" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment vertical="top"/></xf>
+        <xf numFmtId="14" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment horizontal="left" vertical="top"/></xf>
+        <xf numFmtId="22" xfId="0" applyNumberFormat="1" applyAlignment="1"><alignment horizontal="left" vertical="top"/></xf>
     </cellXfs>
     <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
 </styleSheet>`;

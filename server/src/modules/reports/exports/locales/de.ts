@@ -1,8 +1,6 @@
-import { AUDIT_MESSAGES_DE } from './audit-de.ts';
 import { SUMMARY_MESSAGES_DE } from './summary-de.ts';
 
 export const MESSAGES_DE = {
-    ...AUDIT_MESSAGES_DE,
     ...SUMMARY_MESSAGES_DE,
     'section.desk': 'Schreibtisch',
     'section.chair': 'Stuhl',

@@ -1,8 +1,6 @@
-import { AUDIT_MESSAGES_EN } from './audit-en.ts';
 import { SUMMARY_MESSAGES_EN } from './summary-en.ts';
 
 export const MESSAGES_EN = {
-    ...AUDIT_MESSAGES_EN,
     ...SUMMARY_MESSAGES_EN,
     'section.desk': 'Desk',
     'section.chair': 'Chair',
@@ -130,7 +128,7 @@ export const MESSAGES_EN = {
     'report.noRisks': 'The answers in this copy show no risks.',
     'report.severity': 'Severity {{severity}} of 5',
     'report.answersWithheld':
-        'To protect confidentiality, this copy gives only the number of wellbeing and other confidential answers of each colour.',
+        'To protect confidentiality, this copy gives only the number of confidential answers of each colour.',
     'report.comparison': 'Since the last assessment',
     'report.scoreChange': 'The risk score was {{previousScore}} on {{date}}, and is {{score}} in this assessment.',
     'report.improved': 'Improved from: {{colour}}',

@@ -1,8 +1,6 @@
-import { AUDIT_MESSAGES_ES } from './audit-es.ts';
 import { SUMMARY_MESSAGES_ES } from './summary-es.ts';
 
 export const MESSAGES_ES = {
-    ...AUDIT_MESSAGES_ES,
     ...SUMMARY_MESSAGES_ES,
     'section.desk': 'Mesa',
     'section.chair': 'Silla',
@@ -85,7 +83,7 @@ export const MESSAGES_ES = {
     'incident.reported': 'Notificado',
     formerMember: 'Un antiguo miembro',
     'field.team': 'Equipo',
-    'field.left': 'Fecha de baja',
+    'field.left': 'Fecha de salida',
     'field.time': 'Fecha y hora',
     'field.originalType': 'Tipo antes de corregir',
     'field.originalTime': 'Fecha antes de corregir',

@@ -4,7 +4,7 @@ export const SUMMARY_MESSAGES_DE = {
     'summary.period': 'Zeitraum',
     'summary.created': 'Erstellt',
     'summary.byline': '{{date}}, von {{name}}',
-    'summary.funnel': 'Beurteilungen heute',
+    'summary.funnel': 'Stand der Beurteilungen heute',
     'summary.invited': 'Eingeladen',
     'summary.joined': 'Beigetreten',
     'summary.assessed': 'Beurteilt',

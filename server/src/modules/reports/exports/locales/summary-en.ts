@@ -4,7 +4,7 @@ export const SUMMARY_MESSAGES_EN = {
     'summary.period': 'Period',
     'summary.created': 'Created',
     'summary.byline': '{{date}}, by {{name}}',
-    'summary.funnel': 'Assessments today',
+    'summary.funnel': 'Assessment status today',
     'summary.invited': 'Invited',
     'summary.joined': 'Joined',
     'summary.assessed': 'Assessed',

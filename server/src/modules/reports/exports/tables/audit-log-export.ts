@@ -1,4 +1,4 @@
-import { adminScopeSchema, grantableRoleSchema, type AuditEvent } from '@nookwell/contract';
+import { adminScopeSchema, AUDIT_EVENT_LABELS, grantableRoleSchema, type AuditEvent } from '@nookwell/contract';
 import type { Translate } from '../messages.ts';
 import {
     BATCH_SIZE,
@@ -47,11 +47,11 @@ export const auditLogExport: TableExport = {
         'field.team',
     ],
     async *generateBatches(context) {
-        const { t } = context;
+        const { t, language } = context;
         for await (const events of paginate<EventRow>(lastEvent => listEventsAfter(context, lastEvent?.id))) {
             yield events.map(event => ({
                 'field.time': event.localTime,
-                'field.event': t(`audit.${event.type}`),
+                'field.event': AUDIT_EVENT_LABELS[language][event.type],
                 'field.actor': event.actorName ?? t('formerMember'),
                 'field.email': event.actorEmail,
                 'field.subject': event.subjectName,

@@ -38,7 +38,8 @@ export function registerTableRoutes(app: FastifyInstance, { database, clock }: S
                     detail: teamName,
                     createdAt: clock.now().toISOString(),
                 });
-                const table = createTable({ database, clock, caller, t: getMessages(language), ...query }, tableExport);
+                const context = { database, clock, caller, language, t: getMessages(language), ...query };
+                const table = createTable(context, tableExport);
                 const isCsv = route.fileType === 'text/csv';
                 if (isCsv) reply.type('text/csv; charset=utf-8');
                 reply.header('content-disposition', `attachment; filename="${basename(route.path)}"`);

@@ -1,4 +1,4 @@
-import type { AuditEventType } from '@nookwell/contract';
+import type { AuditEventType, Language } from '@nookwell/contract';
 import { sql, type Expression } from 'kysely';
 import type { Clock } from '../../../../clock.ts';
 import type { Database } from '../../../../database/connection.ts';
@@ -11,6 +11,7 @@ export type ExportContext = {
     database: Database;
     clock: Clock;
     caller: MemberCaller;
+    language: Language;
     t: Translate;
     teamId?: string;
     includeLeavers?: boolean;
