@@ -3,6 +3,7 @@ import {
     groupQuestionsBySection,
     RISK_COLOURS,
     type Language,
+    type Action,
     type RatingChange,
     type RiskColour,
     type RiskItem,
@@ -67,31 +68,43 @@ function composeSignOff({ t, formatDate, assessment: { signOff } }: ReportContex
     return [heading, { type: 'card', title, caption, fields: createFields(t, { 'field.comment': comment }) }];
 }
 
-function composeRiskCard({ t, formatDate, language, training }: ReportContext, riskItem: RiskItem): Block {
-    const { title, section, colour, severity, status, resolvedAt, action } = riskItem;
+function createActionFields({ t, formatDate, language }: ReportContext, action: Action) {
+    const kind = t(action.isRequested ? `kind.${action.kind}` : 'kind.assigned');
+    return createFields(t, {
+        'field.action': `${kind}, ${formatDate(action.createdAt)}`,
+        'field.actionNote': action.note,
+        'field.instruction': action.instruction,
+        'field.assignee': action.assignee?.displayName,
+        // A calendar date parses as midnight UTC.
+        'field.dueDate': action.dueDate && formatLongDate(action.dueDate, language, 'UTC'),
+        'field.actionCompleted': action.completedAt && formatDate(action.completedAt),
+        'field.completedBy': action.completedByName,
+        'field.completionNote': action.completionNote,
+    });
+}
+
+function composeRiskCard(context: ReportContext, riskItem: RiskItem): Block {
+    const { t, formatDate, training } = context;
+    const { title, section, colour, severity, status, resolvedAt, action, previousActions } = riskItem;
     const linkedTraining = training.filter(item => riskItem.trainingIds.includes(item.id));
+    const actions = action ? [...previousActions, action] : [];
     return {
         type: 'card',
         title,
         caption: [translateSection(t, section), t('report.severity', { severity }), t(`status.${status}`)].join(' · '),
         badge: createBadge(t, colour),
-        fields: createFields(t, {
-            'field.advice': riskItem.advice,
-            'field.training': linkedTraining.map(item => item.title).join('\n'),
-            'field.action':
-                action &&
-                `${t(action.isRequested ? `kind.${action.kind}` : 'kind.assigned')}, ${formatDate(action.createdAt)}`,
-            'field.actionNote': action?.note,
-            'field.instruction': action?.instruction,
-            'field.assignee': action?.assignee?.displayName,
-            // A calendar date parses as midnight UTC.
-            'field.dueDate': action?.dueDate && formatLongDate(action.dueDate, language, 'UTC'),
-            'field.actionCompleted': action?.completedAt && formatDate(action.completedAt),
-            'field.completionNote': action?.completionNote,
-            'field.resolved': resolvedAt && formatDate(resolvedAt),
-            'field.resolvedNote': riskItem.resolvedNote,
-            'field.confirmed': riskItem.confirmedAt && formatDate(riskItem.confirmedAt),
-        }),
+        fields: [
+            ...createFields(t, {
+                'field.advice': riskItem.advice,
+                'field.training': linkedTraining.map(item => item.title).join('\n'),
+            }),
+            ...actions.flatMap(riskAction => createActionFields(context, riskAction)),
+            ...createFields(t, {
+                'field.resolved': resolvedAt && formatDate(resolvedAt),
+                'field.resolvedNote': riskItem.resolvedNote,
+                'field.confirmed': riskItem.confirmedAt && formatDate(riskItem.confirmedAt),
+            }),
+        ],
     };
 }
 

@@ -48,7 +48,7 @@ it('says in the PDF that a sign-off was in bulk', async () => {
 
     await owner.callApi(apiRoutes.signOffLowRisk, { body: { assessmentIds: [assessment.id] } });
 
-    expect(await getReportText(owner, assessment)).toContain('Signed off in bulk as low risk');
+    expect(await getReportText(owner, assessment)).toContain('Signed off in bulk: low workstation risk');
 });
 
 it("prints the assessment's note in the PDF", async () => {

@@ -88,7 +88,7 @@ describe('GET /assessments/:id/report.pdf', () => {
         const assessment = await submitAnswers(owner, [createAnswer(question, 'green')]);
         await owner.callApi(apiRoutes.signOffAssessment, { params: assessment, body: {} });
 
-        expect(await getReportText(owner, assessment)).toContain('signed off as the only administrator');
+        expect(await getReportText(owner, assessment)).toContain('signed off as the only reviewer');
     });
 
     it("writes in the caller's language", async () => {

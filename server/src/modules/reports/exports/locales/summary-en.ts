@@ -28,7 +28,7 @@ export const SUMMARY_MESSAGES_EN = {
     'summary.methodPeriod':
         'Figures marked “today” describe current members on the day this summary was created, and the assessment figures count employees only. All other figures cover the period, and include people who have left since. A team means the people who are in it today, or were when they left. Records that have been deleted are not counted.',
     'summary.methodRisks':
-        'A risk is found when a submitted assessment has a red or amber answer, so one that a reassessment finds again counts again. It is closed when it is marked as resolved and has not been reopened. A risk that a newer assessment replaced is neither closed nor open. The median covers the risks closed in the period, from their assessment to their resolution.',
+        'A risk is found when a submitted assessment has a red or amber answer, so one that a reassessment finds again counts again. It is closed when it was marked as resolved in the period, and not reopened before the period ended. A risk that a newer assessment replaced is neither closed nor open. The median covers the risks closed in the period, from their assessment to their resolution.',
     'summary.methodIncidents':
         'Days off are the calendar days off normal work after the accidents of the period, up to today if someone is still off. “Reported” counts those that the employer recorded as reported to an authority or insurer.',
     'summary.methodConfidential':

@@ -28,7 +28,7 @@ export const SUMMARY_MESSAGES_ES = {
     'summary.methodPeriod':
         'Las cifras con «hoy» describen a los miembros actuales el día en que se creó este resumen, y las de evaluaciones no cuentan a los administradores. Las demás abarcan el periodo e incluyen a quienes ya se han ido. Un equipo lo forman quienes están hoy en él o lo estaban al irse. Los registros eliminados no se cuentan.',
     'summary.methodRisks':
-        'Un riesgo se detecta cuando una evaluación enviada tiene una respuesta roja o ámbar; si una nueva evaluación lo detecta otra vez, vuelve a contar. Se cierra cuando se marca como resuelto y no se reabre. Un riesgo sustituido por una evaluación más reciente no está ni cerrado ni abierto. La mediana abarca los riesgos cerrados en el periodo, desde su evaluación hasta su resolución.',
+        'Un riesgo se detecta cuando una evaluación enviada tiene una respuesta roja o ámbar; si una nueva evaluación lo detecta otra vez, vuelve a contar. Se cierra cuando se marca como resuelto en el periodo y no se reabre antes de que este termine. Un riesgo sustituido por una evaluación más reciente no está ni cerrado ni abierto. La mediana abarca los riesgos cerrados en el periodo, desde su evaluación hasta su resolución.',
     'summary.methodIncidents':
         'Los días de ausencia son los días naturales sin trabajo habitual tras los accidentes del periodo, hasta hoy si la ausencia continúa. «Notificado» cuenta los casos que la empresa registró como notificados a una autoridad o aseguradora.',
     'summary.methodConfidential':

@@ -1,9 +1,10 @@
 import { addCalendarDays, countDaysOff, getCalendarDate, getZonedInstant } from '@nookwell/contract';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../../../database/connection.ts';
 import type { MemberCaller } from '../../../../http/caller.ts';
 import { getFunnel } from '../../../accounts/funnel/counts.ts';
 import { isRiskItemConfidential } from '../../../accounts/members/visibility.ts';
+import { getPastCompletedAt, getPastResolvedAt } from '../../../assessments/risks/past-state.ts';
 
 // What happened in the period includes people who have left since. What is open today includes members only.
 // Confidential risks and their actions are left out whatever the caller's scope, since the summary is handed on.
@@ -13,10 +14,13 @@ export type SummaryFilter = { from: string; to: string; teamId?: string };
 
 type SummaryScope = SummaryFilter & { database: Database; caller: MemberCaller; now: Date };
 
-function isInPeriod(column: string, { from, to, caller }: SummaryScope) {
-    const start = getZonedInstant(from, '00:00', caller.timezone).toISOString();
-    const end = getZonedInstant(addCalendarDays(to, 1), '00:00', caller.timezone).toISOString();
-    return sql<SqlBool>`(${sql.ref(column)} >= ${start} and ${sql.ref(column)} < ${end})`;
+function getPeriodEnd({ to, caller }: SummaryScope): string {
+    return getZonedInstant(addCalendarDays(to, 1), '00:00', caller.timezone).toISOString();
+}
+
+function isInPeriod(time: Expression<unknown>, scope: SummaryScope) {
+    const start = getZonedInstant(scope.from, '00:00', scope.caller.timezone).toISOString();
+    return sql<SqlBool>`(${time} >= ${start} and ${time} < ${getPeriodEnd(scope)})`;
 }
 
 function isInTeam({ teamId }: SummaryScope) {
@@ -34,13 +38,17 @@ function selectRisks(scope: SummaryScope) {
 
 /** One row per section and colour. */
 function countRisks(scope: SummaryScope) {
+    const isClosed = isInPeriod(getPastResolvedAt(getPeriodEnd(scope)), scope);
     const isOpen = sql<SqlBool>`status = 'open' and superseded_at is null and removed_at is null`;
     return selectRisks(scope)
         .select(({ fn }) => [
             'section',
             'colour',
-            fn.countAll<number>().filterWhere(isInPeriod('riskItems.createdAt', scope)).as('foundCount'),
-            fn.countAll<number>().filterWhere(isInPeriod('resolvedAt', scope)).as('closedCount'),
+            fn
+                .countAll<number>()
+                .filterWhere(isInPeriod(sql.ref('riskItems.createdAt'), scope))
+                .as('foundCount'),
+            fn.countAll<number>().filterWhere(isClosed).as('closedCount'),
             fn.countAll<number>().filterWhere(isOpen).as('openCount'),
         ])
         .groupBy(['section', 'colour'])
@@ -49,21 +57,23 @@ function countRisks(scope: SummaryScope) {
 
 /** Null if no risk was closed in the period. */
 async function getMedianDaysToClose(scope: SummaryScope): Promise<number | null> {
-    const dayCount = sql`greatest(0, extract(epoch from resolved_at - risk_items.created_at)) / 86400`;
+    const resolvedAt = getPastResolvedAt(getPeriodEnd(scope));
+    const dayCount = sql`greatest(0, extract(epoch from ${resolvedAt} - risk_items.created_at)) / 86400`;
     const { median } = await selectRisks(scope)
         .select(sql<number | null>`percentile_cont(0.5) within group (order by ${dayCount})`.as('median'))
-        .where(isInPeriod('resolvedAt', scope))
+        .where(isInPeriod(resolvedAt, scope))
         .executeTakeFirstOrThrow();
     return median;
 }
 
 function countActions(scope: SummaryScope) {
+    const isCompleted = isInPeriod(getPastCompletedAt(getPeriodEnd(scope)), scope);
     const isOpen = sql<SqlBool>`completed_at is null and removed_at is null`;
     const isOverdue = sql<SqlBool>`${isOpen} and due_date < ${getCalendarDate(scope.now, scope.caller.timezone)}`;
     return selectRisks(scope)
         .innerJoin('actions', 'actions.riskItemId', 'riskItems.id')
         .select(({ fn }) => [
-            fn.countAll<number>().filterWhere(isInPeriod('completedAt', scope)).as('completedCount'),
+            fn.countAll<number>().filterWhere(isCompleted).as('completedCount'),
             fn.countAll<number>().filterWhere(isOpen).as('openCount'),
             fn.countAll<number>().filterWhere(isOverdue).as('overdueCount'),
         ])
@@ -81,7 +91,7 @@ function countTraining(scope: SummaryScope) {
         ])
         .where('users.orgId', '=', scope.caller.orgId)
         .where(isInTeam(scope))
-        .where(isInPeriod('completedAt', scope))
+        .where(isInPeriod(sql.ref('completedAt'), scope))
         .executeTakeFirstOrThrow();
 }
 

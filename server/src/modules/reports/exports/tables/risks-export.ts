@@ -1,5 +1,6 @@
 import type { RiskItem } from '@nookwell/contract';
 import { isRiskItemConfidential, isRiskItemVisible } from '../../../accounts/members/visibility.ts';
+import { completedByName } from '../../../assessments/actions/queries.ts';
 import { translateSection, type Translate } from '../messages.ts';
 import { generatePersonRows, type PersonRow } from './person-rows.ts';
 import { selectCalendarDate, type ExportContext, type TableExport } from './table-export.ts';
@@ -13,14 +14,20 @@ type SharedFields = Pick<RiskItem, 'section' | 'colour' | 'status'> & {
 function selectRisks({ database, caller }: ExportContext, userIds: string[]) {
     return database
         .selectFrom('riskItems')
-        .leftJoin('actions', 'actions.riskItemId', 'riskItems.id')
         .select(['riskItems.userId', 'section', 'colour', 'status', 'supersededAt'])
         .select(selectCalendarDate('riskItems.createdAt', caller.timezone).as('submittedDate'))
         .where('riskItems.orgId', '=', caller.orgId)
         .where('riskItems.userId', 'in', userIds)
         .where(isRiskItemVisible(caller))
         .where(eb =>
-            eb.or([eb('supersededAt', 'is', null), eb('actions.id', 'is not', null).and('completedAt', 'is', null)])
+            eb('supersededAt', 'is', null).or(
+                eb.exists(
+                    eb
+                        .selectFrom('actions')
+                        .whereRef('riskItemId', '=', 'riskItems.id')
+                        .where('completedAt', 'is', null)
+                )
+            )
         )
         .orderBy('supersededAt', order => order.desc().nullsFirst())
         .orderBy('colour');
@@ -35,24 +42,29 @@ function createSharedCells(t: Translate, { submittedDate, section, colour, statu
     };
 }
 
+/** One row per action of a risk item, the latest first. Only that row counts the item. */
 async function listDetailedRows(context: ExportContext, userIds: string[]): Promise<PersonRow[]> {
     const { t, caller } = context;
     const risks = await selectRisks(context, userIds)
+        .leftJoin('actions', 'actions.riskItemId', 'riskItems.id')
         .leftJoin('users as assignees', 'assignees.id', 'actions.assigneeId')
         .select(['title', 'severity', 'resolvedNote', 'kind', 'note', 'dueDate', 'completionNote', 'displayName'])
         .select(['instruction', 'isRequested', selectCalendarDate('confirmedAt', caller.timezone).as('confirmedDate')])
         .select(selectCalendarDate('resolvedAt', caller.timezone).as('resolvedDate'))
         .select(selectCalendarDate('completedAt', caller.timezone).as('completedDate'))
+        .select(['riskItems.id', completedByName.as('completedByName')])
         .where(eb => eb.not(isRiskItemConfidential))
         .orderBy('severity', 'desc')
         .orderBy('title')
+        .orderBy('riskItems.id')
+        .orderBy('completedAt', order => order.desc().nullsFirst())
         .execute();
-    return risks.map(risk => ({
+    return risks.map((risk, index) => ({
         userId: risk.userId,
         cells: {
             ...createSharedCells(t, risk),
             'field.risk': risk.title,
-            'field.count': 1,
+            'field.count': risk.id === risks[index - 1]?.id ? 0 : 1,
             'field.severity': risk.severity,
             'field.resolved': risk.resolvedDate,
             'field.resolvedNote': risk.resolvedNote,
@@ -64,6 +76,7 @@ async function listDetailedRows(context: ExportContext, userIds: string[]): Prom
             'field.completionNote': risk.completionNote,
             'field.instruction': risk.instruction,
             'field.confirmed': risk.confirmedDate,
+            'field.completedBy': risk.completedByName,
         },
     }));
 }
@@ -113,6 +126,7 @@ export const risksExport: TableExport = {
         'field.left',
         'field.instruction',
         'field.confirmed',
+        'field.completedBy',
     ],
     generateBatches: context => generatePersonRows(context, 'risks', listRiskRows),
 };
