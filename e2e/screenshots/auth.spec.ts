@@ -8,6 +8,7 @@ import { enterSignInCode, requestSignInCode } from '../support/sign-in.ts';
 test('sign in and code entry', async ({ openApp, createEmail }) => {
     const page = await openApp();
     await captureScreen(page, 'auth/sign-in');
+    await captureScreen(page, 'auth/sign-in-short', { height: 568 });
 
     await requestSignInCode(page, 'employee1');
     await page.getByRole('alert').waitFor();
@@ -40,6 +41,7 @@ test('sign in offline after a removal', async ({ openApp, owner, employee }) => 
     await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
     const page = await openApp(employee);
     await page.getByRole('alert').waitFor();
+    await captureScreen(page, 'auth/sign-in-removed-short', { height: 568 });
     await page.context().setOffline(true);
     await requestSignInCode(page, employee.email);
     await page.getByText("We couldn't reach Nookwell").waitFor();

@@ -79,6 +79,6 @@ test('import of teams only', async ({ openApp, owner, employee }) => {
     const page = await openApp(owner);
     await previewStaffList(page, [{ name: 'Employee 1', email: employee.email, team: 'Sales' }]);
     await pressButtons(page, "Update 1 person's team");
-    await page.getByText('Teams updated').waitFor();
+    await page.getByText('Teams are up to date').waitFor();
     await captureScreen(page, 'import/6-teams-updated');
 });

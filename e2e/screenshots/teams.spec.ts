@@ -17,7 +17,11 @@ function createTeams(owner, employee, createEmail) {
 
 test('no teams', async ({ openApp, owner }) => {
     const page = await openApp(owner);
-    await captureQueryStates(page, 'teams/list', apiRoutes.listTeams, () => openManageEntry(page, 'Teams'));
+    await captureQueryStates(page, 'teams/list', apiRoutes.listTeams, async () => {
+        // The Dashboard has already cached the teams.
+        await page.reload();
+        await openManageEntry(page, 'Teams');
+    });
     await page.getByText('No teams yet').waitFor();
     await captureScreen(page, 'teams/list-empty');
 });
@@ -76,13 +80,14 @@ test("a person's team", async ({ openApp, owner, employee, createEmail }) => {
     await pressButtons(page, 'Team Sales');
     await captureScreen(page, 'teams/person-sheet');
 
+    await page.getByRole('searchbox', { name: 'Find or add a team' }).fill('Legal');
+    await captureScreen(page, 'teams/person-new-team');
+
     await importTeams(owner, { [employee.email]: 'Finance' });
+    await page.getByRole('searchbox', { name: 'Find or add a team' }).clear();
     await page.getByRole('radio', { name: 'No team' }).click();
     await page.getByRole('alert').waitFor();
     await captureScreen(page, 'teams/person-changed');
-
-    await page.getByRole('searchbox', { name: 'Find or add a team' }).fill('Legal');
-    await captureScreen(page, 'teams/person-new-team');
 });
 
 test('team filter', async ({ openApp, owner, employee, createEmail }) => {

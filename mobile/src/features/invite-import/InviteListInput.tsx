@@ -2,7 +2,7 @@ import { COUNT_LIMITS, MAX_INVITE_IMPORT_BYTES } from '@nookwell/contract';
 import { useDeviceServices } from '@shared/context/device-services';
 import type { StaffList } from '@shared/hooks/invite-import/use-invite-import';
 import { FileTooLargeError } from '@shared/lib/device/types';
-import { Button, Card, Screen, Text, TextField } from '@shared/ui';
+import { Button, Card, Introduction, Screen, Text, TextField } from '@shared/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ListErrorNotice } from './ListErrorNotice';
@@ -67,8 +67,7 @@ export function InviteListInput({ pastedText, onPastedTextChange, onSubmit }: In
                 </>
             }
         >
-            <Text variant="heading">{t('heading')}</Text>
-            <Text tone="muted">{t('introduction')}</Text>
+            <Introduction title={t('heading')} message={t('introduction')} />
             <Card className="gap-3">
                 <Button
                     variant="surface"

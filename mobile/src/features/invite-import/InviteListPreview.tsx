@@ -38,13 +38,17 @@ function SourceSummary({ step: { answers, layout }, rowCount }: { step: ImportSt
     );
     const teamColumn = layout.columns.find(({ index }) => index === answers.teamColumn);
     const lines = [
-        t('rowCount', { count: rowCount }),
         addressColumn && t('addressSource', { name: getColumnName(addressColumn) }),
         teamColumn && t('teamSource', { name: getColumnName(teamColumn) }),
     ];
     return (
         <RowGroup>
-            <Row icon="file-text" title={answers.list.name} subtitle={lines.filter(Boolean).join('\n')} />
+            <Row
+                icon="file-text"
+                title={answers.list.name}
+                value={t('rowCount', { count: rowCount })}
+                subtitle={lines.filter(Boolean).join('\n')}
+            />
         </RowGroup>
     );
 }

@@ -45,6 +45,6 @@ export function SkippedRow({ row: { rowNumber, reason, value } }: { row: InviteI
     const { t } = useTranslation('inviteImport');
     const rowText = t('row', { count: rowNumber });
     const reasonText = t(`reason.${reason}`);
-    if (value === '') return <Row icon="slash" title={rowText} subtitle={reasonText} />;
-    return <Row icon="slash" title={formatEmail(value)} subtitle={`${rowText} · ${reasonText}`} />;
+    if (value === '') return <Row title={rowText} subtitle={reasonText} />;
+    return <Row title={formatEmail(value)} subtitle={`${rowText} · ${reasonText}`} />;
 }

@@ -94,7 +94,7 @@ export function CodeEntry({ email, invite }: CodeEntryProps) {
             ) : (
                 !isCodeRejected && <ErrorNotice error={error} />
             )}
-            {!isCodeExpired && <PasteCodeButton onPaste={handleChange} />}
+            {!isCodeExpired && !isInviteRejected && <PasteCodeButton onPaste={handleChange} />}
             <ResendCodeButton
                 email={email}
                 requestCode={requestCode}

@@ -6,6 +6,7 @@ import { codeRequestSchema } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useRequestCode } from '@shared/hooks/auth/use-auth-mutations';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
+import { useSession } from '@shared/hooks/session';
 import { Button, FormTextField, Introduction, MutationButton, Screen, Text } from '@shared/ui';
 import { Illustration, LogoMark } from '@shared/ui/illustrations';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ export function SignIn() {
     const navigation = useNavigation();
     const form = useSchemaForm(codeRequestSchema, { email: '' });
     const requestCode = useRequestCode();
+    const { endReason } = useSession();
     const { height, fontScale } = useWindowDimensions();
     const illustrationHeight = Math.min(height - FORM_HEIGHT * fontScale, MAX_ILLUSTRATION_HEIGHT);
 
@@ -39,7 +41,7 @@ export function SignIn() {
             </View>
             <SessionEndNotice />
             <View className="grow justify-center py-2">
-                {illustrationHeight >= MIN_ILLUSTRATION_HEIGHT && (
+                {!endReason && illustrationHeight >= MIN_ILLUSTRATION_HEIGHT && (
                     <Illustration name="welcome" height={illustrationHeight} />
                 )}
             </View>

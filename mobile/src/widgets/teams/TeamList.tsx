@@ -24,13 +24,16 @@ export function TeamList() {
     }
 
     return (
-        <Screen title={t('title')} body="fixed">
+        <Screen
+            title={t('title')}
+            body="fixed"
+            footer={isOpenTeamGone && <Banner isAlert tone="warning" icon="users" title={t('editor.gone')} />}
+        >
             <QueryList
                 query={{ ...query, refetch: () => Promise.all([query.refetch(), countsQuery.refetch()]) }}
                 renderItem={team => (
                     <Row title={team.name} subtitle={formatCounts(team)} onPress={() => setOpenTeamId(team.id)} />
                 )}
-                header={isOpenTeamGone && <Banner isAlert tone="warning" icon="users" title={t('editor.gone')} />}
                 empty={
                     <EmptyState illustration="people" title={t('empty.title')} message={t('empty.message')}>
                         <Button label={t('empty.import')} onPress={() => navigation.navigate('BulkInvite')} />
