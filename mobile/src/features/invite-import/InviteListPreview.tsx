@@ -58,10 +58,10 @@ export function InviteListPreview({ step, onBack, onRestart, onImported }: Invit
     const query = useImportPreview(step.answers, step.preview);
     const rows = useMemo(() => groupRows(query.data), [query.data]);
     const [tab, setTab] = useState(TABS.find(name => rows[name].length > 0) ?? 'invited');
-    const [ticksByEmail, setTicksByEmail] = useState<Record<string, boolean>>({});
+    const [ticksByEmail, setTicksByEmail] = useState(new Map<string, boolean>());
     const importMutation = useImportPeople();
 
-    const isTicked = ({ email }: { email: string }) => ticksByEmail[email] ?? !rows.removed.has(email);
+    const isTicked = ({ email }: { email: string }) => ticksByEmail.get(email) ?? !rows.removed.has(email);
     const invites = rows.invited.filter(isTicked);
     const teamChanges = rows.teamChanges.filter(isTicked);
     const isNothingOffered = rows.invited.length + rows.teamChanges.length === 0;
@@ -77,7 +77,7 @@ export function InviteListPreview({ step, onBack, onRestart, onImported }: Invit
                 person={row}
                 wasRemoved={rows.removed.has(row.email)}
                 isTicked={isTicked(row)}
-                onToggle={() => setTicksByEmail({ ...ticksByEmail, [row.email]: !isTicked(row) })}
+                onToggle={() => setTicksByEmail(new Map(ticksByEmail).set(row.email, !isTicked(row)))}
             />
         );
     }
