@@ -2,9 +2,8 @@ import { apiRoutes } from '@nookwell/contract';
 import { createThreeQuestions, submitLabels } from './support/assessment.ts';
 import { openTab, pressButtons } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { resolveRisks, SMALL_VIEWPORT } from './support/home.ts';
+import { openFullestHome, resolveRisks, SMALL_VIEWPORT } from './support/home.ts';
 import { createWellbeingQuestion, STRUGGLING_LABEL } from './support/signals.ts';
-import { setSchedule } from './support/wellbeing.ts';
 
 const getWorkplaceCard = page => page.getByRole('button', { name: /^Your workplace/ });
 
@@ -55,14 +54,36 @@ test('keeps the title of a confidential risk off Home', async ({ openApp, owner,
     await expect(page.getByText('You would like help now')).toHaveCount(0);
 });
 
-test('shows "Assessment due" above the fold, under a due check-in', async ({ openApp, owner, employee }) => {
-    await createThreeQuestions(owner);
-    await setSchedule(owner, { time: '00:00' });
+const FOLD_LABELS = {
+    en: { support: 'I need support', due: 'Assessment due' },
+    de: { support: 'Ich brauche Hilfe', due: 'Beurteilung fällig' },
+    es: { support: 'Necesito apoyo', due: 'Evaluación pendiente' },
+};
 
-    const page = await openApp(employee, { viewport: SMALL_VIEWPORT });
+// 760 is the shortest window in which "I need support" is a tile.
+for (const viewport of [SMALL_VIEWPORT, { width: 384, height: 760 }]) {
+    test(`shows "I need support" and "Assessment due" without a scroll at ${viewport.width} × ${viewport.height}`, async ({
+        openApp,
+        owner,
+        employee,
+    }) => {
+        const page = await openFullestHome({ openApp, owner, employee });
+        await page.setViewportSize(viewport);
 
-    await expect(page.getByRole('button', { name: /check-in is waiting/ })).toBeVisible();
-    await expect(page.getByText('Assessment due')).toBeInViewport({ ratio: 1 });
+        for (const [language, { support, due }] of Object.entries(FOLD_LABELS)) {
+            await page.evaluate(value => window.nookwellPreview.setLanguage(value), language);
+            await expect(page.getByText(support, { exact: true })).toBeInViewport({ ratio: 1 });
+            await expect(page.getByText(due, { exact: true })).toBeInViewport({ ratio: 1 });
+        }
+    });
+}
+
+test('shows "I need support" without a scroll at 200% text', async ({ openApp, owner, employee }) => {
+    const page = await openFullestHome({ openApp, owner, employee });
+
+    await page.evaluate(() => window.nookwellPreview.setFontScale(2));
+
+    await expect(page.getByRole('button', { name: 'I need support', exact: true })).toBeInViewport({ ratio: 1 });
 });
 
 test('omits "Assessment due" while there are no questions', async ({ openApp, employee }) => {

@@ -15,6 +15,7 @@ test('home with history', async ({ seededOrganisation, openApp }) => {
     const page = await openApp(seededOrganisation.employees[0]);
     await expect(page.getByRole('button', { name: /^Your workplace/ })).toBeVisible();
     await captureScreen(page, 'home/filled');
+    await captureScreen(page, 'home/filled-small', { height: 667 });
 });
 
 test('home while loading', async ({ employee, openApp }) => {
@@ -26,6 +27,17 @@ test('home while loading', async ({ employee, openApp }) => {
     });
     await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
     await captureScreen(page, 'home/loading');
+});
+
+test('home that did not load', async ({ employee, openApp }) => {
+    const page = await openApp(employee, {
+        async beforeLoad(page) {
+            await failRoute(page, apiRoutes.listCheckIns);
+            await failRoute(page, apiRoutes.getAssessmentState);
+        },
+    });
+    await expect(page.getByText("That didn't load")).toHaveCount(2);
+    await captureScreen(page, 'home/error');
 });
 
 test('home with a due prompt, a due assessment and an open request', async ({ owner, employee, openApp }) => {
@@ -55,7 +67,7 @@ test('home of an administrator', async ({ owner, employee, openApp }) => {
     const page = await openApp(owner);
     await page.getByRole('tab', { name: 'My home' }).click();
     await expect(page.getByRole('button', { name: /^Your workplace/ })).toBeVisible();
-    await captureScreen(page, 'home/administrator', { height: 1000 });
+    await captureScreen(page, 'home/administrator', { height: 1200 });
 });
 
 test('home and outbox with unsent items', async ({ employee, openApp }) => {

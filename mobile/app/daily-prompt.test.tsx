@@ -3,9 +3,10 @@ import { signOut } from '@shared/lib/session/session';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useLocales } from 'expo-localization';
 
+import { createPage } from '../test/fake-api';
 import { createFakeServices } from '../test/fake-services';
 import { advanceTime, launchApp, renderApp, SCHEDULE } from '../test/render-app';
-import { acceptCheckIn, enqueueCheckIn } from '../test/wellbeing-fixtures';
+import { acceptCheckIn, createCheckInRecord, enqueueCheckIn } from '../test/wellbeing-fixtures';
 
 jest.mock('expo-video', () => ({}));
 
@@ -66,6 +67,19 @@ describe('daily prompt', () => {
         await act(() => enqueueCheckIn());
         await advanceTime(1000);
         await advanceMinutes(31);
+
+        expect(screen.queryByText(/check-in is waiting/)).toBeNull();
+    });
+
+    it('drops the banner on a return to Home after a check-in on another phone', async () => {
+        const { api } = await renderApp(SCHEDULE_OPTIONS);
+        await advanceMinutes(30);
+        api.setResponses({ listCheckIns: createPage([createCheckInRecord()]) });
+
+        for (const name of ['Information', 'Home']) {
+            await fireEvent.press(screen.getByLabelText(name));
+            await advanceTime(1000);
+        }
 
         expect(screen.queryByText(/check-in is waiting/)).toBeNull();
     });

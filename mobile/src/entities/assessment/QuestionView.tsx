@@ -1,13 +1,11 @@
 import { findDrawingName } from '@nookwell/contract';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
+import { useIsShortWindow } from '@shared/hooks/theme/use-is-short-window';
 import { Badge, Choice, ChoiceGroup, Text } from '@shared/ui';
 import { getSectionIllustration, Illustration } from '@shared/ui/illustrations';
 import { memo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-
-/** Below this window height the drawing shrinks, so that the options stay in the viewport. Large text omits it. */
-const MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING = 760;
+import { View } from 'react-native';
 
 interface QuestionViewProps {
     question: {
@@ -30,8 +28,9 @@ export const QuestionView = memo(function QuestionView({
     headingRef,
 }: QuestionViewProps) {
     const { t } = useTranslation('assessment');
-    const isShortWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_DRAWING;
+    const isShortWindow = useIsShortWindow();
     const isLargeText = useIsLargeText();
+    // The drawing shrinks, and large text omits it, so that the options stay in the viewport.
     const isCompact = isShortWindow || question.options.length > 4;
     const drawingName = findDrawingName(question.drawing) ?? getSectionIllustration(question.section);
 

@@ -3,7 +3,7 @@ import { UnsubmittedChangesBanner } from '@features/assessment/UnsubmittedChange
 import { CheckInWeek } from '@features/check-in/CheckInWeek';
 import { ReportIncidentRow } from '@features/incidents/ReportIncidentRow';
 import { OutboxBanner } from '@features/outbox/OutboxBanner';
-import { PromptBanner } from '@features/prompts/PromptBanner';
+import { DuePromptBanner, NextPromptBanner } from '@features/prompts/PromptBanners';
 import { apiRoutes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { queryClient, refetchStaleRoutes } from '@shared/api/queries';
@@ -15,14 +15,17 @@ import {
     useOwnSupportRequests,
     type TrackedRequest,
 } from '@shared/hooks/support/use-own-support-requests';
+import { useIsShortWindow } from '@shared/hooks/theme/use-is-short-window';
 import { useRefreshOnReturn } from '@shared/hooks/use-refresh-on-return';
 import { refreshMe } from '@shared/lib/session/membership';
 import { synchroniseSession } from '@shared/lib/session/session';
 import { FadeIn, Row, RowGroup, Screen, Skeleton } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { OwnActionsCard } from '@widgets/compliance/OwnActionsCard';
-import { HomeTiles } from './HomeTiles';
+import { CheckInTile } from './CheckInTile';
+import { AssessmentTile, SupportButton, SupportTile } from './HomeTiles';
 import { SummaryCard } from './SummaryCard';
 import { WorkplaceCard } from './WorkplaceCard';
 
@@ -34,7 +37,7 @@ function refreshHome() {
 
 /** Also refetches the membership, which is the only response with the role and the schedule. */
 function refreshSummaries() {
-    refetchStaleRoutes(apiRoutes.getAssessmentState, apiRoutes.listQuestions);
+    refetchStaleRoutes(apiRoutes.getAssessmentState, apiRoutes.listQuestions, apiRoutes.listCheckIns);
     void refreshMe();
 }
 
@@ -57,6 +60,33 @@ function ActiveRequestCard({ request }: { request: TrackedRequest }) {
     );
 }
 
+function WeekCard() {
+    const { t } = useTranslation(['checkIn', 'common']);
+    const navigation = useNavigation();
+    const { query, checkIns } = useCheckIns();
+    const openHistory = () => navigation.navigate('CheckInHistory');
+    if (query.data || checkIns.length > 0) return <CheckInWeek checkIns={checkIns} onPress={openHistory} />;
+    if (query.isPending) return <Skeleton className="h-32" />;
+    return <SummaryCard title={t('week.title')} caption={t('common:states.errorTitle')} onPress={openHistory} />;
+}
+
+/** The screens that an employee has as tabs. */
+function EmployeeTabRows() {
+    const { t } = useTranslation('home');
+    const navigation = useNavigation();
+    return (
+        <RowGroup>
+            <Row icon="monitor" title={t('tabs.MyWorkplace')} onPress={() => navigation.navigate('MyWorkplace')} />
+            <Row icon="play-circle" title={t('tabs.Training')} onPress={() => navigation.navigate('Training')} />
+            <Row icon="info" title={t('tabs.Information')} onPress={() => navigation.navigate('Information')} />
+        </RowGroup>
+    );
+}
+
+/**
+ * "I need support" never needs a scroll: only content of a bounded height precedes its tile, and a short window pins it
+ * to the footer instead.
+ */
 export function Home() {
     const { t } = useTranslation(['home', 'support']);
     const navigation = useNavigation();
@@ -65,6 +95,7 @@ export function Home() {
     const { requests } = useOwnSupportRequests(SUPPORT_POLL_INTERVAL_MS);
     const activeRequest = findActiveRequest(requests);
     const lastCheckInAt = checkIns[0]?.createdAt ?? null;
+    const isShortWindow = useIsShortWindow();
     useRefreshOnReturn(refreshSummaries);
 
     return (
@@ -72,39 +103,25 @@ export function Home() {
             title={t('title')}
             action={{ icon: 'settings', label: t('settings'), onPress: () => navigation.navigate('Settings') }}
             onRefresh={refreshHome}
+            footer={isShortWindow && <SupportButton />}
         >
-            {!checkInQuery.isPending && <PromptBanner lastCheckInAt={lastCheckInAt} />}
+            {!checkInQuery.isPending && <DuePromptBanner lastCheckInAt={lastCheckInAt} />}
             <OutboxBanner />
-            <UnsubmittedChangesBanner onPress={() => navigation.navigate('Assessment')} />
             <WorkplaceCard />
-            <HomeTiles lastCheckInAt={lastCheckInAt} />
-            <OwnActionsCard />
+            <CheckInTile lastCheckInAt={lastCheckInAt} />
+            <View className="flex-row gap-3">
+                {!isShortWindow && <SupportTile />}
+                <AssessmentTile isFullWidth={isShortWindow} />
+            </View>
+            <UnsubmittedChangesBanner onPress={() => navigation.navigate('Assessment')} />
             {activeRequest && <ActiveRequestCard request={activeRequest} />}
+            {!checkInQuery.isPending && <NextPromptBanner lastCheckInAt={lastCheckInAt} />}
+            <OwnActionsCard />
             <FadeIn index={4}>
-                {checkInQuery.isPending && checkIns.length === 0 ? (
-                    <Skeleton className="h-32" />
-                ) : (
-                    <CheckInWeek checkIns={checkIns} onPress={() => navigation.navigate('CheckInHistory')} />
-                )}
+                <WeekCard />
             </FadeIn>
+            {isAdministrator && <EmployeeTabRows />}
             <RowGroup>
-                {isAdministrator && (
-                    <Row
-                        icon="monitor"
-                        title={t('tabs.MyWorkplace')}
-                        onPress={() => navigation.navigate('MyWorkplace')}
-                    />
-                )}
-                {isAdministrator && (
-                    <Row
-                        icon="play-circle"
-                        title={t('tabs.Training')}
-                        onPress={() => navigation.navigate('Training')}
-                    />
-                )}
-                {isAdministrator && (
-                    <Row icon="info" title={t('tabs.Information')} onPress={() => navigation.navigate('Information')} />
-                )}
                 {requests.length > 0 && !activeRequest && (
                     <Row
                         icon="archive"

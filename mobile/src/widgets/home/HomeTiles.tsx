@@ -1,102 +1,60 @@
-import { MoodFace } from '@entities/check-in/MoodFace';
-import { getMoodKey, MOODS } from '@entities/check-in/moods';
 import { getAssessmentExpiry } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
 import { useAssessmentSummary } from '@shared/hooks/assessment/use-assessment-summary';
-import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { useOwnTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
 import { useMe } from '@shared/hooks/session';
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
-import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
-import { Card, FadeIn, Icon, SpringPressable, Text, type IconName } from '@shared/ui';
+import { Card, FadeIn, Icon, Text, type IconName } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const QUESTIONS_PER_MINUTE = 5;
 
-function CheckInTile({ lastCheckInAt }: { lastCheckInAt: string | null }) {
-    const { t } = useTranslation(['home', 'checkIn']);
-    const navigation = useNavigation();
-    const { getDate, formatTime } = useCheckInDates(useOwnTimeZone());
-    const now = useCurrentTime();
-    const title = t('checkIn:title');
-    const caption =
-        lastCheckInAt && getDate(lastCheckInAt) === getDate(now)
-            ? t('checkedInAt', { time: formatTime(lastCheckInAt) })
-            : t('checkIn:question');
-
-    return (
-        <FadeIn>
-            <Card
-                tone="inverse"
-                label={`${title} ${caption}`}
-                onPress={() => navigation.navigate('CheckIn', { source: 'manual' })}
-                className="items-center gap-0.5 pb-5 pt-[4.5rem]"
-            >
-                <Text variant="header" tone="inverse" className="text-center font-bold">
-                    {title}
-                </Text>
-                <Text variant="caption" tone="mutedInverse" className="text-center">
-                    {caption}
-                </Text>
-            </Card>
-            {/* A screen reader cannot reach a button inside another, so the faces are siblings of the tile. */}
-            <View className="absolute top-4 flex-row self-center">
-                {MOODS.map(mood => (
-                    <SpringPressable
-                        key={mood}
-                        label={t('checkIn:moodShortcut', { mood: t(`checkIn:${getMoodKey(mood)}`) })}
-                        onPress={() => navigation.navigate('CheckIn', { source: 'manual', mood })}
-                        className="size-[3.25rem] items-center justify-center"
-                    >
-                        <MoodFace mood={mood} size={40} colour="background" />
-                    </SpringPressable>
-                ))}
-            </View>
-        </FadeIn>
-    );
-}
-
-interface HalfWidthTileProps {
+interface TileProps {
     index: number;
     icon: IconName;
     title: string;
     caption: string;
     /** Outlines the tile, for one that needs no attention. */
     isMuted?: boolean;
+    /** Puts the icon beside the text. */
+    isFullWidth?: boolean;
     onPress: () => void;
 }
 
-function HalfWidthTile({ index, icon, title, caption, isMuted = false, onPress }: HalfWidthTileProps) {
+function Tile({ index, icon, title, caption, isMuted = false, isFullWidth = false, onPress }: TileProps) {
     const isLargeText = useIsLargeText();
+    const tone = isMuted ? 'muted' : 'default';
+    const textClassName = isFullWidth ? undefined : 'text-center';
     return (
-        <FadeIn
-            index={index}
-            className={mergeClassNames('min-w-[8rem] grow', isLargeText ? 'basis-full' : 'basis-2/5')}
-        >
+        <FadeIn index={index} className="flex-1">
             <Card
                 label={`${title} ${caption}`}
                 onPress={onPress}
                 containerClassName="grow"
                 tone={isMuted ? 'surface' : 'card'}
-                className={mergeClassNames('items-center gap-1 px-3 py-4.5', isMuted && 'border border-muted')}
+                className={mergeClassNames(
+                    isFullWidth ? 'flex-row items-center gap-4' : 'items-center gap-2.5 px-3',
+                    isMuted && 'border border-muted'
+                )}
             >
-                <Icon name={icon} size={34} tone={isMuted ? 'muted' : 'default'} />
-                <Text variant="title" tone={isMuted ? 'muted' : 'default'} className="pt-1.5 text-center">
-                    {title}
-                </Text>
-                <Text variant="caption" tone="muted" className="text-center">
-                    {caption}
-                </Text>
+                {!isLargeText && <Icon name={icon} size={34} tone={tone} />}
+                <View className={isFullWidth ? 'flex-1' : 'gap-1 self-stretch'}>
+                    <Text variant="title" tone={tone} className={textClassName}>
+                        {title}
+                    </Text>
+                    <Text variant="caption" tone="muted" className={textClassName}>
+                        {isFullWidth ? caption.replace('\n', ' ') : caption}
+                    </Text>
+                </View>
             </Card>
         </FadeIn>
     );
 }
 
-function AssessmentTile() {
+export function AssessmentTile({ isFullWidth }: { isFullWidth: boolean }) {
     const { t } = useTranslation('home');
     const navigation = useNavigation();
     const { formatDate } = useFormatters();
@@ -116,8 +74,9 @@ function AssessmentTile() {
     }
 
     return (
-        <HalfWidthTile
+        <Tile
             index={2}
+            isFullWidth={isFullWidth}
             icon={expiresAt ? 'check-circle' : 'clipboard'}
             title={t(hasDraft ? 'assessment.continue' : 'assessment.start')}
             caption={getCaption()}
@@ -127,23 +86,35 @@ function AssessmentTile() {
     );
 }
 
-export function HomeTiles({ lastCheckInAt }: { lastCheckInAt: string | null }) {
+export function SupportTile() {
     const { t } = useTranslation(['home', 'support']);
     const navigation = useNavigation();
-
     return (
-        <>
-            <CheckInTile lastCheckInAt={lastCheckInAt} />
-            <View className="flex-row flex-wrap gap-3">
-                <HalfWidthTile
-                    index={1}
-                    icon="life-buoy"
-                    title={t('support:title')}
-                    caption={t('supportCaption')}
-                    onPress={() => navigation.navigate('SupportForm')}
-                />
-                <AssessmentTile />
-            </View>
-        </>
+        <Tile
+            index={1}
+            icon="life-buoy"
+            title={t('support:title')}
+            caption={t('supportCaption')}
+            onPress={() => navigation.navigate('SupportForm')}
+        />
+    );
+}
+
+/** Replaces `SupportTile` in a short window. Its outline separates it from the cards that scroll behind it. */
+export function SupportButton() {
+    const { t } = useTranslation('support');
+    const navigation = useNavigation();
+    return (
+        <Card
+            tone="surface"
+            label={t('title')}
+            onPress={() => navigation.navigate('SupportForm')}
+            className="min-h-14 flex-row items-center justify-center gap-2.5 rounded-[28px] border-2 border-foreground py-2"
+        >
+            <Icon name="life-buoy" size={24} />
+            <Text variant="title" className="shrink">
+                {t('title')}
+            </Text>
+        </Card>
     );
 }

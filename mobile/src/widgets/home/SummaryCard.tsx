@@ -5,13 +5,13 @@ import { View } from 'react-native';
 interface SummaryCardProps {
     title: string;
     caption: string;
-    badges: ReactNode;
+    badges?: ReactNode;
     /** The text of `badges`, for the accessible name. */
-    badgeLabels: string[];
+    badgeLabels?: string[];
     onPress: () => void;
 }
 
-export function SummaryCard({ title, caption, badges, badgeLabels, onPress }: SummaryCardProps) {
+export function SummaryCard({ title, caption, badges, badgeLabels = [], onPress }: SummaryCardProps) {
     return (
         <Card label={[title, caption, ...badgeLabels].join(' ')} onPress={onPress} className="flex-row items-center">
             <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
@@ -21,7 +21,7 @@ export function SummaryCard({ title, caption, badges, badgeLabels, onPress }: Su
                         {caption}
                     </Text>
                 </View>
-                <View className="shrink flex-row flex-wrap gap-2">{badges}</View>
+                {badges ? <View className="shrink flex-row flex-wrap gap-2">{badges}</View> : null}
             </View>
             <Icon name="chevron-right" tone="muted" />
         </Card>

@@ -38,7 +38,7 @@ function NextStep({ assessment, item }: { assessment: AssessmentDetail; item: Ri
             }
             className="min-h-11 flex-row items-center gap-2 rounded-input bg-background px-3.5 py-2.5"
         >
-            <Text variant={item ? 'label' : 'caption'} numberOfLines={item && 3} className="flex-1">
+            <Text variant={item ? 'label' : 'caption'} numberOfLines={item && 2} className="flex-1">
                 {label}
             </Text>
             <Icon name="arrow-right" size={18} />
@@ -99,14 +99,22 @@ function ProgressCard({ assessment, isDue }: { assessment: AssessmentDetail; isD
 }
 
 export function WorkplaceCard() {
-    const { t } = useTranslation('home');
+    const { t } = useTranslation(['home', 'common']);
     const navigation = useNavigation();
     const { isLoading } = useAssessmentSummary();
     const { query, assessment, dueReason } = useLatestAssessment();
     const isDue = useIsDueVisible(dueReason);
     if (assessment) return <ProgressCard assessment={assessment} isDue={isDue} />;
     if (isLoading) return <Skeleton className="h-20" />;
-    if (query.data === undefined) return null;
+    if (query.data === undefined) {
+        return (
+            <SummaryCard
+                title={t('workplace.title')}
+                caption={t('common:states.errorTitle')}
+                onPress={() => navigation.navigate('RiskAssessment')}
+            />
+        );
+    }
 
     return (
         <SummaryCard
