@@ -1,6 +1,8 @@
 import { apiRoutes } from '@nookwell/contract';
 import { pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
+import { SMALL_VIEWPORT } from './support/home.ts';
+import { createCheckIn } from './support/wellbeing.ts';
 
 /** Returns the track's `[x, y]` for `mood`. The slider has no role, so `x` is that of the mood's radio button. */
 async function getTrackCoordinates(page, mood) {
@@ -56,4 +58,32 @@ test('a check-in takes two taps, from Home back to Home', async ({ openApp, empl
     await expect(page.getByRole('button', { name: /^Check-In You checked in at/ })).toBeVisible();
     expect((await employee.callApi(apiRoutes.listCheckIns)).items).toMatchObject([{ mood: 4 }]);
     expect(await page.evaluate(() => window.tapCount)).toBe(2);
+});
+
+test('states the rule for low days without a scroll at 320 × 568', async ({ openApp, employee }) => {
+    const page = await openApp(employee, { viewport: SMALL_VIEWPORT });
+
+    await pressExactButton(page, 'Mood: Low');
+
+    await expect(page.getByText(/^After three low days/)).toBeInViewport({ ratio: 1 });
+});
+
+test('offers support after a low mood without a scroll at 320 × 568', async ({ openApp, employee }) => {
+    const page = await openApp(employee, { viewport: SMALL_VIEWPORT });
+    await page.context().setOffline(true);
+
+    await pressButtons(page, 'Mood: Low', /^Check in$/);
+
+    await expect(page.getByText('Queued', { exact: true })).toBeVisible();
+    await expect(page.getByRole('button', { name: 'I need support' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a day of the calendar is at least 44 × 44 in a window of 320', async ({ openApp, employee }) => {
+    await createCheckIn(employee);
+    const page = await openApp(employee, { viewport: SMALL_VIEWPORT });
+    await pressButtons(page, /^Your week/);
+
+    const { width, height } = await page.getByRole('button', { name: /^\d+ \w+: Good$/ }).boundingBox();
+
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
 });

@@ -3,6 +3,7 @@ import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { pressButtons, pressExactButton } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { SMALL_VIEWPORT } from '../support/home.ts';
 import { failRoute } from '../support/network.ts';
 import { createPastCheckIns } from '../support/signals.ts';
 import { submitCheckIn } from '../support/wellbeing.ts';
@@ -34,6 +35,7 @@ test('check-in form and confirmation', async ({ employee, openApp }) => {
     await page.getByRole('radio', { name: 'Good' }).click();
     await page.getByRole('radio', { name: 'Yes' }).click();
     await captureScreen(page, 'check-in/form-filled');
+    await captureScreen(page, 'check-in/form-small', { height: SMALL_VIEWPORT.height });
 
     await page.getByRole('button', { name: 'Check in', exact: true }).click();
     await expect(page.getByText('Sent', { exact: true })).toBeVisible();
@@ -46,12 +48,11 @@ test('low mood without a connection', async ({ employee, openApp }) => {
     await submitCheckIn(page, 'Low');
     await expect(page.getByText('Queued', { exact: true })).toBeVisible();
     await captureScreen(page, 'check-in/queued-flagged');
+    await captureScreen(page, 'check-in/queued-flagged-small', { height: SMALL_VIEWPORT.height });
 });
 
 test('not working safely', async ({ employee, openApp }) => {
     const page = await openApp(employee);
-    await page.getByRole('button', { name: /^Your week/ }).waitFor();
-    await captureScreen(page, 'check-in/home-tile');
     await pressButtons(page, 'Mood: Okay');
     await page.getByRole('radio', { name: 'No', exact: true }).click();
     await pressExactButton(page, 'Check in');
@@ -90,6 +91,15 @@ test('history', async ({ seededOrganisation, openApp }) => {
     await pressButtons(page, 'Previous month');
     await expect(page.getByRole('heading', { name: 'Mood over the month' })).toBeVisible();
     await captureScreen(page, 'check-in/history');
+});
+
+test('history with a queued check-in, after a failed load', async ({ employee, openApp }) => {
+    const page = await openApp(employee, { beforeLoad: page => failRoute(page, apiRoutes.listCheckIns) });
+    await failRoute(page, apiRoutes.createCheckIn);
+    await submitCheckIn(page, 'Good');
+    await openHistory(page);
+    await expect(page.getByRole('heading', { name: 'Waiting to send' })).toBeVisible();
+    await captureScreen(page, 'check-in/history-queued');
 });
 
 test('empty history', async ({ employee, openApp }) => {

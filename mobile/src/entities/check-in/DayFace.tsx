@@ -5,42 +5,36 @@ import { View } from 'react-native';
 
 import { MoodFace } from './MoodFace';
 
-const FACE_SIZE = 32;
+const FACE_SIZE = 36;
 
 interface DayFaceProps {
     date: string;
-    /** `null` is a day without a check-in, and `undefined` one that is in the future or not loaded. */
-    mood: number | null | undefined;
+    /** `null` is a day without a check-in. */
+    mood: number | null;
     isToday: boolean;
+    hasNote?: boolean;
     /** For an administrator. A person's own low days look like their others. */
     marksLowMood?: boolean;
 }
 
 /** One cell of a calendar. Decorative: the caller labels it. */
-export function DayFace({ date, mood, isToday, marksLowMood = false }: DayFaceProps) {
-    const isMarked = marksLowMood && typeof mood === 'number' && mood <= MAX_FLAGGED_MOOD;
-    const moodColour = isMarked ? 'warning' : 'foreground';
+export function DayFace({ date, mood, isToday, hasNote = false, marksLowMood = false }: DayFaceProps) {
+    const isMarked = marksLowMood && mood !== null && mood <= MAX_FLAGGED_MOOD;
     return (
-        <View aria-hidden className="items-center gap-1">
+        <View aria-hidden className="items-center gap-0.5">
             <View className={mergeClassNames('min-w-6 items-center rounded-full px-1', isToday && 'bg-foreground')}>
                 <Text variant="footnote" tone={isToday ? 'inverse' : 'muted'} numberOfLines={1}>
                     {Number(date.slice(-2))}
                 </Text>
             </View>
-            <View
-                className={mergeClassNames(
-                    'size-8 rounded-full',
-                    isMarked && 'bg-warning-surface',
-                    mood === undefined && 'bg-muted opacity-40'
+            <View className={mergeClassNames('size-9 rounded-full', isMarked && 'bg-warning-surface')}>
+                {mood === null ? (
+                    <View className="m-0.5 flex-1 rounded-full bg-muted opacity-50" />
+                ) : (
+                    <MoodFace mood={mood} size={FACE_SIZE} colour={isMarked ? 'warning' : 'foreground'} />
                 )}
-            >
-                {mood !== undefined && (
-                    <MoodFace
-                        mood={mood}
-                        size={FACE_SIZE}
-                        strokeWidth={mood === null ? 0.8 : 1.6}
-                        colour={mood === null ? 'mutedForeground' : moodColour}
-                    />
+                {hasNote && (
+                    <View className="absolute right-0 top-0 size-3 rounded-full border-2 border-background bg-foreground" />
                 )}
             </View>
         </View>

@@ -50,14 +50,14 @@ export function CheckInForm({ initialValues, onSubmit }: CheckInFormProps) {
             <Text variant="heading" className="pt-2 text-center">
                 {t('question')}
             </Text>
-            <Text variant="footnote" tone="muted" className="-mt-1 px-1 text-center">
-                {t('form.rule')}
-            </Text>
             <Controller
                 control={control}
                 name="mood"
                 render={({ field }) => <MoodPicker value={field.value} onChange={field.onChange} />}
             />
+            <Text variant="footnote" tone="muted" className="px-1 pb-1 text-center">
+                {t('form.rule')}
+            </Text>
             <View className="gap-2">
                 <Text variant="strong">{t('form.workingSafely')}</Text>
                 <Controller

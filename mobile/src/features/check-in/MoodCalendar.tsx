@@ -4,8 +4,7 @@ import { ISO_WEEKDAYS } from '@shared/constants/weekdays';
 import type { CheckInEntry } from '@shared/hooks/check-in/use-check-ins';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { getMonth, getNextMonth, getPreviousMonth, listMonthWeeks } from '@shared/lib/calendar-month';
-import { mergeClassNames } from '@shared/lib/merge-class-names';
-import { Card, IconButton, SpringPressable, Text } from '@shared/ui';
+import { IconButton, SpringPressable, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,8 +13,6 @@ interface MoodCalendarProps {
     today: string;
     /** Each day's check-ins, newest first. */
     checkInsByDate: ReadonlyMap<string, readonly CheckInEntry[]>;
-    /** The date of the earliest loaded check-in. An earlier day is left blank. */
-    earliestDate: string;
     hasPreviousMonth: boolean;
     onChangeMonth: (month: string) => void;
     onOpenDay: (date: string) => void;
@@ -26,7 +23,6 @@ export function MoodCalendar({
     month,
     today,
     checkInsByDate,
-    earliestDate,
     hasPreviousMonth,
     onChangeMonth,
     onOpenDay,
@@ -37,50 +33,44 @@ export function MoodCalendar({
     function renderDay(date: string) {
         if (getMonth(date) !== month) return null;
         const checkIns = checkInsByDate.get(date) ?? [];
-        const mood = checkIns[0]?.mood;
-        if (mood === undefined) {
-            const isKnown = date > earliestDate && date <= today;
-            return <DayFace date={date} mood={isKnown ? null : undefined} isToday={date === today} />;
-        }
-
+        const mood = checkIns[0]?.mood ?? null;
         const hasNote = checkIns.some(checkIn => checkIn.note);
+        const face = <DayFace date={date} mood={mood} isToday={date === today} hasNote={hasNote} />;
+        if (mood === null) return face;
+
         const labels = [`${formatDate(date)}: ${t(getMoodKey(mood))}`, hasNote && t('history.hasNote')];
         return (
-            <SpringPressable
-                label={labels.filter(Boolean).join(', ')}
-                onPress={() => onOpenDay(date)}
-                className="items-center gap-1"
-            >
-                <DayFace date={date} mood={mood} isToday={date === today} />
-                <View className={mergeClassNames('size-1.5 rounded-full', hasNote && 'bg-foreground')} />
+            <SpringPressable label={labels.filter(Boolean).join(', ')} onPress={() => onOpenDay(date)}>
+                {face}
             </SpringPressable>
         );
     }
 
+    // The grid extends into the gutters, so that each of its seven columns is 44 wide in a window of 320.
     return (
-        <Card className="gap-1 px-1 pb-3 pt-3">
-            <View className="flex-row items-center gap-2 px-2 pb-2">
+        <View className="-mx-2.5 gap-2 pb-2">
+            <View className="flex-row items-center pl-3.5">
+                <Text variant="header" role="heading" aria-live="polite" className="flex-1 font-bold">
+                    {formatMonth(month)}
+                </Text>
                 <IconButton
                     isRepeatable
-                    variant="surface"
+                    variant="ghost"
                     icon="chevron-left"
                     label={t('history.previousMonth')}
                     disabled={!hasPreviousMonth}
                     onPress={() => onChangeMonth(getPreviousMonth(month))}
                 />
-                <Text variant="title" role="heading" aria-live="polite" className="flex-1 text-center">
-                    {formatMonth(month)}
-                </Text>
                 <IconButton
                     isRepeatable
-                    variant="surface"
+                    variant="ghost"
                     icon="chevron-right"
                     label={t('history.nextMonth')}
                     disabled={month >= getMonth(today)}
                     onPress={() => onChangeMonth(getNextMonth(month))}
                 />
             </View>
-            <View aria-hidden className="flex-row pb-1">
+            <View aria-hidden className="flex-row">
                 {ISO_WEEKDAYS.map(weekday => (
                     <Text key={weekday} variant="footnote" numberOfLines={1} className="flex-1 text-center font-bold">
                         {formatWeekday(weekday).slice(0, 2)}
@@ -88,7 +78,7 @@ export function MoodCalendar({
                 ))}
             </View>
             {listMonthWeeks(month).map(dates => (
-                <View key={dates[0]} className="min-h-16 flex-row">
+                <View key={dates[0]} className="flex-row">
                     {dates.map(date => (
                         <View key={date} className="flex-1">
                             {renderDay(date)}
@@ -96,6 +86,6 @@ export function MoodCalendar({
                     ))}
                 </View>
             ))}
-        </Card>
+        </View>
     );
 }

@@ -1,6 +1,7 @@
 import { MoodFace } from '@entities/check-in/MoodFace';
 import { getMoodKey, MOODS } from '@entities/check-in/moods';
 import { Slider } from '@miblanchard/react-native-slider';
+import { useIsShortWindow } from '@shared/hooks/theme/use-is-short-window';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 import { triggerSelectionHaptic } from '@shared/lib/haptics';
 import { SpringPressable, Text } from '@shared/ui';
@@ -20,6 +21,7 @@ interface MoodPickerProps {
 export function MoodPicker({ value, onChange }: MoodPickerProps) {
     const { t } = useTranslation('checkIn');
     const { colours } = useTheme();
+    const faceSize = useIsShortWindow() ? 88 : 120;
     const hasValue = value !== undefined;
 
     function handleSlide([mood]: number[]) {
@@ -33,7 +35,7 @@ export function MoodPicker({ value, onChange }: MoodPickerProps) {
             <View className="items-center gap-2 pb-2">
                 <MoodFace
                     mood={value ?? null}
-                    size={120}
+                    size={faceSize}
                     strokeWidth={3}
                     colour={hasValue ? 'foreground' : 'mutedForeground'}
                 />

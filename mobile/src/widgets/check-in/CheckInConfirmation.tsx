@@ -3,6 +3,7 @@ import { SupportOffer } from '@features/check-in/SupportOffer';
 import { isCheckInFlagged } from '@nookwell/contract';
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
+import { useIsShortWindow } from '@shared/hooks/theme/use-is-short-window';
 import { useAnnouncement } from '@shared/lib/accessibility';
 import { getDeliveryStatus, getRejectionError, type QueueItem } from '@shared/lib/offline-queue/queue-item';
 import { Banner, Button, EmptyState, Screen, SuccessState, Text } from '@shared/ui';
@@ -13,14 +14,15 @@ import { View } from 'react-native';
 
 const AUTO_CLOSE_DELAY_MS = 2500;
 
-/** Replaces the success tick after a flagged check-in. */
+/** Replaces the success tick after a flagged check-in. A short window omits the drawing, to show the offer of help. */
 function FlaggedState({ isSafe, children }: { isSafe: boolean; children: ReactNode }) {
     const { t } = useTranslation('checkIn');
     const title = t(isSafe ? 'confirmation.lowTitle' : 'confirmation.notSafeTitle');
+    const isShortWindow = useIsShortWindow();
     useAnnouncement(title);
     return (
         <View className="gap-2 pb-2">
-            <Illustration name="support" height={110} />
+            {!isShortWindow && <Illustration name="support" height={110} />}
             <Text variant="subheading" className="pt-2 text-center">
                 {title}
             </Text>

@@ -57,7 +57,7 @@ export function CheckInHistory() {
     const navigation = useNavigation();
     const { formatDate, formatWeekday } = useFormatters();
     const zoneCaption = useCheckInDates(useOwnTimeZone()).getZoneCaption(useCurrentTime());
-    const { query, checkIns, isComplete, moodPoints, hasLowWeek, setMonth, ...calendar } = useCheckInMonth();
+    const { query, checkIns, isComplete, trendPoints, hasLowWeek, setMonth, ...calendar } = useCheckInMonth();
     const [openDate, setOpenDate] = useState<string | null>(null);
     const hasCheckIns = checkIns.length > 0;
     const openCheckIn = () => navigation.navigate('CheckIn', { source: 'manual' });
@@ -70,7 +70,7 @@ export function CheckInHistory() {
                 checkIns={checkIns.filter(checkIn => checkIn.deliveryStatus === 'queued')}
             />
             <MoodCalendar {...calendar} onChangeMonth={setMonth} onOpenDay={setOpenDate} />
-            {isComplete && <MoodChart points={moodPoints} />}
+            {isComplete && <MoodChart points={trendPoints} />}
             {!isComplete && !query.isError && <Skeleton className="h-48" />}
             {!isComplete && query.isError && (
                 <Hint icon="refresh-cw" text={t('history.incomplete')} onPress={query.refetch} />
@@ -89,9 +89,13 @@ export function CheckInHistory() {
             action={hasCheckIns ? { icon: 'plus', label: t('form.submit'), onPress: openCheckIn } : undefined}
             onRefresh={query.refetch}
         >
-            {/* Queued check-ins show without a response. */}
+            {/* Queued check-ins show without a response, and an incomplete month has its own error. */}
             <QueryView
-                query={{ ...query, data: hasCheckIns ? checkIns : query.data }}
+                query={{
+                    ...query,
+                    data: hasCheckIns ? checkIns : query.data,
+                    error: hasCheckIns && !isComplete ? null : query.error,
+                }}
                 skeleton={<Skeleton className="h-96" />}
             >
                 {() => content}

@@ -1,9 +1,10 @@
-import { getCalendarDate, isLowWeek, MAX_FLAGGED_MOOD } from '@nookwell/contract';
+import { addCalendarDays, getCalendarDate, isLowWeek, MAX_FLAGGED_MOOD } from '@nookwell/contract';
 import { useOwnTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
 import { useMe } from '@shared/hooks/session';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
-import { getMonth, getNextMonth } from '@shared/lib/calendar-month';
+import { getMonth } from '@shared/lib/calendar-month';
 import { getCheckInDate, getDailyMoods } from '@shared/lib/daily-moods';
+import { calculateMoodTrend, TREND_RADIUS_DAYS } from '@shared/lib/mood-trend';
 import { useMemo, useState } from 'react';
 
 import { useCheckIns, type CheckInEntry } from './use-check-ins';
@@ -24,7 +25,8 @@ export function useCheckInMonth() {
     // Null follows the current month.
     const [selectedMonth, setMonth] = useState<string | null>(null);
     const month = selectedMonth ?? getMonth(today);
-    const { query, checkIns, isComplete } = useCheckIns(month);
+    const trendStartDate = addCalendarDays(month, -TREND_RADIUS_DAYS);
+    const { query, checkIns, isComplete } = useCheckIns(trendStartDate);
 
     const checkInsByDate = useMemo(() => groupByDate(checkIns, timezone), [checkIns, timezone]);
     const dates = [...checkInsByDate.keys()];
@@ -39,11 +41,8 @@ export function useCheckInMonth() {
         today,
         month,
         setMonth,
-        earliestDate,
         hasPreviousMonth: earliestDate < month || query.hasNextPage,
-        moodPoints: [...getDailyMoods(checkIns, month, timezone)]
-            .filter(([date]) => date < getNextMonth(month))
-            .reverse(),
+        trendPoints: calculateMoodTrend(getDailyMoods(checkIns, trendStartDate, timezone), month),
         hasLowWeek: isLowWeek(lowDates, today),
     };
 }
