@@ -10,13 +10,14 @@ export class OffsetClock implements Clock {
         return new Date(Date.now() + this.#offsetMs);
     }
 
-    /** Runs `action` with the clock set back by `duration`. */
+    /** Runs `action` with the clock set back by `duration`. Nested calls add up. */
     async runInPast<Result>(duration: Duration, action: () => Promise<Result>): Promise<Result> {
-        this.#offsetMs = -milliseconds(duration);
+        const previousOffsetMs = this.#offsetMs;
+        this.#offsetMs -= milliseconds(duration);
         try {
             return await action();
         } finally {
-            this.#offsetMs = 0;
+            this.#offsetMs = previousOffsetMs;
         }
     }
 }

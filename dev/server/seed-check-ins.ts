@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { apiRoutes } from '@nookwell/contract';
-import { isWeekend } from 'date-fns/isWeekend';
-import { subDays } from 'date-fns/subDays';
-import { subMinutes } from 'date-fns/subMinutes';
+import { addCalendarDays, apiRoutes, getCalendarDate, getIsoWeekday, getZonedInstant } from '@nookwell/contract';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { Member } from './api-client.ts';
 import { getSeededFraction, selectSeededItem } from './seeded-random.ts';
 
+export const CHECK_IN_SCHEDULE = { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5] };
+
+const MAX_RESPONSE_DELAY_MINUTES = 45;
 const RECENT_DAY_COUNT = 14;
 /** The index of the employee whose low week appears under "May need support". */
 const LOW_WEEK_EMPLOYEE_INDEX = 6;
@@ -32,19 +33,22 @@ function getCheckInProbability(employeeIndex: number, ageDays: number): number {
 }
 
 /** Returns undefined for a day without a check-in. */
-function getMood(employeeIndex: number, ageDays: number): number | undefined {
+function getMood(employeeIndex: number, ageDays: number, date: string): number | undefined {
     const lowMood = employeeIndex === LOW_WEEK_EMPLOYEE_INDEX ? LOW_WEEK_MOODS_BY_AGE_DAYS[ageDays] : undefined;
     if (lowMood) return lowMood;
-    if (ageDays > 0 && isWeekend(subDays(new Date(), ageDays))) return undefined;
+    if (ageDays > 0 && !CHECK_IN_SCHEDULE.weekdays.includes(getIsoWeekday(date))) return undefined;
     if (getSeededFraction('day', employeeIndex, ageDays) > getCheckInProbability(employeeIndex, ageDays))
         return undefined;
     const moods = MOOD_DISTRIBUTIONS[employeeIndex % MOOD_DISTRIBUTIONS.length]!;
     return selectSeededItem(moods, 'mood', employeeIndex, ageDays);
 }
 
-export async function seedCheckIns(employee: Member, employeeIndex: number, dayCount: number): Promise<void> {
+/** Each check-in follows its day's prompt. The server caps the time of today's at `now`. */
+export async function seedCheckIns(employee: Member, employeeIndex: number, dayCount: number, now: Date) {
+    const { timezone } = (await employee.callApi(apiRoutes.getMe)).organisation!.checkInSchedule;
     for (let ageDays = dayCount; ageDays >= 0; ageDays -= 1) {
-        const mood = getMood(employeeIndex, ageDays);
+        const date = addCalendarDays(getCalendarDate(now, timezone), -ageDays);
+        const mood = getMood(employeeIndex, ageDays, date);
         if (mood === undefined) continue;
         const keys = [employeeIndex, ageDays];
         const hasNote = mood <= 2 || getSeededFraction('note', ...keys) < 0.25;
@@ -55,9 +59,9 @@ export async function seedCheckIns(employee: Member, employeeIndex: number, dayC
                 mood,
                 workingSafely: employeeIndex !== UNSAFE_EMPLOYEE_INDEX || ageDays > 3,
                 note: hasNote ? selectSeededItem(NOTES_BY_MOOD[mood]!, 'text', ...keys) : null,
-                createdAt: subMinutes(
-                    subDays(new Date(), ageDays),
-                    getSeededFraction('time', ...keys) * 30
+                createdAt: addMinutes(
+                    getZonedInstant(date, CHECK_IN_SCHEDULE.time, timezone),
+                    getSeededFraction('time', ...keys) * MAX_RESPONSE_DELAY_MINUTES
                 ).toISOString(),
             },
         });

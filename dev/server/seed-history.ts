@@ -23,5 +23,7 @@ export async function seedHistory(administrator: Member, employees: Member[], cl
     }
     await seedIncidents(administrator, employees, clock);
     await seedSupportRequests(administrator, employees, clock);
-    await Promise.all(activeEmployees.map((employee, index) => seedCheckIns(employee, index, HISTORY_DAY_COUNT)));
+    await Promise.all(
+        activeEmployees.map((employee, index) => seedCheckIns(employee, index, HISTORY_DAY_COUNT, clock.now()))
+    );
 }

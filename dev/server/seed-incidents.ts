@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { apiRoutes, type IncidentInput } from '@nookwell/contract';
-import { subDays } from 'date-fns/subDays';
 import type { Member } from './api-client.ts';
 import type { OffsetClock } from './offset-clock.ts';
 
@@ -33,10 +32,9 @@ const INCIDENTS: SeededIncident[] = [
 
 export async function seedIncidents(administrator: Member, employees: Member[], clock: OffsetClock) {
     for (const { employeeIndex, ageDays, followUp, ...report } of INCIDENTS) {
-        const occurredAt = subDays(new Date(), ageDays).toISOString();
         await clock.runInPast({ days: ageDays }, async () => {
             const { id, version } = await employees[employeeIndex]!.callApi(apiRoutes.createIncident, {
-                body: { localId: randomUUID(), occurredAt, ...report },
+                body: { localId: randomUUID(), occurredAt: clock.now().toISOString(), ...report },
             });
             if (!followUp) return;
             await administrator.callApi(apiRoutes.updateIncident, { params: { id }, body: { ...followUp, version } });

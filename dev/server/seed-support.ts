@@ -17,10 +17,10 @@ const SUPPORT_REQUESTS: SeededSupportRequest[] = [
         ageMinutes: 1500,
         category: 'workload',
         urgency: 'normal',
-        message: 'Two projects have the same deadline. Could we talk this week?',
+        message: 'Two projects have the same deadline. Could we talk soon?',
         replies: [
-            'Of course, and thank you for saying so early. Would Thursday at 10:00 suit you?',
-            'Thursday is good, thank you.',
+            'Of course, and thank you for saying so early. Would Monday at 10:00 suit you?',
+            'Monday is good, thank you.',
             'Booked. Bring your list, and we will decide what can wait.',
         ],
         update: { status: 'acknowledged', adminNote: 'Call booked. Ask whether the second deadline can move.' },

@@ -2,6 +2,7 @@ import { apiRoutes } from '@nookwell/contract';
 import { addMember, createOrganisation, type Member } from './api-client.ts';
 import type { DevServer } from './dev-server.ts';
 import type { OffsetClock } from './offset-clock.ts';
+import { CHECK_IN_SCHEDULE } from './seed-check-ins.ts';
 import { HISTORY_DAY_COUNT, seedHistory } from './seed-history.ts';
 
 export const EMPLOYEE_COUNT = 30;
@@ -32,7 +33,7 @@ async function seedContent(owner: Member): Promise<void> {
         .organisation!;
     await owner.callApi(apiRoutes.importStarterSet);
     const organisation = await owner.callApi(apiRoutes.updateSchedule, {
-        body: { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: checkInSchedule.timezone, version },
+        body: { ...CHECK_IN_SCHEDULE, timezone: checkInSchedule.timezone, version },
     });
     await owner.callApi(apiRoutes.updateOrganisation, {
         body: {
