@@ -29,6 +29,7 @@ const EMAIL_PATTERN = new RegExp(`^${LOCAL_PART_PATTERN.source}@${DOMAIN_PATTERN
 
 /** `müller.example` and `xn--mller-kva.example` are one domain, which is stored as people read it. */
 function normaliseDomain(domain: string): string {
+    if (!/xn--|[^ -~]/.test(domain)) return domain;
     try {
         return punycode.toUnicode(domain).normalize('NFKC').toLowerCase();
     } catch {
