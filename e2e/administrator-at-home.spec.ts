@@ -65,7 +65,7 @@ test('a sole administrator signs off their own assessment', async ({ openApp, ow
     await pressButtons(page, /^Owner/, /^Sign off$/, 'Sign off anyway');
     await pressExactButton(page.getByRole('dialog'), 'Sign off');
 
-    await expect(page.getByText('Signed off by its author, as the only administrator.')).toBeVisible();
+    await expect(page.getByText('Signed off by its author, as the only reviewer.')).toBeVisible();
     await pressExactButton(page, 'Back');
     await expect(page.getByText('Nothing to review')).toBeVisible();
 });
