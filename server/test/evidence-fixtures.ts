@@ -1,12 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { apiRoutes } from '@nookwell/contract';
 import Papa from 'papaparse';
+import { extractText } from 'unpdf';
 import { addGuide, createAnswer, submitAnswers } from './assessment-fixtures.ts';
 import { createRollout } from './rollout-fixtures.ts';
 
 export async function downloadRows(client, route, query = {}) {
     const { text } = await client.requestRoute(route, { query });
     return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+}
+
+/** The text of all pages, on one line. */
+export async function extractPdfText({ bytes }) {
+    const { text } = await extractText(new Uint8Array(bytes), { mergePages: true });
+    return text.replace(/\s+/g, ' ');
+}
+
+export async function getReportText(client, { id }) {
+    return extractPdfText(await client.requestRoute(apiRoutes.downloadAssessmentReport, { params: { id } }));
 }
 
 /** An injury at 09:30 on 12 January 2027 in Madrid, unless `fields` says otherwise. */

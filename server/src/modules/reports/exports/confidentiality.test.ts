@@ -1,15 +1,10 @@
 import { apiRoutes } from '@nookwell/contract';
-import { extractText } from 'unpdf';
 import { describe, expect, it } from 'vitest';
 import { addQuestion, createAnswer, submitAnswers } from '../../../../test/assessment-fixtures.ts';
+import { getReportText } from '../../../../test/evidence-fixtures.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 
 const server = await startTestServer();
-
-async function getReportText(owner, assessment) {
-    const { bytes } = await owner.requestRoute(apiRoutes.downloadAssessmentReport, { params: assessment });
-    return (await extractText(new Uint8Array(bytes), { mergePages: true })).text;
-}
 
 async function getRisksText(owner) {
     return (await owner.requestRoute(apiRoutes.exportRisks)).text;

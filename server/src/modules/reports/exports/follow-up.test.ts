@@ -1,5 +1,4 @@
 import { apiRoutes } from '@nookwell/contract';
-import { extractText } from 'unpdf';
 import { expect, it } from 'vitest';
 import {
     createAnswer,
@@ -8,15 +7,10 @@ import {
     resolveRisk,
     submitAnswers,
 } from '../../../../test/assessment-fixtures.ts';
-import { downloadRows } from '../../../../test/evidence-fixtures.ts';
+import { downloadRows, getReportText } from '../../../../test/evidence-fixtures.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 
 const server = await startTestServer();
-
-async function getReportText(client, { id }) {
-    const { bytes } = await client.requestRoute(apiRoutes.downloadAssessmentReport, { params: { id } });
-    return (await extractText(new Uint8Array(bytes), { mergePages: true })).text.replace(/\s+/g, ' ');
-}
 
 it("gives an administrator's action and confirmation in the risks export and the PDF", async () => {
     const { owner, employee, assessment, riskItem: params } = await createOrganisationWithRisk(server);

@@ -1,5 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
-import { extractText, getDocumentProxy } from 'unpdf';
+import { getDocumentProxy } from 'unpdf';
 import { describe, expect, it } from 'vitest';
 import {
     addGuide,
@@ -11,6 +11,7 @@ import {
     resolveRisk,
     submitAnswers,
 } from '../../../../test/assessment-fixtures.ts';
+import { getReportText } from '../../../../test/evidence-fixtures.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import { PAGE } from './pdf/theme.ts';
 
@@ -19,11 +20,6 @@ const server = await startTestServer();
 async function downloadReport(client, { id }) {
     const { bytes } = await client.requestRoute(apiRoutes.downloadAssessmentReport, { params: { id } });
     return getDocumentProxy(new Uint8Array(bytes));
-}
-
-async function getReportText(client, assessment) {
-    const { text } = await extractText(await downloadReport(client, assessment), { mergePages: true });
-    return text.replace(/\s+/g, ' ');
 }
 
 async function completeAction({ employee, owner }, { id }, note, completionNote) {

@@ -1,6 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
 import { subDays } from 'date-fns/subDays';
-import { extractText } from 'unpdf';
 import { expect, it } from 'vitest';
 import {
     addQuestion,
@@ -9,7 +8,12 @@ import {
     resolveRisk,
     submitAnswers,
 } from '../../../../../test/assessment-fixtures.ts';
-import { createTeamsWithRecords, downloadRows, insertIncident } from '../../../../../test/evidence-fixtures.ts';
+import {
+    createTeamsWithRecords,
+    downloadRows,
+    extractPdfText,
+    insertIncident,
+} from '../../../../../test/evidence-fixtures.ts';
 import { startTestServer } from '../../../../../test/test-server.ts';
 
 const server = await startTestServer();
@@ -21,10 +25,7 @@ function requestSummary(client, query = {}) {
 }
 
 async function getSummaryText(client, query) {
-    const { text } = await extractText(new Uint8Array((await requestSummary(client, query)).bytes), {
-        mergePages: true,
-    });
-    return text.replace(/\s+/g, ' ');
+    return extractPdfText(await requestSummary(client, query));
 }
 
 function updateRisk({ id }, fields) {
@@ -36,10 +37,13 @@ async function addAction(employee, riskItem, fields) {
     await server.database.updateTable('actions').set(fields).where('id', '=', id).execute();
 }
 
-/** Adds to Sales an invite, an unassessed employee, and five with risks, actions and incidents in various states. */
+/**
+ * Adds to Sales an invite, an unassessed employee, five with risks, actions and incidents in various states, and a
+ * reopened risk with two actions.
+ */
 async function createBusyOrganisation() {
     const fixture = await createTeamsWithRecords(server);
-    const { owner, question, sales, addEmployee, createInvite } = fixture;
+    const { owner, question, sales, salesEmployee, addEmployee, createInvite } = fixture;
     await createInvite({ teamId: sales.id });
     await addEmployee({ teamId: sales.id });
     for (const [index, openDayCount] of [1, 2, 10, null, null].entries()) {
@@ -53,6 +57,12 @@ async function createBusyOrganisation() {
         await updateRisk(riskItem, { createdAt: subDays(server.clock.now(), openDayCount).toISOString() });
         await owner.callApi(apiRoutes.signOffAssessment, { params: assessment, body: {} });
     }
+    const { riskItem: params } = salesEmployee;
+    await addAction(salesEmployee, params, { completedAt: server.clock.now().toISOString() });
+    const { resolvedAt } = await resolveRisk(salesEmployee, params, 'Done');
+    await owner.callApi(apiRoutes.reopenRisk, { params, body: { resolvedAt, comment: 'Not yet' } });
+    const body = { instruction: 'Fit an alarm', assigneeId: owner.user.id, dueDate: '2027-01-20' };
+    await owner.callApi(apiRoutes.assignAction, { params, body });
     return fixture;
 }
 
@@ -60,7 +70,8 @@ it.each(['organisation', 'team'])("the %s's figures equal a recount of its sprea
     const { owner, sales } = await createBusyOrganisation();
     const query = { teamId: selection === 'team' ? sales.id : undefined };
     const people = (await downloadRows(owner, apiRoutes.exportPeople, query)).filter(row => row.Role === 'Employee');
-    const risks = await downloadRows(owner, apiRoutes.exportRisks, query);
+    const actions = await downloadRows(owner, apiRoutes.exportRisks, query);
+    const risks = actions.filter(row => row.Count === '1');
     const training = await downloadRows(owner, apiRoutes.exportTraining, query);
     const incidents = await downloadRows(owner, apiRoutes.exportIncidents, query);
     const countRows = (rows, column, value) => rows.filter(row => (value ? row[column] === value : row[column])).length;
@@ -80,8 +91,9 @@ it.each(['organisation', 'team'])("the %s's figures equal a recount of its sprea
         `Median days to close ${dayCounts.toSorted((first, second) => first - second)[1]}`,
         `Red ${redRisks.length} ${countRows(redRisks, 'Resolved')} ${countRows(redRisks, 'Status', 'Open')}`,
         `Desk ${risks.length} ${closedRisks.length} ${countRows(risks, 'Status', 'Open')}`,
-        `Actions open today ${countRows(risks, 'Help requested') - countRows(risks, 'Help completed')}`,
-        `Overdue today ${risks.filter(row => row['Help due'] && row['Help due'] < '2027-01-13' && !row['Help completed']).length}`,
+        `Actions completed ${countRows(actions, 'Help completed')}`,
+        `Actions open today ${countRows(actions, 'Help requested') - countRows(actions, 'Help completed')}`,
+        `Overdue today ${actions.filter(row => row['Help due'] && row['Help due'] < '2027-01-13' && !row['Help completed']).length}`,
         `Completions ${training.length}`,
         `Injuries ${countRows(incidents, 'Type', 'Injury')}`,
         `Near misses ${countRows(incidents, 'Type', 'Near miss')}`,

@@ -1,7 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { expect, it } from 'vitest';
-import { createRollout } from '../../../../test/rollout-fixtures.ts';
-import { startTestServer } from '../../../../test/test-server.ts';
+import { createRollout } from '../../../../../test/rollout-fixtures.ts';
+import { startTestServer } from '../../../../../test/test-server.ts';
 
 const server = await startTestServer();
 

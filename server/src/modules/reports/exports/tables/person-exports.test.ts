@@ -1,5 +1,4 @@
 import { apiRoutes } from '@nookwell/contract';
-import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import {
     addGuide,
@@ -10,15 +9,11 @@ import {
     listAuditEvents,
     resolveRisk,
     submitAnswers,
-} from '../../../../test/assessment-fixtures.ts';
-import { startTestServer } from '../../../../test/test-server.ts';
+} from '../../../../../test/assessment-fixtures.ts';
+import { downloadRows } from '../../../../../test/evidence-fixtures.ts';
+import { startTestServer } from '../../../../../test/test-server.ts';
 
 const server = await startTestServer();
-
-async function downloadRows(client, route) {
-    const { text } = await client.requestRoute(route);
-    return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
-}
 
 async function createOrganisationWithPeople(personCount) {
     const { owner, organisation } = await server.createOrganisation();
