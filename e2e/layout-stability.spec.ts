@@ -1,6 +1,7 @@
 import { pressButtons } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { saveDisplayName, SMALL_VIEWPORT } from './support/home.ts';
+import { showOutboxToast } from './support/layout.ts';
 
 const getScrollView = page => page.locator('div[tabindex="0"]:not([role])').filter({ visible: true }).last();
 
@@ -44,6 +45,20 @@ for (const fontScale of [1, 2]) {
         });
     });
 }
+
+test('a toast under the body does not move centred content', async ({ openApp, employee }) => {
+    const page = await openApp(employee);
+    const { restoreRoute, expireToast } = await showOutboxToast(page);
+    await restoreRoute();
+    const emptyHeading = page.getByRole('heading', { name: 'Everything is sent' });
+    await emptyHeading.hover();
+    const expectedBox = await emptyHeading.boundingBox();
+
+    await expireToast();
+
+    await expect(page.getByRole('status')).toBeHidden();
+    expect(await emptyHeading.boundingBox()).toEqual(expectedBox);
+});
 
 test('the sign-in field and its button are visible at 320 × 568 in German', async ({ openApp }) => {
     const page = await openApp(null, { viewport: SMALL_VIEWPORT, locale: 'de-DE' });

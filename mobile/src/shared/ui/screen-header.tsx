@@ -7,7 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { Toast, useToast } from './toast';
+import { HeaderToast, useToast } from './toast';
 
 export interface ScreenHeaderProps {
     title?: string;
@@ -78,8 +78,8 @@ export function ScreenHeader({ title, leading, onLeadingPress, action }: ScreenH
                             </Text>
                         ) : null}
                         {toast && (
-                            <View className="absolute -bottom-1 -top-1 inset-x-0 justify-center">
-                                <Toast {...toast} isCompact />
+                            <View className="absolute inset-0 justify-center">
+                                <HeaderToast {...toast} />
                             </View>
                         )}
                     </View>
