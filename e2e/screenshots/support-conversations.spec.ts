@@ -1,6 +1,6 @@
 import { apiRoutes } from '@nookwell/contract';
 import { captureScreen } from '../support/capture-screen.ts';
-import { getTextbox, pressButtons, pressExactButton } from '../support/controls.ts';
+import { confirmDialog, getTextbox, pressButtons, pressExactButton } from '../support/controls.ts';
 import { closeRequest, createReply, sendAuthorReply, sendReaderReply } from '../support/conversations.ts';
 import { test } from '../support/fixtures.ts';
 import { createSupportRequest, fillUrgentRequest } from '../support/wellbeing.ts';
@@ -12,7 +12,6 @@ async function createConversation(employee, reader) {
         callbackPhone: '07700 900123',
         isMailEnabled: false,
         countryCode: 'GB',
-        isMailEnabled: false,
     });
     await createReply(
         reader,
@@ -90,9 +89,6 @@ test("the reader's conversation", async ({ employee, addMember, openApp }) => {
     await getTextbox(page, 'Your message').waitFor();
     await captureScreen(page, 'support/reader-reply-sheet');
     await pressExactButton(page.getByRole('dialog'), 'Close');
-    await pressButtons(page, 'Add a note');
-    await captureScreen(page, 'support/reader-note-sheet');
-    await pressExactButton(page.getByRole('dialog'), 'Close');
 
     await page.context().setOffline(true);
     await sendReaderReply(page, 'I will ring at half past three.');
@@ -100,6 +96,28 @@ test("the reader's conversation", async ({ employee, addMember, openApp }) => {
     await page.context().setOffline(false);
     await page.getByRole('button', { name: 'Save as a private note' }).waitFor();
     await captureScreen(page, 'support/reader-reply-rejected', { height: 1500 });
+});
+
+test('a message that arrives before the closure', async ({ owner, employee, openApp }) => {
+    const request = await createSupportRequest(employee);
+    const page = await openApp(owner);
+    await pressButtons(page, /Employee 1.*Mental health/, 'Close request');
+    await createReply(employee, request, 'It is getting worse.');
+    await confirmDialog(page, 'Close request');
+    await page.getByText('It is getting worse.').waitFor();
+    await captureScreen(page, 'support/reader-unseen-message');
+});
+
+test("a reply that is unsent at its author's removal", async ({ owner, employee, openApp }) => {
+    await createSupportRequest(employee);
+    const page = await openApp(employee);
+    await pressButtons(page, /^Your request/);
+    await page.context().setOffline(true);
+    await sendAuthorReply(page, 'It happened again today.');
+    await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
+    await page.context().setOffline(false);
+    await page.getByText("Your message wasn't sent").waitFor();
+    await captureScreen(page, 'support/reply-erased');
 });
 
 test("a request that outlives its author's data", async ({ owner, employee, addMember, openApp }) => {

@@ -11,7 +11,7 @@ export function ReaderConversation({ request, dataUpdatedAt }: { request: Suppor
 
     return (
         <>
-            {(canReply || Boolean(request.replies?.length)) && <SectionHeading title={t('replies.title', { name })} />}
+            {Boolean(request.replies?.length) && <SectionHeading title={t('replies.title', { name })} />}
             <Conversation
                 request={request}
                 dataUpdatedAt={dataUpdatedAt}

@@ -66,7 +66,7 @@ export function RequestActions({ request }: { request: SupportRequest }) {
                 />
             )}
             <Button
-                variant={request.status === 'open' ? 'ghost' : 'primary'}
+                variant={request.status === 'open' ? 'ghost' : 'secondary'}
                 size={request.status === 'open' ? 'small' : 'large'}
                 label={t('close.action')}
                 isLoading={pendingStatus === 'closed'}

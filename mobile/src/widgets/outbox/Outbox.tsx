@@ -1,6 +1,7 @@
 import { TrackingBadge } from '@entities/support/TrackingBadge';
 import { UnsentNotificationBanner } from '@features/device/UnsentNotificationBanner';
 import { RejectedItemActions } from '@features/outbox/RejectedItemActions';
+import { CrisisLineList } from '@features/support/CrisisLineList';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useUnsentItems } from '@shared/hooks/offline-queue';
 import { drainOfflineQueue, useOfflineQueueStore } from '@shared/lib/offline-queue/offline-queue';
@@ -19,6 +20,8 @@ function getTypedText({ kind, request }: QueueItem): string | null | undefined {
     if (kind === 'nameChange') return request.body.displayName;
     return kind === 'riskItemUpdate' ? request.body.resolvedNote : null;
 }
+
+const isSupportMessage = ({ kind }: QueueItem) => kind === 'supportRequest' || kind === 'authorReply';
 
 function OutboxCard({ item }: { item: QueueItem }) {
     const { t } = useTranslation(['home', 'support']);
@@ -46,7 +49,7 @@ function OutboxCard({ item }: { item: QueueItem }) {
                     </Text>
                 </View>
             ) : null}
-            {isQueued && (item.kind === 'supportRequest' || item.kind === 'authorReply') && (
+            {isQueued && isSupportMessage(item) && (
                 <Text variant="caption" tone="warning">
                     {t('support:confirmation.queuedMessage')}
                 </Text>
@@ -93,7 +96,6 @@ export function Outbox() {
                 layout="cards"
                 keyExtractor={item => String(item.enqueuedAt)}
                 renderItem={item => <OutboxCard item={item} />}
-                header={<UnsentNotificationBanner />}
                 empty={
                     <EmptyState
                         illustration="allClear"
@@ -101,7 +103,13 @@ export function Outbox() {
                         message={t('outbox.emptyMessage')}
                     />
                 }
-                footer={hasQueuedItems && <Hint text={t('outbox.explanation')} />}
+                footer={
+                    <>
+                        <UnsentNotificationBanner />
+                        {items.some(isSupportMessage) && <CrisisLineList isCompact />}
+                        {hasQueuedItems && <Hint text={t('outbox.explanation')} />}
+                    </>
+                }
             />
         </Screen>
     );

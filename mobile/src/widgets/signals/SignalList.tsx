@@ -8,8 +8,8 @@ export function SignalList() {
     const { t } = useTranslation('signals');
     const navigation = useNavigation();
     const query = useSignals();
-    const header = Boolean(query.data?.length) && (
-        <Text variant="caption" tone="muted" className="px-1">
+    const footer = Boolean(query.data?.length) && (
+        <Text variant="caption" tone="muted" className="px-4.5">
             {t('list.rule')}
         </Text>
     );
@@ -18,7 +18,7 @@ export function SignalList() {
         <Screen title={t('title')} body="fixed">
             <QueryList
                 query={query}
-                header={header}
+                footer={footer}
                 keyExtractor={summary => summary.person.id}
                 renderItem={summary => (
                     <SignalRow

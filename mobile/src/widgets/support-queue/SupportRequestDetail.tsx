@@ -90,13 +90,13 @@ function RequestBody({ request, dataUpdatedAt }: { request: SupportRequest; data
                 <ExcessRequestsCard authorName={displayName} excessRequests={request.excessRequests} />
             )}
             <ReaderConversation request={request} dataUpdatedAt={dataUpdatedAt} />
+            <PrivateNotes request={request} />
             {request.status !== 'closed' && (
                 <>
                     <FirstContactSteps />
                     <CountryNumbers countryCode={request.countryCode ?? null} title={t('firstContact.numbers')} />
                 </>
             )}
-            <PrivateNotes request={request} />
             {!removedAt && <Hint icon="eye" text={t('request.accessHint')} />}
         </>
     );

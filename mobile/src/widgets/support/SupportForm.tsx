@@ -84,7 +84,6 @@ export function SupportForm(params: SupportFormParams) {
             action={{ icon: 'phone', label: t('crisis.title'), onPress: () => navigation.navigate('CrisisLines') }}
             footer={
                 <>
-                    <FieldError message={formState.errors.category && t('form.categoryRequired')} />
                     <FieldError message={needsReaders && formState.isSubmitted ? t('readers.required') : undefined} />
                     <Button
                         label={t('form.send')}
@@ -113,6 +112,7 @@ export function SupportForm(params: SupportFormParams) {
                 name="category"
                 render={({ field }) => <CategoryPicker value={field.value} onChange={field.onChange} />}
             />
+            <FieldError message={formState.errors.category && t('form.categoryRequired')} />
             {category === 'physical_safety' && (
                 <RowGroup>
                     <Row

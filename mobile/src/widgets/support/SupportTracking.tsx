@@ -56,13 +56,13 @@ export function SupportTracking() {
                 keyExtractor={request => request.localId}
                 renderItem={request => (
                     <View className="gap-3">
-                        {request === currentRequests[0] && <UnsentNotificationBanner />}
                         {request === earlierRequests[0] && <SectionHeading title={t('tracking.earlier')} />}
                         <OwnRequest
                             request={request}
                             dataUpdatedAt={query.dataUpdatedAt}
                             canClose={isSoleAdministrator}
                         />
+                        {request === currentRequests[0] && <UnsentNotificationBanner />}
                         {request === currentRequests.at(-1) && <CrisisLineList />}
                     </View>
                 )}
