@@ -1,26 +1,10 @@
-import { promises as fs } from 'node:fs';
-import path from 'node:path';
 import { sql } from 'kysely';
-import { FileMigrationProvider, Migrator } from 'kysely/migration';
-import { pino } from 'pino';
 import { expect, it } from 'vitest';
-import { getDatabaseUrl } from '../../../../../dev/server/databases.ts';
-import { createTestDatabase } from '../../../../test/test-server.ts';
-import { connectDatabase } from '../../../database/connection.ts';
-import { migrateDatabase } from '../../../database/migrate.ts';
-
-const MIGRATION_DIRECTORY = path.resolve(import.meta.dirname, '../../../database/migrations');
+import { upgradeDatabase } from '../../../../test/upgrade-database.ts';
 
 it('lists a person who meets the rule when release 1.1.0 is upgraded', async () => {
-    const databaseUrl = getDatabaseUrl(await createTestDatabase('template0'));
-    await using database = connectDatabase(databaseUrl, pino({ enabled: false }));
-    const provider = new FileMigrationProvider({ fs, path, migrationFolder: MIGRATION_DIRECTORY });
-    await new Migrator({ db: database.withoutPlugins(), provider }).migrateTo('0008-counters');
     // Low check-ins 1, 2, 3 and 30 days ago, of which two are not safe, and a red wellbeing answer 60 days ago.
-    await sql`
-        insert into organisations (name, timezone, created_at) values ('Example Ltd', 'UTC', now());
-        insert into users (org_id, email, display_name, role, created_at)
-        select id, 'owner@example.com', 'Owner', 'owner', now() from organisations;
+    const inserts = sql`
         insert into check_ins (org_id, user_id, local_id, mood, working_safely, is_flagged, source, created_at,
             received_at, calendar_date)
         select org_id, id, age, 2, age < 3, true, 'manual', time, time, time::date
@@ -33,9 +17,9 @@ it('lists a person who meets the rule when release 1.1.0 is upgraded', async () 
         insert into risk_items (org_id, user_id, assessment_id, question_id, section, title, colour, severity, advice,
             training_ids, created_at)
         select org_id, user_id, id, user_id, 'wellbeing', 'Risk', 'red', 5, '', '{}', now() from assessments;
-    `.execute(database);
+    `;
 
-    await migrateDatabase(databaseUrl);
+    const database = await upgradeDatabase('1.1.0', inserts);
 
     expect(await database.selectFrom('signals').select(['kind', 'optionLabel']).orderBy('id').execute()).toEqual([
         { kind: 'confidential_answer', optionLabel: 'Struggling' },
