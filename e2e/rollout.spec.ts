@@ -103,7 +103,7 @@ test('resends only the invites of the filtered team', async ({ openApp, owner, g
     const page = await openApp(owner);
     await openTab(page, 'People');
     await selectTeam(page, 'Sales');
-    await page.getByRole('radio', { name: 'Invited 1' }).click();
+    await page.getByRole('radio', { name: 'Not joined 1' }).click();
 
     await pressButtons(page, 'Resend all');
     await confirmDialog(page, 'Resend');
@@ -112,34 +112,72 @@ test('resends only the invites of the filtered team', async ({ openApp, owner, g
     expect(await getReminderCounts()).toEqual([0, 1, 0]);
 });
 
-test('shows that everyone was reminded after a lost response', async ({ openApp, owner, getReminderCounts }) => {
-    const page = await openApp(owner);
-    await dropNextResponse(page, apiRoutes.sendReminders);
+const BULK_ACTIONS = [
+    { action: 'Remind', filter: 'outstanding', chipName: 'Outstanding 3', expectedCounts: [1, 1, 1] },
+    { action: 'Resend', filter: 'not_joined', chipName: 'Not joined 2', expectedCounts: [0, 1, 1] },
+];
 
-    await pressButtons(page, '3 outstanding', 'Remind all');
-    await confirmDialog(page, 'Remind');
+for (const { action, filter, chipName, expectedCounts } of BULK_ACTIONS) {
+    test.describe(`${action} all`, () => {
+        async function openList(page) {
+            await pressButtons(page, '3 outstanding');
+            await page.getByRole('radio', { name: chipName }).click();
+            return page.getByRole('button', { name: `${action} all` });
+        }
 
-    await expect(page.getByText('3 people were e-mailed in the last 24 hours.')).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Remind all' })).toBeHidden();
-    expect(await getReminderCounts()).toEqual([1, 1, 1]);
-});
+        test('sends one request after double taps', async ({ openApp, owner, getReminderCounts }) => {
+            const page = await openApp(owner);
+            const button = await openList(page);
+            const requests = [];
+            page.on(
+                'request',
+                request => request.method() === 'POST' && request.url().endsWith('/reminders') && requests.push(request)
+            );
 
-test('sends nothing when a second administrator was faster', async ({
-    openApp,
-    owner,
-    addMember,
-    getReminderCounts,
-}) => {
-    const administrator = await addMember('Administrator', 'admin');
-    const page = await openApp(owner);
-    await pressButtons(page, '3 outstanding', 'Remind all');
+            await button.dblclick();
+            await page.getByRole('alertdialog').getByRole('button', { name: action }).dblclick();
 
-    await administrator.callApi(apiRoutes.sendReminders, { body: { filter: 'outstanding' } });
-    await confirmDialog(page, 'Remind');
+            await expect(page.getByText(/are on their way/)).toBeVisible();
+            await expect(page.getByRole('alertdialog')).toBeHidden();
+            expect(requests).toHaveLength(1);
+            expect(await getReminderCounts()).toEqual(expectedCounts);
+        });
 
-    await expect(page.getByText('Nobody needed another e-mail')).toBeVisible();
-    expect(await getReminderCounts()).toEqual([1, 1, 1]);
-});
+        test('shows that everyone was e-mailed after a lost response', async ({
+            openApp,
+            owner,
+            getReminderCounts,
+        }) => {
+            const page = await openApp(owner);
+            await dropNextResponse(page, apiRoutes.sendReminders);
+            const button = await openList(page);
+
+            await button.click();
+            await confirmDialog(page, action);
+
+            await expect(page.getByText('people were e-mailed in the last 24 hours.')).toBeVisible();
+            await expect(button).toBeHidden();
+            expect(await getReminderCounts()).toEqual(expectedCounts);
+        });
+
+        test('sends nothing when a second administrator was faster', async ({
+            openApp,
+            owner,
+            addMember,
+            getReminderCounts,
+        }) => {
+            const administrator = await addMember('Administrator', 'admin');
+            const page = await openApp(owner);
+            await (await openList(page)).click();
+
+            await administrator.callApi(apiRoutes.sendReminders, { body: { filter } });
+            await confirmDialog(page, action);
+
+            await expect(page.getByText('Nobody needed another e-mail')).toBeVisible();
+            expect(await getReminderCounts()).toEqual(expectedCounts);
+        });
+    });
+}
 
 test('reminds one person with a double tap, and shows when', async ({ openApp, owner, getReminderCounts }) => {
     const page = await openApp(owner);

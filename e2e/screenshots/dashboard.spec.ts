@@ -4,14 +4,15 @@ import { test } from '../support/fixtures.ts';
 
 test('filled dashboard', async ({ openApp, seededOrganisation }) => {
     const page = await openApp(seededOrganisation.owner);
-    await page.getByText('Open red items').waitFor();
-    await captureScreen(page, 'dashboard/filled', { height: 1750 });
+    await page.getByText('Signed off').waitFor();
+    await captureScreen(page, 'dashboard/filled');
+    await captureScreen(page, 'dashboard/filled-whole', { height: 1400 });
 });
 
 test('new organisation', async ({ openApp, owner }) => {
     const page = await openApp(owner);
     await page.getByText('Open red items').waitFor();
-    await captureScreen(page, 'dashboard/new-organisation', { height: 1300 });
+    await captureScreen(page, 'dashboard/new-organisation', { height: 1100 });
 
     await pressButtons(page, 'Use the starter set');
     await page.getByRole('button', { name: 'Invite people' }).waitFor();

@@ -4,7 +4,6 @@ import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { openTab, pressButtons } from '../support/controls.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { failRoute } from '../support/network.ts';
 import { createCheckIn } from '../support/wellbeing.ts';
 
 test('check-in review', async ({ openApp, owner, employee, addMember }) => {
@@ -73,12 +72,12 @@ test('empty reports', async ({ openApp, owner }) => {
     await captureScreen(page, 'reports/audit-log-empty');
 });
 
-test('insights of a small team', async ({ openApp, owner, employee }) => {
+test('insights of a small organisation', async ({ openApp, owner, employee }) => {
     await createCheckIn(employee);
     const page = await openApp(owner);
     await pressButtons(page, 'Insights');
     await page.getByText('Withheld', { exact: true }).waitFor();
-    await captureScreen(page, 'reports/insights-withheld', { height: 1000 });
+    await captureScreen(page, 'reports/insights-mood-withheld', { height: 1000 });
 });
 
 test('insights of a new organisation', async ({ openApp, server, serverClock, createEmail }) => {
@@ -91,16 +90,4 @@ test('insights of a new organisation', async ({ openApp, server, serverClock, cr
     await pressButtons(page, 'Insights');
     await page.getByText('Last 4 weeks').first().waitFor();
     await captureScreen(page, 'reports/insights-new-organisation');
-});
-
-test('exports', async ({ openApp, owner }) => {
-    const page = await openApp(owner);
-    await openTab(page, 'Manage');
-    await pressButtons(page, 'Exports');
-    await captureScreen(page, 'reports/exports');
-
-    await failRoute(page, apiRoutes.exportPeopleWorkbook);
-    await pressButtons(page, 'Export People');
-    await page.getByRole('alert').waitFor();
-    await captureScreen(page, 'reports/exports-error');
 });

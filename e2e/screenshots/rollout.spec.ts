@@ -5,7 +5,7 @@ import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { confirmDialog, openTab, pressButtons, pressExactButton } from '../support/controls.ts';
 import { test as baseTest } from '../support/fixtures.ts';
-import { failRoute } from '../support/network.ts';
+import { failRoute, suspendRoute } from '../support/network.ts';
 import { advancePeople, selectTeam, waitForOutbox } from '../support/rollout.ts';
 import { importTeams } from '../support/staff-list.ts';
 
@@ -13,6 +13,16 @@ const TEAMS = {
     Finance: { invitedCount: 4, joinedCount: 4, assessedCount: 3, signedOffCount: 2 },
     Sales: { invitedCount: 9, joinedCount: 4, assessedCount: 3, signedOffCount: 1 },
     'Customer operations and field services, northern region': { invitedCount: 6, joinedCount: 0 },
+};
+
+const EMPTY_TITLES = {
+    Outstanding: 'Nobody is outstanding',
+    'Not joined': 'No invites waiting',
+    'Not assessed': 'No assessment is due',
+    Invited: 'No employees invited yet',
+    Joined: 'Nobody has joined yet',
+    Assessed: 'No current assessments yet',
+    'Signed off': 'Nothing signed off yet',
 };
 
 const test = baseTest.extend({
@@ -55,15 +65,30 @@ test('funnel', async ({ ownerPage: page }) => {
     await page.getByText('No team').waitFor();
     await captureScreen(page, 'rollout/by-team');
 
-    await pressButtons(page, /^Finance/);
-    await page.getByRole('radio', { name: 'Not joined 0' }).click();
-    await page.getByText('No invites waiting').waitFor();
-    await captureScreen(page, 'rollout/empty');
+    await pressButtons(page, /^No team/);
+    await page.getByText('newstarter').waitFor();
+    await captureScreen(page, 'rollout/no-team');
+});
+
+test('empty states', async ({ openApp, owner }) => {
+    await owner.callApi(apiRoutes.createTeam, { body: { name: 'Sales' } });
+    const page = await openApp(owner);
+    await selectTeam(page, 'Sales');
+    await pressButtons(page, 'By team');
+    await page.getByText('No employees invited yet').waitFor();
+    await captureScreen(page, 'rollout/by-team-empty');
+
+    await pressButtons(page, /^Back$/, 'Invited 0');
+    for (const [filter, title] of Object.entries(EMPTY_TITLES)) {
+        await page.getByRole('radio', { name: `${filter} 0`, exact: true }).click();
+        await page.getByText(title).waitFor();
+        await captureScreen(page, `rollout/empty-${filter.toLowerCase().replace(' ', '-')}`);
+    }
 });
 
 test('people', async ({ ownerPage: page }) => {
     await openTab(page, 'People');
-    await page.getByRole('radio', { name: 'Invited' }).click();
+    await page.getByRole('radio', { name: 'Not joined' }).click();
     await page.getByRole('button', { name: 'Resend all' }).waitFor();
     await captureScreen(page, 'rollout/resend-all');
 
@@ -105,7 +130,12 @@ test('figure query states', async ({ ownerPage: page }) => {
     await captureQueryStates(page, 'rollout/by-team', apiRoutes.listTeamFunnels, () => pressButtons(page, 'By team'));
 
     await failRoute(page, apiRoutes.getFunnel);
+    const resumeRoute = await suspendRoute(page, apiRoutes.getFunnel);
     await pressButtons(page, /^Sales/, /^Back$/, /^Back$/);
+    await page.getByText('Open red items').waitFor();
+    await captureScreen(page, 'rollout/dashboard-loading');
+
+    resumeRoute();
     await page.getByText("Couldn't load the rollout figures").waitFor();
     await captureScreen(page, 'rollout/dashboard-error');
 });

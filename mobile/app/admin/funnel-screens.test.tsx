@@ -2,10 +2,11 @@ import { FunnelCard } from '@features/funnel/FunnelCard';
 import { PersonReminder } from '@features/reminders/PersonReminder';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createInvite, createPerson, getMinutesAgo } from '../../test/administration-fixtures';
-import { createPage, neverRespond } from '../../test/fake-api';
+import { createApiError, createPage, neverRespond } from '../../test/fake-api';
 import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
 import { pressButton } from '../../test/user-actions';
 import { FunnelScreen } from './FunnelScreen';
+import { TeamRankingScreen } from './TeamRankingScreen';
 
 const getFunnel = {
     invited: 790,
@@ -17,10 +18,10 @@ const getFunnel = {
     not_assessed: 6,
 };
 
-function renderFunnel(responses = {}, role = 'owner') {
+function renderFunnel(responses = {}, role = 'owner', params = {}) {
     return renderScreen(FunnelScreen, {
         role,
-        params: { filter: 'outstanding' },
+        params: { filter: 'outstanding', ...params },
         responses: {
             getFunnel,
             listFunnelEntries: createPage([{ ...createInvite(1), type: 'invite' }]),
@@ -57,6 +58,25 @@ describe('the funnel card', () => {
     });
 });
 
+describe('the people without a team', () => {
+    it('open from the ranking', async () => {
+        const responses = { listTeamFunnels: createPage([{ team: null, funnel: getFunnel }]) };
+        const { navigatedRoutes } = await renderScreen(TeamRankingScreen, { role: 'admin', responses });
+
+        await pressButton(/^No team/);
+
+        expect(navigatedRoutes).toEqual([{ name: 'Funnel', params: { filter: 'outstanding', isWithoutTeam: true } }]);
+    });
+
+    it('are the only ones whom their list reminds', async () => {
+        const { api } = await renderFunnel({}, 'admin', { isWithoutTeam: true });
+
+        await pressButton('Remind all');
+
+        expect(api.getRequests('sendReminders')).toMatchObject([{ body: { teamId: 'none' } }]);
+    });
+});
+
 describe('Remind all', () => {
     it('says how many it reaches, and why it leaves out the others', async () => {
         await renderFunnel();
@@ -72,6 +92,25 @@ describe('Remind all', () => {
         await pressButton('Remind all');
 
         expect(screen.getByText('749 reminders are on their way')).toBeOnTheScreen();
+    });
+
+    it('shows the error when nothing was sent', async () => {
+        await renderFunnel({ sendReminders: createApiError('internal_error') });
+
+        await pressButton('Remind all');
+
+        expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+    });
+
+    it('shows no error when only the response was lost', async () => {
+        const { api } = await renderFunnel({ sendReminders: new Error('Network Error') });
+        api.setResponses({ getReminderReach: { recipientCount: 0, excludedCounts: { pending: 750 } } });
+
+        await pressButton('Remind all');
+        await flushPendingUpdates();
+
+        expect(screen.getByText('750 e-mails are still being sent.')).toBeOnTheScreen();
+        expect(screen.queryByText(/connection/i)).toBeNull();
     });
 
     it('sends nothing when the confirmation is cancelled', async () => {

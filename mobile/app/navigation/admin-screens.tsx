@@ -1,4 +1,3 @@
-import { AssessmentStatusScreen } from '../admin/AssessmentStatusScreen';
 import { AuditLogScreen } from '../admin/AuditLogScreen';
 import { BulkInviteScreen } from '../admin/BulkInviteScreen';
 import { CheckInReviewScreen } from '../admin/CheckInReviewScreen';
@@ -43,7 +42,6 @@ export const adminScreens = (
         <Stack.Screen name="IncidentPerson" component={IncidentPersonScreen} />
         <Stack.Screen name="Incident" component={IncidentScreen} />
         <Stack.Screen name="Incidents" component={IncidentsScreen} />
-        <Stack.Screen name="AssessmentStatus" component={AssessmentStatusScreen} />
         <Stack.Screen name="Funnel" component={FunnelScreen} />
         <Stack.Screen name="TeamRanking" component={TeamRankingScreen} />
         <Stack.Screen name="OpenRisks" component={OpenRisksScreen} />

@@ -3,6 +3,7 @@ import type { Dashboard } from '@nookwell/contract';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
 import { SpringPressable, Text } from '@shared/ui';
 import { View } from 'react-native';
+import { RiskBar } from './RiskBar';
 
 interface SectionRiskBarProps {
     risks: Dashboard['openRisksBySection'][number];
@@ -19,7 +20,7 @@ export function SectionRiskBar({
     const name = useSectionName()(section);
     const countText = useRiskCountText({ redCount, amberCount });
     return (
-        <SpringPressable label={`${name} ${countText}`} onPress={onPress} className="gap-1.5 py-2">
+        <SpringPressable label={`${name} ${countText}`} onPress={onPress} className="gap-1 pb-1.5 pt-2.5">
             <View className="flex-row flex-wrap justify-between gap-x-3">
                 <Text variant="caption" className="shrink font-semibold">
                     {name}
@@ -28,13 +29,7 @@ export function SectionRiskBar({
                     {countText}
                 </Text>
             </View>
-            <View className="h-2 flex-row gap-0.5">
-                {redCount > 0 && <View className="min-w-2 rounded-full bg-chart-red" style={{ flex: redCount }} />}
-                {amberCount > 0 && (
-                    <View className="min-w-2 rounded-full bg-chart-amber" style={{ flex: amberCount }} />
-                )}
-                <View style={{ flex: maximumCount - redCount - amberCount }} />
-            </View>
+            <RiskBar redCount={redCount} amberCount={amberCount} maximumCount={maximumCount} />
         </SpringPressable>
     );
 }

@@ -1,10 +1,9 @@
 import { MIN_PEOPLE_PER_AVERAGE } from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { calculateShare } from '@shared/lib/calculate-share';
-import { Card, Icon, ProgressBar, Text } from '@shared/ui';
+import { ProgressBar } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FigureTile } from './FigureTile';
 
 interface ShareTileProps {
     title: string;
@@ -16,41 +15,22 @@ interface ShareTileProps {
     onPress: () => void;
 }
 
-export function ShareTile({ title, count, totalCount, emptyText, onPress }: ShareTileProps) {
+export function ShareTile({ count, totalCount, emptyText, ...tile }: ShareTileProps) {
     const { t } = useTranslation('dashboard');
     const { formatPercent } = useFormatters();
-    const share = calculateShare(count ?? 0, totalCount);
-    const isLargeText = useIsLargeText();
-    const shareText = count === null ? t('withheld.figure') : formatPercent(share);
-    const shareCaption =
-        totalCount > 0 ? t('figures.share', { count, totalCount }) : (emptyText ?? t('figures.noEmployees'));
-    const countText = count === null ? t('withheld.caption', { count: MIN_PEOPLE_PER_AVERAGE }) : shareCaption;
+    if (count === null) {
+        const caption = t('withheld.caption', { count: MIN_PEOPLE_PER_AVERAGE });
+        return <FigureTile {...tile} value={t('withheld.figure')} tone="muted" caption={caption} />;
+    }
+    const share = calculateShare(count, totalCount);
     return (
-        <Card
-            label={`${title} ${shareText} ${countText}`}
-            onPress={onPress}
-            containerClassName={isLargeText ? 'shrink grow basis-full' : 'shrink grow basis-[8rem]'}
-            className="gap-0 px-4"
-        >
-            <Text variant="caption" tone="muted" className="grow">
-                {title}
-            </Text>
-            {count === null ? (
-                <View className="my-1.5 gap-1">
-                    <Icon name="lock" tone="muted" />
-                    <Text variant="title">{shareText}</Text>
-                </View>
-            ) : (
-                <>
-                    <Text variant="figure">{shareText}</Text>
-                    <View aria-hidden className="mb-2 mt-1.5">
-                        <ProgressBar progress={share} label={title} />
-                    </View>
-                </>
-            )}
-            <Text variant="footnote" tone="muted">
-                {countText}
-            </Text>
-        </Card>
+        <FigureTile
+            {...tile}
+            value={formatPercent(share)}
+            bar={<ProgressBar progress={share} label={tile.title} />}
+            caption={
+                totalCount > 0 ? t('figures.share', { count, totalCount }) : (emptyText ?? t('figures.noEmployees'))
+            }
+        />
     );
 }

@@ -2,7 +2,7 @@ import { StarterSetButton } from '@features/editors/StarterSetButton';
 import type { Dashboard } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useMe } from '@shared/hooks/session';
-import { Button, Icon, ProgressBar, Row, Text } from '@shared/ui';
+import { Button, ProgressBar, Row, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,22 +16,13 @@ const STEPS: (keyof Setup)[] = [
     'hasSupportContact',
 ];
 
-function StepMarker({ isDone }: { isDone: boolean }) {
-    if (!isDone) return <View className="size-6 rounded-full border-[1.5px] border-muted-foreground" />;
-    return (
-        <View className="size-6 items-center justify-center rounded-full bg-foreground">
-            <Icon name="check" size={14} tone="inverse" />
-        </View>
-    );
-}
-
-/** Renders nothing once every step is done. */
+/** Lists the remaining steps, and renders nothing without one. */
 export function SetupChecklist({ setup }: { setup: Setup }) {
     const { t } = useTranslation('dashboard');
     const navigation = useNavigation();
     const { organisation } = useMe();
-    const doneCount = STEPS.filter(step => setup[step]).length;
-    if (doneCount === STEPS.length) return null;
+    const remainingSteps = STEPS.filter(step => !setup[step]);
+    if (remainingSteps.length === 0) return null;
 
     const handlersByStep: Record<keyof Setup, () => void> = {
         hasQuestions: () => navigation.navigate('Questions'),
@@ -40,6 +31,7 @@ export function SetupChecklist({ setup }: { setup: Setup }) {
         hasSchedule: () => navigation.navigate('ScheduleEditor'),
         hasSupportContact: () => navigation.navigate('OrganisationSettings'),
     };
+    const doneCount = STEPS.length - remainingSteps.length;
     const progressText = t('setup.progress', { count: doneCount, totalCount: STEPS.length });
 
     return (
@@ -60,13 +52,13 @@ export function SetupChecklist({ setup }: { setup: Setup }) {
                     )
                 )}
             </View>
-            {STEPS.map(step => (
+            {remainingSteps.map(step => (
                 <Row
                     key={step}
                     title={t(`setup.${step}.title`)}
-                    subtitle={setup[step] ? t('setup.done') : t(`setup.${step}.subtitle`)}
-                    leading={<StepMarker isDone={setup[step]} />}
-                    onPress={setup[step] ? undefined : handlersByStep[step]}
+                    subtitle={t(`setup.${step}.subtitle`)}
+                    leading={<View className="size-6 rounded-full border-[1.5px] border-muted-foreground" />}
+                    onPress={handlersByStep[step]}
                 />
             ))}
         </View>

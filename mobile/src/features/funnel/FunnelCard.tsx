@@ -1,13 +1,16 @@
-import { FunnelBar } from '@entities/funnel/FunnelBar';
 import { FUNNEL_STAGES } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFunnel } from '@shared/hooks/funnel/use-funnel';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useTeamFilter, useTeams } from '@shared/hooks/teams/use-teams';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { calculateShare } from '@shared/lib/calculate-share';
-import { Banner, Button, Card, Skeleton, SpringPressable, Text } from '@shared/ui';
+import { Banner, Button, Card, ProgressBar, SectionHeading, Skeleton, SpringPressable, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+
+// Below this window width, the longest translation of a stage does not fit in a quarter of the card.
+const MIN_SINGLE_ROW_WIDTH = 385;
 
 /** Requires the `workstation` scope. Hidden until the organisation has invited an employee. */
 export function FunnelCard() {
@@ -16,30 +19,42 @@ export function FunnelCard() {
     const navigation = useNavigation();
     const team = useTeamFilter();
     const hasTeams = Boolean(useTeams().data?.length);
-    const { data: funnel, isPending, refetch } = useFunnel();
-    if (isPending) return <Skeleton className="h-72" />;
+    const { data: funnel, isPending, refetch } = useFunnel(team?.id);
+    const { width } = useWindowDimensions();
+    const isLargeText = useIsLargeText();
+    const stageClassName = isLargeText || width < MIN_SINGLE_ROW_WIDTH ? 'grow basis-2/5' : 'flex-1';
+    if (isPending) return <Skeleton className="h-48" />;
     if (!funnel) return <Banner tone="warning" icon="refresh-cw" title={t('funnel.failed')} onPress={refetch} />;
     if (funnel.invited === 0 && !team) return null;
 
     return (
-        <Card className="gap-0">
-            <Text variant="caption" tone="muted">
-                {team ? `${t('funnel.title')} · ${team.name}` : t('funnel.title')}
-            </Text>
-            {FUNNEL_STAGES.map(stage => (
-                <SpringPressable
-                    key={stage}
-                    label={`${t(`filter.${stage}`)} ${formatNumber(funnel[stage])}`}
-                    onPress={() => navigation.navigate('Funnel', { filter: stage })}
-                    className="py-2"
-                >
-                    <FunnelBar
-                        title={t(`filter.${stage}`)}
-                        value={formatNumber(funnel[stage])}
-                        share={calculateShare(funnel[stage], funnel.invited)}
-                    />
-                </SpringPressable>
-            ))}
+        <Card className="gap-0 pt-1">
+            <SectionHeading title={team ? `${t('funnel.title')} · ${team.name}` : t('funnel.title')} />
+            <View className="flex-row flex-wrap gap-x-2">
+                {FUNNEL_STAGES.map(stage => (
+                    <SpringPressable
+                        key={stage}
+                        label={`${t(`filter.${stage}`)} ${formatNumber(funnel[stage])}`}
+                        onPress={() => navigation.navigate('Funnel', { filter: stage })}
+                        containerClassName={stageClassName}
+                        fillsContainer
+                        className="pb-1 pt-2"
+                    >
+                        <Text variant="footnote" tone="muted" className="grow">
+                            {t(`filter.${stage}`)}
+                        </Text>
+                        <Text variant="header" className="mb-1">
+                            {formatNumber(funnel[stage])}
+                        </Text>
+                        <View aria-hidden>
+                            <ProgressBar
+                                progress={calculateShare(funnel[stage], funnel.invited)}
+                                label={t(`filter.${stage}`)}
+                            />
+                        </View>
+                    </SpringPressable>
+                ))}
+            </View>
             {(funnel.outstanding > 0 || hasTeams) && (
                 <View className="flex-row flex-wrap gap-2 pt-3">
                     {funnel.outstanding > 0 && (

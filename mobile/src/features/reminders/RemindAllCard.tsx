@@ -2,6 +2,7 @@ import { REMINDER_EXCLUSIONS, type ReminderAudience } from '@nookwell/contract';
 import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
 import { useReminderReach, useSendReminders } from '@shared/hooks/reminders/use-reminders';
 import { useTeamFilter } from '@shared/hooks/teams/use-teams';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { Banner, Button, Card, showToast, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +10,21 @@ import { View } from 'react-native';
 
 const INVITE_FILTERS: ReminderAudience['filter'][] = ['invites', 'not_joined'];
 
-/** "Remind all" or "Resend all" for the list of `filter`, `search` and the filtered team. Hidden if nobody is outstanding. */
-export function RemindAllCard({ filter, search }: { filter: ReminderAudience['filter']; search: string }) {
+interface RemindAllCardProps {
+    filter: ReminderAudience['filter'];
+    search: string;
+    /** Defaults to the filtered team. */
+    teamId?: string;
+}
+
+/** "Remind all" or "Resend all" for one list. Hidden if nobody on it is outstanding. */
+export function RemindAllCard({ filter, search, teamId }: RemindAllCardProps) {
     const { t } = useTranslation('reminders');
     const requestConfirmation = useConfirmation();
     const getErrorMessage = useErrorMessage();
-    const audience = { filter, search: search || undefined, teamId: useTeamFilter()?.id };
+    const isLargeText = useIsLargeText();
+    const team = useTeamFilter();
+    const audience = { filter, search: search || undefined, teamId: teamId ?? team?.id };
     const query = useReminderReach(audience);
     const mutation = useSendReminders();
     if (!query.data) {
@@ -41,14 +51,16 @@ export function RemindAllCard({ filter, search }: { filter: ReminderAudience['fi
             const { recipientCount: count } = await mutation.mutateAsync(audience);
             showToast(count > 0 ? t(`${action}.success`, { count }) : t('reach.noneSent'));
         } catch (error) {
-            showToast(getErrorMessage(error), 'danger');
+            // With nobody left to reach, only the response was lost.
+            const { data: reach } = await query.refetch();
+            if (reach?.recipientCount !== 0) showToast(getErrorMessage(error), 'danger');
         }
     }
 
     return (
         <Card className="gap-1 py-3.5">
             <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-                <Text variant="strong" className="shrink grow basis-[6rem]">
+                <Text variant="strong" className={isLargeText ? 'basis-full' : 'shrink grow basis-[6rem]'}>
                     {recipientCount > 0 ? t('reach.count', { count: recipientCount }) : t('reach.nobody')}
                 </Text>
                 {recipientCount > 0 && (

@@ -5,6 +5,9 @@ import { Card, LineChart, SpringPressable, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+// A line of fewer weeks is too short to compare with.
+const MIN_PREVIOUS_WEEK_COUNT = 4;
+
 interface TrendCardProps {
     insights: Insights;
     metric: Exclude<keyof TrendWeek, 'weekStart'>;
@@ -47,7 +50,7 @@ export function TrendCard({
     const values = measuredWeeks.map(week => week[metric]);
     const previousValues = previousWeeks.map(week => (isMeasured(week) ? week[metric] : null));
     const hasLastWeek = values.length > 1;
-    const hasPreviousLine = previousValues.filter(value => value !== null).length > 1;
+    const hasPreviousLine = previousValues.filter(value => value !== null).length >= MIN_PREVIOUS_WEEK_COUNT;
     const hasChart = hasLastWeek && (hasPreviousLine || values.some(value => value !== null));
     const formatWeek = (value: number | null = null) => (value === null ? t('insights.withheld') : formatValue(value));
 

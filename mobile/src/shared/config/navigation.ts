@@ -121,8 +121,7 @@ export type RootStackParamList = {
     IncidentFollowUp: { incidentId: string };
     IncidentPerson: undefined;
     OpenRisks: { colour?: Exclude<RiskColour, 'green'>; section?: string; title?: string } | undefined;
-    AssessmentStatus: undefined;
-    Funnel: { filter: FunnelFilter };
+    Funnel: { filter: FunnelFilter; isWithoutTeam?: boolean };
     TeamRanking: undefined;
     Insights: undefined;
     Exports: undefined;

@@ -1,5 +1,6 @@
 import { ScopeNotice } from '@entities/scopes/ScopeNotice';
 import { SetupChecklist } from '@features/dashboard/SetupChecklist';
+import { FunnelCard } from '@features/funnel/FunnelCard';
 import { NewIncidentsBanner } from '@features/incidents/NewIncidentsBanner';
 import { NotificationPermissionBanner } from '@features/prompts/NotificationPermissionBanner';
 import { TeamFilterChip } from '@features/teams/TeamFilterChip';
@@ -11,17 +12,20 @@ import { useIsOnline } from '@shared/hooks/network';
 import { useHasScope } from '@shared/hooks/session';
 import { useOpenSupportRequests } from '@shared/hooks/support-queue/use-open-support-requests';
 import { refreshMe } from '@shared/lib/session/membership';
-import { Banner, QueryView, Screen, Skeleton, SkeletonRows } from '@shared/ui';
+import { Banner, FadeIn, QueryView, Row, RowGroup, Screen, Skeleton, SkeletonRows } from '@shared/ui';
 import { SignalsCard } from '@widgets/signals/SignalsCard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DashboardFigures } from './DashboardFigures';
+import { FollowUpTiles } from './FollowUpTiles';
 import { OpenRequests } from './OpenRequests';
+import { SectionRisksCard } from './SectionRisksCard';
 
 function FiguresSkeleton() {
     return (
         <>
-            <View className="flex-row gap-3">
+            <View className="flex-row gap-2">
+                <Skeleton className="h-32 flex-1" />
                 <Skeleton className="h-32 flex-1" />
                 <Skeleton className="h-32 flex-1" />
             </View>
@@ -54,6 +58,7 @@ export function Dashboard() {
     const { t } = useTranslation('dashboard');
     const navigation = useNavigation();
     const hasWellbeingScope = useHasScope('wellbeing');
+    const hasWorkstationScope = useHasScope('workstation');
     const canSetUp = useHasScope('all');
     const dashboardQuery = useDashboard();
 
@@ -86,7 +91,19 @@ export function Dashboard() {
                     return (
                         <>
                             {isNewOrganisation && checklist}
-                            <DashboardFigures dashboard={dashboard} />
+                            <FadeIn index={1}>
+                                <DashboardFigures dashboard={dashboard} />
+                            </FadeIn>
+                            <FollowUpTiles dashboard={dashboard} />
+                            {hasWorkstationScope && <FunnelCard />}
+                            <SectionRisksCard sections={dashboard.openRisksBySection} />
+                            <RowGroup>
+                                <Row
+                                    icon="trending-up"
+                                    title={t('followUp.insights')}
+                                    onPress={() => navigation.navigate('Insights')}
+                                />
+                            </RowGroup>
                             <ScopeNotice />
                             {hasWellbeingScope && <NotificationPermissionBanner />}
                             {!isNewOrganisation && checklist}

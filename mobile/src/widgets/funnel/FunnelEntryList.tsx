@@ -28,10 +28,16 @@ function refreshFunnel(): Promise<void> {
     return invalidateRoutes(apiRoutes.listFunnelEntries, apiRoutes.getFunnel, apiRoutes.getReminderReach);
 }
 
-export function FunnelEntryList({ filter, search }: { filter: FunnelFilter; search: string }) {
+interface FunnelEntryListProps {
+    filter: FunnelFilter;
+    search: string;
+    teamId: string | undefined;
+}
+
+export function FunnelEntryList({ filter, search, teamId }: FunnelEntryListProps) {
     const { t } = useTranslation(['reminders', 'people']);
     const navigation = useNavigation();
-    const query = useFunnelEntries(filter, search);
+    const query = useFunnelEntries(filter, search, teamId);
     const [selectedInvite, setSelectedInvite] = useState<Invite | null>(null);
     const openPerson = useCallback((userId: string) => navigation.navigate('Person', { userId }), [navigation]);
     const hasEntries = Boolean(query.data?.length);
@@ -57,7 +63,9 @@ export function FunnelEntryList({ filter, search }: { filter: FunnelFilter; sear
                 }
                 header={
                     hasEntries &&
-                    !ASSESSED_FILTERS.includes(filter) && <RemindAllCard filter={filter} search={search} />
+                    !ASSESSED_FILTERS.includes(filter) && (
+                        <RemindAllCard filter={filter} search={search} teamId={teamId} />
+                    )
                 }
                 footer={hasEntries && !query.hasNextPage && <Hint icon="users" text={t('funnel.hint')} />}
                 empty={

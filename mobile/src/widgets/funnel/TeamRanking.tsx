@@ -1,5 +1,5 @@
 import { TeamFunnelRow } from '@entities/funnel/TeamFunnelRow';
-import type { Team } from '@nookwell/contract';
+import { NO_TEAM_ID, type Team } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTeamFunnels } from '@shared/hooks/funnel/use-funnel';
 import { setTeamFilter } from '@shared/hooks/teams/use-teams';
@@ -11,17 +11,17 @@ export function TeamRanking() {
     const navigation = useNavigation();
     const query = useTeamFunnels();
 
-    function openTeam(team: Team) {
-        setTeamFilter(team.id);
-        navigation.navigate('Funnel', { filter: 'outstanding' });
+    function openTeam(team: Team | null) {
+        if (team) setTeamFilter(team.id);
+        navigation.navigate('Funnel', { filter: 'outstanding', isWithoutTeam: !team });
     }
 
     return (
         <Screen title={t('teams.title')} body="fixed">
             <QueryList
                 query={query}
-                keyExtractor={({ team }) => team?.id ?? 'none'}
-                renderItem={teamFunnel => <TeamFunnelRow {...teamFunnel} onPress={openTeam} />}
+                keyExtractor={({ team }) => team?.id ?? NO_TEAM_ID}
+                renderItem={teamFunnel => <TeamFunnelRow {...teamFunnel} onPress={() => openTeam(teamFunnel.team)} />}
                 footer={Boolean(query.data?.length) && <Hint icon="bar-chart-2" text={t('teams.hint')} />}
                 empty={
                     <EmptyState

@@ -1,7 +1,6 @@
 import { apiRoutes, type FunnelFilter, type TeamFunnel } from '@nookwell/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { createApiListQuery, createApiQuery, selectItems } from '@shared/api/queries';
-import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -9,10 +8,9 @@ const PENDING_POLL_INTERVAL_MS = 5000;
 
 // Other people's actions change these figures, so each query is refetched whenever its screen gains focus.
 
-/** The funnel of the filtered team, or of everyone. */
-export function useFunnel() {
+export function useFunnel(teamId: string | undefined) {
     return useQuery({
-        ...createApiQuery(apiRoutes.getFunnel, { query: { teamId: useTeamFilter()?.id } }),
+        ...createApiQuery(apiRoutes.getFunnel, { query: { teamId } }),
         enabled: useIsFocused(),
         refetchInterval: REFRESH_INTERVAL_MS,
         staleTime: 0,
@@ -20,8 +18,8 @@ export function useFunnel() {
 }
 
 /** Polls while a listed invite's e-mail is pending. The previous rows stay on screen while a new `search` loads. */
-export function useFunnelEntries(filter: FunnelFilter, search: string) {
-    const query = { filter, search: search || undefined, teamId: useTeamFilter()?.id };
+export function useFunnelEntries(filter: FunnelFilter, search: string, teamId: string | undefined) {
+    const query = { filter, search: search || undefined, teamId };
     return useInfiniteQuery({
         ...createApiListQuery(apiRoutes.listFunnelEntries, { query }),
         enabled: useIsFocused(),

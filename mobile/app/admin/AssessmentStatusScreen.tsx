@@ -1,5 +1,0 @@
-import { AssessmentStatusList } from '@widgets/dashboard/AssessmentStatusList';
-
-export function AssessmentStatusScreen() {
-    return <AssessmentStatusList />;
-}
