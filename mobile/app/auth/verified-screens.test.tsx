@@ -108,16 +108,23 @@ describe('CreateOrganisation', () => {
         expect(useSessionStore.getState().status).toBe('member');
     });
 
-    it('says to ask for an invite when the server forbids it, and closes without a question', async () => {
-        const { services, isScreenOpen } = await renderScreen(CreateOrganisationScreen, {
-            role: 'verified',
-            responses: { createOrganisation: createApiError('organisation_creation_forbidden') },
+    describe('when the server forbids it', () => {
+        const responses = { createOrganisation: createApiError('organisation_creation_forbidden') };
+        const renderForbidden = () => renderScreen(CreateOrganisationScreen, { role: 'verified', responses });
+
+        it('says to ask for an invite', async () => {
+            await renderForbidden();
+            await submitOrganisation();
+            expect(screen.getByText('Ask for an invite')).toBeOnTheScreen();
         });
-        await submitOrganisation();
-        expect(screen.getByText('Ask for an invite')).toBeOnTheScreen();
-        await pressButton('Check for invites');
-        expect(isScreenOpen()).toBe(false);
-        expect(services.dialog.confirm).not.toHaveBeenCalled();
+
+        it('closes without a confirmation', async () => {
+            const { services, isScreenOpen } = await renderForbidden();
+            await submitOrganisation();
+            await pressButton('Check for invites');
+            expect(isScreenOpen()).toBe(false);
+            expect(services.dialog.confirm).not.toHaveBeenCalled();
+        });
     });
 
     it('stays open when the person keeps their edits', async () => {
