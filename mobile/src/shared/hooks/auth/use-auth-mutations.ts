@@ -1,8 +1,8 @@
 import { apiRoutes, type RouteRequest } from '@nookwell/contract';
-import { NetworkError } from '@shared/api/errors';
 import { callApi } from '@shared/api/http-client';
 import { useLanguage } from '@shared/hooks/locale/use-language';
 import { createLocalId } from '@shared/lib/local-id';
+import { RETRY_LOST_RESPONSE } from '@shared/lib/retry-lost-response';
 import { refreshMe } from '@shared/lib/session/membership';
 import { startSession } from '@shared/lib/session/session';
 import { useMutation } from '@tanstack/react-query';
@@ -26,8 +26,7 @@ export function useVerifyCode() {
     const language = useLanguage();
     const [localId] = useState(createLocalId);
     return useMutation({
-        retry: (failureCount, error) => failureCount === 0 && error instanceof NetworkError,
-        retryDelay: 0,
+        ...RETRY_LOST_RESPONSE,
         async mutationFn(body: RouteRequest<typeof apiRoutes.verifyCode>['body']) {
             const { token } = await callApi(apiRoutes.verifyCode, { body: { ...body, localId, language } });
             await startSession(token, { hasJustJoined: body.inviteCode !== undefined });
