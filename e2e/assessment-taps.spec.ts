@@ -10,20 +10,10 @@ import {
 } from './support/assessment.ts';
 import { confirmDialog, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test, waitForApp } from './support/fixtures.ts';
+import { countTaps, SMALL_VIEWPORT } from './support/home.ts';
 import { failRoute } from './support/network.ts';
 
 const MAX_REASSESSMENT_TAP_COUNT = 14;
-
-/** The number of taps that the page receives during `runSteps`. */
-async function countTaps(page, runSteps) {
-    const counter = await page.evaluateHandle(() => {
-        const state = { tapCount: 0 };
-        globalThis.addEventListener('pointerup', () => (state.tapCount += 1), { capture: true });
-        return state;
-    });
-    await runSteps();
-    return counter.evaluate(state => state.tapCount);
-}
 
 const findGreenOption = options => options.find(({ riskColour }) => riskColour === 'green');
 
@@ -78,7 +68,7 @@ test('a reassessment of the starter set with one change takes at most 14 taps, a
 test('the result is one tap from fixing the worst risk', async ({ openApp, owner, employee }) => {
     await createThreeQuestions(owner);
     await submitLabels(employee);
-    const page = await openApp(employee, { viewport: { width: 320, height: 568 } });
+    const page = await openApp(employee, { viewport: SMALL_VIEWPORT });
     await openRiskAssessment(page);
     const nextStep = page.getByRole('button', { name: 'Your next step No smoke alarm' });
     await expect(nextStep).toBeInViewport({ ratio: 1 });

@@ -1,7 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { SMALL_VIEWPORT } from './support/home.ts';
+import { countTaps, SMALL_VIEWPORT } from './support/home.ts';
 import { createCheckIn } from './support/wellbeing.ts';
 
 /** Returns the track's `[x, y]` for `mood`. The slider has no role, so `x` is that of the mood's radio button. */
@@ -47,17 +47,12 @@ test('a tap on the track selects the mood under it', async ({ openApp, employee 
 
 test('a check-in takes two taps, from Home back to Home', async ({ openApp, employee }) => {
     const page = await openApp(employee);
-    await page.evaluate(() => {
-        window.tapCount = 0;
-        document.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
-    });
 
-    await pressExactButton(page, 'Mood: Good');
-    await pressExactButton(page, 'Check in');
+    const tapCount = await countTaps(page, () => pressButtons(page, 'Mood: Good', /^Check in$/));
 
     await expect(page.getByRole('button', { name: /^Check-In You checked in at/ })).toBeVisible();
     expect((await employee.callApi(apiRoutes.listCheckIns)).items).toMatchObject([{ mood: 4 }]);
-    expect(await page.evaluate(() => window.tapCount)).toBe(2);
+    expect(tapCount).toBe(2);
 });
 
 test('states the rule for low days without a scroll at 320 × 568', async ({ openApp, employee }) => {

@@ -44,3 +44,14 @@ export async function saveDisplayName(page, displayName) {
     await page.getByRole('textbox').fill(displayName);
     await page.getByRole('button', { name: 'Save' }).click();
 }
+
+/** The number of taps that the page receives during `runSteps`. */
+export async function countTaps(page, runSteps) {
+    const counter = await page.evaluateHandle(() => {
+        const state = { tapCount: 0 };
+        globalThis.addEventListener('pointerup', () => (state.tapCount += 1), { capture: true });
+        return state;
+    });
+    await runSteps();
+    return counter.evaluate(state => state.tapCount);
+}
