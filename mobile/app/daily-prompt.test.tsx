@@ -84,6 +84,16 @@ describe('daily prompt', () => {
         expect(screen.queryByText(/check-in is waiting/)).toBeNull();
     });
 
+    it("prompts on Wednesday in London after a check-in on Los Angeles's Tuesday evening", async () => {
+        const checkIn = createCheckInRecord({ createdAt: '2027-03-10T01:00:00Z', timezone: 'America/Los_Angeles' });
+        const { services } = await renderApp({
+            organisation: { checkInSchedule: { ...SCHEDULE, isLocalTime: true } },
+            responses: { listCheckIns: createPage([checkIn]) },
+        });
+
+        expect(getFirstPromptTime(services)).toBe('2027-03-10T09:00:00.000Z');
+    });
+
     it.each(['GB', 'US'])('schedules weekdays [7] on Sundays in region %s', async regionCode => {
         const defaultLocales = useLocales.getMockImplementation()();
         useLocales.mockReturnValue([{ languageTag: `en-${regionCode}`, languageCode: 'en', regionCode }]);

@@ -18,7 +18,7 @@ describe('getPromptTimes', () => {
     });
 
     it('skips the day of the last check-in', () => {
-        const [prompt] = getPromptTimes(schedule, new Date('2027-03-25T08:31:00Z'), '2027-03-25T08:30:00Z');
+        const [prompt] = getPromptTimes(schedule, new Date('2027-03-25T08:31:00Z'), '2027-03-25');
         expect(prompt.date).toBe('2027-03-26');
     });
 
@@ -56,8 +56,13 @@ describe('getDuePrompt', () => {
         expect(getDuePrompt(schedule, new Date('2027-03-27T10:00:00Z'), null)).toBeNull();
     });
 
-    it("counts a check-in by the organisation's calendar day, not the UTC day", () => {
-        expect(getDuePrompt(schedule, new Date('2027-06-02T10:00:00Z'), '2027-06-01T23:30:00Z')).toBeNull();
+    it("takes today from the schedule's time zone, not from UTC", () => {
+        const prompt = getDuePrompt({ ...schedule, time: '00:15' }, new Date('2027-06-01T23:30:00Z'), '2027-06-01');
+        expect(prompt?.date).toBe('2027-06-02');
+    });
+
+    it('is null after a check-in for today', () => {
+        expect(getDuePrompt(schedule, new Date('2027-06-02T10:00:00Z'), '2027-06-02')).toBeNull();
     });
 });
 

@@ -36,15 +36,14 @@ function getUnansweredPrompt(schedule: PromptSchedule, date: string, answeredDat
     return { date, promptAt: getZonedInstant(date, schedule.time, schedule.timezone) };
 }
 
-/** The prompts after `now`, earliest first. A check-in answers the prompt of its own day. */
+/** The prompts after `now`, earliest first. `answeredDate` is the date for which the last check-in counts. */
 export function getPromptTimes(
     schedule: PromptSchedule,
     now: Date,
-    lastCheckInAt: string | null,
+    answeredDate: string | null,
     promptCount = MAX_SCHEDULED_PROMPTS
 ): Prompt[] {
     const today = getCalendarDate(now, schedule.timezone);
-    const answeredDate = lastCheckInAt && getCalendarDate(lastCheckInAt, schedule.timezone);
     const awayUntil = schedule.workingDays?.awayUntil;
     const firstDate = awayUntil && awayUntil > today ? awayUntil : today;
     const prompts: Prompt[] = [];
@@ -58,8 +57,7 @@ export function getPromptTimes(
 }
 
 /** Today's prompt, when its time has passed and no check-in has answered it. */
-export function getDuePrompt(schedule: PromptSchedule, now: Date, lastCheckInAt: string | null): Prompt | null {
-    const answeredDate = lastCheckInAt && getCalendarDate(lastCheckInAt, schedule.timezone);
+export function getDuePrompt(schedule: PromptSchedule, now: Date, answeredDate: string | null): Prompt | null {
     const prompt = getUnansweredPrompt(schedule, getCalendarDate(now, schedule.timezone), answeredDate);
     return prompt && prompt.promptAt <= now ? prompt : null;
 }

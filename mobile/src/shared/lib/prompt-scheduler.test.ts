@@ -1,9 +1,9 @@
 import { createFakeServices } from '../../../test/fake-services';
 import { schedulePromptNotifications } from './prompt-scheduler';
 
-function createPlan(scheduleChanges = {}, lastCheckInAt = null) {
+function createPlan(scheduleChanges = {}, answeredDate = null) {
     const schedule = { enabled: true, time: '09:00', weekdays: [1, 2, 3, 4, 5], timezone: 'Europe/London' };
-    return { schedule: { ...schedule, ...scheduleChanges }, lastCheckInAt, title: 'Title', body: 'Body' };
+    return { schedule: { ...schedule, ...scheduleChanges }, answeredDate, title: 'Title', body: 'Body' };
 }
 
 let notifications;
@@ -41,7 +41,7 @@ it('leaves one prompt per day, of the last plan, after six overlapping calls', a
 });
 
 it("removes today's presented prompt after a check-in", async () => {
-    await schedulePromptNotifications(notifications, createPlan({}, '2027-03-25T11:00:00Z'));
+    await schedulePromptNotifications(notifications, createPlan({}, '2027-03-25'));
 
     expect(notifications.cancel).toHaveBeenCalledWith('check-in-prompt-2027-03-25');
 });

@@ -1,4 +1,4 @@
-import { getCalendarDate, getPromptTimes, type PromptSchedule } from '@nookwell/contract';
+import { getPromptTimes, type PromptSchedule } from '@nookwell/contract';
 import pLimit from 'p-limit';
 
 import type { NotificationScheduler } from './device/types';
@@ -7,7 +7,7 @@ const PROMPT_ID_PREFIX = 'check-in-prompt-';
 
 interface PromptPlan {
     schedule: PromptSchedule;
-    lastCheckInAt: string | null;
+    answeredDate: string | null;
     title: string;
     body: string;
 }
@@ -15,7 +15,7 @@ interface PromptPlan {
 const runSerially = pLimit(1);
 
 async function replacePrompts(notifications: NotificationScheduler, plan: PromptPlan | null): Promise<void> {
-    const prompts = plan ? getPromptTimes(plan.schedule, new Date(), plan.lastCheckInAt) : [];
+    const prompts = plan ? getPromptTimes(plan.schedule, new Date(), plan.answeredDate) : [];
     const expectedIds = new Set(prompts.map(({ date }) => PROMPT_ID_PREFIX + date));
 
     // Obsolete prompts are cancelled first, because iOS keeps at most 64 pending notifications.
@@ -24,9 +24,9 @@ async function replacePrompts(notifications: NotificationScheduler, plan: Prompt
     }
     if (!plan) return;
 
-    const { schedule, lastCheckInAt, title, body } = plan;
+    const { answeredDate, title, body } = plan;
     // A check-in also removes a prompt that is already in the notification centre.
-    if (lastCheckInAt) await notifications.cancel(PROMPT_ID_PREFIX + getCalendarDate(lastCheckInAt, schedule.timezone));
+    if (answeredDate) await notifications.cancel(PROMPT_ID_PREFIX + answeredDate);
     for (const { date, promptAt } of prompts) {
         await notifications.schedule({
             id: PROMPT_ID_PREFIX + date,

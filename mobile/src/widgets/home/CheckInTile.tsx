@@ -1,23 +1,24 @@
 import { MoodFace } from '@entities/check-in/MoodFace';
 import { getMoodKey, MOODS } from '@entities/check-in/moods';
+import { getCalendarDate } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
+import { useLastCheckIn } from '@shared/hooks/check-in/use-last-check-in';
 import { useOwnTimeZone } from '@shared/hooks/prompts/use-own-time-zone';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import { Card, FadeIn, SpringPressable, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-export function CheckInTile({ lastCheckInAt }: { lastCheckInAt: string | null }) {
+export function CheckInTile() {
     const { t } = useTranslation(['home', 'checkIn']);
     const navigation = useNavigation();
-    const { getDate, formatTime } = useCheckInDates(useOwnTimeZone());
-    const now = useCurrentTime();
+    const { checkIn, date } = useLastCheckIn();
+    const { formatTime } = useCheckInDates(checkIn?.timezone);
+    const today = getCalendarDate(useCurrentTime(), useOwnTimeZone());
     const title = t('checkIn:title');
     const caption =
-        lastCheckInAt && getDate(lastCheckInAt) === getDate(now)
-            ? t('checkedInAt', { time: formatTime(lastCheckInAt) })
-            : t('checkIn:question');
+        checkIn && date === today ? t('checkedInAt', { time: formatTime(checkIn.createdAt) }) : t('checkIn:question');
 
     return (
         <FadeIn>

@@ -91,10 +91,8 @@ export function Home() {
     const { t } = useTranslation(['home', 'support']);
     const navigation = useNavigation();
     const isAdministrator = useIsAdministrator();
-    const { query: checkInQuery, checkIns } = useCheckIns();
     const { requests } = useOwnSupportRequests(SUPPORT_POLL_INTERVAL_MS);
     const activeRequest = findActiveRequest(requests);
-    const lastCheckInAt = checkIns[0]?.createdAt ?? null;
     const isShortWindow = useIsShortWindow();
     useRefreshOnReturn(refreshSummaries);
 
@@ -105,17 +103,17 @@ export function Home() {
             onRefresh={refreshHome}
             footer={isShortWindow && <SupportButton />}
         >
-            {!checkInQuery.isPending && <DuePromptBanner lastCheckInAt={lastCheckInAt} />}
+            <DuePromptBanner />
             <OutboxBanner />
             <WorkplaceCard />
-            <CheckInTile lastCheckInAt={lastCheckInAt} />
+            <CheckInTile />
             <View className="flex-row gap-3">
                 {!isShortWindow && <SupportTile />}
                 <AssessmentTile isFullWidth={isShortWindow} />
             </View>
             <UnsubmittedChangesBanner onPress={() => navigation.navigate('Assessment')} />
             {activeRequest && <ActiveRequestCard request={activeRequest} />}
-            {!checkInQuery.isPending && <NextPromptBanner lastCheckInAt={lastCheckInAt} />}
+            <NextPromptBanner />
             <OwnActionsCard />
             <FadeIn index={4}>
                 <WeekCard />

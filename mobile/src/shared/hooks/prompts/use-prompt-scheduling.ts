@@ -1,5 +1,5 @@
 import { useDeviceServices } from '@shared/context/device-services';
-import { useCheckIns } from '@shared/hooks/check-in/use-check-ins';
+import { useLastCheckIn } from '@shared/hooks/check-in/use-last-check-in';
 import { useIsReminderMuted } from '@shared/hooks/session';
 import { subscribeToResume } from '@shared/lib/app-events';
 import { schedulePromptNotifications } from '@shared/lib/prompt-scheduler';
@@ -14,7 +14,7 @@ export function usePromptScheduling(): void {
     const { t } = useTranslation('prompts');
     const { notifications } = useDeviceServices();
     const { permission } = useNotificationPermission();
-    const lastCheckInAt = useCheckIns().checkIns[0]?.createdAt ?? null;
+    const answeredDate = useLastCheckIn().date;
     const { schedule } = usePromptSchedule();
     const isMuted = useIsReminderMuted();
 
@@ -27,7 +27,7 @@ export function usePromptScheduling(): void {
 
     useEffect(() => {
         if (permission === undefined) return;
-        const plan = { schedule, lastCheckInAt, title: t('notification.title'), body: t('notification.body') };
+        const plan = { schedule, answeredDate, title: t('notification.title'), body: t('notification.body') };
         const isActive = permission === 'granted' && !isMuted;
         // After a failure the banner on Home still shows the prompt, and the next resume schedules again.
         const reschedulePrompts = () =>
@@ -35,5 +35,5 @@ export function usePromptScheduling(): void {
 
         reschedulePrompts();
         return subscribeToResume(reschedulePrompts);
-    }, [notifications, permission, isMuted, schedule, lastCheckInAt, t]);
+    }, [notifications, permission, isMuted, schedule, answeredDate, t]);
 }
