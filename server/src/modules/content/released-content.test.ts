@@ -2,7 +2,8 @@ import { apiRoutes, isConfidentialByDefault } from '@nookwell/contract';
 import { expect, it } from 'vitest';
 import { startUpgradedServer } from '../../../test/released/start-upgraded-server.ts';
 
-const owner = (await startUpgradedServer('1.1.0')).createClient('owner');
+const server = await startUpgradedServer('1.1.0');
+const owner = server.createClient('owner');
 
 it('gives each released question the default of its section for isConfidential', async () => {
     const { items } = await owner.callApi(apiRoutes.listQuestions, { query: { includeRetired: 'true' } });
@@ -20,4 +21,13 @@ it('saves the released settings unchanged, with their phone number', async () =>
         ...organisation,
         version: 2,
     });
+});
+
+it("replaces the starter set's advice that an assessment notifies nobody", async () => {
+    const { items } = await server.createClient('starterSetOwner').callApi(apiRoutes.listQuestions);
+
+    const options = items.flatMap(question => question.options);
+    expect(options.find(({ riskTitle }) => riskTitle === 'Du möchtest jetzt Unterstützung').advice).toMatch(
+        /^Danke, dass du das sagst\. Es kann dauern, bis ein Admin diese Antwort sieht\./
+    );
 });

@@ -185,7 +185,7 @@ export const WELLBEING_QUESTIONS: TemplateQuestion[] = [
                 riskColour: 'red',
                 severity: 5,
                 riskTitle: 'You would like support now',
-                advice: 'Thank you for saying so. This assessment sends no alert, so please use “I need support” on the Home screen, which does. If you are in danger or thinking of harming yourself, call the emergency services or a crisis line now.',
+                advice: 'Thank you for saying so. An administrator may not see this answer for a while. To alert one now, use “I need support” on the Home screen. If you are in danger or thinking of harming yourself, call the emergency services or a crisis line now.',
                 guideNames: ['getting-support'],
             },
         ],
