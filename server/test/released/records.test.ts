@@ -17,6 +17,14 @@ const BODY_CHANGES = {
             invite.email === 'pending@example.com' ? { ...invite, expiresAt: '2025-06-18T10:00:00.000Z' } : invite
         ),
     }),
+    // The starter set no longer says that an assessment notifies nobody.
+    '/questions': body =>
+        JSON.parse(
+            JSON.stringify(body).replace(
+                /Diese Beurteilung benachrichtigt niemanden\..*?Admins benachrichtigt\./,
+                'Es kann dauern, bis ein Admin diese Antwort sieht. Mit „Ich brauche Hilfe“ auf der Startseite benachrichtigst du sofort jemanden.'
+            )
+        ),
     // A day counts a person who was removed later.
     '/checkin-days/2025-05-12': () => ({ employeeCount: 7, checkedInCount: 1, flaggedCount: 1 }),
     '/checkin-days/2025-05-12/checkins': () => ({ items: [{ note: 'Written before the removal.' }] }),
