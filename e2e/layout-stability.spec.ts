@@ -50,6 +50,7 @@ test('a toast under the body does not move centred content', async ({ openApp, e
     const page = await openApp(employee);
     const { restoreRoute, expireToast } = await showOutboxToast(page);
     await restoreRoute();
+    await page.evaluate(() => window.nookwellPreview.runBackgroundTask());
     const emptyHeading = page.getByRole('heading', { name: 'Everything is sent' });
     await emptyHeading.hover();
     const expectedBox = await emptyHeading.boundingBox();

@@ -5,17 +5,18 @@ import { sendUrgentRequest } from './wellbeing.ts';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Keeps the next toast on the screen. Returns the function that expires it. */
+/** Suspends every timer of the toast's duration, a queue retry included. Returns the function that fires them. */
 export async function suspendToastTimeout(page) {
     await page.evaluate(toastDurationMs => {
         const { setTimeout } = window;
+        window.suspendedCallbacks = [];
         window.setTimeout = (callback, delayMs, ...rest) => {
             if (delayMs !== toastDurationMs) return setTimeout(callback, delayMs, ...rest);
-            window.expireToast = callback;
+            window.suspendedCallbacks.push(callback);
             return 0;
         };
     }, TOAST_DURATION_MS);
-    return () => page.evaluate(() => window.expireToast());
+    return () => page.evaluate(() => window.suspendedCallbacks.forEach(callback => callback()));
 }
 
 /** Opens the Outbox with a request that the API fails, and retries it, which shows a long toast. */
