@@ -3,6 +3,7 @@ import { openPerson } from './support/administration.ts';
 import { confirmDialog, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createReviewQueue, selectTeam } from './support/reviews.ts';
+import { setScope } from './support/scopes.ts';
 
 test("opens exactly a team's people from its figure", async ({ openApp, owner, addMember }) => {
     await createReviewQueue(owner, addMember);
@@ -38,9 +39,11 @@ test('asks about an open red risk, then opens the next assessment', async ({ ope
     await expect(page.getByRole('button', { name: 'Employee 2 Awaiting sign-off' })).toBeVisible();
 });
 
-test('signs off all low risk', async ({ openApp, owner, addMember }) => {
+test('signs off all low risk with scope workstation', async ({ openApp, owner, addMember }) => {
     await createReviewQueue(owner, addMember);
-    const page = await openApp(owner);
+    const administrator = await addMember('Administrator', 'admin');
+    await setScope(owner, administrator, 'workstation');
+    const page = await openApp(administrator);
 
     await pressButtons(page, 'Awaiting sign-off 3', 'Sign off all low risk');
     await confirmDialog(page, 'Sign off');

@@ -1,8 +1,11 @@
 import { apiRoutes } from '@nookwell/contract';
+import { openManageEntry } from '../support/administration.ts';
 import { createThreeQuestions, openRiskAssessment, submitLabels } from '../support/assessment.ts';
+import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
-import { pressButtons, pressExactButton } from '../support/controls.ts';
+import { openTab, pressButtons, pressExactButton } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
+import { createRecordsOfBothScopes } from '../support/scopes.ts';
 
 const INSTRUCTION = 'Fit a smoke alarm on each floor. Claim the cost on expenses.';
 const COMMENT = 'Thank you. The upper floor needs one too.';
@@ -26,7 +29,10 @@ function resolveRisk(employee, params) {
 test('adding an action', async ({ openApp, owner, employee }) => {
     await submitRisks({ owner, employee });
     const page = await openApp(owner);
-    await pressButtons(page, /^Open red items/, /^No smoke alarm/);
+    await pressButtons(page, /^Open red items/);
+    await captureQueryStates(page, 'risks/record', apiRoutes.getRiskRecord, () =>
+        pressButtons(page, /^No smoke alarm/)
+    );
     await page.getByText('Found in the assessment').waitFor();
     await captureScreen(page, 'risks/record-open');
     await pressButtons(page, 'Add an action');
@@ -54,10 +60,48 @@ test('checking a fix', async ({ openApp, owner, employee }) => {
     await captureScreen(page, 'risks/reopen');
 });
 
+test('a second action', async ({ openApp, owner, employee }) => {
+    const [params] = await submitRisks({ owner, employee });
+    const request = { kind: 'equipment', note: 'I rent, and cannot drill into the ceiling.' };
+    const { id, version } = await employee.callApi(apiRoutes.requestAction, { params, body: request });
+    const completionNote = 'Posted two adhesive alarms.';
+    const body = { assigneeId: null, dueDate: null, isCompleted: true, completionNote, version };
+    await owner.callApi(apiRoutes.updateAction, { params: { id }, body });
+    await assignAction({ owner, employee }, params);
+    const page = await openApp(owner);
+    await pressButtons(page, /^Open red items/, /^No smoke alarm/);
+    await page.getByText(completionNote).waitFor();
+    await captureScreen(page, 'risks/record-second-action', { height: 1100 });
+    await pressButtons(page, 'Manage action');
+    await page.getByRole('switch', { name: 'Completed' }).waitFor();
+    await captureScreen(page, 'risks/manage-action');
+
+    await page.reload();
+    await openManageEntry(page, 'Actions');
+    await page.getByRole('radio', { name: 'Completed' }).click();
+    await page.getByText(completionNote).waitFor();
+    await captureScreen(page, 'risks/completed-actions');
+    await pressButtons(page, completionNote);
+    await page.getByRole('switch', { name: 'Completed' }).click();
+    await pressExactButton(page, 'Save');
+    await page.getByText('This risk already has an open action').waitFor();
+    await captureScreen(page, 'risks/manage-action-rejected');
+});
+
+test('a confidential risk', async ({ openApp, owner, employee }) => {
+    await createRecordsOfBothScopes(owner, employee);
+    const page = await openApp(employee);
+    await openTab(page, 'My Workplace');
+    await pressButtons(page, /Struggling to cope/);
+    await captureScreen(page, 'risks/confidential');
+    await pressButtons(page, /^Mark as resolved/);
+    await captureScreen(page, 'risks/confidential-resolve');
+});
+
 test('empty lists', async ({ openApp, owner, employee }) => {
     await submitRisks({ owner, employee });
     const page = await openApp(owner);
-    await pressButtons(page, /^Fixes to check/);
+    await openManageEntry(page, 'Fixes to check');
     await page.getByText('Nothing to check').waitFor();
     await captureScreen(page, 'risks/unchecked-empty');
     await pressButtons(page, /^Back$/, /^New requests for help/);

@@ -75,6 +75,13 @@ describe('RiskAssessmentScreen', () => {
         expect(screen.getByText('High risk')).toBeOnTheScreen();
     });
 
+    test('explains the overall level after a resolution', async () => {
+        await renderResult(RiskAssessmentScreen, undefined, { updateRiskItem: neverRespond });
+        await resolveRisk('Fitted an alarm');
+
+        expect(screen.getByText(/before your fixes/)).toBeOnTheScreen();
+    });
+
     test('keeps an overlong note, and sends nothing', async () => {
         const { api } = await renderResult(RiskAssessmentScreen);
 
@@ -172,6 +179,18 @@ describe('RiskItemScreen', () => {
         await renderResult(RiskItemScreen, createAssessment([{ ...RISK_ITEM, action }]));
 
         expect(screen.getByText('Assigned · Owner · Due 2 March 2020')).toBeOnTheScreen();
+    });
+
+    test('names who completed an action, not its assignee', async () => {
+        const action = createAction({
+            status: 'completed',
+            assignee: { id: 'owner', displayName: 'Owner' },
+            completedAt: '2020-03-02T12:00:00.000Z',
+            completedByName: 'Administrator',
+        });
+        await renderResult(RiskItemScreen, createAssessment([{ ...RISK_ITEM, action }]));
+
+        expect(screen.getByText('Completed · Administrator · 2 March 2020')).toBeOnTheScreen();
     });
 
     test('explains a risk that a newer assessment has replaced', async () => {

@@ -22,13 +22,22 @@ export function ActionCard({ action, onPress }: { action: ActionSummary; onPress
             : ({ tone: 'neutral', icon: 'calendar', label: t('assessment:action.due', { date }) } as const);
     }
 
+    function getAssignmentText(): string {
+        if (action.completedByName) return t('actions.completedBy', { name: action.completedByName });
+        return assignee ? t('actions.assignedTo', { name: assignee.displayName }) : t('actions.unassigned');
+    }
+
     const scheduleBadge = getScheduleBadge();
     const name = action.isPersonRemoved
         ? t('dashboard:removedPerson', { name: person.displayName })
         : person.displayName;
     const requestText = action.isRequested ? `${name} · ${t(`assessment:action.kind.${kind}`)}` : name;
-    const assignmentText = assignee ? t('actions.assignedTo', { name: assignee.displayName }) : t('actions.unassigned');
-    const labelParts = [t(`assessment:colour.${colour}`), scheduleBadge?.label, riskTitle, requestText, assignmentText];
+    // Two actions of one risk item differ in these texts.
+    const detailText = completedAt
+        ? (action.completionNote ?? action.instruction)
+        : (action.instruction ?? action.note);
+    const caption = `${requestText}\n${getAssignmentText()}`;
+    const labelParts = [t(`assessment:colour.${colour}`), scheduleBadge?.label, riskTitle, detailText, caption];
 
     return (
         <Card label={labelParts.filter(Boolean).join(', ')} onPress={onPress} className="flex-row items-center gap-3">
@@ -37,10 +46,11 @@ export function ActionCard({ action, onPress }: { action: ActionSummary; onPress
                     <RiskColourBadge colour={colour} />
                     {scheduleBadge && <Badge {...scheduleBadge} />}
                 </View>
-                <View>
+                <View className="gap-1">
                     <Text variant="title">{riskTitle}</Text>
+                    {detailText && <Text numberOfLines={2}>{detailText}</Text>}
                     <Text variant="caption" tone="muted">
-                        {`${requestText}\n${assignmentText}`}
+                        {caption}
                     </Text>
                 </View>
             </View>

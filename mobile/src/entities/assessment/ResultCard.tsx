@@ -15,18 +15,25 @@ interface ResultCardProps {
 }
 
 export function ResultCard({ assessment, isRecord = false }: ResultCardProps) {
-    const { t } = useTranslation('assessment');
+    const { t } = useTranslation(['assessment', 'home']);
     const { formatDate } = useFormatters();
     const isLargeText = useIsLargeText();
     const { riskItems, overallLevel, score, submittedAt, startedAt } = assessment;
     const counts = countOpenItems(assessment);
-    const nonBreakingDate = formatDate(submittedAt ?? startedAt).replaceAll(' ', '\u00A0');
+    const date = formatDate(submittedAt ?? startedAt).replaceAll(' ', '\u00A0');
 
     function getHeadline(): string {
         if (riskItems.length === 0) return t('result.noRisks');
         if (isRecord) return t('detail.found', { count: riskItems.length });
         if (counts.red > 0) return t('result.startWithRed', { count: counts.red });
         return counts.amber > 0 ? t('result.improveSoon', { count: counts.amber }) : t('result.allResolved');
+    }
+
+    function getCaption(): string {
+        if (isRecord) return t('result.scoreAndDate', { score, date });
+        return riskItems.some(({ status }) => status === 'resolved')
+            ? t('home:workplace.ratedBeforeFixes', { date })
+            : date;
     }
 
     return (
@@ -36,7 +43,7 @@ export function ResultCard({ assessment, isRecord = false }: ResultCardProps) {
                 {overallLevel && <RiskLevelBadge level={overallLevel} />}
                 <Text variant="title">{getHeadline()}</Text>
                 <Text variant="caption" tone="muted">
-                    {isRecord ? t('result.scoreAndDate', { score, date: nonBreakingDate }) : nonBreakingDate}
+                    {getCaption()}
                 </Text>
             </View>
             {isRecord && score > 0 && (

@@ -51,7 +51,9 @@ export function ActionFields({ control, person, storedAssignee, scope, isPersonR
             {(completionField.value || errors.completionNote) && (
                 <FormNoteField control={control} name="completionNote" label={t('editor.completionNote')} />
             )}
-            <FormNoteField control={control} name="instruction" label={t('editor.optionalInstruction')} />
+            {(!completionField.value || errors.instruction) && (
+                <FormNoteField control={control} name="instruction" label={t('editor.optionalInstruction')} />
+            )}
         </>
     );
 }

@@ -1,4 +1,5 @@
 import { useActionHeading } from '@entities/action/use-action-heading';
+import { AdministratorNoteHint } from '@entities/risk/NoteHints';
 import { ConflictChoices, ConflictFooter, type FieldDescriptions } from '@features/editors/ConflictChoices';
 import { SaveFooter } from '@features/editors/SaveFooter';
 import type { Action, PersonReference } from '@nookwell/contract';
@@ -80,6 +81,7 @@ export function ActionSheet({ action, onClose, onOpenTimeline }: ActionSheetProp
                     {`${action.person.displayName} · ${formatDate(action.createdAt)}`}
                 </Text>
                 {action.note !== null && <Text className="pt-1">{action.note}</Text>}
+                {action.completedAt !== null && action.instruction !== null && <Text>{action.instruction}</Text>}
             </Card>
             {editor.conflict ? (
                 <ConflictChoices editor={editor} fields={fields} />
@@ -96,7 +98,12 @@ export function ActionSheet({ action, onClose, onOpenTimeline }: ActionSheetProp
                     )}
                 </QueryView>
             )}
-            <Hint icon="eye" text={t('editor.reader', { name: action.person.displayName })} />
+            {query.data && (
+                <AdministratorNoteHint
+                    name={action.person.displayName}
+                    isExported={query.data.scope === 'workstation'}
+                />
+            )}
             {onOpenTimeline && !editor.hasUnsavedEdits && (
                 <Hint icon="list" text={t('editor.openTimeline')} onPress={onOpenTimeline} />
             )}

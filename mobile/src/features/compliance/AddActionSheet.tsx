@@ -1,7 +1,8 @@
+import { AdministratorNoteHint } from '@entities/risk/NoteHints';
 import { actionAssignmentSchema, type RiskRecord } from '@nookwell/contract';
 import { useAssignAction } from '@shared/hooks/compliance/use-risk-records';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
-import { FormNoteField, FormSheet, Hint, RowGroup, showToast, Text } from '@shared/ui';
+import { FormNoteField, FormSheet, RowGroup, showToast, Text } from '@shared/ui';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AssigneeChips, DueDateRow, useDefaultDueDate } from './AssignmentFields';
@@ -48,7 +49,7 @@ export function AddActionSheet({ record, onClose }: { record: RiskRecord; onClos
             <RowGroup>
                 <DueDateRow value={dueDateField.value} onChange={dueDateField.onChange} />
             </RowGroup>
-            <Hint icon="eye" text={t('editor.reader', { name: person.displayName })} />
+            <AdministratorNoteHint name={person.displayName} isExported={scope === 'workstation'} />
         </FormSheet>
     );
 }

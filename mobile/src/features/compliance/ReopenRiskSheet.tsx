@@ -1,7 +1,8 @@
+import { AdministratorNoteHint } from '@entities/risk/NoteHints';
 import { riskReopeningSchema, type RiskRecord } from '@nookwell/contract';
 import { useReopenRisk } from '@shared/hooks/compliance/use-risk-records';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
-import { FormNoteField, FormSheet, Hint, showToast, Text } from '@shared/ui';
+import { FormNoteField, FormSheet, showToast, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 export function ReopenRiskSheet({ record, onClose }: { record: RiskRecord; onClose: () => void }) {
@@ -33,7 +34,7 @@ export function ReopenRiskSheet({ record, onClose }: { record: RiskRecord; onClo
                 {record.title}
             </Text>
             <FormNoteField control={form.control} name="comment" label={t('check.comment')} />
-            <Hint icon="eye" text={t('editor.reader', { name: record.person.displayName })} />
+            <AdministratorNoteHint name={record.person.displayName} isExported={false} />
         </FormSheet>
     );
 }

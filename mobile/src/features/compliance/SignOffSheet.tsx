@@ -1,9 +1,10 @@
+import { AdministratorNoteHint, OwnNoteHint } from '@entities/risk/NoteHints';
 import { apiRoutes, type AssessmentDetail } from '@nookwell/contract';
-import { useSignOff } from '@shared/hooks/compliance/use-compliance';
+import { useSignOff } from '@shared/hooks/reviews/use-reviews';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useMe } from '@shared/hooks/session';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
-import { FormNoteField, FormSheet, Hint, showToast, Text } from '@shared/ui';
+import { FormNoteField, FormSheet, showToast, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 interface SignOffSheetProps {
@@ -42,8 +43,11 @@ export function SignOffSheet({ assessment, nextName, onSignedOff, onClose }: Sig
                 {isOwnAssessment ? t('signOff.selfMessage') : t('signOff.message', { name })}
             </Text>
             <FormNoteField control={form.control} name="comment" label={t('signOff.comment')} />
-            {!isOwnAssessment && <Hint icon="eye" text={t('signOff.commentReader', { name })} />}
-            <Hint icon="download" text={t('reviews:signOff.commentExport')} />
+            {isOwnAssessment ? (
+                <OwnNoteHint isConfidential={false} />
+            ) : (
+                <AdministratorNoteHint name={name} isExported />
+            )}
         </FormSheet>
     );
 }

@@ -5,7 +5,7 @@ import { triggerSuccessHaptic } from '@shared/lib/haptics';
 import { Banner, Button, ErrorNotice, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
-/** Signs off exactly the assessments that it counted. Renders nothing without any, or without scope `all`. */
+/** Signs off exactly the assessments that it counted. Renders nothing without any. */
 export function LowRiskSignOff() {
     const { t } = useTranslation('reviews');
     const requestConfirmation = useConfirmation();

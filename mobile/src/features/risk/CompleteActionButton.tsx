@@ -1,3 +1,4 @@
+import { OwnNoteHint } from '@entities/risk/NoteHints';
 import { ReopeningNotice } from '@entities/risk/ReopeningNotice';
 import { actionCompletionSchema, type Action, type RiskItem } from '@nookwell/contract';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
@@ -5,7 +6,7 @@ import { useMe } from '@shared/hooks/session';
 import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
 import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
-import { Button, FormNoteField, FormSheet, Hint, RowGroup, showToast, SwitchRow, Text } from '@shared/ui';
+import { Button, FormNoteField, FormSheet, RowGroup, showToast, SwitchRow, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,11 +15,18 @@ const formSchema = actionCompletionSchema.pick({ completionNote: true });
 interface CompleteActionProps {
     action: Action;
     riskTitle: string;
+    isConfidential: boolean;
     /** Absent for an action of a superseded assessment. */
     riskItem?: RiskItem;
 }
 
-function CompleteActionSheet({ action, riskTitle, riskItem, onClose }: CompleteActionProps & { onClose: () => void }) {
+function CompleteActionSheet({
+    action,
+    riskTitle,
+    isConfidential,
+    riskItem,
+    onClose,
+}: CompleteActionProps & { onClose: () => void }) {
     const { t } = useTranslation(['compliance', 'common']);
     const enqueueChange = useEnqueueChange();
     const form = useSchemaForm(formSchema, { completionNote: '' });
@@ -65,7 +73,7 @@ function CompleteActionSheet({ action, riskTitle, riskItem, onClose }: CompleteA
                     <SwitchRow title={t('own.resolvesRisk')} value={isResolving} onValueChange={setIsResolving} />
                 </RowGroup>
             )}
-            <Hint text={t('noteReaders')} />
+            <OwnNoteHint isConfidential={isConfidential} />
         </FormSheet>
     );
 }

@@ -1,14 +1,15 @@
+import { OwnNoteHint } from '@entities/risk/NoteHints';
 import { ACTION_KINDS, actionInputSchema, type RiskItem } from '@nookwell/contract';
 import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
-import { Button, Choice, ChoiceGroup, FieldError, FormNoteField, FormSheet, Hint, showToast, Text } from '@shared/ui';
+import { Button, Choice, ChoiceGroup, FieldError, FormNoteField, FormSheet, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 function RequestActionSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () => void }) {
-    const { t } = useTranslation(['assessment', 'compliance']);
+    const { t } = useTranslation('assessment');
     const enqueueChange = useEnqueueChange();
     const form = useSchemaForm(actionInputSchema, { kind: undefined, note: '' });
     const { field: kindField, fieldState: kindState } = useController({ control: form.control, name: 'kind' });
@@ -45,7 +46,7 @@ function RequestActionSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose
             </ChoiceGroup>
             <FieldError message={kindState.error && t('action.kindRequired')} />
             <FormNoteField control={form.control} name="note" label={t('action.note')} />
-            <Hint text={t('compliance:noteReaders')} />
+            <OwnNoteHint isConfidential={false} />
         </FormSheet>
     );
 }

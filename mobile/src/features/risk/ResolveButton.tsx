@@ -1,15 +1,21 @@
+import { OwnNoteHint } from '@entities/risk/NoteHints';
 import { riskItemUpdateSchema, type RiskItem } from '@nookwell/contract';
 import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
 import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
-import { Button, FormNoteField, FormSheet, Hint, showToast, Text } from '@shared/ui';
+import { Button, FormNoteField, FormSheet, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () => void }) {
-    const { t } = useTranslation(['assessment', 'common', 'compliance']);
+interface ResolveProps {
+    riskItem: RiskItem;
+    isConfidential: boolean;
+}
+
+function ResolveSheet({ riskItem, isConfidential, onClose }: ResolveProps & { onClose: () => void }) {
+    const { t } = useTranslation(['assessment', 'common']);
     const enqueueChange = useEnqueueChange();
     const form = useSchemaForm(riskItemUpdateSchema, { status: 'resolved', resolvedNote: '' });
 
@@ -35,24 +41,22 @@ function ResolveSheet({ riskItem, onClose }: { riskItem: RiskItem; onClose: () =
                 {riskItem.title}
             </Text>
             <FormNoteField control={form.control} name="resolvedNote" label={t('risk.note')} />
-            <Hint text={t('compliance:noteReaders')} />
+            <OwnNoteHint isConfidential={isConfidential} />
         </FormSheet>
     );
 }
 
-interface ResolveButtonProps {
-    riskItem: RiskItem;
-    isOnCard: boolean;
-    isSecondary?: boolean;
-}
-
 /** Resolves an open risk item with a note, or reopens a resolved one. */
-export function ResolveButton({ riskItem, isOnCard, isSecondary = false }: ResolveButtonProps) {
+export function ResolveButton({ riskItem, isConfidential, isOnCard }: ResolveProps & { isOnCard: boolean }) {
     const { t } = useTranslation('assessment');
     const requestConfirmation = useConfirmation();
     const enqueueChange = useEnqueueChange();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const isOpen = riskItem.status === 'open';
+    const { action, userId } = riskItem;
+    const hasOwnAction = action?.completedAt === null && action.assignee?.id === userId;
+    // "Talk to someone" or "Mark as done" is then the primary button.
+    const isSecondary = isOpen && (isConfidential || hasOwnAction);
     const label = isOpen ? t('risk.resolve') : t('risk.undo');
     const secondaryVariant = isOnCard ? 'surface' : 'secondary';
 
@@ -81,7 +85,13 @@ export function ResolveButton({ riskItem, isOnCard, isSecondary = false }: Resol
                 accessibilityLabel={`${label}: ${riskItem.title}`}
                 onPress={isOpen ? () => setIsSheetOpen(true) : reopenRiskItem}
             />
-            {isSheetOpen && <ResolveSheet riskItem={riskItem} onClose={() => setIsSheetOpen(false)} />}
+            {isSheetOpen && (
+                <ResolveSheet
+                    riskItem={riskItem}
+                    isConfidential={isConfidential}
+                    onClose={() => setIsSheetOpen(false)}
+                />
+            )}
         </>
     );
 }

@@ -2,7 +2,6 @@ import type { RiskItem } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
-
 import { RequestActionButton } from './RequestActionButton';
 import { ResolveButton } from './ResolveButton';
 
@@ -19,7 +18,7 @@ export function RiskButtons({ riskItem, isConfidential, isOnCard = false }: Risk
     if (!isConfidential || riskItem.status === 'resolved') {
         return (
             <>
-                <ResolveButton riskItem={riskItem} isOnCard={isOnCard} />
+                <ResolveButton riskItem={riskItem} isConfidential={isConfidential} isOnCard={isOnCard} />
                 <RequestActionButton riskItem={riskItem} isOnCard={isOnCard} />
             </>
         );
@@ -33,7 +32,7 @@ export function RiskButtons({ riskItem, isConfidential, isOnCard = false }: Risk
                 accessibilityLabel={`${t('risk.talk')}: ${riskItem.title}`}
                 onPress={() => navigation.navigate('SupportForm')}
             />
-            <ResolveButton riskItem={riskItem} isOnCard={isOnCard} isSecondary />
+            <ResolveButton riskItem={riskItem} isConfidential isOnCard={isOnCard} />
         </>
     );
 }

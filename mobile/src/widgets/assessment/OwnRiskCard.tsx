@@ -42,7 +42,12 @@ export const OwnRiskCard = memo(function OwnRiskCard({ riskItem, isConfidential 
             {riskItem.action && (
                 <View className="gap-3 rounded-input bg-background p-4.5">
                     <ActionProgress action={riskItem.action} isQueued={riskItem.isActionQueued} />
-                    <CompleteActionButton action={riskItem.action} riskTitle={riskItem.title} riskItem={riskItem} />
+                    <CompleteActionButton
+                        action={riskItem.action}
+                        riskTitle={riskItem.title}
+                        isConfidential={isConfidential}
+                        riskItem={riskItem}
+                    />
                 </View>
             )}
             <RiskButtons riskItem={riskItem} isConfidential={isConfidential} isOnCard />

@@ -38,7 +38,12 @@ function RiskItemBody({ riskItem, answer }: { riskItem: LocalRiskItem; answer: R
             {action && (
                 <Card className="gap-3">
                     <ActionProgress action={action} isQueued={riskItem.isActionQueued} />
-                    <CompleteActionButton action={action} riskTitle={title} riskItem={riskItem} />
+                    <CompleteActionButton
+                        action={action}
+                        riskTitle={title}
+                        isConfidential={answer?.isConfidential === true}
+                        riskItem={riskItem}
+                    />
                 </Card>
             )}
             {trainingItems.length > 0 && (

@@ -38,7 +38,12 @@ function OwnActionCard({ action, riskTitle, isConfidential, riskItem }: OwnActio
                 <Text variant="title">{title}</Text>
                 {instruction !== null && !isConfidential && <Text tone="muted">{instruction}</Text>}
             </View>
-            <CompleteActionButton action={action} riskTitle={title} riskItem={riskItem} />
+            <CompleteActionButton
+                action={action}
+                riskTitle={title}
+                isConfidential={isConfidential}
+                riskItem={riskItem}
+            />
         </Card>
     );
 }

@@ -4,7 +4,7 @@ import { TeamFilterChip } from '@features/teams/TeamFilterChip';
 import { apiRoutes } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { invalidateRoutes } from '@shared/api/queries';
-import { useReviewQueue } from '@shared/hooks/compliance/use-compliance';
+import { useReviewQueue } from '@shared/hooks/reviews/use-reviews';
 import { EmptyState, QueryList, Screen, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 

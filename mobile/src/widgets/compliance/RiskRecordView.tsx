@@ -15,14 +15,14 @@ import { Avatar, Banner, Button, Card, QueryView, Row, RowGroup, Screen, Section
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-function RiskRecordBody({ record, onEditAction }: { record: RiskRecord; onEditAction: () => void }) {
+function RiskRecordBody({ record }: { record: RiskRecord }) {
     const { t } = useTranslation(['compliance', 'assessment']);
     const navigation = useNavigation();
     const { user } = useMe();
     const { title, person, action, assessmentId, isSuperseded } = record;
     return (
         <>
-            <RiskRating riskItem={record} isCurrent={!isSuperseded} />
+            <RiskRating riskItem={record} isCurrent={person.id === user.id ? !isSuperseded : record.canManage} />
             <Text variant="subheading">{title}</Text>
             {isSuperseded && <Banner icon="archive" title={t('assessment:detail.superseded')} />}
             <RowGroup>
@@ -38,12 +38,9 @@ function RiskRecordBody({ record, onEditAction }: { record: RiskRecord; onEditAc
             </RowGroup>
             <SectionHeading title={t('timeline.title')} />
             <RiskTimeline events={record.timeline} />
-            {action && (
-                <Card className="gap-3">
+            {action?.completedAt === null && (
+                <Card>
                     <ActionProgress action={action} />
-                    {hasScope(user, record.scope) && (
-                        <Button size="small" variant="surface" label={t('editor.open')} onPress={onEditAction} />
-                    )}
                 </Card>
             )}
         </>
@@ -53,34 +50,33 @@ function RiskRecordBody({ record, onEditAction }: { record: RiskRecord; onEditAc
 /** One risk item with its answer and timeline. An administrator adds an action to it, and confirms or reopens it. */
 export function RiskRecordView({ riskItemId }: { riskItemId: string }) {
     const { t } = useTranslation(['compliance', 'assessment']);
+    const { user } = useMe();
     const query = useRiskRecord(riskItemId);
     const record = query.data;
     const [sheet, setSheet] = useState<'addAction' | 'editAction' | 'reopen' | null>(null);
     const closeSheet = () => setSheet(null);
 
-    function renderFooter() {
+    function getActionButton() {
+        if (record?.action?.completedAt === null && hasScope(user, record.scope)) {
+            return { icon: 'edit-2', label: t('editor.open'), onPress: () => setSheet('editAction') } as const;
+        }
         if (!record?.canManage) return undefined;
-        const { resolvedAt, action } = record;
-        if (resolvedAt)
-            return <RiskCheckButtons record={record} resolvedAt={resolvedAt} onReopen={() => setSheet('reopen')} />;
-        if (action && !action.completedAt) return undefined;
-        return <Button icon="plus" label={t('editor.add')} onPress={() => setSheet('addAction')} />;
+        return { icon: 'plus', label: t('editor.add'), onPress: () => setSheet('addAction') } as const;
     }
 
-    const canAddToResolved = record?.canManage && record.resolvedAt && record.action?.completedAt !== null;
+    const actionButton = getActionButton();
+    const checkButtons = record?.canManage && record.resolvedAt && (
+        <RiskCheckButtons record={record} resolvedAt={record.resolvedAt} onReopen={() => setSheet('reopen')} />
+    );
     return (
         <Screen
             title={t('assessment:risk.title')}
-            action={
-                canAddToResolved
-                    ? { icon: 'plus', label: t('editor.add'), onPress: () => setSheet('addAction') }
-                    : undefined
-            }
-            footer={renderFooter()}
+            action={checkButtons ? actionButton : undefined}
+            footer={checkButtons || (actionButton && <Button {...actionButton} />)}
             onRefresh={query.refetch}
         >
             <QueryView query={query} skeleton={<ResultSkeleton />}>
-                {data => <RiskRecordBody record={data} onEditAction={() => setSheet('editAction')} />}
+                {data => <RiskRecordBody record={data} />}
             </QueryView>
             {sheet === 'addAction' && record && <AddActionSheet record={record} onClose={closeSheet} />}
             {sheet === 'reopen' && record && <ReopenRiskSheet record={record} onClose={closeSheet} />}

@@ -5,28 +5,21 @@ import { createApiListQuery, invalidateRoutes } from '@shared/api/queries';
 import { useFreshRecord } from '@shared/hooks/editors/use-fresh-record';
 import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import type { RecordApi } from '@shared/lib/editors/record-writer';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 
 // These queries hold other people's data, so none is persisted.
 
-const ASSESSMENT_ROUTES = [apiRoutes.getAssessment, apiRoutes.getAssessmentState];
-
-/** What a change to a risk item or its action makes stale for an administrator, besides `ASSESSMENT_ROUTES`. */
-const FOLLOW_UP_ROUTES = [
-    apiRoutes.getRiskRecord,
-    apiRoutes.listActions,
-    apiRoutes.listUncheckedRisks,
-    apiRoutes.getFollowUpCounts,
-    apiRoutes.getDashboard,
-];
-
 export function invalidateRiskQueries(): Promise<void> {
-    return invalidateRoutes(...ASSESSMENT_ROUTES, ...FOLLOW_UP_ROUTES);
-}
-
-export function useReviewQueue(isEnabled = true) {
-    const query = { teamId: useTeamFilter()?.id };
-    return useInfiniteQuery({ ...createApiListQuery(apiRoutes.listReviews, { query }), enabled: isEnabled });
+    return invalidateRoutes(
+        apiRoutes.getAssessment,
+        apiRoutes.getAssessmentState,
+        apiRoutes.getRiskRecord,
+        apiRoutes.listActions,
+        apiRoutes.listOpenRisks,
+        apiRoutes.listUncheckedRisks,
+        apiRoutes.getFollowUpCounts,
+        apiRoutes.getDashboard
+    );
 }
 
 /** Each fetch is logged in the listed people's access history, so it runs only while the screen is focused. */
@@ -35,22 +28,6 @@ export function useActions(status: ActionFilter) {
         ...createApiListQuery(apiRoutes.listActions, { query: { status, teamId: useTeamFilter()?.id } }),
         enabled: useIsFocused(),
         staleTime: 0,
-    });
-}
-
-export function useSignOff(id: string) {
-    return useMutation({
-        mutationFn: (body: RouteRequest<typeof apiRoutes.signOffAssessment>['body']) =>
-            callApi(apiRoutes.signOffAssessment, { params: { id }, body }),
-        // Also after a rejection, which means that the assessment is already signed off or superseded.
-        onSettled: () =>
-            void invalidateRoutes(
-                ...ASSESSMENT_ROUTES,
-                apiRoutes.listReviews,
-                apiRoutes.listAssessments,
-                apiRoutes.listPersonAssessments,
-                apiRoutes.getDashboard
-            ),
     });
 }
 

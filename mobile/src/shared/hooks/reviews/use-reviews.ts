@@ -1,11 +1,17 @@
 import { apiRoutes, type RouteRequest } from '@nookwell/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { callApi } from '@shared/api/http-client';
-import { createApiQuery, invalidateRoutes } from '@shared/api/queries';
-import { useReviewQueue } from '@shared/hooks/compliance/use-compliance';
-import { useHasScope, useMe } from '@shared/hooks/session';
+import { createApiListQuery, createApiQuery, invalidateRoutes } from '@shared/api/queries';
+import { useMe } from '@shared/hooks/session';
 import { useTeamFilter } from '@shared/hooks/teams/use-teams';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+// These queries hold other people's data, so none is persisted.
+
+export function useReviewQueue(isEnabled = true) {
+    const query = { teamId: useTeamFilter()?.id };
+    return useInfiniteQuery({ ...createApiListQuery(apiRoutes.listReviews, { query }), enabled: isEnabled });
+}
 
 /** The assessment after `assessmentId` in the review queue, skipping the user's own. */
 export function useNextReview(assessmentId: string, isEnabled: boolean) {
@@ -16,25 +22,39 @@ export function useNextReview(assessmentId: string, isEnabled: boolean) {
 }
 
 export function useLowRiskReviews() {
-    const hasFullScope = useHasScope('all');
     return useQuery({
         ...createApiQuery(apiRoutes.listLowRiskReviews, { query: { teamId: useTeamFilter()?.id } }),
-        enabled: useIsFocused() && hasFullScope,
+        enabled: useIsFocused(),
         staleTime: 0,
+    });
+}
+
+/** Also runs after a failure: the response may have been lost, or another administrator was first. */
+function invalidateReviewQueries(): void {
+    void invalidateRoutes(
+        apiRoutes.getAssessment,
+        apiRoutes.getAssessmentState,
+        apiRoutes.listReviews,
+        apiRoutes.listLowRiskReviews,
+        apiRoutes.listAssessments,
+        apiRoutes.listPersonAssessments,
+        apiRoutes.getDashboard,
+        apiRoutes.getFunnel
+    );
+}
+
+export function useSignOff(id: string) {
+    return useMutation({
+        mutationFn: (body: RouteRequest<typeof apiRoutes.signOffAssessment>['body']) =>
+            callApi(apiRoutes.signOffAssessment, { params: { id }, body }),
+        onSettled: invalidateReviewQueries,
     });
 }
 
 export function useSignOffLowRisk() {
     return useMutation({
         mutationFn: (assessmentIds: string[]) => callApi(apiRoutes.signOffLowRisk, { body: { assessmentIds } }),
-        // Also after a failure, whose response may have been lost.
-        onSettled: () =>
-            void invalidateRoutes(
-                apiRoutes.listReviews,
-                apiRoutes.listLowRiskReviews,
-                apiRoutes.getAssessment,
-                apiRoutes.getFunnel
-            ),
+        onSettled: invalidateReviewQueries,
     });
 }
 
