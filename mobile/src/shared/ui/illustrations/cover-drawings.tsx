@@ -4,8 +4,8 @@ import { BookStack, Mug, PottedPlant } from './drawing-parts';
 import type { DrawingProps } from './drawing-props';
 import { FrontFigure, UpperBodyFigure } from './figure/front-figure';
 import { Monitor } from './parts/equipment';
-import { Workstation } from './parts/furniture';
 import { Clock, SpeechBubble } from './parts/household';
+import { Workstation } from './parts/workstation';
 
 export function WorkloadDrawing({ colours }: DrawingProps) {
     return (

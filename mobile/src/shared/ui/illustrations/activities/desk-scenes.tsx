@@ -5,7 +5,7 @@ import { interpolateNumber } from '../figure/geometry';
 import { FOOTREST_LIFT, FOOTREST_POSE, interpolatePose, REACHING_POSE, TYPING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Arrow, Focus } from '../parts/annotations';
-import { EquippedDesk, Footrest, OfficeChair, Workstation } from '../parts/furniture';
+import { EquippedDesk, Footrest, OfficeChair, Workstation } from '../parts/workstation';
 
 // In each scene, `progress` runs from 0, before the adjustment, to 1, when it is complete.
 

@@ -8,8 +8,8 @@ import { RaisedHand } from '../figure/hands';
 import { getJoints, SEATED_POSE, STANDING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Arrow, Focus } from '../parts/annotations';
-import { DiningChair, OfficeChair } from '../parts/furniture';
 import { Placement } from '../parts/placement';
+import { DiningChair, OfficeChair } from '../parts/workstation';
 
 export function ShoulderRollScene({ phase, colours }: SceneProps) {
     const [shoulderOffsetX, shoulderOffsetY] = movePoint([0, 0], 3, 90 - phase * 360);

@@ -4,7 +4,7 @@ import type { DrawingProps } from '../drawing-props';
 import { FOOTREST_LIFT, FOOTREST_POSE, SEATED_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Arrow, Marker } from '../parts/annotations';
-import { DiningChair, Footrest, Workstation } from '../parts/furniture';
+import { DiningChair, Footrest, Workstation } from '../parts/workstation';
 
 export function ChairHeightDiagram({ colours }: DrawingProps) {
     return (

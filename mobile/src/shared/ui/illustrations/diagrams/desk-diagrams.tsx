@@ -8,8 +8,8 @@ import { SideFigure } from '../figure/side-figure';
 import { TopFigure } from '../figure/top-figure';
 import { Arrow, Cross, Marker, Tick } from '../parts/annotations';
 import { SideKeyboard, TopKeyboard, TopMouse } from '../parts/equipment';
-import { Desk, DeskKeyboard, OfficeChair, Workstation } from '../parts/furniture';
 import { Placement } from '../parts/placement';
+import { Desk, DeskKeyboard, OfficeChair, Workstation } from '../parts/workstation';
 
 export function LegroomDiagram({ colours }: DrawingProps) {
     return (

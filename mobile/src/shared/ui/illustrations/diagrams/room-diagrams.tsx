@@ -6,10 +6,11 @@ import type { DrawingProps } from '../drawing-props';
 import { TopFigure } from '../figure/top-figure';
 import { Arrow, Marker } from '../parts/annotations';
 import { DeskLamp, Laptop, Monitor, Socket } from '../parts/equipment';
-import { Curtain, Door, Table, Workstation } from '../parts/furniture';
+import { Curtain, Door, Table } from '../parts/furniture';
 import { Sun, Thermometer } from '../parts/household';
 import { Placement } from '../parts/placement';
 import { TopDesk } from '../parts/plans';
+import { Workstation } from '../parts/workstation';
 
 export function WindowPositionDiagram({ colours }: DrawingProps) {
     return (

@@ -6,9 +6,9 @@ import { REACHING_POSE, STANDING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Arrow, Marker } from '../parts/annotations';
 import { Monitor } from '../parts/equipment';
-import { Workstation } from '../parts/furniture';
 import { Clock } from '../parts/household';
 import { Placement } from '../parts/placement';
+import { Workstation } from '../parts/workstation';
 
 export function ScreenDistanceDiagram({ colours }: DrawingProps) {
     return (

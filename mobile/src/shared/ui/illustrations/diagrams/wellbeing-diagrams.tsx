@@ -7,9 +7,10 @@ import { SEATED_POSE, TYPING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Marker } from '../parts/annotations';
 import { Monitor, Phone } from '../parts/equipment';
-import { DiningChair, Table } from '../parts/furniture';
+import { Table } from '../parts/furniture';
 import { Moon, SpeechBubble, StorageBox } from '../parts/household';
 import { Placement } from '../parts/placement';
+import { DiningChair } from '../parts/workstation';
 
 export function EndOfDayDiagram({ colours }: DrawingProps) {
     return (

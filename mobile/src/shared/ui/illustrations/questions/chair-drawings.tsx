@@ -6,7 +6,7 @@ import { SEATED_POSE, TYPING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Arrow, Focus, QuestionMark } from '../parts/annotations';
 import { Headset, Monitor } from '../parts/equipment';
-import { DiningChair, OfficeChair } from '../parts/furniture';
+import { DiningChair, OfficeChair } from '../parts/workstation';
 
 export function SeatsDrawing({ colours }: DrawingProps) {
     return (

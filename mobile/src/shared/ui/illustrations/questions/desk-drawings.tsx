@@ -7,9 +7,10 @@ import { TYPING_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Arrow, getHighlightProps, QuestionMark } from '../parts/annotations';
 import { Laptop, TopKeyboard, TopMouse } from '../parts/equipment';
-import { Door, OfficeChair, Sofa, Table, WindowFrame } from '../parts/furniture';
+import { Door, Sofa, Table, WindowFrame } from '../parts/furniture';
 import { SpeechBubble, StorageBox, Thermometer } from '../parts/household';
 import { Placement } from '../parts/placement';
+import { OfficeChair } from '../parts/workstation';
 
 export function WorkLocationDrawing({ colours }: DrawingProps) {
     return (

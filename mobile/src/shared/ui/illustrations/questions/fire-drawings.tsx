@@ -3,8 +3,9 @@ import { G, Path, Rect } from 'react-native-svg';
 import { FloorPlant, PottedPlant } from '../drawing-parts';
 import type { DrawingProps } from '../drawing-props';
 import { Arrow, QuestionMark } from '../parts/annotations';
-import { Door, OfficeChair } from '../parts/furniture';
+import { Door } from '../parts/furniture';
 import { Heater, SmokeAlarm } from '../parts/household';
+import { OfficeChair } from '../parts/workstation';
 
 export function SmokeAlarmDrawing({ colours }: DrawingProps) {
     return (

@@ -6,9 +6,9 @@ import { SEATED_POSE } from '../figure/poses';
 import { SideFigure } from '../figure/side-figure';
 import { Arrow, QuestionMark } from '../parts/annotations';
 import { Monitor } from '../parts/equipment';
-import { Desk, DeskKeyboard, DeskMonitor, OfficeChair } from '../parts/furniture';
 import { Clock } from '../parts/household';
 import { Placement } from '../parts/placement';
+import { Desk, DeskKeyboard, DeskMonitor, OfficeChair } from '../parts/workstation';
 
 export function ScreenPositionDrawing({ colours }: DrawingProps) {
     return (
