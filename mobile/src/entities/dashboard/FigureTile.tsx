@@ -1,9 +1,8 @@
 import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { Card, Text } from '@shared/ui';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-
-const MIN_THREE_COLUMN_WIDTH = 360;
+import { View } from 'react-native';
+import { useHasNarrowTiles } from './use-has-narrow-tiles';
 
 interface FigureTileProps {
     title: string;
@@ -17,13 +16,13 @@ interface FigureTileProps {
 
 /** For a wrapping row. In three columns each title has two lines, so that the figures align. */
 export function FigureTile({ title, value, tone = 'default', caption, bar, onPress }: FigureTileProps) {
-    const isLargeText = useIsLargeText();
-    const isNarrow = useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH && !isLargeText;
+    const wideClassName = useIsLargeText() ? 'grow basis-full' : 'grow basis-2/5';
+    const isNarrow = useHasNarrowTiles();
     return (
         <Card
             label={`${title} ${value} ${caption}`}
             onPress={onPress}
-            containerClassName={isLargeText ? 'shrink grow basis-full' : 'shrink grow basis-[6.5rem]'}
+            containerClassName={isNarrow ? 'flex-1' : wideClassName}
             className={isNarrow ? 'gap-0 px-3 py-3.5' : 'gap-0 px-4 py-3.5'}
         >
             <Text variant="footnote" tone="muted" className={isNarrow ? 'min-h-9' : 'grow'}>

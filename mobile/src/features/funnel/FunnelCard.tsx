@@ -3,14 +3,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useFunnel } from '@shared/hooks/funnel/use-funnel';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useTeamFilter, useTeams } from '@shared/hooks/teams/use-teams';
-import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { calculateShare } from '@shared/lib/calculate-share';
 import { Banner, Button, Card, ProgressBar, SectionHeading, Skeleton, SpringPressable, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-// Below this window width, the longest translation of a stage does not fit in a quarter of the card.
-const MIN_SINGLE_ROW_WIDTH = 385;
+/** The screen's gutters, the card's padding and the gaps between four stages. */
+const RESERVED_WIDTH = 92;
+/** Of a stage's label at font scale 1. */
+const CHARACTER_WIDTH = 7.2;
+
+/** True if the stages fit in one row without breaking a word of their labels. */
+function useIsSingleRow(labels: string[]): boolean {
+    const { width, fontScale } = useWindowDimensions();
+    const maxWordLength = Math.max(...labels.flatMap(label => label.split(' ')).map(word => word.length));
+    return labels.length * maxWordLength * CHARACTER_WIDTH * fontScale <= width - RESERVED_WIDTH;
+}
 
 /** Requires the `workstation` scope. Hidden until the organisation has invited an employee. */
 export function FunnelCard() {
@@ -20,9 +28,7 @@ export function FunnelCard() {
     const team = useTeamFilter();
     const hasTeams = Boolean(useTeams().data?.length);
     const { data: funnel, isPending, refetch } = useFunnel(team?.id);
-    const { width } = useWindowDimensions();
-    const isLargeText = useIsLargeText();
-    const stageClassName = isLargeText || width < MIN_SINGLE_ROW_WIDTH ? 'grow basis-2/5' : 'flex-1';
+    const isSingleRow = useIsSingleRow(FUNNEL_STAGES.map(stage => t(`filter.${stage}`)));
     if (isPending) return <Skeleton className="h-48" />;
     if (!funnel) return <Banner tone="warning" icon="refresh-cw" title={t('funnel.failed')} onPress={refetch} />;
     if (funnel.invited === 0 && !team) return null;
@@ -36,7 +42,7 @@ export function FunnelCard() {
                         key={stage}
                         label={`${t(`filter.${stage}`)} ${formatNumber(funnel[stage])}`}
                         onPress={() => navigation.navigate('Funnel', { filter: stage })}
-                        containerClassName={stageClassName}
+                        containerClassName={isSingleRow ? 'flex-1' : 'grow basis-2/5'}
                         fillsContainer
                         className="pb-1 pt-2"
                     >

@@ -1,8 +1,8 @@
+import { useHasNarrowTiles } from '@entities/dashboard/use-has-narrow-tiles';
 import type { Dashboard } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFollowUpCounts } from '@shared/hooks/compliance/use-risk-records';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
-import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { Banner, Card, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +21,7 @@ function FollowUpTile({ title, count, tone, onPress }: FollowUp) {
             label={`${title} ${countText}`}
             tone={tone}
             onPress={onPress}
-            containerClassName={useIsLargeText() ? 'shrink grow basis-full' : 'shrink grow basis-[10rem]'}
+            containerClassName={useHasNarrowTiles() ? 'grow basis-2/5' : 'grow basis-full'}
             className="min-h-14 flex-row items-center gap-2 px-4 py-2"
         >
             <Text variant="caption" tone={tone} className="flex-1 font-semibold">
