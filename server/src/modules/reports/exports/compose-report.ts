@@ -70,8 +70,7 @@ function composeSignOff({ t, formatDate, assessment: { signOff } }: ReportContex
 
 function createActionFields({ t, formatDate, language }: ReportContext, action: Action) {
     const kind = t(action.isRequested ? `kind.${action.kind}` : 'kind.assigned');
-    return createFields(t, {
-        'field.action': `${kind}, ${formatDate(action.createdAt)}`,
+    const details = createFields(t, {
         'field.actionNote': action.note,
         'field.instruction': action.instruction,
         'field.assignee': action.assignee?.displayName,
@@ -81,6 +80,8 @@ function createActionFields({ t, formatDate, language }: ReportContext, action: 
         'field.completedBy': action.completedByName,
         'field.completionNote': action.completionNote,
     });
+    const label = t(action.isRequested ? 'field.action' : 'report.action');
+    return [{ label, value: `${kind}, ${formatDate(action.createdAt)}`, isGroupStart: true }, ...details];
 }
 
 function composeRiskCard(context: ReportContext, riskItem: RiskItem): Block {

@@ -126,6 +126,7 @@ export const MESSAGES_DE = {
     'report.note': 'Sonst noch etwas?',
     'report.notSigned': 'Diese Beurteilung wurde noch nicht freigegeben.',
     'report.risks': 'Risiken und Maßnahmen',
+    'report.action': 'Auftrag',
     'report.noRisks': 'Die Antworten in dieser Kopie zeigen keine Risiken.',
     'report.severity': 'Schweregrad {{severity}} von 5',
     'report.answersWithheld':

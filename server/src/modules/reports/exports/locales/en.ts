@@ -126,6 +126,7 @@ export const MESSAGES_EN = {
     'report.note': 'Anything else?',
     'report.notSigned': 'No administrator has signed off this assessment.',
     'report.risks': 'Risks and actions',
+    'report.action': 'Action',
     'report.noRisks': 'The answers in this copy show no risks.',
     'report.severity': 'Severity {{severity}} of 5',
     'report.answersWithheld':

@@ -126,6 +126,7 @@ export const MESSAGES_ES = {
     'report.note': '¿Algo más?',
     'report.notSigned': 'Ningún administrador ha aprobado esta evaluación.',
     'report.risks': 'Riesgos y medidas',
+    'report.action': 'Acción',
     'report.noRisks': 'Las respuestas de esta copia no muestran riesgos.',
     'report.severity': 'Gravedad {{severity}} de 5',
     'report.answersWithheld':

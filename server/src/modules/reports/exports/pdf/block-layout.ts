@@ -48,8 +48,8 @@ function layOutBadge(document: PDFKit.PDFDocument, badge: Badge | undefined): Bo
 }
 
 function layOutFields(document: PDFKit.PDFDocument, fields: Field[], width: number): Box[] {
-    return fields.flatMap(({ label, value }) => [
-        createSpacer(5),
+    return fields.flatMap(({ label, value, isGroupStart }) => [
+        createSpacer(isGroupStart ? 13 : 5),
         ...joinColumns([
             { offset: 0, boxes: layOutText(document, label, TEXT_STYLES.label, LABEL_WIDTH - GAP) },
             { offset: LABEL_WIDTH, boxes: layOutText(document, value, TEXT_STYLES.body, width - LABEL_WIDTH) },

@@ -4,7 +4,7 @@ import { PAGE } from './theme.ts';
 
 const CONTENT_HEIGHT = PAGE.height - PAGE.margin - PAGE.bottomMargin;
 /** A taller block starts where it is and continues on the next page, so that no page is left mostly empty. */
-const MAX_UNBROKEN_HEIGHT = 320;
+const MAX_UNBROKEN_HEIGHT = 240;
 /** The space that the first part of a broken block needs. */
 const MIN_PART_HEIGHT = 100;
 const BREAK_PADDING = 12;

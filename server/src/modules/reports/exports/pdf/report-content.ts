@@ -1,7 +1,7 @@
 import type { Language, RiskColour } from '@nookwell/contract';
 
 export type Badge = { text: string; colour: RiskColour };
-export type Field = { label: string; value: string };
+export type Field = { label: string; value: string; isGroupStart?: boolean };
 export type Tile = Field & { colour?: RiskColour };
 
 export type CardBlock = { type: 'card'; title: string; caption: string; badge?: Badge; fields: Field[] };
