@@ -9,7 +9,7 @@ import { dropNextResponse } from './support/network.ts';
 const listIncidents = async member => (await member.callApi(apiRoutes.listIncidents)).items;
 
 test('an offline report reaches the export once, with its follow-up', async ({ openApp, owner, employee }) => {
-    const page = await openApp(employee);
+    const page = await openApp(employee, { timezoneId: 'Asia/Tokyo' });
     await page.context().setOffline(true);
     await pressButtons(page, 'Report an accident or near miss');
     await fillReport(page, { date: '2026-12-01' });
@@ -40,7 +40,14 @@ test('an offline report reaches the export once, with its follow-up', async ({ o
 
     const [, ...rows] = (await readFile(await (await download).path(), 'utf8')).trim().split('\n');
     expect(rows).toHaveLength(1);
-    for (const text of ['Employee 1', DESCRIPTION, 'Broken left wrist', 'A cable across the floor', '2026-12-09']) {
+    for (const text of [
+        'Employee 1',
+        'Asia/Tokyo',
+        DESCRIPTION,
+        'Broken left wrist',
+        'A cable across the floor',
+        '2026-12-09',
+    ]) {
         expect(rows[0]).toContain(text);
     }
 });
@@ -55,6 +62,21 @@ test('an administrator records an accident for someone, with a double tap', asyn
 
     await expect(page.getByText('Report recorded')).toBeVisible();
     expect(await listIncidents(employee)).toMatchObject([{ description: DESCRIPTION, recorderName: 'Owner' }]);
+});
+
+test('an administrator records an accident for a removed person', async ({ openApp, owner, employee }) => {
+    await owner.callApi(apiRoutes.removePerson, { params: employee.user });
+    const page = await openApp(owner);
+    await openTab(page, 'Manage');
+    await pressButtons(page, /^Accidents/, 'Record for someone');
+    await page.getByRole('radio', { name: 'Removed' }).click();
+    await pressButtons(page, /^Employee 1/);
+    await fillReport(page);
+
+    await pressButtons(page, 'Send report');
+
+    await expect(page.getByText('Report recorded')).toBeVisible();
+    expect(await listIncidents(owner)).toMatchObject([{ personName: 'Employee 1' }]);
 });
 
 test("a follow-up keeps another administrator's change", async ({ openApp, owner, employee }) => {

@@ -130,11 +130,13 @@ test('follow-up errors and conflict', async ({ openApp, owner, employee }) => {
     await pressButtons(page, '1 accident report to follow up', /^Employee 1/, 'Add follow-up');
     const dateInput = page.getByLabel('Happened on');
     await dateInput.fill(getPastDate(-2));
-    await getTextbox(page, 'Cause').fill('A cable. '.repeat(120));
     await pressExactButton(page, 'Save');
-    await captureScreen(page, 'incidents/follow-up-invalid', { height: 1100 });
+    await captureScreen(page, 'incidents/follow-up-invalid-date');
 
     await dateInput.fill(getPastDate(11));
+    await getTextbox(page, 'Cause').fill('A cable. '.repeat(120));
+    await captureScreen(page, 'incidents/follow-up-invalid-text');
+
     await getTextbox(page, 'Cause').fill('The cable crossed the floor.');
     const body = { version, calendarDate: getPastDate(12), cause: 'A loose rug.' };
     await owner.callApi(apiRoutes.updateIncident, { params: { id }, body });

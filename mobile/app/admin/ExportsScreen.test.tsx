@@ -19,6 +19,7 @@ function renderExports(responses = {}) {
 }
 
 beforeEach(() => setTeamFilter(undefined));
+afterEach(() => jest.useRealTimers());
 
 test('shares a workbook by default', async () => {
     const { services } = await renderExports({ exportRisksWorkbook: BYTES });
@@ -114,6 +115,15 @@ test('drops the filter of a team that another administrator has deleted', async 
 
     expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
     expect(screen.queryByText(TEAM.name)).toBeNull();
+});
+
+test("ends the summary's period on the current date of the organisation", async () => {
+    jest.useFakeTimers({ now: new Date('2027-06-30T23:30:00Z') });
+    const { api } = await renderExports({ exportComplianceSummary: BYTES });
+
+    await pressButton('Export Compliance summary');
+
+    expect(api.getRequests('exportComplianceSummary')).toMatchObject([{ query: { to: '2027-07-01' } }]);
 });
 
 test("moves the summary's start when an earlier end is picked", async () => {
