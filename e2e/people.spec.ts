@@ -116,7 +116,7 @@ test('signs a removed employee out on their next request', async ({ openApp, own
     await confirmDialog(ownerPage, 'Remove');
     await expect(ownerPage.getByText('Employee 1 was removed')).toBeVisible();
 
-    await pressButtons(employeePage, 'Settings', 'Access history');
+    await pressButtons(employeePage, 'Settings');
 
     await expect(employeePage.getByRole('button', { name: 'Send me a code' })).toBeVisible();
 });

@@ -42,6 +42,8 @@ test('a period is saved once after a double tap and a lost response', async ({ o
 
     await page.getByRole('button', { name: 'Save', exact: true }).dblclick();
     await confirmDialog(page, 'Set the periods');
+    await expect(page.getByText(/couldn't confirm the save/)).toBeVisible();
+    await pressExactButton(page, 'Save');
 
     await expect(page.getByText('Retention periods saved')).toBeVisible();
     expect(await owner.callApi(apiRoutes.getRetentionPolicy)).toMatchObject({ closedRequestMonths: 24, version: 2 });

@@ -103,7 +103,9 @@ test('reminder states of a person', async ({ openApp, server, owner, employee, a
     // The mail stays pending until the sheet is captured.
     const { promise, resolve: sendMail } = Promise.withResolvers();
     server.mailer.onSend = () => promise;
-    await pressButtons(page, /^Back$/, employee.user.displayName, /^Remind$/);
+    await pressButtons(page, /^Back$/);
+    await openPerson(page, employee.user.displayName);
+    await pressButtons(page, /^Remind$/);
     await page.getByText('On its way').waitFor();
     await captureScreen(page, 'people/person-reminder-pending');
     server.mailer.onSend = undefined;

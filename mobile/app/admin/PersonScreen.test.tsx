@@ -111,6 +111,22 @@ test("deletes a removed person's data only after the typed confirmation", async 
     expect(api.getRequests('deletePersonData')).toHaveLength(1);
 });
 
+test("offers the export of a removed person whose address is now the administrator's", async () => {
+    const { email } = createMembership({ role: 'admin' }).user;
+    await renderPerson({ getPerson: { ...person, email, removedAt: getMinutesAgo(5) } });
+
+    expect(screen.getByRole('button', { name: /Export their data/ })).toBeOnTheScreen();
+});
+
+test('promises no check-ins from a removed person', async () => {
+    await renderPerson(
+        { getPerson: { ...person, removedAt: getMinutesAgo(5) }, listPersonCheckIns: createPage([]) },
+        { component: PersonCheckInsScreen }
+    );
+
+    expect(screen.getByText(/This person was removed/)).toBeOnTheScreen();
+});
+
 test("lists a person's check-ins with their notes", async () => {
     await renderPerson(
         { listPersonCheckIns: createPage([createReviewedCheckIn(1, { note: 'Sore wrist.' })]) },

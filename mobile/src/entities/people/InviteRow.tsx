@@ -1,4 +1,5 @@
 import type { Invite } from '@nookwell/contract';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import { formatEmail } from '@shared/lib/format-email';
 import { Icon, Row, type IconName, type TextTone } from '@shared/ui';
 import { isPast } from 'date-fns/isPast';
@@ -21,6 +22,7 @@ export function getInviteStatus(invite: Pick<Invite, 'mailStatus' | 'expiresAt'>
 
 export function InviteRow({ invite, onPress }: { invite: Omit<Invite, 'code'>; onPress?: () => void }) {
     const { t } = useTranslation('people');
+    const isLargeText = useIsLargeText();
     const status = getInviteStatus(invite);
     const roleLabel = useRoleLabel(invite);
     return (
@@ -29,7 +31,7 @@ export function InviteRow({ invite, onPress }: { invite: Omit<Invite, 'code'>; o
             subtitle={[roleLabel, invite.isReturning && t('returning.label'), t(`invite.status.${status}`)]
                 .filter(Boolean)
                 .join(' · ')}
-            leading={<Icon {...STATUS_ICONS[status]} />}
+            leading={!isLargeText && <Icon {...STATUS_ICONS[status]} />}
             hasChevron={false}
             onPress={onPress}
         />

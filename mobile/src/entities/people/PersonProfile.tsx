@@ -12,7 +12,7 @@ export function PersonProfile({ person }: { person: Person }) {
     const { removalLabel } = useActivityLabels(person);
     const roleLabel = useRoleLabel(person);
     return (
-        <View className="items-center gap-3 pt-1">
+        <View className="items-center gap-3 pb-2 pt-1">
             <Avatar name={person.displayName} size={80} />
             <View className="self-stretch">
                 <Text variant="subheading" className="text-center">

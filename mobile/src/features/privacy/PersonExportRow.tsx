@@ -5,13 +5,12 @@ import { Button, ErrorNotice, Row, RowGroup, Sheet } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** The export for an access request. An administrator downloads their own data in Settings instead. */
+/** The export for an access request. */
 export function PersonExportRow({ person }: { person: Person }) {
     const { t } = useTranslation('privacy');
     const { user } = useMe();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const exportMutation = usePersonExport(person.id);
-    if (person.id === user.id) return null;
 
     function openSheet() {
         exportMutation.reset();
@@ -20,16 +19,28 @@ export function PersonExportRow({ person }: { person: Person }) {
 
     return (
         <>
-            <RowGroup>
-                <Row
-                    icon="download"
-                    title={t('personExport.title')}
-                    subtitle={t('personExport.hint')}
-                    hasChevron={false}
-                    onPress={openSheet}
-                />
-            </RowGroup>
-            <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('personExport.title')}>
+            <Row
+                icon="download"
+                title={t('personExport.title')}
+                subtitle={t('personExport.hint')}
+                hasChevron={false}
+                onPress={openSheet}
+            />
+            <Sheet
+                isOpen={isSheetOpen}
+                onClose={() => setIsSheetOpen(false)}
+                title={t('personExport.title')}
+                footer={
+                    <>
+                        <ErrorNotice error={exportMutation.error} />
+                        <Button
+                            label={t('personExport.confirm')}
+                            isLoading={exportMutation.isPending}
+                            onPress={() => exportMutation.mutate(undefined, { onSuccess: () => setIsSheetOpen(false) })}
+                        />
+                    </>
+                }
+            >
                 <RowGroup footer={t('personExport.recorded', { name: person.displayName })}>
                     <Row
                         icon="file-text"
@@ -38,12 +49,6 @@ export function PersonExportRow({ person }: { person: Person }) {
                     />
                     <Row icon="eye-off" title={t('personExport.omitted')} subtitle={t('personExport.omittedText')} />
                 </RowGroup>
-                <ErrorNotice error={exportMutation.error} />
-                <Button
-                    label={t('personExport.confirm')}
-                    isLoading={exportMutation.isPending}
-                    onPress={() => exportMutation.mutate(undefined, { onSuccess: () => setIsSheetOpen(false) })}
-                />
             </Sheet>
         </>
     );

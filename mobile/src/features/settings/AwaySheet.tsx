@@ -39,7 +39,9 @@ export function AwaySheet({ today, savedDate, onClose }: AwaySheetProps) {
             onSubmit={() => isValid && saveAwayUntil(date)}
             onClose={onClose}
         >
-            <Text tone="muted">{t('away.hint')}</Text>
+            <Text tone="muted" className="px-1">
+                {t('away.hint')}
+            </Text>
             <RowGroup>
                 <Row
                     title={t('away.lastDay')}

@@ -6,11 +6,15 @@ import { DownloadDataRow } from './DownloadDataRow';
 export function DeletionSummary({ scope }: { scope: 'deleteData' | 'deleteAccount' }) {
     const { t } = useTranslation('settings');
     return (
-        <RowGroup>
-            <Row icon="trash-2" title={t('deletion.removed')} subtitle={t(`${scope}.removed`)} />
-            <Row icon="archive" title={t('deletion.kept')} subtitle={t(`${scope}.kept`)} />
-            <Row icon="alert-triangle" title={t('deletion.incidentsTitle')} subtitle={t('deletion.incidents')} />
-            <DownloadDataRow />
-        </RowGroup>
+        <>
+            <RowGroup>
+                <Row icon="trash-2" title={t('deletion.removed')} subtitle={t(`${scope}.removed`)} />
+                <Row icon="archive" title={t('deletion.kept')} subtitle={t(`${scope}.kept`)} />
+                <Row icon="alert-triangle" title={t('deletion.incidentsTitle')} subtitle={t('deletion.incidents')} />
+            </RowGroup>
+            <RowGroup>
+                <DownloadDataRow />
+            </RowGroup>
+        </>
     );
 }

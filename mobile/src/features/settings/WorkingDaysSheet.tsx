@@ -28,7 +28,9 @@ export function WorkingDaysSheet({ savedWeekdays, onClose }: { savedWeekdays: nu
             onSubmit={saveWeekdays}
             onClose={onClose}
         >
-            <Text tone="muted">{t('workingDays.weekdaysHint')}</Text>
+            <Text tone="muted" className="px-1">
+                {t('workingDays.weekdaysHint')}
+            </Text>
             <WeekdayPicker label={t('workingDays.weekdays')} weekdays={weekdays} onChange={setWeekdays} />
             <FieldError message={isEmpty ? t('workingDays.noWeekdays') : undefined} />
         </FormSheet>

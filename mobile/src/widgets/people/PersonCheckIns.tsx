@@ -2,7 +2,7 @@ import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
 import type { CheckIn } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
-import { usePersonCheckIns } from '@shared/hooks/people/use-people';
+import { usePerson, usePersonCheckIns } from '@shared/hooks/people/use-people';
 import { useHasScope } from '@shared/hooks/session';
 import { Button, EmptyState, QueryList, Screen } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +17,7 @@ export function PersonCheckIns({ userId }: { userId: string }) {
     const { t } = useTranslation('people');
     const navigation = useNavigation();
     const canEditSchedule = useHasScope('all');
+    const isRemoved = Boolean(usePerson(userId).data?.removedAt);
     const query = usePersonCheckIns(userId);
     return (
         <Screen title={t('person.checkIns')} body="fixed" subheader={<PersonCaption userId={userId} />}>
@@ -27,9 +28,9 @@ export function PersonCheckIns({ userId }: { userId: string }) {
                     <EmptyState
                         illustration="checkIns"
                         title={t('person.noCheckInsTitle')}
-                        message={t('person.noCheckInsMessage')}
+                        message={t(isRemoved ? 'person.noCheckInsRemoved' : 'person.noCheckInsMessage')}
                     >
-                        {canEditSchedule && (
+                        {canEditSchedule && !isRemoved && (
                             <Button
                                 variant="secondary"
                                 label={t('person.editSchedule')}

@@ -76,6 +76,7 @@ function RecordRows({ person }: { person: Person }) {
                     onPress={() => navigation.navigate('PersonCheckIns', { userId: person.id })}
                 />
             )}
+            {!isSelf && <PersonExportRow person={person} />}
         </RowGroup>
     );
 }
@@ -117,10 +118,9 @@ export function PersonDetail({ userId }: { userId: string }) {
                         <PersonProfile person={person} />
                         <PersonTeamRow person={person} />
                         <AssessmentRows userId={userId} />
-                        <PersonReminder person={person} />
                         {hasWorkstationScope && !person.removedAt && <ReviewDateRow person={person} />}
+                        <PersonReminder person={person} />
                         <RecordRows person={person} />
-                        <PersonExportRow person={person} />
                         {!person.removedAt && <MemberActions person={person} />}
                         {person.removedAt && canManagePeople && <DeletePersonData person={person} />}
                         <ScopeNotice />

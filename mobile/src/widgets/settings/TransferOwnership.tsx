@@ -41,7 +41,7 @@ function CandidateList({ search }: { search: string }) {
         <QueryList
             query={query}
             items={query.data?.filter(person => person.role !== 'owner')}
-            header={<Text tone="muted">{t('transfer.hint')}</Text>}
+            header={!search && <Text tone="muted">{t('transfer.hint')}</Text>}
             renderItem={person => (
                 <Row
                     title={person.displayName}

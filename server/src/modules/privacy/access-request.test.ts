@@ -55,6 +55,14 @@ it('holds every kind of record for scope all', async () => {
     });
 });
 
+it('holds the review date', async () => {
+    const { owner, employee } = await createEmployeeWithRecords();
+    const reviewDueAt = '2027-06-01T00:00:00.000Z';
+    await server.database.updateTable('users').set({ reviewDueAt }).where('id', '=', employee.user.id).execute();
+
+    expect((await exportPerson(owner, employee)).reviewDates).toEqual([{ reviewDueAt }]);
+});
+
 it('omits the draft', async () => {
     const { owner, employee, records } = await createEmployeeWithRecords();
 
