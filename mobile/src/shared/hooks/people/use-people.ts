@@ -14,17 +14,6 @@ export function usePeople(filter: PeopleFilter, search: string) {
     });
 }
 
-/** The list behind a figure, so it is refetched whenever it is opened. */
-export function useEmployeesByAssessment(isDue: boolean) {
-    return useInfiniteQuery({
-        ...createApiListQuery(apiRoutes.listPeople, {
-            query: { role: 'employee', isAssessmentDue: String(isDue), teamId: useTeamFilter()?.id },
-        }),
-        enabled: useIsFocused(),
-        staleTime: 0,
-    });
-}
-
 export function usePeopleCounts() {
     const query = { teamId: useTeamFilter()?.id };
     return useQuery({ ...createApiQuery(apiRoutes.countPeople, { query }), enabled: useIsFocused() });
