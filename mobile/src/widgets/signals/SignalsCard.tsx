@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSignals } from '@shared/hooks/signals/use-signals';
-import { Row, RowGroup, Skeleton } from '@shared/ui';
+import { Badge, Row, RowGroup, Skeleton } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 const MAX_NAME_COUNT = 3;
@@ -33,7 +33,13 @@ export function SignalsCard() {
     }
     return (
         <RowGroup>
-            <Row icon="heart" title={t('title')} subtitle={describePeople()} onPress={openSignals} />
+            <Row
+                icon={summaries.length === 0 ? 'heart' : undefined}
+                title={t('title')}
+                subtitle={describePeople()}
+                leading={<Badge tone="warning" label={`${summaries.length}${hasNextPage ? '+' : ''}`} />}
+                onPress={openSignals}
+            />
             {isError && <Row icon="refresh-cw" title={t('list.unavailable')} hasChevron={false} onPress={refetch} />}
         </RowGroup>
     );
