@@ -61,6 +61,18 @@ test('result and history', async ({ openApp, owner, employee, serverClock }) => 
     await captureScreen(page, 'assessment/detail-superseded');
 });
 
+test('everything resolved', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    const { riskItems } = await submitLabels(employee);
+    for (const { id } of riskItems) {
+        await employee.callApi(apiRoutes.updateRiskItem, { params: { id }, body: { status: 'resolved' } });
+    }
+    const page = await openApp(employee);
+    await openRiskAssessment(page);
+    await page.getByText('Everything is resolved').waitFor();
+    await captureScreen(page, 'assessment/result-all-resolved');
+});
+
 test('no risks', async ({ openApp, owner, employee }) => {
     await createThreeQuestions(owner);
     await submitLabels(employee, ['At eye level', 'On every floor', 'All day']);

@@ -128,6 +128,8 @@ export type RiskItem = z.infer<typeof riskItemSchema>;
 export const riskItemUpdateSchema = z.object({
     status: riskItemStatusSchema,
     resolvedNote: optionalNoteSchema,
+    /** If true, a blank `resolvedNote` does not delete the note of a resolution that another phone has sent. */
+    keepsStoredNote: z.boolean().optional(),
     /** The item's `reopenedAt` as the person saw it. Omitted, every reopening before `createdAt` counts as seen. */
     seenReopenedAt: timestampInputSchema.nullish(),
     /** When the person tapped. */
@@ -178,6 +180,7 @@ export const riskRecordSchema = riskItemSchema.extend({
     optionLabel: z.string(),
     scope: actionSummarySchema.shape.scope,
     isSuperseded: z.boolean(),
+    isPersonRemoved: z.boolean(),
     /** The caller can add an action: the item is current, within their scope, and its person is not removed. */
     canManage: z.boolean(),
     /** The caller can also confirm or reopen it. For their own item, only a sole administrator can. */

@@ -25,6 +25,15 @@ test('sends the time of the tap with a resolution', async () => {
     expect(Date.parse(api.getRequests('updateRiskItem')[0].body.createdAt)).toBeGreaterThanOrEqual(startTime);
 });
 
+test("sends a resolution that keeps another phone's note", async () => {
+    const { api } = await renderResult();
+
+    await pressButton('Mark as resolved: Risk 1');
+    await pressButton('Save');
+
+    expect(api.getRequests('updateRiskItem')[0].body.keepsStoredNote).toBe(true);
+});
+
 test.each([
     ['Zoë Müller', 'assessment-Zoë-Müller-2027-01-13-1a2b3c4d.pdf'],
     ['../a/b: c?', 'assessment-a-b-c-2027-01-13-1a2b3c4d.pdf'],

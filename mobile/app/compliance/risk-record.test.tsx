@@ -8,6 +8,7 @@ import { RiskRecordScreen } from './RiskRecordScreen';
 
 const PERSON = { id: createTestId(2), displayName: 'Employee 2' };
 const RESOLUTION = { status: 'resolved', resolvedAt: '2027-01-13T10:00:00.000Z' };
+const REMOVAL = { isPersonRemoved: true, canManage: false, canCheck: false };
 
 function renderRecord(fields) {
     const record = createRiskItem(1, {
@@ -17,6 +18,7 @@ function renderRecord(fields) {
         optionLabel: 'No',
         scope: 'workstation',
         isSuperseded: false,
+        isPersonRemoved: false,
         canManage: true,
         canCheck: true,
         timeline: [],
@@ -42,10 +44,17 @@ test.each([
 });
 
 test("does not say that a removed person's fix awaits a check", async () => {
-    await renderRecord({ ...RESOLUTION, canManage: false, canCheck: false });
+    await renderRecord({ ...RESOLUTION, ...REMOVAL });
 
     expect(screen.getByText('Resolved')).toBeOnTheScreen();
     expect(screen.queryByText('Awaiting a check')).toBeNull();
+});
+
+test('says that a person was removed, in place of the button for their open action', async () => {
+    await renderRecord({ action: createAction(), ...REMOVAL });
+
+    expect(screen.getByText('Employee 2 (removed)')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Manage action' })).toBeNull();
 });
 
 test.each([

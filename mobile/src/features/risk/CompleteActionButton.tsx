@@ -9,6 +9,7 @@ import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 import { Button, FormNoteField, FormSheet, RowGroup, showToast, SwitchRow, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEnqueueResolution } from './use-enqueue-resolution';
 
 const formSchema = actionCompletionSchema.pick({ completionNote: true });
 
@@ -29,27 +30,17 @@ function CompleteActionSheet({
 }: CompleteActionProps & { onClose: () => void }) {
     const { t } = useTranslation(['compliance', 'common']);
     const enqueueChange = useEnqueueChange();
+    const enqueueResolution = useEnqueueResolution();
     const form = useSchemaForm(formSchema, { completionNote: '' });
     const [isResolving, setIsResolving] = useState(true);
     const openRiskItem = riskItem?.status === 'open' ? riskItem : undefined;
 
     const submitForm = form.handleSubmit(({ completionNote }) => {
-        const createdAt = getCreationTimestamp();
         void enqueueChange('actionCompletion', {
             params: { id: action.id },
-            body: { completionNote, version: action.version, createdAt },
+            body: { completionNote, version: action.version, createdAt: getCreationTimestamp() },
         });
-        if (openRiskItem && isResolving) {
-            void enqueueChange('riskItemUpdate', {
-                params: { id: openRiskItem.id },
-                body: {
-                    status: 'resolved',
-                    resolvedNote: completionNote,
-                    seenReopenedAt: openRiskItem.reopenedAt,
-                    createdAt,
-                },
-            });
-        }
+        if (openRiskItem && isResolving) enqueueResolution(openRiskItem, completionNote);
         triggerSuccessHaptic();
         showToast(t('own.completed'));
         onClose();

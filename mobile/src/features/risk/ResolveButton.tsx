@@ -4,10 +4,12 @@ import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { useSchemaForm } from '@shared/hooks/forms/use-schema-form';
 import { useConfirmation } from '@shared/hooks/use-confirmation';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
-import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 import { Button, FormNoteField, FormSheet, showToast, Text } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEnqueueResolution } from './use-enqueue-resolution';
+
+const formSchema = riskItemUpdateSchema.pick({ resolvedNote: true });
 
 interface ResolveProps {
     riskItem: RiskItem;
@@ -16,14 +18,11 @@ interface ResolveProps {
 
 function ResolveSheet({ riskItem, isConfidential, onClose }: ResolveProps & { onClose: () => void }) {
     const { t } = useTranslation(['assessment', 'common']);
-    const enqueueChange = useEnqueueChange();
-    const form = useSchemaForm(riskItemUpdateSchema, { status: 'resolved', resolvedNote: '' });
+    const enqueueResolution = useEnqueueResolution();
+    const form = useSchemaForm(formSchema, { resolvedNote: '' });
 
-    const submitForm = form.handleSubmit(body => {
-        void enqueueChange('riskItemUpdate', {
-            params: { id: riskItem.id },
-            body: { ...body, seenReopenedAt: riskItem.reopenedAt, createdAt: getCreationTimestamp() },
-        });
+    const submitForm = form.handleSubmit(({ resolvedNote }) => {
+        enqueueResolution(riskItem, resolvedNote);
         triggerSuccessHaptic();
         showToast(t('risk.markedResolved'));
         onClose();

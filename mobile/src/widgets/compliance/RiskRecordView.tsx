@@ -16,13 +16,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 function RiskRecordBody({ record }: { record: RiskRecord }) {
-    const { t } = useTranslation(['compliance', 'assessment']);
+    const { t } = useTranslation(['compliance', 'assessment', 'dashboard']);
     const navigation = useNavigation();
     const { user } = useMe();
-    const { title, person, action, assessmentId, isSuperseded } = record;
+    const { title, person, action, assessmentId, isSuperseded, isPersonRemoved } = record;
     return (
         <>
-            <RiskRating riskItem={record} isCurrent={person.id === user.id ? !isSuperseded : record.canManage} />
+            <RiskRating riskItem={record} isCurrent={!isSuperseded && !isPersonRemoved} />
             <Text variant="subheading">{title}</Text>
             {isSuperseded && <Banner icon="archive" title={t('assessment:detail.superseded')} />}
             <RowGroup>
@@ -30,7 +30,11 @@ function RiskRecordBody({ record }: { record: RiskRecord }) {
                 {person.id !== user.id && (
                     <Row
                         leading={<Avatar name={person.displayName} />}
-                        title={person.displayName}
+                        title={
+                            isPersonRemoved
+                                ? t('dashboard:removedPerson', { name: person.displayName })
+                                : person.displayName
+                        }
                         subtitle={t('editor.openAssessment')}
                         onPress={() => navigation.navigate('AssessmentDetail', { assessmentId }, { pop: true })}
                     />
@@ -57,7 +61,7 @@ export function RiskRecordView({ riskItemId }: { riskItemId: string }) {
     const closeSheet = () => setSheet(null);
 
     function getActionButton() {
-        if (record?.action?.completedAt === null && hasScope(user, record.scope)) {
+        if (record?.action?.completedAt === null && !record.isPersonRemoved && hasScope(user, record.scope)) {
             return { icon: 'edit-2', label: t('editor.open'), onPress: () => setSheet('editAction') } as const;
         }
         if (!record?.canManage) return undefined;

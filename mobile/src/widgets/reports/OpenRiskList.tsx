@@ -32,9 +32,9 @@ export function OpenRiskList({ initialFilter = {} }: { initialFilter?: OpenRiskF
         count: selectedCounts.reduce((riskCount, counts) => riskCount + counts[`${value}Count`], 0) || undefined,
     }));
     // The section that the screen opened with comes first, so that its chip is visible without scrolling.
-    const sections = [...new Set([initialFilter.section, ...sectionCounts.map(counts => counts.section)])].filter(
-        value => value !== undefined
-    );
+    const sections = [
+        ...new Set([initialFilter.section, ...sectionCounts.map(counts => counts.section), section]),
+    ].filter(value => value !== undefined);
     const sectionOptions = sections.map(value => ({ value, label: getSectionName(value) }));
 
     return (

@@ -36,6 +36,7 @@ export async function getRiskRecord(database: Database, caller: MemberCaller, ri
         questionText: answer.questionText,
         optionLabel: answer.optionLabel,
         isSuperseded: row.supersededAt !== null,
+        isPersonRemoved: row.removedAt !== null,
         canManage,
         canCheck: canManage && (!isOwn || (await listAdministrators(database, caller.orgId, row.scope)).length === 1),
         timeline: await listTimeline(database, row),

@@ -42,6 +42,21 @@ describe('PATCH /risk-items/:id', () => {
         expect(second.body.resolvedAt).toBe(first.body.resolvedAt);
     });
 
+    it.each([
+        [true, 'Done'],
+        [undefined, null],
+    ])(
+        'with keepsStoredNote %s, a second resolution without a note leaves %s',
+        async (keepsStoredNote, expectedNote) => {
+            const { employee, riskItem } = await createOrganisationWithRisk(server);
+            await updateRiskItem(employee, riskItem, { status: 'resolved', resolvedNote: 'Done' });
+
+            const { body } = await updateRiskItem(employee, riskItem, { status: 'resolved', keepsStoredNote });
+
+            expect(body.resolvedNote).toBe(expectedNote);
+        }
+    );
+
     it('clears the resolution when the item is reopened', async () => {
         const { employee, riskItem } = await createOrganisationWithRisk(server);
         await updateRiskItem(employee, riskItem, { status: 'resolved', resolvedNote: 'Done' });

@@ -30,7 +30,7 @@ export function updateRiskItem(
     update: RiskItemUpdate,
     now: Date
 ): Promise<RiskItem> {
-    const { status, resolvedNote, createdAt } = update;
+    const { status, keepsStoredNote, createdAt } = update;
     return database.transaction().execute(async transaction => {
         const row = await lockOwnRiskItem(transaction, caller.userId, riskItemId);
         assertCurrentRiskItem(row);
@@ -38,6 +38,7 @@ export function updateRiskItem(
 
         const earliestTime = (await findStatusChangeTime(transaction, riskItemId)) ?? row.createdAt;
         const changeTime = getChangeTime(earliestTime, createdAt, now);
+        const resolvedNote = update.resolvedNote ?? (keepsStoredNote ? row.resolvedNote : null);
         const changes =
             status === 'resolved'
                 ? { status, resolvedNote, resolvedAt: row.resolvedAt ?? changeTime }
