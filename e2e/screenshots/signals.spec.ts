@@ -24,7 +24,7 @@ test('list and entry', async ({ openApp, owner, employee, addMember }) => {
         await createCheckIn(await addMember(name), { workingSafely: false });
     }
     const page = await openApp(owner);
-    await page.getByRole('button', { name: /^May need support.*Employee 1/s }).waitFor();
+    await page.getByRole('button', { name: /May need support.*Employee 1/s }).waitFor();
     await captureScreen(page, 'signals/dashboard');
 
     await pressButtons(page, 'May need support');
