@@ -25,7 +25,7 @@ export function RiskCard({ riskItem, badges, caption, onPress, children }: RiskC
                     <SpringPressable
                         label={riskItem.title}
                         onPress={onPress}
-                        className="min-h-11 flex-row items-center gap-3"
+                        className="min-h-11 flex-row items-center gap-3 py-1.5"
                     >
                         <Text variant="title" role="heading" className="flex-1">
                             {riskItem.title}
