@@ -30,7 +30,7 @@ export const messages = {
     },
     es: {
         action: 'Abrir Nookwell',
-        workplaceSubject: 'Hay novedades sobre tu lugar de trabajo',
+        workplaceSubject: 'Hay novedades sobre tu puesto',
         workplaceIntroduction:
             'Un administrador ha dado seguimiento a tu evaluación. Abre Nookwell para ver las novedades.',
         workplaceFooter: 'Los detalles solo aparecen en la app.',
