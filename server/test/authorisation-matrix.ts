@@ -249,6 +249,13 @@ export const AUTHORISATION_MATRIX = {
     countIncidents: [allowAdministrators(200, 'workstation')],
     getIncident: [allowItsAdministrators(200, 'workstation'), createRecordRequest('incident')],
     updateIncident: [allowItsAdministrators(200, 'workstation'), createRecordRequest('incident', { version: 1 })],
+    moveIncident: [
+        allowItsAdministrators(200, 'workstation'),
+        ({ recordedIncident, user }) => ({
+            params: { id: recordedIncident.id },
+            body: { userId: user.id, version: 1 },
+        }),
+    ],
     listSignals: [allowAdministrators(200, 'wellbeing')],
     getSignalEntry: [allowOtherAdministrators(200, 'wellbeing'), createRecordRequest('user')],
     recordContact: [

@@ -24,7 +24,7 @@ async function createFixture() {
     const sharedRecords = {
         removedUser: removedAdministrator.user,
         questionIds: [employeeRecords.question.id, administratorRecords.question.id],
-        ...(await createOrganisationRecords(owner)),
+        ...(await createOrganisationRecords(owner, removedAdministrator.user)),
     };
 
     const { assessment, draft, riskItem, checkIn, supportRequest, user } = employeeRecords;
