@@ -1,3 +1,4 @@
+import { AdministratorNoteHint } from '@entities/risk/NoteHints';
 import { type ActionSummary, type PersonReference } from '@nookwell/contract';
 import { FormNoteField, RowGroup, SwitchRow } from '@shared/ui';
 import { useController, useFormState, type Control } from 'react-hook-form';
@@ -48,6 +49,8 @@ export function ActionFields({ control, person, storedAssignee, scope, isPersonR
                     disabled={isPersonRemoved}
                 />
             </RowGroup>
+            {/* It precedes the note, which can be the last thing above the fold. */}
+            <AdministratorNoteHint name={person.displayName} isExported={scope === 'workstation'} />
             {(completionField.value || errors.completionNote) && (
                 <FormNoteField control={control} name="completionNote" label={t('editor.completionNote')} />
             )}

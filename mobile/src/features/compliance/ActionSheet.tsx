@@ -1,5 +1,4 @@
 import { useActionHeading } from '@entities/action/use-action-heading';
-import { AdministratorNoteHint } from '@entities/risk/NoteHints';
 import { ConflictChoices, ConflictFooter, type FieldDescriptions } from '@features/editors/ConflictChoices';
 import { SaveFooter } from '@features/editors/SaveFooter';
 import type { Action, PersonReference } from '@nookwell/contract';
@@ -97,12 +96,6 @@ export function ActionSheet({ action, onClose, onOpenTimeline }: ActionSheetProp
                         />
                     )}
                 </QueryView>
-            )}
-            {query.data && (
-                <AdministratorNoteHint
-                    name={action.person.displayName}
-                    isExported={query.data.scope === 'workstation'}
-                />
             )}
             {onOpenTimeline && !editor.hasUnsavedEdits && (
                 <Hint icon="list" text={t('editor.openTimeline')} onPress={onOpenTimeline} />

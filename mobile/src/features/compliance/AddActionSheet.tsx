@@ -39,6 +39,7 @@ export function AddActionSheet({ record, onClose }: { record: RiskRecord; onClos
                 {title}
             </Text>
             <FormNoteField control={control} name="instruction" label={t('editor.instruction')} />
+            <AdministratorNoteHint name={person.displayName} isExported={scope === 'workstation'} />
             <AssigneeChips
                 leadingPeople={[person]}
                 scope={scope}
@@ -49,7 +50,6 @@ export function AddActionSheet({ record, onClose }: { record: RiskRecord; onClos
             <RowGroup>
                 <DueDateRow value={dueDateField.value} onChange={dueDateField.onChange} />
             </RowGroup>
-            <AdministratorNoteHint name={person.displayName} isExported={scope === 'workstation'} />
         </FormSheet>
     );
 }

@@ -7,6 +7,7 @@ import { useEnqueueChange } from '@shared/hooks/use-enqueue-change';
 import { triggerSuccessHaptic } from '@shared/lib/haptics';
 import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 import { Button, FormNoteField, FormSheet, RowGroup, showToast, SwitchRow, Text } from '@shared/ui';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnqueueResolution } from './use-enqueue-resolution';
@@ -36,11 +37,14 @@ function CompleteActionSheet({
     const openRiskItem = riskItem?.status === 'open' ? riskItem : undefined;
 
     const submitForm = form.handleSubmit(({ completionNote }) => {
+        const createdAt = getCreationTimestamp();
         void enqueueChange('actionCompletion', {
             params: { id: action.id },
-            body: { completionNote, version: action.version, createdAt: getCreationTimestamp() },
+            body: { completionNote, version: action.version, createdAt },
         });
-        if (openRiskItem && isResolving) enqueueResolution(openRiskItem, completionNote);
+        // The timeline sorts by createdAt, and the two requests can arrive in either order.
+        const resolutionTime = addMilliseconds(createdAt, 1).toISOString();
+        if (openRiskItem && isResolving) enqueueResolution(openRiskItem, completionNote, resolutionTime);
         triggerSuccessHaptic();
         showToast(t('own.completed'));
         onClose();
@@ -59,12 +63,12 @@ function CompleteActionSheet({
             </Text>
             {openRiskItem && <ReopeningNotice riskItem={openRiskItem} />}
             <FormNoteField control={form.control} name="completionNote" label={t('editor.completionNote')} />
+            <OwnNoteHint isConfidential={isConfidential} />
             {openRiskItem && (
                 <RowGroup>
                     <SwitchRow title={t('own.resolvesRisk')} value={isResolving} onValueChange={setIsResolving} />
                 </RowGroup>
             )}
-            <OwnNoteHint isConfidential={isConfidential} />
         </FormSheet>
     );
 }

@@ -4,7 +4,11 @@ import { getCreationTimestamp } from '@shared/lib/offline-queue/offline-queue';
 
 export function useEnqueueResolution() {
     const enqueueChange = useEnqueueChange();
-    return ({ id, reopenedAt, isUpdateQueued }: LocalRiskItem, resolvedNote: string | null) =>
+    return (
+        { id, reopenedAt, isUpdateQueued }: LocalRiskItem,
+        resolvedNote: string | null,
+        createdAt = getCreationTimestamp()
+    ) =>
         void enqueueChange('riskItemUpdate', {
             params: { id },
             body: {
@@ -13,7 +17,7 @@ export function useEnqueueResolution() {
                 // This replaces a queued undo, which was to delete the note.
                 keepsStoredNote: !isUpdateQueued,
                 seenReopenedAt: reopenedAt,
-                createdAt: getCreationTimestamp(),
+                createdAt,
             },
         });
 }
