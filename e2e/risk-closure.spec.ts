@@ -65,8 +65,8 @@ test("a red risk goes through an administrator's action, a fix, a reopening and 
     expect(timeline.map(({ type }) => type)).toEqual([
         'found',
         'assigned',
-        expect.stringMatching(/action_completed|resolved/),
-        expect.stringMatching(/action_completed|resolved/),
+        'action_completed',
+        'resolved',
         'reopened',
         'resolved',
         'confirmed',
@@ -100,4 +100,21 @@ test('a resolution queued on a second phone does not undo a later reopening', as
 
     await expect(page.getByText('Reopened by an administrator')).toBeVisible();
     await waitForStatus(employee, params, 'open');
+});
+
+test('a confirmation after a reopening elsewhere says that the risk has changed', async ({
+    openApp,
+    owner,
+    employee,
+}) => {
+    const params = await submitRedRisk({ owner, employee });
+    const { resolvedAt } = await employee.callApi(apiRoutes.updateRiskItem, { params, body: { status: 'resolved' } });
+    const page = await openUncheckedRisk(openApp, owner);
+    await page.getByText('Awaiting a check').waitFor();
+    await owner.callApi(apiRoutes.reopenRisk, { params, body: { resolvedAt, comment: 'Upstairs needs one too' } });
+
+    await pressButtons(page, 'Confirm the fix');
+
+    await expect(page.getByText('Upstairs needs one too')).toBeVisible();
+    await expect(page.getByText('Someone has changed this risk')).toBeVisible();
 });

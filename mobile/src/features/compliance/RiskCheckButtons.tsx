@@ -1,6 +1,7 @@
 import type { RiskRecord } from '@nookwell/contract';
 import { useConfirmRisk } from '@shared/hooks/compliance/use-risk-records';
-import { Button, Hint, MutationButton, showToast } from '@shared/ui';
+import { useErrorMessage } from '@shared/hooks/errors/use-error-message';
+import { Button, Hint, showToast } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 interface RiskCheckButtonsProps {
@@ -12,19 +13,24 @@ interface RiskCheckButtonsProps {
 /** Any resolved risk item can be reopened, and a red one is confirmed once. */
 export function RiskCheckButtons({ record, resolvedAt, onReopen }: RiskCheckButtonsProps) {
     const { t } = useTranslation('compliance');
-    const mutation = useConfirmRisk(record.id);
+    const getErrorMessage = useErrorMessage();
+    const { mutateAsync, isPending } = useConfirmRisk(record.id);
     if (!record.canCheck) return <Hint text={t('check.ownRisk')} />;
+
+    /** An error is a toast, because the refetch that follows it can unmount these buttons. */
+    async function confirmFix() {
+        try {
+            await mutateAsync({ resolvedAt });
+            showToast(t('check.confirmedToast'));
+        } catch (error) {
+            showToast(getErrorMessage(error), 'danger');
+        }
+    }
+
     return (
         <>
             {record.colour === 'red' && !record.confirmedAt && (
-                <MutationButton
-                    mutation={mutation}
-                    icon="check"
-                    label={t('check.confirm')}
-                    onPress={() =>
-                        mutation.mutate({ resolvedAt }, { onSuccess: () => showToast(t('check.confirmedToast')) })
-                    }
-                />
+                <Button icon="check" label={t('check.confirm')} isLoading={isPending} onPress={confirmFix} />
             )}
             <Button size="small" variant="secondary" icon="rotate-ccw" label={t('check.reopen')} onPress={onReopen} />
         </>
