@@ -91,3 +91,15 @@ test("a follow-up keeps another administrator's change", async ({ openApp, owner
     await expect(page.getByRole('button', { name: 'Edit follow-up' })).toBeVisible();
     expect(await listIncidents(owner)).toMatchObject([{ cause: 'A cable', actionTaken: 'A cover' }]);
 });
+
+test('an administrator moves a record to the right person', async ({ openApp, owner, employee, addMember }) => {
+    await addMember('Employee 2');
+    await createIncident(owner, { userId: employee.user.id });
+    const page = await openApp(owner);
+    await pressButtons(page, '1 accident report to follow up', /^Employee 1/, 'Wrong person?', /^Employee 2/);
+
+    await pressExactButton(page, 'Move');
+
+    await expect(page.getByRole('heading', { name: 'Employee 2' })).toBeVisible();
+    expect(await listIncidents(employee)).toEqual([]);
+});

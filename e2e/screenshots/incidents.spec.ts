@@ -111,13 +111,17 @@ test('record and follow-up', async ({ openApp, owner, employee, addMember }) => 
     await captureScreen(page, 'incidents/list');
 
     await pressButtons(page, /^Employee 1/, 'Add follow-up');
+    await page.getByRole('switch').waitFor();
+    await captureScreen(page, 'incidents/follow-up-empty');
+
+    await pressButtons(page, 'Correct type or time');
     await page.getByLabel('Happened on').fill(getPastDate(11));
     await page.getByRole('switch', { name: 'Time off normal work' }).click();
     await page.getByRole('switch', { name: 'Back at normal work' }).click();
     await getTextbox(page, 'Cause').fill('The cable crossed the floor.');
     await page.getByRole('radio', { name: 'Reported', exact: true }).click();
     await getTextbox(page, 'Reference').fill('AB-123456');
-    await captureScreen(page, 'incidents/follow-up', { height: 1700 });
+    await captureScreen(page, 'incidents/follow-up', { height: 1400 });
 
     await pressExactButton(page, 'Save');
     await page.getByRole('button', { name: 'Edit follow-up' }).waitFor();
@@ -127,7 +131,7 @@ test('record and follow-up', async ({ openApp, owner, employee, addMember }) => 
 test('follow-up errors and conflict', async ({ openApp, owner, employee }) => {
     const { id, version } = await createInjury(employee);
     const page = await openApp(owner);
-    await pressButtons(page, '1 accident report to follow up', /^Employee 1/, 'Add follow-up');
+    await pressButtons(page, '1 accident report to follow up', /^Employee 1/, 'Add follow-up', 'Correct type or time');
     const dateInput = page.getByLabel('Happened on');
     await dateInput.fill(getPastDate(-2));
     await pressExactButton(page, 'Save');
@@ -153,4 +157,21 @@ test('record query states', async ({ openApp, owner, employee }) => {
 
     await pressButtons(page, '1 accident report to follow up');
     await captureQueryStates(page, 'incidents/record', apiRoutes.getIncident, () => pressButtons(page, /^Employee 1/));
+});
+
+test('moving a record', async ({ openApp, owner, employee, addMember }) => {
+    await addMember('Employee 2');
+    const { id, version } = await createIncident(owner, { userId: employee.user.id });
+    const page = await openApp(owner);
+    await pressButtons(page, '1 accident report to follow up', /^Employee 1/);
+    await page.getByText('Wrong person?').waitFor();
+    await captureScreen(page, 'incidents/record-movable');
+
+    await pressButtons(page, 'Wrong person?', /^Employee 2/);
+    await captureScreen(page, 'incidents/move');
+
+    await owner.callApi(apiRoutes.moveIncident, { params: { id }, body: { version, userId: owner.user.id } });
+    await pressExactButton(page, 'Move');
+    await page.getByText('It leaves the reports of Owner').waitFor();
+    await captureScreen(page, 'incidents/move-conflict');
 });

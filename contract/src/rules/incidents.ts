@@ -77,3 +77,11 @@ export function findInvalidFollowUpDate(
     const isReportDateValid = reportStatus === 'reported' ? reportedOn && reportedOn >= calendarDate : !reportedOn;
     return isReportDateValid ? undefined : 'reportedOn';
 }
+
+/** A report that another person made about themselves stays theirs. */
+export function canMoveIncident(
+    incident: Pick<Incident, 'isSelfReported' | 'userId'>,
+    administratorId: string
+): boolean {
+    return !incident.isSelfReported || incident.userId === administratorId;
+}

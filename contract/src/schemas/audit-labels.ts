@@ -142,3 +142,10 @@ export const AUDIT_EVENT_LABELS: Record<Language, Record<AuditEventType, string>
         summary_exported: 'Resumen de cumplimiento exportado',
     },
 };
+
+/** By the `detail` of an `incident_updated` event. A move has no event type, since a 1.2.0 app rejects unknown ones. */
+export const INCIDENT_MOVE_LABELS: Record<Language, Record<string, string>> = {
+    en: { moved_from: 'Moved away from this person', moved_to: 'Moved to this person' },
+    de: { moved_from: 'Von dieser Person entfernt', moved_to: 'Dieser Person zugeordnet' },
+    es: { moved_from: 'Retirado de esta persona', moved_to: 'Asignado a esta persona' },
+};

@@ -12,7 +12,7 @@ import {
 import { deviceTimezoneSchema } from './organisation.ts';
 import { teamFilterSchema } from './team.ts';
 import { allowBlank, createLineSchema, createParagraphSchema } from './text.ts';
-import { versionSchema } from './version.ts';
+import { versionInputSchema, versionSchema } from './version.ts';
 
 export const incidentKindSchema = z.enum(['injury', 'near_miss']);
 export type IncidentKind = z.infer<typeof incidentKindSchema>;
@@ -92,6 +92,9 @@ export const incidentFollowUpSchema = z.object({
     reportReference: optionalLineSchema,
 });
 export type IncidentFollowUp = z.output<typeof incidentFollowUpSchema>;
+
+export const incidentMoveSchema = z.object({ userId: idSchema, version: versionInputSchema });
+export type IncidentMove = z.output<typeof incidentMoveSchema>;
 
 export const incidentsQuerySchema = pageQuerySchema.extend({
     ...teamFilterSchema.shape,

@@ -54,6 +54,7 @@ const getSavedBodies = api => api.getRequests('updateIncident').map(request => r
 test("sends a correction with the date and time of the incident's time zone", async () => {
     const { api } = await renderIncident(IncidentFollowUpScreen, { updateIncident: INCIDENT });
 
+    await pressButton(/Correct type or time/);
     await fireEvent.press(screen.getByRole('radio', { name: 'Near miss' }));
     await pressButton('Save');
 
@@ -63,6 +64,7 @@ test("sends a correction with the date and time of the incident's time zone", as
 test('rejects a date after the report was received', async () => {
     const { api } = await renderIncident(IncidentFollowUpScreen);
 
+    await pressButton(/Correct type or time/);
     await fillField('Happened on', '2025-12-04');
     await pressButton('Save');
 
@@ -81,6 +83,7 @@ test("ends the absence of someone who is back on the day before, in the incident
 
 test('recognises its own correction after a lost response', async () => {
     const { api, isScreenOpen } = await renderIncident(IncidentFollowUpScreen);
+    await pressButton(/Correct type or time/);
     await fillField('Happened on', '2025-12-01');
     await pressButton('Save');
     api.setResponses({ getIncident: CORRECTED_INCIDENT, updateIncident: createApiError('edit_conflict') });

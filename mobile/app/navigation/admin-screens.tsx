@@ -21,6 +21,7 @@ import { IncidentFollowUpScreen } from '../incidents/IncidentFollowUpScreen';
 import { IncidentPersonScreen } from '../incidents/IncidentPersonScreen';
 import { IncidentScreen } from '../incidents/IncidentScreen';
 import { IncidentsScreen } from '../incidents/IncidentsScreen';
+import { MoveIncidentScreen } from '../incidents/MoveIncidentScreen';
 import { Stack } from './stack';
 
 export const adminScreens = (
@@ -42,6 +43,7 @@ export const adminScreens = (
         <Stack.Screen name="IncidentPerson" component={IncidentPersonScreen} />
         <Stack.Screen name="Incident" component={IncidentScreen} />
         <Stack.Screen name="Incidents" component={IncidentsScreen} />
+        <Stack.Screen name="MoveIncident" component={MoveIncidentScreen} />
         <Stack.Screen name="Funnel" component={FunnelScreen} />
         <Stack.Screen name="TeamRanking" component={TeamRankingScreen} />
         <Stack.Screen name="OpenRisks" component={OpenRisksScreen} />

@@ -1,4 +1,11 @@
-import { adminScopeSchema, AUDIT_EVENT_LABELS, grantableRoleSchema, type AuditEvent, type AuditEventType } from '@nookwell/contract';
+import {
+    adminScopeSchema,
+    AUDIT_EVENT_LABELS,
+    grantableRoleSchema,
+    INCIDENT_MOVE_LABELS,
+    type AuditEvent,
+    type AuditEventType,
+} from '@nookwell/contract';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useLanguage } from '@shared/hooks/locale/use-language';
 import { formatEmail } from '@shared/lib/format-email';
@@ -63,6 +70,7 @@ export function AuditEventRow({ event }: { event: AuditEvent }) {
         if (event.type === 'invites_imported') return t('audit.inviteCount', { count: Number(detail) });
         if (event.type === 'scope_changed') return t(`scopes:name.${adminScopeSchema.parse(detail)}`);
         if (event.type === 'teams_imported') return t('teams:personCount', { count: Number(detail) });
+        if (event.type === 'incident_updated') return INCIDENT_MOVE_LABELS[language][detail] ?? detail;
         const role = event.type === 'role_changed' && grantableRoleSchema.safeParse(detail).data;
         return role ? t(`common:roles.${role}`) : detail;
     }

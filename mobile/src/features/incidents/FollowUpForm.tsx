@@ -19,17 +19,17 @@ import { followUpApi } from '@shared/hooks/incidents/use-incidents';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
 import {
-    Choice,
-    ChoiceGroup,
     FieldError,
     FormTextField,
     Hint,
+    Row,
     RowGroup,
     SectionHeading,
     SegmentedControl,
     SwitchRow,
     Text,
 } from '@shared/ui';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeRow } from './DateTimeRow';
@@ -71,6 +71,7 @@ function getFormValues(incident: Incident) {
 export function FollowUpForm({ incident }: { incident: Incident }) {
     const { t } = useTranslation('incidents');
     const { formatDate, formatClockTime } = useFormatters();
+    const [isCorrecting, setIsCorrecting] = useState(false);
     const { timezone } = incident;
     const now = useCurrentTime();
     const today = getCalendarDate(now, timezone);
@@ -148,22 +149,35 @@ export function FollowUpForm({ incident }: { incident: Incident }) {
 
     return (
         <EditorScreen title={t('followUp.title')} editor={editor} fields={fields}>
-            <Text variant="heading">{incident.personName}</Text>
-            <SegmentedControl
-                label={fields.kind.label}
-                options={incidentKindSchema.options.map(value => ({ value, label: t(`kind.${value}`) }))}
-                value={kind}
-                onChange={value => setValue('kind', value, { shouldDirty: true })}
-            />
-            <RowGroup footer={t('followUp.correctionHint', { timezone })}>
-                {renderDateRow('calendarDate', calendarDate)}
-                <DateTimeRow
-                    mode="time"
-                    label={fields.time.label}
-                    value={time}
-                    onChange={value => setDate('time', value)}
-                />
-            </RowGroup>
+            <Text variant="subheading">{incident.personName}</Text>
+            <Hint icon="file-text" text={t('followUp.exportNotice')} />
+            {isCorrecting ? (
+                <>
+                    <SegmentedControl
+                        label={fields.kind.label}
+                        options={incidentKindSchema.options.map(value => ({ value, label: t(`kind.${value}`) }))}
+                        value={kind}
+                        onChange={value => setValue('kind', value, { shouldDirty: true })}
+                    />
+                    <RowGroup footer={t('followUp.correctionHint', { timezone })}>
+                        {renderDateRow('calendarDate', calendarDate)}
+                        <DateTimeRow
+                            mode="time"
+                            label={fields.time.label}
+                            value={time}
+                            onChange={value => setDate('time', value)}
+                        />
+                    </RowGroup>
+                </>
+            ) : (
+                <RowGroup>
+                    <Row
+                        title={`${t(`kind.${kind}`)} · ${formatDate(calendarDate)}`}
+                        subtitle={t('followUp.correct')}
+                        onPress={() => setIsCorrecting(true)}
+                    />
+                </RowGroup>
+            )}
             {renderDateError('calendarDate')}
             <RowGroup footer={firstDayOff ? t('followUp.counted', { days: t('dayCount', { count }) }) : undefined}>
                 <SwitchRow
@@ -185,18 +199,16 @@ export function FollowUpForm({ incident }: { incident: Incident }) {
             {renderDateError('lastDayOff')}
             {renderTextField('cause', true)}
             {renderTextField('actionTaken', true)}
-            <Hint icon="file-text" text={t('followUp.exportNotice')} />
             <SectionHeading title={t('fields.reportStatus')} />
-            <ChoiceGroup label={t('fields.reportStatus')}>
-                {incidentReportStatusSchema.options.map(status => (
-                    <Choice
-                        key={status}
-                        label={t(`reportStatus.${status}`)}
-                        isSelected={status === reportStatus}
-                        onPress={() => setReportStatus(status)}
-                    />
-                ))}
-            </ChoiceGroup>
+            <SegmentedControl
+                label={fields.reportStatus.label}
+                options={incidentReportStatusSchema.options.map(value => ({
+                    value,
+                    label: t(`reportStatus.${value}`),
+                }))}
+                value={reportStatus}
+                onChange={setReportStatus}
+            />
             {reportStatus === 'reported' && (
                 <>
                     <RowGroup>{renderDateRow('reportedOn', reportedOn ?? today, calendarDate)}</RowGroup>

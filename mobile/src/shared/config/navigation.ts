@@ -24,9 +24,11 @@ export type SupportFormParams = {
     replyLocalId?: string;
 };
 
+export type IncidentPerson = PersonReference & { email: string };
+
 export type ReportIncidentParams = {
     /** Whom an administrator records it for. */
-    person?: PersonReference;
+    person?: IncidentPerson;
     description?: string;
 };
 
@@ -120,6 +122,7 @@ export type RootStackParamList = {
     Incident: { incidentId: string };
     IncidentFollowUp: { incidentId: string };
     IncidentPerson: undefined;
+    MoveIncident: { incidentId: string };
     OpenRisks: { colour?: Exclude<RiskColour, 'green'>; section?: string; title?: string } | undefined;
     Funnel: { filter: FunnelFilter; isWithoutTeam?: boolean };
     TeamRanking: undefined;

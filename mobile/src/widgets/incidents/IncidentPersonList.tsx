@@ -1,7 +1,7 @@
 import { RowAvatar } from '@entities/people/RowAvatar';
 import { PeopleSearchField, usePeopleSearch } from '@features/people/PeopleSearchField';
 import { TeamFilterChip } from '@features/teams/TeamFilterChip';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import type { IncidentPerson } from '@shared/config/navigation';
 import { usePeople } from '@shared/hooks/people/use-people';
 import { formatEmail } from '@shared/lib/format-email';
 import { EmptyState, QueryList, Row, Screen, SegmentedControl } from '@shared/ui';
@@ -11,9 +11,8 @@ import { useTranslation } from 'react-i18next';
 const FILTERS = ['all', 'removed'] as const;
 
 /** Chooses the person for whom an administrator records an incident. */
-export function IncidentPersonList() {
+export function IncidentPersonList({ onSelect }: { onSelect: (person: IncidentPerson) => void }) {
     const { t } = useTranslation('incidents');
-    const navigation = useNavigation();
     const searchState = usePeopleSearch();
     const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
     const query = usePeople(filter, searchState.isTooLong ? '' : searchState.search);
@@ -42,9 +41,7 @@ export function IncidentPersonList() {
                         title={displayName}
                         subtitle={formatEmail(email)}
                         leading={<RowAvatar name={displayName} />}
-                        onPress={() =>
-                            navigation.dispatch(StackActions.replace('ReportIncident', { person: { id, displayName } }))
-                        }
+                        onPress={() => onSelect({ id, displayName, email })}
                     />
                 )}
                 empty={<EmptyState illustration="search" title={t('person.emptyTitle')} message={t('person.empty')} />}

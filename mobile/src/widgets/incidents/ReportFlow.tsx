@@ -1,4 +1,5 @@
 import { IncidentCard } from '@entities/incidents/IncidentCard';
+import { ReaderRow } from '@entities/incidents/ReaderRow';
 import { CircumstancesStep, getOccurrenceTime, type Circumstances } from '@features/incidents/CircumstancesStep';
 import { DescriptionStep, type DescriptionValues } from '@features/incidents/DescriptionStep';
 import { ReportStepScreen } from '@features/incidents/ReportStepScreen';
@@ -72,6 +73,7 @@ export function ReportFlow({ person, description = '' }: ReportIncidentParams) {
                 setStep('sent');
             }}
         >
+            {person && <ReaderRow person={person} />}
             <Banner
                 icon="archive"
                 title={t('report.retentionTitle')}

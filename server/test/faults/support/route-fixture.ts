@@ -15,7 +15,7 @@ export async function createRouteFixture(replica, text: string) {
         ...personalRecords,
         removedUser: removedEmployee.user,
         questionIds: [personalRecords.question.id],
-        ...(await createOrganisationRecords(owner)),
+        ...(await createOrganisationRecords(owner, removedEmployee.user)),
     };
 
     /** Returns the route's request from the authorisation matrix, and a client that is allowed to send it. */

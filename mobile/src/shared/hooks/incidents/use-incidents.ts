@@ -1,4 +1,4 @@
-import { apiRoutes, type Incident, type IncidentFollowUp } from '@nookwell/contract';
+import { apiRoutes, type Incident, type IncidentFollowUp, type IncidentMove } from '@nookwell/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { callApi } from '@shared/api/http-client';
 import { createApiListQuery, createApiQuery, invalidateRoutes } from '@shared/api/queries';
@@ -7,7 +7,7 @@ import { usePendingItems, useRejectedItems } from '@shared/hooks/offline-queue';
 import { useHasScope } from '@shared/hooks/session';
 import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import type { RecordApi } from '@shared/lib/editors/record-writer';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 const POLL_INTERVAL_MS = 60_000;
 
@@ -62,8 +62,20 @@ export function useFreshIncident(id: string) {
     return useFreshRecord(apiRoutes.getIncident, id, () => fetchIncident(id));
 }
 
+function invalidateIncidentQueries() {
+    return invalidateRoutes(apiRoutes.getIncident, apiRoutes.listIncidents, apiRoutes.countIncidents);
+}
+
+/** Refetches after a rejection too, which means that the record has changed. */
+export function useMoveIncident(id: string) {
+    return useMutation({
+        mutationFn: (body: IncidentMove) => callApi(apiRoutes.moveIncident, { params: { id }, body }),
+        onSettled: () => void invalidateIncidentQueries(),
+    });
+}
+
 export const followUpApi: RecordApi<Incident, IncidentFollowUp> = {
     fetchRecord: ({ id }) => fetchIncident(id),
     updateRecord: ({ id }, body) => callApi(apiRoutes.updateIncident, { params: { id }, body }),
-    refreshQueries: () => invalidateRoutes(apiRoutes.getIncident, apiRoutes.listIncidents, apiRoutes.countIncidents),
+    refreshQueries: invalidateIncidentQueries,
 };

@@ -5,6 +5,7 @@ import type { MemberCaller } from '../../../http/caller.ts';
 import { registerRoute } from '../../../http/register-route.ts';
 import { listOwnUserIds } from '../../audit/access-history/own-user-ids.ts';
 import { recordView } from '../../audit/access-history/record-access.ts';
+import { moveIncident } from './move.ts';
 import { countNewIncidents, getIncident, listIncidents } from './queries.ts';
 import { createIncident, updateFollowUp } from './service.ts';
 
@@ -44,6 +45,12 @@ export function registerIncidentRoutes(app: FastifyInstance, dependencies: Serve
 
     registerRoute(app, apiRoutes.updateIncident, async ({ caller, params, body }) => {
         const incident = await updateFollowUp(dependencies, caller, params.id, body);
+        await recordIncidentViews(caller, [incident]);
+        return incident;
+    });
+
+    registerRoute(app, apiRoutes.moveIncident, async ({ caller, params, body }) => {
+        const incident = await moveIncident(dependencies, caller, params.id, body);
         await recordIncidentViews(caller, [incident]);
         return incident;
     });

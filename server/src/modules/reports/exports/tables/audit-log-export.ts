@@ -1,5 +1,10 @@
-import { adminScopeSchema, AUDIT_EVENT_LABELS, grantableRoleSchema, type AuditEvent } from '@nookwell/contract';
-import type { Translate } from '../messages.ts';
+import {
+    adminScopeSchema,
+    AUDIT_EVENT_LABELS,
+    grantableRoleSchema,
+    INCIDENT_MOVE_LABELS,
+    type AuditEvent,
+} from '@nookwell/contract';
 import {
     BATCH_SIZE,
     paginate,
@@ -28,8 +33,12 @@ function listEventsAfter({ database, caller, teamId }: ExportContext, lastId = 0
 
 type EventRow = Awaited<ReturnType<typeof listEventsAfter>>[number];
 
-function formatDetail(t: Translate, { type, detail }: Pick<AuditEvent, 'type' | 'detail'>): string | null {
+function formatDetail(
+    { t, language }: ExportContext,
+    { type, detail }: Pick<AuditEvent, 'type' | 'detail'>
+): string | null {
     if (type === 'scope_changed') return t(`scope.${adminScopeSchema.parse(detail)}`);
+    if (type === 'incident_updated' && detail) return INCIDENT_MOVE_LABELS[language][detail] ?? detail;
     const role = type === 'role_changed' && grantableRoleSchema.safeParse(detail).data;
     return role ? t(`role.${role}`) : detail;
 }
@@ -55,7 +64,7 @@ export const auditLogExport: TableExport = {
                 'field.actor': event.actorName ?? t('formerMember'),
                 'field.email': event.actorEmail,
                 'field.subject': event.subjectName,
-                'field.detail': formatDetail(t, event),
+                'field.detail': formatDetail(context, event),
                 'field.team': event.teamName,
             }));
         }
