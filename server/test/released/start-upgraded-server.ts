@@ -5,6 +5,8 @@ import { FakeClock } from '../../../dev/server/fake-clock.ts';
 import { createTestClient } from '../test-client.ts';
 import { createTestDatabase, startTestServer } from '../test-server.ts';
 
+export const RELEASED_VERSIONS = ['1.1.0', '1.2.0'];
+
 /** Each release has a directory of files that it wrote. They are never edited or regenerated. */
 export function readReleasedFile(version: string, fileName: string) {
     return readFile(new URL(`${version}/${fileName}`, import.meta.url), 'utf8');
@@ -24,7 +26,7 @@ async function restoreDatabase(version: string) {
 
 /**
  * Restores the database of release `version`, starts the current server on it at the time of the dump, and waits
- * for the jobs that were pending. Await it at the top level of the file.
+ * for the jobs that were pending. Await it at the top level of the file or of a suite.
  */
 export async function startUpgradedServer(version: string) {
     const manifest = JSON.parse(await readReleasedFile(version, 'manifest.json'));
