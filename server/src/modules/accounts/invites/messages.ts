@@ -8,7 +8,7 @@ export const messages = {
         employeeIntroduction:
             '{{organisation}} uses Nookwell to keep people safe and well while they work from home. Check your workspace, check in, and ask for support in confidence.',
         adminIntroduction:
-            '{{organisation}} has invited you to be an administrator on Nookwell. You will receive support requests and review home workspace assessments.',
+            '{{organisation}} has invited you to be an administrator on Nookwell. Depending on your access, you will receive support requests, review home workspace assessments, or both.',
         instruction: 'Open Nookwell on your phone, sign in with this e-mail address, and use this invite code.',
         inviter: 'This invite is from {{inviterEmail}}. Join only if that address belongs to your employer.',
         action: 'Join in the app',
@@ -21,7 +21,7 @@ export const messages = {
         employeeIntroduction:
             '{{organisation}} nutzt Nookwell, damit alle im Homeoffice sicher und gesund arbeiten. Prüfe deinen Arbeitsplatz, checke ein und bitte vertraulich um Unterstützung.',
         adminIntroduction:
-            '{{organisation}} hat dich als Admin zu Nookwell eingeladen. Du erhältst Anfragen nach Unterstützung und prüfst Beurteilungen von Heimarbeitsplätzen.',
+            '{{organisation}} hat dich als Admin zu Nookwell eingeladen. Je nach Zugriff erhältst du Anfragen nach Unterstützung, prüfst Beurteilungen von Heimarbeitsplätzen oder beides.',
         instruction:
             'Öffne Nookwell auf deinem Handy, melde dich mit dieser E-Mail-Adresse an und verwende diesen Einladungscode.',
         inviter:
@@ -36,7 +36,7 @@ export const messages = {
         employeeIntroduction:
             '{{organisation}} usa Nookwell para cuidar la seguridad y el bienestar de quienes trabajan desde casa. Revisa tu puesto, cuenta cómo estás y pide apoyo de forma confidencial.',
         adminIntroduction:
-            '{{organisation}} te ha invitado a administrar su cuenta de Nookwell. Recibirás las solicitudes de apoyo y revisarás las evaluaciones de los puestos en casa.',
+            '{{organisation}} te ha invitado a administrar su cuenta de Nookwell. Según tu acceso, recibirás solicitudes de apoyo, revisarás las evaluaciones de los puestos en casa o ambas cosas.',
         instruction: 'Abre Nookwell en tu teléfono, inicia sesión con este correo y usa este código de invitación.',
         inviter: 'Esta invitación es de {{inviterEmail}}. Únete solo si esa dirección pertenece a tu empresa.',
         action: 'Unirme en la app',

@@ -9,13 +9,14 @@ export const messages = {
     },
     de: {
         subject: 'Ein Unfall oder Beinaheunfall wurde gemeldet',
-        instruction: 'Du findest die Meldung in der App unter „Unfälle“. Manche Unfälle sind unverzüglich anzuzeigen.',
+        instruction:
+            'Öffne unter „Verwalten“ den Bereich „Unfälle“, um die Meldung zu lesen. Manche Unfälle sind unverzüglich anzuzeigen.',
         action: 'Nookwell öffnen',
         footer: 'Du erhältst diese E-Mail, weil du in Nookwell für Arbeitsplätze zuständig bist. Die Details stehen nur in der App.',
     },
     es: {
         subject: 'Se ha comunicado un accidente o incidente',
-        instruction: 'Abre «Accidentes» en la app para leerlo. Algunos accidentes deben notificarse sin demora.',
+        instruction: 'Abre «Accidentes» en Gestión para leerlo. Algunos accidentes deben notificarse sin demora.',
         action: 'Abrir Nookwell',
         footer: 'Recibes este correo porque te ocupas de los puestos de trabajo en Nookwell. Los detalles solo aparecen en la app.',
     },

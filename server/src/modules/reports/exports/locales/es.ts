@@ -125,7 +125,7 @@ export const MESSAGES_ES = {
     'report.bulkSigned': 'Aprobada en bloque: riesgo bajo en el puesto de trabajo',
     'report.note': '¿Algo más?',
     'report.notSigned': 'Ningún administrador ha aprobado esta evaluación.',
-    'report.risks': 'Riesgos y medidas',
+    'report.risks': 'Riesgos y acciones',
     'report.action': 'Acción',
     'report.noRisks': 'Las respuestas de esta copia no muestran riesgos.',
     'report.severity': 'Gravedad {{severity}} de 5',

@@ -21,14 +21,14 @@ export const SUMMARY_MESSAGES_DE = {
     'summary.actionsOverdue': 'Heute überfällig',
     'summary.completions': 'Abschlüsse',
     'summary.trainedPeople': 'Geschulte Personen',
-    'summary.trainingItems': 'Anleitungen und Videos',
+    'summary.trainingItems': 'Leitfäden und Videos',
     'summary.injuries': 'Verletzungen',
     'summary.nearMisses': 'Beinaheunfälle',
     'summary.method': 'So wird gezählt',
     'summary.methodPeriod':
         'Zahlen mit „heute“ beschreiben die aktuellen Mitglieder am Tag der Erstellung; bei den Beurteilungen zählen keine Admins. Alle anderen Zahlen gelten für den Zeitraum und schließen inzwischen ausgeschiedene Personen ein. Zu einem Team zählt, wer heute dazugehört oder beim Ausscheiden dazugehörte. Gelöschte Einträge werden nicht gezählt.',
     'summary.methodRisks':
-        'Ein Risiko gilt als gefunden, wenn eine eingereichte Beurteilung eine rote oder gelbe Antwort enthält; findet eine neue Beurteilung es wieder, zählt es erneut. Es gilt als behoben, wenn es im Zeitraum so markiert und bis zu dessen Ende nicht wieder geöffnet wurde. Ein durch eine neuere Beurteilung ersetztes Risiko ist weder behoben noch offen. Der Median gilt für die im Zeitraum behobenen Risiken, von der Beurteilung bis zur Behebung.',
+        'Ein Risiko gilt als gefunden, wenn eine abgesendete Beurteilung eine rote oder gelbe Antwort enthält; findet eine neue Beurteilung es wieder, zählt es erneut. Es gilt als behoben, wenn es im Zeitraum so markiert und bis zu dessen Ende nicht wieder geöffnet wurde. Ein durch eine neuere Beurteilung ersetztes Risiko ist weder behoben noch offen. Der Median gilt für die im Zeitraum behobenen Risiken, von der Beurteilung bis zur Behebung.',
     'summary.methodIncidents':
         'Ausfalltage sind die Kalendertage ohne normale Arbeit nach den Unfällen des Zeitraums, bei andauerndem Ausfall bis heute. „Gemeldet“ zählt die Fälle, die der Arbeitgeber als an eine Behörde oder Versicherung gemeldet erfasst hat.',
     'summary.methodConfidential':
