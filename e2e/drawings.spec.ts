@@ -87,9 +87,9 @@ test('adds a guide from the link sheet of a library that is not empty', async ({
     await expect(page.getByRole('checkbox', { name: /Lifting boxes/ })).toBeVisible();
 });
 
-test("withdraws the offer of the starter set's additions once they are added", async ({ openApp, owner }) => {
+test("withdraws the offer of the starter set's additions once they are added", async ({ openApp, server, owner }) => {
     await createThreeQuestions(owner);
-    await offerStarterSetAdditions(owner);
+    await offerStarterSetAdditions(server, owner);
     const page = await openApp(owner);
     await openManageEntry(page, 'Questions');
 

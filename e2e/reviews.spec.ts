@@ -1,8 +1,8 @@
 import { apiRoutes } from '@nookwell/contract';
-import { openPerson } from './support/administration.ts';
+import { openPerson, selectTeam } from './support/administration.ts';
 import { confirmDialog, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
-import { createReviewQueue, selectTeam } from './support/reviews.ts';
+import { createReviewQueue } from './support/reviews.ts';
 import { setScope } from './support/scopes.ts';
 
 test("opens exactly a team's people from its figure", async ({ openApp, owner, addMember }) => {

@@ -1,11 +1,11 @@
 import { apiRoutes } from '@nookwell/contract';
 import { enqueueAutomaticReminders } from '../server/src/modules/assessments/reminders/jobs.ts';
-import { openManageEntry, openPerson } from './support/administration.ts';
+import { openManageEntry, openPerson, selectTeam } from './support/administration.ts';
 import { createThreeQuestions } from './support/assessment.ts';
 import { confirmDialog, openTab, pressButtons } from './support/controls.ts';
 import { expect, test as baseTest } from './support/fixtures.ts';
 import { dropNextResponse } from './support/network.ts';
-import { advancePeople, countReminders, selectTeam, waitForOutbox } from './support/rollout.ts';
+import { advancePeople, countReminders, waitForOutbox } from './support/rollout.ts';
 import { importStaffList, importTeams } from './support/staff-list.ts';
 
 const test = baseTest.extend({

@@ -35,9 +35,9 @@ test('activity', async ({ openApp, owner, employee }) => {
     await captureScreen(page, 'drawings/movement-break');
 });
 
-test('editors', async ({ openApp, owner }) => {
+test('editors', async ({ openApp, server, owner }) => {
     await createThreeQuestions(owner);
-    await offerStarterSetAdditions(owner);
+    await offerStarterSetAdditions(server, owner);
     const page = await openApp(owner);
     await openManageEntry(page, 'Questions');
     await captureScreen(page, 'drawings/additions-offer');

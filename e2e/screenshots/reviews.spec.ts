@@ -1,10 +1,10 @@
 import { addCalendarDays, apiRoutes } from '@nookwell/contract';
-import { openPerson } from '../support/administration.ts';
+import { openPerson, selectTeam } from '../support/administration.ts';
 import { createThreeQuestions, MIXED_LABELS } from '../support/assessment.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { confirmDialog, openTab, pressButtons, pressExactButton } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
-import { createReviewQueue, selectTeam } from '../support/reviews.ts';
+import { createReviewQueue } from '../support/reviews.ts';
 import { createCheckIn } from '../support/wellbeing.ts';
 
 test('figures of a small team', async ({ openApp, owner, addMember }) => {

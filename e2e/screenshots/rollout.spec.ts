@@ -1,12 +1,12 @@
 import { apiRoutes } from '@nookwell/contract';
-import { openManageEntry, openPerson } from '../support/administration.ts';
+import { openManageEntry, openPerson, selectTeam } from '../support/administration.ts';
 import { createThreeQuestions } from '../support/assessment.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { confirmDialog, openTab, pressButtons, pressExactButton } from '../support/controls.ts';
 import { test as baseTest } from '../support/fixtures.ts';
 import { failRoute, suspendRoute } from '../support/network.ts';
-import { advancePeople, selectTeam, waitForOutbox } from '../support/rollout.ts';
+import { advancePeople, waitForOutbox } from '../support/rollout.ts';
 import { importTeams } from '../support/staff-list.ts';
 
 const TEAMS = {

@@ -18,6 +18,11 @@ export async function openManageEntry(page, entryName) {
     await pressButtons(page, new RegExp(`^${entryName}`));
 }
 
+export async function selectTeam(page, name) {
+    await pressButtons(page, 'All teams');
+    await page.getByRole('radio', { name }).click();
+}
+
 export function getAnswerGroup(page, answerNumber) {
     return page.getByRole('group', { name: `Answer ${answerNumber}`, exact: true });
 }

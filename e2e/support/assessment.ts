@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { apiRoutes } from '@nookwell/contract';
-import { pressButtons } from './controls.ts';
+import { openTab, pressButtons } from './controls.ts';
 
 const VIDEO_URL = 'https://media.example.com/cables.webm';
 
@@ -77,7 +77,7 @@ export async function answerQuestions(page, labels) {
 }
 
 export async function openRiskAssessment(page) {
-    await page.getByRole('tab', { name: 'My Workplace' }).click();
+    await openTab(page, 'My Workplace');
     await pressButtons(page, /^Risk assessment/);
 }
 
@@ -92,7 +92,7 @@ export function serveVideo(page) {
 }
 
 export function createSmokeAlarmQuestion(administrator) {
-    const options = [
+    return createQuestion(administrator, 'fire', 'Do you have a working smoke alarm?', [
         { label: 'Yes, on every floor', riskColour: 'green', severity: 1 },
         {
             label: 'There is none',
@@ -101,10 +101,7 @@ export function createSmokeAlarmQuestion(administrator) {
             riskTitle: 'No working smoke alarm',
             advice: 'Fit one today.',
         },
-    ];
-    return administrator.callApi(apiRoutes.createQuestion, {
-        body: { section: 'fire', text: 'Do you have a working smoke alarm?', required: true, options },
-    });
+    ]);
 }
 
 export function submitRedAssessment(member, question) {

@@ -21,5 +21,5 @@ export function confirmDialog(page, name) {
 }
 
 export function dismissAlert(page) {
-    return page.getByRole('alertdialog').getByRole('button', { name: 'OK' }).click();
+    return confirmDialog(page, 'OK');
 }

@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { openManageEntry } from './administration.ts';
 import { confirmDialog, pressButtons, pressExactButton } from './controls.ts';
+import { closeRequest } from './conversations.ts';
 import { createCheckIn, createSupportRequest } from './wellbeing.ts';
 
 /** Gives `employee` two check-ins and a closed request from 250 days ago, and removes them then. */
@@ -8,8 +9,7 @@ export function createExpiredRecords(serverClock, owner, employee) {
     return serverClock.runInPast({ days: 250 }, async () => {
         await createCheckIn(employee);
         await createCheckIn(employee);
-        const { id } = await createSupportRequest(employee, { urgency: 'normal' });
-        await owner.callApi(apiRoutes.updateSupportRequest, { params: { id }, body: { status: 'closed' } });
+        await closeRequest(owner, await createSupportRequest(employee, { urgency: 'normal' }));
         await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
     });
 }

@@ -1,5 +1,4 @@
 import { createSmokeAlarmQuestion, submitOptions } from './assessment.ts';
-import { pressButtons } from './controls.ts';
 import { importTeams } from './staff-list.ts';
 
 /** Employee 1 is red and in Sales. Employees 2 and 3 are green and in Finance. */
@@ -16,9 +15,4 @@ export async function createReviewQueue(owner, addMember) {
         Object.fromEntries(employees.map(({ email }, index) => [email, index ? 'Finance' : 'Sales']))
     );
     return employees;
-}
-
-export async function selectTeam(page, name) {
-    await pressButtons(page, 'All teams');
-    await page.getByRole('dialog').getByText(name).click();
 }

@@ -31,8 +31,3 @@ export async function advancePeople(server, owner, people, { joinedCount, assess
         if (index < signedOffCount) await owner.callApi(apiRoutes.signOffAssessment, { params: { id }, body: {} });
     }
 }
-
-export async function selectTeam(page, name) {
-    await page.getByRole('button', { name: 'All teams' }).click();
-    await page.getByRole('radio', { name }).click();
-}

@@ -1,7 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage } from './fake-api';
 import { createMembership, createTestId } from './fake-session';
-import { flushPendingUpdates } from './render-screen';
+import { pressChoice } from './user-actions';
 
 const { user, organisation } = createMembership();
 const YESTERDAY = new Date(Date.now() - 86_400_000).toISOString();
@@ -147,7 +146,4 @@ export function createAssessmentResponses({ questions = [createQuestion(1)], tra
     };
 }
 
-export async function chooseOption(name: string) {
-    await fireEvent.press(screen.getByRole('radio', { name }));
-    await flushPendingUpdates();
-}
+export const chooseOption = (name: string) => pressChoice('radio', name);

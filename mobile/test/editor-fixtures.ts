@@ -1,20 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { GUIDE as UNVERSIONED_GUIDE } from './assessment-fixtures';
 import { createTestId } from './fake-session';
-import { flushPendingUpdates } from './render-screen';
 
 const orgId = createTestId(9000);
 
-export const GUIDE = {
-    id: createTestId(500),
-    orgId,
-    type: 'guide',
-    title: 'Fire safety',
-    videoUrl: null,
-    markdown: 'Test the alarm.',
-    durationMin: 3,
-    completedAt: null,
-    version: 1,
-};
+export const GUIDE = { ...UNVERSIONED_GUIDE, version: 1 };
 
 /** A question with a green option, and a red option that links to `GUIDE`. */
 export function createEditorQuestion(index, overrides = {}) {
@@ -62,9 +51,4 @@ export function createEditorPage(index, overrides = {}) {
         version: 1,
         ...overrides,
     };
-}
-
-export async function pressChoice(role, name) {
-    await fireEvent.press(screen.getByRole(role, { name }));
-    await flushPendingUpdates();
 }

@@ -6,6 +6,11 @@ export async function pressButton(name: string | RegExp) {
     await flushPendingUpdates();
 }
 
+export async function pressChoice(role: 'radio' | 'checkbox' | 'switch', name: string | RegExp) {
+    await fireEvent.press(screen.getByRole(role, { name }));
+    await flushPendingUpdates();
+}
+
 export async function fillField(label: string | RegExp, text: string) {
     await fireEvent.changeText(screen.getByLabelText(label), text);
     await flushPendingUpdates();

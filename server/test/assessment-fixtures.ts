@@ -36,6 +36,10 @@ export function addGuide(administrator, title = 'Guide') {
     return administrator.callApi(apiRoutes.createTrainingItem, { body: { type: 'guide', title, markdown: 'Text' } });
 }
 
+export function addInfoPage(owner, title: string) {
+    return owner.callApi(apiRoutes.createInfoPage, { body: { title, markdown: 'Text' } });
+}
+
 export function createAnswer(question: Question, colour: RiskColour) {
     return { questionId: question.id, optionId: question.options.find(option => option.riskColour === colour).id };
 }

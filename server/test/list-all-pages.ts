@@ -1,7 +1,7 @@
 import type { RouteDefinition } from '@nookwell/contract';
 import type { createTestClient } from './test-client.ts';
 
-/** Follows `nextCursor` with a page size of 2, so that a short list crosses several page boundaries. */
+/** Follows `nextCursor` with a default page size of 2, so that a short list crosses several page boundaries. */
 export async function listAllPages(
     client: ReturnType<typeof createTestClient>,
     route: RouteDefinition,
@@ -10,7 +10,7 @@ export async function listAllPages(
     const items = [];
     let cursor;
     do {
-        const page = await client.callApi(route, { params, query: { ...query, cursor, limit: 2 } });
+        const page = await client.callApi(route, { params, query: { limit: 2, ...query, cursor } });
         items.push(...page.items);
         cursor = page.nextCursor;
     } while (cursor);

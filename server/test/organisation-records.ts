@@ -1,4 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
+import { addInfoPage } from './assessment-fixtures.ts';
 import { createIncident } from './incident-requests.ts';
 import { createTestEmail } from './test-accounts.ts';
 
@@ -10,6 +11,6 @@ export async function createOrganisationRecords(owner, removedUser) {
         incident: await createIncident(owner),
         recordedIncident: await createIncident(owner, { userId: removedUser.id }),
         invite: await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'admin' } }),
-        infoPage: await owner.callApi(apiRoutes.createInfoPage, { body: { title: 'Page', markdown: 'Text' } }),
+        infoPage: await addInfoPage(owner, 'Page'),
     };
 }

@@ -7,8 +7,8 @@ export async function createRollout(server) {
     const fixture = await server.createOrganisation();
     const { owner } = fixture;
     const question = await addQuestion(owner, 'Desk');
-    const submit = member => submitAnswers(member, [createAnswer(question, 'green')]);
-    await submit(owner);
+    const submitAssessment = member => submitAnswers(member, [createAnswer(question, 'green')]);
+    await submitAssessment(owner);
 
     async function createInvite({ role = 'employee', email = createTestEmail('invited'), teamId = null } = {}) {
         const createdInvite = await owner.callApi(apiRoutes.createInvite, { body: { email, role } });
@@ -38,7 +38,7 @@ export async function createRollout(server) {
     return {
         ...fixture,
         question,
-        submit,
+        submitAssessment,
         createInvite,
         acceptInvite,
         addEmployee,

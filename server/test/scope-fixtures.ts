@@ -1,4 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
+import { createAnswer, submitAnswers } from './assessment-fixtures.ts';
 
 function createQuestionInput(section: string, name: string) {
     return {
@@ -22,16 +23,11 @@ export async function createScopedOrganisation(server) {
         wellbeing: await createQuestion(createQuestionInput('wellbeing', 'Stress')),
     };
     const employee = await addEmployee({ displayName: 'Employee' });
-    let submissionCount = 0;
 
     /** Submits the colour that `colours` gives for each question, and requests help with every risk. */
     async function submitAssessment(colours: { workstation: string; wellbeing: string }, author = employee) {
-        const answers = Object.entries(questions).map(([scope, { id, options }]) => ({
-            questionId: id,
-            optionId: options.find(option => option.riskColour === colours[scope]).id,
-        }));
-        const body = { localId: `assessment-${++submissionCount}`, answers };
-        const { id, riskItems } = await author.callApi(apiRoutes.submitAssessment, { body });
+        const answers = Object.entries(questions).map(([scope, question]) => createAnswer(question, colours[scope]));
+        const { id, riskItems } = await submitAnswers(author, answers);
         const actions = {};
         for (const riskItem of riskItems) {
             const scope = riskItem.questionId === questions.wellbeing.id ? 'wellbeing' : 'workstation';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { apiRoutes } from '@nookwell/contract';
+import { createAnswer, submitAnswers } from './assessment-fixtures.ts';
 
 export function createCheckInBody(fields = {}) {
     return { localId: randomUUID(), mood: 4, source: 'manual', ...fields };
@@ -44,11 +45,8 @@ export function createRatedQuestion(administrator, section = 'desk', severity = 
 
 /** Each choice is `[question, colour]`, for a question from `createRatedQuestion`. */
 export function submitColours(member, ...choices) {
-    const answers = choices.map(([question, colour]) => ({
-        questionId: question.id,
-        optionId: question.options.find(option => option.riskColour === colour).id,
-    }));
-    return member.callApi(apiRoutes.submitAssessment, { body: { localId: randomUUID(), answers } });
+    const answers = choices.map(([question, colour]) => createAnswer(question, colour));
+    return submitAnswers(member, answers);
 }
 
 export function setRiskStatus(member, riskItem, status) {

@@ -1,5 +1,5 @@
 import { addCalendarDays, getCalendarDate } from '@nookwell/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
     createDashboard,
     createReviewedCheckIn,
@@ -8,8 +8,8 @@ import {
 } from '../../test/administration-fixtures';
 import { createPage } from '../../test/fake-api';
 import { createTestId } from '../../test/fake-session';
-import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
-import { fillField, pressButton } from '../../test/user-actions';
+import { renderScreen } from '../../test/render-screen';
+import { fillField, pressButton, pressChoice } from '../../test/user-actions';
 import { AuditLogScreen } from './AuditLogScreen';
 import { CheckInReviewScreen } from './CheckInReviewScreen';
 import { InsightsScreen } from './InsightsScreen';
@@ -51,8 +51,7 @@ describe('check-in review', () => {
     test('lists who has not checked in', async () => {
         await renderReview();
 
-        await fireEvent.press(screen.getByRole('radio', { name: 'Not checked in' }));
-        await flushPendingUpdates();
+        await pressChoice('radio', 'Not checked in');
 
         expect(screen.getByText('Employee 3')).toBeOnTheScreen();
     });
@@ -62,15 +61,14 @@ describe('check-in review', () => {
         const dayInput = screen.getByLabelText('Day');
 
         await pressButton('Previous day');
-        await fireEvent.press(screen.getByRole('radio', { name: 'Not checked in' }));
-        await flushPendingUpdates();
+        await pressChoice('radio', 'Not checked in');
 
         expect(dayInput).toBeOnTheScreen();
     });
 
     test('fetches no check-ins while the absences are shown', async () => {
         const { api } = await renderReview();
-        await fireEvent.press(screen.getByRole('radio', { name: 'Not checked in' }));
+        await pressChoice('radio', 'Not checked in');
 
         await pressButton('Previous day');
 

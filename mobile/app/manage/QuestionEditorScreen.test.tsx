@@ -1,11 +1,11 @@
 import { apiRoutes } from '@nookwell/contract';
 import { invalidateRoutes } from '@shared/api/queries';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createEditorQuestion, GUIDE, pressChoice } from '../../test/editor-fixtures';
+import { createEditorQuestion, GUIDE } from '../../test/editor-fixtures';
 import { createApiError, createPage } from '../../test/fake-api';
 import { createTestId } from '../../test/fake-session';
 import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
-import { fillField, pressButton } from '../../test/user-actions';
+import { fillField, pressButton, pressChoice } from '../../test/user-actions';
 import { QuestionEditorScreen } from './QuestionEditorScreen';
 
 const QUESTION = createEditorQuestion(1);

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAction } from '../../test/assessment-fixtures';
-import { createEditorPage, createEditorQuestion, GUIDE, pressChoice } from '../../test/editor-fixtures';
+import { createEditorPage, createEditorQuestion, GUIDE } from '../../test/editor-fixtures';
 import { createPage } from '../../test/fake-api';
 import { createFakeRecordStore } from '../../test/fake-record-store';
 import { createMembership, createTestId } from '../../test/fake-session';
 import { renderScreen } from '../../test/render-screen';
-import { fillField, pressButton } from '../../test/user-actions';
+import { fillField, pressButton, pressChoice } from '../../test/user-actions';
 import { ActionsScreen } from '../compliance/ActionsScreen';
 import { InfoPageEditorScreen } from './InfoPageEditorScreen';
 import { OrganisationSettingsScreen } from './OrganisationSettingsScreen';

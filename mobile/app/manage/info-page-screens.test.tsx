@@ -80,7 +80,7 @@ describe('a new page whose first save fails', () => {
         return api;
     }
 
-    it('repeats the localId', async () => {
+    test('repeats the localId', async () => {
         const api = await renderFailedSave();
 
         await pressButton('Save');
@@ -91,7 +91,7 @@ describe('a new page whose first save fails', () => {
         expect(api.getRequests('updateInfoPage')).toEqual([]);
     });
 
-    it('applies a later edit to the record that the server returns', async () => {
+    test('applies a later edit to the record that the server returns', async () => {
         const api = await renderFailedSave();
 
         await fillField('Title', 'Edited');

@@ -1,9 +1,8 @@
 import { useSessionStore } from '@shared/lib/session/session-store';
 import { screen } from '@testing-library/react-native';
-import { pressChoice } from '../../test/editor-fixtures';
 import { createMembership } from '../../test/fake-session';
 import { renderScreen } from '../../test/render-screen';
-import { fillField, pressButton } from '../../test/user-actions';
+import { fillField, pressButton, pressChoice } from '../../test/user-actions';
 import { ManageScreen } from '../tabs/ManageScreen';
 import { DeleteOrganisationScreen } from './DeleteOrganisationScreen';
 import { OrganisationSettingsScreen } from './OrganisationSettingsScreen';

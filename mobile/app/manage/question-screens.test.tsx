@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createEditorQuestion, pressChoice } from '../../test/editor-fixtures';
+import { createEditorQuestion } from '../../test/editor-fixtures';
 import { createApiError, createPage } from '../../test/fake-api';
 import { createTestId } from '../../test/fake-session';
 import { renderScreen } from '../../test/render-screen';
-import { pressButton } from '../../test/user-actions';
+import { pressButton, pressChoice } from '../../test/user-actions';
 import { QuestionOrderScreen } from './QuestionOrderScreen';
 import { QuestionsScreen } from './QuestionsScreen';
 

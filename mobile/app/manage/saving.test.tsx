@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { GUIDE, pressChoice } from '../../test/editor-fixtures';
+import { GUIDE } from '../../test/editor-fixtures';
 import { createApiError, createPage } from '../../test/fake-api';
 import { createFakeRecordStore } from '../../test/fake-record-store';
 import { createTestId } from '../../test/fake-session';
 import { flushPendingUpdates, renderScreen } from '../../test/render-screen';
-import { fillField, pressButton } from '../../test/user-actions';
+import { fillField, pressButton, pressChoice } from '../../test/user-actions';
 import { TrainingEditorScreen } from './TrainingEditorScreen';
 
 // Every editor saves through the same hook, which these tests reach through the guide editor.
@@ -77,11 +77,18 @@ describe("after another administrator's save", () => {
         expect(screen.getByRole('button', { name: 'Save my choices' })).toBeDisabled();
     });
 
-    test('returns to the edits without a choice, and overwrites nothing with the next save', async () => {
-        const { store } = await renderConflict();
+    test('returns to the edits without a choice', async () => {
+        await renderConflict();
 
         await pressButton('Back to editing');
+
         expect(screen.getByLabelText('Title')).toHaveDisplayValue('My title');
+    });
+
+    test('overwrites nothing with a save after returning to the edits', async () => {
+        const { store } = await renderConflict();
+        await pressButton('Back to editing');
+
         await pressButton('Save');
 
         expect(store.getRecord().title).toBe('Their title');
@@ -201,9 +208,14 @@ describe('after a lost response', () => {
         return result;
     }
 
-    test('says that the save is unconfirmed, also before the screen is left', async () => {
-        const { services } = await renderLostResponse();
+    test('says that the save is unconfirmed', async () => {
+        await renderLostResponse();
+
         expect(screen.getByText(/couldn't confirm the save/)).toBeOnTheScreen();
+    });
+
+    test('asks before the screen is left', async () => {
+        const { services } = await renderLostResponse();
 
         await pressButton('Back');
 

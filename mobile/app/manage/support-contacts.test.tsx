@@ -1,10 +1,10 @@
 import { EmployerContact } from '@features/support/EmployerContact';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createFakeRecordStore } from '../../test/fake-record-store';
 import { createMembership } from '../../test/fake-session';
 import { renderScreen } from '../../test/render-screen';
-import { fillField, pressButton } from '../../test/user-actions';
+import { fillField, pressButton, pressChoice } from '../../test/user-actions';
 import { OrganisationSettingsScreen } from './OrganisationSettingsScreen';
 
 const PEOPLE_TEAM = { id: 'a', name: 'People team', phone: '020 7946 0000', hours: 'Weekdays', countryCode: null };
@@ -55,7 +55,7 @@ describe('the editor', () => {
         await fillField('Name or team', 'Beratung');
         await pressButton(/Shown in/);
         await fillField('Search countries', 'germ');
-        await fireEvent.press(screen.getByRole('radio', { name: 'Germany' }));
+        await pressChoice('radio', 'Germany');
 
         await pressButton('Save');
 
@@ -65,7 +65,7 @@ describe('the editor', () => {
     it('changes a contact to all countries', async () => {
         const store = await renderEditor([UK_COUNSELLING]);
         await pressButton(/Shown in/);
-        await fireEvent.press(screen.getByRole('radio', { name: 'All countries' }));
+        await pressChoice('radio', 'All countries');
 
         await pressButton('Save');
 
@@ -122,7 +122,7 @@ describe('the editor', () => {
         store.loseNextResponse();
         await pressButton('Save');
 
-        await pressButton(/^(Save|Try again)$/);
+        await pressButton('Save');
 
         expect(store.getRecord()).toMatchObject({ version: 2, supportContacts: [{ name: 'HR' }] });
     });

@@ -1,11 +1,11 @@
 import { apiRoutes } from '@nookwell/contract';
 import { createApiQuery, queryClient } from '@shared/api/queries';
 import { screen } from '@testing-library/react-native';
-import { createEditorQuestion, GUIDE, pressChoice } from '../../test/editor-fixtures';
+import { createEditorQuestion, GUIDE } from '../../test/editor-fixtures';
 import { createPage } from '../../test/fake-api';
 import { createTestId } from '../../test/fake-session';
 import { renderScreen } from '../../test/render-screen';
-import { fillField, pressButton } from '../../test/user-actions';
+import { fillField, pressButton, pressChoice } from '../../test/user-actions';
 import { TrainingEditorScreen } from './TrainingEditorScreen';
 import { TrainingListScreen } from './TrainingListScreen';
 

@@ -103,15 +103,21 @@ test('does not complete the training item when it is closed before the end', asy
     expect(api.getRequests('setTrainingCompletion')).toEqual([]);
 });
 
-test.each([
-    [false, 'moves', false],
-    [true, 'is still', true],
-])('with reduced motion %s, the drawing %s', async (isMotionReduced, _title, isUnchanged) => {
-    mockIsMotionReduced = isMotionReduced;
+test('animates the drawing', async () => {
+    mockIsMotionReduced = false;
     await renderActivity('movementBreak');
     const initialPaths = getScenePaths();
 
     await advanceSeconds(1);
 
-    expect(String(getScenePaths()) === String(initialPaths)).toBe(isUnchanged);
+    expect(getScenePaths()).not.toEqual(initialPaths);
+});
+
+test('does not animate the drawing with reduced motion', async () => {
+    await renderActivity('movementBreak');
+    const initialPaths = getScenePaths();
+
+    await advanceSeconds(1);
+
+    expect(getScenePaths()).toEqual(initialPaths);
 });

@@ -28,23 +28,25 @@ describe("a question's drawing", () => {
     });
 });
 
-describe("a guide's cover and activity", () => {
+describe('an update of a guide', () => {
     const GUIDE = { type: 'guide', title: 'Move', markdown: 'Gently.' };
-    const PICTURES = { cover: 'stretch', activity: 'movementBreak' };
+    const COVER_AND_ACTIVITY = { cover: 'stretch', activity: 'movementBreak' };
 
     async function createAndUpdateGuide(body) {
-        const { id, version } = await owner.callApi(apiRoutes.createTrainingItem, { body: { ...GUIDE, ...PICTURES } });
+        const { id, version } = await owner.callApi(apiRoutes.createTrainingItem, {
+            body: { ...GUIDE, ...COVER_AND_ACTIVITY },
+        });
         return owner.callApi(apiRoutes.updateTrainingItem, { params: { id }, body: { ...body, version } });
     }
 
-    it('stay in the library when an update omits them', async () => {
+    it('keeps the cover and the activity that it omits', async () => {
         const { id } = await createAndUpdateGuide(GUIDE);
 
         const { items } = await owner.callApi(apiRoutes.listTraining);
-        expect(items.find(item => item.id === id)).toMatchObject(PICTURES);
+        expect(items.find(item => item.id === id)).toMatchObject(COVER_AND_ACTIVITY);
     });
 
-    it('lose the activity when the guide becomes a video', async () => {
+    it('clears the activity when the type becomes video', async () => {
         const video = await createAndUpdateGuide({
             type: 'video',
             title: 'Move',

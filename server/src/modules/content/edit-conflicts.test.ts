@@ -1,13 +1,9 @@
 import { apiRoutes } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
-import { addGuide, addQuestion, listAuditEvents } from '../../../test/assessment-fixtures.ts';
+import { addGuide, addInfoPage, addQuestion, listAuditEvents } from '../../../test/assessment-fixtures.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 
 const server = await startTestServer();
-
-function addPage(owner, title) {
-    return owner.callApi(apiRoutes.createInfoPage, { body: { title, markdown: 'Text' } });
-}
 
 function createRecordRequest(record) {
     return { params: { id: record.id }, body: record };
@@ -23,7 +19,7 @@ const getOrganisation = async owner => (await owner.callApi(apiRoutes.getMe)).or
 const REQUEST_FACTORIES = {
     updateQuestion: async owner => createRecordRequest(await addQuestion(owner, 'Desk')),
     updateTrainingItem: async owner => createRecordRequest(await addGuide(owner)),
-    updateInfoPage: async owner => createRecordRequest(await addPage(owner, 'Page')),
+    updateInfoPage: async owner => createRecordRequest(await addInfoPage(owner, 'Page')),
     reorderQuestions: async owner => createOrderRequest(await owner.callApi(apiRoutes.listQuestions)),
     reorderInfoPages: async owner => createOrderRequest(await owner.callApi(apiRoutes.listInfoPages)),
     updateOrganisation: async owner => ({ body: await getOrganisation(owner) }),
@@ -112,19 +108,28 @@ it('rejects a question order from before a change of section', async () => {
     expect((await owner.requestRoute(apiRoutes.reorderQuestions, orderRequest)).body.code).toBe('edit_conflict');
 });
 
-it('names the guide or page in the audit events of its creation, edit and deletion', async () => {
+it('names the guide in the audit events of its creation, edit and deletion', async () => {
     const { owner } = await server.createOrganisation();
     const guide = await addGuide(owner, 'Guide');
+
     await owner.callApi(apiRoutes.updateTrainingItem, createRecordRequest({ ...guide, title: 'New guide' }));
     await owner.callApi(apiRoutes.deleteTrainingItem, { params: guide });
-    const page = await addPage(owner, 'Page');
-    await owner.callApi(apiRoutes.updateInfoPage, createRecordRequest({ ...page, title: 'New page' }));
-    await owner.callApi(apiRoutes.deleteInfoPage, { params: page });
 
     expect(await listAuditEvents(owner)).toMatchObject([
         { type: 'training_created', detail: 'Guide' },
         { type: 'training_edited', detail: 'New guide' },
         { type: 'training_deleted', detail: 'New guide' },
+    ]);
+});
+
+it('names the page in the audit events of its creation, edit and deletion', async () => {
+    const { owner } = await server.createOrganisation();
+    const page = await addInfoPage(owner, 'Page');
+
+    await owner.callApi(apiRoutes.updateInfoPage, createRecordRequest({ ...page, title: 'New page' }));
+    await owner.callApi(apiRoutes.deleteInfoPage, { params: page });
+
+    expect(await listAuditEvents(owner)).toMatchObject([
         { type: 'page_created', detail: 'Page' },
         { type: 'page_edited', detail: 'New page' },
         { type: 'page_deleted', detail: 'New page' },

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../src/database/connection.ts';
 
-/** Returns a function that reads a checksum of the rows of each of the product's tables, but `excludedTables`. */
+/** Returns a function that reads a checksum of the rows of each of the product's tables, except `excludedTables`. */
 export async function createChecksumReader(database: Database, excludedTables: string[] = []) {
     const { rows: tables } = await sql<{ name: string }>`
         select tablename as name from pg_tables where schemaname = 'public' and tablename <> all(${excludedTables})

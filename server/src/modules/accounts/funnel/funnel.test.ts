@@ -1,5 +1,6 @@
 import { apiRoutes, FUNNEL_FILTERS } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
+import { listAllPages } from '../../../../test/list-all-pages.ts';
 import { createRollout } from '../../../../test/rollout-fixtures.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import { purgeExpiredRecords } from '../purge/jobs.ts';
@@ -9,14 +10,7 @@ const server = await startTestServer();
 const getFunnel = (client, query = {}) => client.callApi(apiRoutes.getFunnel, { query });
 
 async function listEmails(client, query) {
-    const emails = [];
-    let cursor;
-    do {
-        const page = await client.callApi(apiRoutes.listFunnelEntries, { query: { ...query, cursor } });
-        emails.push(...page.items.map(entry => entry.email));
-        cursor = page.nextCursor;
-    } while (cursor);
-    return emails;
+    return (await listAllPages(client, apiRoutes.listFunnelEntries, { query })).map(entry => entry.email);
 }
 
 /** One employee who has stopped at each stage. */
@@ -26,8 +20,8 @@ async function addPeople(rollout, teamId = null) {
         await rollout.addEmployee({ teamId, displayName: 'B assessed' }),
         await rollout.addEmployee({ teamId, displayName: 'C signed off' }),
     ];
-    await rollout.submit(assessed);
-    const { id } = await rollout.submit(signedOff);
+    await rollout.submitAssessment(assessed);
+    const { id } = await rollout.submitAssessment(signedOff);
     await rollout.owner.callApi(apiRoutes.signOffAssessment, { params: { id }, body: {} });
     return { invited: await rollout.createInvite({ teamId }), joined, assessed, signedOff };
 }
@@ -129,7 +123,7 @@ describe('lists', () => {
         const emails = await listEmails(rollout.owner, { filter: 'invited', limit });
 
         expect(emails).toHaveLength(5);
-        expect(emails).toEqual(await listEmails(rollout.owner, { filter: 'invited' }));
+        expect(emails).toEqual(await listEmails(rollout.owner, { filter: 'invited', limit: 10 }));
     });
 
     it('searches members and invites', async () => {
@@ -166,7 +160,7 @@ describe('teams', async () => {
     await rollout.createTeam('Empty');
     const salesPeople = await addPeople(rollout, sales.id);
     await rollout.createInvite({ teamId: finance.id });
-    await rollout.submit(await rollout.addEmployee({ teamId: support.id }));
+    await rollout.submitAssessment(await rollout.addEmployee({ teamId: support.id }));
     await rollout.addEmployee();
     const query = { teamId: sales.id };
 

@@ -82,6 +82,15 @@ describe('reminders for an assessment that expires on 13 January 2028 at 10:00',
         expect(getSubjects(employee)).toEqual([]);
     });
 
+    it('sends nothing while every question is retired', async () => {
+        const { owner, employee, question } = await createOrganisationWithRisk(server);
+        await owner.callApi(apiRoutes.setQuestionRetired, { params: question, body: { retired: true } });
+
+        await runRemindersAt('2028-01-14');
+
+        expect(getSubjects(employee)).toEqual([]);
+    });
+
     it('sends only the overdue reminder when the validity is shorter than the notice', async () => {
         const { owner, employee } = await createOrganisationWithRisk(server);
         await owner.callApi(apiRoutes.updateOrganisation, {

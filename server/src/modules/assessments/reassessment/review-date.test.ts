@@ -13,14 +13,14 @@ async function createPerson() {
     const { owner, addEmployee } = await server.createOrganisation({ timezone: 'America/Los_Angeles' });
     const [employee, question] = [await addEmployee(), await createRatedQuestion(owner)];
     const params = { id: employee.user.id };
-    const submit = () => submitColours(employee, [question, 'green']);
+    const submitAssessment = () => submitColours(employee, [question, 'green']);
     const setDate = (date, previousDate) =>
         owner.callApi(apiRoutes.setReviewDate, { params, body: { date, previousDate } });
-    await submit();
+    await submitAssessment();
     await setDate('2027-02-10', null);
     return {
         employee,
-        submit,
+        submitAssessment,
         setDate,
         getDate: async () => (await owner.callApi(apiRoutes.getReviewDate, { params })).date,
         isDue: async () => (await owner.callApi(apiRoutes.getPerson, { params })).isAssessmentDue,
@@ -43,16 +43,16 @@ it.each([
 });
 
 it('keeps the date through an earlier submission', async () => {
-    const { submit, getDate } = await createPerson();
+    const { submitAssessment, getDate } = await createPerson();
     server.clock.setTime('2027-02-01T10:00:00Z');
-    await submit();
+    await submitAssessment();
     expect(await getDate()).toBe('2027-02-10');
 });
 
 it('ends with a submission on the date', async () => {
-    const { submit, getDate, isDue } = await createPerson();
+    const { submitAssessment, getDate, isDue } = await createPerson();
     server.clock.setTime('2027-02-10T18:00:00Z');
-    await submit();
+    await submitAssessment();
     expect([await getDate(), await isDue()]).toEqual([null, false]);
 });
 

@@ -64,13 +64,22 @@ describe('POST /me/reassessment', () => {
 });
 
 describe('POST /users/:id/reassessment', () => {
-    it('sends one e-mail and writes one audit event for repeated requests', async () => {
+    async function requestReassessmentTwice() {
         const { owner, employee } = await createOrganisationWithRisk(server);
-
         await Promise.all([1, 2].map(() => owner.callApi(apiRoutes.requestReassessment, { params: employee.user })));
-
         await server.waitForJobs();
+        return { owner, employee };
+    }
+
+    it('sends one e-mail for repeated requests', async () => {
+        const { employee } = await requestReassessmentTwice();
+
         expect(server.mailer.getMailsTo(employee.email)).toMatchObject([{ subject: 'Please assess your workspace' }]);
+    });
+
+    it('writes one audit event for repeated requests', async () => {
+        const { owner } = await requestReassessmentTwice();
+
         const events = await listAuditEvents(owner);
         expect(events.map(event => event.type)).toEqual(['question_created', 'reassessment_requested']);
     });

@@ -24,7 +24,7 @@ describe('POST /reminders', () => {
     it('e-mails as many people as the reach says', async () => {
         const { invited, joined, ...rollout } = await createOutstandingRollout();
         const assessed = await rollout.addEmployee();
-        await rollout.submit(assessed);
+        await rollout.submitAssessment(assessed);
 
         expect(await rollout.getReach()).toEqual({ recipientCount: 2, excludedCounts: {} });
         expect(await rollout.sendReminders()).toBe(2);
@@ -217,8 +217,8 @@ describe('POST /users/:id/reminder', () => {
     });
 
     it('sends nothing on the day of a reassessment request', async () => {
-        const { owner, joined, submit } = await createOutstandingRollout();
-        await submit(joined);
+        const { owner, joined, submitAssessment } = await createOutstandingRollout();
+        await submitAssessment(joined);
         await owner.callApi(apiRoutes.requestReassessment, { params: joined.user });
 
         await remindPerson(owner, joined);
@@ -227,7 +227,7 @@ describe('POST /users/:id/reminder', () => {
     });
 
     it.each([
-        ['has submitted', 'not_due', ({ submit, joined }) => submit(joined)],
+        ['has submitted', 'not_due', ({ submitAssessment, joined }) => submitAssessment(joined)],
         [
             'was removed',
             'not_due',
@@ -242,15 +242,24 @@ describe('POST /users/:id/reminder', () => {
         expect(countReminders(rollout.joined)).toEqual([0]);
     });
 
-    it("includes the time in the person's download, until they delete their data", async () => {
+    async function downloadLastReminders(member) {
+        return JSON.parse((await member.requestRoute(apiRoutes.downloadMyData)).text).lastReminders;
+    }
+
+    it("includes the time in the person's download", async () => {
         const { owner, joined } = await createOutstandingRollout();
-        const getLastReminders = async () =>
-            JSON.parse((await joined.requestRoute(apiRoutes.downloadMyData)).text).lastReminders;
+
         await remindPerson(owner, joined);
-        expect(await getLastReminders()).toEqual([{ remindedAt: server.clock.now().toISOString() }]);
+
+        expect(await downloadLastReminders(joined)).toEqual([{ remindedAt: server.clock.now().toISOString() }]);
+    });
+
+    it("deletes the time with the person's data", async () => {
+        const { owner, joined } = await createOutstandingRollout();
+        await remindPerson(owner, joined);
 
         await joined.callApi(apiRoutes.deleteMyData);
 
-        expect(await getLastReminders()).toEqual([]);
+        expect(await downloadLastReminders(joined)).toEqual([]);
     });
 });

@@ -1,12 +1,9 @@
 import { apiRoutes, COUNT_LIMITS } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
+import { addInfoPage } from '../../../../test/assessment-fixtures.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 
 const server = await startTestServer();
-
-function addPage(owner, title) {
-    return owner.callApi(apiRoutes.createInfoPage, { body: { title, markdown: 'Text' } });
-}
 
 async function listTitles(client) {
     return (await client.callApi(apiRoutes.listInfoPages)).items.map(page => page.title);
@@ -15,11 +12,11 @@ async function listTitles(client) {
 describe('info pages', () => {
     it('adds a page last, also after a deletion', async () => {
         const { owner, addEmployee } = await server.createOrganisation();
-        const firstPage = await addPage(owner, 'First');
-        await addPage(owner, 'Second');
+        const firstPage = await addInfoPage(owner, 'First');
+        await addInfoPage(owner, 'Second');
         await owner.callApi(apiRoutes.deleteInfoPage, { params: firstPage });
 
-        const { position } = await addPage(owner, 'Third');
+        const { position } = await addInfoPage(owner, 'Third');
 
         expect(position).toBe(2);
         expect(await listTitles(await addEmployee())).toEqual(['Second', 'Third']);
@@ -27,7 +24,7 @@ describe('info pages', () => {
 
     it('replaces the title and markdown of a page', async () => {
         const { owner } = await server.createOrganisation();
-        const page = await addPage(owner, 'First');
+        const page = await addInfoPage(owner, 'First');
         const body = { title: 'Expenses', markdown: '# Claims' };
 
         await owner.callApi(apiRoutes.updateInfoPage, { params: page, body: { ...body, version: 1 } });
@@ -37,7 +34,7 @@ describe('info pages', () => {
 
     it('reorders the pages', async () => {
         const { owner } = await server.createOrganisation();
-        const ids = [(await addPage(owner, 'First')).id, (await addPage(owner, 'Second')).id];
+        const ids = [(await addInfoPage(owner, 'First')).id, (await addInfoPage(owner, 'Second')).id];
 
         await owner.callApi(apiRoutes.reorderInfoPages, { body: { ids: ids.toReversed(), version: 1 } });
 
@@ -46,7 +43,7 @@ describe('info pages', () => {
 
     it('returns order_outdated when ids omits a page', async () => {
         const { owner } = await server.createOrganisation();
-        await addPage(owner, 'First');
+        await addInfoPage(owner, 'First');
 
         expect(
             (await owner.requestRoute(apiRoutes.reorderInfoPages, { body: { ids: [], version: 1 } })).body.code
@@ -55,7 +52,7 @@ describe('info pages', () => {
 
     it('returns limit_reached for one page too many', async () => {
         const { owner } = await server.createOrganisation();
-        for (let index = 0; index < COUNT_LIMITS.infoPages; index++) await addPage(owner, `Page ${index}`);
+        for (let index = 0; index < COUNT_LIMITS.infoPages; index++) await addInfoPage(owner, `Page ${index}`);
 
         const response = await owner.requestRoute(apiRoutes.createInfoPage, {
             body: { title: 'Extra', markdown: 'Text' },

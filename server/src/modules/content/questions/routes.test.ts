@@ -20,22 +20,22 @@ function setRetired(client, { id }, retired) {
 }
 
 describe('POST /questions', () => {
-    it('shows an invited employee three questions in order, one with a red option linked to a guide', async () => {
+    it('adds each question last', async () => {
+        const { owner, addEmployee } = await server.createOrganisation();
+
+        for (const topic of ['First', 'Second', 'Third']) await addQuestion(owner, topic);
+
+        expect(await listTexts(await addEmployee())).toEqual(['First?', 'Second?', 'Third?']);
+    });
+
+    it("stores an option's link to a guide", async () => {
         const { owner } = await server.createOrganisation();
         const guide = await addGuide(owner);
-        await addQuestion(owner, 'First');
-        await addQuestion(owner, 'Second', { trainingIds: [guide.id] });
-        await addQuestion(owner, 'Third');
-        const employee = await server.signInAsVerified();
-        const invite = await owner.callApi(apiRoutes.createInvite, {
-            body: { email: employee.email, role: 'employee' },
-        });
-        await employee.callApi(apiRoutes.acceptInvite, { body: { inviteCode: invite.code, displayName: 'Employee' } });
 
-        const { items } = await employee.callApi(apiRoutes.listQuestions);
+        await addQuestion(owner, 'Desk', { trainingIds: [guide.id] });
 
-        expect(items.map(question => question.text)).toEqual(['First?', 'Second?', 'Third?']);
-        expect(items[1].options[2]).toMatchObject({ riskColour: 'red', trainingIds: [guide.id] });
+        const { items } = await owner.callApi(apiRoutes.listQuestions);
+        expect(items[0].options[2]).toMatchObject({ riskColour: 'red', trainingIds: [guide.id] });
     });
 
     it("rejects a link to another organisation's training", async () => {
@@ -122,7 +122,7 @@ describe('PUT /questions/:id', () => {
     });
 });
 
-describe('PATCH /questions/:id', () => {
+describe('GET /questions', () => {
     it('lists a retired question only with includeRetired', async () => {
         const { owner } = await server.createOrganisation();
         await setRetired(owner, await addQuestion(owner, 'Desk'), true);

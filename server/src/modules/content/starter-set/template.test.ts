@@ -3,6 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { readTemplateGuides } from './template-guides.ts';
 import { TEMPLATE_QUESTIONS } from './template-questions.ts';
 
+const MIN_ADVICE_LENGTH = 80;
+
 const guides = await readTemplateGuides('en');
 const options = TEMPLATE_QUESTIONS.flatMap(question => question.options);
 const riskOptions = options.filter(option => option.riskColour !== 'green');
@@ -37,7 +39,9 @@ describe('template questions', () => {
     });
 
     it('gives each amber and red option advice and a guide', () => {
-        expect(riskOptions.filter(option => option.advice.length < 80 || option.guideNames.length === 0)).toEqual([]);
+        expect(
+            riskOptions.filter(option => option.advice.length < MIN_ADVICE_LENGTH || option.guideNames.length === 0)
+        ).toEqual([]);
     });
 
     it('rates every red option as more severe than every amber option', () => {
@@ -77,7 +81,7 @@ describe('template questions', () => {
         ['electrical', ['Scorch', 'Stop using', 'extension lead', 'soft furnishings', 'Liquids']],
         ['fire', ['each floor', 'monthly', 'way out', 'plan', 'heater', 'first aid']],
         ['wellbeing', ['workload', 'control', 'support', 'relationships', 'role', 'change', 'isolated', 'switch off']],
-    ])('covers the topics of the %s section', (section, expectedTopics) => {
+    ])('covers in section %s the topics %j', (section, expectedTopics) => {
         const text = JSON.stringify(TEMPLATE_QUESTIONS.filter(question => question.section === section));
 
         expect(expectedTopics.filter(topic => !text.includes(topic))).toEqual([]);
