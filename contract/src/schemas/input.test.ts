@@ -129,6 +129,10 @@ describe('text limits', () => {
 describe('schedule', () => {
     const schedule = { enabled: true, time: '09:00', weekdays: [1], timezone: 'Europe/London' };
 
+    it('accepts a time, a weekday and an IANA time zone', () => {
+        expect(checkInScheduleInputSchema.parse(schedule)).toEqual(schedule);
+    });
+
     it.each([{ time: '24:00' }, { weekdays: [0] }, { weekdays: [] }, { timezone: 'London' }, { timezone: '+01:00' }])(
         'rejects %j',
         overrides => {

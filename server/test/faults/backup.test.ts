@@ -1,19 +1,11 @@
-import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { promisify } from 'node:util';
 import { apiRoutes } from '@nookwell/contract';
 import { afterAll, expect, it } from 'vitest';
 import { waitForJobs } from '../wait-for-jobs.ts';
 import { createCheckIn } from '../wellbeing-requests.ts';
+import { createBackup, restoreBackup } from './support/backup.ts';
 import { createDeployment } from './support/deployment.ts';
 import { createRouteFixture } from './support/route-fixture.ts';
 import { createChecksumReader } from './support/table-checksums.ts';
-
-const runCommand = promisify(execFile);
-const backupDirectory = await mkdtemp(path.join(tmpdir(), 'nookwell-backup-'));
-afterAll(() => rm(backupDirectory, { recursive: true }));
 
 const original = await createDeployment(afterAll);
 const restored = await createDeployment(afterAll, { isEmpty: true });
@@ -26,10 +18,7 @@ await waitForJobs(original.database);
 const personalData = await employee.callApi(apiRoutes.downloadMyData);
 await originalReplica.stop();
 
-// These are the commands of docs/deployment.md.
-const backupFile = path.join(backupDirectory, 'nookwell.dump');
-await runCommand('pg_dump', ['--format=custom', `--file=${backupFile}`, original.databaseUrl]);
-await runCommand('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${restored.databaseUrl}`, backupFile]);
+await restoreBackup(await createBackup(original.databaseUrl), restored.databaseUrl);
 
 const readChecksums = async database => (await createChecksumReader(database))();
 const restoredChecksums = await readChecksums(restored.database);

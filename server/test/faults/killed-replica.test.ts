@@ -44,7 +44,7 @@ it('stores each of 1,000 retried items once when one of two replicas is killed',
     const { rows: records } = await sql`
         select id from check_ins union all select id from support_requests
     `.execute(database);
-    const singleRequests = await database
+    const nonExcessRequests = await database
         .selectFrom('supportRequests')
         .select('id')
         .where('isExcess', '=', false)
@@ -55,7 +55,7 @@ it('stores each of 1,000 retried items once when one of two replicas is killed',
     expect(firstIds.filter((id, index) => id !== undefined && id !== retryIds[index])).toEqual([]);
     expect(new Set(retryIds).size).toBe(ITEM_COUNT);
     expect(records.map(({ id }) => id).sort()).toEqual(retryIds.toSorted());
-    expect(alertedIds.sort()).toEqual(singleRequests.map(({ id }) => id).sort());
+    expect(alertedIds.sort()).toEqual(nonExcessRequests.map(({ id }) => id).sort());
 });
 
 it('alerts every administrator after the replica that is sending their mails is killed', async () => {

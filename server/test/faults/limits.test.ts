@@ -38,7 +38,7 @@ async function readResponse(upload) {
     return { status: response.statusCode, code: (await json(response)).code };
 }
 
-async function measureGrowth<Result>(task: () => Promise<Result>) {
+async function measureMemoryGrowth<Result>(task: () => Promise<Result>) {
     const initialMegabytes = await replica.getResidentMegabytes();
     const { result, peakMegabytes } = await replica.measureMemory(task);
     return { result, growthMegabytes: peakMegabytes - initialMegabytes };
@@ -71,7 +71,7 @@ describe('memory stays bounded', () => {
         ],
         ['code requests past the rate limit', JSON.stringify({ email, padding: 'a'.repeat(200_000) }), 429],
     ])('over 100 requests with %s', async (_description, bytes, expectedStatus) => {
-        const { result: statuses, growthMegabytes } = await measureGrowth(async () => {
+        const { result: statuses, growthMegabytes } = await measureMemoryGrowth(async () => {
             const responses = [];
             while (responses.length < 100)
                 responses.push(await replica.anonymous.requestRoute(apiRoutes.requestCode, { bytes }));
@@ -83,7 +83,7 @@ describe('memory stays bounded', () => {
     });
 
     it.each(MALFORMED_IMPORTS)('for a 5 MiB import of %s', async (_description, expectedOutcome, createBytes) => {
-        const { result: response, growthMegabytes } = await measureGrowth(() =>
+        const { result: response, growthMegabytes } = await measureMemoryGrowth(() =>
             owner.requestRoute(apiRoutes.importInvites, { bytes: createBytes(), query: { dryRun: true } })
         );
 
@@ -97,7 +97,7 @@ describe('while an organisation has two large imports in progress', () => {
         client.requestRoute(apiRoutes.importInvites, { bytes, query: { dryRun: true } });
     const previewLargeImport = client => previewImport('one@example.com'.padEnd(300_000), client);
 
-    /** Returns the two of three simultaneous uploads that are admitted, and the rejection of the other. */
+    /** Returns three simultaneous uploads, of which two are admitted, and the rejection of the third. */
     async function startThreeUploads() {
         const uploads = Array.from({ length: 3 }, () =>
             startUpload(apiRoutes.importInvites, { 'content-length': 2 ** 20 })

@@ -1,8 +1,5 @@
-import { execFile } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { apiRoutes } from '@nookwell/contract';
 import { afterAll, describe, expect, it } from 'vitest';
 import { getMailCode } from '../../../dev/server/fake-mailer.ts';
@@ -10,12 +7,10 @@ import { findTablesContaining } from '../find-tables.ts';
 import { createPersonalRecords } from '../personal-records.ts';
 import { waitForJobs } from '../wait-for-jobs.ts';
 import { createCheckIn } from '../wellbeing-requests.ts';
+import { createBackup, createTemporaryDirectory, restoreBackup, runCommand } from './support/backup.ts';
 import { createDeployment } from './support/deployment.ts';
 
-const runCommand = promisify(execFile);
-const directory = await mkdtemp(path.join(tmpdir(), 'nookwell-replay-'));
-afterAll(() => rm(directory, { recursive: true }));
-
+const logPath = path.join(await createTemporaryDirectory(), 'nookwell.log');
 const original = await createDeployment(afterAll);
 const restored = await createDeployment(afterAll, { isEmpty: true });
 const originalReplica = await original.startReplica();
@@ -48,13 +43,12 @@ await owner.callApi(apiRoutes.removePerson, { params: { id: leaver.user.id } });
 await owner.callApi(apiRoutes.createInvite, {
     body: { email: leaver.email, role: 'employee', returningUserId: leaver.user.id },
 });
-const deleted = await originalReplica.createOrganisation({ name: 'Deleted Ltd' });
-const handedOver = await originalReplica.createOrganisation();
-await createCheckIn(handedOver.owner, { note: 'text of a former owner' });
+const deletedFixture = await originalReplica.createOrganisation({ name: 'Deleted Ltd' });
+const transferredFixture = await originalReplica.createOrganisation();
+await createCheckIn(transferredFixture.owner, { note: 'text of a former owner' });
 
 await waitForJobs(original.database);
-const backupPath = path.join(directory, 'nookwell.dump');
-await runCommand('pg_dump', ['--format=custom', `--file=${backupPath}`, original.databaseUrl]);
+const backupPath = await createBackup(original.databaseUrl);
 
 // After the backup.
 await employeeWithDeletedData.callApi(apiRoutes.deleteMyData);
@@ -70,24 +64,23 @@ await owner.callApi(apiRoutes.revokeInvite, { params: { id: invite.id } });
 await owner.callApi(apiRoutes.transferOwnership, { body: { userId: successor.user.id } });
 await successor.callApi(apiRoutes.removePerson, { params: { id: owner.user.id } });
 await (await addEmployee()).callApi(apiRoutes.deleteAccount);
-await deleted.owner.callApi(apiRoutes.deleteOrganisation, { body: { name: 'Deleted Ltd' } });
-const newOwner = await handedOver.addAdministrator();
-await handedOver.owner.callApi(apiRoutes.transferOwnership, { body: { userId: newOwner.user.id } });
-await handedOver.owner.callApi(apiRoutes.deleteAccount);
+await deletedFixture.owner.callApi(apiRoutes.deleteOrganisation, { body: { name: 'Deleted Ltd' } });
+const newOwner = await transferredFixture.addAdministrator();
+await transferredFixture.owner.callApi(apiRoutes.transferOwnership, { body: { userId: newOwner.user.id } });
+await transferredFixture.owner.callApi(apiRoutes.deleteAccount);
 await originalReplica.stop();
 
 /** Runs the command of docs/deployment.md on `lines`. */
 async function replayLog(lines: string[]) {
-    const logPath = path.join(directory, 'nookwell.log');
     await writeFile(logPath, lines.join('\n'));
     const scriptPath = path.join(import.meta.dirname, '../../src/replay-log.ts');
     const env = { DATABASE_URL: restored.databaseUrl };
     return runCommand(process.execPath, [scriptPath, logPath], { env }).catch(error => error);
 }
 
-await runCommand('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${restored.databaseUrl}`, backupPath]);
+await restoreBackup(backupPath, restored.databaseUrl);
 // A collector prefixes each line, and the logs of several replicas are not in order.
-const result = await replayLog(original.outputLines.map(line => `Jan 13 10:00:00 node[1]: ${line}`).toReversed());
+const replayResult = await replayLog(original.outputLines.map(line => `Jan 13 10:00:00 node[1]: ${line}`).toReversed());
 const replica = await restored.startReplica();
 await waitForJobs(restored.database);
 
@@ -140,7 +133,9 @@ describe('an address that was changed after the backup', () => {
     });
 
     it('is reported with its placeholder', () => {
-        expect(result.stdout).toMatch(new RegExp(`User ${renamedEmployee.user.id} changed .*@address-lost.invalid`));
+        expect(replayResult.stdout).toMatch(
+            new RegExp(`User ${renamedEmployee.user.id} changed .*@address-lost.invalid`)
+        );
     });
 
     it("is set again from the person's phone", async () => {
@@ -153,9 +148,9 @@ describe('an address that was changed after the backup', () => {
 });
 
 it('reports an owner whose successor is not in the backup', () => {
-    expect(result).toMatchObject({
+    expect(replayResult).toMatchObject({
         code: 1,
-        stderr: `Not replayed: account_deleted in organisation ${handedOver.organisation.id}: user ${handedOver.owner.user.id} is the owner in this database\n`,
+        stderr: `Not replayed: account_deleted in organisation ${transferredFixture.organisation.id}: user ${transferredFixture.owner.user.id} is the owner in this database\n`,
     });
 });
 

@@ -25,34 +25,47 @@ async function inviteAddress(email) {
     return () => owner.callApi(apiRoutes.getInviteDelivery);
 }
 
+/** Returns the first entry with `message` that the replica logs after the start of `runTask`. */
+async function waitForLogEntry(message: string, runTask: () => Promise<unknown>) {
+    const startIndex = outputLines.length;
+    await runTask();
+    return JSON.parse(await waitUntil(() => outputLines.slice(startIndex).find(line => line.includes(`"${message}"`))));
+}
+
 describe('554 5.7.1 at RCPT TO', () => {
     const denyRelay = email => rejectRecipient(email, 554, '5.7.1 Relay access denied');
 
-    it('answers sign-ins with 503, and counts none toward the lockout', async () => {
+    it('answers sign-ins with 503, which do not count toward the lockout', async () => {
         const { owner } = await replica.createOrganisation();
         denyRelay(owner.email);
-        const codes = [];
-        while (codes.length < 6) codes.push((await requestCode(owner.email)).body.code);
+        const errorCodes = [];
+        while (errorCodes.length < 6) errorCodes.push((await requestCode(owner.email)).body.code);
 
         rejections.delete(owner.email);
 
-        expect(codes).toEqual(Array(6).fill('mail_unavailable'));
+        expect(errorCodes).toEqual(Array(6).fill('mail_unavailable'));
         expect((await requestCode(owner.email)).status).toBe(204);
     });
 
-    it('logs the failed invite, reports it as delayed and sends it once the server is repaired', async () => {
+    it('reports an invite as delayed until the server is repaired', async () => {
         const email = createTestEmail();
         denyRelay(email);
         const getDelivery = await inviteAddress(email);
         await waitUntil(async () => (await getDelivery()).isDelayed);
 
         rejections.delete(email);
-        await waitUntil(async () => (await getDelivery()).sentCount === 1);
 
-        expect(JSON.parse(outputLines.find(line => line.includes('"Mail failed"')))).toMatchObject({
-            mailType: 'invite-mail',
-            error: { responseCode: 554, command: 'RCPT TO' },
-        });
+        await expect.poll(getDelivery, { timeout: 30_000 }).toMatchObject({ sentCount: 1 });
+    });
+
+    it('logs the reply to a failed invite', async () => {
+        const email = createTestEmail();
+        denyRelay(email);
+
+        const entry = await waitForLogEntry('Mail failed', () => inviteAddress(email));
+
+        rejections.delete(email);
+        expect(entry).toMatchObject({ mailType: 'invite-mail', error: { responseCode: 554, command: 'RCPT TO' } });
     });
 });
 
@@ -64,7 +77,7 @@ describe('550 5.1.1 at RCPT TO', () => {
         expect((await requestCode(owner.email)).body.code).toBe('email_rejected');
     });
 
-    it('fails the invite, and logs it', async () => {
+    it('fails an invite', async () => {
         const email = createTestEmail();
         rejectRecipient(email, 550, '5.1.1 User unknown');
 
@@ -72,7 +85,15 @@ describe('550 5.1.1 at RCPT TO', () => {
         await waitForJobs(database);
 
         expect(await getDelivery()).toMatchObject({ pendingCount: 0, failedCount: 1 });
-        await waitUntil(() => outputLines.some(line => line.includes('"Mail recipient rejected"')));
+    });
+
+    it('logs the rejection of an invite', async () => {
+        const email = createTestEmail();
+        rejectRecipient(email, 550, '5.1.1 User unknown');
+
+        const entry = await waitForLogEntry('Mail recipient rejected', () => inviteAddress(email));
+
+        expect(entry).toMatchObject({ mailType: 'invite-mail' });
     });
 });
 

@@ -14,10 +14,10 @@ const EDGE_TEXTS = [
 ];
 const EDGE_NUMBERS = [-1, 0, 0.5, 2 ** 15, 2 ** 31, 2 ** 53, 1e308];
 
-const edgeValue = fc.constantFrom(undefined, null, true, [], {}, [null], ...EDGE_NUMBERS, ...EDGE_TEXTS);
-const sortKeyValue = fc.constantFrom(true, 1, 'red', '2027-01-13T10:00:00.000Z', ...EDGE_NUMBERS, ...EDGE_TEXTS);
-const cursor = fc
-    .array(sortKeyValue, { maxLength: 3 })
+const edgeValueArbitrary = fc.constantFrom(undefined, null, true, [], {}, [null], ...EDGE_NUMBERS, ...EDGE_TEXTS);
+const sortKeyArbitrary = fc.constantFrom(true, 1, 'red', '2027-01-13T10:00:00.000Z', ...EDGE_NUMBERS, ...EDGE_TEXTS);
+const cursorArbitrary = fc
+    .array(sortKeyArbitrary, { maxLength: 3 })
     .chain(values => fc.constantFrom(values, [...values, UNKNOWN_ID]))
     .map(encodeCursor);
 
@@ -39,7 +39,7 @@ function* listFields(schema, path: (string | number)[], validValue) {
     for (const alternative of schema.anyOf ?? schema.oneOf ?? [schema]) {
         const boundaryValues = getBoundaryValues(alternative, validValue);
         const values = fc.oneof(
-            { weight: 4, arbitrary: path.at(-1) === 'cursor' ? cursor : edgeValue },
+            { weight: 4, arbitrary: path.at(-1) === 'cursor' ? cursorArbitrary : edgeValueArbitrary },
             { weight: 1, arbitrary: fc.oneof(fc.string({ unit: 'binary' }), fc.jsonValue({ maxDepth: 2 })) },
             ...(boundaryValues.length > 0 ? [{ weight: 3, arbitrary: fc.constantFrom(...boundaryValues) }] : [])
         );

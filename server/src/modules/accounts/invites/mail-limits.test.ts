@@ -19,10 +19,10 @@ async function createSender({ sentCount = 0, ipAddress = createIpAddress() } = {
     const sendRequest = (route, request) =>
         owner.requestRoute(route, { ...request, headers: { 'x-forwarded-for': ipAddress } });
     return {
-        invite: (email = createTestEmail()) =>
+        createInvite: (email = createTestEmail()) =>
             sendRequest(apiRoutes.createInvite, { body: { email, role: 'employee' } }),
-        resend: invite => sendRequest(apiRoutes.resendInvite, { params: { id: invite.id } }),
-        importTwo: (dryRun = false) =>
+        resendInvite: invite => sendRequest(apiRoutes.resendInvite, { params: { id: invite.id } }),
+        importTwoRows: ({ dryRun = false } = {}) =>
             sendRequest(apiRoutes.importInvites, {
                 bytes: `${createTestEmail()}\n${createTestEmail()}`,
                 query: { dryRun },
@@ -37,14 +37,18 @@ describe('an organisation', () => {
     it('can invite 10,000 people twice in a day', async () => {
         const sender = await createSender({ sentCount: 2 * 10_000 - 1 });
 
-        expect((await sender.invite()).status).toBe(201);
+        expect((await sender.createInvite()).status).toBe(201);
     });
 
     it('can neither invite, resend nor import past its limit', async () => {
         const sender = await createSender({ sentCount: maximum - 1 });
-        const { body: lastInvite } = await sender.invite();
+        const { body: lastInvite } = await sender.createInvite();
 
-        const responses = [await sender.invite(), await sender.resend(lastInvite), await sender.importTwo()];
+        const responses = [
+            await sender.createInvite(),
+            await sender.resendInvite(lastInvite),
+            await sender.importTwoRows(),
+        ];
 
         expect(responses).toMatchObject(Array(3).fill(RATE_LIMITED_RESPONSE));
         expect(await sender.listInvites()).toHaveLength(1);
@@ -53,25 +57,29 @@ describe('an organisation', () => {
     it('stores no row of an import that fits only in part', async () => {
         const sender = await createSender({ sentCount: maximum - 1 });
 
-        expect(await sender.importTwo()).toMatchObject(RATE_LIMITED_RESPONSE);
+        expect(await sender.importTwoRows()).toMatchObject(RATE_LIMITED_RESPONSE);
         expect(await sender.listInvites()).toEqual([]);
     });
 
     it('is charged for each row of an import, and not for a preview', async () => {
         const sender = await createSender({ sentCount: maximum - 2 });
 
-        const responses = [await sender.importTwo(true), await sender.importTwo(), await sender.invite()];
+        const responses = [
+            await sender.importTwoRows({ dryRun: true }),
+            await sender.importTwoRows(),
+            await sender.createInvite(),
+        ];
 
         expect(responses.map(response => response.status)).toEqual([200, 200, 429]);
     });
 
     it('can invite again after the time in Retry-After', async () => {
         const sender = await createSender({ sentCount: maximum });
-        const rejection = await sender.invite();
+        const rejection = await sender.createInvite();
 
         server.clock.advance({ seconds: Number(rejection.headers.get('retry-after')) });
 
-        expect((await sender.invite()).status).toBe(201);
+        expect((await sender.createInvite()).status).toBe(201);
     });
 });
 
@@ -81,7 +89,7 @@ it('holds the limit of a network over simultaneous invites of new organisations'
     await createSender({ ipAddress, sentCount: DAILY_INVITE_MAIL_LIMITS.network / 2 - 1 });
     const senders = await Promise.all([1, 2, 3, 4].map(() => createSender({ ipAddress })));
 
-    const responses = await Promise.all(senders.map(sender => sender.invite()));
+    const responses = await Promise.all(senders.map(sender => sender.createInvite()));
 
     expect(responses.map(response => response.status).sort()).toEqual([201, 429, 429, 429]);
 });
@@ -92,7 +100,7 @@ describe('a recipient', () => {
     async function inviteRepeatedly(email: string, inviteCount: number) {
         const sender = await createSender();
         for (let index = 0; index < inviteCount; index++) {
-            await sender.invite(email);
+            await sender.createInvite(email);
             await server.waitForJobs();
         }
         return sender;
@@ -129,7 +137,7 @@ describe('a recipient', () => {
             throw new Error('SMTP is unavailable');
         };
 
-        await sender.invite(email);
+        await sender.createInvite(email);
         await waitUntil(async () => (await sender.listInvites())[0].mailStatus !== 'pending');
 
         expect(server.mailer.getMailsTo(email)).toHaveLength(maximum);

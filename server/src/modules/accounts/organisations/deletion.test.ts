@@ -2,6 +2,8 @@ import { apiRoutes } from '@nookwell/contract';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { FakeMailer } from '../../../../../dev/server/fake-mailer.ts';
+import { findTablesContaining } from '../../../../test/find-tables.ts';
+import { createPersonalRecords } from '../../../../test/personal-records.ts';
 import { createTestEmail, startTestServer } from '../../../../test/test-server.ts';
 import { createSupportRequest } from '../../../../test/wellbeing-requests.ts';
 import { alertMail } from '../../wellbeing/alerts/delivery.ts';
@@ -16,6 +18,24 @@ const DELETED_RESPONSE = { status: 401, body: { code: 'user_removed', reason: 'o
 function deleteOrganisation({ owner, organisation }) {
     return owner.callApi(apiRoutes.deleteOrganisation, { body: { name: organisation.name } });
 }
+
+describe('the confirmation', () => {
+    it('rejects another name', async () => {
+        const { owner } = await server.createOrganisation();
+
+        const response = await owner.requestRoute(apiRoutes.deleteOrganisation, { body: { name: 'Other Ltd' } });
+
+        expect(response).toMatchObject({ status: 400, body: { code: 'confirmation_mismatch' } });
+    });
+
+    it('accepts the name as a phone types it', async () => {
+        const { owner } = await server.createOrganisation({ name: "Owner's Ltd" });
+
+        expect(
+            (await owner.requestRoute(apiRoutes.deleteOrganisation, { body: { name: 'owner’s ltd ' } })).status
+        ).toBe(204);
+    });
+});
 
 describe('before the deletion job has run', () => {
     it('tells a member that the organisation was deleted', async () => {
@@ -55,14 +75,16 @@ describe('before the deletion job has run', () => {
     it('lets a former member join another organisation', async () => {
         const fixture = await serverWithoutWorker.createOrganisation();
         const { email } = await fixture.addEmployee();
-        const other = await serverWithoutWorker.createOrganisation();
-        const invite = await other.owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
+        const otherFixture = await serverWithoutWorker.createOrganisation();
+        const invite = await otherFixture.owner.callApi(apiRoutes.createInvite, { body: { email, role: 'employee' } });
         await deleteOrganisation(fixture);
 
         const client = await serverWithoutWorker.signInAsVerified(email);
         const body = { inviteCode: invite.code, displayName: 'Employee' };
 
-        expect((await client.callApi(apiRoutes.acceptInvite, { body })).organisation.id).toBe(other.organisation.id);
+        expect((await client.callApi(apiRoutes.acceptInvite, { body })).organisation.id).toBe(
+            otherFixture.organisation.id
+        );
     });
 
     it('rejects its invites', async () => {
@@ -97,6 +119,16 @@ describe('before the deletion job has run', () => {
 });
 
 describe('after the deletion job has run', () => {
+    it('tells a member that the organisation was deleted', async () => {
+        const fixture = await server.createOrganisation();
+        const employee = await fixture.addEmployee();
+
+        await deleteOrganisation(fixture);
+        await server.waitForJobs();
+
+        expect(await employee.requestRoute(apiRoutes.getMe)).toMatchObject(DELETED_RESPONSE);
+    });
+
     it("tells the owner's other phone that the organisation was deleted", async () => {
         const fixture = await server.createOrganisation();
         const otherPhone = await server.signInAs(fixture.owner.user);
@@ -119,5 +151,45 @@ describe('after the deletion job has run', () => {
             code: 'user_removed',
             message: expect.any(String),
         });
+    });
+
+    it('leaves nothing but the id in its own finished job', async () => {
+        const { owner, organisation, addEmployee } = await server.createOrganisation({ name: 'Deleted Ltd' });
+        const employee = await addEmployee();
+        await createPersonalRecords(employee, owner, 'deleted content');
+        await owner.callApi(apiRoutes.createInvite, { body: { email: 'deleted@example.com', role: 'employee' } });
+
+        await deleteOrganisation({ owner, organisation });
+        await server.waitForJobs();
+
+        for (const text of [
+            'Deleted Ltd',
+            'deleted content',
+            'deleted@example.com',
+            employee.email,
+            employee.user.id,
+        ]) {
+            expect(await findTablesContaining(server.database, text)).toEqual([]);
+        }
+        expect(await findTablesContaining(server.database, organisation.id)).toEqual(['pgboss.job']);
+    });
+
+    it('deletes an organisation of several batches, and no other', async () => {
+        const otherFixture = await server.createOrganisation();
+        const { owner, organisation } = await server.createOrganisation();
+        const employee = {
+            orgId: organisation.id,
+            displayName: 'Employee',
+            role: 'employee',
+            createdAt: organisation.createdAt,
+        };
+        const employees = Array.from({ length: 250 }, () => ({ ...employee, email: createTestEmail() }));
+        await server.database.insertInto('users').values(employees).execute();
+
+        await deleteOrganisation({ owner, organisation });
+        await server.waitForJobs();
+
+        expect(await findTablesContaining(server.database, organisation.id)).toEqual(['pgboss.job']);
+        expect((await otherFixture.owner.callApi(apiRoutes.getMe)).organisation).toEqual(otherFixture.organisation);
     });
 });

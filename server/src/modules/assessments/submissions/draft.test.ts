@@ -22,17 +22,22 @@ async function getDraft(client) {
 }
 
 describe('PUT /assessments/draft', () => {
-    it('replaces the answers and keeps startedAt', async () => {
+    it('replaces the answer to the same question', async () => {
         const { employee, question } = await createOrganisationWithQuestion(server);
         await saveDraft(employee, [createAnswer(question, 'red')], { createdAt: EARLIER_TIME });
 
         await saveDraft(employee, [createAnswer(question, 'green')]);
 
-        expect(await getDraft(employee)).toMatchObject({
-            status: 'draft',
-            startedAt: EARLIER_TIME,
-            answers: [createAnswer(question, 'green')],
-        });
+        expect(await getDraft(employee)).toMatchObject({ status: 'draft', answers: [createAnswer(question, 'green')] });
+    });
+
+    it('keeps the time of the first save as startedAt', async () => {
+        const { employee, question } = await createOrganisationWithQuestion(server);
+        await saveDraft(employee, [createAnswer(question, 'red')], { createdAt: EARLIER_TIME });
+
+        await saveDraft(employee, [createAnswer(question, 'green')]);
+
+        expect(await getDraft(employee)).toMatchObject({ startedAt: EARLIER_TIME });
     });
 
     it('hides a draft from administrators', async () => {

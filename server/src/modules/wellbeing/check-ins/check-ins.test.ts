@@ -59,18 +59,20 @@ describe('POST /checkins', () => {
         expect(await createCheckIn(await addEmployee(), { note })).toMatchObject({ note });
     });
 
-    it.each([{ mood: 0 }, { mood: 6 }, { mood: 2.5 }, { note: 'x'.repeat(501) }])(
-        'returns 400 and stores nothing for invalid input %#',
-        async fields => {
-            const employee = await addEmployee();
-            const response = await employee.requestRoute(apiRoutes.createCheckIn, { body: createCheckInBody(fields) });
-            expect(response.body).toMatchObject({
-                code: 'invalid_request',
-                message: expect.stringContaining(Object.keys(fields)[0]),
-            });
-            expect(await listAllPages(employee, apiRoutes.listCheckIns)).toEqual([]);
-        }
-    );
+    it.each([
+        ['mood 0', { mood: 0 }],
+        ['mood 6', { mood: 6 }],
+        ['mood 2.5', { mood: 2.5 }],
+        ['a note of 501 characters', { note: 'x'.repeat(501) }],
+    ])('returns 400 and stores nothing for %s', async (_description, fields) => {
+        const employee = await addEmployee();
+        const response = await employee.requestRoute(apiRoutes.createCheckIn, { body: createCheckInBody(fields) });
+        expect(response.body).toMatchObject({
+            code: 'invalid_request',
+            message: expect.stringContaining(Object.keys(fields)[0]),
+        });
+        expect(await listAllPages(employee, apiRoutes.listCheckIns)).toEqual([]);
+    });
 
     it('rejects a check-in that was made before "Delete my data"', async () => {
         const employee = await addEmployee();

@@ -12,7 +12,8 @@ beforeEach(() => server.clock.setTime('2027-01-13T10:00:00Z'));
 describe('GET /checkin-days/:date', () => {
     it('counts an employee once, however often they check in', async () => {
         const { owner, addEmployee } = await server.createOrganisation();
-        const [employee] = [await addEmployee(), await addEmployee()];
+        const employee = await addEmployee();
+        await addEmployee();
         await createCheckIn(employee);
         await createCheckIn(employee);
         const expectedCounts = { employeeCount: 2, checkedInCount: 1, flaggedCount: 0, notWorkingCount: 0 };

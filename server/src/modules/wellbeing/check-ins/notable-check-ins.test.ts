@@ -6,7 +6,7 @@ import { createCheckIn } from '../../../../test/wellbeing-requests.ts';
 const server = await startTestServer();
 const params = { date: '2027-01-13' };
 
-async function createDay() {
+async function createOrganisationWithCheckIns() {
     const { owner, addEmployee } = await server.createOrganisation();
     const [notableEmployee, otherEmployee] = [await addEmployee(), await addEmployee()];
     await createCheckIn(notableEmployee, { mood: 1 });
@@ -16,7 +16,7 @@ async function createDay() {
 }
 
 it('lists only flagged check-ins and those with a note', async () => {
-    const { owner } = await createDay();
+    const { owner } = await createOrganisationWithCheckIns();
 
     const { items } = await owner.callApi(apiRoutes.listDayCheckIns, { params, query: { filter: 'notable' } });
 
@@ -45,7 +45,7 @@ it('withholds the other moods of four people, however often they check in', asyn
 });
 
 it('records no access to a person who is only counted', async () => {
-    const { owner, otherEmployee } = await createDay();
+    const { owner, otherEmployee } = await createOrganisationWithCheckIns();
 
     await owner.callApi(apiRoutes.getCheckInDay, { params });
     await owner.callApi(apiRoutes.listDayCheckIns, { params, query: { filter: 'notable' } });
