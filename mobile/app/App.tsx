@@ -1,10 +1,10 @@
-import { schedulePromptNotifications } from '@shared/lib/prompt-scheduler';
 import '../global.css';
 
 import { useSession } from '@shared/hooks/session';
 import { useAppFonts } from '@shared/hooks/theme/use-app-fonts';
 import { useArePreferencesLoaded } from '@shared/hooks/theme/use-are-preferences-loaded';
 import type { DeviceServices } from '@shared/lib/device/types';
+import { schedulePromptNotifications } from '@shared/lib/prompt-scheduler';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 

@@ -8,7 +8,7 @@ const getChoices = content =>
     Object.fromEntries((content?.answers ?? []).map(answer => [answer.questionId, answer.optionId]));
 
 /** Two phones and a server that edit one draft with the app's and the API's own rules. */
-function createSystem() {
+function createTwoPhoneSimulation() {
     let time = START_TIME;
     let serverDraft = null;
     const phones = [0, 1].map(() => ({ state: { draft: null, latest: null }, pendingSave: undefined }));
@@ -56,7 +56,7 @@ test('shows the last answer to each question on both phones, for any order of ed
     });
 
     const property = fc.property(fc.array(stepArbitrary, { maxLength: 40, size: 'max' }), steps => {
-        const { phones, getDraft, setAnswer, sendSave, synchronisePhone } = createSystem();
+        const { phones, getDraft, setAnswer, sendSave, synchronisePhone } = createTwoPhoneSimulation();
         for (const { phoneIndex, answer, connection } of steps) {
             const phone = phones[phoneIndex];
             setAnswer(phone, answer);

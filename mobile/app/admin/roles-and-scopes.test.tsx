@@ -14,6 +14,15 @@ function renderPerson(personFields, sessionOptions) {
     });
 }
 
+test('says what a demotion changes before it is saved', async () => {
+    await renderPerson({ role: 'admin' }, { role: 'owner' });
+
+    await pressButton(/Role/);
+    await fireEvent.press(screen.getByRole('radio', { name: /^Employee/ }));
+
+    expect(screen.getByText(/Support alerts stop.*actions become unassigned.*invites.*revoked/)).toBeOnTheScreen();
+});
+
 test('says what narrowing a scope changes before it is saved', async () => {
     await renderPerson({ role: 'admin' }, { role: 'owner' });
 
