@@ -3,11 +3,11 @@ import { openManageEntry } from './support/administration.ts';
 import { pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
 
-const SMALL_PHONE = { viewport: { width: 320, height: 480 } };
+const SHORT_WINDOW_OPTIONS = { viewport: { width: 320, height: 480 } };
 const FULLY_VISIBLE = { ratio: 1 };
 
 async function openScheduleWithoutDays(openApp, owner) {
-    const page = await openApp(owner, SMALL_PHONE);
+    const page = await openApp(owner, SHORT_WINDOW_OPTIONS);
     await openManageEntry(page, 'Daily check-in');
     const promptSwitch = page.getByRole('switch').first();
     await promptSwitch.setChecked(true);
@@ -36,7 +36,7 @@ test('Save scrolls back to an error that is already shown', async ({ openApp, ow
 test('a sheet scrolls to the error of a choice', async ({ openApp, owner, employee }) => {
     await createThreeQuestions(owner);
     await submitLabels(employee);
-    const page = await openApp(employee, SMALL_PHONE);
+    const page = await openApp(employee, SHORT_WINDOW_OPTIONS);
     await openRiskAssessment(page);
     await pressButtons(page, /^I need help with this.*No smoke alarm/);
     await page.setViewportSize({ width: 320, height: 320 });

@@ -1,10 +1,9 @@
 import { apiRoutes } from '@nookwell/contract';
 import { dismissAlert, pressButtons } from './support/controls.ts';
+import { listSupportRequests } from './support/conversations.ts';
 import { expect, test, waitForApp } from './support/fixtures.ts';
 import { restartWithoutApi } from './support/restart.ts';
 import { QUEUED_REQUEST_TEXT, sendUrgentRequest } from './support/wellbeing.ts';
-
-const listOwnRequests = async member => (await member.callApi(apiRoutes.listSupportRequests)).items;
 
 test('a retry after a lost response leaves one request', async ({ employee, openApp }) => {
     const page = await openApp(employee);
@@ -21,7 +20,7 @@ test('a retry after a lost response leaves one request', async ({ employee, open
 
     await expect(page.getByRole('group', { name: 'Mental health: Sent' })).toBeVisible();
     await expect.poll(() => attemptCount).toBe(2);
-    expect(await listOwnRequests(employee)).toHaveLength(1);
+    expect(await listSupportRequests(employee)).toHaveLength(1);
 });
 
 test('Home shows its cached data after a restart without the API', async ({ server, owner, employee, openApp }) => {
@@ -54,7 +53,7 @@ test('a request that was queued before a restart is sent once the API is reachab
 
     await page.unrouteAll();
     await expect(page.getByRole('button', { name: /^Your request.*Sent$/ })).toBeVisible({ timeout: 45_000 });
-    expect(await listOwnRequests(employee)).toHaveLength(1);
+    expect(await listSupportRequests(employee)).toHaveLength(1);
 });
 
 test('a new request is stored after a deletion on another phone, although the clock is behind', async ({
@@ -69,7 +68,7 @@ test('a new request is stored after a deletion on another phone, although the cl
     await sendUrgentRequest(page);
 
     await expect(page.getByRole('alertdialog')).toContainText('Request sent');
-    expect(await listOwnRequests(employee)).toHaveLength(1);
+    expect(await listSupportRequests(employee)).toHaveLength(1);
 });
 
 test('a request that was queued before a deletion on another phone is stored only when it is resent', async ({
@@ -86,10 +85,10 @@ test('a request that was queued before a deletion on another phone is stored onl
     await page.clock.fastForward(60_000);
     await page.context().setOffline(false);
     await expect(page.getByRole('button', { name: 'Edit and resend' })).toBeVisible();
-    expect(await listOwnRequests(employee)).toEqual([]);
+    expect(await listSupportRequests(employee)).toEqual([]);
 
     await pressButtons(page, 'Edit and resend', 'Send request');
 
     await expect(page.getByRole('alertdialog')).toContainText('Request sent');
-    expect(await listOwnRequests(employee)).toMatchObject([{ urgency: 'urgent' }]);
+    expect(await listSupportRequests(employee)).toMatchObject([{ urgency: 'urgent' }]);
 });

@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { openManageEntry, openPerson } from './support/administration.ts';
 import { getTextbox, openTab, pressButtons } from './support/controls.ts';
+import { listSupportRequests } from './support/conversations.ts';
 import { expect, test as baseTest } from './support/fixtures.ts';
 import { createRecordsOfBothScopes, setScope } from './support/scopes.ts';
 
@@ -54,11 +55,17 @@ test('scope workstation signs off an assessment without its confidential answer'
     await expect(page.getByText('Struggling to cope')).toHaveCount(0);
 });
 
-test('scope workstation sees no check-ins in People, and cannot manage people', async ({ openWithScope }) => {
+test('scope workstation has no check-ins or invites in People', async ({ openWithScope }) => {
     const page = await openWithScope('workstation');
+
     await openTab(page, 'People');
+
     await expect(getButton(page, /^Employee 1/)).not.toContainText(/check/i);
     await expect(getButton(page, 'Invite a person')).toHaveCount(0);
+});
+
+test("scope workstation has no check-ins, role or removal on a person's page", async ({ openWithScope }) => {
+    const page = await openWithScope('workstation');
 
     await openPerson(page, 'Employee 1');
 
@@ -71,9 +78,7 @@ test('scope wellbeing acknowledges a request', async ({ openWithScope, employee 
 
     await pressButtons(page, '1 urgent request is waiting', /^Acknowledge/);
 
-    await expect
-        .poll(async () => (await employee.callApi(apiRoutes.listSupportRequests)).items[0].status)
-        .toBe('acknowledged');
+    await expect.poll(() => listSupportRequests(employee)).toMatchObject([{ status: 'acknowledged' }]);
 });
 
 test('scope wellbeing sees only the confidential answer, and cannot sign off', async ({ openWithScope }) => {
@@ -95,12 +100,7 @@ test('scope wellbeing has no editors or exports in Manage', async ({ openWithSco
     await expect(getButton(page, /^(Questions|Training|Exports|Audit log)/)).toHaveCount(0);
 });
 
-test('the owner narrows a scope, which the audit log and "Who sees what" then show', async ({
-    openApp,
-    owner,
-    employee,
-    administrator,
-}) => {
+test('the owner narrows a scope, which the audit log then shows', async ({ openApp, owner, administrator }) => {
     const page = await openApp(owner);
     await openPerson(page, administrator.user.displayName);
 
@@ -112,9 +112,15 @@ test('the owner narrows a scope, which the audit log and "Who sees what" then sh
     await pressButtons(page, /^Back$/);
     await openManageEntry(page, 'Audit log');
     await expect(page.getByText('Administrator 1 · Wellbeing')).toBeVisible();
-    const employeePage = await openApp(employee);
-    await pressButtons(employeePage, 'Settings', 'Who sees what');
-    await expect(employeePage.getByText('Only support requests, check-ins and confidential answers')).toBeVisible();
+});
+
+test('"Who sees what" describes a narrowed scope', async ({ openApp, owner, employee, administrator }) => {
+    await setScope(owner, administrator, 'wellbeing');
+    const page = await openApp(employee);
+
+    await pressButtons(page, 'Settings', 'Who sees what');
+
+    await expect(page.getByText('Only support requests, check-ins and confidential answers')).toBeVisible();
 });
 
 test('the owner invites an administrator with a scope', async ({ openApp, owner, createEmail }) => {

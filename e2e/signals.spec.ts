@@ -2,6 +2,7 @@ import { apiRoutes } from '@nookwell/contract';
 import { pressNext, submitLabels } from './support/assessment.ts';
 import { getTextbox, openTab, pressButtons, pressExactButton } from './support/controls.ts';
 import { expect, test } from './support/fixtures.ts';
+import { SMALL_VIEWPORT } from './support/home.ts';
 import { dropNextResponse } from './support/network.ts';
 import { createPastCheckIns, createWellbeingQuestion, STRUGGLING_LABEL } from './support/signals.ts';
 import { createCheckIn, submitCheckIn } from './support/wellbeing.ts';
@@ -33,12 +34,21 @@ test('a low week is listed, contacted, and listed again after another low day', 
     await pressButtons(page, 'Back');
     await expect(page.getByText('Nobody is on the list')).toBeVisible();
 
-    await pressButtons(employeePage, 'Done', 'Settings', 'Access history');
-    await expect(employeePage.getByText('Opened why you may need support')).toBeVisible();
-
     await createCheckIn(employee, { mood: 2 });
     await pressButtons(page, 'May need support', /Employee 1.*Three low days in seven/s);
     await expect(page.getByText('Called, and agreed a lighter week.')).toBeVisible();
+});
+
+test("opening an entry appears in the person's access history", async ({ openApp, owner, employee }) => {
+    await createCheckIn(employee, { workingSafely: false });
+    const employeePage = await openApp(employee);
+    const page = await openApp(owner);
+
+    await pressButtons(page, /Employee 1.*Not working safely/s);
+    await page.getByRole('button', { name: 'Mark as contacted' }).waitFor();
+
+    await pressButtons(employeePage, 'Settings', 'Access history');
+    await expect(employeePage.getByText('Opened why you may need support')).toBeVisible();
 });
 
 test('a signal that arrives while the note is written keeps the entry', async ({ openApp, owner, employee }) => {
@@ -82,7 +92,7 @@ test("a low check-in's note is carried into the support form", async ({ openApp,
 
 test('a red confidential answer offers help, and keeps the draft', async ({ openApp, owner, employee }) => {
     await createWellbeingQuestion(owner);
-    const page = await openApp(employee, { viewport: { width: 320, height: 568 } });
+    const page = await openApp(employee, { viewport: SMALL_VIEWPORT });
     await pressButtons(page, /^Start assessment/);
 
     await page.getByRole('radio', { name: STRUGGLING_LABEL }).click();

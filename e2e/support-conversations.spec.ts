@@ -1,14 +1,19 @@
 import { apiRoutes } from '@nookwell/contract';
 import { confirmDialog, dismissAlert, getTextbox, pressButtons, pressExactButton } from './support/controls.ts';
-import { closeRequest, createReply, sendAuthorReply, sendReaderReply } from './support/conversations.ts';
+import {
+    closeRequest,
+    createReply,
+    listSupportRequests,
+    sendAuthorReply,
+    sendReaderReply,
+} from './support/conversations.ts';
 import { expect, test } from './support/fixtures.ts';
 import { dropNextResponse } from './support/network.ts';
 import { createSupportRequest, fillUrgentRequest, QUEUED_REQUEST_TEXT } from './support/wellbeing.ts';
 
 const REQUEST_ROW = /Employee 1.*Mental health/;
 
-const listOwnRequests = async member => (await member.callApi(apiRoutes.listSupportRequests)).items;
-const listReplyTexts = async member => (await listOwnRequests(member))[0].replies.map(reply => reply.text);
+const listReplyTexts = async member => (await listSupportRequests(member))[0].replies.map(reply => reply.text);
 
 test('a complaint that is written offline and excludes the owner reaches only the other administrator', async ({
     owner,
@@ -90,7 +95,7 @@ test('a reply that arrives after the closure becomes a new request to the same r
     await pressButtons(page, 'Send request');
     await dismissAlert(page);
 
-    expect((await listOwnRequests(employee))[0]).toMatchObject({
+    expect((await listSupportRequests(employee))[0]).toMatchObject({
         message: 'It happened again.',
         readerIds: [reader.user.id],
         isMailEnabled: false,
@@ -123,7 +128,7 @@ test('the author chooses again when the only reader is removed', async ({ owner,
     await pressButtons(page, 'Send request');
 
     await expect(page.getByText('Only Colleague can read this')).toBeVisible();
-    expect([(await listOwnRequests(nextReader)).length, (await listOwnRequests(owner)).length]).toEqual([1, 0]);
+    expect([(await listSupportRequests(nextReader)).length, (await listSupportRequests(owner)).length]).toEqual([1, 0]);
 });
 
 test("a complaint outlives the owner's deletion of its author until its reader closes it", async ({
@@ -142,5 +147,5 @@ test("a complaint outlives the owner's deletion of its author until its reader c
     await confirmDialog(page, 'Close request');
 
     await expect(page.getByText('Request closed and deleted')).toBeVisible();
-    expect(await listOwnRequests(reader)).toEqual([]);
+    expect(await listSupportRequests(reader)).toEqual([]);
 });

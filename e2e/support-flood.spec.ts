@@ -30,8 +30,9 @@ test('keeps a request open that arrives during the confirmation', async ({ openA
 test('shows no failure when the response of the closure is lost', async ({ openApp, owner }) => {
     const page = await openApp(owner);
     await dropNextResponse(page, apiRoutes.closeExcessRequests);
-
     await pressButtons(page, '8 urgent requests are waiting', 'Close them together');
+    await expect(page.getByText('3 repeated requests are open')).toBeVisible();
+
     await confirmDialog(page, 'Close requests');
 
     await expect(page.getByText('3 repeated requests are open')).toBeHidden();

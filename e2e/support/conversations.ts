@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { apiRoutes } from '@nookwell/contract';
 import { getTextbox, pressButtons } from './controls.ts';
 
+export async function listSupportRequests(member) {
+    return (await member.callApi(apiRoutes.listSupportRequests)).items;
+}
+
 export function createReply(member, { id }, text) {
     return member.callApi(apiRoutes.createSupportReply, { params: { id }, body: { localId: randomUUID(), text } });
 }
