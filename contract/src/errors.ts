@@ -31,7 +31,6 @@ export const ERROR_STATUSES = {
     already_signed_off: 409,
     risk_reopened: 409,
     risk_changed: 409,
-    open_action_exists: 409,
     request_closed: 409,
     limit_reached: 409,
     team_name_taken: 409,
@@ -52,8 +51,8 @@ export type ErrorCode = keyof typeof ERROR_STATUSES;
 export const errorBodySchema = z.object({
     code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
     message: z.string(),
-    /** Refines `user_removed`. */
-    reason: z.literal('organisation_deleted').optional().catch(undefined),
+    /** Refines `user_removed` or `risk_changed`. An app ignores an unknown reason, but not an unknown code. */
+    reason: z.enum(['organisation_deleted', 'open_action_exists']).optional().catch(undefined),
     /** With `import_unreadable`, the row of an unbalanced quote; with `import_encoding_invalid`, that of the team. */
     rowNumber: z.int().optional(),
 });

@@ -4,6 +4,7 @@ import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
 import type { MemberCaller } from '../../../http/caller.ts';
 import { reserveSenderQuota, type InviteSender } from '../../accounts/invites/mail-limits.ts';
+import { clearExpiredReturningUsers } from '../../accounts/invites/service.ts';
 import { getFilterCondition } from '../../accounts/members/directory.ts';
 import { createUserNotFoundError } from '../../accounts/members/queries.ts';
 import { lockOrganisation } from '../../accounts/organisations/lock-organisation.ts';
@@ -36,6 +37,7 @@ export function sendReminders(
         const inviteIds = recipients.filter(({ isInvite }) => isInvite).map(({ id }) => id);
         if (inviteIds.length > 0) await reserveSenderQuota(transaction, caller, inviteIds.length, now);
         await enqueueMemberReminders(transaction, caller.orgId, userIds);
+        await clearExpiredReturningUsers(transaction, inviteIds, now);
         await enqueueInviteReminders(transaction, caller.orgId, inviteIds, now);
         await auditReminders(transaction, caller, recipients.length, now);
         return recipients.length;
