@@ -17,6 +17,12 @@ it.each([
     expect(result.current(new ApiError(429, 'rate_limited', 'rate_limited', retryAfterSeconds))).toBe(expectedMessage);
 });
 
+it('says why an action cannot be reopened', async () => {
+    const { result } = await renderHook(useErrorMessage);
+    const error = new ApiError(409, 'risk_changed', 'risk_changed', null, 'open_action_exists');
+    expect(result.current(error)).toMatch(/^This risk already has an open action/);
+});
+
 it('hides the message of an unexpected error', async () => {
     const { result } = await renderHook(useErrorMessage);
     expect(result.current(new TypeError('undefined is not a function'))).toBe(

@@ -11,6 +11,7 @@ export function useErrorMessage(): (error: unknown) => string {
         error => {
             if (error instanceof NetworkError) return t('network');
             if (!(error instanceof ApiError)) return t('unknown');
+            if (error.reason === 'open_action_exists') return t('openActionExists');
             if (error.code !== 'rate_limited' || !error.retryAfterSeconds) return t(`codes.${error.code}`);
 
             const minuteCount = Math.ceil(error.retryAfterSeconds / 60);

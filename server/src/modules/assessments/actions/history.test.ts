@@ -71,11 +71,14 @@ it('recognises a repeated request for help after the next action was added', asy
     expect(response).toMatchObject({ status: 200, body: { id: completedAction.id } });
 });
 
-it('returns open_action_exists for reopening an action while the next one is open', async () => {
+it('returns risk_changed for reopening an action while the next one is open', async () => {
     const { owner, completedAction, addAction } = await createCompletedRequest();
     await addAction();
 
-    expect((await updateAction(owner, completedAction, { isCompleted: false })).body.code).toBe('open_action_exists');
+    expect((await updateAction(owner, completedAction, { isCompleted: false })).body).toMatchObject({
+        code: 'risk_changed',
+        reason: 'open_action_exists',
+    });
 });
 
 it('carries only the open action over to a new assessment', async () => {

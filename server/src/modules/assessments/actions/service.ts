@@ -147,7 +147,9 @@ async function assertReopenable(transaction: Database, { riskItemId, person, isP
     }
     const { action } = await getRiskActions(transaction, riskItemId);
     if (action && !action.completedAt) {
-        throw new ApiError('open_action_exists', `risk item ${riskItemId} already has open action ${action.id}`);
+        throw new ApiError('risk_changed', `risk item ${riskItemId} already has open action ${action.id}`, {
+            reason: 'open_action_exists',
+        });
     }
 }
 
