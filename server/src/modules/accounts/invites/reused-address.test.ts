@@ -53,6 +53,24 @@ describe('an invite that names the returning person', () => {
         expect(await listDownloadedNotes(await acceptInvite(invite, 'Zoë Brandt'))).toEqual(['Earlier']);
     });
 
+    it('gives no records to another name once it has expired and a list renews it', async () => {
+        const { owner, leaver, email } = await createLeaver();
+        const invite = await createInvite(owner, email, { returningUserId: leaver.user.id });
+        await server.waitForJobs();
+        server.clock.advance({ days: 60 });
+        await owner.callApi(apiRoutes.sendReminders, { body: { filter: 'invites' } });
+        expect(await listDownloadedNotes(await acceptInvite(invite, 'Sam Lee'))).toEqual([]);
+    });
+
+    it('still names them after a list renews it before its expiry', async () => {
+        const { owner, leaver, email } = await createLeaver();
+        const invite = await createInvite(owner, email, { returningUserId: leaver.user.id });
+        await server.waitForJobs();
+        server.clock.advance({ days: 2 });
+        await owner.callApi(apiRoutes.sendReminders, { body: { filter: 'invites' } });
+        expect(await listDownloadedNotes(await acceptInvite(invite, 'Zoë Brandt'))).toEqual(['Earlier']);
+    });
+
     it('does not pass the name to an invite that replaces it', async () => {
         const { owner, leaver, email } = await createLeaver();
         await createInvite(owner, email, { returningUserId: leaver.user.id });

@@ -71,6 +71,20 @@ export function renewInvites(transaction: Database, orgId: string, inviteIds: st
         .where(isUnused);
 }
 
+/**
+ * Makes the expired ones of `inviteIds` name no returning person, since the address may have passed to someone else.
+ * Like an imported invite, each then links by name only.
+ */
+export async function clearExpiredReturningUsers(transaction: Database, inviteIds: string[], now: Date): Promise<void> {
+    await transaction
+        .updateTable('invites')
+        .set({ isReturning: null, returningUserId: null })
+        .where('id', '=', sql<string>`any(${inviteIds}::uuid[])`)
+        .where('isReturning', '=', true)
+        .where('expiresAt', '<=', now.toISOString())
+        .execute();
+}
+
 export function resendInvite(
     dependencies: ServerDependencies,
     caller: MemberCaller & InviteSender,
