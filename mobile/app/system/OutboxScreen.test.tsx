@@ -1,6 +1,8 @@
+import { enqueueItem } from '@shared/lib/offline-queue/offline-queue';
 import { act, screen } from '@testing-library/react-native';
 
 import { createApiError, neverRespond } from '../../test/fake-api';
+import { createTestId } from '../../test/fake-session';
 import { renderScreen } from '../../test/render-screen';
 import { pressButton } from '../../test/user-actions';
 import { acceptSupportRequest, enqueueSupportRequest } from '../../test/wellbeing-fixtures';
@@ -65,4 +67,16 @@ it('sends queued items on a manual flush', async () => {
     await pressButton('Try sending now');
 
     expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+});
+
+it.each(['assessment_superseded', 'risk_reopened', 'risk_changed'])('offers no resend after %s', async code => {
+    const request = { params: { id: createTestId(1) }, body: { status: 'resolved' } };
+
+    await renderScreen(OutboxScreen, {
+        responses: { updateRiskItem: createApiError(code) },
+        beforeRender: async () => (await enqueueItem('riskItemUpdate', request)).firstAttempt,
+    });
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send again' })).toBeNull();
 });

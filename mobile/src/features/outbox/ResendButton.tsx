@@ -10,6 +10,9 @@ import { useTranslation } from 'react-i18next';
 /** After these errors the request takes no reply, but it still takes a note. */
 const CONVERSATION_END_CODES: (ErrorCode | null)[] = ['request_closed', 'limit_reached'];
 
+/** The request is based on an earlier state of its risk item, so another attempt gets the same error. */
+const OUTDATED_RISK_CODES: (ErrorCode | null)[] = ['assessment_superseded', 'risk_reopened', 'risk_changed'];
+
 function SaveAsNoteButton({ item }: { item: QueueItem<'readerReply'> }) {
     const { t } = useTranslation('supportQueue');
     const getErrorMessage = useErrorMessage();
@@ -44,6 +47,7 @@ function SaveAsNoteButton({ item }: { item: QueueItem<'readerReply'> }) {
 export function ResendButton({ item }: { item: QueueItem }) {
     const { t } = useTranslation(['home', 'support']);
     const navigation = useNavigation();
+    if (item.kind !== 'assessmentDraft' && OUTDATED_RISK_CODES.includes(item.errorCode)) return null;
     if (item.kind === 'readerReply' && CONVERSATION_END_CODES.includes(item.errorCode))
         return <SaveAsNoteButton item={item} />;
 
