@@ -31,6 +31,7 @@ export function DescriptionStep({ title, kind, values, onBack, onNext }: Descrip
             onBack={() => onBack(getValues())}
             onNext={() => handleSubmit(onNext)()}
         >
+            <Hint icon="file-text" text={t('report.exportNotice')} />
             <FormNoteField control={control} name="description" label={t('fields.description')} />
             {hasInjuryField && <FormNoteField control={control} name="injury" label={t('report.injury')} />}
             <FormTextField
@@ -39,7 +40,6 @@ export function DescriptionStep({ title, kind, values, onBack, onNext }: Descrip
                 label={t('report.equipment')}
                 maxCharacters={TEXT_LIMITS.title}
             />
-            <Hint icon="file-text" text={t('report.exportNotice')} />
         </ReportStepScreen>
     );
 }
