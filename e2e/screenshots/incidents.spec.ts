@@ -145,7 +145,7 @@ test('follow-up errors and conflict', async ({ openApp, owner, employee }) => {
     const body = { version, calendarDate: getPastDate(12), cause: 'A loose rug.' };
     await owner.callApi(apiRoutes.updateIncident, { params: { id }, body });
     await pressExactButton(page, 'Save');
-    await page.getByText('Someone else changed this too').waitFor();
+    await page.getByText('This was also changed elsewhere').waitFor();
     await captureScreen(page, 'incidents/follow-up-conflict');
 });
 

@@ -32,5 +32,5 @@ export async function createRetentionConflict(page, owner) {
     await owner.callApi(apiRoutes.updateRetentionPolicy, { body });
     await pressExactButton(page, 'Save');
     await confirmDialog(page, 'Set the periods');
-    await page.getByText('Someone else changed this too').waitFor();
+    await page.getByText('This was also changed elsewhere').waitFor();
 }

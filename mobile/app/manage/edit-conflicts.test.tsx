@@ -60,7 +60,7 @@ describe('a question', () => {
         store.changeRecord({ options: [{ ...RED_OPTION, riskColour: 'amber' }, GREEN_OPTION] });
         await pressButton('Save');
 
-        await pressChoice('radio', 'Their version Amber');
+        await pressChoice('radio', 'Saved version Amber');
         await pressButton('Save my choices');
 
         expect(screen.getByText('An amber or red answer needs a risk title.')).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe('the question order', () => {
         const store = await renderEditor();
         store.changeRecord({ ids: createIds(4, 1, 2, 3) });
         await pressButton('Save order');
-        expect(screen.getByRole('radio', { name: /^Their version 1. Chair\s2. Desk/ })).toBeOnTheScreen();
+        expect(screen.getByRole('radio', { name: /^Saved version 1. Chair\s2. Desk/ })).toBeOnTheScreen();
 
         await pressChoice('radio', /Your version/);
         await pressButton('Save my choices');
