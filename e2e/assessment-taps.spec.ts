@@ -45,7 +45,7 @@ test('a reassessment of the starter set with one change takes at most 14 taps, a
         await openRiskAssessment(page);
         await pressButtons(page, /^My workspace has changed/);
         await confirmDialog(page, 'Assess again');
-        await pressButtons(page, changedQuestion.text);
+        await pressButtons(page, findGreenOption(changedQuestion.options).label);
         await answerQuestions(page, [newOption.label]);
         for (const section of new Set(questions.map(question => question.section))) {
             const sectionQuestions = questions.filter(question => question.section === section);

@@ -82,7 +82,9 @@ test('reassessment and note', async ({ openApp, owner, employee }) => {
     await pressButtons(page, /^My workspace has changed/);
     await confirmDialog(page, 'Assess again');
 
-    await page.getByRole('button', { name: /\? / }).first().click();
+    await page.getByText('Is this still true?').waitFor();
+    await captureScreen(page, 'assessment/section-unchanged');
+    await pressButtons(page, 'A firm surface with room to work');
     await captureScreen(page, 'assessment/section-change');
     await chooseOption(page.getByRole('dialog').getByRole('radio').last());
     await captureScreen(page, 'assessment/section');

@@ -36,6 +36,18 @@ test('saves only the section that was confirmed', async () => {
     expect(screen.getByRole('button', { name: 'Question 3? Yes 3' })).toBeOnTheScreen();
 });
 
+test('heads an earlier answer with its title, and a changed one with its question', async () => {
+    const [greenOption, redOption] = QUESTIONS[0].options;
+    await renderFlow({
+        questions: [createQuestion(1, { options: [{ ...greenOption, riskTitle: 'Title 1' }, redOption] })],
+    });
+
+    await pressButton('Title 1 Yes 1');
+    await chooseOption('No 1');
+
+    expect(screen.getByRole('button', { name: 'Question 1? No 1 Last time: Yes 1' })).toBeOnTheScreen();
+});
+
 test('saves a changed answer without confirming the others', async () => {
     const { api } = await renderFlow();
 

@@ -1,30 +1,14 @@
-import { AnswerRow } from '@entities/assessment/AnswerRow';
 import { QuestionView } from '@entities/assessment/QuestionView';
 import type { Question } from '@nookwell/contract';
 import { useInitialFocus } from '@shared/hooks/use-initial-focus';
 import { getDisplayedOption, type QuestionStep } from '@shared/lib/assessment/question-steps';
-import { Button, Icon, RowGroup, Sheet, Text } from '@shared/ui';
+import { Button, RowGroup, Sheet, Text } from '@shared/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { EarlierAnswerRow } from './EarlierAnswerRow';
 
 const CONTENT_STYLE = { flexGrow: 1 };
-
-function EarlierAnswerRow({ step, onPress }: { step: QuestionStep; onPress: () => void }) {
-    const { t } = useTranslation('assessment');
-    const option = getDisplayedOption(step);
-    const isChanged = option?.id !== step.earlierOption?.id;
-    return (
-        <AnswerRow
-            questionText={step.question.text}
-            answerText={option?.label ?? t(`review.status.${step.changeReason ?? 'skipped'}`)}
-            answerTone={step.changeReason && 'warning'}
-            note={isChanged ? t('earlier.previousAnswer', { label: step.earlierOption?.label }) : undefined}
-            trailing={<Icon name="chevron-right" tone="muted" />}
-            onPress={onPress}
-        />
-    );
-}
 
 interface SectionStepViewProps {
     steps: readonly QuestionStep[];
