@@ -13,6 +13,20 @@ describe('WhoSeesWhat', () => {
         expect(screen.getByText('Administrator 1')).toBeOnTheScreen();
     });
 
+    it.each([/three low days in seven/, /even if you delete your data or account/])(
+        'states %s before any tap',
+        async fact => {
+            await renderScreen(WhoSeesWhatScreen);
+            expect(screen.getByText(fact)).toBeOnTheScreen();
+        }
+    );
+
+    it('expands a topic to its full text', async () => {
+        await renderScreen(WhoSeesWhatScreen);
+        await pressButton(/Your support requests/);
+        expect(screen.getByRole('button', { name: /notes that you don't see/, expanded: true })).toBeOnTheScreen();
+    });
+
     it('can be acknowledged when the administrators fail to load', async () => {
         const { isScreenOpen } = await renderScreen(WhoSeesWhatScreen, { params: { isIntroduction: true } });
         await pressButton('Got it');

@@ -4,7 +4,7 @@ import { SectionHeading } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 
 export function ReaderConversation({ request, dataUpdatedAt }: { request: SupportRequest; dataUpdatedAt: number }) {
-    const { t } = useTranslation('supportQueue');
+    const { t } = useTranslation(['supportQueue', 'privacy']);
     const name = request.person?.displayName;
     const canReply = request.status !== 'closed' && !request.person?.removedAt;
     const audience = t(request.status === 'open' ? 'replies.audienceAndAcknowledgement' : 'replies.audience', { name });
@@ -16,7 +16,12 @@ export function ReaderConversation({ request, dataUpdatedAt }: { request: Suppor
                 request={request}
                 dataUpdatedAt={dataUpdatedAt}
                 canReply={canReply}
-                labels={{ title: t('replies.write', { name }), audience, submit: t('replies.send') }}
+                labels={{
+                    title: t('replies.write', { name }),
+                    audience,
+                    exportHint: t('privacy:replyExportHint'),
+                    submit: t('replies.send'),
+                }}
             />
         </>
     );

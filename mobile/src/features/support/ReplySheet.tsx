@@ -10,6 +10,8 @@ export interface ReplyLabels {
     title: string;
     /** States who will read the reply. */
     audience: string;
+    /** States that the reply can be exported. */
+    exportHint: string;
     submit: string;
 }
 
@@ -20,7 +22,7 @@ interface ReplySheetProps {
 }
 
 export function ReplySheet({ labels, onSend, onClose }: ReplySheetProps) {
-    const { t } = useTranslation(['support', 'privacy']);
+    const { t } = useTranslation('support');
     const { control, formState, handleSubmit } = useSchemaForm(formSchema, { text: '' });
     // A second tap can arrive before the render that removes the sheet.
     const hasSubmitted = useRef(false);
@@ -45,7 +47,7 @@ export function ReplySheet({ labels, onSend, onClose }: ReplySheetProps) {
                 control={control}
                 name="text"
                 label={t('replies.field')}
-                hint={t('privacy:messageExportHint')}
+                hint={labels.exportHint}
                 maxCharacters={TEXT_LIMITS.supportMessage}
                 multiline
                 autoFocus

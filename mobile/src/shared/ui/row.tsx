@@ -27,6 +27,8 @@ interface RowContentProps {
 interface RowProps extends RowContentProps {
     onPress?: () => void;
     hasChevron?: boolean;
+    /** Set on a row that expands in place. */
+    isExpanded?: boolean;
     /** The accessible name. It defaults to the text of the row. */
     label?: string;
     disabled?: boolean;
@@ -62,7 +64,7 @@ export function RowContent({ title, subtitle, value, icon, leading, trailing, ac
     );
 }
 
-export function Row({ onPress, hasChevron = true, label, disabled, ...content }: RowProps) {
+export function Row({ onPress, hasChevron = true, isExpanded, label, disabled, ...content }: RowProps) {
     if (!onPress) {
         return (
             <View className={ROW_CLASS_NAME}>
@@ -70,10 +72,12 @@ export function Row({ onPress, hasChevron = true, label, disabled, ...content }:
             </View>
         );
     }
+    const disclosureIcon = isExpanded ? 'chevron-up' : 'chevron-down';
     return (
         <Pressable
             role="button"
             aria-label={label}
+            aria-expanded={isExpanded}
             disabled={disabled}
             className={mergeClassNames(ROW_CLASS_NAME, 'active:opacity-60', disabled && 'opacity-50')}
             onPress={ignoreSecondTap(() => {
@@ -82,7 +86,7 @@ export function Row({ onPress, hasChevron = true, label, disabled, ...content }:
             })}
         >
             <RowContent {...content} />
-            {hasChevron && <Icon name="chevron-right" tone="muted" />}
+            {hasChevron && <Icon name={isExpanded === undefined ? 'chevron-right' : disclosureIcon} tone="muted" />}
         </Pressable>
     );
 }

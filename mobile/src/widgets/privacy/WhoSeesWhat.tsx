@@ -11,40 +11,35 @@ import {
     Screen,
     SectionHeading,
     SkeletonRows,
+    type IconName,
 } from '@shared/ui';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RetentionRows } from './RetentionRows';
 
-const TOPIC_GROUPS = [
-    {
-        name: 'visible',
-        topics: [
-            ['assessment', 'clipboard'],
-            ['checkIns', 'smile'],
-            ['signals', 'heart'],
-            ['support', 'life-buoy'],
-            ['incidents', 'alert-triangle'],
-            ['training', 'play-circle'],
-            ['daysOff', 'calendar'],
-        ],
-    },
-    {
-        name: 'hidden',
-        topics: [
-            ['colleagues', 'users'],
-            ['drafts', 'edit-3'],
-            ['tracking', 'eye-off'],
-        ],
-    },
-    {
-        name: 'elsewhere',
-        topics: [
-            ['exports', 'share'],
-            ['accessRequest', 'file-text'],
-            ['server', 'server'],
-        ],
-    },
-] as const;
+type DetailedTopic = 'assessment' | 'checkIns' | 'signals' | 'support' | 'incidents' | 'exports' | 'accessRequest';
+type BriefTopic = 'training' | 'daysOff' | 'colleagues' | 'drafts' | 'tracking' | 'server';
+
+/** Shows the summary of `topic`, and its full text once expanded. */
+function DetailedTopicRow({ topic, icon }: { topic: DetailedTopic; icon: IconName }) {
+    const { t } = useTranslation(['privacy', 'signals']);
+    const [isExpanded, setIsExpanded] = useState(false);
+    const text = t(topic === 'signals' ? 'signals:rule' : `topics.${topic}.text`);
+    return (
+        <Row
+            icon={icon}
+            title={t(topic === 'signals' ? 'signals:title' : `topics.${topic}.title`)}
+            subtitle={isExpanded ? text : t(`topics.${topic}.summary`)}
+            isExpanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+        />
+    );
+}
+
+function BriefTopicRow({ topic, icon }: { topic: BriefTopic; icon: IconName }) {
+    const { t } = useTranslation('privacy');
+    return <Row icon={icon} title={t(`topics.${topic}.title`)} subtitle={t(`topics.${topic}.text`)} />;
+}
 
 function AdministratorRows() {
     const { t } = useTranslation('privacy');
@@ -74,7 +69,7 @@ function AdministratorRows() {
 
 /** `isIntroduction` is true when the screen opens automatically after joining an organisation. */
 export function WhoSeesWhat({ isIntroduction = false }: { isIntroduction?: boolean }) {
-    const { t } = useTranslation(['privacy', 'signals']);
+    const { t } = useTranslation('privacy');
     const navigation = useNavigation();
     const { organisation } = useMe();
     return (
@@ -92,18 +87,25 @@ export function WhoSeesWhat({ isIntroduction = false }: { isIntroduction?: boole
             />
             <SectionHeading title={t('whoSeesWhat.administrators')} />
             <AdministratorRows />
-            {TOPIC_GROUPS.map(group => (
-                <RowGroup key={group.name} title={t(`groups.${group.name}`)}>
-                    {group.topics.map(([topic, icon]) => (
-                        <Row
-                            key={topic}
-                            icon={icon}
-                            title={t(topic === 'signals' ? 'signals:title' : `topics.${topic}.title`)}
-                            subtitle={t(topic === 'signals' ? 'signals:rule' : `topics.${topic}.text`)}
-                        />
-                    ))}
-                </RowGroup>
-            ))}
+            <RowGroup title={t('groups.visible')}>
+                <DetailedTopicRow topic="assessment" icon="clipboard" />
+                <DetailedTopicRow topic="checkIns" icon="smile" />
+                <DetailedTopicRow topic="signals" icon="heart" />
+                <DetailedTopicRow topic="support" icon="life-buoy" />
+                <DetailedTopicRow topic="incidents" icon="alert-triangle" />
+                <BriefTopicRow topic="training" icon="play-circle" />
+                <BriefTopicRow topic="daysOff" icon="calendar" />
+            </RowGroup>
+            <RowGroup title={t('groups.hidden')}>
+                <BriefTopicRow topic="colleagues" icon="users" />
+                <BriefTopicRow topic="drafts" icon="edit-3" />
+                <BriefTopicRow topic="tracking" icon="eye-off" />
+            </RowGroup>
+            <RowGroup title={t('groups.elsewhere')}>
+                <DetailedTopicRow topic="exports" icon="share" />
+                <DetailedTopicRow topic="accessRequest" icon="file-text" />
+                <BriefTopicRow topic="server" icon="server" />
+            </RowGroup>
             <SectionHeading title={t('retention.memberHeading')} />
             <RetentionRows />
             <RowGroup title={t('whoSeesWhat.control')} footer={t('whoSeesWhat.controlFooter')}>

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { TrackingCard } from './TrackingCard';
 
 function AuthorConversation({ record, dataUpdatedAt }: { record: SupportRequest; dataUpdatedAt: number }) {
-    const { t } = useTranslation('support');
+    const { t } = useTranslation(['support', 'privacy']);
     const navigation = useNavigation();
     const formatNames = useReaderNames();
     useMarkUpdatesSeen(record);
@@ -25,6 +25,7 @@ function AuthorConversation({ record, dataUpdatedAt }: { record: SupportRequest;
                 labels={{
                     title: t('replies.write'),
                     audience: `${audience}. ${t('replies.delay')}`,
+                    exportHint: t('privacy:messageExportHint'),
                     submit: t('replies.send'),
                 }}
             />
