@@ -41,6 +41,6 @@ test('order conflict', async ({ owner, openApp }) => {
     const ids = items.map(question => question.id).reverse();
     await owner.callApi(apiRoutes.reorderQuestions, { body: { ids, version: orderVersion } });
     await pressExactButton(page, 'Save order');
-    await page.getByText('Someone else changed this too').waitFor();
+    await page.getByText('This was also changed elsewhere').waitFor();
     await captureScreen(page, 'editors/conflict-order');
 });
