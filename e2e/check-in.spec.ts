@@ -82,3 +82,14 @@ test('a day of the calendar is at least 44 × 44 in a window of 320', async ({ o
 
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
 });
+
+test('offers support after a low mood without a scroll, at 320 × 568 with 200% text', async ({ openApp, employee }) => {
+    const page = await openApp(employee, { viewport: SMALL_VIEWPORT });
+    await page.evaluate(() => window.nookwellPreview.setFontScale(2));
+
+    await pressButtons(page, 'Mood: Low');
+    await pressExactButton(page, 'Check in');
+
+    await page.getByText('That sounds like a hard day').waitFor();
+    await expect(page.getByRole('button', { name: 'I need support', exact: true })).toBeInViewport({ ratio: 1 });
+});

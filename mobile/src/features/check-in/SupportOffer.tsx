@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 interface SupportOfferProps {
     title: string;
     message: string;
-    onRequestSupport: () => void;
+    /** Omitted when the screen's footer holds the button. */
+    onRequestSupport?: () => void;
 }
 
 /** The two ways to get help: a request to the administrators, and a call. */
@@ -17,10 +18,10 @@ export function SupportOffer({ title, message, onRequestSupport }: SupportOfferP
                 <Text variant="title" role="heading">
                     {title}
                 </Text>
-                <Text variant="caption" tone="muted" className="pb-2">
+                <Text variant="caption" tone="muted" className={onRequestSupport && 'pb-2'}>
                     {message}
                 </Text>
-                <Button icon="life-buoy" label={t('title')} onPress={onRequestSupport} />
+                {onRequestSupport && <Button icon="life-buoy" label={t('title')} onPress={onRequestSupport} />}
             </Card>
             <CrisisLineList hasTitle={false} isCompact />
         </>

@@ -42,6 +42,7 @@ export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn
     const { t } = useTranslation(['checkIn', 'home', 'support', 'common']);
     const navigation = useNavigation();
     const getErrorMessage = useErrorMessage();
+    const isShortWindow = useIsShortWindow();
     const status = getDeliveryStatus(item);
     const checkIn = item.request.body;
     const isFlagged = isCheckInFlagged(checkIn);
@@ -55,13 +56,19 @@ export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn
         return () => clearTimeout(timeoutId);
     }, [closesItself, navigation]);
 
+    function requestSupport() {
+        navigation.dispatch(StackActions.replace('SupportForm', { message: checkIn.note ?? undefined }));
+    }
+
+    // In a short window the offer can be below the fold, so its button moves to the footer.
+    const pinnedSupportButton = isFlagged && isShortWindow && (
+        <Button icon="life-buoy" label={t('support:title')} onPress={requestSupport} />
+    );
     const supportOffer = isFlagged && (
         <SupportOffer
             title={t('confirmation.supportTitle')}
             message={t('confirmation.supportMessage')}
-            onRequestSupport={() =>
-                navigation.dispatch(StackActions.replace('SupportForm', { message: checkIn.note ?? undefined }))
-            }
+            onRequestSupport={isShortWindow ? undefined : requestSupport}
         />
     );
 
@@ -70,7 +77,16 @@ export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn
             <Screen
                 title={t('title')}
                 leading="close"
-                footer={<Button label={t('home:outbox.edit')} onPress={onEdit} />}
+                footer={
+                    <>
+                        {pinnedSupportButton}
+                        <Button
+                            label={t('home:outbox.edit')}
+                            variant={pinnedSupportButton ? 'secondary' : 'primary'}
+                            onPress={onEdit}
+                        />
+                    </>
+                }
             >
                 <EmptyState
                     illustration="error"
@@ -110,7 +126,12 @@ export function CheckInConfirmation({ item, onEdit }: { item: QueueItem<'checkIn
                       }
                     : undefined
             }
-            footer={<Button label={t('common:actions.done')} variant="secondary" onPress={() => navigation.goBack()} />}
+            footer={
+                <>
+                    {pinnedSupportButton}
+                    <Button label={t('common:actions.done')} variant="secondary" onPress={() => navigation.goBack()} />
+                </>
+            }
         >
             {isFlagged ? (
                 <FlaggedState isSafe={checkIn.workingSafely !== false}>{delivery}</FlaggedState>
