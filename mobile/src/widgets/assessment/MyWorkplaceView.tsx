@@ -60,7 +60,8 @@ export function MyWorkplaceView() {
             </RowGroup>
         </>
     );
-    const footer = isOverview && (
+    // The links follow the risks and precede the green items, of which there can be dozens.
+    const links = isOverview && (
         <>
             <EarlierActions state={query.data} />
             <AssessmentLinks assessment={assessment} isDue={dueReason !== null} />
@@ -88,19 +89,22 @@ export function MyWorkplaceView() {
                 renderItem={item => <WorkplaceRow item={item} rank={items.indexOf(item) + 1} />}
                 getSectionKey={({ colour, status }) => `${colour} ${status}`}
                 renderSectionHeader={({ colour, status }) => (
-                    <View accessible role="heading" className="pt-1">
-                        <RiskColourBadge
-                            colour={colour}
-                            label={
-                                status === 'resolved'
-                                    ? t('home:workplace.resolvedGroup')
-                                    : t(`workplace.group.${colour}`)
-                            }
-                        />
+                    <View className="gap-3 pt-1">
+                        {colour === 'green' && links}
+                        <View accessible role="heading">
+                            <RiskColourBadge
+                                colour={colour}
+                                label={
+                                    status === 'resolved'
+                                        ? t('home:workplace.resolvedGroup')
+                                        : t(`workplace.group.${colour}`)
+                                }
+                            />
+                        </View>
                     </View>
                 )}
                 header={header}
-                footer={footer}
+                footer={filterItems('green').length === 0 && links}
                 empty={empty}
             />
         </Screen>
