@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
+import { useIsLargeText } from '@shared/hooks/theme/use-is-large-text';
 import type { WorkplaceItem } from '@shared/lib/assessment/workplace-items';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
 import { Icon, Row, Text } from '@shared/ui';
@@ -20,6 +21,7 @@ export const WorkplaceRow = memo(function WorkplaceRow({ item, rank }: Workplace
     const navigation = useNavigation();
     const { id, title, colour, status } = item;
     const sectionName = useSectionName()(item.section);
+    const isLargeText = useIsLargeText();
     if (status === null) return <Row title={title} subtitle={sectionName} />;
 
     const isResolved = status === 'resolved';
@@ -35,7 +37,8 @@ export const WorkplaceRow = memo(function WorkplaceRow({ item, rank }: Workplace
             leading={
                 <View
                     className={mergeClassNames(
-                        'min-h-8 min-w-8 items-center justify-center rounded-full px-2',
+                        'items-center justify-center rounded-full px-1',
+                        isLargeText ? 'min-h-11 min-w-11' : 'min-h-8 min-w-8',
                         className
                     )}
                 >

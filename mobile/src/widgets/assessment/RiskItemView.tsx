@@ -7,9 +7,10 @@ import { RiskRating } from '@entities/risk/RiskRating';
 import { TrainingRow } from '@entities/training/TrainingRow';
 import { CompleteActionButton } from '@features/risk/CompleteActionButton';
 import { RiskButtons } from '@features/risk/RiskButtons';
-import type { RecordedAnswer } from '@nookwell/contract';
+import { findDrawingName, type RecordedAnswer } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useLatestAssessment } from '@shared/hooks/assessment/use-assessment-state';
+import { useQuestions } from '@shared/hooks/assessment/use-questions';
 import { useSectionName } from '@shared/hooks/assessment/use-section-name';
 import { useLinkedTraining } from '@shared/hooks/training/use-training';
 import type { LocalRiskItem } from '@shared/lib/assessment/apply-pending-changes';
@@ -22,14 +23,15 @@ function RiskItemBody({ riskItem, answer }: { riskItem: LocalRiskItem; answer: R
     const navigation = useNavigation();
     const trainingItems = useLinkedTraining(riskItem.trainingIds);
     const { section, title, advice, status, action } = riskItem;
+    const question = useQuestions().data?.find(({ id }) => id === riskItem.questionId);
 
     return (
         <>
-            <Illustration name={getSectionIllustration(section)} height={130} />
+            <Illustration name={findDrawingName(question?.drawing) ?? getSectionIllustration(section)} height={130} />
             <RiskRating riskItem={riskItem} />
             <Text variant="subheading">{title}</Text>
             <ReopeningNotice riskItem={riskItem} />
-            {advice !== '' && <Text tone="muted">{advice}</Text>}
+            {advice !== '' && <Text>{advice}</Text>}
             {status === 'resolved' || riskItem.isUpdateQueued ? (
                 <Card>
                     <ResolutionNote riskItem={riskItem} />

@@ -1,8 +1,9 @@
 import type { DiagramName } from '@nookwell/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { TYPE_SCALE } from '@shared/constants/type-scale';
 import { useTheme } from '@shared/hooks/theme/use-theme';
 
 import { Text } from '../text';
@@ -26,6 +27,8 @@ export const DiagramPicture = memo(function DiagramPicture({ name }: { name: Dia
 export function Diagram({ name, caption }: { name: DiagramName; caption?: string }) {
     const { t } = useTranslation('drawings');
     const labels = t(`diagrams.${name}.labels`, { returnObjects: true });
+    const { fontScale } = useWindowDimensions();
+    const markerSize = TYPE_SCALE.caption.lineHeight * Math.min(fontScale, TYPE_SCALE.caption.maxScale);
     return (
         <View className="my-1 gap-3 rounded-card border border-muted px-3 pb-4 pt-3">
             <View accessible role="img" aria-label={t(`diagrams.${name}.description`)}>
@@ -35,7 +38,7 @@ export function Diagram({ name, caption }: { name: DiagramName; caption?: string
                 {caption ? <Text variant="label">{caption}</Text> : null}
                 {Object.entries(labels).map(([letter, label]) => (
                     <View key={letter} accessible className="flex-row items-start gap-2.5">
-                        <View className="min-w-5 rounded-full bg-accent px-1">
+                        <View className="rounded-full bg-accent" style={{ minWidth: markerSize }}>
                             <Text variant="caption" tone="inverse" className="text-center font-bold">
                                 {letter}
                             </Text>

@@ -1,6 +1,5 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { FloorPlant } from '../drawing-parts';
 import type { SceneProps } from '../drawing-props';
 import { FrontFigure, UpperBodyFigure } from '../figure/front-figure';
 import { interpolateNumber, movePoint } from '../figure/geometry';
@@ -12,18 +11,19 @@ import { Placement } from '../parts/placement';
 import { DiningChair, OfficeChair } from '../parts/workstation';
 
 export function ShoulderRollScene({ phase, colours }: SceneProps) {
-    const [shoulderOffsetX, shoulderOffsetY] = movePoint([0, 0], 3, 90 - phase * 360);
+    const [shoulderOffsetX, shoulderOffsetY] = movePoint([0, 0], 4, 90 - phase * 360);
     const pose = { ...SEATED_POSE, leanAngle: 2, hipX: 112, wristX: 133, shoulderOffsetX, shoulderOffsetY };
     const [shoulderX, shoulderY] = getJoints(pose).shoulder;
     return (
         <>
-            <G transform="translate(34 0)">
-                <DiningChair colours={colours} />
+            <Placement x={-62} y={-34} scale={2}>
                 <SideFigure pose={pose} colours={colours} />
                 <Focus x={shoulderX} y={shoulderY} radius={7} colours={colours} />
-                <Path d="M84 56a13 13 0 1 0-13 8M65 58l6 6-7 4" stroke={colours.accent} />
-            </G>
-            <FloorPlant x={242} y={162} colours={colours} />
+            </Placement>
+            {/* Crops the figure at the floor line */}
+            <Rect x={0} y={162} width={300} height={12} fill={colours.background} stroke="none" />
+            <Path d="M18 162h264" />
+            <Path d="M120 88a24 24 0 1 0-24 24M89 105l8 7-8 7" stroke={colours.accent} />
         </>
     );
 }
