@@ -1,4 +1,4 @@
-import { CopyableEmail } from '@entities/people/CopyableEmail';
+import { PersonIdentity } from '@entities/people/PersonIdentity';
 import { ReviewedCheckInRow } from '@entities/reports/ReviewedCheckInRow';
 import { ReasonRow } from '@entities/signals/ReasonRow';
 import { RecentMoods } from '@entities/signals/RecentMoods';
@@ -8,7 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCheckInDates } from '@shared/hooks/check-in/use-check-in-dates';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
 import { useSignalEntry } from '@shared/hooks/signals/use-signals';
-import { Avatar, Banner, Button, Hint, QueryView, Row, RowGroup, Screen, SectionHeading, Text } from '@shared/ui';
+import { Banner, Button, Hint, QueryView, Row, RowGroup, Screen, SectionHeading, Text } from '@shared/ui';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,15 +41,7 @@ function EntryBody({ entry: { person, reasons, moods, checkIns, contacts } }: { 
     const navigation = useNavigation();
     return (
         <>
-            <View className="items-center gap-3 pt-1">
-                <Avatar name={person.displayName} size={64} />
-                <View className="self-stretch">
-                    <Text variant="subheading" className="text-center">
-                        {person.displayName}
-                    </Text>
-                    <CopyableEmail email={person.email} />
-                </View>
-            </View>
+            <PersonIdentity person={person} avatarSize={64} />
             {reasons.length > 0 ? (
                 <RowGroup title={t('entry.reasons')} footer={t('entry.advice')}>
                     {reasons.map((reason, index) => (
