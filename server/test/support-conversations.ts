@@ -28,5 +28,3 @@ export async function createComplaint(server, fields = {}) {
     await server.waitForJobs();
     return { ...organisation, reader, author, request };
 }
-
-export const getSubjects = (server, member) => server.mailer.getMailsTo(member.email).map(mail => mail.subject);

@@ -2,13 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { apiRoutes } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
 import { findTablesContaining } from '../../../test/find-tables.ts';
-import {
-    createComplaint,
-    getRequest,
-    getRequestStatus,
-    getSubjects,
-    sendReply,
-} from '../../../test/support-conversations.ts';
+import { getSubjects } from '../../../test/mail-subjects.ts';
+import { createComplaint, getRequest, getRequestStatus, sendReply } from '../../../test/support-conversations.ts';
 import { startTestServer } from '../../../test/test-server.ts';
 import { waitUntil } from '../../../test/wait-until.ts';
 import { createSupportRequest, removePerson, updateSupportRequest } from '../../../test/wellbeing-requests.ts';

@@ -1,6 +1,7 @@
 import { apiRoutes } from '@nookwell/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createAnswer, createOrganisationWithRisk, submitAnswers } from '../../../../test/assessment-fixtures.ts';
+import { getSubjects } from '../../../../test/mail-subjects.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import { waitUntil } from '../../../../test/wait-until.ts';
 import { enqueueReminders } from './jobs.ts';
@@ -14,10 +15,6 @@ async function runRemindersAt(time, replicas = [server]) {
     server.clock.setTime(time);
     await Promise.all(replicas.map(replica => enqueueReminders(replica.dependencies)));
     await server.waitForJobs();
-}
-
-function getSubjects({ email }) {
-    return server.mailer.getMailsTo(email).map(mail => mail.subject);
 }
 
 describe('reminders for an assessment that expires on 13 January 2028 at 10:00', () => {
@@ -36,7 +33,7 @@ describe('reminders for an assessment that expires on 13 January 2028 at 10:00',
 
         await runRemindersAt(time);
 
-        expect(getSubjects(employee)).toEqual(expectedSubjects);
+        expect(getSubjects(server, employee)).toEqual(expectedSubjects);
     });
 
     it('sends each reminder once when two replicas run repeatedly', async () => {
@@ -46,7 +43,7 @@ describe('reminders for an assessment that expires on 13 January 2028 at 10:00',
         for (const date of ['2028-01-01', '2028-01-02', '2028-01-14', '2028-02-14'])
             await runRemindersAt(date, replicas);
 
-        expect(getSubjects(employee)).toEqual([EXPIRING_SUBJECT, OVERDUE_SUBJECT]);
+        expect(getSubjects(server, employee)).toEqual([EXPIRING_SUBJECT, OVERDUE_SUBJECT]);
     });
 
     it.each([
@@ -70,7 +67,7 @@ describe('reminders for an assessment that expires on 13 January 2028 at 10:00',
 
         await runRemindersAt('2028-01-14');
 
-        expect(getSubjects(employee)).toEqual([]);
+        expect(getSubjects(server, employee)).toEqual([]);
     });
 
     it('sends nothing to a removed person', async () => {
@@ -79,7 +76,7 @@ describe('reminders for an assessment that expires on 13 January 2028 at 10:00',
 
         await runRemindersAt('2028-01-14');
 
-        expect(getSubjects(employee)).toEqual([]);
+        expect(getSubjects(server, employee)).toEqual([]);
     });
 
     it('sends nothing while every question is retired', async () => {
@@ -88,7 +85,7 @@ describe('reminders for an assessment that expires on 13 January 2028 at 10:00',
 
         await runRemindersAt('2028-01-14');
 
-        expect(getSubjects(employee)).toEqual([]);
+        expect(getSubjects(server, employee)).toEqual([]);
     });
 
     it('sends only the overdue reminder when the validity is shorter than the notice', async () => {
@@ -99,7 +96,7 @@ describe('reminders for an assessment that expires on 13 January 2028 at 10:00',
 
         for (const date of ['2027-01-14', '2027-01-21']) await runRemindersAt(date);
 
-        expect(getSubjects(employee)).toEqual([OVERDUE_SUBJECT]);
+        expect(getSubjects(server, employee)).toEqual([OVERDUE_SUBJECT]);
     });
 
     it('retries after an SMTP failure', async () => {
@@ -112,7 +109,7 @@ describe('reminders for an assessment that expires on 13 January 2028 at 10:00',
 
         await runRemindersAt('2028-01-14');
 
-        await waitUntil(() => getSubjects(employee).length > 0);
-        expect(getSubjects(employee)).toEqual([OVERDUE_SUBJECT]);
+        await waitUntil(() => getSubjects(server, employee).length > 0);
+        expect(getSubjects(server, employee)).toEqual([OVERDUE_SUBJECT]);
     });
 });

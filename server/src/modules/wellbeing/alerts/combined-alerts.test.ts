@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { apiRoutes } from '@nookwell/contract';
 import { sql } from 'kysely';
 import { afterEach, expect, it } from 'vitest';
+import { getSubjects } from '../../../../test/mail-subjects.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import { createSupportRequest, updateSupportRequest } from '../../../../test/wellbeing-requests.ts';
 import { sendDueReminders } from './reminders.ts';
@@ -32,16 +33,14 @@ async function sendDelayedMails() {
     await server.waitForJobs();
 }
 
-const getSubjects = ({ email }) => server.mailer.getMailsTo(email).map(mail => mail.subject);
-
 it('alerts five requests singly, the sixth at once, and all later ones with one delayed mail', async () => {
     const { owner } = await createOrganisationWithRequests(30);
-    const immediateSubjects = getSubjects(owner);
+    const immediateSubjects = getSubjects(server, owner);
 
     await sendDelayedMails();
 
     expect(immediateSubjects.toSorted()).toEqual([COMBINED_SUBJECT, ...Array(5).fill(SINGLE_SUBJECT)]);
-    expect(getSubjects(owner).slice(6)).toEqual([COMBINED_SUBJECT]);
+    expect(getSubjects(server, owner).slice(6)).toEqual([COMBINED_SUBJECT]);
 });
 
 it('combines the push alerts too', async () => {
@@ -57,7 +56,7 @@ it('alerts an excess request of the next quarter of an hour at once', async () =
     await createSupportRequest(author, { urgency: 'urgent' });
     await server.waitForJobs();
 
-    expect(getSubjects(owner).filter(subject => subject === COMBINED_SUBJECT)).toHaveLength(2);
+    expect(getSubjects(server, owner).filter(subject => subject === COMBINED_SUBJECT)).toHaveLength(2);
 });
 
 it('links the delayed mail to a request that is still open', async () => {
@@ -75,7 +74,7 @@ it('sends no delayed mail once the excess requests are closed', async () => {
 
     await sendDelayedMails();
 
-    expect(getSubjects(owner)).toHaveLength(6);
+    expect(getSubjects(server, owner)).toHaveLength(6);
 });
 
 it("sends one reminder for 3,000 open requests, and another organisation's in the same run", async () => {
@@ -91,6 +90,6 @@ it("sends one reminder for 3,000 open requests, and another organisation's in th
     await sendDueReminders(server.dependencies);
     await server.waitForJobs();
 
-    expect(getSubjects(frequent.owner).slice(1)).toEqual(['Reminder: urgent support requests are waiting']);
-    expect(getSubjects(other.owner).slice(1)).toEqual(['Reminder: an urgent support request is waiting']);
+    expect(getSubjects(server, frequent.owner).slice(1)).toEqual(['Reminder: urgent support requests are waiting']);
+    expect(getSubjects(server, other.owner).slice(1)).toEqual(['Reminder: an urgent support request is waiting']);
 });

@@ -4,13 +4,8 @@ import { expect, it } from 'vitest';
 import { AUTHORISATION_MATRIX } from '../../../../test/authorisation-matrix.ts';
 import { createIncident } from '../../../../test/incident-requests.ts';
 import { createPersonalRecords } from '../../../../test/personal-records.ts';
-import {
-    chooseReaders,
-    createComplaint,
-    getRequest,
-    getSubjects,
-    sendReply,
-} from '../../../../test/support-conversations.ts';
+import { getSubjects } from '../../../../test/mail-subjects.ts';
+import { chooseReaders, createComplaint, getRequest, sendReply } from '../../../../test/support-conversations.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import { createSupportRequest, removePerson, updateSupportRequest } from '../../../../test/wellbeing-requests.ts';
 import { sendDueReminders } from '../alerts/reminders.ts';

@@ -1,11 +1,11 @@
 import { apiRoutes } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
+import { getSubjects } from '../../../../test/mail-subjects.ts';
 import {
     chooseReaders,
     createComplaint,
     getRequest,
     getRequestStatus,
-    getSubjects,
 } from '../../../../test/support-conversations.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import {

@@ -1,6 +1,7 @@
 import { apiRoutes, COUNT_LIMITS } from '@nookwell/contract';
 import { describe, expect, it } from 'vitest';
-import { createComplaint, getRequest, getSubjects, sendReply } from '../../../../test/support-conversations.ts';
+import { getSubjects } from '../../../../test/mail-subjects.ts';
+import { createComplaint, getRequest, sendReply } from '../../../../test/support-conversations.ts';
 import { startTestServer } from '../../../../test/test-server.ts';
 import { createSupportBody, removePerson, updateSupportRequest } from '../../../../test/wellbeing-requests.ts';
 

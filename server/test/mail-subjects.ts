@@ -1,0 +1,1 @@
+export const getSubjects = (server, { email }) => server.mailer.getMailsTo(email).map(mail => mail.subject);
