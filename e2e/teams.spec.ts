@@ -88,7 +88,7 @@ test("does not overwrite another administrator's change of a person's team", asy
 
     await page.getByRole('radio', { name: 'No team' }).click();
 
-    await expect(page.getByRole('alert')).toContainText('Someone else has just changed this');
+    await expect(page.getByRole('alert')).toContainText('This has just been changed');
     await expect(page.getByRole('radio', { name: 'Finance' })).toBeChecked();
 });
 

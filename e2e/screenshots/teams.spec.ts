@@ -1,5 +1,5 @@
 import { apiRoutes } from '@nookwell/contract';
-import { openManageEntry, openPerson } from '../support/administration.ts';
+import { openManageEntry, openPerson, selectTeam } from '../support/administration.ts';
 import { captureQueryStates } from '../support/capture-query-states.ts';
 import { captureScreen } from '../support/capture-screen.ts';
 import { confirmDialog, getTextbox, openTab, pressButtons, pressExactButton } from '../support/controls.ts';
@@ -96,4 +96,18 @@ test('team filter', async ({ openApp, owner, employee, createEmail }) => {
     await openTab(page, 'People');
     await pressButtons(page, 'All teams');
     await captureScreen(page, 'teams/filter');
+});
+
+test('filtered team deleted by another administrator', async ({ openApp, owner, employee, createEmail }) => {
+    await createTeams(owner, employee, createEmail);
+    const { items: teams } = await owner.callApi(apiRoutes.listTeams);
+    const page = await openApp(owner);
+    await selectTeam(page, 'Sales');
+    await page.getByText('Rollout · Sales').waitFor();
+    await owner.callApi(apiRoutes.deleteTeam, { params: teams.find(({ name }) => name === 'Sales') });
+
+    await pressButtons(page, /^Not joined/);
+
+    await page.getByText('Showing all teams').waitFor();
+    await captureScreen(page, 'teams/filter-deleted');
 });

@@ -51,7 +51,7 @@ export function RemindAllCard({ filter, search, teamId }: RemindAllCardProps) {
             const { recipientCount: count } = await mutation.mutateAsync(audience);
             showToast(count > 0 ? t(`${action}.success`, { count }) : t('reach.noneSent'));
         } catch (error) {
-            // With nobody left to reach, only the response was lost.
+            // With nobody left to reach, only the response was lost, or the team chip reports a deleted team.
             const { data: reach } = await query.refetch();
             if (reach?.recipientCount !== 0) showToast(getErrorMessage(error), 'danger');
         }

@@ -1,9 +1,24 @@
 import { TeamChoices } from '@entities/teams/TeamChoices';
 import { setTeamFilter, useTeamFilter, useTeams } from '@shared/hooks/teams/use-teams';
 import { mergeClassNames } from '@shared/lib/merge-class-names';
-import { Icon, Sheet, SpringPressable, Text } from '@shared/ui';
-import { useState } from 'react';
+import { Icon, Sheet, showToast, SpringPressable, Text } from '@shared/ui';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+/** Says why the screen shows all teams once the filtered team no longer exists. */
+function useDeletedTeamToast(): void {
+    const { t } = useTranslation('teams');
+    const { data: teams } = useTeams();
+    const team = useTeamFilter();
+    const previousTeamRef = useRef(team);
+    useEffect(() => {
+        const previousTeam = previousTeamRef.current;
+        previousTeamRef.current = team;
+        if (previousTeam && teams?.every(({ id }) => id !== previousTeam.id)) {
+            showToast(t('filter.gone', { name: previousTeam.name }), 'danger');
+        }
+    }, [t, team, teams]);
+}
 
 /** Shows and changes the team filter of all administrator screens. Renders nothing in an organisation without teams. */
 export function TeamFilterChip() {
@@ -11,6 +26,7 @@ export function TeamFilterChip() {
     const { data: teams = [], refetch } = useTeams();
     const team = useTeamFilter();
     const [isOpen, setIsOpen] = useState(false);
+    useDeletedTeamToast();
     if (teams.length === 0) return null;
 
     const tone = team ? 'inverse' : 'default';

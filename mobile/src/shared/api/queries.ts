@@ -1,4 +1,4 @@
-import type { Page, RouteDefinition, RouteResponse } from '@nookwell/contract';
+import { apiRoutes, type Page, type RouteDefinition, type RouteResponse } from '@nookwell/contract';
 import {
     infiniteQueryOptions,
     QueryCache,
@@ -19,6 +19,14 @@ export const queryClient = new QueryClient({
         // A failed refetch keeps its data, which would leave a deleted record readable.
         onError(error, query) {
             if (hasErrorCode(error, 'not_found')) query.setState({ data: undefined });
+        },
+        // A team that was merged or deleted elsewhere matches nobody, which would read as nothing being outstanding.
+        onSuccess(_data, { queryKey }) {
+            if (!(queryKey as Partial<ApiQueryKey>)[2]?.query?.teamId) return;
+            void queryClient.refetchQueries(
+                { queryKey: [apiRoutes.listTeams.path, 'single'] },
+                { cancelRefetch: false }
+            );
         },
     }),
     defaultOptions: {

@@ -73,6 +73,7 @@ export function Dashboard() {
                         apiRoutes.listSupportRequests,
                         apiRoutes.listSignals,
                         apiRoutes.getFunnel,
+                        apiRoutes.listTeams,
                         apiRoutes.countIncidents,
                         apiRoutes.getFollowUpCounts
                     ),

@@ -65,6 +65,16 @@ describe('POST /reminders', () => {
         expect(countReminders(...matches, ...otherNames, ...otherTeams)).toEqual([1, 1, 0, 0, 0, 0]);
     });
 
+    it('returns 404 for a team that has been deleted', async () => {
+        const { owner, createTeam } = await createRollout(server);
+        const { id: teamId } = await createTeam('Sales');
+        await owner.callApi(apiRoutes.deleteTeam, { params: { id: teamId } });
+
+        const response = await owner.requestRoute(apiRoutes.sendReminders, { body: { filter: 'outstanding', teamId } });
+
+        expect(response.status).toBe(404);
+    });
+
     it('acts on the people without a team', async () => {
         const { createInvite, addEmployee, createTeam, sendReminders } = await createRollout(server);
         const { id: teamId } = await createTeam('Sales');

@@ -1,4 +1,4 @@
-import type { PersonReminder, ReminderAudience } from '@nookwell/contract';
+import { NO_TEAM_ID, type PersonReminder, type ReminderAudience } from '@nookwell/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { ServerDependencies } from '../../../dependencies.ts';
@@ -8,6 +8,7 @@ import { clearExpiredReturningUsers } from '../../accounts/invites/service.ts';
 import { getFilterCondition } from '../../accounts/members/directory.ts';
 import { createUserNotFoundError } from '../../accounts/members/queries.ts';
 import { lockOrganisation } from '../../accounts/organisations/lock-organisation.ts';
+import { getTeam } from '../../accounts/teams/queries.ts';
 import { recordAuditEvent } from '../../audit/audit-log/record-audit-event.ts';
 import { selectAudience } from './audience.ts';
 import { enqueueInviteReminders, enqueueMemberReminders } from './enqueue-reminders.ts';
@@ -18,7 +19,7 @@ function auditReminders(transaction: Database, caller: MemberCaller, count: numb
     return recordAuditEvent(transaction, { caller, type: 'reminders_sent', detail: String(count), createdAt });
 }
 
-/** Returns the number of recipients, which is 0 for a repeated request. */
+/** Returns the number of recipients, which is 0 for a repeated request. Throws `not_found` for a deleted team. */
 export function sendReminders(
     { database, clock }: ServerDependencies,
     caller: MemberCaller & InviteSender,
@@ -26,6 +27,8 @@ export function sendReminders(
 ): Promise<number> {
     return database.transaction().execute(async transaction => {
         await lockOrganisation(transaction, caller, 'admin', 'workstation');
+        const { teamId } = audience;
+        if (teamId && teamId !== NO_TEAM_ID) await getTeam(transaction, caller.orgId, teamId);
         const now = clock.now();
         const recipients = await selectAudience(transaction, caller, audience, now)
             .select(['id', 'isInvite'])
