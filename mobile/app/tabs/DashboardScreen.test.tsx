@@ -1,3 +1,5 @@
+import { apiRoutes } from '@nookwell/contract';
+import { invalidateRoutes } from '@shared/api/queries';
 import { setTeamFilter } from '@shared/hooks/teams/use-teams';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
@@ -85,6 +87,23 @@ test.each([
     expect(navigatedRoutes).toEqual([expectedRoute]);
 });
 
+test('opens the people who have not joined from a tile under the figures', async () => {
+    const getFunnel = {
+        invited: 790,
+        joined: 37,
+        assessed: 31,
+        signed_off: 0,
+        outstanding: 759,
+        not_joined: 753,
+        not_assessed: 6,
+    };
+    const { navigatedRoutes } = await renderDashboard({ getFunnel });
+
+    await pressButton('Not joined 753');
+
+    expect(navigatedRoutes).toEqual([{ name: 'Funnel', params: { filter: 'not_joined' } }]);
+});
+
 test('shows no tile for a list with nothing waiting', async () => {
     await renderDashboard({ getDashboard: createDashboard({ overdueActionCount: 0 }) });
 
@@ -116,6 +135,18 @@ describe('the team filter', () => {
         await flushPendingUpdates();
 
         expect(api.getRequests(routeName).at(-1).query.teamId).toBe(expectedTeamId);
+    });
+
+    test('returns to all teams, and says why, once the team has been deleted elsewhere', async () => {
+        const { api } = await renderDashboard({ listTeams: createPage([team]) });
+        await flushPendingUpdates();
+        api.setResponses({ listTeams: createPage([]) });
+
+        await act(() => invalidateRoutes(apiRoutes.getDashboard));
+        await flushPendingUpdates();
+
+        expect(api.getRequests('getDashboard').at(-1).query.teamId).toBeUndefined();
+        expect(screen.getByText('Sales has been merged or deleted. Showing all teams.')).toBeOnTheScreen();
     });
 });
 

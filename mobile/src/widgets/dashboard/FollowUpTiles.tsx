@@ -2,7 +2,9 @@ import { useHasNarrowTiles } from '@entities/dashboard/use-has-narrow-tiles';
 import type { Dashboard } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useFollowUpCounts } from '@shared/hooks/compliance/use-risk-records';
+import { useFunnel } from '@shared/hooks/funnel/use-funnel';
 import { useFormatters } from '@shared/hooks/locale/use-formatters';
+import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import { Banner, Card, Text } from '@shared/ui';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,12 +36,19 @@ function FollowUpTile({ title, count, tone, onPress }: FollowUp) {
     );
 }
 
-/** One tile per list that is waiting for an administrator. Manage opens the empty lists too. */
+/** One tile per list that is waiting for an administrator. */
 export function FollowUpTiles({ dashboard }: { dashboard: Dashboard }) {
-    const { t } = useTranslation(['dashboard', 'compliance']);
+    const { t } = useTranslation(['dashboard', 'compliance', 'reminders']);
     const navigation = useNavigation();
     const { data: counts, isError, refetch } = useFollowUpCounts();
+    const { data: funnel } = useFunnel(useTeamFilter()?.id);
     const followUps: FollowUp[] = [
+        // First, because the shares directly above leave these people out.
+        {
+            title: t('reminders:filter.not_joined'),
+            count: funnel?.not_joined ?? 0,
+            onPress: () => navigation.navigate('Funnel', { filter: 'not_joined' }),
+        },
         {
             title: t('followUp.overdueActions'),
             count: dashboard.overdueActionCount,

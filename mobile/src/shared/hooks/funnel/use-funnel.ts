@@ -1,6 +1,7 @@
 import { apiRoutes, type FunnelFilter, type TeamFunnel } from '@nookwell/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { createApiListQuery, createApiQuery, selectItems } from '@shared/api/queries';
+import { useHasScope } from '@shared/hooks/session';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -8,10 +9,12 @@ const PENDING_POLL_INTERVAL_MS = 5000;
 
 // Other people's actions change these figures, so each query is refetched whenever its screen gains focus.
 
+/** Has no data outside the `workstation` scope. */
 export function useFunnel(teamId: string | undefined) {
+    const hasScope = useHasScope('workstation');
     return useQuery({
         ...createApiQuery(apiRoutes.getFunnel, { query: { teamId } }),
-        enabled: useIsFocused(),
+        enabled: useIsFocused() && hasScope,
         refetchInterval: REFRESH_INTERVAL_MS,
         staleTime: 0,
     });
