@@ -104,7 +104,8 @@ test('empty lists', async ({ openApp, owner, employee }) => {
     await openManageEntry(page, 'Fixes to check');
     await page.getByText('Nothing to check').waitFor();
     await captureScreen(page, 'risks/unchecked-empty');
-    await pressButtons(page, /^Back$/, /^New requests for help/);
+    await pressButtons(page, /^Back$/, /^Actions/);
+    await page.getByRole('radio', { name: 'New' }).click();
     await page.getByText('No new requests').waitFor();
     await captureScreen(page, 'risks/new-requests-empty');
 });

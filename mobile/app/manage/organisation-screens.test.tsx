@@ -27,6 +27,14 @@ describe('ManageScreen', () => {
         expect(navigatedRoutes).toEqual([{ name: 'InfoPages' }]);
     });
 
+    test('shows the counts that are not 0', async () => {
+        const getFollowUpCounts = { newRequestCount: 2, overdueActionCount: 6, uncheckedRiskCount: 0 };
+        await renderScreen(ManageScreen, { role: 'admin', responses: { getFollowUpCounts } });
+
+        expect(screen.getByRole('button', { name: /Actions.*2 new · 6 overdue/ })).toBeOnTheScreen();
+        expect(screen.queryByText('0 waiting')).toBeNull();
+    });
+
     test('hides the information pages from an administrator', async () => {
         await renderManageScreen('admin', ManageScreen);
 
