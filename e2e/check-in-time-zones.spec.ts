@@ -33,7 +33,7 @@ test("shows the organisation's day in the review in Sydney", async ({ openApp, o
 
     await pressButtons(page, 'Checked in today', 'Show names');
 
-    await expect(page.getByText('Sunday, 11 January')).toBeVisible();
+    await expect(page.getByLabel('Day', { exact: true })).toHaveValue('2026-01-11');
     await expect(page.getByText('Good · 22:30 (London time)')).toBeVisible();
 });
 

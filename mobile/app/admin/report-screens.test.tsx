@@ -7,7 +7,7 @@ import {
     getMinutesAgo,
 } from '../../test/administration-fixtures';
 import { createPage } from '../../test/fake-api';
-import { createTestId } from '../../test/fake-session';
+import { createMembership, createTestId } from '../../test/fake-session';
 import { renderScreen } from '../../test/render-screen';
 import { fillField, pressButton, pressChoice } from '../../test/user-actions';
 import { AuditLogScreen } from './AuditLogScreen';
@@ -73,6 +73,22 @@ describe('check-in review', () => {
         await pressButton('Previous day');
 
         expect(api.getRequests('listDayCheckIns')).toHaveLength(1);
+    });
+
+    test.each([
+        [false, 1],
+        [true, 0],
+    ])('with the prompt enabled %s, an empty day has %i offers to set it', async (enabled, expectedCount) => {
+        await renderScreen(CheckInReviewScreen, {
+            role: 'admin',
+            organisation: { checkInSchedule: { ...createMembership().organisation.checkInSchedule, enabled } },
+            responses: {
+                getCheckInDay: { ...responses.getCheckInDay, otherMoods: [] },
+                listDayCheckIns: createPage([]),
+            },
+        });
+
+        expect(screen.queryAllByRole('button', { name: 'Set the daily prompt' })).toHaveLength(expectedCount);
     });
 
     test('loads the previous day', async () => {

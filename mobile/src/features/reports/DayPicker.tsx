@@ -15,28 +15,28 @@ export function DayPicker({ value, maximum, onChange }: DayPickerProps) {
     const { t } = useTranslation('reports');
     const { DateTimeInput } = useDeviceServices();
     return (
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-            <DateTimeInput
-                mode="date"
-                label={t('checkIns.day')}
-                value={value}
-                onChange={date => onChange(date < maximum ? date : maximum)}
+        <View className="flex-row items-center justify-center gap-1.5">
+            <IconButton
+                isRepeatable
+                icon="arrow-left"
+                label={t('checkIns.previousDay')}
+                onPress={() => onChange(addCalendarDays(value, -1))}
             />
-            <View className="flex-row gap-2">
-                <IconButton
-                    isRepeatable
-                    icon="arrow-left"
-                    label={t('checkIns.previousDay')}
-                    onPress={() => onChange(addCalendarDays(value, -1))}
-                />
-                <IconButton
-                    isRepeatable
-                    icon="arrow-right"
-                    label={t('checkIns.nextDay')}
-                    disabled={value >= maximum}
-                    onPress={() => onChange(addCalendarDays(value, 1))}
+            <View className="shrink">
+                <DateTimeInput
+                    mode="date"
+                    label={t('checkIns.day')}
+                    value={value}
+                    onChange={date => onChange(date < maximum ? date : maximum)}
                 />
             </View>
+            <IconButton
+                isRepeatable
+                icon="arrow-right"
+                label={t('checkIns.nextDay')}
+                disabled={value >= maximum}
+                onPress={() => onChange(addCalendarDays(value, 1))}
+            />
         </View>
     );
 }

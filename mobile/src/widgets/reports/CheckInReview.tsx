@@ -13,20 +13,10 @@ import { useCheckInDay, useDayAbsences, useDayCheckIns } from '@shared/hooks/rep
 import { useHasScope, useMe } from '@shared/hooks/session';
 import { useTeamFilter } from '@shared/hooks/teams/use-teams';
 import { useCurrentTime } from '@shared/hooks/use-current-time';
-import {
-    Button,
-    EmptyState,
-    ErrorNotice,
-    Hint,
-    QueryList,
-    Row,
-    Screen,
-    SectionHeading,
-    SegmentedControl,
-} from '@shared/ui';
+import { Button, Chips, EmptyState, ErrorNotice, Hint, QueryList, Row, Screen, SectionHeading } from '@shared/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DaySummary } from './DaySummary';
+import { DayNotes, DayRate } from './DaySummary';
 import { MoodDistribution } from './MoodDistribution';
 
 const TABS = ['present', 'absent'] as const;
@@ -44,6 +34,7 @@ function DayList({ date, tab, header }: DayListProps) {
     const { t } = useTranslation(['reports', 'checkIn']);
     const navigation = useNavigation();
     const canEditSchedule = useHasScope('all');
+    const hasSchedule = useMe().organisation.checkInSchedule.enabled;
     // Naming everyone is logged in their access history, so it is asked for per day and team.
     const listKey = `${date} ${useTeamFilter()?.id}`;
     const [namedList, setNamedList] = useState<string | null>(null);
@@ -60,6 +51,7 @@ function DayList({ date, tab, header }: DayListProps) {
             <QueryList
                 query={{ ...absencesQuery, refetch }}
                 header={header}
+                footer={<DayNotes date={date} />}
                 renderItem={({ id, displayName }) => (
                     <Row
                         title={displayName}
@@ -83,8 +75,12 @@ function DayList({ date, tab, header }: DayListProps) {
     const areMoodsWithheld = !isEveryoneNamed && dayQuery.data?.areMoodsWithheld;
     const showNames = () => setNamedList(listKey);
     const unflaggedHeading = t(isEveryoneNamed ? 'checkIn:review.otherHeading' : 'checkIn:review.notesHeading');
+    const flaggedCount = dayQuery.data?.flaggedCount;
+    const flaggedHeading = flaggedCount
+        ? t('checkIns.flaggedCount', { count: flaggedCount })
+        : t('checkIn:review.flaggedHeading');
     const renderHeading = (checkIn: ReviewedCheckIn) => (
-        <SectionHeading title={isCheckInFlagged(checkIn) ? t('checkIn:review.flaggedHeading') : unflaggedHeading} />
+        <SectionHeading title={isCheckInFlagged(checkIn) ? flaggedHeading : unflaggedHeading} />
     );
     const hasNoCheckIns = unnamedMoods?.length === 0 && !areMoodsWithheld;
     const otherCheckIns = !checkInsQuery.hasNextPage && (
@@ -120,15 +116,20 @@ function DayList({ date, tab, header }: DayListProps) {
                     onPress={() => openPerson(checkIn.person.id)}
                 />
             )}
-            footer={checkIns.length > 0 && otherCheckIns}
+            footer={
+                <>
+                    {checkIns.length > 0 && otherCheckIns}
+                    <DayNotes date={date} />
+                </>
+            }
             empty={
                 hasNoCheckIns ? (
                     <EmptyState
                         illustration="checkIns"
                         title={t('checkIns.emptyTitle')}
-                        message={t('checkIns.emptyMessage')}
+                        message={t(hasSchedule ? 'checkIns.emptyMessage' : 'checkIns.noScheduleMessage')}
                     >
-                        {canEditSchedule && (
+                        {canEditSchedule && !hasSchedule && (
                             <Button
                                 label={t('checkIns.editSchedule')}
                                 onPress={() => navigation.navigate('ScheduleEditor')}
@@ -144,13 +145,12 @@ function DayList({ date, tab, header }: DayListProps) {
 }
 
 export function CheckInReview() {
-    const { t } = useTranslation(['reports', 'prompts']);
+    const { t } = useTranslation('reports');
     const { isLocalTime } = useMe().organisation.checkInSchedule;
-    const { getDate, getZoneCaption } = useCheckInDates();
+    const { getDate } = useCheckInDates();
     const now = useCurrentTime();
     const today = getDate(now);
     const latestDate = isLocalTime ? getCalendarDate(now, EASTERNMOST_TIME_ZONE) : today;
-    const zoneCaption = isLocalTime ? t('prompts:review.localDays') : getZoneCaption(now);
     // Null follows the current day past midnight.
     const [otherDate, setOtherDate] = useState<string | null>(null);
     const date = otherDate ?? today;
@@ -175,9 +175,8 @@ export function CheckInReview() {
         <>
             <TeamFilterChip />
             {dayPicker}
-            <SegmentedControl label={t('checkIns.listLabel')} options={options} value={tab} onChange={setTab} />
-            <DaySummary date={date} />
-            {zoneCaption && <Hint icon="globe" text={zoneCaption} />}
+            <Chips label={t('checkIns.listLabel')} options={options} value={tab} onChange={setTab} />
+            <DayRate date={date} />
         </>
     );
     return (
