@@ -2,7 +2,7 @@ import { apiRoutes } from '@nookwell/contract';
 import { createWorkbook } from '../../server/test/create-workbook.ts';
 import { selectInviteFile } from '../support/administration.ts';
 import { captureScreen } from '../support/capture-screen.ts';
-import { pressButtons } from '../support/controls.ts';
+import { confirmDialog, pressButtons } from '../support/controls.ts';
 import { test } from '../support/fixtures.ts';
 import { suspendRoute } from '../support/network.ts';
 import { createStaffRows, importTeams, openImport, previewStaffList } from '../support/staff-list.ts';
@@ -37,6 +37,10 @@ test('import steps', async ({ openApp, owner, employee, addMember, createEmail }
     await pressButtons(page, /^Department/);
     await page.getByText('staff.xlsx').waitFor();
     await captureScreen(page, 'import/5-preview');
+
+    await page.getByRole('checkbox', { name: 'Removed earlier' }).click();
+    await captureScreen(page, 'import/5-tick-removed');
+    await confirmDialog(page, 'Cancel');
 
     await page.getByRole('radio', { name: 'Team changes' }).click();
     await captureScreen(page, 'import/5-team-changes');

@@ -111,6 +111,18 @@ test('lists a person who was removed earlier first, and unticked', async () => {
     expect(firstRow).not.toBeChecked();
 });
 
+test.each([true, false])('ticks a person who was removed earlier if the confirmation is %s', async isConfirmed => {
+    const { services } = await renderBulkInvite({
+        importInvites: { ...importInvites, removedEmails: ['invited2@example.com'] },
+    });
+    services.dialog.confirm.mockResolvedValue(isConfirmed);
+    await previewPastedList();
+
+    await fireEvent.press(screen.getByRole('checkbox', { name: /Removed earlier/ }));
+
+    expect(screen.getByRole('checkbox', { name: /Removed earlier/, checked: isConfirmed })).toBeOnTheScreen();
+});
+
 test('quotes the team name of a team change', async () => {
     const teamChanges = [{ rowNumber: 4, email: 'member@example.com', team: 'Sales, "North"', previousTeam: null }];
     const { api } = await renderBulkInvite({ importInvites: { ...importInvites, invited: [], teamChanges } });

@@ -1,6 +1,7 @@
 import type { InviteImportResult } from '@nookwell/contract';
 import { useImportPeople, useImportPreview, type ImportStep } from '@shared/hooks/invite-import/use-invite-import';
-import { Banner, Button, Chips, EmptyState, ErrorNotice, QueryList, Row, RowGroup, Screen, Text } from '@shared/ui';
+import { useConfirmation } from '@shared/hooks/use-confirmation';
+import { Button, Chips, EmptyState, ErrorNotice, QueryList, Row, RowGroup, Screen, Text } from '@shared/ui';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PreviewPersonRow, SkippedRow } from './preview-rows';
@@ -60,11 +61,25 @@ export function InviteListPreview({ step, onBack, onRestart, onImported }: Invit
     const [tab, setTab] = useState(TABS.find(name => rows[name].length > 0) ?? 'invited');
     const [ticksByEmail, setTicksByEmail] = useState(new Map<string, boolean>());
     const importMutation = useImportPeople();
+    const requestConfirmation = useConfirmation();
 
     const isTicked = ({ email }: { email: string }) => ticksByEmail.get(email) ?? !rows.removed.has(email);
     const invites = rows.invited.filter(isTicked);
     const teamChanges = rows.teamChanges.filter(isTicked);
     const isNothingOffered = rows.invited.length + rows.teamChanges.length === 0;
+
+    async function toggleRow({ email }: { email: string }) {
+        const shouldTick = !isTicked({ email });
+        if (shouldTick && rows.removed.has(email)) {
+            const isConfirmed = await requestConfirmation({
+                title: t('removedQuestion'),
+                message: t('removedHint'),
+                confirmLabel: t('removedConfirm'),
+            });
+            if (!isConfirmed) return;
+        }
+        setTicksByEmail(ticks => new Map(ticks).set(email, shouldTick));
+    }
 
     function importTickedRows() {
         importMutation.mutate({ invites, teamChanges }, { onSuccess: () => onImported(invites.length) });
@@ -77,7 +92,7 @@ export function InviteListPreview({ step, onBack, onRestart, onImported }: Invit
                 person={row}
                 wasRemoved={rows.removed.has(row.email)}
                 isTicked={isTicked(row)}
-                onToggle={() => setTicksByEmail(new Map(ticksByEmail).set(row.email, !isTicked(row)))}
+                onToggle={() => toggleRow(row)}
             />
         );
     }
@@ -130,19 +145,7 @@ export function InviteListPreview({ step, onBack, onRestart, onImported }: Invit
                 items={rows[tab] as PreviewRow[]}
                 keyExtractor={(_row, index) => String(index)}
                 renderItem={renderRow}
-                header={
-                    <>
-                        <SourceSummary step={step} rowCount={query.data.invited.length + query.data.skipped.length} />
-                        {tab === 'invited' && rows.removed.size > 0 && (
-                            <Banner
-                                tone="warning"
-                                icon="user-x"
-                                title={t('removedNotice', { count: rows.removed.size })}
-                                message={t('removedHint')}
-                            />
-                        )}
-                    </>
-                }
+                header={<SourceSummary step={step} rowCount={query.data.invited.length + query.data.skipped.length} />}
                 empty={
                     tab === 'skipped' ? (
                         <EmptyState
