@@ -189,6 +189,19 @@ test('reminds one person with a double tap, and shows when', async ({ openApp, o
     expect(await getReminderCounts()).toEqual([1, 0, 0]);
 });
 
+test('shows that a person has been removed when reminding them', async ({ openApp, owner, employee }) => {
+    await createThreeQuestions(owner);
+    const page = await openApp(owner);
+    await openPerson(page, 'Employee 1');
+    const button = page.getByRole('button', { name: 'Remind', exact: true });
+    await button.waitFor();
+    await owner.callApi(apiRoutes.removePerson, { params: { id: employee.user.id } });
+
+    await button.click();
+
+    await expect(page.getByText('Assessment due')).toBeHidden();
+});
+
 test('switches the automatic reminders off', async ({ openApp, owner }) => {
     const page = await openApp(owner);
     await openManageEntry(page, 'E-mail reminders');

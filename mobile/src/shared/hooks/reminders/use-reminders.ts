@@ -26,6 +26,9 @@ export function useSendReminders() {
             invalidateRoutes(
                 apiRoutes.getReminderReach,
                 apiRoutes.listInvites,
+                apiRoutes.listPeople,
+                apiRoutes.countPeople,
+                apiRoutes.getFunnel,
                 apiRoutes.listFunnelEntries,
                 apiRoutes.listAuditEvents
             ),
@@ -45,6 +48,9 @@ export function usePersonReminder(userId: string) {
 export function useRemindPerson(userId: string) {
     return useMutation({
         mutationFn: () => callApi(apiRoutes.remindPerson, { params: { id: userId } }),
+        // The person has submitted or been removed since their page was loaded.
+        onSuccess: ({ status }) =>
+            status === 'not_due' && invalidateRoutes(apiRoutes.getPerson, apiRoutes.listPeople, apiRoutes.countPeople),
         onSettled: () => invalidateRoutes(apiRoutes.getPersonReminder, apiRoutes.listAuditEvents),
     });
 }

@@ -10,7 +10,11 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 export function useReviewQueue(isEnabled = true) {
     const query = { teamId: useTeamFilter()?.id };
-    return useInfiniteQuery({ ...createApiListQuery(apiRoutes.listReviews, { query }), enabled: isEnabled });
+    return useInfiniteQuery({
+        ...createApiListQuery(apiRoutes.listReviews, { query }),
+        enabled: useIsFocused() && isEnabled,
+        staleTime: 0,
+    });
 }
 
 /** The assessment after `assessmentId` in the review queue, skipping the user's own. */
