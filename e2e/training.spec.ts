@@ -97,3 +97,22 @@ test('plays a video file to its end, which records its completion', async ({ ope
     await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
     await expect.poll(async () => (await employee.callApi(apiRoutes.listTraining)).items[0].completedAt).not.toBeNull();
 });
+
+test('records an activity whose earlier completion another phone has undone', async ({ openApp, owner, employee }) => {
+    await owner.callApi(apiRoutes.importStarterSet);
+    const findActivity = async () =>
+        (await employee.callApi(apiRoutes.listTraining)).items.find(({ activity }) => activity === 'movementBreak');
+    const params = { id: (await findActivity()).id };
+    await employee.callApi(apiRoutes.setTrainingCompletion, { params, body: { isCompleted: true } });
+    const page = await openApp(employee);
+    await openTab(page, 'Training');
+    await pressButtons(page, /^Two-minute movement break.*Completed/, /^Start$/);
+    await employee.callApi(apiRoutes.setTrainingCompletion, { params, body: { isCompleted: false } });
+
+    for (let stepNumber = 1; stepNumber <= 6; stepNumber += 1) {
+        await page.getByText(`Step ${stepNumber} of 6`, { exact: true }).waitFor();
+        await page.getByRole('button', { name: /^(Next|Finish)$/ }).press('Enter');
+    }
+
+    await expect.poll(async () => (await findActivity()).completedAt).not.toBeNull();
+});

@@ -1,22 +1,20 @@
 import type { ActivityName } from '@nookwell/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useSetCompletion } from '@shared/hooks/training/use-set-completion';
-import { useTrainingLibrary } from '@shared/hooks/training/use-training';
 import { Button, Screen, SuccessState } from '@shared/ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityPlayer } from './ActivityPlayer';
 
-/** Plays an activity, and completes its training item at the end. A repeat keeps the first completion. */
+/** Plays an activity, and completes its training item at the end. The server keeps the first completion of a repeat. */
 export function ActivityFlow({ trainingId, activityName }: { trainingId: string; activityName: ActivityName }) {
     const { t } = useTranslation(['activities', 'common']);
     const navigation = useNavigation();
     const setCompletion = useSetCompletion(trainingId);
-    const completedAt = useTrainingLibrary().data?.find(({ id }) => id === trainingId)?.completedAt;
     const [isFinished, setIsFinished] = useState(false);
 
     function finishActivity() {
-        if (!completedAt) setCompletion(true);
+        setCompletion(true);
         setIsFinished(true);
     }
 

@@ -26,7 +26,8 @@ export function useTrainingLibrary() {
                 const completion = completions.find(({ targetId }) => targetId === item.id);
                 if (!completion) return item;
                 const { isCompleted } = completion.request.body;
-                return { ...item, completedAt: isCompleted ? new Date(completion.enqueuedAt).toISOString() : null };
+                const completedAt = item.completedAt ?? new Date(completion.enqueuedAt).toISOString();
+                return { ...item, completedAt: isCompleted ? completedAt : null };
             }),
         [query.data, completions]
     );
