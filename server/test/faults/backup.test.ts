@@ -11,7 +11,7 @@ const original = await createDeployment(afterAll);
 const restored = await createDeployment(afterAll, { isEmpty: true });
 
 // SMTP is down, so the backup holds an alert that has not been sent.
-original.smtpProxy.cutConnections();
+original.smtpProxy.resetConnections();
 const originalReplica = await original.startReplica();
 const { owner, employee } = await createRouteFixture(originalReplica, 'Zoë 山田 😀');
 await waitForJobs(original.database);

@@ -25,7 +25,7 @@ const sendRequest = body => employee.requestRoute(apiRoutes.createSupportRequest
 const retryRequest = body => waitUntil(async () => (await sendRequest(body)).status < 300, RECOVERY_TIMEOUT_MS);
 
 it('answers 503 with Retry-After while the connections are cut', async () => {
-    databaseProxy.cutConnections();
+    databaseProxy.resetConnections();
 
     const responses = [
         await replica.anonymous.requestRoute(apiRoutes.getHealth),
@@ -50,7 +50,7 @@ it('stores and alerts once when a request that was cut inside its transaction is
             `.execute(transaction);
             return rows.length > 0;
         });
-        databaseProxy.cutConnections();
+        databaseProxy.resetConnections();
         return pendingResponse;
     });
 

@@ -12,7 +12,7 @@ const RESPONSE_COUNT_BEFORE_KILL = 100;
 it('stores each of 1,000 retried items once when one of two replicas is killed', async () => {
     const { database, smtpProxy, startReplica } = await createDeployment(onTestFinished);
     // Without SMTP every alert stays in the outbox, where it can be counted.
-    smtpProxy.cutConnections();
+    smtpProxy.resetConnections();
     const [killedReplica, survivingReplica] = await Promise.all([startReplica(), startReplica()]);
     const { addEmployee } = await killedReplica.createOrganisation();
     const employees = [];

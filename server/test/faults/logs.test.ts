@@ -44,7 +44,7 @@ it('logs no token, code, address, note or message in a run of every route and fa
     await waitUntil(() => outputLines.some(line => line.includes('support-alert-mail')));
     mailServer.hooks.onRecipient = undefined;
 
-    databaseProxy.cutConnections();
+    databaseProxy.resetConnections();
     await callRoutes(fixture, Object.keys(apiRoutes));
     databaseProxy.restoreConnections();
 

@@ -34,7 +34,7 @@ async function hasUndeliveredAlert() {
 }
 
 it('accepts a request while SMTP rejects connections, and shows its alert as undelivered', async () => {
-    smtpProxy.cutConnections();
+    smtpProxy.resetConnections();
 
     await createSupportRequest(employee);
 
@@ -42,7 +42,7 @@ it('accepts a request while SMTP rejects connections, and shows its alert as und
 });
 
 it('delivers an undelivered alert once when SMTP is back', async () => {
-    smtpProxy.cutConnections();
+    smtpProxy.resetConnections();
     await createSupportRequest(employee);
     await waitUntil(hasUndeliveredAlert);
 
@@ -55,7 +55,7 @@ it('delivers an undelivered alert once when SMTP is back', async () => {
 });
 
 it('answers a sign-in with 503 while SMTP rejects connections', async () => {
-    smtpProxy.cutConnections();
+    smtpProxy.resetConnections();
 
     const response = await replica.anonymous.requestRoute(apiRoutes.requestCode, { body: { email: employee.email } });
 
@@ -99,7 +99,7 @@ it('alerts the other administrator when SMTP rejects one, whose alert shows as u
 it('repeats an alert with the same Message-ID when the acceptance of the first is lost', async () => {
     mailServer.hooks.onMail = recipient => {
         if (recipient !== owner.email) return;
-        smtpProxy.cutConnections();
+        smtpProxy.resetConnections();
         restoreSmtp();
     };
 

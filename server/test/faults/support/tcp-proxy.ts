@@ -27,7 +27,7 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
     url.host = `127.0.0.1:${server.address().port}`;
 
     /** Resets every connection, and each new one until `restoreConnections`. */
-    function cutConnections() {
+    function resetConnections() {
         isRejecting = true;
         for (const { client } of connections) client.resetAndDestroy();
     }
@@ -50,5 +50,5 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
         await once(server.close(), 'close');
     }
 
-    return { url: url.href, cutConnections, stallOpenConnections, restoreConnections, stop: stopProxy };
+    return { url: url.href, resetConnections, stallOpenConnections, restoreConnections, stop: stopProxy };
 }
