@@ -70,7 +70,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         name: 'Nookwell',
         slug: 'nookwell',
         scheme: 'nookwell',
-        version: '1.2.0',
+        version: '1.3.0',
         platforms: ['ios', 'android'],
         orientation: 'portrait',
         userInterfaceStyle: 'automatic',
