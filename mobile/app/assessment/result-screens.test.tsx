@@ -201,6 +201,15 @@ describe('RiskItemScreen', () => {
 });
 
 describe('MyWorkplaceScreen', () => {
+    test.each(['open', 'resolved'])(
+        'shows its links once beside a green answer and a risk that is %s',
+        async status => {
+            await renderResult(MyWorkplaceScreen, createAssessment([createRiskItem(1, { status })]));
+
+            expect(screen.getAllByRole('button', { name: /Past assessments/ })).toHaveLength(1);
+        }
+    );
+
     const assessment = createAssessment([
         createRiskItem(1, { colour: 'amber', severity: 5 }),
         createRiskItem(4, { severity: 2 }),

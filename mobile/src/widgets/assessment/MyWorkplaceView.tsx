@@ -61,6 +61,7 @@ export function MyWorkplaceView() {
         </>
     );
     // The links follow the risks and precede the green items, of which there can be dozens.
+    const [firstGreenItem] = filterItems('green');
     const links = isOverview && (
         <>
             <EarlierActions state={query.data} />
@@ -90,7 +91,7 @@ export function MyWorkplaceView() {
                 getSectionKey={({ colour, status }) => `${colour} ${status}`}
                 renderSectionHeader={({ colour, status }) => (
                     <View className="gap-3 pt-1">
-                        {colour === 'green' && links}
+                        {colour === 'green' && status === firstGreenItem?.status && links}
                         <View accessible role="heading">
                             <RiskColourBadge
                                 colour={colour}
@@ -104,7 +105,7 @@ export function MyWorkplaceView() {
                     </View>
                 )}
                 header={header}
-                footer={filterItems('green').length === 0 && links}
+                footer={!firstGreenItem && links}
                 empty={empty}
             />
         </Screen>
