@@ -1,17 +1,14 @@
 import { errorBodySchema } from '@nookwell/contract';
-import { Piscina } from 'piscina';
 import { ApiError } from '../../../../http/errors.ts';
 import { createFairQueue } from '../../../../http/fair-queue.ts';
+import { createWorkerPool } from '../../../../worker-pool.ts';
 import type { parseFile, Upload } from './parse-file.ts';
 
 const PARSE_TIMEOUT_MS = 30_000;
 
-// A thread keeps parsing from delaying other requests, and frees its memory when idle.
-const workerPool = new Piscina<Upload, Awaited<ReturnType<typeof parseFile>>>({
+const workerPool = createWorkerPool<Upload, Awaited<ReturnType<typeof parseFile>>>({
     filename: new URL('parse-file.ts', import.meta.url).href,
     name: 'parseFile',
-    minThreads: 0,
-    maxThreads: 1,
     idleTimeout: 60_000,
 });
 const runTask = createFairQueue({ concurrency: 1, maxTaskCount: 4 });

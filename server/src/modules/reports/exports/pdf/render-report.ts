@@ -1,12 +1,10 @@
-import { Piscina } from 'piscina';
 import { createFairQueue } from '../../../../http/fair-queue.ts';
+import { createWorkerPool } from '../../../../worker-pool.ts';
 import type { ReportContent } from './report-content.ts';
 
-// Layout is synchronous, so it runs off the event loop. One thread bounds the memory, and frees it when idle.
-const workerPool = new Piscina<ReportContent, Uint8Array>({
+// Layout is synchronous, so it runs off the event loop.
+const workerPool = createWorkerPool<ReportContent, Uint8Array>({
     filename: new URL('report-worker.ts', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 1,
     idleTimeout: 10_000,
 });
 const runTask = createFairQueue({ concurrency: 1, maxTaskCount: 20 });
