@@ -64,7 +64,7 @@ describe('check-in review', () => {
         await advanceMinute();
         await advanceMinute();
 
-        expect(screen.getByText('Thursday, 14 January')).toBeOnTheScreen();
+        expect(screen.getByDisplayValue('2027-01-14')).toBeOnTheScreen();
     });
 
     it('stays on an earlier day at midnight', async () => {
@@ -74,6 +74,6 @@ describe('check-in review', () => {
         await advanceMinute();
         await advanceMinute();
 
-        expect(screen.getByText('Tuesday, 12 January')).toBeOnTheScreen();
+        expect(screen.getByDisplayValue('2027-01-12')).toBeOnTheScreen();
     });
 });
