@@ -42,6 +42,10 @@ it('logs no token, code, address, note or message in a run of every route and fa
     await owner.callApi(apiRoutes.createInvite, { body: { email: createTestEmail(), role: 'employee' } });
     await createSupportRequest(employee, { message: PRIVATE_TEXT });
     await waitUntil(() => outputLines.some(line => line.includes('support-alert-mail')));
+
+    mailServer.hooks.onRecipient = recipient => Promise.reject(new Error(`<${recipient}> relay access denied`));
+    await createSupportRequest(employee, { message: PRIVATE_TEXT });
+    await waitUntil(() => outputLines.some(line => line.includes('Mail failed')));
     mailServer.hooks.onRecipient = undefined;
 
     databaseProxy.resetConnections();
